@@ -1,0 +1,30 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+];
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  setupFiles: ['<rootDir>/test/support/mockNativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyStylesheet.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file also transpiles and imports the routes that it renders.
+  testTimeout: 60_000,
+};
