@@ -1,0 +1,7 @@
+const releaseConfig = require('../app.config');
+
+module.exports = {
+  ...releaseConfig,
+  platforms: [...releaseConfig.platforms, 'web'],
+  web: { bundler: 'metro', output: 'single' },
+};

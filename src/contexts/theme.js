@@ -1,0 +1,46 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, useContext, useEffect, useMemo } from 'react';
+import { Appearance, useColorScheme, View } from 'react-native';
+
+import { themes } from '../theme';
+
+const ThemeContext = createContext(themes.light);
+
+/** Return `{ scheme, colors, variables }` of the active theme. */
+export function useTheme() {
+  return useContext(ThemeContext);
+}
+
+function buildNavigationTheme({ scheme, colors }) {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+/** @param {{ preference?: 'system' | 'light' | 'dark', children: React.ReactNode }} props */
+export function ThemeProvider({ preference = 'system', children }) {
+  const systemScheme = useColorScheme();
+  const theme = themes[preference === 'system' ? systemScheme : preference] ?? themes.light;
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+
+  // The keyboard, pickers and share sheet follow the platform's scheme, where it can be set.
+  useEffect(() => {
+    Appearance.setColorScheme?.(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
+
+  useEffect(() => {
+    setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <NavigationThemeProvider value={navigationTheme}>
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        <View className="flex-1 bg-background" style={theme.variables}>
+          {children}
+        </View>
+      </NavigationThemeProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,50 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import account from './en/account.json';
+import agenda from './en/agenda.json';
+import attendance from './en/attendance.json';
+import auth from './en/auth.json';
+import chat from './en/chat.json';
+import common from './en/common.json';
+import groups from './en/groups.json';
+import invitations from './en/invitations.json';
+import location from './en/location.json';
+import members from './en/members.json';
+import notifications from './en/notifications.json';
+import occurrences from './en/occurrences.json';
+import premium from './en/premium.json';
+import series from './en/series.json';
+import settings from './en/settings.json';
+
+const en = {
+  account,
+  agenda,
+  attendance,
+  auth,
+  chat,
+  common,
+  groups,
+  invitations,
+  location,
+  members,
+  notifications,
+  occurrences,
+  premium,
+  series,
+  settings,
+};
+
+export const i18n = createInstance();
+
+// Hermes may lack Intl.PluralRules. i18next then applies the English one/other rule, so a
+// language with other plural forms needs a polyfill.
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
