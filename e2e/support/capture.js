@@ -1,0 +1,50 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { ROOT_DIRECTORY } from '../../dev/runner/environment.mjs';
+import { NARROW_VIEWPORT } from './browser.js';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const FAILING_IMPACTS = ['serious', 'critical'];
+const MAX_SCREENSHOT_ATTEMPTS = 10;
+
+/** Overwrites the file until two screenshots in a row are equal, so that no transition shows. */
+async function saveStableScreenshot(page, fileName, fullPage) {
+  const options = { path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled', fullPage };
+  let previousImage;
+  for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
+    const image = await page.screenshot(options);
+    if (previousImage?.equals(image)) {
+      return;
+    }
+    previousImage = image;
+  }
+}
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary}\n${node.html}`));
+}
+
+/** Saves `page` in both themes, and reports its serious accessibility violations as failures. */
+export async function capturePage(page, name, { includeNarrow = false, fullPage = false } = {}) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await saveStableScreenshot(page, `${name}.${colorScheme}.png`, fullPage);
+    const violations = await listSeriousViolations(page);
+    expect.soft(violations, `accessibility violations of ${name}.${colorScheme}`).toEqual([]);
+  }
+  if (includeNarrow) {
+    const viewport = page.viewportSize();
+    await page.setViewportSize(NARROW_VIEWPORT);
+    await saveStableScreenshot(page, `${name}.narrow.png`, fullPage);
+    await page.setViewportSize(viewport);
+  }
+}

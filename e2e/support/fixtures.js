@@ -1,0 +1,52 @@
+import { readFileSync } from 'node:fs';
+
+import { test as base, expect } from '@playwright/test';
+
+import { Api } from './api.js';
+import { buildSignedInState, emulateSafeArea, listenForErrors } from './browser.js';
+import { capturePage } from './capture.js';
+import { Mailbox } from './mailbox.js';
+
+export { expect };
+
+/** The seeded accounts, which exist in the screenshots project only. */
+export const LOGINS = JSON.parse(readFileSync(new URL('../../dev/logins.json', import.meta.url)));
+
+export const test = base.extend({
+  /** A pattern for a console error that the test causes on purpose. */
+  expectedConsoleError: [null, { option: true }],
+
+  mailbox: async ({ request }, use) => use(new Mailbox(request)),
+
+  api: async ({ request, mailbox }, use) => use(new Api(request, mailbox)),
+
+  openedPages: async ({}, use) => {
+    const pages = [];
+    await use(pages);
+    await Promise.all(pages.map((page) => page.context().close()));
+  },
+
+  /** Opens `path` in a browser context of its own, signed in unless `user` is null. */
+  openApp: async ({ browser, openedPages, expectedConsoleError }, use) => {
+    const errors = [];
+    await use(async (user, path = '/', contextOptions = {}) => {
+      const context = await browser.newContext({
+        baseURL: process.env.E2E_APP_URL,
+        storageState: user ? buildSignedInState(user) : undefined,
+        ...contextOptions,
+      });
+      listenForErrors(context, (error) => errors.push(error));
+      const page = await context.newPage();
+      openedPages.push(page);
+      await emulateSafeArea(page);
+      await page.goto(path);
+      return page;
+    });
+    const unexpectedErrors = errors.filter((error) => !expectedConsoleError?.test(error));
+    expect(unexpectedErrors, 'page errors and console errors').toEqual([]);
+  },
+
+  /** Saves screenshots of `page`, by default the last one opened. */
+  capture: async ({ openedPages }, use) =>
+    use((name, { page = openedPages.at(-1), ...options } = {}) => capturePage(page, name, options)),
+});
