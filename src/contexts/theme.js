@@ -1,17 +1,10 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { createContext, useContext, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Appearance, useColorScheme, View } from 'react-native';
 
-import { themes } from '../theme';
-
-const ThemeContext = createContext(themes.light);
-
-/** Return `{ scheme, colors, variables }` of the active theme. */
-export function useTheme() {
-  return useContext(ThemeContext);
-}
+import { ThemeContext, themes } from '../theme';
 
 function buildNavigationTheme({ scheme, colors }) {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

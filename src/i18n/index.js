@@ -16,6 +16,7 @@ import occurrences from './en/occurrences.json';
 import premium from './en/premium.json';
 import series from './en/series.json';
 import settings from './en/settings.json';
+import shell from './en/shell.json';
 
 const en = {
   account,
@@ -33,6 +34,7 @@ const en = {
   premium,
   series,
   settings,
+  shell,
 };
 
 export const i18n = createInstance();

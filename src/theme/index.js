@@ -1,4 +1,5 @@
 import { vars } from 'nativewind';
+import { createContext, useContext } from 'react';
 
 import palettes from './colors.json';
 
@@ -20,3 +21,10 @@ function buildTheme(scheme) {
 }
 
 export const themes = { light: buildTheme('light'), dark: buildTheme('dark') };
+
+export const ThemeContext = createContext(themes.light);
+
+/** Return `{ scheme, colors, variables }` of the active theme. */
+export function useTheme() {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,72 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { joinClassNames } from '../../lib/class-names';
+import { getInitials } from '../../lib/initials';
+import { Text } from './Text';
+import { FILLS } from './tones';
+
+const AVATAR_TONES = ['muted', 'inverse', 'soft'];
+
+function selectTone(key) {
+  const checksum = Array.from(String(key)).reduce(
+    (sum, character) => sum + character.codePointAt(0),
+    0,
+  );
+  return AVATAR_TONES[checksum % AVATAR_TONES.length];
+}
+
+/** Decorative. The initials stay under the photo, and show while it loads or if it fails. */
+export function Avatar({ name, id, imageUrl, size = 40, tone, className }) {
+  const fill = FILLS[tone ?? selectTone(id ?? name)];
+  return (
+    <View
+      aria-hidden
+      className={joinClassNames(
+        'items-center justify-center overflow-hidden rounded-full',
+        fill.className,
+        className,
+      )}
+      style={{ width: size, height: size }}
+    >
+      <Text
+        variant="label"
+        tone={fill.tone}
+        allowFontScaling={false}
+        style={{ fontSize: Math.round(size * 0.35), lineHeight: Math.round(size * 0.5) }}
+      >
+        {getInitials(name)}
+      </Text>
+      {imageUrl ? (
+        <Image
+          source={{ uri: imageUrl }}
+          recyclingKey={imageUrl}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function AvatarStack({ users, max = 4, size = 32, className }) {
+  const borderWidth = 2;
+  return (
+    <View className={joinClassNames('flex-row', className)}>
+      {users.slice(0, max).map((user, index) => (
+        <View
+          key={user.id}
+          className={joinClassNames('rounded-full bg-surface', index > 0 && '-ml-1.5')}
+          style={{ padding: borderWidth }}
+        >
+          <Avatar
+            id={user.id}
+            name={user.displayName}
+            imageUrl={user.avatarUrl}
+            size={size - 2 * borderWidth}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

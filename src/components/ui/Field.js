@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+
+import { joinClassNames } from '../../lib/class-names';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function getFieldFrameClassName({ hasError, isFocused = false }) {
+  const validBorderClassName = isFocused ? 'border-textPrimary' : 'border-border';
+  return joinClassNames(
+    'min-h-12 flex-row items-center gap-2.5 rounded-field border bg-surface px-3.5',
+    hasError ? 'border-danger' : validBorderClassName,
+  );
+}
+
+export function FieldError({ message }) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+      {message}
+    </Text>
+  );
+}
+
+/** Lays out a label, an input, and under it the error or else the hint. */
+export function Field({ label, error, hint, className, children }) {
+  return (
+    <View className={joinClassNames('gap-2', className)}>
+      {label ? (
+        <Text variant="overline" tone="accent">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="caption" tone="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** A button in the shape of a field, which shows `value` and opens a picker. */
+export function PickerField({
+  label,
+  hideLabel = false,
+  value,
+  placeholder,
+  icon,
+  error,
+  hint,
+  className,
+  ...touchableProps
+}) {
+  const shownText = value || placeholder;
+  return (
+    <Field label={hideLabel ? null : label} error={error} hint={hint} className={className}>
+      <Touchable
+        aria-label={[label, shownText].filter(Boolean).join(', ')}
+        className={getFieldFrameClassName({ hasError: Boolean(error) })}
+        {...touchableProps}
+      >
+        {icon ? <Icon name={icon} size={18} /> : null}
+        <Text tone={value ? 'primary' : 'secondary'} numberOfLines={2} className="shrink py-2">
+          {shownText}
+        </Text>
+      </Touchable>
+    </Field>
+  );
+}

@@ -1,0 +1,106 @@
+/**
+ * Toasts and confirm dialogs are rendered in the topmost layer: the root, or the last opened
+ * ModalFrame. A toast anywhere else would be covered, and iOS presents a Modal only from the
+ * topmost one, and never while another is being dismissed.
+ */
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmDialog } from './ConfirmDialog';
+import { ThemedModal } from './ThemedModal';
+import { forgetToast, ToastHost } from './Toast';
+
+const ConfirmContext = createContext(null);
+const LayerContext = createContext(null);
+
+/** Return `confirm({ title, message, confirmLabel, cancelLabel, destructive })`, a promise of a boolean. */
+export function useConfirm() {
+  return useContext(ConfirmContext);
+}
+
+function useConfirmRequest() {
+  const [request, setRequest] = useState(null);
+  const isPendingRef = useRef(false);
+  // Keys the dialog, so that a request that directly follows another starts without a result.
+  const requestCountRef = useRef(0);
+
+  const confirm = useCallback(async (options) => {
+    // A double tap must not run the action twice.
+    if (isPendingRef.current) {
+      return false;
+    }
+    isPendingRef.current = true;
+    requestCountRef.current += 1;
+    Keyboard.dismiss();
+    const isConfirmed = await new Promise((resolve) =>
+      setRequest({ id: requestCountRef.current, dialogProps: { ...options, onResult: resolve } }),
+    );
+    isPendingRef.current = false;
+    setRequest(null);
+    return isConfirmed;
+  }, []);
+
+  return { request, confirm };
+}
+
+function Overlays() {
+  const { confirmRequest } = useContext(LayerContext);
+  return (
+    <>
+      <ToastHost />
+      {confirmRequest && <ConfirmDialog key={confirmRequest.id} {...confirmRequest.dialogProps} />}
+    </>
+  );
+}
+
+export function OverlayProvider({ children }) {
+  const { request, confirm } = useConfirmRequest();
+  const [layerIds, setLayerIds] = useState([]);
+  const layers = useMemo(
+    () => ({ layerIds, setLayerIds, confirmRequest: request }),
+    [layerIds, request],
+  );
+
+  useEffect(() => forgetToast, []);
+
+  return (
+    <ConfirmContext value={confirm}>
+      <LayerContext value={layers}>
+        {children}
+        {layerIds.length === 0 && <Overlays />}
+      </LayerContext>
+    </ConfirmContext>
+  );
+}
+
+function ModalLayer({ isClosing }) {
+  const layerId = useId();
+  const { layerIds, setLayerIds } = useContext(LayerContext);
+
+  useEffect(() => {
+    setLayerIds((ids) => [...ids, layerId]);
+    return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
+  }, [layerId, setLayerIds]);
+
+  const isTopmost = layerIds[layerIds.length - 1] === layerId;
+  return isTopmost && !isClosing ? <Overlays /> : null;
+}
+
+/** A themed full-screen Modal over which toasts and confirm dialogs can appear. */
+export function ModalFrame({ visible, children, ...modalProps }) {
+  return (
+    <ThemedModal visible={visible} {...modalProps}>
+      {children}
+      <ModalLayer isClosing={!visible} />
+    </ThemedModal>
+  );
+}

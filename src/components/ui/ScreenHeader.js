@@ -1,0 +1,55 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { joinClassNames } from '../../lib/class-names';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** Return a function that goes back, or to `/` when a deep link left no history. */
+export function useGoBack() {
+  const router = useRouter();
+  return function goBack() {
+    if (router.canGoBack()) {
+      router.back();
+    } else {
+      router.replace('/');
+    }
+  };
+}
+
+export function ScreenHeader({
+  title,
+  overline,
+  actions,
+  showBack = true,
+  backIcon = 'chevron-left',
+  onBack,
+}) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <View className="flex-row items-center gap-2.5 px-4 pb-3 pt-2.5">
+      {showBack && (
+        <IconButton
+          icon={backIcon}
+          label={t(backIcon === 'x' ? 'actions.close' : 'actions.back')}
+          onPress={onBack ?? goBack}
+        />
+      )}
+      <View className={joinClassNames('flex-1', !showBack && 'pl-1')}>
+        {overline ? (
+          <Text variant="overline" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {overline}
+          </Text>
+        ) : null}
+        {title ? (
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      {actions ? <View className="flex-row items-center gap-2.5">{actions}</View> : null}
+    </View>
+  );
+}

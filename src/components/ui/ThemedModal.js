@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+import { Modal, Pressable, View } from 'react-native';
+
+import { useTheme } from '../../theme';
+
+/** A Modal keeps its content mounted until it is dismissed, so unmounting marks the dismissal. */
+function DismissalObserver({ onDismissed }) {
+  const notifyDismissed = useEffectEvent(() => onDismissed?.());
+  useEffect(() => () => notifyDismissed(), []);
+  return null;
+}
+
+/** A Modal renders outside the root view, so it sets the theme's variables again. */
+export function ThemedModal({ visible, label, onClose, onClosed, children }) {
+  const { variables } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      visible={visible}
+      onRequestClose={onClose}
+    >
+      <View className="flex-1" style={variables} onAccessibilityEscape={onClose}>
+        {children}
+      </View>
+      <DismissalObserver onDismissed={onClosed} />
+    </Modal>
+  );
+}
+
+/** Dims the screen and closes on a tap. Screen readers use the modal's own button instead. */
+export function Backdrop({ onPress }) {
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      className="absolute inset-0 bg-scrim/50"
+    />
+  );
+}

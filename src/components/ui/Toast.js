@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage from 'react-native-toast-message';
+
+import { FLOATING_SHADOW } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  info: { icon: 'info', durationMs: 4000 },
+  success: { icon: 'check-circle', durationMs: 3000 },
+  error: { icon: 'alert-circle', durationMs: 6000 },
+};
+
+// Kept so that a toast outlives the sheet that it was first shown over.
+let latestToast = null;
+
+function renderToast({ text1, type, isVisible }) {
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View
+      role="alert"
+      className="mx-4 flex-row items-center gap-3 self-stretch rounded-message bg-surfaceInverse px-4 py-3.5"
+      style={{ boxShadow: FLOATING_SHADOW }}
+    >
+      <Icon name={TONES[type].icon} tone={type === 'success' ? 'highlight' : 'onInverse'} />
+      <Text tone="onInverse" className="flex-1">
+        {text1}
+      </Text>
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { info: renderToast, success: renderToast, error: renderToast };
+
+function presentLatestToast() {
+  const remainingMs = latestToast ? latestToast.expiresAt - Date.now() : 0;
+  if (remainingMs > 0) {
+    ToastMessage.show({
+      type: latestToast.tone,
+      text1: latestToast.message,
+      visibilityTime: remainingMs,
+      onHide: forgetToast,
+    });
+  }
+}
+
+export function forgetToast() {
+  latestToast = null;
+}
+
+/** @param {{ tone?: 'info' | 'success' | 'error' }} [options] */
+export function showToast(message, { tone = 'info' } = {}) {
+  latestToast = { message, tone, expiresAt: Date.now() + TONES[tone].durationMs };
+  presentLatestToast();
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  useEffect(presentLatestToast, []);
+  return <ToastMessage config={TOAST_CONFIG} topOffset={top + 8} />;
+}

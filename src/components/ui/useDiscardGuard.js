@@ -1,0 +1,41 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from './Overlay';
+
+/** Return a function that asks whether to discard unsaved input, and resolves to the answer. */
+export function useConfirmDiscard() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return function confirmDiscard() {
+    return confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      destructive: true,
+    });
+  };
+}
+
+/**
+ * Ask before the route is left while `isDirty`, by button, swipe or Android back.
+ * Return `allowLeave`, to call before navigating away after a save.
+ */
+export function useDiscardGuard(isDirty) {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isLeaveAllowedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isLeaveAllowedRef.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return function allowLeave() {
+    isLeaveAllowedRef.current = true;
+  };
+}
