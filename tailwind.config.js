@@ -12,8 +12,12 @@ module.exports = {
   content: { relative: true, files: ['./app/**/*.js', './src/**/*.js'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight is a font family of its own, so `font-bold` selects a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is a font family of its own, so `font-bold` selects a family.
+    fontWeight: false,
+    // React Native components bring their own resets; Preflight would override input colours.
+    preflight: false,
+  },
   theme: {
     colors: { transparent: 'transparent', ...colors },
     extend: {

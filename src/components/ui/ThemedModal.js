@@ -1,18 +1,24 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 
 import { useTheme } from '../../theme';
 
 /** A Modal keeps its content mounted until it is dismissed, so unmounting marks the dismissal. */
 function DismissalObserver({ onDismissed }) {
-  const notifyDismissed = useEffectEvent(() => onDismissed?.());
-  useEffect(() => () => notifyDismissed(), []);
+  useEffect(() => onDismissed, [onDismissed]);
   return null;
 }
 
 /** A Modal renders outside the root view, so it sets the theme's variables again. */
 export function ThemedModal({ visible, label, onClose, onClosed, children }) {
   const { variables } = useTheme();
+  // On Android the content unmounts in the render that hides it, before it receives new props.
+  const onClosedRef = useRef(onClosed);
+  useLayoutEffect(() => {
+    onClosedRef.current = onClosed;
+  });
+  const notifyClosed = useCallback(() => onClosedRef.current?.(), []);
+
   return (
     <Modal
       transparent
@@ -26,7 +32,7 @@ export function ThemedModal({ visible, label, onClose, onClosed, children }) {
       <View className="flex-1" style={variables} onAccessibilityEscape={onClose}>
         {children}
       </View>
-      <DismissalObserver onDismissed={onClosed} />
+      <DismissalObserver onDismissed={notifyClosed} />
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
 
@@ -16,12 +16,13 @@ const TONES = {
 // Kept so that a toast outlives the sheet that it was first shown over.
 let latestToast = null;
 
-function renderToast({ text1, type, isVisible }) {
+function renderToast({ text1, type, isVisible, hide }) {
   if (!isVisible) {
     return null;
   }
   return (
-    <View
+    <Pressable
+      onPress={() => hide()}
       role="alert"
       className="mx-4 flex-row items-center gap-3 self-stretch rounded-message bg-surfaceInverse px-4 py-3.5"
       style={{ boxShadow: FLOATING_SHADOW }}
@@ -30,7 +31,7 @@ function renderToast({ text1, type, isVisible }) {
       <Text tone="onInverse" className="flex-1">
         {text1}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
