@@ -36,7 +36,7 @@ export function ConfirmDialog({
         <View
           role="alertdialog"
           aria-label={title}
-          className="w-full max-w-sm shrink gap-2 rounded-header bg-surface p-5"
+          className="w-full max-w-sm shrink gap-2 rounded-header border border-surfaceMuted bg-surface p-5"
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-1 pb-3 pt-1">
             <Text role="heading" variant="heading">

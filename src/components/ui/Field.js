@@ -65,7 +65,7 @@ export function PickerField({
         {...touchableProps}
       >
         {icon ? <Icon name={icon} size={18} /> : null}
-        <Text tone={value ? 'primary' : 'secondary'} numberOfLines={2} className="shrink py-2">
+        <Text tone={value ? 'primary' : 'secondary'} numberOfLines={2} className="my-2 shrink">
           {shownText}
         </Text>
       </Touchable>

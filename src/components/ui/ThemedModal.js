@@ -45,7 +45,7 @@ export function Backdrop({ onPress }) {
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      className="absolute inset-0 bg-scrim/50"
+      className="absolute inset-0 bg-scrim/60"
     />
   );
 }
