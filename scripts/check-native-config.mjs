@@ -27,6 +27,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 
 const EXPECTED_IOS_PURPOSE_KEYS = [
   'NSCameraUsageDescription',
+  // Added by expo-dev-client, whose build phase removes it from a release build.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];

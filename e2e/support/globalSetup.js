@@ -32,9 +32,10 @@ async function startServer(dataDirectory, cleanups) {
     DATABASE_NAME: runName,
     REDIS_KEY_PREFIX: runName,
     POLL_INTERVAL_SECONDS: '1',
+    BCRYPT_ROUNDS: '4',
   };
 
-  cleanups.push(() => runDevCommand(['drop'], variables));
+  cleanups.push(() => runDevCommand(['drop', '--yes'], variables));
   await runDevCommand(['prepare'], variables);
 
   await mkdir(path.dirname(SERVER_LOG_PATH), { recursive: true });

@@ -1,0 +1,1 @@
+"""The dev entries, fakes and sample data. Production code imports none of this."""

@@ -1,0 +1,95 @@
+"""Commands for development and acceptance tests: `python -m dev --help`."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import click
+from flask_migrate import upgrade
+from regulars.context import get_now
+from regulars.models import Occurrence, User, db
+from regulars.services.accounts import find_user
+from regulars.services.occurrence_changes import publish_change
+from regulars.services.occurrences import derive_times
+from regulars.services.realtime import emit_group_changed
+from regulars.services.transaction import commit
+from sqlalchemy import select
+from sqlalchemy.exc import ArgumentError
+
+from dev import datastores
+from dev.app import create_dev_app
+from dev.seed import seed_database
+from dev.seed.accounts import PREMIUM_REMAINING_BY_STATE, set_premium
+from dev.settings import DevSettings
+
+
+@click.group()
+@click.pass_context
+def cli(context: click.Context) -> None:
+    try:
+        context.obj = DevSettings()
+        datastores.connect_to_redis(context.obj).close()
+        app = create_dev_app(context.obj)
+    except ArgumentError as error:
+        message = "DATABASE_URL must have the form postgresql://user:password@host:port/database"
+        raise click.ClickException(message) from error
+    context.with_resource(app.app_context())
+
+
+@cli.command("prepare")
+@click.pass_obj
+def prepare_datastores(settings: DevSettings) -> None:
+    """Create the database if it is missing, and migrate it."""
+    datastores.create_database_if_missing(settings)
+    settings.mailbox_directory.parent.mkdir(parents=True, exist_ok=True)
+    upgrade()
+
+
+@cli.command("seed")
+def seed_empty_database() -> None:
+    """Add the sample data, unless the database has users."""
+    if db.session.scalar(select(User.id).limit(1)) is None:
+        seed_database()
+        commit()
+
+
+@cli.command("drop")
+@click.confirmation_option(prompt="Drop the database of DATABASE_URL?")
+@click.pass_obj
+def drop_datastores(settings: DevSettings) -> None:
+    """Drop the database and delete its Redis keys."""
+    datastores.drop_database(settings)
+    datastores.delete_redis_keys(settings)
+
+
+@cli.command("move-occurrence")
+@click.argument("occurrence_id", type=click.UUID)
+@click.option("--starts-in", "starts_in_minutes", type=int, required=True, metavar="MINUTES")
+def move_occurrence(occurrence_id: UUID, starts_in_minutes: int) -> None:
+    """Move an occurrence relative to now; a negative value is in the past."""
+    occurrence = db.session.get(Occurrence, occurrence_id, with_for_update=True)
+    if occurrence is None:
+        raise click.ClickException(f"No occurrence has the id {occurrence_id}")
+    now = get_now()
+    occurrence.starts_at = now.replace(second=0, microsecond=0) + timedelta(
+        minutes=starts_in_minutes
+    )
+    derive_times(occurrence, now)
+    publish_change(occurrence)
+    emit_group_changed(occurrence.group_id)
+    commit()
+
+
+@cli.command("set-premium")
+@click.argument("email")
+@click.argument("state", type=click.Choice(PREMIUM_REMAINING_BY_STATE))
+def set_user_premium(email: str, state: str) -> None:
+    """Give a user an active or a lapsed entitlement."""
+    user = find_user(email.lower())
+    if user is None:
+        raise click.ClickException(f"No user has the email {email}")
+    set_premium(user, state)
+    commit()
+
+
+if __name__ == "__main__":
+    cli()

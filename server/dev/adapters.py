@@ -1,0 +1,14 @@
+"""The adapters that the dev entries pass to `create_app`."""
+
+from regulars.adapters import Adapters
+from regulars.adapters.socket_token import read_bearer_token
+
+
+def read_socket_token(auth: object) -> str | None:
+    """Also accept the token in `auth`, because a browser cannot set a WebSocket's headers."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    return token if isinstance(token, str) else read_bearer_token(auth)
+
+
+def build_dev_adapters() -> Adapters:
+    return Adapters(read_socket_token=read_socket_token)
