@@ -1,0 +1,13 @@
+"""Interfaces to everything outside the process, with their production implementations."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, field
+
+from regulars.adapters.clock import Clock, SystemClock
+from regulars.adapters.socket_token import read_bearer_token
+
+
+@dataclass(frozen=True)
+class Adapters:
+    clock: Clock = field(default_factory=SystemClock)
+    read_socket_token: Callable[[object], str | None] = read_bearer_token

@@ -1,0 +1,1 @@
+"""Pure product rules, with no database, clock or network."""

@@ -1,0 +1,72 @@
+from enum import StrEnum
+
+
+class Theme(StrEnum):
+    SYSTEM = "system"
+    LIGHT = "light"
+    DARK = "dark"
+
+
+class Role(StrEnum):
+    ADMIN = "admin"
+    MEMBER = "member"
+
+
+class Frequency(StrEnum):
+    WEEKLY = "weekly"
+    BIWEEKLY = "biweekly"
+    MONTHLY = "monthly"
+
+
+class MonthlyMode(StrEnum):
+    """How a monthly series repeats its anchor date."""
+
+    DAY_OF_MONTH = "day_of_month"
+    NTH_WEEKDAY = "nth_weekday"
+    LAST_WEEKDAY = "last_weekday"
+
+
+class Status(StrEnum):
+    SCHEDULED = "scheduled"
+    OPEN = "open"
+    CONFIRMED = "confirmed"
+    CANCELLED = "cancelled"
+    COMPLETED = "completed"
+
+
+class Answer(StrEnum):
+    IN = "in"
+    OUT = "out"
+
+
+class Platform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class NotificationType(StrEnum):
+    """The categories that users and admins switch on and off."""
+
+    RSVP_OPENED = "rsvp_opened"
+    REMINDER = "reminder"
+    SOMEONE_RSVPED = "someone_rsvped"
+    CHAT = "chat"
+    EVENT_STATUS = "event_status"
+
+
+class OutboxKind(StrEnum):
+    """What an outbox event reports."""
+
+    SIGN_IN_LINK = "sign_in_link"
+    VERIFICATION_CODE = "verification_code"
+    RSVP_OPENED = "rsvp_opened"
+    REMINDER = "reminder"
+    MANUAL_REMINDER = "manual_reminder"
+    RSVP_CHANGED = "rsvp_changed"
+    WAITLIST_PROMOTED = "waitlist_promoted"
+    STATUS_CHANGED = "status_changed"
+    OCCURRENCE_CANCELLED = "occurrence_cancelled"
+    OCCURRENCE_RESTORED = "occurrence_restored"
+    OCCURRENCE_EDITED = "occurrence_edited"
+    CHAT_MESSAGE = "chat_message"
+    MESSAGE_REPORTED = "message_reported"

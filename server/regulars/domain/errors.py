@@ -1,0 +1,36 @@
+"""Refusals. Their `message` is shown to the user as it stands."""
+
+
+class RefusalError(Exception):
+    status_code = 409
+
+    def __init__(self, code: str, message: str, field_errors: dict[str, str] | None = None) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.field_errors = field_errors or {}
+
+
+class UnauthenticatedError(RefusalError):
+    status_code = 401
+
+
+class ForbiddenError(RefusalError):
+    status_code = 403
+
+
+class NotFoundError(RefusalError):
+    status_code = 404
+
+    def __init__(
+        self, code: str = "not_found", message: str = "This is no longer available"
+    ) -> None:
+        super().__init__(code, message)
+
+
+class InvalidFieldError(RefusalError):
+    status_code = 422
+
+    def __init__(self, field_name: str, message: str, code: str = "invalid_input") -> None:
+        """`field_name` is the camelCase name of the field in the request."""
+        super().__init__(code, message, {field_name: message})

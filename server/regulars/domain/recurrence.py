@@ -1,0 +1,66 @@
+"""The dates on which a series occurs."""
+
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+
+from dateutil.rrule import MONTHLY, WEEKLY, rrule, weekday
+
+from regulars.domain.enums import Frequency, MonthlyMode
+from regulars.domain.local_time import convert_to_instant, convert_to_local
+
+GENERATION_WINDOW = timedelta(days=56)
+SHORTEST_MONTH_DAYS = 28
+
+
+@dataclass(frozen=True)
+class Schedule:
+    anchor_date: date
+    start_local: time
+    frequency: Frequency
+    time_zone: str
+    monthly_mode: MonthlyMode = MonthlyMode.DAY_OF_MONTH
+    end_date: date | None = None
+
+
+def generate_starts(schedule: Schedule, now: datetime) -> dict[date, datetime]:
+    """Map each recurrence date in the generation window to its start in UTC.
+
+    The window begins at the later of `now` and the first start, and excludes its end.
+    """
+    rule = build_rule(schedule)
+    window_start = max(convert_to_local(now, schedule.time_zone), rule[0])
+    window_end = window_start + GENERATION_WINDOW
+    # The extra day covers a start that a daylight-saving gap moves past `now`.
+    local_starts = rule.between(window_start - timedelta(days=1), window_end)
+    starts = {
+        local_start.date(): convert_to_instant(
+            local_start.date(), schedule.start_local, schedule.time_zone
+        )
+        for local_start in local_starts
+        if local_start.date() <= (schedule.end_date or date.max)
+    }
+    return {recurrence_date: start for recurrence_date, start in starts.items() if start > now}
+
+
+def compute_period(recurrence_date: date, frequency: Frequency) -> tuple[int, int]:
+    """Return the (year, month) or (year, ISO week) that an occurrence occupies."""
+    if frequency is Frequency.MONTHLY:
+        return recurrence_date.year, recurrence_date.month
+    iso_date = recurrence_date.isocalendar()
+    return iso_date.year, iso_date.week
+
+
+def build_rule(schedule: Schedule) -> rrule:
+    anchor = datetime.combine(schedule.anchor_date, schedule.start_local)
+    if schedule.frequency is Frequency.WEEKLY:
+        return rrule(WEEKLY, dtstart=anchor)
+    if schedule.frequency is Frequency.BIWEEKLY:
+        return rrule(WEEKLY, dtstart=anchor, interval=2)
+    if schedule.monthly_mode is MonthlyMode.DAY_OF_MONTH:
+        # The last existing candidate is the anchor day, or the end of a shorter month.
+        candidate_days = range(min(anchor.day, SHORTEST_MONTH_DAYS), anchor.day + 1)
+        return rrule(MONTHLY, dtstart=anchor, bymonthday=candidate_days, bysetpos=-1)
+    # Most months have no fifth weekday, so an anchor on one repeats as the last.
+    is_last = schedule.monthly_mode is MonthlyMode.LAST_WEEKDAY or anchor.day > SHORTEST_MONTH_DAYS
+    ordinal = -1 if is_last else (anchor.day - 1) // 7 + 1
+    return rrule(MONTHLY, dtstart=anchor, byweekday=weekday(anchor.weekday(), ordinal))

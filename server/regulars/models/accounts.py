@@ -1,0 +1,80 @@
+import secrets
+import uuid
+from datetime import datetime
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from regulars.domain.enums import Theme
+from regulars.domain.tier import is_entitlement_active
+from regulars.models.base import Base, UserId, UuidKey
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UuidKey]
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str]
+    password_hash: Mapped[str | None]
+    is_email_verified: Mapped[bool] = mapped_column(default=False)
+    avatar_key: Mapped[str | None]
+    theme: Mapped[Theme] = mapped_column(default=Theme.SYSTEM)
+    premium: Mapped[bool] = mapped_column(default=False)
+    premium_until: Mapped[datetime | None]
+    calendar_token: Mapped[str] = mapped_column(
+        unique=True, default=lambda: secrets.token_urlsafe(32)
+    )
+    created_at: Mapped[datetime]
+
+    def has_premium(self, now: datetime) -> bool:
+        return is_entitlement_active(self.premium, self.premium_until, now)
+
+
+class Session(Base):
+    __tablename__ = "sessions"
+
+    id: Mapped[UuidKey]
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    # True from a sign-in by link until the password is set.
+    can_reset_password: Mapped[bool] = mapped_column(default=False)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class SignInLink(Base):
+    __tablename__ = "sign_in_links"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    email: Mapped[str] = mapped_column(index=True)
+    expires_at: Mapped[datetime]
+
+
+class VerificationCode(Base):
+    __tablename__ = "verification_codes"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
+
+
+class SocketConnection(Base):
+    """An open socket. Another process can reach it only by its id.
+
+    The row has no foreign keys, because it must outlive its user and session until the socket
+    is disconnected.
+    """
+
+    __tablename__ = "socket_connections"
+    __table_args__ = (
+        Index("ix_socket_connections_revoked", "socket_id", postgresql_where=text("is_revoked")),
+    )
+
+    socket_id: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[uuid.UUID] = mapped_column(index=True)
+    session_id: Mapped[uuid.UUID] = mapped_column(index=True)
+    connected_at: Mapped[datetime]
+    is_revoked: Mapped[bool] = mapped_column(default=False)
+    disconnect_attempt_count: Mapped[int] = mapped_column(default=0)

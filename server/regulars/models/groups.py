@@ -1,0 +1,57 @@
+import uuid
+from datetime import datetime
+
+from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Identity, Index, exists, tuple_
+from sqlalchemy.orm import Mapped, mapped_column
+
+from regulars.domain.enums import Role
+from regulars.domain.invite_codes import generate_invite_code
+from regulars.models.base import Base, GroupId, UserId, UuidKey
+
+
+class Group(Base):
+    __tablename__ = "groups"
+
+    id: Mapped[UuidKey]
+    name: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    time_zone: Mapped[str]
+    default_threshold: Mapped[int] = mapped_column(default=0)
+    invite_code: Mapped[str] = mapped_column(unique=True, default=generate_invite_code)
+    created_by: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    created_at: Mapped[datetime]
+
+
+class Membership(Base):
+    __tablename__ = "memberships"
+    __table_args__ = (Index(None, "user_id", "joined_at"),)
+
+    group_id: Mapped[GroupId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    role: Mapped[Role] = mapped_column(default=Role.MEMBER)
+    joined_at: Mapped[datetime]
+    # Orders memberships that have the same joined_at.
+    join_sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    flaky: Mapped[bool] = mapped_column(default=False)
+
+
+class Removal(Base):
+    """The invite code that was current when an admin removed a member."""
+
+    __tablename__ = "removals"
+
+    group_id: Mapped[GroupId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    invite_code: Mapped[str]
+
+
+_other_memberships = Membership.__table__.alias("other_memberships")
+
+# True for the Membership row that stays writable without Premium.
+IS_EARLIEST_MEMBERSHIP: ColumnElement[bool] = ~exists().where(
+    _other_memberships.c.user_id == Membership.user_id,
+    tuple_(_other_memberships.c.joined_at, _other_memberships.c.join_sequence)
+    < tuple_(Membership.joined_at, Membership.join_sequence),
+)

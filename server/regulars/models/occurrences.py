@@ -1,0 +1,121 @@
+import uuid
+from datetime import date, datetime, time
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from regulars.domain.enums import Answer, Frequency, MonthlyMode, Status
+from regulars.domain.limits import MAX_GUESTS
+from regulars.domain.roster import compute_party_size
+from regulars.models.base import Base, GroupId, OccurrenceId, UserId, UuidKey
+
+
+class OccurrenceTemplate:
+    """The columns that an occurrence copies from its series, so that edits keep history."""
+
+    title: Mapped[str]
+    venue_name: Mapped[str]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    duration_min: Mapped[int]
+    rsvp_lead_days: Mapped[int]
+    reminder_lead_hours: Mapped[int]
+    threshold: Mapped[int]
+    capacity: Mapped[int | None]
+
+
+TEMPLATE_FIELDS = tuple(OccurrenceTemplate.__annotations__)
+
+
+class Series(OccurrenceTemplate, Base):
+    __tablename__ = "series"
+
+    id: Mapped[UuidKey]
+    group_id: Mapped[GroupId] = mapped_column(index=True)
+    anchor_date: Mapped[date]
+    start_local: Mapped[time]
+    frequency: Mapped[Frequency]
+    monthly_mode: Mapped[MonthlyMode] = mapped_column(default=MonthlyMode.DAY_OF_MONTH)
+    end_date: Mapped[date | None]
+    active: Mapped[bool] = mapped_column(default=True)
+    # Null when no further occurrence can be generated.
+    generation_due_at: Mapped[datetime | None] = mapped_column(index=True)
+    created_at: Mapped[datetime]
+
+
+class Occurrence(OccurrenceTemplate, Base):
+    __tablename__ = "occurrences"
+    __table_args__ = (
+        UniqueConstraint("series_id", "recurrence_date"),
+        Index(None, "group_id", "ends_at"),
+        Index(None, "rsvp_opens_at", postgresql_where=text("status = 'scheduled'")),
+        Index(None, "ends_at", postgresql_where=text("status IN ('open', 'confirmed')")),
+        Index(None, "reminder_due_at", postgresql_where=text("reminder_due_at IS NOT NULL")),
+    )
+
+    id: Mapped[UuidKey]
+    group_id: Mapped[GroupId]
+    # Both are null for a one-off. recurrence_date never changes, even if the start does.
+    series_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("series.id", ondelete="CASCADE"))
+    recurrence_date: Mapped[date | None]
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    rsvp_opens_at: Mapped[datetime]
+    # Null when there is no reminder, or once it is in the outbox.
+    reminder_due_at: Mapped[datetime | None]
+    manual_reminder_sent_at: Mapped[datetime | None]
+    attendance_saved_at: Mapped[datetime | None]
+    status: Mapped[Status] = mapped_column(default=Status.SCHEDULED)
+    note: Mapped[str] = mapped_column(default="")
+    cancel_reason: Mapped[str] = mapped_column(default="")
+    is_edited_singly: Mapped[bool] = mapped_column(default=False)
+    # Totals of the RSVP rows, maintained under the row lock.
+    roster_count: Mapped[int] = mapped_column(default=0)
+    waitlist_count: Mapped[int] = mapped_column(default=0)
+    # Incremented by every change; orders live updates.
+    version: Mapped[int] = mapped_column(default=1)
+    # Incremented, at revised_at, by edits, cancellation and restoration only.
+    revision: Mapped[int] = mapped_column(default=0)
+    revised_at: Mapped[datetime]
+
+
+class Rsvp(Base):
+    __tablename__ = "rsvps"
+    __table_args__ = (CheckConstraint(f"guests BETWEEN 0 AND {MAX_GUESTS}", name="guests"),)
+
+    occurrence_id: Mapped[OccurrenceId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    answer: Mapped[Answer]
+    guests: Mapped[int] = mapped_column(default=0)
+    note: Mapped[str] = mapped_column(default="")
+    # 1-based; null unless the member answered In and is waiting for a spot.
+    waitlist_position: Mapped[int | None]
+    is_answered_by_admin: Mapped[bool] = mapped_column(default=False)
+    # The most recent client mutation ids, oldest first, to recognise replays.
+    mutation_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    updated_at: Mapped[datetime]
+
+    @property
+    def roster_size(self) -> int:
+        """What this RSVP adds to the roster count."""
+        is_on_roster = self.answer is Answer.IN and self.waitlist_position is None
+        return compute_party_size(self.guests) if is_on_roster else 0
+
+
+class Attendance(Base):
+    __tablename__ = "attendances"
+
+    occurrence_id: Mapped[OccurrenceId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    attended: Mapped[bool]
+
+
+class LocationShare(Base):
+    __tablename__ = "location_shares"
+
+    occurrence_id: Mapped[OccurrenceId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    lat: Mapped[float]
+    lng: Mapped[float]
+    updated_at: Mapped[datetime]

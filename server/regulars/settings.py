@@ -1,0 +1,31 @@
+"""Configuration, read from environment variables."""
+
+from pathlib import Path
+
+from pydantic import Field, field_validator
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    database_url: str
+    database_pool_size: int = 10
+    redis_url: str
+    redis_key_prefix: str = "regulars"
+    secret_key: str = Field(min_length=32, repr=False)
+    public_url: str
+    media_directory: Path = Path("var/media")
+    poll_interval_seconds: float = 5
+    bcrypt_rounds: int = 12
+
+    mail_server: str = "localhost"
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_use_ssl: bool = False
+    mail_username: str | None = None
+    mail_password: str | None = Field(default=None, repr=False)
+    mail_default_sender: str = "Regulars <regulars@localhost>"
+
+    @field_validator("public_url")
+    @classmethod
+    def strip_trailing_slash(cls, public_url: str) -> str:
+        return public_url.rstrip("/")
