@@ -1,0 +1,25 @@
+"""The JSON API."""
+
+from apiflask import APIFlask
+
+from regulars.api import accounts, groups, health, occurrences, series
+from regulars.api.description import configure_description
+from regulars.api.errors import register_error_handlers
+from regulars.api.requests import ApiRequest
+
+API_PREFIX = "/api/v1"
+BLUEPRINTS = [
+    accounts.blueprint,
+    groups.blueprint,
+    occurrences.blueprint,
+    series.blueprint,
+]
+
+
+def register_api(app: APIFlask) -> None:
+    app.request_class = ApiRequest
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint, url_prefix=API_PREFIX)
+    app.register_blueprint(health.blueprint)
+    register_error_handlers(app)
+    configure_description(app)

@@ -1,0 +1,115 @@
+from apiflask import APIBlueprint, EmptySchema
+
+from regulars.api.authentication import auth, get_session, get_user
+from regulars.api.rate_limit_keys import get_email_key, get_user_key
+from regulars.models import Session
+from regulars.rate_limits import (
+    ADDRESS_LIMIT,
+    EMAIL_REQUEST_LIMIT,
+    GUESS_LIMIT,
+    is_refusal,
+    limiter,
+)
+from regulars.schemas.accounts import (
+    LinkRedemptionInput,
+    LinkRedemptionView,
+    PasswordChangeInput,
+    ProfileInput,
+    RegistrationInput,
+    SessionView,
+    SignInInput,
+    SignInLinkInput,
+    UserView,
+    VerificationInput,
+)
+from regulars.services import accounts, email_verification, sign_in_links
+from regulars.services.sessions import revoke_sessions
+from regulars.services.user_views import build_session_view, build_user_view
+
+blueprint = APIBlueprint("accounts", __name__)
+
+
+@blueprint.post("/auth/register")
+@blueprint.input(RegistrationInput)
+@blueprint.output(SessionView, 201)
+@limiter.limit(ADDRESS_LIMIT)
+def register_user(json_data: RegistrationInput) -> SessionView:
+    return build_session_view(accounts.register_user(json_data))
+
+
+@blueprint.post("/auth/sign-in")
+@blueprint.input(SignInInput)
+@blueprint.output(SessionView)
+@limiter.limit(ADDRESS_LIMIT, deduct_when=is_refusal)
+@limiter.limit(GUESS_LIMIT, key_func=get_email_key, deduct_when=is_refusal)
+def sign_in(json_data: SignInInput) -> SessionView:
+    return build_session_view(accounts.sign_in_with_password(json_data))
+
+
+@blueprint.post("/auth/sign-in-links")
+@blueprint.input(SignInLinkInput)
+@blueprint.output(EmptySchema, 204)
+@limiter.limit(ADDRESS_LIMIT)
+@limiter.limit(EMAIL_REQUEST_LIMIT, key_func=get_email_key)
+def request_sign_in_link(json_data: SignInLinkInput) -> str:
+    sign_in_links.request_sign_in_link(json_data.email)
+    return ""
+
+
+@blueprint.post("/auth/sign-in-links/redeem")
+@blueprint.input(LinkRedemptionInput)
+@blueprint.output(LinkRedemptionView)
+def redeem_sign_in_link(json_data: LinkRedemptionInput) -> LinkRedemptionView:
+    return sign_in_links.redeem_sign_in_link(json_data)
+
+
+@blueprint.post("/auth/verification-codes")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+@limiter.limit(EMAIL_REQUEST_LIMIT, key_func=get_user_key)
+def request_verification_code() -> str:
+    email_verification.request_verification_code(get_user())
+    return ""
+
+
+@blueprint.post("/auth/verify-email")
+@blueprint.auth_required(auth)
+@blueprint.input(VerificationInput)
+@blueprint.output(UserView)
+def verify_email(json_data: VerificationInput) -> UserView:
+    email_verification.verify_email(get_user(), json_data.verification_code)
+    return build_user_view(get_session())
+
+
+@blueprint.post("/auth/sign-out")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+def sign_out() -> str:
+    revoke_sessions(Session.id == get_session().id)
+    return ""
+
+
+@blueprint.get("/me")
+@blueprint.auth_required(auth)
+@blueprint.output(UserView)
+def get_profile() -> UserView:
+    return build_user_view(get_session())
+
+
+@blueprint.patch("/me")
+@blueprint.auth_required(auth)
+@blueprint.input(ProfileInput)
+@blueprint.output(UserView)
+def update_profile(json_data: ProfileInput) -> UserView:
+    accounts.update_profile(get_user(), json_data)
+    return build_user_view(get_session())
+
+
+@blueprint.put("/me/password")
+@blueprint.auth_required(auth)
+@blueprint.input(PasswordChangeInput)
+@blueprint.output(UserView)
+@limiter.limit(GUESS_LIMIT, key_func=get_user_key, deduct_when=is_refusal)
+def change_password(json_data: PasswordChangeInput) -> UserView:
+    accounts.change_password(get_session(), json_data)
+    return build_user_view(get_session())

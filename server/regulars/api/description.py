@@ -1,0 +1,54 @@
+"""Adjusts the OpenAPI description that APIFlask derives from the routes."""
+
+import json
+import re
+from typing import Any
+
+from apiflask import APIFlask
+from pydantic.json_schema import models_json_schema
+
+from regulars.schemas.base import ErrorResponse, Schema
+from regulars.schemas.events import GroupEvent, OccurrenceEvent
+
+REFERENCE_PREFIX = "#/components/schemas/"
+# Models that no route names: the error body and the socket payloads.
+EXTRA_MODELS: list[type[Schema]] = [
+    ErrorResponse,
+    GroupEvent,
+    OccurrenceEvent,
+]
+ERROR_RESPONSE = {
+    "description": "A refusal or a failure",
+    "content": {"application/json": {"schema": {"$ref": f"{REFERENCE_PREFIX}ErrorResponse"}}},
+}
+
+
+def configure_description(app: APIFlask) -> None:
+    app.config.update(OPENAPI_VERSION="3.1.0", AUTO_SERVERS=False, AUTO_OPERATION_ID=True)
+    app.spec_processor(process_description)
+
+
+def process_description(generated: object) -> dict[str, Any]:
+    description = flatten_schema_names(generated)
+    schemas = description["components"]["schemas"]
+    del schemas["HTTPError"], schemas["ValidationError"]
+    _, extra_schemas = models_json_schema(
+        [(model, "serialization") for model in EXTRA_MODELS],
+        ref_template=REFERENCE_PREFIX + "{model}",
+    )
+    schemas.update(extra_schemas["$defs"])
+    for path_item in description["paths"].values():
+        for operation in path_item.values():
+            responses = operation["responses"].items()
+            operation["responses"] = {code: body for code, body in responses if code < "400"}
+            operation["responses"]["default"] = ERROR_RESPONSE
+    return description
+
+
+def flatten_schema_names(description: object) -> dict[str, Any]:
+    """Rename `Parent.Child` to `Child`: APIFlask repeats a nested model under each parent."""
+    text = re.sub(rf"(?<={REFERENCE_PREFIX})\w+\.", "", json.dumps(description))
+    flattened: dict[str, Any] = json.loads(text)
+    schemas = flattened["components"]["schemas"].items()
+    flattened["components"]["schemas"] = {name.split(".")[-1]: body for name, body in schemas}
+    return flattened

@@ -1,0 +1,77 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from regulars.api.authentication import auth, get_user
+from regulars.api.rate_limit_keys import get_user_key
+from regulars.rate_limits import GUESS_LIMIT, limiter
+from regulars.schemas.groups import (
+    GroupDetailView,
+    GroupInput,
+    GroupListView,
+    InvitationView,
+    JoinInput,
+)
+from regulars.services import groups, invitations
+from regulars.services.authorization import Permission, authorize_group
+from regulars.services.group_views import build_group_detail, build_group_list
+
+blueprint = APIBlueprint("groups", __name__)
+
+limit_invite_guesses = limiter.shared_limit(
+    GUESS_LIMIT,
+    scope="invite_code",
+    key_func=get_user_key,
+    deduct_when=lambda response: response.status_code == 422,
+)
+
+
+@blueprint.get("/groups")
+@blueprint.auth_required(auth)
+@blueprint.output(GroupListView)
+def list_groups() -> GroupListView:
+    return build_group_list(get_user())
+
+
+@blueprint.post("/groups")
+@blueprint.auth_required(auth)
+@blueprint.input(GroupInput)
+@blueprint.output(GroupDetailView, 201)
+def create_group(json_data: GroupInput) -> GroupDetailView:
+    group = groups.create_group(get_user(), json_data)
+    return build_group_detail(authorize_group(get_user(), group.id, Permission.READ))
+
+
+@blueprint.post("/groups/join")
+@blueprint.auth_required(auth)
+@blueprint.input(JoinInput)
+@blueprint.output(GroupDetailView)
+@limit_invite_guesses
+def join_group(json_data: JoinInput) -> GroupDetailView:
+    group = invitations.join_group(get_user(), json_data.invite_code)
+    return build_group_detail(authorize_group(get_user(), group.id, Permission.READ))
+
+
+@blueprint.get("/invitations/<invite_code>")
+@blueprint.auth_required(auth)
+@blueprint.output(InvitationView)
+@limit_invite_guesses
+def preview_invitation(invite_code: str) -> InvitationView:
+    return invitations.preview_invitation(get_user(), invite_code)
+
+
+@blueprint.get("/groups/<uuid:group_id>")
+@blueprint.auth_required(auth)
+@blueprint.output(GroupDetailView)
+def get_group(group_id: UUID) -> GroupDetailView:
+    return build_group_detail(authorize_group(get_user(), group_id, Permission.READ))
+
+
+@blueprint.put("/groups/<uuid:group_id>")
+@blueprint.auth_required(auth)
+@blueprint.input(GroupInput)
+@blueprint.output(GroupDetailView)
+def edit_group(group_id: UUID, json_data: GroupInput) -> GroupDetailView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
+    groups.edit_group(access, json_data)
+    return build_group_detail(access)

@@ -1,0 +1,128 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from regulars.api.authentication import auth, get_user
+from regulars.context import get_now
+from regulars.schemas.base import PageQuery
+from regulars.schemas.occurrences import (
+    CancellationInput,
+    OccurrenceDetailView,
+    OccurrenceInput,
+    OccurrencePage,
+    OccurrenceQuery,
+    OccurrenceView,
+    OneOffInput,
+)
+from regulars.schemas.rsvps import RsvpInput
+from regulars.services import manual_reminders, occurrences, rsvps
+from regulars.services.authorization import (
+    Permission,
+    authorize_group,
+    authorize_occurrence,
+    list_group_accesses,
+)
+from regulars.services.occurrence_views import (
+    build_occurrence_detail,
+    build_occurrence_view,
+    list_past_occurrences,
+    list_upcoming_occurrences,
+)
+
+blueprint = APIBlueprint("occurrences", __name__)
+
+
+@blueprint.get("/agenda")
+@blueprint.auth_required(auth)
+@blueprint.input(PageQuery, location="query")
+@blueprint.output(OccurrencePage)
+def list_agenda(query_data: PageQuery) -> OccurrencePage:
+    return list_upcoming_occurrences(list_group_accesses(get_user()), query_data.cursor)
+
+
+@blueprint.get("/groups/<uuid:group_id>/occurrences")
+@blueprint.auth_required(auth)
+@blueprint.input(OccurrenceQuery, location="query")
+@blueprint.output(OccurrencePage)
+def list_occurrences(group_id: UUID, query_data: OccurrenceQuery) -> OccurrencePage:
+    access = authorize_group(get_user(), group_id, Permission.READ)
+    if query_data.period == "past":
+        return list_past_occurrences(access, query_data.cursor)
+    return list_upcoming_occurrences([access], query_data.cursor)
+
+
+@blueprint.post("/groups/<uuid:group_id>/occurrences")
+@blueprint.auth_required(auth)
+@blueprint.input(OneOffInput)
+@blueprint.output(OccurrenceView, 201)
+def create_one_off(group_id: UUID, json_data: OneOffInput) -> OccurrenceView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
+    occurrence = occurrences.create_one_off(access, json_data)
+    return build_occurrence_view(access, occurrence, None, get_now())
+
+
+@blueprint.get("/occurrences/<uuid:occurrence_id>")
+@blueprint.auth_required(auth)
+@blueprint.output(OccurrenceDetailView)
+def get_occurrence(occurrence_id: UUID) -> OccurrenceDetailView:
+    return build_occurrence_detail(authorize_occurrence(get_user(), occurrence_id, Permission.READ))
+
+
+@blueprint.put("/occurrences/<uuid:occurrence_id>")
+@blueprint.auth_required(auth)
+@blueprint.input(OccurrenceInput)
+@blueprint.output(OccurrenceDetailView)
+def edit_occurrence(occurrence_id: UUID, json_data: OccurrenceInput) -> OccurrenceDetailView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
+    occurrences.edit_occurrence(access, json_data)
+    return build_occurrence_detail(access)
+
+
+@blueprint.post("/occurrences/<uuid:occurrence_id>/cancel")
+@blueprint.auth_required(auth)
+@blueprint.input(CancellationInput)
+@blueprint.output(OccurrenceDetailView)
+def cancel_occurrence(occurrence_id: UUID, json_data: CancellationInput) -> OccurrenceDetailView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
+    occurrences.cancel_occurrence(access.occurrence, json_data.reason, access.user.id)
+    return build_occurrence_detail(access)
+
+
+@blueprint.post("/occurrences/<uuid:occurrence_id>/restore")
+@blueprint.auth_required(auth)
+@blueprint.output(OccurrenceDetailView)
+def restore_occurrence(occurrence_id: UUID) -> OccurrenceDetailView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
+    occurrences.restore_occurrence(access.occurrence, access.user.id)
+    return build_occurrence_detail(access)
+
+
+@blueprint.post("/occurrences/<uuid:occurrence_id>/manual-reminders")
+@blueprint.auth_required(auth)
+@blueprint.output(OccurrenceDetailView)
+def send_manual_reminder(occurrence_id: UUID) -> OccurrenceDetailView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
+    manual_reminders.send_manual_reminder(access)
+    return build_occurrence_detail(access)
+
+
+@blueprint.put("/occurrences/<uuid:occurrence_id>/rsvp")
+@blueprint.auth_required(auth)
+@blueprint.input(RsvpInput)
+@blueprint.output(OccurrenceView)
+def record_own_rsvp(occurrence_id: UUID, json_data: RsvpInput) -> OccurrenceView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.WRITE, lock=True)
+    rsvp = rsvps.record_own_rsvp(access, json_data)
+    return build_occurrence_view(access, access.occurrence, rsvp, get_now())
+
+
+@blueprint.put("/occurrences/<uuid:occurrence_id>/rsvps/<uuid:user_id>")
+@blueprint.auth_required(auth)
+@blueprint.input(RsvpInput)
+@blueprint.output(OccurrenceDetailView)
+def record_member_rsvp(
+    occurrence_id: UUID, user_id: UUID, json_data: RsvpInput
+) -> OccurrenceDetailView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
+    rsvps.record_member_rsvp(access, user_id, json_data)
+    return build_occurrence_detail(authorize_occurrence(get_user(), occurrence_id, Permission.READ))

@@ -1,0 +1,62 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask import Flask, Response, request
+from flask_migrate import Migrate
+from sqlalchemy import make_url
+
+from regulars.adapters import Adapters
+from regulars.api import register_api
+from regulars.domain.limits import MAX_JSON_BODY_BYTES
+from regulars.models import db
+from regulars.rate_limits import limiter
+from regulars.services.transaction import commit
+from regulars.settings import Settings
+from regulars.sockets import register_sockets
+from regulars.tasks import register_tasks
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
+
+
+def create_app(settings: Settings, adapters: Adapters) -> Flask:
+    app = APIFlask("regulars", spec_path=None, docs_path=None)
+    app.config.update(
+        SECRET_KEY=settings.secret_key,
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
+            drivername="postgresql+psycopg"
+        ),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
+            # Parameters include tokens and coordinates, which must stay out of logged errors.
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        },
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={
+            "socket_connect_timeout": 1,
+            "socket_timeout": 1,
+            "key_prefix": f"{settings.redis_key_prefix}:limits",
+        },
+    )
+    app.extensions.update(settings=settings, adapters=adapters)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    limiter.init_app(app)
+    register_api(app)
+    register_sockets(app, settings)
+    register_tasks(app, settings)
+    app.after_request(commit_successful_request)
+    return app
+
+
+def commit_successful_request(response: Response) -> Response:
+    """Commit before the response is sent. Any other request is rolled back at teardown."""
+    if request.method not in SAFE_METHODS and response.status_code < 400:
+        commit()
+    return response

@@ -1,0 +1,16 @@
+"""Rate limiting. Counters live in Redis, and in each worker's memory while Redis is down."""
+
+from flask import Response
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+# High enough for 300 people behind one router to sign up, mistype and retry.
+ADDRESS_LIMIT = "1000 per 10 minutes"
+GUESS_LIMIT = "10 per 15 minutes"
+EMAIL_REQUEST_LIMIT = "5 per 15 minutes"
+
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)
+
+
+def is_refusal(response: Response) -> bool:
+    return 400 <= response.status_code < 429

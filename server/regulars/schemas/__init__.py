@@ -1,0 +1,1 @@
+"""Pydantic models of requests, responses and socket payloads."""

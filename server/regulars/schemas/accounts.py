@@ -1,0 +1,67 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from regulars.domain.enums import Theme
+from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.fields import Email, Name, NewPassword, Password, Token
+
+
+class RegistrationInput(InputSchema):
+    email: Email
+    password: NewPassword
+    display_name: Name
+
+
+class SignInInput(InputSchema):
+    email: Email
+    password: Password
+
+
+class SignInLinkInput(InputSchema):
+    email: Email
+
+
+class LinkRedemptionInput(InputSchema):
+    token: Token
+    display_name: Name | None = Field(None, description="Creates the account if there is none.")
+
+
+class VerificationInput(InputSchema):
+    verification_code: Annotated[str, Field(min_length=1, max_length=32)]
+
+
+class PasswordChangeInput(InputSchema):
+    current_password: Password | None = None
+    new_password: NewPassword
+
+
+class ProfileInput(InputSchema):
+    display_name: Name | None = None
+    theme: Theme | None = None
+
+
+class UserView(Schema):
+    id: UUID
+    email: str
+    display_name: str
+    avatar_url: str | None
+    theme: Theme
+    premium: bool
+    premium_until: datetime | None
+    is_email_verified: bool
+    requires_current_password: bool
+
+
+class SessionView(Schema):
+    token: str
+    user: UserView
+
+
+class LinkRedemptionView(Schema):
+    email: str
+    session: SessionView | None = Field(
+        description="Null if the address has no account. Redeem again with a displayName."
+    )

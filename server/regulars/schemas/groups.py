@@ -1,0 +1,66 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from regulars.domain.enums import Role
+from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.fields import Name, Threshold, TimeZone
+from regulars.schemas.occurrences import OccurrenceView
+from regulars.schemas.rsvps import RosterEntry
+from regulars.schemas.series import SeriesView
+
+
+class GroupInput(InputSchema):
+    name: Name
+    description: Annotated[str, Field(max_length=500)] = ""
+    time_zone: TimeZone
+    default_threshold: Threshold = 0
+
+
+class JoinInput(InputSchema):
+    invite_code: Annotated[
+        str, Field(min_length=1, max_length=1000, description="A code or an invitation link.")
+    ]
+
+
+class InvitationView(Schema):
+    group_name: str
+    description: str
+    member_count: int
+    joined_group_id: UUID | None = Field(description="Set if the user is already a member.")
+
+
+class GroupView(Schema):
+    id: UUID
+    name: str
+    description: str
+    time_zone: str
+    default_threshold: int
+    member_count: int
+    role: Role
+    is_read_only: bool
+    invite_code: str | None = Field(description="For admins.")
+    invite_url: str | None = Field(description="For admins.")
+
+
+class GroupCardView(GroupView):
+    next_occurrence: OccurrenceView | None
+
+
+class GroupListView(Schema):
+    items: list[GroupCardView]
+    next_cursor: None
+    open_occurrences: list[OccurrenceView] = Field(
+        description="Those that the user can answer now, answered or not, soonest first."
+    )
+    can_add_group: bool
+
+
+class GroupDetailView(GroupView):
+    occurrences: list[OccurrenceView] = Field(description="The first page of upcoming ones.")
+    next_cursor: str | None
+    next_occurrence_attendees: list[RosterEntry] = Field(
+        description="The first few In members of the first occurrence that is not cancelled."
+    )
+    series: list[SeriesView] = Field(description="The active ones.")

@@ -1,0 +1,110 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, ValidationInfo, field_validator
+
+from regulars.domain.enums import Role, Status
+from regulars.schemas.base import InputSchema, PageQuery, Schema
+from regulars.schemas.fields import Capacity, Latitude, LocalDate, LocalTime, Longitude, Threshold
+from regulars.schemas.local_time import WallClockDateTime
+from regulars.schemas.rsvps import RosterEntry, RsvpView
+
+
+class DetailsInput(InputSchema):
+    """The fields that a series and a single occurrence have in common."""
+
+    title: Annotated[str, Field(min_length=1, max_length=80)]
+    venue_name: Annotated[str, Field(min_length=1, max_length=120)]
+    lat: Latitude | None = None
+    lng: Longitude | None = Field(default=None, validate_default=True)
+    duration_min: Annotated[int, Field(ge=5, le=24 * 60)]
+    threshold: Threshold
+    capacity: Capacity | None = None
+
+    @field_validator("lng")
+    @classmethod
+    def check_pin(cls, lng: float | None, info: ValidationInfo) -> float | None:
+        if "lat" in info.data and (info.data["lat"] is None) != (lng is None):
+            raise ValueError("A pin needs both a latitude and a longitude")
+        return lng
+
+    @field_validator("capacity")
+    @classmethod
+    def check_capacity(cls, capacity: int | None, info: ValidationInfo) -> int | None:
+        if capacity is not None and capacity < info.data.get("threshold", 0):
+            raise ValueError("There must be at least as many spots as people needed")
+        return capacity
+
+
+class LeadTimesInput(InputSchema):
+    rsvp_lead_days: Annotated[int, Field(ge=1, le=14)]
+    reminder_lead_hours: Annotated[int, Field(ge=0, le=14 * 24, description="0 means none.")]
+
+
+class OccurrenceInput(DetailsInput):
+    local_date: LocalDate
+    start_local: LocalTime
+    note: Annotated[str, Field(max_length=500)] = ""
+
+
+class OneOffInput(OccurrenceInput, LeadTimesInput):
+    pass
+
+
+class CancellationInput(InputSchema):
+    reason: Annotated[str, Field(max_length=200)] = ""
+
+
+class OccurrenceQuery(PageQuery):
+    period: Literal["upcoming", "past"] = "upcoming"
+
+
+class OccurrenceView(Schema):
+    id: UUID
+    group_id: UUID
+    group_name: str
+    series_id: UUID | None
+    title: str
+    venue_name: str
+    lat: float | None
+    lng: float | None
+    note: str
+    starts_at: datetime
+    ends_at: datetime
+    rsvp_opens_at: datetime
+    local_starts_at: WallClockDateTime
+    local_ends_at: WallClockDateTime
+    local_rsvp_opens_at: WallClockDateTime
+    utc_offset_min: int
+    time_zone: str
+    duration_min: int
+    status: Status
+    cancel_reason: str
+    threshold: int
+    capacity: int | None
+    roster_count: int
+    remaining_capacity: int | None
+    waitlist_count: int
+    version: int
+    my_rsvp: RsvpView | None
+    can_rsvp: bool
+    is_read_only: bool
+    is_attendance_missing: bool = Field(description="Always false for members.")
+
+
+class OccurrenceDetailView(OccurrenceView):
+    role: Role
+    share_url: str
+    location_opens_at: datetime
+    next_manual_reminder_at: datetime | None = Field(
+        description="For admins, while a manual reminder is too recent to repeat."
+    )
+    roster: list[RosterEntry] = Field(
+        description="The In, waitlist, Out and no-reply lists: replies in order, then by name."
+    )
+
+
+class OccurrencePage(Schema):
+    items: list[OccurrenceView]
+    next_cursor: str | None

@@ -1,0 +1,57 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from regulars.domain.enums import Answer
+from regulars.domain.limits import MAX_GUESTS
+from regulars.schemas.base import InputSchema, Schema
+
+MAX_MUTATION_IDS = 20
+MAX_QUEUE_AGE_MS = 10 * 365 * 24 * 3600 * 1000
+
+MutationId = Annotated[str, Field(pattern=r"^[!-~]{1,64}$")]
+
+
+class RsvpInput(InputSchema):
+    answer: Answer
+    guests: Annotated[int, Field(ge=0, le=MAX_GUESTS)] | None = Field(
+        default=None, description="If omitted, In keeps the existing guests."
+    )
+    note: Annotated[str, Field(max_length=140)] | None = Field(
+        default=None, description="If omitted, the note is kept unless the answer changes."
+    )
+    client_mutation_id: MutationId | None = None
+    replaced_mutation_ids: list[MutationId] = Field(
+        default_factory=list,
+        max_length=MAX_MUTATION_IDS,
+        description="Earlier answers of this device that were unacknowledged at this tap. "
+        "This answer wins over them, in whichever order they arrive.",
+    )
+    queue_age_ms: int = Field(
+        default=0, ge=0, le=MAX_QUEUE_AGE_MS, description="The time since the tap."
+    )
+
+
+class RsvpView(Schema):
+    answer: Answer
+    guests: int
+    note: str
+    waitlist_position: int | None
+    is_answered_by_admin: bool
+    updated_at: datetime
+
+
+class RosterEntry(Schema):
+    """A member and their RSVP. `answer` is null for no reply."""
+
+    user_id: UUID
+    display_name: str
+    avatar_url: str | None
+    answer: Answer | None
+    guests: int
+    note: str
+    waitlist_position: int | None
+    is_answered_by_admin: bool
+    updated_at: datetime | None

@@ -1,0 +1,91 @@
+"""Registration, password sign-in and the profile."""
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from regulars.context import get_now
+from regulars.domain.errors import InvalidFieldError, NotFoundError, UnauthenticatedError
+from regulars.models import Membership, Session, User, db
+from regulars.schemas.accounts import (
+    PasswordChangeInput,
+    ProfileInput,
+    RegistrationInput,
+    SignInInput,
+)
+from regulars.services.email_verification import request_verification_code
+from regulars.services.passwords import hash_password, is_password_correct
+from regulars.services.realtime import emit_group_changed
+from regulars.services.sessions import create_session, revoke_sessions
+
+
+def find_user(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email == email))
+
+
+def create_user(email: str, display_name: str, password_hash: str | None) -> User:
+    user = db.session.scalar(
+        insert(User)
+        .values(
+            email=email,
+            display_name=display_name,
+            password_hash=password_hash,
+            created_at=get_now(),
+        )
+        .on_conflict_do_nothing(index_elements=[User.email])
+        .returning(User)
+    )
+    if user is None:
+        raise InvalidFieldError(
+            "email", "This email already has an account. Sign in instead.", "email_taken"
+        )
+    return user
+
+
+def register_user(registration: RegistrationInput) -> Session:
+    password_hash = hash_password(registration.password)
+    user = create_user(registration.email, registration.display_name, password_hash)
+    request_verification_code(user)
+    return create_session(user)
+
+
+def sign_in_with_password(credentials: SignInInput) -> Session:
+    user = find_user(credentials.email)
+    if user is None:
+        raise NotFoundError("unknown_user", "No account uses this email yet")
+    # Returns the connection to the pool for the duration of the slow hash.
+    db.session.close()
+    is_correct = is_password_correct(user, credentials.password)
+    # A password change that committed during the hash must not be followed by a new session.
+    unchanged_user = db.session.scalar(
+        select(User)
+        .where(User.id == user.id, User.password_hash == user.password_hash)
+        .with_for_update(read=True)
+    )
+    if not is_correct or unchanged_user is None:
+        message = "That password isn’t right. Try again, or get a sign-in link."
+        raise UnauthenticatedError("wrong_password", message, {"password": message})
+    return create_session(unchanged_user)
+
+
+def change_password(session: Session, change: PasswordChangeInput) -> None:
+    """Set the password, and end the user's other sessions."""
+    user = session.user
+    if not (session.can_reset_password or is_password_correct(user, change.current_password or "")):
+        raise InvalidFieldError("currentPassword", "That password isn’t right", "wrong_password")
+    user.password_hash = hash_password(change.new_password)
+    session.can_reset_password = False
+    revoke_sessions((Session.user_id == user.id) & (Session.id != session.id))
+
+
+def update_profile(user: User, profile: ProfileInput) -> None:
+    if profile.theme is not None:
+        user.theme = profile.theme
+    if profile.display_name is not None:
+        user.display_name = profile.display_name
+        announce_profile_change(user)
+
+
+def announce_profile_change(user: User) -> None:
+    group_ids = select(Membership.group_id).where(Membership.user_id == user.id)
+    for group_id in db.session.scalars(group_ids):
+        emit_group_changed(group_id)

@@ -1,0 +1,156 @@
+"""Loads an object and checks the user's access to it, in one step.
+
+A non-member gets the same 404 as for a missing row. Rows are locked in the order user, group,
+occurrence (by id). Access is read after the lock, so that it reflects a concurrent removal.
+"""
+
+from dataclasses import dataclass
+from enum import Flag, auto
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from regulars.context import get_now
+from regulars.domain.enums import Role
+from regulars.domain.errors import ForbiddenError, NotFoundError
+from regulars.domain.tier import is_membership_read_only
+from regulars.models import (
+    IS_EARLIEST_MEMBERSHIP,
+    Group,
+    Membership,
+    Occurrence,
+    Rsvp,
+    Series,
+    User,
+    db,
+)
+
+
+class Permission(Flag):
+    READ = 0
+    WRITE = auto()
+    ADMIN_READ = auto()
+    ADMIN_WRITE = WRITE | ADMIN_READ
+
+
+@dataclass(frozen=True)
+class GroupAccess:
+    user: User
+    group: Group
+    role: Role
+    is_read_only: bool
+
+    @property
+    def is_admin(self) -> bool:
+        return self.role is Role.ADMIN
+
+
+@dataclass(frozen=True)
+class OccurrenceAccess(GroupAccess):
+    occurrence: Occurrence
+    rsvp: Rsvp | None
+
+
+@dataclass(frozen=True)
+class SeriesAccess(GroupAccess):
+    series: Series
+
+
+SELECT_GROUPS = (
+    select(Group, Membership.role, IS_EARLIEST_MEMBERSHIP)
+    .join(Membership, Membership.group_id == Group.id)
+    .where(Membership.user_id == bindparam("user_id"))
+)
+SELECT_GROUP = SELECT_GROUPS.where(Group.id == bindparam("group_id"))
+SELECT_OCCURRENCE = (
+    SELECT_GROUPS.add_columns(Occurrence, Rsvp)
+    .join(Occurrence, Occurrence.group_id == Group.id)
+    .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == Membership.user_id))
+    .where(Occurrence.id == bindparam("occurrence_id"))
+)
+# key_share=True means FOR NO KEY UPDATE, which does not block inserts that reference the row.
+LOCK_GROUP = (
+    select(Group.id).where(Group.id == bindparam("group_id")).with_for_update(key_share=True)
+)
+LOCK_OCCURRENCE = (
+    select(Occurrence.id)
+    .where(Occurrence.id == bindparam("occurrence_id"))
+    .with_for_update(key_share=True)
+)
+
+
+def list_group_accesses(user: User) -> list[GroupAccess]:
+    """Return the user's groups in the order of joining."""
+    rows = db.session.execute(
+        SELECT_GROUPS.order_by(Membership.joined_at, Membership.join_sequence), {"user_id": user.id}
+    )
+    return [
+        GroupAccess(user, group, role, is_read_only(user, is_earliest))
+        for group, role, is_earliest in rows
+    ]
+
+
+def authorize_group(
+    user: User, group_id: UUID, permission: Permission, *, lock: bool = False
+) -> GroupAccess:
+    if lock:
+        db.session.execute(LOCK_GROUP, {"group_id": group_id})
+    row = db.session.execute(SELECT_GROUP, {"user_id": user.id, "group_id": group_id}).first()
+    if row is None:
+        raise NotFoundError
+    group, role, is_earliest = row
+    access = GroupAccess(user, group, role, is_read_only(user, is_earliest))
+    check_permission(access, permission)
+    return access
+
+
+def authorize_occurrence(
+    user: User, occurrence_id: UUID, permission: Permission, *, lock: bool = False
+) -> OccurrenceAccess:
+    if lock:
+        db.session.execute(LOCK_OCCURRENCE, {"occurrence_id": occurrence_id})
+    row = db.session.execute(
+        SELECT_OCCURRENCE, {"user_id": user.id, "occurrence_id": occurrence_id}
+    ).first()
+    if row is None:
+        raise NotFoundError
+    group, role, is_earliest, occurrence, rsvp = row
+    access = OccurrenceAccess(user, group, role, is_read_only(user, is_earliest), occurrence, rsvp)
+    check_permission(access, permission)
+    return access
+
+
+def authorize_series(
+    user: User, series_id: UUID, permission: Permission, *, lock: bool = False
+) -> SeriesAccess:
+    """`lock` locks the group, which serializes all changes to its series."""
+    group_id = db.session.scalar(select(Series.group_id).where(Series.id == series_id))
+    if group_id is None:
+        raise NotFoundError
+    access = authorize_group(user, group_id, permission, lock=lock)
+    series = db.session.get_one(Series, series_id)
+    return SeriesAccess(user, access.group, access.role, access.is_read_only, series)
+
+
+def load_member(access: GroupAccess, user_id: UUID) -> tuple[User, Membership]:
+    """Return another member of the group that `access` grants."""
+    row = db.session.execute(
+        select(User, Membership)
+        .join(Membership, Membership.user_id == User.id)
+        .where(Membership.group_id == access.group.id, User.id == user_id)
+    ).first()
+    if row is None:
+        raise NotFoundError(message="This person is no longer in the group")
+    user, membership = row
+    return user, membership
+
+
+def check_permission(access: GroupAccess, permission: Permission) -> None:
+    if Permission.ADMIN_READ in permission and not access.is_admin:
+        raise ForbiddenError("admin_required", "Only admins can do this")
+    if Permission.WRITE in permission and access.is_read_only:
+        raise ForbiddenError("read_only", "This group is read-only until you renew Premium")
+
+
+def is_read_only(user: User, is_earliest_membership: bool) -> bool:
+    return is_membership_read_only(user.has_premium(get_now()), is_earliest_membership)

@@ -1,0 +1,59 @@
+"""Verification of an address by a 6-digit code."""
+
+import hmac
+import secrets
+from datetime import timedelta
+from uuid import uuid4
+
+from regulars.context import get_now
+from regulars.domain.enums import OutboxKind
+from regulars.domain.errors import InvalidFieldError
+from regulars.models import User, VerificationCode, db
+from regulars.services.outbox import enqueue_event
+from regulars.services.tokens import hash_token
+from regulars.services.transaction import commit
+
+CODE_DIGITS = 6
+CODE_LIFETIME = timedelta(minutes=15)
+MAX_ATTEMPTS = 5
+
+
+def request_verification_code(user: User) -> None:
+    if not user.is_email_verified:
+        enqueue_event(OutboxKind.VERIFICATION_CODE, str(uuid4()), payload={"user_id": str(user.id)})
+
+
+def create_verification_code(user: User) -> str:
+    """Replace the user's code. Called at send time, so that the outbox never holds one."""
+    code = str(secrets.randbelow(10**CODE_DIGITS)).zfill(CODE_DIGITS)
+    db.session.merge(
+        VerificationCode(
+            user_id=user.id,
+            code_hash=hash_token(code),
+            attempt_count=0,
+            expires_at=get_now() + CODE_LIFETIME,
+        )
+    )
+    return code
+
+
+def verify_email(user: User, typed_code: str) -> None:
+    if user.is_email_verified:
+        return
+    stored_code = db.session.get(VerificationCode, user.id, with_for_update=True)
+    if (
+        stored_code is None
+        or stored_code.expires_at <= get_now()
+        or stored_code.attempt_count >= MAX_ATTEMPTS
+    ):
+        raise InvalidFieldError(
+            "verificationCode", "This code has expired. Send a new one.", "code_expired"
+        )
+    digits = "".join(str(int(character)) for character in typed_code if character.isdecimal())
+    if not hmac.compare_digest(stored_code.code_hash, hash_token(digits)):
+        stored_code.attempt_count += 1
+        # The refusal would otherwise roll the attempt back.
+        commit()
+        raise InvalidFieldError("verificationCode", "That code isn’t right", "wrong_code")
+    user.is_email_verified = True
+    db.session.delete(stored_code)

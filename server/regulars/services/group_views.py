@@ -1,0 +1,77 @@
+"""Groups as one user sees them."""
+
+from sqlalchemy import func, select
+
+from regulars.context import build_public_url, get_now
+from regulars.domain.enums import Status
+from regulars.domain.tier import can_add_group
+from regulars.models import Membership, Series, User, db
+from regulars.schemas.groups import GroupCardView, GroupDetailView, GroupListView, GroupView
+from regulars.schemas.series import SeriesView
+from regulars.services.authorization import GroupAccess, list_group_accesses
+from regulars.services.memberships import count_members
+from regulars.services.occurrence_views import (
+    get_next_occurrences,
+    list_open_occurrences,
+    list_upcoming_occurrences,
+)
+from regulars.services.roster_views import list_first_attendees
+
+
+def build_group_view(access: GroupAccess, member_count: int) -> GroupView:
+    group = access.group
+    return GroupView(
+        id=group.id,
+        name=group.name,
+        description=group.description,
+        time_zone=group.time_zone,
+        default_threshold=group.default_threshold,
+        member_count=member_count,
+        role=access.role,
+        is_read_only=access.is_read_only,
+        invite_code=group.invite_code if access.is_admin else None,
+        invite_url=build_public_url(f"/join/{group.invite_code}") if access.is_admin else None,
+    )
+
+
+def build_group_list(user: User) -> GroupListView:
+    accesses = list_group_accesses(user)
+    count_rows = db.session.execute(
+        select(Membership.group_id, func.count())
+        .where(Membership.group_id.in_([access.group.id for access in accesses]))
+        .group_by(Membership.group_id)
+    )
+    member_counts = dict(count_rows.all())
+    next_occurrences = get_next_occurrences(accesses)
+    return GroupListView(
+        items=[
+            GroupCardView(
+                **dict(build_group_view(access, member_counts.get(access.group.id, 0))),
+                next_occurrence=next_occurrences.get(access.group.id),
+            )
+            for access in accesses
+        ],
+        next_cursor=None,
+        open_occurrences=list_open_occurrences(accesses),
+        can_add_group=can_add_group(user.has_premium(get_now()), len(accesses)),
+    )
+
+
+def build_group_detail(access: GroupAccess) -> GroupDetailView:
+    group_id = access.group.id
+    page = list_upcoming_occurrences([access])
+    next_occurrence = next(
+        (view for view in page.items if view.status is not Status.CANCELLED), None
+    )
+    active_series = db.session.scalars(
+        select(Series).where(Series.group_id == group_id, Series.active).order_by(Series.created_at)
+    )
+    return GroupDetailView(
+        **dict(build_group_view(access, count_members(group_id))),
+        occurrences=page.items,
+        next_cursor=page.next_cursor,
+        next_occurrence_attendees=list_first_attendees(next_occurrence.id)
+        if next_occurrence
+        else [],
+        series=[SeriesView.model_validate(series) for series in active_series],
+    )

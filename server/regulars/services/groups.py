@@ -1,0 +1,37 @@
+"""Creating and editing a group."""
+
+from sqlalchemy import select
+
+from regulars.context import get_now
+from regulars.domain.enums import Role
+from regulars.models import Group, Series, User, db
+from regulars.schemas.groups import GroupInput
+from regulars.services.authorization import GroupAccess
+from regulars.services.generation import regenerate_series
+from regulars.services.memberships import add_membership, check_group_limit, lock_user
+from regulars.services.occurrence_locks import lock_upcoming_occurrences
+from regulars.services.realtime import emit_group_changed
+
+
+def create_group(user: User, group_input: GroupInput) -> Group:
+    lock_user(user)
+    check_group_limit(user)
+    group = Group(**group_input.model_dump(), created_by=user.id, created_at=get_now())
+    db.session.add(group)
+    db.session.flush()
+    add_membership(user, group, Role.ADMIN)
+    return group
+
+
+def edit_group(access: GroupAccess, group_input: GroupInput) -> None:
+    """A new time zone counts as an edit of every active series."""
+    group = access.group
+    has_new_time_zone = group_input.time_zone != group.time_zone
+    for name, value in group_input:
+        setattr(group, name, value)
+    if has_new_time_zone:
+        lock_upcoming_occurrences(group.id)
+        active_series = select(Series).where(Series.group_id == group.id, Series.active)
+        for series in db.session.scalars(active_series).all():
+            regenerate_series(series, group.time_zone, access.user.id)
+    emit_group_changed(group.id)

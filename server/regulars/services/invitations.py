@@ -1,0 +1,62 @@
+"""Joining a group by its invite code."""
+
+from sqlalchemy import select
+
+from regulars.domain.enums import Role
+from regulars.domain.errors import ForbiddenError, InvalidFieldError, RefusalError
+from regulars.domain.invite_codes import parse_invite_code
+from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
+from regulars.models import Group, Membership, Removal, User, db
+from regulars.schemas.groups import InvitationView
+from regulars.services.memberships import (
+    add_membership,
+    check_group_limit,
+    count_members,
+    lock_user,
+)
+
+
+def find_invited_group(invite_text: str, *, lock: bool = False) -> Group:
+    statement = select(Group).where(Group.invite_code == parse_invite_code(invite_text))
+    group = db.session.scalar(statement.with_for_update(key_share=True) if lock else statement)
+    if group is None:
+        raise InvalidFieldError(
+            "inviteCode",
+            "No group has this code. Check it with your organiser.",
+            "unknown_invite_code",
+        )
+    return group
+
+
+def preview_invitation(user: User, invite_text: str) -> InvitationView:
+    group = find_invited_group(invite_text)
+    return InvitationView(
+        group_name=group.name,
+        description=group.description,
+        member_count=count_members(group.id),
+        joined_group_id=group.id if is_member(user, group) else None,
+    )
+
+
+def join_group(user: User, invite_text: str) -> Group:
+    """Joining a group that the user is already in changes nothing."""
+    lock_user(user)
+    group = find_invited_group(invite_text, lock=True)
+    if is_member(user, group):
+        return group
+    removal = db.session.get(Removal, (group.id, user.id))
+    if removal is not None and removal.invite_code == group.invite_code:
+        raise ForbiddenError(
+            "removed_from_group", "You were removed from this group. Ask an admin for a new code."
+        )
+    if count_members(group.id) >= MAX_MEMBERS_PER_GROUP:
+        raise RefusalError(
+            "limit_reached", f"This group has reached its {MAX_MEMBERS_PER_GROUP:,} members"
+        )
+    check_group_limit(user)
+    add_membership(user, group, Role.MEMBER)
+    return group
+
+
+def is_member(user: User, group: Group) -> bool:
+    return db.session.get(Membership, (group.id, user.id)) is not None

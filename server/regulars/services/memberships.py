@@ -1,0 +1,80 @@
+"""Starting and ending a membership."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, func, select
+
+from regulars.context import get_now
+from regulars.domain.enums import Role
+from regulars.domain.errors import ForbiddenError
+from regulars.domain.status import is_in_location_window
+from regulars.domain.tier import can_add_group
+from regulars.models import Group, Membership, Rsvp, RsvpLinkToken, SocketConnection, User, db
+from regulars.schemas.events import GroupEvent
+from regulars.services.location_shares import delete_location_shares
+from regulars.services.occurrence_changes import publish_change
+from regulars.services.occurrence_locks import lock_upcoming_occurrences
+from regulars.services.realtime import (
+    emit_event,
+    emit_group_changed,
+    revoke_sockets,
+    subscribe_user,
+)
+
+
+def lock_user(user: User) -> None:
+    db.session.refresh(user, with_for_update={"key_share": True})
+
+
+def count_members(group_id: UUID) -> int:
+    statement = select(func.count()).where(Membership.group_id == group_id)
+    return db.session.execute(statement).scalar_one()
+
+
+def check_group_limit(user: User) -> None:
+    """The caller holds the lock on `user`."""
+    statement = select(func.count()).where(Membership.user_id == user.id)
+    if not can_add_group(user.has_premium(get_now()), db.session.execute(statement).scalar_one()):
+        raise ForbiddenError(
+            "premium_required", "The free plan includes one group. Get Premium to be in more."
+        )
+
+
+def add_membership(user: User, group: Group, role: Role) -> None:
+    db.session.add(Membership(group_id=group.id, user_id=user.id, role=role, joined_at=get_now()))
+    subscribe_user(user.id, group.id)
+    emit_group_changed(group.id)
+
+
+def end_membership(membership: Membership) -> None:
+    """Delete a membership with its future RSVPs, locations, link tokens and subscriptions.
+
+    The caller holds the lock on the group.
+    """
+    group_id, user_id = membership.group_id, membership.user_id
+    now = get_now()
+    occurrences = lock_upcoming_occurrences(group_id)
+    db.session.delete(membership)
+    emit_event(user_id, "membership.ended", GroupEvent(group_id=group_id))
+    revoke_sockets(SocketConnection.user_id == user_id)
+
+    future_occurrences = {
+        occurrence.id: occurrence for occurrence in occurrences if occurrence.starts_at > now
+    }
+    db.session.execute(
+        delete(RsvpLinkToken).where(
+            RsvpLinkToken.user_id == user_id, RsvpLinkToken.occurrence_id.in_(future_occurrences)
+        )
+    )
+    rsvps = db.session.scalars(
+        select(Rsvp).where(Rsvp.user_id == user_id, Rsvp.occurrence_id.in_(future_occurrences))
+    ).all()
+    for rsvp in rsvps:
+        occurrence = future_occurrences[rsvp.occurrence_id]
+        occurrence.roster_count -= rsvp.roster_size
+        db.session.delete(rsvp)
+        publish_change(occurrence)
+    for occurrence in occurrences:
+        if is_in_location_window(occurrence, now):
+            delete_location_shares(occurrence, user_id)
+    emit_group_changed(group_id)

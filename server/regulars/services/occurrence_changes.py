@@ -1,0 +1,100 @@
+"""What follows from any change to a locked occurrence: waitlist, status, version and events."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from regulars.context import get_now
+from regulars.domain.enums import OutboxKind, Status
+from regulars.domain.roster import compute_remaining_capacity
+from regulars.domain.status import (
+    ANSWERABLE_STATUSES,
+    FINAL_STATUSES,
+    compute_status,
+    is_accepting_rsvps,
+)
+from regulars.models import Occurrence
+from regulars.schemas.events import OccurrenceEvent
+from regulars.schemas.rsvps import RosterEntry
+from regulars.services.location_shares import delete_location_shares
+from regulars.services.outbox import enqueue_event
+from regulars.services.realtime import emit_event
+from regulars.services.waitlist import advance_waitlist
+
+# Lets the worker drop the notification if the status has reverted by then.
+STATUS_NOTIFICATION_DELAY = timedelta(minutes=2)
+
+
+def publish_change(
+    occurrence: Occurrence,
+    *,
+    actor_id: UUID | None = None,
+    entries: Sequence[RosterEntry] = (),
+    previous_status: Status | None = None,
+) -> None:
+    """Complete a change to `occurrence` and announce it.
+
+    `entries` are the roster rows that the caller changed. A caller that assigned the status
+    itself passes `previous_status`.
+    """
+    now = get_now()
+    previous_status = previous_status or occurrence.status
+    occurrence.version += 1
+    entry_by_user_id = {
+        entry.user_id: entry for entry in [*entries, *advance_waitlist(occurrence, now)]
+    }
+    occurrence.status = compute_status(occurrence, now)
+
+    event = build_event(occurrence, list(entry_by_user_id.values()), now)
+    has_new_status = occurrence.status is not previous_status
+    if has_new_status:
+        handle_transition(occurrence, previous_status, actor_id)
+        emit_event(occurrence.group_id, "occurrence.status", event)
+    if entry_by_user_id or not has_new_status:
+        emit_event(occurrence.group_id, "rsvp.changed", event)
+
+
+def handle_transition(
+    occurrence: Occurrence, previous_status: Status, actor_id: UUID | None
+) -> None:
+    status = occurrence.status
+    if status in FINAL_STATUSES:
+        delete_location_shares(occurrence)
+    if previous_status is Status.SCHEDULED and status in ANSWERABLE_STATUSES:
+        enqueue_event(
+            OutboxKind.RSVP_OPENED, occurrence.starts_at.isoformat(), occurrence_id=occurrence.id
+        )
+
+    if status is Status.CANCELLED:
+        kind, delay = OutboxKind.OCCURRENCE_CANCELLED, timedelta()
+    elif previous_status is Status.CANCELLED:
+        kind, delay = OutboxKind.OCCURRENCE_RESTORED, timedelta()
+    elif Status.CONFIRMED in (status, previous_status) and status in ANSWERABLE_STATUSES:
+        kind, delay = OutboxKind.STATUS_CHANGED, STATUS_NOTIFICATION_DELAY
+    else:
+        return
+    enqueue_event(
+        kind,
+        str(occurrence.version),
+        occurrence_id=occurrence.id,
+        actor_id=actor_id,
+        payload={"status": status, "previous_status": previous_status},
+        delay=delay,
+    )
+
+
+def build_event(
+    occurrence: Occurrence, entries: list[RosterEntry], now: datetime
+) -> OccurrenceEvent:
+    return OccurrenceEvent(
+        group_id=occurrence.group_id,
+        occurrence_id=occurrence.id,
+        version=occurrence.version,
+        status=occurrence.status,
+        is_accepting_rsvps=is_accepting_rsvps(occurrence, now),
+        cancel_reason=occurrence.cancel_reason,
+        roster_count=occurrence.roster_count,
+        remaining_capacity=compute_remaining_capacity(occurrence.capacity, occurrence.roster_count),
+        waitlist_count=occurrence.waitlist_count,
+        entries=entries,
+    )

@@ -1,0 +1,160 @@
+"""Occurrences as one user sees them."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, bindparam, select, tuple_
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from regulars.context import build_public_url, get_now
+from regulars.domain.enums import Status
+from regulars.domain.local_time import compute_utc_offset_min, convert_to_local
+from regulars.domain.roster import compute_remaining_capacity
+from regulars.domain.status import LOCATION_LEAD_TIME, compute_status, is_accepting_rsvps
+from regulars.models import Occurrence, Rsvp, db
+from regulars.schemas.occurrences import OccurrenceDetailView, OccurrencePage, OccurrenceView
+from regulars.schemas.rsvps import RsvpView
+from regulars.services.authorization import GroupAccess, OccurrenceAccess
+from regulars.services.manual_reminders import compute_next_manual_reminder_at
+from regulars.services.pagination import decode_cursor, encode_cursor
+from regulars.services.roster_views import list_roster
+
+PAGE_SIZE = 50
+
+SELECT_OCCURRENCES = (
+    select(Occurrence, Rsvp)
+    .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == bindparam("user_id")))
+    .where(Occurrence.group_id.in_(bindparam("group_ids", expanding=True)))
+)
+SELECT_UPCOMING = SELECT_OCCURRENCES.where(Occurrence.ends_at > bindparam("now"))
+SELECT_UPCOMING_PAGE = SELECT_UPCOMING.order_by(Occurrence.starts_at, Occurrence.id).limit(
+    PAGE_SIZE + 1
+)
+SELECT_PAST_PAGE = (
+    SELECT_OCCURRENCES.where(Occurrence.ends_at <= bindparam("now"))
+    .order_by(Occurrence.starts_at.desc(), Occurrence.id.desc())
+    .limit(PAGE_SIZE + 1)
+)
+SELECT_NOT_CANCELLED = SELECT_UPCOMING.where(Occurrence.status != Status.CANCELLED)
+SELECT_NEXT_PER_GROUP = SELECT_NOT_CANCELLED.ext(distinct_on(Occurrence.group_id)).order_by(
+    Occurrence.group_id, Occurrence.starts_at, Occurrence.id
+)
+SELECT_OPEN = (
+    SELECT_NOT_CANCELLED.where(
+        Occurrence.rsvp_opens_at <= bindparam("now"), Occurrence.starts_at > bindparam("now")
+    )
+    .order_by(Occurrence.starts_at, Occurrence.id)
+    .limit(PAGE_SIZE)
+)
+SORT_KEY = tuple_(Occurrence.starts_at, Occurrence.id)
+
+
+def list_upcoming_occurrences(accesses: Sequence[GroupAccess], cursor: str = "") -> OccurrencePage:
+    statement = SELECT_UPCOMING_PAGE
+    if cursor:
+        statement = statement.where(decode_cursor(cursor) < SORT_KEY)
+    return build_page(load_views(statement, accesses))
+
+
+def list_past_occurrences(access: GroupAccess, cursor: str) -> OccurrencePage:
+    statement = SELECT_PAST_PAGE
+    if cursor:
+        statement = statement.where(decode_cursor(cursor) > SORT_KEY)
+    return build_page(load_views(statement, [access]))
+
+
+def get_next_occurrences(accesses: Sequence[GroupAccess]) -> dict[UUID, OccurrenceView]:
+    """Map each group id to its first upcoming occurrence that is not cancelled."""
+    return {view.group_id: view for view in load_views(SELECT_NEXT_PER_GROUP, accesses)}
+
+
+def list_open_occurrences(accesses: Sequence[GroupAccess]) -> list[OccurrenceView]:
+    return load_views(SELECT_OPEN, [access for access in accesses if not access.is_read_only])
+
+
+def build_occurrence_view(
+    access: GroupAccess, occurrence: Occurrence, rsvp: Rsvp | None, now: datetime
+) -> OccurrenceView:
+    time_zone = access.group.time_zone
+    status = compute_status(occurrence, now)
+    return OccurrenceView(
+        id=occurrence.id,
+        group_id=occurrence.group_id,
+        group_name=access.group.name,
+        series_id=occurrence.series_id,
+        title=occurrence.title,
+        venue_name=occurrence.venue_name,
+        lat=occurrence.lat,
+        lng=occurrence.lng,
+        note=occurrence.note,
+        starts_at=occurrence.starts_at,
+        ends_at=occurrence.ends_at,
+        rsvp_opens_at=occurrence.rsvp_opens_at,
+        local_starts_at=convert_to_local(occurrence.starts_at, time_zone),
+        local_ends_at=convert_to_local(occurrence.ends_at, time_zone),
+        local_rsvp_opens_at=convert_to_local(
+            occurrence.rsvp_opens_at.replace(microsecond=0), time_zone
+        ),
+        utc_offset_min=compute_utc_offset_min(occurrence.starts_at, time_zone),
+        time_zone=time_zone,
+        duration_min=occurrence.duration_min,
+        status=status,
+        cancel_reason=occurrence.cancel_reason,
+        threshold=occurrence.threshold,
+        capacity=occurrence.capacity,
+        roster_count=occurrence.roster_count,
+        remaining_capacity=compute_remaining_capacity(occurrence.capacity, occurrence.roster_count),
+        waitlist_count=occurrence.waitlist_count,
+        version=occurrence.version,
+        my_rsvp=RsvpView.model_validate(rsvp) if rsvp else None,
+        can_rsvp=is_accepting_rsvps(occurrence, now) and not access.is_read_only,
+        is_read_only=access.is_read_only,
+        is_attendance_missing=access.is_admin
+        and status is Status.COMPLETED
+        and occurrence.roster_count > 0
+        and occurrence.attendance_saved_at is None,
+    )
+
+
+def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
+    occurrence = access.occurrence
+    now = get_now()
+    return OccurrenceDetailView(
+        **dict(build_occurrence_view(access, occurrence, access.rsvp, now)),
+        role=access.role,
+        share_url=build_public_url(f"/events/{occurrence.id}"),
+        location_opens_at=occurrence.starts_at - LOCATION_LEAD_TIME,
+        next_manual_reminder_at=compute_next_manual_reminder_at(occurrence, now)
+        if access.is_admin
+        else None,
+        roster=list_roster(occurrence),
+    )
+
+
+def load_views(
+    statement: Select[*tuple[Any, ...]], accesses: Sequence[GroupAccess]
+) -> list[OccurrenceView]:
+    if not accesses:
+        return []
+    now = get_now()
+    access_by_group_id = {access.group.id: access for access in accesses}
+    rows = db.session.execute(
+        statement,
+        {"user_id": accesses[0].user.id, "group_ids": list(access_by_group_id), "now": now},
+    )
+    return [
+        build_occurrence_view(access_by_group_id[occurrence.group_id], occurrence, rsvp, now)
+        for occurrence, rsvp in rows
+    ]
+
+
+def build_page(views: list[OccurrenceView]) -> OccurrencePage:
+    """`views` has one more than PAGE_SIZE if a further page exists."""
+    items = views[:PAGE_SIZE]
+    has_more = len(views) > PAGE_SIZE
+    return OccurrencePage(
+        items=items,
+        next_cursor=encode_cursor(items[-1].starts_at, items[-1].id) if has_more else None,
+    )

@@ -1,0 +1,157 @@
+"""Creating, editing, cancelling and restoring single occurrences."""
+
+from collections.abc import Mapping
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from regulars.context import get_now
+from regulars.domain.enums import OutboxKind, Status
+from regulars.domain.errors import InvalidFieldError, RefusalError
+from regulars.domain.limits import MAX_UPCOMING_ONE_OFFS_PER_GROUP
+from regulars.domain.local_time import convert_to_instant, convert_to_local
+from regulars.domain.status import FINAL_STATUSES, compute_reminder_due_at, compute_status
+from regulars.models import Occurrence, db
+from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
+from regulars.services.authorization import GroupAccess, OccurrenceAccess
+from regulars.services.occurrence_changes import publish_change
+from regulars.services.outbox import enqueue_event
+from regulars.services.realtime import emit_group_changed
+
+# A change to one of these is announced to those who are in.
+ANNOUNCED_FIELDS = {"starts_at", "duration_min", "venue_name", "lat", "lng", "threshold", "note"}
+
+
+def add_occurrence(**values: Any) -> Occurrence:
+    """Add a scheduled occurrence; `process_due_occurrences` opens it when that is due."""
+    now = get_now()
+    occurrence = Occurrence(**values, revised_at=now)
+    derive_times(occurrence, now)
+    db.session.add(occurrence)
+    return occurrence
+
+
+def revise_occurrence(
+    occurrence: Occurrence, values: Mapping[str, Any], actor_id: UUID, *, is_retained: bool
+) -> None:
+    """Apply `values` to a locked occurrence. A retained one that is open stays open."""
+    changed_fields = find_changed_fields(occurrence, values)
+    if not changed_fields:
+        return
+    now = get_now()
+    previous_opens_at = occurrence.rsvp_opens_at
+    previous_reminder_due_at = occurrence.reminder_due_at
+    for name in changed_fields:
+        setattr(occurrence, name, values[name])
+    derive_times(occurrence, now)
+    if is_retained and previous_opens_at <= now:
+        occurrence.rsvp_opens_at = min(previous_opens_at, occurrence.rsvp_opens_at)
+    if not changed_fields & {"starts_at", "rsvp_lead_days", "reminder_lead_hours"}:
+        occurrence.reminder_due_at = previous_reminder_due_at
+
+    mark_revised(occurrence, now)
+    publish_change(occurrence, actor_id=actor_id)
+    if changed_fields & ANNOUNCED_FIELDS and occurrence.roster_count > 0:
+        enqueue_event(
+            OutboxKind.OCCURRENCE_EDITED,
+            str(occurrence.version),
+            occurrence_id=occurrence.id,
+            actor_id=actor_id,
+            payload={"changed_fields": sorted(changed_fields & ANNOUNCED_FIELDS)},
+        )
+
+
+def find_changed_fields(occurrence: Occurrence, values: Mapping[str, Any]) -> set[str]:
+    return {name for name, value in values.items() if getattr(occurrence, name) != value}
+
+
+def create_one_off(access: GroupAccess, one_off: OneOffInput) -> Occurrence:
+    one_off_count = db.session.execute(
+        select(func.count()).where(
+            Occurrence.group_id == access.group.id,
+            Occurrence.series_id.is_(None),
+            Occurrence.ends_at > get_now(),
+        )
+    ).scalar_one()
+    if one_off_count >= MAX_UPCOMING_ONE_OFFS_PER_GROUP:
+        raise RefusalError(
+            "limit_reached",
+            f"A group can have up to {MAX_UPCOMING_ONE_OFFS_PER_GROUP} upcoming one-off events",
+        )
+    occurrence = add_occurrence(
+        **one_off.model_dump(exclude={"local_date", "start_local"}),
+        group_id=access.group.id,
+        starts_at=compute_future_start(one_off, access.group.time_zone),
+    )
+    db.session.flush()
+    emit_group_changed(access.group.id)
+    return occurrence
+
+
+def edit_occurrence(access: OccurrenceAccess, edit: OccurrenceInput) -> None:
+    occurrence = access.occurrence
+    check_not_closed(occurrence)
+    values = edit.model_dump(exclude={"local_date", "start_local"})
+    local_start = convert_to_local(occurrence.starts_at, access.group.time_zone)
+    if (edit.local_date, edit.start_local) != (local_start.date(), local_start.time()):
+        values["starts_at"] = compute_future_start(edit, access.group.time_zone)
+    if find_changed_fields(occurrence, values):
+        occurrence.is_edited_singly = True
+        revise_occurrence(occurrence, values, access.user.id, is_retained=True)
+        emit_group_changed(access.group.id)
+
+
+def cancel_occurrence(occurrence: Occurrence, reason: str, actor_id: UUID) -> None:
+    if occurrence.status is Status.CANCELLED:
+        return
+    check_not_closed(occurrence)
+    previous_status = occurrence.status
+    occurrence.status = Status.CANCELLED
+    occurrence.cancel_reason = reason
+    mark_revised(occurrence, get_now())
+    publish_change(occurrence, actor_id=actor_id, previous_status=previous_status)
+    emit_group_changed(occurrence.group_id)
+
+
+def restore_occurrence(occurrence: Occurrence, actor_id: UUID) -> None:
+    """Undo a cancellation. The answers were kept, so they decide the status."""
+    if occurrence.status is not Status.CANCELLED:
+        return
+    now = get_now()
+    if now >= occurrence.ends_at:
+        raise RefusalError("event_closed", "This event is already over")
+    occurrence.status = Status.SCHEDULED
+    occurrence.cancel_reason = ""
+    mark_revised(occurrence, now)
+    publish_change(occurrence, actor_id=actor_id, previous_status=Status.CANCELLED)
+    emit_group_changed(occurrence.group_id)
+
+
+def derive_times(occurrence: Occurrence, now: datetime) -> None:
+    starts_at = occurrence.starts_at
+    occurrence.ends_at = starts_at + timedelta(minutes=occurrence.duration_min)
+    occurrence.rsvp_opens_at = starts_at - timedelta(days=occurrence.rsvp_lead_days)
+    occurrence.reminder_due_at = compute_reminder_due_at(
+        starts_at, occurrence.reminder_lead_hours, occurrence.rsvp_opens_at, now
+    )
+
+
+def mark_revised(occurrence: Occurrence, now: datetime) -> None:
+    occurrence.revision += 1
+    occurrence.revised_at = now
+
+
+def compute_future_start(occurrence_input: OccurrenceInput, time_zone: str) -> datetime:
+    starts_at = convert_to_instant(
+        occurrence_input.local_date, occurrence_input.start_local, time_zone
+    )
+    if starts_at <= get_now():
+        raise InvalidFieldError("localDate", "Choose a date and time in the future")
+    return starts_at
+
+
+def check_not_closed(occurrence: Occurrence) -> None:
+    if compute_status(occurrence, get_now()) in FINAL_STATUSES:
+        raise RefusalError("event_closed", "This event is closed")

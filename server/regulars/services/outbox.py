@@ -1,0 +1,36 @@
+"""The writing side of the transactional outbox."""
+
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from regulars.context import get_now
+from regulars.domain.enums import OutboxKind
+from regulars.models import OutboxEvent, db
+
+INSERT_EVENT = insert(OutboxEvent).on_conflict_do_nothing()
+
+
+def enqueue_event(
+    kind: OutboxKind,
+    key: str,
+    *,
+    occurrence_id: UUID | None = None,
+    actor_id: UUID | None = None,
+    payload: dict[str, Any] | None = None,
+    delay: timedelta = timedelta(),
+) -> None:
+    """Store an event, unless one with this `kind`, `occurrence_id` and `key` exists."""
+    db.session.connection().execute(
+        INSERT_EVENT,
+        {
+            "deduplication_key": f"{kind}:{occurrence_id}:{key}",
+            "kind": kind,
+            "occurrence_id": occurrence_id,
+            "actor_id": actor_id,
+            "payload": payload or {},
+            "due_at": get_now() + delay,
+        },
+    )

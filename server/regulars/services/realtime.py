@@ -1,0 +1,94 @@
+"""Socket events and room subscriptions. Everything is sent after the commit."""
+
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from flask import current_app
+from sqlalchemy import ColumnElement, delete, select, update
+
+from regulars.context import get_now
+from regulars.models import Membership, Session, SocketConnection, db
+from regulars.schemas.base import Schema
+from regulars.schemas.events import GroupEvent
+from regulars.services.transaction import run_after_commit
+
+NAMESPACE = "/"
+# A socket that ignores this many attempts belonged to a worker that has exited.
+MAX_DISCONNECT_ATTEMPTS = 20
+
+
+def get_socket_server() -> Any:
+    return current_app.extensions["socketio"].server
+
+
+def emit_event(room_id: UUID, event_name: str, payload: Schema) -> None:
+    """Send an event to the sockets of a group or of a user, by the id of either."""
+    data = payload.model_dump(mode="json")
+    run_after_commit(partial(get_socket_server().emit, event_name, data, to=str(room_id)))
+
+
+def emit_group_changed(group_id: UUID) -> None:
+    """Tell members to refetch the group, after a change that has no event of its own."""
+    emit_event(group_id, "group.changed", GroupEvent(group_id=group_id))
+
+
+def register_socket(socket_id: str, session: Session) -> None:
+    """Record a new socket, and subscribe it to its user and their groups."""
+    db.session.add(
+        SocketConnection(
+            socket_id=socket_id,
+            user_id=session.user_id,
+            session_id=session.id,
+            connected_at=get_now(),
+        )
+    )
+    # The lock makes a concurrent removal wait, so that it finds this socket.
+    group_ids = db.session.scalars(
+        select(Membership.group_id)
+        .where(Membership.user_id == session.user_id)
+        .with_for_update(read=True, key_share=True)
+    )
+    for room_id in [session.user_id, *group_ids]:
+        get_socket_server().enter_room(socket_id, str(room_id), NAMESPACE)
+
+
+def unregister_socket(socket_id: str) -> None:
+    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == socket_id))
+
+
+def subscribe_user(user_id: UUID, group_id: UUID) -> None:
+    """Add the user's open sockets to the room of a group that they just joined."""
+    socket_ids = db.session.scalars(
+        select(SocketConnection.socket_id).where(SocketConnection.user_id == user_id)
+    )
+    for socket_id in socket_ids:
+        run_after_commit(
+            partial(get_socket_server().enter_room, socket_id, str(group_id), NAMESPACE)
+        )
+
+
+def revoke_sockets(condition: ColumnElement[bool]) -> None:
+    """Disconnect the matching sockets. The app reconnects with the access that remains."""
+    socket_ids = db.session.scalars(
+        update(SocketConnection)
+        .where(condition)
+        .values(
+            is_revoked=True,
+            disconnect_attempt_count=SocketConnection.disconnect_attempt_count + 1,
+        )
+        .returning(SocketConnection.socket_id)
+    )
+    for socket_id in socket_ids:
+        run_after_commit(partial(get_socket_server().disconnect, socket_id, NAMESPACE))
+
+
+def retry_socket_revocations() -> None:
+    """Repeat the disconnects that no worker has confirmed by deleting the row."""
+    db.session.execute(
+        delete(SocketConnection).where(
+            SocketConnection.is_revoked,
+            SocketConnection.disconnect_attempt_count >= MAX_DISCONNECT_ATTEMPTS,
+        )
+    )
+    revoke_sockets(SocketConnection.is_revoked.expression)

@@ -1,0 +1,68 @@
+"""The people on an occurrence's lists."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, bindparam, func, select, union
+
+from regulars.domain.enums import Answer
+from regulars.models import Membership, Occurrence, Rsvp, User, db
+from regulars.schemas.rsvps import RosterEntry
+from regulars.services.user_views import build_avatar_url
+
+ATTENDEE_PREVIEW_COUNT = 4
+
+# A former member stays on the lists of the past occurrences that they answered.
+LISTED_USER_IDS = union(
+    select(Membership.user_id).where(Membership.group_id == bindparam("group_id")),
+    select(Rsvp.user_id).where(Rsvp.occurrence_id == bindparam("occurrence_id")),
+)
+SELECT_ENTRIES = (
+    select(
+        User.id.label("user_id"),
+        User.display_name,
+        User.avatar_key,
+        Rsvp.answer,
+        func.coalesce(Rsvp.guests, 0).label("guests"),
+        func.coalesce(Rsvp.note, "").label("note"),
+        Rsvp.waitlist_position,
+        func.coalesce(Rsvp.is_answered_by_admin, False).label("is_answered_by_admin"),
+        Rsvp.updated_at,
+    )
+    .outerjoin(Rsvp, (Rsvp.user_id == User.id) & (Rsvp.occurrence_id == bindparam("occurrence_id")))
+    .order_by(Rsvp.updated_at, func.lower(User.display_name), User.id)
+)
+SELECT_ROSTER = SELECT_ENTRIES.where(User.id.in_(LISTED_USER_IDS))
+SELECT_FIRST_ATTENDEES = SELECT_ENTRIES.where(
+    Rsvp.answer == Answer.IN, Rsvp.waitlist_position.is_(None)
+).limit(ATTENDEE_PREVIEW_COUNT)
+
+
+def list_roster(occurrence: Occurrence) -> list[RosterEntry]:
+    return load_entries(SELECT_ROSTER, occurrence_id=occurrence.id, group_id=occurrence.group_id)
+
+
+def list_first_attendees(occurrence_id: UUID) -> list[RosterEntry]:
+    return load_entries(SELECT_FIRST_ATTENDEES, occurrence_id=occurrence_id)
+
+
+def build_roster_entry(user: User, rsvp: Rsvp) -> RosterEntry:
+    return RosterEntry(
+        user_id=user.id,
+        display_name=user.display_name,
+        avatar_url=build_avatar_url(user.avatar_key),
+        answer=rsvp.answer,
+        guests=rsvp.guests,
+        note=rsvp.note,
+        waitlist_position=rsvp.waitlist_position,
+        is_answered_by_admin=rsvp.is_answered_by_admin,
+        updated_at=rsvp.updated_at,
+    )
+
+
+def load_entries(statement: Select[*tuple[Any, ...]], **parameters: UUID) -> list[RosterEntry]:
+    rows = db.session.execute(statement, parameters).mappings()
+    return [
+        RosterEntry.model_validate({**row, "avatar_url": build_avatar_url(row["avatar_key"])})
+        for row in rows
+    ]

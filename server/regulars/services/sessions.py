@@ -1,0 +1,65 @@
+"""Sessions: a signed token that names a revocable row."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement, bindparam, delete, select
+
+from regulars.context import get_now, get_settings
+from regulars.domain.errors import UnauthenticatedError
+from regulars.models import Session, SocketConnection, User, db
+from regulars.services.realtime import revoke_sockets
+
+SESSION_LIFETIME = timedelta(days=365)
+JWT_ALGORITHM = "HS256"
+
+SELECT_SESSION = select(Session).where(
+    Session.id == bindparam("session_id"), Session.expires_at > bindparam("now")
+)
+
+
+def create_session(user: User, *, can_reset_password: bool = False) -> Session:
+    session = Session(
+        user=user, can_reset_password=can_reset_password, expires_at=get_now() + SESSION_LIFETIME
+    )
+    db.session.add(session)
+    db.session.flush()
+    return session
+
+
+def encode_session_token(session: Session) -> str:
+    claims = {"sub": str(session.user_id), "sid": str(session.id)}
+    return jwt.encode(claims, load_signing_key(), JWT_ALGORITHM)
+
+
+def authenticate_token(token: str | None) -> Session:
+    session_id = decode_session_id(token or "")
+    session = db.session.scalar(SELECT_SESSION, {"session_id": session_id, "now": get_now()})
+    if session is None:
+        raise build_unauthenticated_error()
+    return session
+
+
+def revoke_sessions(condition: ColumnElement[bool]) -> None:
+    """End the matching sessions, with their sockets and device tokens."""
+    session_ids = db.session.scalars(delete(Session).where(condition).returning(Session.id)).all()
+    revoke_sockets(SocketConnection.session_id.in_(session_ids))
+
+
+def decode_session_id(token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token, load_signing_key(), [JWT_ALGORITHM], options={"require": ["sid"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise build_unauthenticated_error() from error
+    return UUID(claims["sid"])
+
+
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key, JWT_ALGORITHM)
+
+
+def build_unauthenticated_error() -> UnauthenticatedError:
+    return UnauthenticatedError("unauthenticated", "Please sign in again")

@@ -1,0 +1,63 @@
+"""Sign-in by a single-use emailed link."""
+
+from datetime import timedelta
+from uuid import uuid4
+
+from sqlalchemy import delete, select
+
+from regulars.context import build_public_url, get_now
+from regulars.domain.enums import OutboxKind
+from regulars.domain.errors import RefusalError
+from regulars.models import RsvpLinkToken, Session, SignInLink, User, VerificationCode, db
+from regulars.schemas.accounts import LinkRedemptionInput, LinkRedemptionView
+from regulars.services.accounts import create_user, find_user
+from regulars.services.outbox import enqueue_event
+from regulars.services.sessions import create_session, revoke_sessions
+from regulars.services.tokens import generate_token, hash_token
+from regulars.services.user_views import build_session_view
+
+LINK_LIFETIME = timedelta(minutes=15)
+
+
+def request_sign_in_link(email: str) -> None:
+    enqueue_event(OutboxKind.SIGN_IN_LINK, str(uuid4()), payload={"email": email})
+
+
+def create_sign_in_url(email: str) -> str:
+    """Create a link. Called at send time, so that the outbox never holds a token."""
+    token = generate_token()
+    db.session.add(
+        SignInLink(token_hash=hash_token(token), email=email, expires_at=get_now() + LINK_LIFETIME)
+    )
+    return build_public_url(f"/sign-in-link/{token}")
+
+
+def redeem_sign_in_link(redemption: LinkRedemptionInput) -> LinkRedemptionView:
+    """Sign in. For an unknown address, the link stays valid until a display name is given."""
+    link = db.session.scalar(
+        select(SignInLink)
+        .where(SignInLink.token_hash == hash_token(redemption.token))
+        .with_for_update()
+    )
+    if link is None or link.expires_at <= get_now():
+        raise RefusalError("link_expired", "This sign-in link has expired or was already used")
+    user = find_user(link.email)
+    if user is None:
+        if redemption.display_name is None:
+            return LinkRedemptionView(email=link.email, session=None)
+        user = create_user(link.email, redemption.display_name, password_hash=None)
+    db.session.delete(link)
+    if not user.is_email_verified:
+        revoke_credentials(user)
+        user.is_email_verified = True
+    session = create_session(user, can_reset_password=True)
+    return LinkRedemptionView(email=user.email, session=build_session_view(session))
+
+
+def revoke_credentials(user: User) -> None:
+    """Lock out whoever registered this address without owning it."""
+    user.password_hash = None
+    user.calendar_token = generate_token()
+    revoke_sessions(Session.user_id == user.id)
+    db.session.execute(delete(RsvpLinkToken).where(RsvpLinkToken.user_id == user.id))
+    db.session.execute(delete(VerificationCode).where(VerificationCode.user_id == user.id))

@@ -1,0 +1,23 @@
+"""Commit first, and only then send."""
+
+from collections.abc import Callable
+
+from regulars.models import db
+
+CALLBACKS_KEY = "after_commit_callbacks"
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+
+
+def commit() -> None:
+    callbacks = db.session.info.pop(CALLBACKS_KEY, [])
+    db.session.commit()
+    for callback in callbacks:
+        callback()
+
+
+def roll_back() -> None:
+    db.session.info.pop(CALLBACKS_KEY, None)
+    db.session.rollback()

@@ -1,0 +1,27 @@
+from regulars.context import build_public_url, get_now
+from regulars.models import Session
+from regulars.schemas.accounts import SessionView, UserView
+from regulars.services.sessions import encode_session_token
+
+
+def build_avatar_url(avatar_key: str | None) -> str | None:
+    return build_public_url(f"/media/avatars/{avatar_key}") if avatar_key else None
+
+
+def build_user_view(session: Session) -> UserView:
+    user = session.user
+    return UserView(
+        id=user.id,
+        email=user.email,
+        display_name=user.display_name,
+        avatar_url=build_avatar_url(user.avatar_key),
+        theme=user.theme,
+        premium=user.has_premium(get_now()),
+        premium_until=user.premium_until,
+        is_email_verified=user.is_email_verified,
+        requires_current_password=not session.can_reset_password,
+    )
+
+
+def build_session_view(session: Session) -> SessionView:
+    return SessionView(token=encode_session_token(session), user=build_user_view(session))

@@ -1,0 +1,29 @@
+from typing import Any, cast
+
+from flask import request
+from flask_socketio import ConnectionRefusedError
+
+from regulars.context import get_adapters
+from regulars.domain.errors import UnauthenticatedError
+from regulars.services.realtime import register_socket, unregister_socket
+from regulars.services.sessions import authenticate_token
+from regulars.services.transaction import commit
+
+
+def get_socket_id() -> str:
+    """Flask-SocketIO adds `sid` to the request."""
+    return cast(str, cast(Any, request).sid)
+
+
+def handle_connect(auth: object = None) -> None:
+    try:
+        session = authenticate_token(get_adapters().read_socket_token(auth))
+    except UnauthenticatedError as error:
+        raise ConnectionRefusedError(error.code) from error
+    register_socket(get_socket_id(), session)
+    commit()
+
+
+def handle_disconnect(reason: str) -> None:
+    unregister_socket(get_socket_id())
+    commit()

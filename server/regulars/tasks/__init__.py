@@ -1,0 +1,43 @@
+"""Celery. Beat only triggers polls of PostgreSQL, so Redis holds nothing that cannot be lost."""
+
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from regulars.settings import Settings
+from regulars.tasks import schedules
+
+GENERATION_POLL_SECONDS = 60
+REVOCATION_RETRY_SECONDS = 5
+
+
+def register_tasks(app: Flask, settings: Settings) -> None:
+    class AppContextTask(Task):  # type: ignore[misc]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    intervals = [
+        (schedules.process_due_occurrences, settings.poll_interval_seconds),
+        (schedules.generate_due_occurrences, GENERATION_POLL_SECONDS),
+        (schedules.retry_socket_revocations, REVOCATION_RETRY_SECONDS),
+    ]
+    celery = Celery(app.name, task_cls=AppContextTask, broker=settings.redis_url)
+    celery.conf.update(
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        worker_prefetch_multiplier=1,
+        # A poll that waited longer than its interval expires: the next one replaces it.
+        beat_schedule={
+            task.name: {
+                "task": task.name,
+                "schedule": seconds,
+                "options": {"expires": max(seconds, 5)},
+            }
+            for task, seconds in intervals
+        },
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery

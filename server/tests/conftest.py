@@ -1,0 +1,196 @@
+"""Fixtures. Each test process has its own database and Redis key prefix."""
+
+import os
+import secrets
+from contextlib import contextmanager
+from threading import Thread
+
+import pytest
+from flask_migrate import upgrade
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import event, select, text
+from werkzeug.serving import make_server
+
+from regulars.adapters import Adapters
+from regulars.app import create_app
+from regulars.domain.enums import Role
+from regulars.models import User, db
+from regulars.rate_limits import limiter
+from regulars.services.sessions import create_session, encode_session_token
+from regulars.settings import Settings
+from tests.support.builders import Builder
+from tests.support.clients import ApiClient, SocketClient
+from tests.support.database import create_temporary_database
+from tests.support.fake_clock import FakeClock
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    with create_temporary_database() as database_url:
+        yield Settings(
+            database_url=database_url,
+            redis_url=os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0"),
+            redis_key_prefix=f"regulars-test-{secrets.token_hex(6)}",
+            secret_key=secrets.token_hex(32),
+            public_url="https://regulars.example",
+            media_directory=tmp_path_factory.mktemp("media"),
+            bcrypt_rounds=4,
+            mail_server="127.0.0.1",
+            mail_use_tls=False,
+        )
+
+
+@pytest.fixture(scope="session")
+def migrated_app(settings):
+    app = create_app(settings, Adapters())
+    with app.app_context():
+        upgrade()
+    return app
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def adapters(clock):
+    """Override this fixture in a module to hand the app further fakes."""
+    return Adapters(clock=clock)
+
+
+@pytest.fixture
+def app(migrated_app, settings, adapters):
+    """The application, with empty tables and rate limits."""
+    migrated_app.extensions.update(settings=settings, adapters=adapters)
+    with migrated_app.app_context():
+        for table in reversed(db.metadata.sorted_tables):
+            db.session.execute(text(f'DELETE FROM "{table.name}"'))
+        db.session.commit()
+        limiter.reset()
+    return migrated_app
+
+
+@pytest.fixture
+def builder(app, clock):
+    return Builder(app, clock)
+
+
+@pytest.fixture
+def load_rows(app):
+    """Return a function that loads the rows of a model that match some conditions."""
+
+    def load_matching_rows(model, *conditions):
+        with app.app_context():
+            return db.session.scalars(select(model).where(*conditions)).all()
+
+    return load_matching_rows
+
+
+@pytest.fixture
+def run_task(app):
+    """Return a function that runs a Celery task in this process."""
+
+    def run_in_app_context(task):
+        with app.app_context():
+            return task.run()
+
+    return run_in_app_context
+
+
+@pytest.fixture
+def record_queries(app):
+    """Return a context manager that yields the list of SQL statements run inside it."""
+    with app.app_context():
+        engine = db.engine
+
+    @contextmanager
+    def record_statements():
+        statements = []
+
+        def append_statement(connection, cursor, statement, *details):
+            statements.append(statement)
+
+        event.listen(engine, "before_cursor_execute", append_statement)
+        try:
+            yield statements
+        finally:
+            event.remove(engine, "before_cursor_execute", append_statement)
+
+    return record_statements
+
+
+@pytest.fixture
+def create_client(app):
+    """Return a function that creates an API client, signed in if it is given a user."""
+
+    def create_user_client(user=None):
+        client = ApiClient(app, app.response_class)
+        if user is not None:
+            with app.app_context():
+                session = create_session(db.session.get_one(User, user.id))
+                db.session.commit()
+                client.token = encode_session_token(session)
+        return client
+
+    return create_user_client
+
+
+@pytest.fixture(scope="session")
+def server_url(migrated_app):
+    server = make_server("127.0.0.1", 0, migrated_app, threaded=True)
+    Thread(target=server.serve_forever, daemon=True).start()
+    yield f"http://127.0.0.1:{server.port}"
+    server.shutdown()
+
+
+@pytest.fixture
+def connect_socket(app, server_url):
+    """Return a function that opens a socket with the session of an API client."""
+    sockets = []
+
+    def connect_client_socket(client):
+        sockets.append(SocketClient(server_url, client.token))
+        return sockets[-1]
+
+    yield connect_client_socket
+    for socket in sockets:
+        socket.client.disconnect()
+
+
+@pytest.fixture
+def group(builder):
+    return builder.create_group()
+
+
+@pytest.fixture
+def admin(builder, group):
+    return builder.create_member(group, Role.ADMIN)
+
+
+@pytest.fixture
+def member(builder, group):
+    return builder.create_member(group)
+
+
+@pytest.fixture
+def anonymous_client(create_client):
+    return create_client()
+
+
+@pytest.fixture
+def admin_client(create_client, admin):
+    return create_client(admin)
+
+
+@pytest.fixture
+def member_client(create_client, member):
+    return create_client(member)
+
+
+@pytest.fixture
+def open_occurrence(builder, group):
+    return builder.create_occurrence(group)

@@ -1,0 +1,54 @@
+"""HTTP and socket clients that act as one user."""
+
+from queue import Queue
+
+import socketio
+from flask.testing import FlaskClient
+
+from regulars.api import API_PREFIX
+
+EVENT_TIMEOUT_SECONDS = 10
+
+
+class ApiClient(FlaskClient):
+    """Prefixes paths with the API's base path, and sends the session token if it has one."""
+
+    token = None
+
+    def open(self, path, **options):
+        if self.token is not None:
+            options["headers"] = {"Authorization": f"Bearer {self.token}"} | options.get(
+                "headers", {}
+            )
+        return super().open(API_PREFIX + path, **options)
+
+
+class SocketClient:
+    """A real WebSocket connection that records its events, and `disconnect` as the last."""
+
+    def __init__(self, server_url, token):
+        self.events = Queue()
+        self.client = socketio.Client(reconnection=False)
+        self.client.on("*", lambda name, payload: self.events.put((name, payload)))
+        self.client.on("disconnect", lambda reason: self.events.put(("disconnect", reason)))
+        self.client.connect(
+            server_url,
+            headers={"Authorization": f"Bearer {token}"},
+            transports=["websocket"],
+            wait_timeout=EVENT_TIMEOUT_SECONDS,
+        )
+
+    def wait_for_event(self, expected_name):
+        """Return the payload of the next event with this name, discarding others."""
+        while True:
+            name, payload = self.events.get(timeout=EVENT_TIMEOUT_SECONDS)
+            if name == expected_name:
+                return payload
+
+
+def put_rsvp(client, occurrence, **body):
+    return client.put(f"/occurrences/{occurrence.id}/rsvp", json=body)
+
+
+def get_error_code(response):
+    return response.json["error"]["code"]
