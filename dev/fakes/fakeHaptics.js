@@ -1,0 +1,4 @@
+export const fakeHaptics = {
+  playImpact: () => {},
+  playSuccess: () => {},
+};

@@ -1,0 +1,12 @@
+export const fakeNetwork = {
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};

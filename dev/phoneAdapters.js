@@ -1,0 +1,2 @@
+// A phone runs the real adapters. An export below the first replaces the adapter of its name.
+export * from '../src/adapters';

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import * as deviceAdapters from './src/adapters';
+import { createApp } from './src/createApp';
+
+registerRootComponent(createApp(deviceAdapters));

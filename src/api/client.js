@@ -1,0 +1,47 @@
+import { create, isAxiosError, isCancel } from 'axios';
+
+import { isDeviceConnected, setServerReachable } from './connectivity';
+import { createApiError, createOfflineError } from './errors';
+import { SERVER_URL } from './serverUrl';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+/** Resolves with the response body, and rejects with an `ApiError`. */
+export const apiClient = create({ baseURL: `${SERVER_URL}/api/v1`, timeout: REQUEST_TIMEOUT_MS });
+
+let credentials = null;
+
+/**
+ * Sets the session of all later requests; `onRejected` runs when the server answers it with 401.
+ * @param {{ token: string, onRejected: () => void } | null} nextCredentials
+ */
+export function setCredentials(nextCredentials) {
+  credentials = nextCredentials;
+}
+
+const getAuthorizationHeader = () => `Bearer ${credentials.token}`;
+
+function prepareRequest(config) {
+  if (!isDeviceConnected()) throw createOfflineError();
+  if (credentials) config.headers.Authorization = getAuthorizationHeader();
+  return config;
+}
+
+function handleResponse(response) {
+  setServerReachable(true);
+  return response.data;
+}
+
+function handleError(error) {
+  if (!isAxiosError(error) || isCancel(error)) throw error;
+  const apiError = createApiError(error);
+  setServerReachable(apiError.status !== null);
+  // A late response to a request of an earlier session must not end the current one.
+  const isCurrentSession =
+    credentials && error.config.headers.Authorization === getAuthorizationHeader();
+  if (apiError.status === 401 && isCurrentSession) credentials.onRejected();
+  throw apiError;
+}
+
+apiClient.interceptors.request.use(prepareRequest);
+apiClient.interceptors.response.use(handleResponse, handleError);

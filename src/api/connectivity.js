@@ -1,0 +1,26 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const state = { isDeviceConnected: true, isServerReachable: true };
+
+function updateState(changes) {
+  Object.assign(state, changes);
+  onlineManager.setOnline(state.isDeviceConnected && state.isServerReachable);
+}
+
+/** A change of network also discards what was known about the server. */
+export function setDeviceConnected(isDeviceConnected) {
+  updateState({ isDeviceConnected, isServerReachable: true });
+}
+
+export function setServerReachable(isServerReachable) {
+  updateState({ isServerReachable });
+}
+
+export const isDeviceConnected = () => state.isDeviceConnected;
+
+const subscribe = (listener) => onlineManager.subscribe(listener);
+const isOffline = () => !onlineManager.isOnline();
+
+/** True without a network, and from a request that got no response until one that does. */
+export const useIsOffline = () => useSyncExternalStore(subscribe, isOffline);

@@ -1,0 +1,51 @@
+import { t } from 'i18next';
+
+/** A failed request. `message` is text for the user; `status` is null without a response. */
+export class ApiError extends Error {
+  constructor({ code, message, fieldErrors, status = null }) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.fieldErrors = fieldErrors ?? {};
+    this.status = status;
+  }
+
+  /** True when the server did not decide on the request, so that a repeat may succeed. */
+  get isTransient() {
+    return this.status === null || this.status >= 500 || [408, 429].includes(this.status);
+  }
+}
+
+export const createOfflineError = () =>
+  new ApiError({ code: 'offline', message: t('shell:errors.offline') });
+
+/** Converts an axios error. A response without our error body came from a proxy, not the server. */
+export function createApiError({ response }) {
+  if (response?.data?.error?.code) {
+    return new ApiError({ ...response.data.error, status: response.status });
+  }
+  if (response?.status === 413) {
+    return new ApiError({ code: 'too_large', message: t('shell:errors.tooLarge'), status: 413 });
+  }
+  return new ApiError({ code: 'unreachable', message: t('shell:errors.unreachable') });
+}
+
+/** Returns text for the user about any thrown value. */
+export const getErrorMessage = (error) =>
+  error instanceof ApiError ? error.message : t('shell:errors.unexpected');
+
+/**
+ * Shows `error` on a react-hook-form `form`: under each field that it names, or else as
+ * `formState.errors.root.server`, which the next submit clears.
+ */
+export function setFormErrors(form, error) {
+  const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(
+    ([name]) => name in form.getValues(),
+  );
+  fieldErrors.forEach(([name, message], index) =>
+    form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 }),
+  );
+  if (fieldErrors.length === 0) {
+    form.setError('root.server', { type: 'server', message: getErrorMessage(error) });
+  }
+}

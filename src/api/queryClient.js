@@ -1,0 +1,45 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { milliseconds } from 'date-fns';
+
+import { version as appVersion } from '../../package.json';
+import { userStorage } from './userStorage';
+
+const CACHE_LIFETIME_MS = milliseconds({ days: 21 });
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      // With `networkMode: 'always'` an offline request fails with a message instead of pausing.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && error.status >= 500,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+// The library's default drops a query from storage as soon as one refetch fails.
+const shouldDehydrateQuery = ({ state, meta }) =>
+  state.data !== undefined &&
+  meta?.persist !== false &&
+  Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS;
+
+/** A query stays out of storage with `meta: { persist: false }`. */
+export function createPersistOptions() {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: userStorage,
+      key: 'queryCache',
+      retry: removeOldestQuery,
+    }),
+    maxAge: CACHE_LIFETIME_MS,
+    buster: appVersion,
+    dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: CACHE_LIFETIME_MS } } },
+  };
+}

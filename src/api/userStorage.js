@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const KEY_PREFIX = 'user:';
+
+/** String storage for data of the signed-in user. The end of the session clears it. */
+export const userStorage = {
+  getItem: (key) => AsyncStorage.getItem(KEY_PREFIX + key),
+  setItem: (key, value) => AsyncStorage.setItem(KEY_PREFIX + key, value),
+  removeItem: (key) => AsyncStorage.removeItem(KEY_PREFIX + key),
+  async clear() {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  },
+};

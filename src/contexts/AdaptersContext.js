@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react';
+
+export const AdaptersContext = createContext(null);
+
+/** Returns the adapters that the entry point passed to `createApp`. */
+export const useAdapters = () => useContext(AdaptersContext);

@@ -1,0 +1,30 @@
+import { focusManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { setDeviceConnected } from '../api/connectivity';
+import { createPersistOptions, createQueryClient } from '../api/queryClient';
+import { useAdapters } from './AdaptersContext';
+
+/** Provides the persisted query cache, and tells it about the network and the foreground. */
+export function QueryProvider({ children }) {
+  const { network } = useAdapters();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
+
+  useEffect(() => network.subscribe(setDeviceConnected), [network]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      focusManager.setFocused(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}
