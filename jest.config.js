@@ -1,3 +1,6 @@
+process.env.EXPO_PUBLIC_API_URL = 'https://regulars.test';
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -13,9 +16,9 @@ const createProject = (platform) => ({
   displayName: platform,
   roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
   testMatch: ['<rootDir>/test/**/*.test.js'],
-  setupFiles: ['<rootDir>/test/support/mockNativeModules.js'],
+  setupFiles: ['<rootDir>/test/support/mock-native-modules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyStylesheet.js' },
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/empty-stylesheet.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',

@@ -2,7 +2,7 @@ import { create, isAxiosError, isCancel } from 'axios';
 
 import { isDeviceConnected, setServerReachable } from './connectivity';
 import { createApiError, createOfflineError } from './errors';
-import { SERVER_URL } from './serverUrl';
+import { SERVER_URL } from './server-url';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { i18n } from '../i18n';
 
 /** A failed request. `message` is text for the user; `status` is null without a response. */
 export class ApiError extends Error {
@@ -17,7 +17,7 @@ export class ApiError extends Error {
 }
 
 export const createOfflineError = () =>
-  new ApiError({ code: 'offline', message: t('shell:errors.offline') });
+  new ApiError({ code: 'offline', message: i18n.t('app:errors.offline') });
 
 /** Converts an axios error. A response without our error body came from a proxy, not the server. */
 export function createApiError({ response }) {
@@ -25,14 +25,14 @@ export function createApiError({ response }) {
     return new ApiError({ ...response.data.error, status: response.status });
   }
   if (response?.status === 413) {
-    return new ApiError({ code: 'too_large', message: t('shell:errors.tooLarge'), status: 413 });
+    return new ApiError({ code: 'too_large', message: i18n.t('app:errors.tooLarge'), status: 413 });
   }
-  return new ApiError({ code: 'unreachable', message: t('shell:errors.unreachable') });
+  return new ApiError({ code: 'unreachable', message: i18n.t('app:errors.unreachable') });
 }
 
 /** Returns text for the user about any thrown value. */
 export const getErrorMessage = (error) =>
-  error instanceof ApiError ? error.message : t('shell:errors.unexpected');
+  error instanceof ApiError ? error.message : i18n.t('app:errors.unexpected');
 
 /**
  * Shows `error` on a react-hook-form `form`: under each field that it names, or else as

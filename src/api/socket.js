@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-import { SERVER_URL } from './serverUrl';
+import { SERVER_URL } from './server-url';
 
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -20,9 +20,9 @@ export function createSocket(authenticationOptions) {
 /**
  * Connects `socket` and keeps it connected until the returned function is called.
  * Socket.IO retries transport failures itself, but neither a refused handshake nor a disconnect
- * by the server. Those call `onRefused` and are retried here, with exponential backoff.
+ * by the server. Those are retried here, with exponential backoff.
  */
-export function maintainConnection(socket, { onConnect, onRefused }) {
+export function maintainConnection(socket, { onConnect, onFailure }) {
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
   let reconnectTimer;
 
@@ -32,8 +32,8 @@ export function maintainConnection(socket, { onConnect, onRefused }) {
   }
 
   function handleFailure() {
+    onFailure();
     if (socket.active) return;
-    onRefused();
     clearTimeout(reconnectTimer);
     reconnectTimer = setTimeout(() => socket.connect(), reconnectDelayMs);
     reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);

@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import account from './en/account.json';
 import agenda from './en/agenda.json';
+import app from './en/app.json';
 import attendance from './en/attendance.json';
 import auth from './en/auth.json';
 import chat from './en/chat.json';
@@ -21,6 +22,7 @@ import shell from './en/shell.json';
 const en = {
   account,
   agenda,
+  app,
   attendance,
   auth,
   chat,

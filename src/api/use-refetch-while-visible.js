@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 
 const REFETCH_INTERVAL_MS = 30_000;
 
@@ -20,17 +20,4 @@ export function useRefetchWhileVisible({ refetch }) {
       return () => clearInterval(timer);
     }, [refetch]),
   );
-}
-
-/** Returns `RefreshControl` props. The spinner shows for a pull only, not for other refetches. */
-export function usePullToRefresh({ refetch }) {
-  const [refreshing, setRefreshing] = useState(false);
-
-  const onRefresh = useCallback(async () => {
-    setRefreshing(true);
-    await refetch();
-    setRefreshing(false);
-  }, [refetch]);
-
-  return { refreshing, onRefresh };
 }

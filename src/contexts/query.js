@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { setDeviceConnected } from '../api/connectivity';
-import { createPersistOptions, createQueryClient } from '../api/queryClient';
-import { useAdapters } from './AdaptersContext';
+import { createPersistOptions, createQueryClient } from '../api/query-client';
+import { useAdapters } from './adapters';
 
 /** Provides the persisted query cache, and tells it about the network and the foreground. */
 export function QueryProvider({ children }) {

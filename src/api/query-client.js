@@ -4,7 +4,7 @@ import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { milliseconds } from 'date-fns';
 
 import { version as appVersion } from '../../package.json';
-import { userStorage } from './userStorage';
+import { userStorage } from './user-storage';
 
 const CACHE_LIFETIME_MS = milliseconds({ days: 21 });
 

@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 
 import { useIsOffline } from '../api/connectivity';
-import { queryKeys } from '../api/queryKeys';
+import { queryKeys } from '../api/query-keys';
 import { createSocket, maintainConnection } from '../api/socket';
-import { useAdapters } from './AdaptersContext';
-import { useSession } from './SessionContext';
+import { useAdapters } from './adapters';
+import { useSession } from './session';
 
 const SocketContext = createContext(null);
 
@@ -25,8 +25,8 @@ export function SocketProvider({ children }) {
     return maintainConnection(socket, {
       // Events sent while the socket was not connected are lost.
       onConnect: () => queryClient.invalidateQueries(),
-      // If the session was revoked, this request gets the 401 that ends it.
-      onRefused: () => queryClient.invalidateQueries({ queryKey: queryKeys.currentUser }),
+      // This request reveals the cause: a revoked session, or an unreachable server.
+      onFailure: () => queryClient.invalidateQueries({ queryKey: queryKeys.currentUser }),
     });
   }, [socket, isOffline, queryClient]);
 

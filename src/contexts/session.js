@@ -3,9 +3,9 @@ import { createContext, useCallback, useContext, useEffect, useMemo, useState } 
 
 import { apiClient, setCredentials } from '../api/client';
 import { useIsOffline } from '../api/connectivity';
-import { queryKeys } from '../api/queryKeys';
-import { userStorage } from '../api/userStorage';
-import { useAdapters } from './AdaptersContext';
+import { queryKeys } from '../api/query-keys';
+import { userStorage } from '../api/user-storage';
+import { useAdapters } from './adapters';
 
 export const SESSION_TOKEN_KEY = 'sessionToken';
 const REACHABILITY_PROBE_INTERVAL_MS = 5_000;

@@ -1,4 +1,4 @@
-// Each native module is replaced with the mock that its own package ships.
+// Native modules and the socket transport, replaced with the mock of their own package if any.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -27,4 +27,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: () => viewport,
     measureItemLayout: () => ({ ...viewport, height: 50 }),
   };
+});
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `regulars://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
+jest.mock('socket.io-client', () => {
+  const { FakeSocket } = require('./fakes/socket');
+  return { io: (url, options) => new FakeSocket(url, options) };
 });

@@ -1,0 +1,55 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useContext, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { OverlayProvider } from '../../components/ui';
+import { QueryProvider } from '../../contexts/query';
+import { RootOverlayContext } from '../../contexts/root-overlay';
+import { SessionProvider, useSession } from '../../contexts/session';
+import { ThemeProvider } from '../../contexts/theme';
+import { useAppFonts } from '../../theme/fonts';
+
+SplashScreen.preventAutoHideAsync();
+
+function RootNavigator() {
+  const RootOverlay = useContext(RootOverlayContext);
+  const { isRestoring, isSignedIn, user } = useSession();
+  const isReady = useAppFonts() && !isRestoring;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+
+  return (
+    <ThemeProvider preference={user?.theme}>
+      <OverlayProvider>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          {/* This group guards itself, because it has to see the link that it turns away. */}
+          <Stack.Screen name="(app)" />
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+        {RootOverlay && <RootOverlay />}
+      </OverlayProvider>
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout() {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryProvider>
+          <SessionProvider>
+            <RootNavigator />
+          </SessionProvider>
+        </QueryProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,48 @@
+import { router, Stack, useIsFocused, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useRef } from 'react';
+
+import { useSession } from '../../contexts/session';
+import { SocketProvider } from '../../contexts/socket';
+import { RsvpQueueProvider } from '../occurrences/rsvp-queue-context';
+import { useLiveUpdates } from '../occurrences/use-live-updates';
+import { savePendingLink, usePendingLink } from './pending-link';
+import { UserLoadingScreen } from './UserLoadingScreen';
+
+/** Mounted once per signed-in user: the place for hooks that work across screens. */
+function SignedInNavigator() {
+  useLiveUpdates();
+  usePendingLink(useIsFocused());
+
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+/** Sends a signed-out user to Sign in, and remembers the link that they came for. */
+function useSignInRedirect(isSignedIn) {
+  const href = useUnstableGlobalHref();
+  const isFocused = useIsFocused();
+  // After a sign-out, `href` is merely the screen that was open.
+  const shouldSaveLinkRef = useRef(!isSignedIn);
+
+  useEffect(() => {
+    if (isSignedIn || !isFocused) return;
+    if (shouldSaveLinkRef.current && href !== '/') savePendingLink(href);
+    shouldSaveLinkRef.current = false;
+    router.dismissTo('/sign-in');
+  }, [isSignedIn, isFocused, href]);
+}
+
+export function SignedInLayout() {
+  const { isSignedIn, user } = useSession();
+  useSignInRedirect(isSignedIn);
+
+  if (!isSignedIn) return null;
+  if (!user) return <UserLoadingScreen />;
+
+  return (
+    <SocketProvider key={user.id}>
+      <RsvpQueueProvider>
+        <SignedInNavigator />
+      </RsvpQueueProvider>
+    </SocketProvider>
+  );
+}

@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+// The link is stored because the system may end the app while its user fetches a sign-in email.
+const STORAGE_KEY = 'pendingLink';
+
+/** Remembers an `href` that was opened while signed out. */
+export const savePendingLink = (href) => AsyncStorage.setItem(STORAGE_KEY, href);
+
+async function openPendingLink() {
+  const href = await AsyncStorage.getItem(STORAGE_KEY);
+  if (!href) return;
+  await AsyncStorage.removeItem(STORAGE_KEY);
+  router.navigate(href);
+}
+
+/** Opens the remembered link, once, as soon as `isEnabled` is true. */
+export function usePendingLink(isEnabled) {
+  useEffect(() => {
+    if (isEnabled) openPendingLink();
+  }, [isEnabled]);
+}

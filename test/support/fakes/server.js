@@ -1,0 +1,76 @@
+import { AxiosError } from 'axios';
+
+import { matchesPath, validateRequest, validateResponse } from '../openapi';
+
+class ErrorResponse {
+  constructor(status, error) {
+    this.status = status;
+    this.body = { error };
+  }
+}
+
+/** A handler result: the server refuses the request. */
+export const buildErrorResponse = (status, code, message, fieldErrors = {}) =>
+  new ErrorResponse(status, { code, message, fieldErrors });
+
+/** A handler result: the request gets no response. */
+export const NETWORK_ERROR = Symbol('NETWORK_ERROR');
+
+/** Answers the app's HTTP requests, and checks both directions against openapi.json. */
+export class FakeServer {
+  handlers = [];
+  requests = [];
+  /** Mismatches with openapi.json. Any of them fails the test. */
+  contractErrors = [];
+
+  /**
+   * Sets the result of `route`, such as 'GET /groups/{id}'. The latest matching handler wins.
+   * `handler` is a result, or a function of the request that returns or resolves with one.
+   */
+  on(route, handler) {
+    this.handlers.unshift({ route, handler });
+  }
+
+  /** Returns the `{ method, path, params, body, headers }` received so far for `route`. */
+  getRequests(route) {
+    return this.requests.filter(({ method, path }) => matchesPath(route, `${method} ${path}`));
+  }
+
+  /** The axios adapter. A request without a handler gets a 404. */
+  handleRequest = async (config) => {
+    const request = {
+      method: config.method.toUpperCase(),
+      path: config.url,
+      params: config.params ?? {},
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      headers: config.headers,
+    };
+    this.requests.push(request);
+    const result = await this.runHandler(request);
+
+    if (result === NETWORK_ERROR) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+    if (result instanceof ErrorResponse) {
+      const response = { status: result.status, data: result.body, config };
+      throw new AxiosError('Request failed', 'ERR_BAD_RESPONSE', config, null, response);
+    }
+    const status = this.checkContract(request, result);
+    return { status, data: JSON.stringify(result), headers: {}, config };
+  };
+
+  runHandler(request) {
+    const route = `${request.method} ${request.path}`;
+    const match = this.handlers.find((candidate) => matchesPath(candidate.route, route));
+    if (!match) return buildErrorResponse(404, 'not_found', `No handler for ${route}`);
+    return typeof match.handler === 'function' ? match.handler(request) : match.handler;
+  }
+
+  checkContract(request, responseBody) {
+    try {
+      validateRequest(request);
+      return validateResponse(request, responseBody);
+    } catch (error) {
+      this.contractErrors.push(error.message);
+      throw error;
+    }
+  }
+}
