@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { i18n } from '../../i18n';
+
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_DISPLAY_NAME_LENGTH = 60;
+const VERIFICATION_CODE_LENGTH = 6;
+
+const getMessage = (key, count) => i18n.t(`auth:validation.${key}`, { count });
+
+// The pattern catches slips only. The server decides, and accepts internationalised addresses.
+const email = z
+  .string()
+  .trim()
+  .min(1, getMessage('emailRequired'))
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, getMessage('emailInvalid'));
+
+const existingPassword = z.string().min(1, getMessage('passwordRequired'));
+
+const newPassword = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, getMessage('passwordTooShort', MIN_PASSWORD_LENGTH));
+
+export const displayNameSchema = z
+  .string()
+  .trim()
+  .min(1, getMessage('displayNameRequired'))
+  .max(MAX_DISPLAY_NAME_LENGTH, getMessage('displayNameTooLong', MAX_DISPLAY_NAME_LENGTH));
+
+export const signInSchema = z.object({ email, password: existingPassword });
+
+export const registrationSchema = z.object({
+  displayName: displayNameSchema,
+  email,
+  password: newPassword,
+});
+
+export const linkRegistrationSchema = z.object({ displayName: displayNameSchema });
+
+export const verificationSchema = z.object({
+  verificationCode: z
+    .string()
+    .overwrite((value) => value.replace(/\D/g, ''))
+    .length(VERIFICATION_CODE_LENGTH, getMessage('verificationCodeInvalid')),
+});
+
+export const passwordChangeSchema = z.object({ currentPassword: existingPassword, newPassword });
+
+export const passwordResetSchema = z.object({ newPassword });
