@@ -8,5 +8,6 @@ export const queryKeys = {
   agenda: ['agenda'],
   group: (groupId) => ['group', groupId],
   groupOccurrences: (groupId, params) => ['group', groupId, 'occurrences', params],
+  occurrences: ['occurrence'],
   occurrence: (occurrenceId) => ['occurrence', occurrenceId],
 };

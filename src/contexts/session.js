@@ -12,7 +12,7 @@ const REACHABILITY_PROBE_INTERVAL_MS = 5_000;
 
 const SessionContext = createContext(null);
 
-/** @returns {Promise<import('../api/schema').components['schemas']['User']>} */
+/** @returns {Promise<import('../api/schema').components['schemas']['UserView']>} */
 const fetchCurrentUser = () => apiClient.get('/me');
 
 export function SessionProvider({ children }) {

@@ -7,9 +7,6 @@ const BASE_PATH = '/api/v1';
 
 const ajv = new Ajv({ strict: false, allErrors: true, validateSchema: false, logger: false });
 addFormats(ajv);
-// The server sends and accepts wall-clock values, which have no UTC offset.
-ajv.addFormat('time', /^\d\d:\d\d(:\d\d)?$/);
-ajv.addFormat('date-time', /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/);
 ajv.addSchema(specification, 'openapi');
 
 function assertMatches(pointerSegments, value, description) {

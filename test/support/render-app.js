@@ -8,7 +8,7 @@ import { apiClient } from '../../src/api/client';
 import { SESSION_TOKEN_KEY } from '../../src/contexts/session';
 import { createApp } from '../../src/create-app';
 import { createTestAdapters } from './adapters';
-import { buildPage, buildUser, NOW, SESSION_TOKEN } from './builders';
+import { buildGroupList, buildPage, buildUser, NOW, SESSION_TOKEN } from './builders';
 import { FakeServer } from './fakes/server';
 import { FakeSocket } from './fakes/socket';
 
@@ -64,7 +64,7 @@ export async function renderApp({
   const adapters = { ...createTestAdapters(), ...adapterOverrides };
   const server = createServer({
     'GET /me': user ?? buildUser(),
-    'GET /groups': buildPage([]),
+    'GET /groups': buildGroupList(),
     'GET /agenda': buildPage([]),
     'POST /auth/sign-out': null,
     ...handlers,

@@ -2,16 +2,33 @@ import { randomUUID } from 'expo-crypto';
 
 const STORAGE_KEY = 'rsvpQueue';
 const STORAGE_FORMAT_VERSION = 1;
+const MAX_REPLACED_MUTATION_IDS = 20;
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /**
  * @typedef {object} QueueEntry
  * @property {string} clientMutationId
+ * @property {string[]} replacedMutationIds Earlier taps, which the server may have received.
  * @property {string} occurrenceId
- * @property {{ answer: 'in' | 'out', guests: number, note?: string | null }} rsvp
+ * @property {{ answer: 'in' | 'out', guests?: number, note?: string }} rsvp
  * @property {number} queuedAt Epoch milliseconds on the device's clock.
  */
+
+/** @returns {QueueEntry} */
+function createEntry(occurrenceId, rsvp, replacedEntry) {
+  const isSameAnswer = replacedEntry?.rsvp.answer === rsvp.answer;
+  const replacedMutationIds = replacedEntry
+    ? [...replacedEntry.replacedMutationIds, replacedEntry.clientMutationId]
+    : [];
+  return {
+    clientMutationId: randomUUID(),
+    replacedMutationIds: replacedMutationIds.slice(-MAX_REPLACED_MUTATION_IDS),
+    occurrenceId,
+    rsvp: isSameAnswer ? { ...replacedEntry.rsvp, ...rsvp } : rsvp,
+    queuedAt: Date.now(),
+  };
+}
 
 /**
  * The user's undelivered RSVPs, at most one per occurrence, sent one at a time in order.
@@ -29,8 +46,8 @@ export class RsvpQueue {
   /** Settles when the stored entries are loaded and every change so far is written. */
   storageTask = Promise.resolve();
 
-  constructor({ storage, sendRsvp, onAccepted, onRefused }) {
-    Object.assign(this, { storage, sendRsvp, onAccepted, onRefused });
+  constructor({ userId, storage, sendRsvp, onAccepted, onRefused }) {
+    Object.assign(this, { userId, storage, sendRsvp, onAccepted, onRefused });
   }
 
   getEntries = () => this.entries;
@@ -52,8 +69,9 @@ export class RsvpQueue {
   }
 
   enqueue(occurrenceId, rsvp) {
-    const entry = { clientMutationId: randomUUID(), occurrenceId, rsvp, queuedAt: Date.now() };
-    this.setEntries([...this.entries.filter((other) => other.occurrenceId !== occurrenceId), entry]);
+    const replacedEntry = this.entries.find((entry) => entry.occurrenceId === occurrenceId);
+    const otherEntries = this.entries.filter((entry) => entry !== replacedEntry);
+    this.setEntries([...otherEntries, createEntry(occurrenceId, rsvp, replacedEntry)]);
     this.flush();
   }
 
@@ -77,15 +95,16 @@ export class RsvpQueue {
 
   /** Returns whether the server accepted or refused `entry`. */
   async sendEntry(entry) {
-    const { clientMutationId, occurrenceId, rsvp, queuedAt } = entry;
+    const { occurrenceId, rsvp, queuedAt, ...mutationIds } = entry;
     const queueAgeMs = Math.max(0, Date.now() - queuedAt);
     let occurrence;
     try {
-      occurrence = await this.sendRsvp(occurrenceId, { ...rsvp, clientMutationId, queueAgeMs });
+      occurrence = await this.sendRsvp(occurrenceId, { ...rsvp, ...mutationIds, queueAgeMs });
     } catch (error) {
-      if (error.isTransient || !this.isRunning) return false;
+      // A 401 ends the session, and the queue with it.
+      if (error.isTransient || error.status === 401 || !this.isRunning) return false;
       this.removeEntry(entry);
-      this.onRefused(error, entry);
+      this.onRefused(error);
       return true;
     }
     if (!this.isRunning) return false;
@@ -94,18 +113,8 @@ export class RsvpQueue {
     return true;
   }
 
-  /**
-   * The server dates an RSVP by its arrival, so latency can date `entry` after a tap that
-   * replaced it in flight. That replacement restarts its age, or it would be refused as older.
-   */
-  removeEntry(entry) {
-    this.setEntries(
-      this.entries
-        .filter((other) => other.clientMutationId !== entry.clientMutationId)
-        .map((other) =>
-          other.occurrenceId === entry.occurrenceId ? { ...other, queuedAt: Date.now() } : other,
-        ),
-    );
+  removeEntry({ clientMutationId }) {
+    this.setEntries(this.entries.filter((entry) => entry.clientMutationId !== clientMutationId));
   }
 
   scheduleRetry() {
@@ -137,7 +146,7 @@ export class RsvpQueue {
 
   async loadEntries() {
     const stored = JSON.parse(await this.storage.getItem(STORAGE_KEY));
-    if (stored?.version !== STORAGE_FORMAT_VERSION) return;
+    if (stored?.version !== STORAGE_FORMAT_VERSION || stored.userId !== this.userId) return;
     const isReplaced = ({ occurrenceId }) =>
       this.entries.some((entry) => entry.occurrenceId === occurrenceId);
     this.setEntries([...stored.entries.filter((entry) => !isReplaced(entry)), ...this.entries]);
@@ -145,7 +154,7 @@ export class RsvpQueue {
 
   async saveEntries() {
     if (!this.isRunning) return;
-    const stored = { version: STORAGE_FORMAT_VERSION, entries: this.entries };
+    const stored = { version: STORAGE_FORMAT_VERSION, userId: this.userId, entries: this.entries };
     await this.storage.setItem(STORAGE_KEY, JSON.stringify(stored));
   }
 }

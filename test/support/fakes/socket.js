@@ -35,6 +35,11 @@ export class FakeSocket {
     this.emitter.emit('disconnect', reason);
   }
 
+  receiveRefusal() {
+    this.connected = this.active = false;
+    this.emitter.emit('connect_error', new Error('Connection refused by the server'));
+  }
+
   /** Delivers a server event, which is lost while the socket is not connected. */
   receive(name, payload) {
     if (this.connected) this.emitter.emit(name, payload);

@@ -13,7 +13,7 @@ export function EmailVerificationCard({ className }) {
 
   return (
     <>
-      {!user.emailVerified && (
+      {!user.isEmailVerified && (
         <ListCard className={className}>
           <ListRow
             icon="mail"

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApiForm } from '../../../api/use-api-form';
+import { FormError } from '../../../components/FormError';
+import { Button, Sheet, showToast, useConfirmDiscard } from '../../../components/ui';
+import { useSession } from '../../../contexts/session';
+import { changePassword } from '../api';
+import { passwordChangeSchema, passwordResetSchema } from '../schemas';
+import { PasswordField } from './PasswordField';
+
+/** Asks for the current password only if the server does: a sign-in by link waives it. */
+export function PasswordChangeSheet({ visible, onClose }) {
+  const { t } = useTranslation('auth');
+  const { user, refreshUser } = useSession();
+  const confirmDiscard = useConfirmDiscard();
+  const { requiresCurrentPassword } = user;
+
+  const form = useApiForm({
+    schema: requiresCurrentPassword ? passwordChangeSchema : passwordResetSchema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    async onSubmit(values) {
+      await changePassword(values);
+      onClose();
+      showToast(t('password.done'), { tone: 'success' });
+      refreshUser();
+    },
+  });
+  const { isDirty } = form.formState;
+
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={requestClose}
+      onClosed={() => form.reset()}
+      title={t(requiresCurrentPassword ? 'password.changeTitle' : 'password.setTitle')}
+      footer={<Button label={t('password.submit')} loading={form.isSubmitting} onPress={form.submit} />}
+    >
+      {requiresCurrentPassword && (
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label={t('fields.currentPassword')}
+          hint={t('password.forgotten')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+      )}
+      <PasswordField
+        isNew
+        control={form.control}
+        name="newPassword"
+        label={t('fields.newPassword')}
+        onSubmitEditing={form.submit}
+      />
+      <FormError control={form.control} />
+    </Sheet>
+  );
+}
