@@ -12,7 +12,7 @@ export const apiClient = create({ baseURL: `${SERVER_URL}/api/v1`, timeout: REQU
 let credentials = null;
 
 /**
- * Sets the session of all later requests; `onRejected` runs when the server answers it with 401.
+ * Sets the session of all later requests; `onRejected` runs when the server no longer accepts it.
  * @param {{ token: string, onRejected: () => void } | null} nextCredentials
  */
 export function setCredentials(nextCredentials) {
@@ -39,7 +39,7 @@ function handleError(error) {
   // A late response to a request of an earlier session must not end the current one.
   const isCurrentSession =
     credentials && error.config.headers.Authorization === getAuthorizationHeader();
-  if (apiError.status === 401 && isCurrentSession) credentials.onRejected();
+  if (apiError.code === 'unauthenticated' && isCurrentSession) credentials.onRejected();
   throw apiError;
 }
 

@@ -40,9 +40,6 @@ export function SessionProvider({ children }) {
     [endSession],
   );
 
-  // A failed read says nothing about the session, so it must not sign the user out.
-  if (restoreError) throw restoreError;
-
   useEffect(() => {
     secureStore.getItem(SESSION_TOKEN_KEY).then(activateToken, setRestoreError);
   }, [secureStore, activateToken]);
@@ -95,6 +92,9 @@ export function SessionProvider({ children }) {
     }),
     [isRestoringCache, token, cachedUser, userError, setUser, refreshUser, startSession, endSession, signOut, signOutCleanups],
   );
+
+  // A failed read says nothing about the session: offer Retry instead of signing the user out.
+  if (restoreError) throw restoreError;
 
   return <SessionContext value={session}>{children}</SessionContext>;
 }

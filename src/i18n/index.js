@@ -17,7 +17,6 @@ import occurrences from './en/occurrences.json';
 import premium from './en/premium.json';
 import series from './en/series.json';
 import settings from './en/settings.json';
-import shell from './en/shell.json';
 
 const en = {
   account,
@@ -36,7 +35,6 @@ const en = {
   premium,
   series,
   settings,
-  shell,
 };
 
 export const i18n = createInstance();

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { act, render } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
@@ -13,7 +14,7 @@ import { FakeServer } from './fakes/server';
 import { FakeSocket } from './fakes/socket';
 
 const APP_DIRECTORY = path.resolve(__dirname, '../../app');
-const STARTUP_TICK_COUNT = 5;
+const SETTLE_TICK_COUNT = 6;
 
 const servers = [];
 
@@ -24,9 +25,14 @@ afterEach(() => {
 /** Advances the fake clock by `durationMs`, and lets the app react. */
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+/** Runs chains such as storage, session, request and navigation, which take a tick per step. */
+export async function settleApp() {
+  for (let tick = 0; tick < SETTLE_TICK_COUNT; tick += 1) await advanceTime(1);
+}
+
 async function runAndSettle(action) {
   await act(async () => action());
-  await advanceTime(0);
+  await settleApp();
 }
 
 function createServer(handlers) {
@@ -41,15 +47,14 @@ async function launchApp({ adapters, route, routeOverrides }) {
   const routeContext = getMockContext({ appDir: APP_DIRECTORY, overrides: routeOverrides });
   const App = createApp(adapters, { routeContext });
   const view = await render(<App location={route} />);
-  // Storage, the session, the user and the screen's data each load in a tick of their own.
-  for (let tick = 0; tick < STARTUP_TICK_COUNT; tick += 1) await advanceTime(1);
+  await settleApp();
   return view;
 }
 
 /**
  * Starts the real app at `route` on a fake clock, with a fake server, socket and adapters.
  * `user: null` starts signed out. `handlers` maps routes to results, as `FakeServer.on` does.
- * `routeOverrides` maps route files, such as '(app)/probe', to components.
+ * `routeOverrides` maps route files, such as '(app)/subject', to components.
  */
 export async function renderApp({
   route = '/',
@@ -79,10 +84,13 @@ export async function renderApp({
     adapters,
     server,
     setOnline,
+    navigate: (href) => runAndSettle(() => router.push(href)),
+    goBack: () => runAndSettle(() => router.back()),
     getSocket: () => FakeSocket.current,
     getPathname: () => routerStore.getRouteInfo().pathname,
     getSearchParams: () => routerStore.getRouteInfo().params,
     emitSocketEvent: (name, payload) => runAndSettle(() => FakeSocket.current.receive(name, payload)),
+    disconnectSocket: () => runAndSettle(() => FakeSocket.current.disconnect('io server disconnect')),
     /** Ends the app and starts it again with the same storage, server and adapters. */
     async restart({ route: nextRoute = route } = {}) {
       await view.unmount();
@@ -90,3 +98,7 @@ export async function renderApp({
     },
   };
 }
+
+/** Renders `element` as a signed-in screen at /subject, with the options of `renderApp`. */
+export const renderInApp = (element, options) =>
+  renderApp({ route: '/subject', routeOverrides: { '(app)/subject': () => element }, ...options });

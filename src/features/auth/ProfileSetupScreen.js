@@ -1,4 +1,4 @@
-import { useApiForm } from '../../api/use-api-form';
+import { useApiForm } from '../../api/useApiForm';
 import { useSession } from '../../contexts/session';
 import { register } from './api';
 import { DisplayNameField } from './components/DisplayNameField';

@@ -2,13 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
-import { useApiForm } from '../../api/use-api-form';
-import { BrandMark, Button, EmptyState, Screen, Text } from '../../components/ui';
+import { useApiForm } from '../../api/useApiForm';
+import { BrandMark, Button, EmptyState, Screen, Spinner, Text } from '../../components/ui';
 import { useSession } from '../../contexts/session';
-import { useTheme } from '../../contexts/theme';
 import { redeemSignInLink } from './api';
 import { DisplayNameField } from './components/DisplayNameField';
 import { ProfileForm } from './components/ProfileForm';
@@ -16,13 +15,12 @@ import { linkRegistrationSchema } from './schemas';
 
 function LinkProgress() {
   const { t } = useTranslation('auth');
-  const { colors } = useTheme();
 
   return (
     <View className="items-center gap-4">
       <BrandMark size={64} />
       <Text variant="heading">{t('link.signingIn')}</Text>
-      <ActivityIndicator color={colors.accentText} />
+      <Spinner tone="accent" />
     </View>
   );
 }

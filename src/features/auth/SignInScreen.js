@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { setFormErrors } from '../../api/errors';
-import { useApiForm } from '../../api/use-api-form';
+import { useApiForm } from '../../api/useApiForm';
 import { FormError } from '../../components/FormError';
 import { BrandMark, Button, Card, FormScreen, Text, Touchable } from '../../components/ui';
 import { useSession } from '../../contexts/session';

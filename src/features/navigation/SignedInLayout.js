@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
 import { RsvpQueueProvider } from '../occurrences/rsvp-queue-context';
-import { useLiveUpdates } from '../occurrences/use-live-updates';
+import { useLiveUpdates } from '../occurrences/useLiveUpdates';
 import { savePendingLink, usePendingLink } from './pending-link';
 import { UserLoadingScreen } from './UserLoadingScreen';
 

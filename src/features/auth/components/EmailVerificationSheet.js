@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useApiForm } from '../../../api/use-api-form';
+import { useApiForm } from '../../../api/useApiForm';
 import { FormError } from '../../../components/FormError';
 import { showErrorToast } from '../../../components/show-error-toast';
 import { Button, FormTextField, Sheet, showToast, Text } from '../../../components/ui';

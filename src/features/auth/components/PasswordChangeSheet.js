@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useApiForm } from '../../../api/use-api-form';
+import { useApiForm } from '../../../api/useApiForm';
 import { FormError } from '../../../components/FormError';
 import { Button, Sheet, showToast, useConfirmDiscard } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
@@ -11,7 +11,7 @@ import { PasswordField } from './PasswordField';
 /** Asks for the current password only if the server does: a sign-in by link waives it. */
 export function PasswordChangeSheet({ visible, onClose }) {
   const { t } = useTranslation('auth');
-  const { user, refreshUser } = useSession();
+  const { user, setUser } = useSession();
   const confirmDiscard = useConfirmDiscard();
   const { requiresCurrentPassword } = user;
 
@@ -19,10 +19,9 @@ export function PasswordChangeSheet({ visible, onClose }) {
     schema: requiresCurrentPassword ? passwordChangeSchema : passwordResetSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     async onSubmit(values) {
-      await changePassword(values);
+      setUser(await changePassword(values));
       onClose();
       showToast(t('password.done'), { tone: 'success' });
-      refreshUser();
     },
   });
   const { isDirty } = form.formState;
