@@ -12,7 +12,9 @@ export function createApp(adapters, { Overlay, routeContext = require.context('.
   return function App({ location }) {
     return (
       <AdaptersContext value={adapters}>
-<RootOverlayContext value={Overlay}><ExpoRoot context={routeContext} location={location} /></RootOverlayContext>
+        <RootOverlayContext value={Overlay}>
+          <ExpoRoot context={routeContext} location={location} />
+        </RootOverlayContext>
       </AdaptersContext>
     );
   };

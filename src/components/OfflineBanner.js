@@ -20,6 +20,10 @@ export function OfflineBanner({ query, className }) {
   if (!isOffline) return null;
 
   return (
-    <Banner icon="wifi-off" message={formatMessage(t, query?.dataUpdatedAt)} className={className} />
+    <Banner
+      icon="wifi-off"
+      message={formatMessage(t, query?.dataUpdatedAt)}
+      className={className}
+    />
   );
 }

@@ -90,7 +90,18 @@ export function SessionProvider({ children }) {
       signOut,
       signOutCleanups,
     }),
-    [isRestoringCache, token, cachedUser, userError, setUser, refreshUser, startSession, endSession, signOut, signOutCleanups],
+    [
+      isRestoringCache,
+      token,
+      cachedUser,
+      userError,
+      setUser,
+      refreshUser,
+      startSession,
+      endSession,
+      signOut,
+      signOutCleanups,
+    ],
   );
 
   // A failed read says nothing about the session: offer Retry instead of signing the user out.

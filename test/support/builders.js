@@ -56,7 +56,11 @@ export const buildRosterEntry = (overrides) =>
     ...overrides,
   });
 
-function buildOccurrenceTimes({ startsAt = '2027-01-12T19:00:00Z', durationMin = 90, utcOffsetMin = 0 }) {
+function buildOccurrenceTimes({
+  startsAt = '2027-01-12T19:00:00Z',
+  durationMin = 90,
+  utcOffsetMin = 0,
+}) {
   const endsAt = addMinutes(startsAt, durationMin).toISOString();
   const rsvpOpensAt = addDays(startsAt, -7).toISOString();
   const toLocal = (instant) => addMinutes(instant, utcOffsetMin).toISOString().slice(0, 19);

@@ -6,7 +6,9 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -44,3 +46,6 @@ jest.mock('socket.io-client', () => {
   const { FakeSocket } = require('./fakes/socket');
   return { io: (url, options) => new FakeSocket(url, options) };
 });
+
+// Testing Library counts an icon's glyph toward the name of its button, although it is hidden.
+jest.mock('@expo/vector-icons/Feather', () => ({ __esModule: true, default: 'FeatherIcon' }));

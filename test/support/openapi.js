@@ -16,7 +16,9 @@ function assertMatches(pointerSegments, value, description) {
   const validate = ajv.getSchema(`openapi#/${pointer}`);
   if (!validate) throw new Error(`openapi.json has no schema for ${description}`);
   if (!validate(value)) {
-    throw new Error(`${description} does not match openapi.json: ${ajv.errorsText(validate.errors)}`);
+    throw new Error(
+      `${description} does not match openapi.json: ${ajv.errorsText(validate.errors)}`,
+    );
   }
 }
 
@@ -35,7 +37,10 @@ function findOperation(method, path) {
   // Sorting puts a literal segment before a parameter: /groups/join before /groups/{id}.
   const template = Object.keys(specification.paths)
     .sort()
-    .find((candidate) => matchesPath(candidate, BASE_PATH + path) && specification.paths[candidate][key]);
+    .find(
+      (candidate) =>
+        matchesPath(candidate, BASE_PATH + path) && specification.paths[candidate][key],
+    );
   if (!template) throw new Error(`openapi.json has no operation ${method} ${path}`);
   return { operation: specification.paths[template][key], pointer: ['paths', template, key] };
 }

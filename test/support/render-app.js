@@ -89,8 +89,10 @@ export async function renderApp({
     getSocket: () => FakeSocket.current,
     getPathname: () => routerStore.getRouteInfo().pathname,
     getSearchParams: () => routerStore.getRouteInfo().params,
-    emitSocketEvent: (name, payload) => runAndSettle(() => FakeSocket.current.receive(name, payload)),
-    disconnectSocket: () => runAndSettle(() => FakeSocket.current.disconnect('io server disconnect')),
+    emitSocketEvent: (name, payload) =>
+      runAndSettle(() => FakeSocket.current.receive(name, payload)),
+    disconnectSocket: () =>
+      runAndSettle(() => FakeSocket.current.disconnect('io server disconnect')),
     /** Ends the app and starts it again with the same storage, server and adapters. */
     async restart({ route: nextRoute = route } = {}) {
       await view.unmount();

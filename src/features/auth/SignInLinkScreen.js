@@ -82,7 +82,10 @@ export function SignInLinkScreen() {
 
   if (data && !data.session) {
     return (
-      <LinkProfileSetup email={data.email} onSubmit={(values) => redeemLink({ token, ...values })} />
+      <LinkProfileSetup
+        email={data.email}
+        onSubmit={(values) => redeemLink({ token, ...values })}
+      />
     );
   }
 

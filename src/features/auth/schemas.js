@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import inputLimits from '../../api/inputLimits.json';
 import { i18n } from '../../i18n';
 
-const MIN_PASSWORD_LENGTH = 8;
-const MAX_DISPLAY_NAME_LENGTH = 60;
+const MIN_PASSWORD_LENGTH = inputLimits.RegistrationInput.password.minLength;
+const MAX_DISPLAY_NAME_LENGTH = inputLimits.RegistrationInput.displayName.maxLength;
 const VERIFICATION_CODE_LENGTH = 6;
 
 const getMessage = (key, count) => i18n.t(`auth:validation.${key}`, { count });

@@ -14,7 +14,13 @@ import { isAttending } from './roster';
 /** @returns {Change} */
 export function createChangeFromEvent(event, userId) {
   const { groupId, occurrenceId, version, entries, isAcceptingRsvps, ...fields } = event;
-  return { occurrenceId, version, fields: { ...fields, canRsvp: isAcceptingRsvps }, entries, userId };
+  return {
+    occurrenceId,
+    version,
+    fields: { ...fields, canRsvp: isAcceptingRsvps },
+    entries,
+    userId,
+  };
 }
 
 /** @returns {Change} */

@@ -10,11 +10,13 @@ export const formatRosterLabel = ({ rosterCount, threshold }) =>
   threshold > 0 ? `${rosterCount}/${threshold}` : String(rosterCount);
 
 /** Returns how many more people would confirm the occurrence. */
-export const computeShortfall = ({ rosterCount, threshold }) => Math.max(0, threshold - rosterCount);
+export const computeShortfall = ({ rosterCount, threshold }) =>
+  Math.max(0, threshold - rosterCount);
 
 export const needsAnswer = ({ canRsvp, myRsvp }) => canRsvp && !myRsvp;
 
-const compareByUpdateTime = (left, right) => Date.parse(left.updatedAt) - Date.parse(right.updatedAt);
+const compareByUpdateTime = (left, right) =>
+  Date.parse(left.updatedAt) - Date.parse(right.updatedAt);
 
 /** Splits the `roster` of an occurrence into its four lists, each in display order. */
 export function splitRoster(roster) {

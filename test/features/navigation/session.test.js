@@ -70,7 +70,9 @@ describe('starting', () => {
 
     await pressButton('Retry');
 
-    expect(app.server.getRequests('GET /me')[0].headers.Authorization).toBe(`Bearer ${SESSION_TOKEN}`);
+    expect(app.server.getRequests('GET /me')[0].headers.Authorization).toBe(
+      `Bearer ${SESSION_TOKEN}`,
+    );
   });
 
   test('shows a way out of an unknown link', async () => {

@@ -38,7 +38,11 @@ export function EmailVerificationSheet({ visible, onClose }) {
       onClose={onClose}
       title={t('verification.cardTitle')}
       footer={
-        <Button label={t('verification.submit')} loading={form.isSubmitting} onPress={form.submit} />
+        <Button
+          label={t('verification.submit')}
+          loading={form.isSubmitting}
+          onPress={form.submit}
+        />
       }
     >
       <Text tone="secondary">{t('verification.sheetMessage', { email: user.email })}</Text>

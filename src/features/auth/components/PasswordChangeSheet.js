@@ -36,7 +36,9 @@ export function PasswordChangeSheet({ visible, onClose }) {
       onClose={requestClose}
       onClosed={() => form.reset()}
       title={t(requiresCurrentPassword ? 'password.changeTitle' : 'password.setTitle')}
-      footer={<Button label={t('password.submit')} loading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <Button label={t('password.submit')} loading={form.isSubmitting} onPress={form.submit} />
+      }
     >
       {requiresCurrentPassword && (
         <PasswordField

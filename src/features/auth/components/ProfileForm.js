@@ -12,7 +12,11 @@ export function ProfileForm({ form, unknownEmail, children }) {
     <FormScreen
       header={<ScreenHeader />}
       footer={
-        <Button label={t('profileSetup.submit')} loading={form.isSubmitting} onPress={form.submit} />
+        <Button
+          label={t('profileSetup.submit')}
+          loading={form.isSubmitting}
+          onPress={form.submit}
+        />
       }
     >
       <Headline title={t('profileSetup.title')} subtitle={t('profileSetup.subtitle')} />
