@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** The optional component that the entry point has the root layout draw over every screen. */
+/** The optional element that the entry point has the root layout draw over every screen. */
 export const RootOverlayContext = createContext(undefined);

@@ -14,7 +14,7 @@ import { useAppFonts } from '../../theme/fonts';
 SplashScreen.preventAutoHideAsync();
 
 function RootNavigator() {
-  const RootOverlay = useContext(RootOverlayContext);
+  const rootOverlay = useContext(RootOverlayContext);
   const { isRestoring, isSignedIn, user } = useSession();
   const isReady = useAppFonts() && !isRestoring;
 
@@ -34,7 +34,7 @@ function RootNavigator() {
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
         </Stack>
-        {RootOverlay && <RootOverlay />}
+        {rootOverlay}
       </OverlayProvider>
     </ThemeProvider>
   );
