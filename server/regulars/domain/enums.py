@@ -39,6 +39,13 @@ class Answer(StrEnum):
     OUT = "out"
 
 
+class MessageKind(StrEnum):
+    TEXT = "text"
+    PHOTO = "photo"
+    GIF = "gif"
+    STATUS = "status"
+
+
 class Platform(StrEnum):
     IOS = "ios"
     ANDROID = "android"

@@ -2,6 +2,7 @@
 
 from regulars.models.accounts import Session, SignInLink, SocketConnection, User, VerificationCode
 from regulars.models.base import Base, db
+from regulars.models.chat import IS_UNREAD, Block, Channel, Message, MessageReport, Photo, Reaction
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
 from regulars.models.notifications import DeviceToken, NotificationPref, OutboxEvent, RsvpLinkToken
 from regulars.models.occurrences import (
@@ -15,16 +16,23 @@ from regulars.models.occurrences import (
 
 __all__ = [
     "IS_EARLIEST_MEMBERSHIP",
+    "IS_UNREAD",
     "TEMPLATE_FIELDS",
     "Attendance",
     "Base",
+    "Block",
+    "Channel",
     "DeviceToken",
     "Group",
     "LocationShare",
     "Membership",
+    "Message",
+    "MessageReport",
     "NotificationPref",
     "Occurrence",
     "OutboxEvent",
+    "Photo",
+    "Reaction",
     "Removal",
     "Rsvp",
     "RsvpLinkToken",

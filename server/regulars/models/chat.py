@@ -1,0 +1,126 @@
+import uuid
+from datetime import datetime
+from typing import Annotated, Any
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    and_,
+    exists,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from regulars.domain.enums import MessageKind, Status
+from regulars.models.accounts import User
+from regulars.models.base import Base, GroupId, UserId, UuidKey
+from regulars.models.groups import Membership
+from regulars.models.occurrences import Occurrence
+
+MessageId = Annotated[uuid.UUID, mapped_column(ForeignKey("messages.id", ondelete="CASCADE"))]
+
+
+class Channel(Base):
+    """The counters of a group's chat. Its row lock orders all changes to that chat."""
+
+    __tablename__ = "channels"
+
+    group_id: Mapped[GroupId] = mapped_column(primary_key=True)
+    last_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    version: Mapped[int] = mapped_column(BigInteger, default=0)
+
+
+class Photo(Base):
+    __tablename__ = "photos"
+
+    id: Mapped[UuidKey]
+    group_id: Mapped[GroupId] = mapped_column(index=True)
+    uploader_id: Mapped[UserId] = mapped_column(index=True)
+    width: Mapped[int]
+    height: Mapped[int]
+    created_at: Mapped[datetime]
+
+
+class Message(Base):
+    """A deleted message keeps its row without the content, so that apps learn of the deletion."""
+
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("group_id", "sequence"),
+        UniqueConstraint("sender_id", "group_id", "client_id"),
+        Index(None, "group_id", "version"),
+    )
+
+    id: Mapped[UuidKey]
+    group_id: Mapped[GroupId]
+    # 1-based and without gaps within the group.
+    sequence: Mapped[int] = mapped_column(BigInteger)
+    # The channel's version at the last change to this message or its reactions.
+    version: Mapped[int] = mapped_column(BigInteger)
+    kind: Mapped[MessageKind]
+    # Null for a status message, and after the sender's account is deleted.
+    sender_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    client_id: Mapped[str | None]
+    text: Mapped[str] = mapped_column(default="")
+    photo_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("photos.id", ondelete="SET NULL"), unique=True
+    )
+    # A copy of the search result, which outlives changes to the GIF catalog.
+    gif: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    reply_to_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("messages.id", ondelete="SET NULL"), index=True
+    )
+    occurrence_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("occurrences.id", ondelete="SET NULL"), index=True
+    )
+    occurrence_status: Mapped[Status | None]
+    is_deleted: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+    sender: Mapped[User | None] = relationship()
+    photo: Mapped[Photo | None] = relationship()
+    reply_to: Mapped["Message | None"] = relationship(remote_side="Message.id")
+    occurrence: Mapped[Occurrence | None] = relationship()
+
+
+class Reaction(Base):
+    __tablename__ = "reactions"
+
+    message_id: Mapped[MessageId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    emoji: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime]
+
+
+class MessageReport(Base):
+    __tablename__ = "message_reports"
+
+    message_id: Mapped[MessageId] = mapped_column(primary_key=True)
+    reporter_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    # Set by a group admin. The operator still sees the report, since it may concern that admin.
+    is_dismissed: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+
+class Block(Base):
+    __tablename__ = "blocks"
+
+    blocker_id: Mapped[UserId] = mapped_column(primary_key=True)
+    blocked_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    created_at: Mapped[datetime]
+
+
+# True for a Message that the user of a Membership has yet to read.
+IS_UNREAD: ColumnElement[bool] = and_(
+    Message.group_id == Membership.group_id,
+    Message.sequence > Membership.last_read_sequence,
+    # Also false for a status message, whose sender_id is null.
+    Message.sender_id != Membership.user_id,
+    ~Message.is_deleted,
+    ~exists()
+    .where(Block.blocker_id == Membership.user_id, Block.blocked_id == Message.sender_id)
+    .correlate_except(Block),
+)
