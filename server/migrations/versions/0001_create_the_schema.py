@@ -62,6 +62,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -133,6 +147,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_verification_codes")),
     )
     op.create_table(
+        "channels",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_channels_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("group_id", name=op.f("pk_channels")),
+    )
+    op.create_table(
         "device_tokens",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -169,6 +193,7 @@ def upgrade() -> None:
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("join_sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("flaky", sa.Boolean(), nullable=False),
+        sa.Column("last_read_sequence", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["group_id"], ["groups.id"], name=op.f("fk_memberships_group_id"), ondelete="CASCADE"
         ),
@@ -183,6 +208,24 @@ def upgrade() -> None:
         ["user_id", "joined_at"],
         unique=False,
     )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_photos_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_photos_uploader_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_group_id"), "photos", ["group_id"], unique=False)
+    op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
     op.create_table(
         "removals",
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -364,6 +407,78 @@ def upgrade() -> None:
         op.f("ix_location_shares_user_id"), "location_shares", ["user_id"], unique=False
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "photo", "gif", "status", name="messagekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("gif", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("occurrence_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "occurrence_status",
+            sa.Enum(
+                "scheduled",
+                "open",
+                "confirmed",
+                "cancelled",
+                "completed",
+                name="status",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_messages_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["occurrence_id"],
+            ["occurrences.id"],
+            name=op.f("fk_messages_occurrence_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_messages_photo_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["messages.id"],
+            name=op.f("fk_messages_reply_to_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("group_id", "sequence", name=op.f("uq_messages_group_id_sequence")),
+        sa.UniqueConstraint("photo_id", name=op.f("uq_messages_photo_id")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "group_id",
+            "client_id",
+            name=op.f("uq_messages_sender_id_group_id_client_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_group_id_version"), "messages", ["group_id", "version"], unique=False
+    )
+    op.create_index(op.f("ix_messages_occurrence_id"), "messages", ["occurrence_id"], unique=False)
+    op.create_index(op.f("ix_messages_reply_to_id"), "messages", ["reply_to_id"], unique=False)
+    op.create_table(
         "outbox_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("deduplication_key", sa.Text(), nullable=False),
@@ -470,9 +585,54 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("occurrence_id", "user_id", name=op.f("pk_rsvps")),
     )
     op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_table(
+        "message_reports",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_message_reports_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["users.id"],
+            name=op.f("fk_message_reports_reporter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", "reporter_id", name=op.f("pk_message_reports")),
+    )
+    op.create_index(
+        op.f("ix_message_reports_reporter_id"), "message_reports", ["reporter_id"], unique=False
+    )
+    op.create_table(
+        "reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_reactions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("message_id", "user_id", "emoji", name=op.f("pk_reactions")),
+    )
+    op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reactions_user_id"), table_name="reactions")
+    op.drop_table("reactions")
+    op.drop_index(op.f("ix_message_reports_reporter_id"), table_name="message_reports")
+    op.drop_table("message_reports")
     op.drop_index(op.f("ix_rsvps_user_id"), table_name="rsvps")
     op.drop_table("rsvps")
     op.drop_index(op.f("ix_rsvp_link_tokens_user_id"), table_name="rsvp_link_tokens")
@@ -486,6 +646,10 @@ def downgrade() -> None:
         postgresql_where=sa.text("processed_at IS NULL"),
     )
     op.drop_table("outbox_events")
+    op.drop_index(op.f("ix_messages_reply_to_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_occurrence_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_group_id_version"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_location_shares_user_id"), table_name="location_shares")
     op.drop_table("location_shares")
     op.drop_index(op.f("ix_attendances_user_id"), table_name="attendances")
@@ -512,11 +676,15 @@ def downgrade() -> None:
     op.drop_table("series")
     op.drop_index(op.f("ix_removals_user_id"), table_name="removals")
     op.drop_table("removals")
+    op.drop_index(op.f("ix_photos_uploader_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_group_id"), table_name="photos")
+    op.drop_table("photos")
     op.drop_index(op.f("ix_memberships_user_id_joined_at"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_table("channels")
     op.drop_table("verification_codes")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
@@ -524,6 +692,8 @@ def downgrade() -> None:
     op.drop_table("notification_prefs")
     op.drop_index(op.f("ix_groups_created_by"), table_name="groups")
     op.drop_table("groups")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_table("users")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
