@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium, PHONE_VIEWPORT } from './e2e/support/browser.js';
 
 export default defineConfig({
-  globalSetup: './e2e/support/globalSetup.js',
+  globalSetup: './e2e/support/global-setup.js',
   forbidOnly: Boolean(process.env.CI),
   // The server's processes and the browsers share the cores, and one check has a 2-second limit.
   workers: 1,

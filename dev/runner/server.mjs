@@ -42,7 +42,7 @@ export function buildServerCommands({ gunicornOptions, variables }) {
   const commandsByName = {
     api: `gunicorn dev.wsgi:app --no-control-socket ${gunicornOptions}`,
     worker:
-      'celery --quiet --app dev.worker worker --pool threads --concurrency 2 --beat ' +
+      'celery --quiet --app dev.worker:celery worker --pool threads --concurrency 2 --beat ' +
       '--schedule "$CELERY_SCHEDULE_FILE" --without-gossip --without-mingle --without-heartbeat',
     mail:
       'aiosmtpd --nosetuid --smtputf8 --listen "$MAIL_SERVER:$MAIL_PORT" ' +

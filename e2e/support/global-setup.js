@@ -17,7 +17,7 @@ import {
   runDevCommand,
   waitForServer,
 } from '../../dev/runner/server.mjs';
-import { copyWebExport, updateWebExport } from './webExport.js';
+import { copyWebExport, updateWebExport } from './web-export.js';
 
 const SERVER_LOG_PATH = path.join(ROOT_DIRECTORY, '.cache', 'e2e', 'server.log');
 
@@ -43,6 +43,8 @@ async function startServer(dataDirectory, cleanups) {
   const { commands, result } = concurrently(buildServerCommands({ gunicornOptions, variables }), {
     prefix: 'name',
     outputStream: createWriteStream(SERVER_LOG_PATH),
+    // A crashed worker would otherwise only show as mail that never arrives.
+    killOthersOn: ['success', 'failure'],
   });
   const exit = Promise.allSettled([result]);
   cleanups.push(() => {

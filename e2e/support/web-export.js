@@ -35,7 +35,9 @@ export async function updateWebExport() {
     return;
   }
   console.log('Exporting the browser preview');
-  await promisify(execFile)(EXPO_PATH, ['export', 'dev', '--platform', 'web', '--no-minify'], {
+  // The CLI accepts the project directory only last, and only after an option with a value.
+  const options = ['--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY];
+  await promisify(execFile)(EXPO_PATH, ['export', ...options, 'dev'], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...EXPO_VARIABLES, EXPO_PUBLIC_API_URL: SERVER_URL_PLACEHOLDER },
   });
