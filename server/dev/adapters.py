@@ -1,5 +1,6 @@
 """The adapters that the dev entries pass to `create_app`."""
 
+from dev.fake_store import FakeReceiptVerifier
 from regulars.adapters import Adapters
 from regulars.adapters.socket_token import read_bearer_token
 
@@ -11,4 +12,7 @@ def read_socket_token(auth: object) -> str | None:
 
 
 def build_dev_adapters() -> Adapters:
-    return Adapters(read_socket_token=read_socket_token)
+    return Adapters(
+        read_socket_token=read_socket_token,
+        receipt_verifier=FakeReceiptVerifier(),
+    )

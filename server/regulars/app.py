@@ -9,6 +9,7 @@ from sqlalchemy import make_url
 
 from regulars.adapters import Adapters
 from regulars.api import register_api
+from regulars.cli import register_commands
 from regulars.domain.limits import MAX_JSON_BODY_BYTES
 from regulars.models import db
 from regulars.rate_limits import limiter
@@ -51,6 +52,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_api(app)
     register_sockets(app, settings)
     register_tasks(app, settings)
+    register_commands(app)
     app.after_request(commit_successful_request)
     return app
 

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 
 from regulars.adapters.clock import Clock, SystemClock
+from regulars.adapters.receipts import ReceiptVerifier
 from regulars.adapters.socket_token import read_bearer_token
 
 
@@ -11,3 +12,5 @@ from regulars.adapters.socket_token import read_bearer_token
 class Adapters:
     clock: Clock = field(default_factory=SystemClock)
     read_socket_token: Callable[[object], str | None] = read_bearer_token
+    # Without one, receipts are refused and only an operator can grant Premium.
+    receipt_verifier: ReceiptVerifier | None = None

@@ -2,7 +2,7 @@
 
 from apiflask import APIFlask
 
-from regulars.api import accounts, groups, health, occurrences, series
+from regulars.api import accounts, groups, health, occurrences, premium, series
 from regulars.api.description import configure_description
 from regulars.api.errors import register_error_handlers
 from regulars.api.requests import ApiRequest
@@ -12,6 +12,7 @@ BLUEPRINTS = [
     accounts.blueprint,
     groups.blueprint,
     occurrences.blueprint,
+    premium.blueprint,
     series.blueprint,
 ]
 

@@ -46,6 +46,12 @@ class MessageKind(StrEnum):
     STATUS = "status"
 
 
+class Plan(StrEnum):
+    MONTHLY = "monthly"
+    YEARLY = "yearly"
+    LIFETIME = "lifetime"
+
+
 class Platform(StrEnum):
     IOS = "ios"
     ANDROID = "android"

@@ -10,6 +10,11 @@ def is_entitlement_active(premium: bool, premium_until: datetime | None, now: da
     return premium and (premium_until is None or now < premium_until)
 
 
+def select_later_expiry(first: datetime | None, second: datetime | None) -> datetime | None:
+    """None means lifetime, which is later than any instant."""
+    return None if first is None or second is None else max(first, second)
+
+
 def can_add_group(has_premium: bool, group_count: int) -> bool:
     return has_premium or group_count < FREE_GROUP_LIMIT
 

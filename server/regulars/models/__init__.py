@@ -13,6 +13,7 @@ from regulars.models.occurrences import (
     Rsvp,
     Series,
 )
+from regulars.models.purchases import Purchase
 
 __all__ = [
     "IS_EARLIEST_MEMBERSHIP",
@@ -32,6 +33,7 @@ __all__ = [
     "Occurrence",
     "OutboxEvent",
     "Photo",
+    "Purchase",
     "Reaction",
     "Removal",
     "Rsvp",

@@ -1,0 +1,103 @@
+"""The subscribable iCalendar feed of a user's occurrences."""
+
+import re
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+
+from icalendar import Calendar, Event, Timezone, TimezoneStandard, vDuration
+from sqlalchemy import Row, select
+
+from regulars.context import build_public_url, get_now
+from regulars.domain.enums import Status
+from regulars.domain.errors import ForbiddenError, NotFoundError
+from regulars.models import Group, Membership, Occurrence, User, db
+from regulars.schemas.premium import CalendarFeedView
+from regulars.services.tokens import generate_token
+
+FEED_HISTORY = timedelta(days=90)
+REFRESH_INTERVAL = timedelta(hours=1)
+# RFC 5545 text has no escape for these. Tab, line feed and carriage return are not among them.
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+
+
+def build_feed_view(user: User) -> CalendarFeedView:
+    if not user.has_premium(get_now()):
+        raise ForbiddenError("premium_required", "The calendar feed is part of Premium")
+    return CalendarFeedView(url=build_public_url(f"/calendar/{user.calendar_token}.ics"))
+
+
+def rotate_calendar_token(user: User) -> None:
+    user.calendar_token = generate_token()
+
+
+def render_feed(calendar_token: str) -> bytes:
+    """The result depends only on stored data, so that its hash can serve as the ETag."""
+    user = db.session.scalar(select(User).where(User.calendar_token == calendar_token))
+    if user is None:
+        raise NotFoundError
+    calendar = build_empty_calendar()
+    if user.has_premium(get_now()):
+        for occurrence, group_name in list_feed_occurrences(user):
+            calendar.add_component(build_event(occurrence, group_name))
+    return calendar.to_ical()
+
+
+def list_feed_occurrences(user: User) -> Sequence[Row[Occurrence, str]]:
+    return db.session.execute(
+        select(Occurrence, Group.name)
+        .join(Group, Group.id == Occurrence.group_id)
+        .join(Membership, Membership.group_id == Group.id)
+        .where(Membership.user_id == user.id, Occurrence.ends_at > get_now() - FEED_HISTORY)
+        .order_by(Occurrence.starts_at, Occurrence.id)
+    ).all()
+
+
+def build_empty_calendar() -> Calendar:
+    calendar = Calendar()
+    calendar.add("version", "2.0")
+    calendar.add("prodid", "-//Regulars//Calendar feed//EN")
+    calendar.add("name", "Regulars")
+    calendar.add("x-wr-calname", "Regulars")
+    calendar.add("refresh-interval", vDuration(REFRESH_INTERVAL), {"VALUE": "DURATION"})
+    calendar.add("x-published-ttl", vDuration(REFRESH_INTERVAL).to_ical().decode())
+    # A calendar without any component is invalid, and clients would keep its old events.
+    calendar.add_component(build_utc_time_zone())
+    return calendar
+
+
+def build_utc_time_zone() -> Timezone:
+    standard = TimezoneStandard()
+    standard.add("dtstart", datetime(1970, 1, 1))  # noqa: DTZ001 (RFC 5545 requires a local time)
+    standard.add("tzoffsetfrom", timedelta())
+    standard.add("tzoffsetto", timedelta())
+    time_zone = Timezone()
+    time_zone.add("tzid", "UTC")
+    time_zone.add_component(standard)
+    return time_zone
+
+
+def build_event(occurrence: Occurrence, group_name: str) -> Event:
+    is_cancelled = occurrence.status is Status.CANCELLED
+    # Some clients ignore STATUS, so the title says it too.
+    title = f"Cancelled: {occurrence.title}" if is_cancelled else occurrence.title
+    url = build_public_url(f"/events/{occurrence.id}")
+    paragraphs = [group_name, occurrence.cancel_reason if is_cancelled else occurrence.note, url]
+
+    event = Event()
+    event.add("uid", str(occurrence.id))
+    event.add("sequence", occurrence.revision)
+    event.add("dtstamp", occurrence.revised_at.astimezone(UTC))
+    event.add("dtstart", occurrence.starts_at.astimezone(UTC))
+    event.add("dtend", occurrence.ends_at.astimezone(UTC))
+    event.add("status", "CANCELLED" if is_cancelled else "CONFIRMED")
+    event.add("summary", remove_control_characters(title))
+    event.add("location", remove_control_characters(occurrence.venue_name))
+    event.add("description", remove_control_characters("\n\n".join(filter(None, paragraphs))))
+    event.add("url", url)
+    if occurrence.lat is not None and occurrence.lng is not None:
+        event.add("geo", (occurrence.lat, occurrence.lng))
+    return event
+
+
+def remove_control_characters(text: str) -> str:
+    return CONTROL_CHARACTERS.sub("", text)
