@@ -120,6 +120,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "type", name=op.f("pk_notification_prefs")),
     )
     op.create_table(
+        "purchases",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("monthly", "yearly", "lifetime", name="plan", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -689,6 +705,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_table("notification_prefs")
     op.drop_index(op.f("ix_groups_created_by"), table_name="groups")
     op.drop_table("groups")
