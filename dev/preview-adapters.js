@@ -1,5 +1,7 @@
 // Each export replaces the adapter of the same name in the browser preview.
+export { fakeBilling as billing } from './fakes/billing';
 export { fakeHaptics as haptics } from './fakes/haptics';
+export { fakeImagePicker as imagePicker } from './fakes/image-picker';
 export { fakeNetwork as network } from './fakes/network';
 export { fakeSecureStore as secureStore } from './fakes/secure-store';
 export { fakeSocketAuthentication as socketAuthentication } from './fakes/socket-authentication';

@@ -1,4 +1,4 @@
-"""The server side of the fake app store. dev/adapters/billing.js is its client."""
+"""The server side of the fake app store. dev/fakes/billing.js is its client."""
 
 import json
 from typing import Any

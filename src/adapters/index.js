@@ -1,5 +1,7 @@
 // Each export is one adapter of a phone. Screens get them from `useAdapters()`.
+export { unavailableBilling as billing } from './billing';
 export { haptics } from './haptics';
+export { imagePicker } from './image-picker';
 export { network } from './network';
 export { secureStore } from './secure-store';
 export { socketAuthentication } from './socket-authentication';

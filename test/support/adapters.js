@@ -1,10 +1,14 @@
 import { socketAuthentication } from '../../src/adapters/socket-authentication';
+import { createMemoryBilling } from './fakes/billing';
+import { createFakeImagePicker } from './fakes/image-picker';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeSecureStore } from './fakes/secure-store';
 
 /** Returns a fresh set of the adapters that `renderApp` passes to the app. */
 export const createTestAdapters = () => ({
+  billing: createMemoryBilling(),
   haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
+  imagePicker: createFakeImagePicker(),
   network: createFakeNetwork(),
   secureStore: createFakeSecureStore(),
   socketAuthentication,

@@ -1,0 +1,27 @@
+/**
+ * @typedef {'monthly' | 'yearly' | 'lifetime'} PlanId
+ * @typedef {{ id: PlanId, price: number, localizedPrice: string }} Plan
+ * @typedef {{ planId: PlanId, receipt: string }} Entitlement
+ *   What the store reports. Only the server decides whether `receipt` grants Premium.
+ *
+ * @typedef {object} Billing Each method rejects when the store fails.
+ * @property {() => Promise<Plan[]>} getPlans Empty when nothing can be bought.
+ * @property {(planId: PlanId) => Promise<{
+ *   status: 'purchased' | 'cancelled' | 'pending', entitlement?: Entitlement }>} purchase
+ *   `pending` awaits an approval or a payment, after which `getEntitlement` has the result.
+ * @property {() => Promise<Entitlement | null>} restore May ask for the store's password.
+ * @property {() => Promise<Entitlement | null>} getEntitlement Never prompts.
+ */
+
+/**
+ * The Billing of a build without a store. A deployment passes its own to `createApp`.
+ * @type {Billing}
+ */
+export const unavailableBilling = {
+  getPlans: async () => [],
+  async purchase(planId) {
+    throw new Error(`planId must be one of getPlans(), got ${planId}`);
+  },
+  restore: async () => null,
+  getEntitlement: async () => null,
+};

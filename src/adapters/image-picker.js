@@ -1,0 +1,59 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const MAX_SIDE_LENGTH = 2048;
+const JPEG_QUALITY = 0.85;
+
+function cropToSquare(context, { width, height }, squareSize) {
+  const side = Math.min(width, height);
+  const originX = Math.floor((width - side) / 2);
+  const originY = Math.floor((height - side) / 2);
+  context.crop({ originX, originY, width: side, height: side });
+  context.resize({ width: squareSize, height: squareSize });
+}
+
+function limitSize(context, { width, height }) {
+  if (Math.max(width, height) <= MAX_SIDE_LENGTH) return;
+  context.resize(width > height ? { width: MAX_SIDE_LENGTH } : { height: MAX_SIDE_LENGTH });
+}
+
+/** Encoding anew also converts HEIC and drops metadata such as the GPS position. */
+async function convertToJpeg(uri, squareSize) {
+  const context = ImageManipulator.manipulate(uri);
+  // The picker may report 0 for a size, or the size before the EXIF rotation.
+  const original = await context.renderAsync();
+  if (squareSize) {
+    cropToSquare(context, original, squareSize);
+  } else {
+    limitSize(context, original);
+  }
+  const converted = await context.renderAsync();
+  return converted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+}
+
+export const imagePicker = {
+  /**
+   * `image.file` is the value for `FormData.append`. Only the camera needs a permission: the
+   * system's photo picker hands over just the chosen photo.
+   * @param {{ source: 'camera' | 'library', squareSize?: number }} options
+   * @returns {Promise<{ status: 'picked' | 'cancelled' | 'denied', image?: object }>}
+   */
+  async pickImage({ source, squareSize }) {
+    const isCamera = source === 'camera';
+    if (isCamera && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      return { status: 'denied' };
+    }
+    const launchPicker = isCamera
+      ? ImagePicker.launchCameraAsync
+      : ImagePicker.launchImageLibraryAsync;
+    const result = await launchPicker({
+      mediaTypes: ['images'],
+      ...(squareSize && { allowsEditing: true, aspect: [1, 1] }),
+    });
+    if (result.canceled) return { status: 'cancelled' };
+
+    const { uri, width, height } = await convertToJpeg(result.assets[0].uri, squareSize);
+    const file = { uri, name: 'photo.jpg', type: 'image/jpeg' };
+    return { status: 'picked', image: { uri, width, height, file } };
+  },
+};
