@@ -2,7 +2,7 @@
 
 from apiflask import APIFlask
 
-from regulars.api import accounts, groups, health, occurrences, premium, series
+from regulars.api import accounts, attendance, groups, health, members, occurrences, premium, series
 from regulars.api.description import configure_description
 from regulars.api.errors import register_error_handlers
 from regulars.api.requests import ApiRequest
@@ -10,7 +10,9 @@ from regulars.api.requests import ApiRequest
 API_PREFIX = "/api/v1"
 BLUEPRINTS = [
     accounts.blueprint,
+    attendance.blueprint,
     groups.blueprint,
+    members.blueprint,
     occurrences.blueprint,
     premium.blueprint,
     series.blueprint,

@@ -79,6 +79,10 @@ class Occurrence(OccurrenceTemplate, Base):
     revision: Mapped[int] = mapped_column(default=0)
     revised_at: Mapped[datetime]
 
+    @property
+    def has_unmarked_roster(self) -> bool:
+        return self.roster_count > 0 and self.attendance_saved_at is None
+
 
 class Rsvp(Base):
     __tablename__ = "rsvps"

@@ -113,8 +113,7 @@ def build_occurrence_view(
         is_read_only=access.is_read_only,
         is_attendance_missing=access.is_admin
         and status is Status.COMPLETED
-        and occurrence.roster_count > 0
-        and occurrence.attendance_saved_at is None,
+        and occurrence.has_unmarked_roster,
     )
 
 

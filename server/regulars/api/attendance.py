@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from regulars.api.authentication import auth, get_user
+from regulars.schemas.attendance import (
+    AnalyticsView,
+    AttendanceExportQuery,
+    AttendanceExportView,
+    AttendanceInput,
+    AttendanceSheetView,
+)
+from regulars.services import attendance, attendance_export
+from regulars.services.analytics import build_analytics
+from regulars.services.authorization import Permission, authorize_group, authorize_occurrence
+
+blueprint = APIBlueprint("attendance", __name__)
+
+
+@blueprint.get("/occurrences/<uuid:occurrence_id>/attendance")
+@blueprint.auth_required(auth)
+@blueprint.output(AttendanceSheetView)
+def get_attendance_sheet(occurrence_id: UUID) -> AttendanceSheetView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_READ)
+    return attendance.build_attendance_sheet(access)
+
+
+@blueprint.put("/occurrences/<uuid:occurrence_id>/attendance")
+@blueprint.auth_required(auth)
+@blueprint.input(AttendanceInput)
+@blueprint.output(AttendanceSheetView)
+def save_attendance(occurrence_id: UUID, json_data: AttendanceInput) -> AttendanceSheetView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_READ)
+    authorize_group(get_user(), access.group.id, Permission.ADMIN_WRITE, lock=True)
+    attendance.save_attendance(access.occurrence, json_data)
+    return attendance.build_attendance_sheet(access)
+
+
+@blueprint.get("/groups/<uuid:group_id>/analytics")
+@blueprint.auth_required(auth)
+@blueprint.output(AnalyticsView)
+def get_analytics(group_id: UUID) -> AnalyticsView:
+    return build_analytics(authorize_group(get_user(), group_id, Permission.ADMIN_READ).group)
+
+
+@blueprint.get("/groups/<uuid:group_id>/attendance-export")
+@blueprint.auth_required(auth)
+@blueprint.input(AttendanceExportQuery, location="query")
+@blueprint.output(AttendanceExportView)
+def export_attendance(group_id: UUID, query_data: AttendanceExportQuery) -> AttendanceExportView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
+    return attendance_export.export_attendance(access.group, query_data.delimiter)

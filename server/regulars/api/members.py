@@ -1,0 +1,66 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint, EmptySchema
+
+from regulars.api.authentication import auth, get_user
+from regulars.schemas.groups import GroupDetailView
+from regulars.schemas.members import MemberListView, RoleInput
+from regulars.services import group_deletion, members
+from regulars.services.authorization import Permission, authorize_group
+from regulars.services.group_views import build_group_detail
+from regulars.services.member_views import build_member_list
+
+blueprint = APIBlueprint("members", __name__)
+
+
+@blueprint.get("/groups/<uuid:group_id>/members")
+@blueprint.auth_required(auth)
+@blueprint.output(MemberListView)
+def list_members(group_id: UUID) -> MemberListView:
+    return build_member_list(authorize_group(get_user(), group_id, Permission.READ))
+
+
+@blueprint.patch("/groups/<uuid:group_id>/members/<uuid:user_id>")
+@blueprint.auth_required(auth)
+@blueprint.input(RoleInput)
+@blueprint.output(MemberListView)
+def change_role(group_id: UUID, user_id: UUID, json_data: RoleInput) -> MemberListView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_READ, lock=True)
+    members.change_role(access, user_id, json_data.role)
+    return build_member_list(authorize_group(get_user(), group_id, Permission.READ))
+
+
+@blueprint.delete("/groups/<uuid:group_id>/members/<uuid:user_id>")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+def remove_member(group_id: UUID, user_id: UUID) -> str:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
+    members.remove_member(access, user_id)
+    return ""
+
+
+@blueprint.post("/groups/<uuid:group_id>/leave")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+def leave_group(group_id: UUID) -> str:
+    members.leave_group(authorize_group(get_user(), group_id, Permission.READ, lock=True))
+    return ""
+
+
+@blueprint.post("/groups/<uuid:group_id>/invite-code")
+@blueprint.auth_required(auth)
+@blueprint.output(GroupDetailView)
+def regenerate_invite_code(group_id: UUID) -> GroupDetailView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
+    members.regenerate_invite_code(access.group)
+    return build_group_detail(access)
+
+
+@blueprint.delete("/groups/<uuid:group_id>")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+def delete_group(group_id: UUID) -> str:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_READ, lock=True)
+    group_deletion.check_can_delete_group(access)
+    group_deletion.delete_group(access.group)
+    return ""

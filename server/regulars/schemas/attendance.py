@@ -1,0 +1,76 @@
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
+from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.local_time import WallClockDateTime
+from regulars.schemas.members import AttendanceRateView, UserSummary
+
+
+class AttendanceRecordInput(InputSchema):
+    user_id: UUID
+    attended: bool
+
+
+class AttendanceInput(InputSchema):
+    records: list[AttendanceRecordInput] = Field(
+        min_length=1,
+        max_length=MAX_MEMBERS_PER_GROUP,
+        description="Exactly one for each entry of the attendance sheet.",
+    )
+
+
+class AttendanceEntry(UserSummary):
+    guests: int
+    attended: bool | None = Field(description="Null until attendance is saved.")
+
+
+class AttendanceSheetView(Schema):
+    occurrence_id: UUID
+    group_id: UUID
+    title: str
+    local_starts_at: WallClockDateTime
+    is_saved: bool
+    is_read_only: bool
+    entries: list[AttendanceEntry] = Field(description="The In members on the roster, by name.")
+
+
+class OccurrenceAttendance(Schema):
+    id: UUID
+    title: str
+    local_starts_at: WallClockDateTime
+    attended_count: int
+    is_attendance_missing: bool
+
+
+class MemberRate(UserSummary):
+    attendance_rate: AttendanceRateView
+
+
+class FlaggedMember(UserSummary):
+    no_show_count: int
+    record_count: int
+
+
+class AnalyticsView(Schema):
+    average_attendance: float | None = Field(
+        description="Members only, over `occurrences`. Null without a completed occurrence."
+    )
+    occurrences: list[OccurrenceAttendance] = Field(
+        description="The last 10 completed ones, oldest first."
+    )
+    flagged_members: list[FlaggedMember]
+    member_rates: list[MemberRate] = Field(description="Highest first.")
+
+
+class AttendanceExportQuery(InputSchema):
+    delimiter: Literal[",", ";"] = Field(
+        default=",", description="Excel expects `;` where the decimal separator is a comma."
+    )
+
+
+class AttendanceExportView(Schema):
+    file_name: str
+    content: str = Field(description="CSV text with a byte order mark, to be saved as UTF-8.")

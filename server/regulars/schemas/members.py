@@ -1,0 +1,40 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from regulars.domain.enums import Role
+from regulars.schemas.base import InputSchema, Schema
+
+
+class RoleInput(InputSchema):
+    role: Role
+
+
+class UserSummary(Schema):
+    user_id: UUID
+    display_name: str
+    avatar_url: str | None
+
+
+class AttendanceRateView(Schema):
+    attended_count: int
+    occurrence_count: int
+
+
+class MemberView(UserSummary):
+    role: Role
+    joined_at: datetime
+    flaky: bool | None = Field(description="For admins.")
+    is_unreachable: bool | None = Field(
+        description="For admins. True if no notification can reach the member."
+    )
+    attendance_rate: AttendanceRateView | None = Field(
+        description="For admins, once attendance has been recorded since the member joined."
+    )
+
+
+class MemberListView(Schema):
+    items: list[MemberView] = Field(description="All members: admins first, then by name.")
+    next_cursor: None
+    can_promote: bool = Field(description="Also true for the last admin of a read-only group.")

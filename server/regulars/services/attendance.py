@@ -1,0 +1,84 @@
+"""The attendance sheet of a completed occurrence."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import delete, insert, select
+
+from regulars.context import get_now
+from regulars.domain.attendance import is_flaky
+from regulars.domain.enums import Status
+from regulars.domain.errors import RefusalError
+from regulars.domain.local_time import convert_to_local
+from regulars.domain.status import compute_status
+from regulars.models import Attendance, Membership, Occurrence, Rsvp, User, db
+from regulars.schemas.attendance import AttendanceEntry, AttendanceInput, AttendanceSheetView
+from regulars.services.attendance_history import (
+    IS_ATTENDANCE_OF_RSVP,
+    IS_ON_ROSTER,
+    load_latest_records,
+)
+from regulars.services.authorization import OccurrenceAccess
+from regulars.services.member_views import NAME_ORDER, build_user_summary
+from regulars.services.realtime import emit_group_changed
+
+
+def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
+    occurrence = access.occurrence
+    check_completed(occurrence)
+    rows = db.session.execute(
+        select(User, Rsvp.guests, Attendance.attended)
+        .join(Rsvp, Rsvp.user_id == User.id)
+        .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
+        .where(Rsvp.occurrence_id == occurrence.id, IS_ON_ROSTER)
+        .order_by(*NAME_ORDER)
+    )
+    return AttendanceSheetView(
+        occurrence_id=occurrence.id,
+        group_id=occurrence.group_id,
+        title=occurrence.title,
+        local_starts_at=convert_to_local(occurrence.starts_at, access.group.time_zone),
+        is_saved=occurrence.attendance_saved_at is not None,
+        is_read_only=access.is_read_only,
+        entries=[
+            AttendanceEntry(**dict(build_user_summary(user)), guests=guests, attended=attended)
+            for user, guests, attended in rows
+        ],
+    )
+
+
+def save_attendance(occurrence: Occurrence, attendance_input: AttendanceInput) -> None:
+    """Replace the records. The caller holds the lock on the group: flags span its occurrences."""
+    check_completed(occurrence)
+    records = attendance_input.records
+    user_ids = db.session.scalars(
+        select(Rsvp.user_id).where(Rsvp.occurrence_id == occurrence.id, IS_ON_ROSTER)
+    ).all()
+    if sorted(record.user_id for record in records) != sorted(user_ids):
+        raise RefusalError(
+            "attendance_sheet_changed", "The list of people has changed. Check it and save again."
+        )
+    db.session.execute(delete(Attendance).where(Attendance.occurrence_id == occurrence.id))
+    db.session.execute(
+        insert(Attendance), [{"occurrence_id": occurrence.id, **dict(record)} for record in records]
+    )
+    occurrence.attendance_saved_at = get_now()
+    recompute_flaky_flags(occurrence.group_id, user_ids)
+    emit_group_changed(occurrence.group_id)
+
+
+def recompute_flaky_flags(group_id: UUID, user_ids: Collection[UUID]) -> None:
+    records_by_user_id = load_latest_records(group_id, user_ids)
+    memberships = db.session.scalars(
+        select(Membership).where(Membership.group_id == group_id, Membership.user_id.in_(user_ids))
+    )
+    for membership in memberships:
+        membership.flaky = is_flaky(records_by_user_id[membership.user_id])
+
+
+def check_completed(occurrence: Occurrence) -> None:
+    status = compute_status(occurrence, get_now())
+    if status is Status.CANCELLED:
+        raise RefusalError("event_cancelled", "This event was cancelled, so it has no attendance")
+    if status is not Status.COMPLETED:
+        raise RefusalError("event_not_ended", "You can mark attendance once the event has ended")

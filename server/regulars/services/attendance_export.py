@@ -1,0 +1,58 @@
+"""A group's whole attendance history as CSV: one row per In member per completed occurrence."""
+
+from collections.abc import Iterator
+
+from sqlalchemy import select
+from werkzeug.utils import secure_filename
+
+from regulars.context import get_now
+from regulars.domain.local_time import convert_to_local
+from regulars.domain.spreadsheets import Cell, format_csv
+from regulars.models import Attendance, Group, Occurrence, Rsvp, User, db
+from regulars.schemas.attendance import AttendanceExportView
+from regulars.services.attendance_history import (
+    IS_ATTENDANCE_OF_RSVP,
+    IS_ON_ROSTER,
+    build_completed_condition,
+)
+from regulars.services.member_views import NAME_ORDER
+
+HEADER = ("Date", "Time", "Event", "Venue", "Member", "Guests", "Attendance")
+ATTENDANCE_LABELS = {True: "Attended", False: "No-show", None: "Not marked"}
+
+
+def export_attendance(group: Group, delimiter: str) -> AttendanceExportView:
+    today = convert_to_local(get_now(), group.time_zone).date()
+    return AttendanceExportView(
+        file_name=secure_filename(f"{group.name} attendance {today}.csv"),
+        content=format_csv([HEADER, *generate_rows(group)], delimiter),
+    )
+
+
+def generate_rows(group: Group) -> Iterator[list[Cell]]:
+    rows = db.session.execute(
+        select(
+            Occurrence.starts_at,
+            Occurrence.title,
+            Occurrence.venue_name,
+            User.display_name,
+            Rsvp.guests,
+            Attendance.attended,
+        )
+        .join(Rsvp, Rsvp.occurrence_id == Occurrence.id)
+        .join(User, User.id == Rsvp.user_id)
+        .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
+        .where(build_completed_condition(group.id), IS_ON_ROSTER)
+        .order_by(Occurrence.starts_at, Occurrence.id, *NAME_ORDER)
+    )
+    for starts_at, title, venue_name, display_name, guests, attended in rows:
+        local_starts_at = convert_to_local(starts_at, group.time_zone)
+        yield [
+            f"{local_starts_at:%Y-%m-%d}",
+            f"{local_starts_at:%H:%M}",
+            title,
+            venue_name,
+            display_name,
+            guests,
+            ATTENDANCE_LABELS[attended],
+        ]

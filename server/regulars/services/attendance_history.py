@@ -1,0 +1,95 @@
+"""Queries over a group's recorded attendance."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+
+from regulars.context import get_now
+from regulars.domain.attendance import (
+    ANALYTICS_OCCURRENCE_COUNT,
+    FLAKY_RECORD_COUNT,
+    compute_attendance_rate,
+)
+from regulars.domain.enums import Answer, Status
+from regulars.models import Attendance, Membership, Occurrence, Rsvp, db
+from regulars.schemas.members import AttendanceRateView
+
+IS_ON_ROSTER = (Rsvp.answer == Answer.IN) & Rsvp.waitlist_position.is_(None)
+IS_ATTENDANCE_OF_RSVP = (Attendance.occurrence_id == Rsvp.occurrence_id) & (
+    Attendance.user_id == Rsvp.user_id
+)
+LATEST_START_FIRST = (Occurrence.starts_at.desc(), Occurrence.id.desc())
+
+
+@dataclass(frozen=True)
+class RecentAttendance:
+    """The last completed occurrences of a group, latest first, and who attended them."""
+
+    occurrences: Sequence[Occurrence]
+    attended_ids_by_user_id: dict[UUID, set[UUID]]
+
+    def count_attended(self, occurrence: Occurrence) -> int:
+        return sum(occurrence.id in ids for ids in self.attended_ids_by_user_id.values())
+
+    def compute_rate(self, membership: Membership) -> AttendanceRateView | None:
+        rate = compute_attendance_rate(
+            {
+                occurrence.id: occurrence.starts_at
+                for occurrence in self.occurrences
+                if occurrence.attendance_saved_at is not None
+            },
+            self.attended_ids_by_user_id.get(membership.user_id, set()),
+            membership.joined_at,
+        )
+        return AttendanceRateView.model_validate(rate) if rate else None
+
+
+def build_completed_condition(group_id: UUID) -> ColumnElement[bool]:
+    """Match by the clock, because the stored status may not have reached `completed` yet."""
+    return (
+        (Occurrence.group_id == group_id)
+        & (Occurrence.ends_at <= get_now())
+        & (Occurrence.status != Status.CANCELLED)
+    )
+
+
+def load_recent_attendance(group_id: UUID) -> RecentAttendance:
+    occurrences = db.session.scalars(
+        select(Occurrence)
+        .where(build_completed_condition(group_id))
+        .order_by(*LATEST_START_FIRST)
+        .limit(ANALYTICS_OCCURRENCE_COUNT)
+    ).all()
+    rows = db.session.execute(
+        select(Attendance.user_id, Attendance.occurrence_id).where(
+            Attendance.occurrence_id.in_([occurrence.id for occurrence in occurrences]),
+            Attendance.attended,
+        )
+    )
+    attended_ids_by_user_id = defaultdict(set)
+    for user_id, occurrence_id in rows:
+        attended_ids_by_user_id[user_id].add(occurrence_id)
+    return RecentAttendance(occurrences, attended_ids_by_user_id)
+
+
+def load_latest_records(group_id: UUID, user_ids: Collection[UUID]) -> dict[UUID, list[bool]]:
+    """Map each user to the `attended` values that decide their flaky flag, latest first."""
+    rank = func.row_number().over(partition_by=Attendance.user_id, order_by=LATEST_START_FIRST)
+    ranked = (
+        select(Attendance.user_id, Attendance.attended, rank.label("rank"))
+        .join(Occurrence, Occurrence.id == Attendance.occurrence_id)
+        .where(Occurrence.group_id == group_id, Attendance.user_id.in_(user_ids))
+        .subquery()
+    )
+    rows = db.session.execute(
+        select(ranked.c.user_id, ranked.c.attended)
+        .where(ranked.c.rank <= FLAKY_RECORD_COUNT)
+        .order_by(ranked.c.rank)
+    )
+    records_by_user_id: dict[UUID, list[bool]] = {user_id: [] for user_id in user_ids}
+    for user_id, attended in rows:
+        records_by_user_id[user_id].append(attended)
+    return records_by_user_id

@@ -1,0 +1,25 @@
+"""Deleting a group with everything that belongs to it."""
+
+from functools import partial
+
+from regulars.models import Group, db
+from regulars.schemas.events import GroupEvent
+from regulars.services.authorization import GroupAccess, Permission, check_permission
+from regulars.services.memberships import count_members
+from regulars.services.occurrence_locks import lock_upcoming_occurrences
+from regulars.services.realtime import NAMESPACE, emit_event, get_socket_server
+from regulars.services.transaction import run_after_commit
+
+
+def check_can_delete_group(access: GroupAccess) -> None:
+    """The only member of a read-only group may delete it, having no other way to leave."""
+    is_only_member = count_members(access.group.id) == 1
+    check_permission(access, Permission.ADMIN_READ if is_only_member else Permission.ADMIN_WRITE)
+
+
+def delete_group(group: Group) -> None:
+    """The caller holds the lock on `group`. The foreign keys cascade to all of its rows."""
+    lock_upcoming_occurrences(group.id)
+    db.session.delete(group)
+    emit_event(group.id, "membership.ended", GroupEvent(group_id=group.id))
+    run_after_commit(partial(get_socket_server().close_room, str(group.id), NAMESPACE))

@@ -1,0 +1,65 @@
+"""Roles, removal and leaving. Every change needs the lock on the group."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from regulars.domain.enums import Role
+from regulars.domain.errors import RefusalError
+from regulars.domain.invite_codes import generate_invite_code
+from regulars.models import Group, Membership, Removal, db
+from regulars.services.authorization import GroupAccess, Permission, check_permission, load_member
+from regulars.services.memberships import count_members, end_membership
+from regulars.services.realtime import emit_group_changed
+
+
+def is_last_admin(access: GroupAccess) -> bool:
+    statement = select(func.count()).where(
+        Membership.group_id == access.group.id, Membership.role == Role.ADMIN
+    )
+    return access.is_admin and db.session.execute(statement).scalar_one() == 1
+
+
+def can_promote(access: GroupAccess) -> bool:
+    """The last admin of a read-only group may promote, so that the group can go on."""
+    return access.is_admin and (not access.is_read_only or is_last_admin(access))
+
+
+def change_role(access: GroupAccess, user_id: UUID, role: Role) -> None:
+    if not (role is Role.ADMIN and can_promote(access)):
+        check_permission(access, Permission.ADMIN_WRITE)
+    _, membership = load_member(access, user_id)
+    if membership.role is role:
+        return
+    if role is Role.MEMBER:
+        check_not_last_admin(access)
+    membership.role = role
+    emit_group_changed(access.group.id)
+
+
+def remove_member(access: GroupAccess, user_id: UUID) -> None:
+    if user_id == access.user.id:
+        leave_group(access)
+        return
+    group = access.group
+    _, membership = load_member(access, user_id)
+    db.session.merge(Removal(group_id=group.id, user_id=user_id, invite_code=group.invite_code))
+    end_membership(membership)
+
+
+def leave_group(access: GroupAccess) -> None:
+    check_not_last_admin(access)
+    end_membership(db.session.get_one(Membership, (access.group.id, access.user.id)))
+
+
+def regenerate_invite_code(group: Group) -> None:
+    group.invite_code = generate_invite_code()
+    emit_group_changed(group.id)
+
+
+def check_not_last_admin(access: GroupAccess) -> None:
+    if not is_last_admin(access):
+        return
+    if count_members(access.group.id) == 1:
+        raise RefusalError("last_admin", "You’re the only member. Delete the group instead.")
+    raise RefusalError("last_admin", "You’re the only admin. Make someone else an admin first.")
