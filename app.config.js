@@ -92,7 +92,7 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
