@@ -113,3 +113,15 @@ def build_series_body(**fields):
         "reminderLeadHours": 24,
         "threshold": 0,
     } | fields
+
+
+def build_occurrence_body(**fields):
+    """Return the JSON of an edit that leaves a default `create_occurrence` unchanged."""
+    return {
+        "title": "Five-a-side",
+        "venueName": "Riverside Park",
+        "localDate": "2027-01-12",
+        "startLocal": "12:00",
+        "durationMin": 90,
+        "threshold": 0,
+    } | fields

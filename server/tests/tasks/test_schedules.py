@@ -1,0 +1,87 @@
+from datetime import timedelta
+from functools import partial
+
+import pytest
+
+from regulars.domain.enums import OutboxKind, Status
+from regulars.models import Occurrence, OutboxEvent, SocketConnection, db
+from regulars.tasks.schedules import (
+    generate_due_occurrences,
+    process_due_occurrences,
+    retry_socket_revocations,
+)
+from tests.support.builders import build_series_body
+from tests.support.concurrency import run_simultaneously
+
+
+@pytest.fixture
+def run_on_two_workers(run_task):
+    return lambda task: run_simultaneously([partial(run_task, task)] * 2)
+
+
+def test_generation_on_two_workers_adds_the_new_week_once(
+    admin_client, group, clock, run_on_two_workers, load_rows
+):
+    admin_client.post(f"/groups/{group.id}/series", json=build_series_body())
+    clock.advance(days=7)
+
+    run_on_two_workers(generate_due_occurrences)
+
+    assert len(load_rows(Occurrence)) == 9
+
+
+def test_opening_is_announced_once(builder, group, clock, run_on_two_workers, load_rows):
+    builder.create_occurrence(group, timedelta(days=8))
+    clock.advance(days=1)
+
+    run_on_two_workers(process_due_occurrences)
+
+    assert [event.kind for event in load_rows(OutboxEvent)] == [OutboxKind.RSVP_OPENED]
+
+
+def test_opening_reaches_open_sockets(
+    builder, group, clock, run_task, member_client, connect_socket
+):
+    builder.create_occurrence(group, timedelta(days=8))
+    socket = connect_socket(member_client)
+    clock.advance(days=1)
+
+    run_task(process_due_occurrences)
+
+    assert socket.wait_for_event("occurrence.status")["status"] == "open"
+
+
+def test_reminder_is_enqueued_once(open_occurrence, clock, run_on_two_workers, load_rows):
+    clock.advance(days=1)
+
+    run_on_two_workers(process_due_occurrences)
+
+    assert [event.kind for event in load_rows(OutboxEvent)] == [OutboxKind.REMINDER]
+
+
+def test_cancelled_occurrence_gets_no_reminder(builder, group, clock, run_task, load_rows):
+    builder.create_occurrence(group, status=Status.CANCELLED)
+    clock.advance(days=1)
+
+    run_task(process_due_occurrences)
+
+    assert load_rows(OutboxEvent) == []
+
+
+def test_occurrence_completes_at_its_end(open_occurrence, clock, run_task, load_rows):
+    clock.now = open_occurrence.ends_at
+
+    run_task(process_due_occurrences)
+
+    assert load_rows(Occurrence)[0].status is Status.COMPLETED
+
+
+def test_unconfirmed_socket_revocation_is_retried(app, member_client, connect_socket, run_task):
+    socket = connect_socket(member_client)
+    with app.app_context():
+        db.session.get_one(SocketConnection, socket.client.get_sid()).is_revoked = True
+        db.session.commit()
+
+    run_task(retry_socket_revocations)
+
+    assert socket.wait_for_event("disconnect") == "server disconnect"
