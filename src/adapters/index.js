@@ -1,7 +1,9 @@
 // Each export is one adapter of a phone. Screens get them from `useAdapters()`.
 export { unavailableBilling as billing } from './billing';
+export { clipboard } from './clipboard';
 export { haptics } from './haptics';
 export { imagePicker } from './image-picker';
 export { network } from './network';
 export { secureStore } from './secure-store';
+export { sharing } from './sharing';
 export { socketAuthentication } from './socket-authentication';

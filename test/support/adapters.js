@@ -7,9 +7,11 @@ import { createFakeSecureStore } from './fakes/secure-store';
 /** Returns a fresh set of the adapters that `renderApp` passes to the app. */
 export const createTestAdapters = () => ({
   billing: createMemoryBilling(),
+  clipboard: { copyText: jest.fn(async () => true) },
   haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
   imagePicker: createFakeImagePicker(),
   network: createFakeNetwork(),
   secureStore: createFakeSecureStore(),
+  sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
   socketAuthentication,
 });

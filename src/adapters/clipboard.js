@@ -1,0 +1,5 @@
+import * as Clipboard from 'expo-clipboard';
+
+export const clipboard = {
+  copyText: (text) => Clipboard.setStringAsync(text),
+};
