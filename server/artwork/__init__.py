@@ -1,0 +1,1 @@
+"""Draws the bundled chat GIFs: `poetry run python -m artwork`."""
