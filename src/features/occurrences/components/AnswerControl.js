@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsOffline } from '../../../api/connectivity';
+import { Button, Icon, IconCircle, Text } from '../../../components/ui';
+import { joinClassNames } from '../../../lib/class-names';
+import { formatDay, formatTime } from '../../../lib/dates';
+import { useSubmitRsvp } from '../api';
+import { joinParts } from '../occurrence-text';
+import { isAttending } from '../roster';
+import { getListName } from '../rsvp-rules';
+import { hasFinalStatus, useCanRsvp } from '../timing';
+import { useConfirmationHaptic } from '../useConfirmationHaptic';
+
+function ChosenIcon({ rsvp }) {
+  if (rsvp.isPending) return <Icon name="clock" size={18} tone="onSelected" />;
+  if (isAttending(rsvp)) return <IconCircle name="check" size={26} tone="accent" />;
+  return <Icon name={rsvp.answer === 'out' ? 'x' : 'list'} size={18} tone="onSelected" />;
+}
+
+function AnswerButton({ answer, rsvp, onAnswer, ...buttonProps }) {
+  const { t } = useTranslation('occurrences');
+  const isChosen = rsvp?.answer === answer;
+  const chosenProps = isChosen && {
+    variant: 'selected',
+    label: t(`answer.chosen.${getListName(rsvp)}`, { position: rsvp.waitlistPosition }),
+    leading: <ChosenIcon rsvp={rsvp} />,
+    accessibilityHint: rsvp.isPending ? t('roster.pending') : undefined,
+  };
+  return (
+    <Button
+      accessibilityState={{ selected: isChosen }}
+      className="flex-1"
+      onPress={() => !isChosen && onAnswer(answer)}
+      {...buttonProps}
+      {...chosenProps}
+    />
+  );
+}
+
+function describeUnavailability(t, occurrence) {
+  if (hasFinalStatus(occurrence)) return { icon: 'slash', message: t('answer.closed') };
+  if (occurrence.isReadOnly) return { icon: 'lock', message: t('answer.readOnly') };
+  if (occurrence.status !== 'scheduled') return { icon: 'slash', message: t('answer.started') };
+  const opensAt = occurrence.localRsvpOpensAt;
+  const message = t('answer.notOpen', { day: formatDay(opensAt), time: formatTime(opensAt) });
+  return { icon: 'calendar', message };
+}
+
+function UnavailableNotice({ occurrence, isOnAccent }) {
+  const { t } = useTranslation('occurrences');
+  const { icon, message } = describeUnavailability(t, occurrence);
+  const { myRsvp } = occurrence;
+  return (
+    <View
+      className={joinClassNames(
+        'min-h-[52px] flex-row items-center justify-center gap-2 rounded-header px-4 py-2',
+        isOnAccent ? 'bg-surface' : 'bg-background',
+      )}
+    >
+      <Icon name={icon} size={16} tone="secondary" />
+      <Text variant="caption" weight="semibold" className="shrink">
+        {joinParts([message, myRsvp && t(`answer.final.${getListName(myRsvp)}`)])}
+      </Text>
+    </View>
+  );
+}
+
+function AnswerCaption({ rsvp, canRsvp }) {
+  const { t } = useTranslation('occurrences');
+  const isOffline = useIsOffline();
+  // Online, an RSVP is pending for an instant, and a caption would make the layout jump.
+  const messageKey = [
+    rsvp.isPending && isOffline && 'answer.pending',
+    canRsvp && getListName(rsvp) === 'waitlist' && 'answer.waitlistHint',
+    rsvp.isAnsweredByAdmin && 'answer.answeredByAdmin',
+  ].find(Boolean);
+  if (!messageKey) return null;
+  return (
+    <Text variant="caption" tone="secondary" aria-live="polite" className="text-center">
+      {t(messageKey)}
+    </Text>
+  );
+}
+
+/** The user's In and Out buttons, or the reason why there are none. */
+export function AnswerControl({ occurrence, size = 'medium', isOnAccent = false }) {
+  const { t } = useTranslation('occurrences');
+  const submitRsvp = useSubmitRsvp();
+  const canRsvp = useCanRsvp(occurrence);
+  useConfirmationHaptic(occurrence);
+
+  const { id, myRsvp, remainingCapacity } = occurrence;
+  const mutedVariant = isOnAccent ? 'surface' : 'secondary';
+  const sharedProps = { size, rsvp: myRsvp, onAnswer: (answer) => submitRsvp(id, { answer }) };
+
+  return (
+    <View className="gap-3">
+      {canRsvp ? (
+        <View className="flex-row gap-2.5">
+          <AnswerButton
+            answer="out"
+            label={t('answer.out')}
+            variant={mutedVariant}
+            {...sharedProps}
+          />
+          <AnswerButton
+            answer="in"
+            label={t(remainingCapacity === 0 ? 'answer.joinWaitlist' : 'answer.in')}
+            variant={myRsvp ? mutedVariant : 'primary'}
+            {...sharedProps}
+          />
+        </View>
+      ) : (
+        <UnavailableNotice occurrence={occurrence} isOnAccent={isOnAccent} />
+      )}
+      {myRsvp && <AnswerCaption rsvp={myRsvp} canRsvp={canRsvp} />}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Card, Icon, Text, Touchable } from '../../../components/ui';
+import { formatDay } from '../../../lib/dates';
+import { formatRosterSummary, formatStartTime, joinParts } from '../occurrence-text';
+import { openOccurrence } from '../routes';
+import { useIsLive } from '../timing';
+import { AnswerControl } from './AnswerControl';
+import { AttendeeStack } from './AttendeeStack';
+import { RosterLabel } from './RosterLabel';
+import { StatusChip } from './StatusChip';
+
+/** A group's next occurrence. `attendees` are a few of its In roster entries. */
+export function NextUpCard({ occurrence, attendees = [] }) {
+  const { t } = useTranslation('occurrences');
+  const isLive = useIsLive(occurrence);
+
+  return (
+    <Card variant="accent" className="gap-3">
+      <Touchable className="gap-3" onPress={() => openOccurrence(occurrence.id)}>
+        <View className="flex-row items-center gap-2.5">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+            <Badge tone="surface" label={t(isLive ? 'live' : 'nextUp')} />
+            <Text variant="caption" tone="secondary" tabular className="shrink">
+              {joinParts([formatDay(occurrence.localStartsAt), formatStartTime(occurrence)])}
+            </Text>
+          </View>
+          <View className="h-10 w-10 items-center justify-center rounded-full bg-textPrimary">
+            <Icon name="arrow-up-right" size={18} tone="onSelected" />
+          </View>
+        </View>
+        <View>
+          <Text variant="title" numberOfLines={3}>
+            {occurrence.title}
+          </Text>
+          <View className="flex-row items-center gap-2.5">
+            <Text variant="caption" tone="secondary" numberOfLines={2} className="flex-1">
+              {occurrence.venueName}
+            </Text>
+            <StatusChip key={occurrence.id} status={occurrence.status} />
+          </View>
+        </View>
+        <View className="flex-row items-center gap-2.5">
+          <AttendeeStack attendees={attendees} />
+          <Text variant="caption" tone="secondary" className="flex-1">
+            {formatRosterSummary(occurrence)}
+          </Text>
+          <RosterLabel occurrence={occurrence} />
+        </View>
+      </Touchable>
+      <AnswerControl occurrence={occurrence} isOnAccent />
+    </Card>
+  );
+}

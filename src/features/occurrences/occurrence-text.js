@@ -1,0 +1,70 @@
+import { i18n } from '../../i18n';
+import {
+  formatDay,
+  formatShortDate,
+  formatTime,
+  formatTimeRange,
+  formatZoneLabel,
+} from '../../lib/dates';
+import { computeShortfall, formatRosterLabel } from './roster';
+import { hasFinalStatus } from './timing';
+
+const t = i18n.getFixedT(null, 'occurrences');
+
+/** Joins the non-empty `parts` of a caption. */
+export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+
+/** "19:00", or "19:00 London time" when the device's offset differs from the group's. */
+export const formatStartTime = (occurrence) =>
+  [formatTime(occurrence.localStartsAt), formatZoneLabel(occurrence)].filter(Boolean).join(' ');
+
+/** "Tue 12 Jan · 19:00–20:30", followed by the zone when the device's offset differs. */
+export const formatSchedule = (occurrence) =>
+  joinParts([
+    formatDay(occurrence.localStartsAt),
+    formatTimeRange(occurrence.localStartsAt, occurrence.localEndsAt),
+    formatZoneLabel(occurrence),
+  ]);
+
+export const formatRsvpOpening = ({ localRsvpOpensAt }) =>
+  t('rsvpOpens', { date: formatShortDate(localRsvpOpensAt) });
+
+function formatCapacity({ remainingCapacity, waitlistCount }) {
+  if (remainingCapacity === null) return null;
+  return joinParts([
+    remainingCapacity === 0
+      ? t('summary.full')
+      : t('summary.remainingCapacity', { count: remainingCapacity }),
+    waitlistCount > 0 && t('summary.waitlist', { count: waitlistCount }),
+  ]);
+}
+
+/** The line beside the roster label: "2 more to confirm", "It’s on · 4 spots left". */
+export function formatRosterSummary(occurrence) {
+  const { status, threshold, rosterCount, remainingCapacity } = occurrence;
+  if (hasFinalStatus(occurrence)) return t('summary.final');
+  if (status === 'scheduled' && threshold > 0) return t('summary.threshold', { count: threshold });
+
+  const shortfall = computeShortfall(occurrence);
+  if (shortfall > 0) return t('summary.shortfall', { count: shortfall });
+  if (remainingCapacity === 0) return formatCapacity(occurrence);
+  // A pending RSVP can reach the threshold before the server has confirmed the occurrence.
+  const thresholdText = t(status === 'confirmed' ? 'summary.confirmed' : 'summary.thresholdMet');
+  const summary = joinParts([threshold > 0 && thresholdText, formatCapacity(occurrence)]);
+  return summary || t('summary.attending', { count: rosterCount });
+}
+
+/** The text for a group chat: what, when, where, the count and the link. */
+export function formatShareMessage(occurrence) {
+  const stateLine =
+    occurrence.status === 'cancelled'
+      ? joinParts([t('status.cancelled'), occurrence.cancelReason])
+      : joinParts([formatRosterLabel(occurrence), formatRosterSummary(occurrence)]);
+  return [
+    joinParts([occurrence.title, occurrence.groupName]),
+    formatSchedule(occurrence),
+    occurrence.venueName,
+    stateLine,
+    occurrence.shareUrl,
+  ].join('\n');
+}
