@@ -4,6 +4,7 @@ from pathlib import Path
 
 from apiflask import APIFlask
 from flask import Flask, Response, request
+from flask_mail import Mail
 from flask_migrate import Migrate
 from sqlalchemy import make_url
 
@@ -17,6 +18,7 @@ from regulars.services.transaction import commit
 from regulars.settings import Settings
 from regulars.sockets import register_sockets
 from regulars.tasks import register_tasks
+from regulars.web import register_web
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
@@ -49,7 +51,9 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)
+    Mail(app)
     register_api(app)
+    register_web(app)
     register_sockets(app, settings)
     register_tasks(app, settings)
     register_commands(app)

@@ -24,6 +24,14 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
     mail_default_sender: str = "Regulars <regulars@localhost>"
+    mail_timeout_seconds: float = 10
+
+    # The app's identity, for links that open it, and where to get it.
+    application_id: str = "app.regulars"
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: list[str] = []
+    app_store_url: str | None = None
+    play_store_url: str | None = None
 
     @field_validator("public_url")
     @classmethod

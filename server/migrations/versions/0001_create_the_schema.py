@@ -198,6 +198,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
+        "disabled_notification_types",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "rsvp_opened",
+                "reminder",
+                "someone_rsvped",
+                "chat",
+                "event_status",
+                name="notificationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_disabled_notification_types_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("group_id", "type", name=op.f("pk_disabled_notification_types")),
+    )
+    op.create_table(
         "memberships",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -523,7 +548,10 @@ def upgrade() -> None:
         sa.Column("occurrence_id", sa.Uuid(), nullable=True),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_announced", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("processed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["occurrence_id"],
@@ -533,6 +561,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_events")),
         sa.UniqueConstraint("deduplication_key", name=op.f("uq_outbox_events_deduplication_key")),
+    )
+    op.create_index(
+        op.f("ix_outbox_events_created_at"), "outbox_events", ["created_at"], unique=False
     )
     op.create_index(
         op.f("ix_outbox_events_due_at"),
@@ -550,6 +581,8 @@ def upgrade() -> None:
         sa.Column("occurrence_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("client_mutation_id", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["occurrence_id"],
             ["occurrences.id"],
@@ -602,6 +635,45 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
     op.create_table(
+        "deliveries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("event_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("push", "email", name="channel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("processed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["outbox_events.id"],
+            name=op.f("fk_deliveries_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deliveries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+        sa.UniqueConstraint(
+            "user_id",
+            "channel",
+            "deduplication_key",
+            name=op.f("uq_deliveries_user_id_channel_deduplication_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_deliveries_due_at_id"),
+        "deliveries",
+        ["due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("processed_at IS NULL"),
+    )
+    op.create_index(op.f("ix_deliveries_event_id"), "deliveries", ["event_id"], unique=False)
+    op.create_table(
         "message_reports",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -649,6 +721,13 @@ def downgrade() -> None:
     op.drop_table("reactions")
     op.drop_index(op.f("ix_message_reports_reporter_id"), table_name="message_reports")
     op.drop_table("message_reports")
+    op.drop_index(op.f("ix_deliveries_event_id"), table_name="deliveries")
+    op.drop_index(
+        op.f("ix_deliveries_due_at_id"),
+        table_name="deliveries",
+        postgresql_where=sa.text("processed_at IS NULL"),
+    )
+    op.drop_table("deliveries")
     op.drop_index(op.f("ix_rsvps_user_id"), table_name="rsvps")
     op.drop_table("rsvps")
     op.drop_index(op.f("ix_rsvp_link_tokens_user_id"), table_name="rsvp_link_tokens")
@@ -661,6 +740,7 @@ def downgrade() -> None:
         table_name="outbox_events",
         postgresql_where=sa.text("processed_at IS NULL"),
     )
+    op.drop_index(op.f("ix_outbox_events_created_at"), table_name="outbox_events")
     op.drop_table("outbox_events")
     op.drop_index(op.f("ix_messages_reply_to_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_occurrence_id"), table_name="messages")
@@ -697,6 +777,7 @@ def downgrade() -> None:
     op.drop_table("photos")
     op.drop_index(op.f("ix_memberships_user_id_joined_at"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_table("disabled_notification_types")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 
 from regulars.adapters.clock import Clock, SystemClock
+from regulars.adapters.push import PushSender
 from regulars.adapters.receipts import ReceiptVerifier
 from regulars.adapters.socket_token import read_bearer_token
 
@@ -14,3 +15,5 @@ class Adapters:
     read_socket_token: Callable[[object], str | None] = read_bearer_token
     # Without one, receipts are refused and only an operator can grant Premium.
     receipt_verifier: ReceiptVerifier | None = None
+    # Without one, notifications go by email.
+    push_sender: PushSender | None = None

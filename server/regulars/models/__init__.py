@@ -4,7 +4,15 @@ from regulars.models.accounts import Session, SignInLink, SocketConnection, User
 from regulars.models.base import Base, db
 from regulars.models.chat import IS_UNREAD, Block, Channel, Message, MessageReport, Photo, Reaction
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
-from regulars.models.notifications import DeviceToken, NotificationPref, OutboxEvent, RsvpLinkToken
+from regulars.models.notifications import (
+    Delivery,
+    DeviceToken,
+    DisabledNotificationType,
+    NotificationPref,
+    OutboxEvent,
+    QueueItem,
+    RsvpLinkToken,
+)
 from regulars.models.occurrences import (
     TEMPLATE_FIELDS,
     Attendance,
@@ -23,7 +31,9 @@ __all__ = [
     "Base",
     "Block",
     "Channel",
+    "Delivery",
     "DeviceToken",
+    "DisabledNotificationType",
     "Group",
     "LocationShare",
     "Membership",
@@ -34,6 +44,7 @@ __all__ = [
     "OutboxEvent",
     "Photo",
     "Purchase",
+    "QueueItem",
     "Reaction",
     "Removal",
     "Rsvp",

@@ -2,11 +2,12 @@ import uuid
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import NotificationType, OutboxKind, Platform
-from regulars.models.base import Base, OccurrenceId, SessionId, UserId
+from regulars.domain.notifications import Channel
+from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId
 
 
 class NotificationPref(Base):
@@ -18,6 +19,15 @@ class NotificationPref(Base):
     type: Mapped[NotificationType] = mapped_column(primary_key=True)
     push: Mapped[bool | None]
     email: Mapped[bool | None]
+
+
+class DisabledNotificationType(Base):
+    """A type that an admin switched off for the whole group."""
+
+    __tablename__ = "disabled_notification_types"
+
+    group_id: Mapped[GroupId] = mapped_column(primary_key=True)
+    type: Mapped[NotificationType] = mapped_column(primary_key=True)
 
 
 class DeviceToken(Base):
@@ -36,18 +46,34 @@ class RsvpLinkToken(Base):
     occurrence_id: Mapped[OccurrenceId] = mapped_column(index=True)
     user_id: Mapped[UserId] = mapped_column(index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    is_used: Mapped[bool] = mapped_column(default=False)
+    # The id of the answer that used the token, to recognise a replay.
+    client_mutation_id: Mapped[str | None]
 
 
-class OutboxEvent(Base):
+class QueueItem(Base):
+    """The columns by which services/notifications/queue.py hands a row to one worker."""
+
+    __abstract__ = True
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True, sort_order=-1)
+    due_at: Mapped[datetime]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    processed_at: Mapped[datetime | None]
+
+
+class OutboxEvent(QueueItem):
     """Something to announce, stored in the transaction that caused it.
 
     The worker expands it to its recipients, so its cost does not depend on the group's size.
     """
 
     __tablename__ = "outbox_events"
-    __table_args__ = (Index(None, "due_at", postgresql_where=text("processed_at IS NULL")),)
+    __table_args__ = (
+        Index(None, "due_at", postgresql_where=text("processed_at IS NULL")),
+        Index(None, "created_at"),
+    )
 
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     deduplication_key: Mapped[str] = mapped_column(unique=True)
     kind: Mapped[OutboxKind]
     occurrence_id: Mapped[uuid.UUID | None] = mapped_column(
@@ -56,5 +82,24 @@ class OutboxEvent(Base):
     # The user whose action this was, who is not notified of it.
     actor_id: Mapped[uuid.UUID | None]
     payload: Mapped[dict[str, Any]]
-    due_at: Mapped[datetime]
-    processed_at: Mapped[datetime | None]
+    # True if the event still applied when the worker expanded it.
+    is_announced: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+
+class Delivery(QueueItem):
+    """One notification for one user on one channel. Its content is composed at send time."""
+
+    __tablename__ = "deliveries"
+    __table_args__ = (
+        UniqueConstraint("user_id", "channel", "deduplication_key"),
+        Index(None, "due_at", "id", postgresql_where=text("processed_at IS NULL")),
+    )
+
+    # For a digest, the first event of its hour.
+    event_id: Mapped[int] = mapped_column(
+        BigInteger, ForeignKey("outbox_events.id", ondelete="CASCADE"), index=True
+    )
+    user_id: Mapped[UserId]
+    channel: Mapped[Channel]
+    deduplication_key: Mapped[str]

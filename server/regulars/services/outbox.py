@@ -31,6 +31,7 @@ def enqueue_event(
             "occurrence_id": occurrence_id,
             "actor_id": actor_id,
             "payload": payload or {},
+            "created_at": get_now(),
             "due_at": get_now() + delay,
         },
     )

@@ -6,10 +6,11 @@ from celery import Celery, Task
 from flask import Flask
 
 from regulars.settings import Settings
-from regulars.tasks import schedules
+from regulars.tasks import notifications, schedules
 
 GENERATION_POLL_SECONDS = 60
 REVOCATION_RETRY_SECONDS = 5
+OUTBOX_POLL_SECONDS = 1
 
 
 def register_tasks(app: Flask, settings: Settings) -> None:
@@ -19,6 +20,7 @@ def register_tasks(app: Flask, settings: Settings) -> None:
                 return self.run(*args, **kwargs)
 
     intervals = [
+        (notifications.process_outbox, OUTBOX_POLL_SECONDS),
         (schedules.process_due_occurrences, settings.poll_interval_seconds),
         (schedules.generate_due_occurrences, GENERATION_POLL_SECONDS),
         (schedules.retry_socket_revocations, REVOCATION_RETRY_SECONDS),

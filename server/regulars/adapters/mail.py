@@ -1,0 +1,147 @@
+"""SMTP through Flask-Mail, with the timeout, TLS verification and header safety it lacks."""
+
+import smtplib
+import ssl
+from contextlib import suppress
+from dataclasses import dataclass, field
+from email import policy
+from email.charset import QP, Charset
+from email.header import Header
+from email.mime.multipart import MIMEMultipart
+from email.mime.nonmultipart import MIMENonMultipart
+from email.utils import formatdate, make_msgid, parseaddr
+
+from flask import current_app
+from flask_mail import Connection, Message, sanitize_address
+
+from regulars.settings import Settings
+
+# Folding at the default 78 characters would corrupt the URL in List-Unsubscribe.
+SMTP_POLICY = policy.compat32.clone(linesep="\r\n", max_line_length=998)
+# Quoted-printable keeps a user's long line within SMTP's limit.
+BODY_CHARSET = Charset("utf-8")
+BODY_CHARSET.body_encoding = QP
+
+
+@dataclass(frozen=True)
+class Email:
+    recipient: str
+    subject: str
+    text: str
+    html: str
+    headers: dict[str, str] = field(default_factory=dict)
+
+
+class MailRejectedError(Exception):
+    """The server refused this email permanently."""
+
+
+class MailUnavailableError(Exception):
+    """The email was not sent, and may succeed later."""
+
+
+class SafeMessage(Message):
+    def as_bytes(self) -> bytes:
+        sender = sanitize_address(self.sender)
+        message = MIMEMultipart("alternative", policy=SMTP_POLICY)
+        message["Subject"] = encode_subject(self.subject)
+        message["From"] = sender
+        message["To"] = sanitize_address(self.recipients[0])
+        message["Date"] = formatdate(self.date)
+        message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
+        message["Auto-Submitted"] = "auto-generated"
+        for name, value in (self.extra_headers or {}).items():
+            message[name] = collapse_whitespace(value)
+        for subtype, content in [("plain", self.body), ("html", self.html)]:
+            part = MIMENonMultipart("text", subtype)
+            part.set_payload(content or "", BODY_CHARSET)
+            message.attach(part)
+        return message.as_bytes()
+
+
+class VerifiedConnection(Connection):
+    def __init__(self, settings: Settings) -> None:
+        super().__init__(current_app.extensions["mail"])
+        self.settings = settings
+
+    def configure_host(self) -> smtplib.SMTP:
+        settings = self.settings
+        address = (settings.mail_server, settings.mail_port)
+        timeout = settings.mail_timeout_seconds
+        host: smtplib.SMTP
+        if settings.mail_use_ssl:
+            host = smtplib.SMTP_SSL(*address, timeout=timeout, context=ssl.create_default_context())
+        else:
+            host = smtplib.SMTP(*address, timeout=timeout)
+        # Assigned before the steps that can fail, so that `close` releases the socket.
+        self.host = host
+        if settings.mail_use_tls and not settings.mail_use_ssl:
+            host.starttls(context=ssl.create_default_context())
+        if settings.mail_username and settings.mail_password:
+            host.login(settings.mail_username, settings.mail_password)
+        return host
+
+    def close(self) -> None:
+        if self.host is not None:
+            with suppress(OSError):
+                self.host.quit()
+            self.host.close()
+            self.host = None
+
+
+class Mailer:
+    """Sends over one connection, opened on first use. Close it at the end of a task.
+
+    Once the connection has failed, every send fails at once, so that an outage costs a task
+    one timeout and not one per email.
+    """
+
+    def __init__(self, settings: Settings) -> None:
+        self.sender = settings.mail_default_sender
+        self.connection = VerifiedConnection(settings)
+        self.connection_error: OSError | None = None
+
+    def send(self, email: Email) -> None:
+        if self.connection_error is not None:
+            raise MailUnavailableError(repr(self.connection_error))
+        message = SafeMessage(
+            subject=collapse_whitespace(email.subject),
+            sender=self.sender,
+            recipients=[email.recipient],
+            body=email.text,
+            html=email.html,
+            extra_headers=email.headers,
+        )
+        try:
+            if self.connection.host is None:
+                self.connection.configure_host()
+            self.connection.send(message)
+        except smtplib.SMTPRecipientsRefused as error:
+            [(reply_code, _)] = error.recipients.values()
+            raise build_reply_error(reply_code) from error
+        except smtplib.SMTPDataError as error:
+            raise build_reply_error(error.smtp_code) from error
+        except OSError as error:
+            # Includes a refused login or sender: a configuration error must lose no email.
+            self.connection_error = error
+            raise MailUnavailableError(repr(error)) from error
+
+    def close(self) -> None:
+        self.connection.close()
+
+
+def build_reply_error(reply_code: int) -> Exception:
+    """The reply's text is omitted, because it often contains the recipient's address."""
+    error_class = MailRejectedError if reply_code >= 500 else MailUnavailableError
+    return error_class(f"SMTP reply code {reply_code}")
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
+def encode_subject(subject: str) -> str:
+    """ASCII text that resembles an RFC 2047 encoded word is encoded too, so it stays literal."""
+    if subject.isascii() and subject.isprintable() and "=?" not in subject:
+        return subject
+    return Header(subject, "utf-8", header_name="Subject").encode()

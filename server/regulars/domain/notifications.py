@@ -1,0 +1,81 @@
+"""Which channels a notification takes, and when."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from enum import StrEnum
+
+from regulars.domain.enums import NotificationType, OutboxKind
+
+
+class Channel(StrEnum):
+    PUSH = "push"
+    EMAIL = "email"
+
+
+# App Store guideline 4.10 objects to charging for push. An empty set makes every push free.
+PREMIUM_PUSH_TYPES = frozenset(
+    {NotificationType.RSVP_OPENED, NotificationType.REMINDER, NotificationType.SOMEONE_RSVPED}
+)
+DEFAULT_EMAIL_TYPES = frozenset(
+    {NotificationType.RSVP_OPENED, NotificationType.REMINDER, NotificationType.EVENT_STATUS}
+)
+
+TYPE_BY_KIND = {
+    OutboxKind.RSVP_OPENED: NotificationType.RSVP_OPENED,
+    OutboxKind.REMINDER: NotificationType.REMINDER,
+    OutboxKind.MANUAL_REMINDER: NotificationType.REMINDER,
+    OutboxKind.RSVP_CHANGED: NotificationType.SOMEONE_RSVPED,
+    OutboxKind.WAITLIST_PROMOTED: NotificationType.EVENT_STATUS,
+    OutboxKind.STATUS_CHANGED: NotificationType.EVENT_STATUS,
+    OutboxKind.OCCURRENCE_CANCELLED: NotificationType.EVENT_STATUS,
+    OutboxKind.OCCURRENCE_RESTORED: NotificationType.EVENT_STATUS,
+    OutboxKind.OCCURRENCE_EDITED: NotificationType.EVENT_STATUS,
+    OutboxKind.CHAT_MESSAGE: NotificationType.CHAT,
+    OutboxKind.MESSAGE_REPORTED: NotificationType.CHAT,
+}
+DIGEST_KINDS = frozenset({OutboxKind.RSVP_CHANGED, OutboxKind.CHAT_MESSAGE})
+# An admin asked for the first, and must not miss the second.
+GROUP_SWITCH_EXEMPT_KINDS = frozenset({OutboxKind.MANUAL_REMINDER, OutboxKind.MESSAGE_REPORTED})
+
+DIGEST_INTERVAL = timedelta(hours=1)
+INITIAL_RETRY_DELAY = timedelta(seconds=5)
+MAX_RETRY_DELAY = timedelta(minutes=5)
+
+
+@dataclass(frozen=True)
+class ChannelRules:
+    """One user's channels for one type. A preference is None until the user sets it."""
+
+    type: NotificationType
+    push_preference: bool | None
+    email_preference: bool | None
+    has_premium: bool
+    # False without a device token or without a PushSender.
+    can_receive_push: bool
+
+    @property
+    def is_push_on(self) -> bool:
+        is_entitled = self.has_premium or self.type not in PREMIUM_PUSH_TYPES
+        return is_entitled and self.push_preference is not False
+
+    @property
+    def is_email_allowed(self) -> bool:
+        """Whether an email may replace an undeliverable push."""
+        return self.email_preference is not False
+
+    @property
+    def is_email_on(self) -> bool:
+        if self.email_preference is not None:
+            return self.email_preference
+        return self.type in DEFAULT_EMAIL_TYPES or (self.is_push_on and not self.can_receive_push)
+
+
+def compute_digest_start(instant: datetime) -> datetime:
+    """Return the start of the hour whose digest covers `instant`."""
+    return instant.replace(minute=0, second=0, microsecond=0)
+
+
+def compute_retry_delay(attempt_count: int) -> timedelta:
+    """Return the delay after `attempt_count` failed attempts, doubling up to a maximum."""
+    factor: int = min(2 ** (attempt_count - 1), MAX_RETRY_DELAY // INITIAL_RETRY_DELAY)
+    return INITIAL_RETRY_DELAY * factor

@@ -1,0 +1,68 @@
+"""Emails about the account. They ignore preferences, and go before any notification."""
+
+from collections.abc import Callable
+from typing import Any
+from uuid import UUID
+
+from regulars.adapters.mail import Email, Mailer
+from regulars.domain.enums import OutboxKind
+from regulars.models import OutboxEvent, User, db
+from regulars.services.email_verification import CODE_LIFETIME, create_verification_code
+from regulars.services.notifications.emails import EmailButton, EmailContent, render_email
+from regulars.services.notifications.queue import (
+    lease_due_items,
+    retry_on_failure,
+    send_leased_email,
+)
+from regulars.services.sign_in_links import LINK_LIFETIME, create_sign_in_url
+from regulars.services.transaction import commit
+
+
+def compose_verification_email(payload: dict[str, Any]) -> Email | None:
+    user = db.session.get(User, UUID(payload["user_id"]))
+    if user is None or user.is_email_verified:
+        return None
+    code = create_verification_code(user)
+    content = EmailContent(
+        subject=f"{code} is your Regulars verification code",
+        heading="Confirm your email",
+        introduction="Type this code into the app, and you can answer your group’s events "
+        f"straight from your inbox. It works for {CODE_LIFETIME.seconds // 60} minutes.",
+        code=code,
+        footer="If you didn’t sign up for Regulars, ignore this email and don’t share the code.",
+    )
+    return render_email(user.email, content)
+
+
+def compose_sign_in_email(payload: dict[str, Any]) -> Email:
+    content = EmailContent(
+        subject="Your sign-in link for Regulars",
+        heading="Sign in to Regulars",
+        introduction="Open this on the phone that has the app. "
+        f"The link works once, for {LINK_LIFETIME.seconds // 60} minutes.",
+        buttons=[EmailButton("Sign in", create_sign_in_url(payload["email"]))],
+        footer="If you didn’t ask for this link, ignore this email and don’t forward it.",
+    )
+    return render_email(payload["email"], content)
+
+
+# A composer receives the event's payload, and returns None if the email no longer applies.
+COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
+    OutboxKind.SIGN_IN_LINK: compose_sign_in_email,
+    OutboxKind.VERIFICATION_CODE: compose_verification_email,
+}
+
+
+def send_next_account_email(mailer: Mailer) -> bool:
+    """Send one email, and report whether one was due. The payload is erased afterwards."""
+    leased_events = lease_due_items(OutboxEvent, 1, OutboxEvent.kind.in_(COMPOSER_BY_KIND))
+    for event, lease in leased_events:
+        with retry_on_failure([lease]):
+            email = COMPOSER_BY_KIND[event.kind](event.payload)
+            if email is None:
+                lease.complete(payload={})
+            # The email's token must be stored before anyone can read the email.
+            commit()
+            if email is not None:
+                send_leased_email(lease, mailer, email, payload={})
+    return len(leased_events) > 0

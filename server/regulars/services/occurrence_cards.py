@@ -1,0 +1,79 @@
+"""An occurrence in words, in its group's time zone, for emails, pushes and web pages."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from regulars.domain.enums import Status
+from regulars.domain.roster import compute_remaining_capacity, format_roster_label
+from regulars.domain.status import ANSWERABLE_STATUSES, compute_status
+from regulars.models import Group, Occurrence
+
+
+@dataclass(frozen=True)
+class OccurrenceCard:
+    group_name: str
+    title: str
+    venue_name: str
+    note: str
+    month: str
+    day: int
+    date_label: str
+    start_label: str
+    time_range_label: str
+    status: Status
+    roster_label: str
+    roster_hint: str
+    # None without a threshold.
+    progress_percent: int | None
+
+
+def build_occurrence_card(group: Group, occurrence: Occurrence, now: datetime) -> OccurrenceCard:
+    time_zone = ZoneInfo(group.time_zone)
+    start = occurrence.starts_at.astimezone(time_zone)
+    end = occurrence.ends_at.astimezone(time_zone)
+    status = compute_status(occurrence, now)
+    roster_count, threshold = occurrence.roster_count, occurrence.threshold
+    return OccurrenceCard(
+        group_name=group.name,
+        title=occurrence.title,
+        venue_name=occurrence.venue_name,
+        note=occurrence.note,
+        month=f"{start:%b}",
+        day=start.day,
+        date_label=f"{start:%a} {start.day} {start:%b}",
+        start_label=f"{start:%H:%M}",
+        time_range_label=f"{start:%H:%M}–{end:%H:%M} {format_zone_label(start)}",
+        status=status,
+        roster_label=format_roster_label(roster_count, threshold),
+        roster_hint=describe_roster(occurrence, status),
+        progress_percent=min(100, 100 * roster_count // threshold) if threshold > 0 else None,
+    )
+
+
+def format_zone_label(local_time: datetime) -> str:
+    """A zone without an abbreviation has a name such as "+04"."""
+    name = f"{local_time:%Z}"
+    return name if name.isalpha() else f"UTC{name}"
+
+
+def describe_roster(occurrence: Occurrence, status: Status) -> str:
+    if status not in ANSWERABLE_STATUSES:
+        return "in"
+    hints = []
+    if status is Status.CONFIRMED:
+        hints.append("It’s on")
+    elif occurrence.roster_count < occurrence.threshold:
+        hints.append(f"{occurrence.threshold - occurrence.roster_count} more to confirm")
+    else:
+        hints.append("in so far")
+    remaining_capacity = compute_remaining_capacity(occurrence.capacity, occurrence.roster_count)
+    if remaining_capacity == 0:
+        hints.append("Full")
+    elif remaining_capacity is not None:
+        hints.append(f"{format_count(remaining_capacity, 'spot')} left")
+    return " · ".join(hints)
+
+
+def format_count(count: int, noun: str) -> str:
+    return f"{count:,} {noun}" if count == 1 else f"{count:,} {noun}s"

@@ -1,0 +1,64 @@
+import re
+
+from regulars.models import OutboxEvent, SignInLink
+from tests.support.smtp_server import find_path, get_body
+
+
+def request_sign_in_link(client):
+    client.post("/auth/sign-in-links", json={"email": "pat@example.com"})
+
+
+def test_emailed_code_verifies_the_address(builder, create_client, run_worker, smtp_server):
+    client = create_client(builder.create_user(is_email_verified=False))
+    client.post("/auth/verification-codes")
+    run_worker()
+    [message] = smtp_server.list_messages()
+
+    code = re.search(r"\d{6}", get_body(message))[0]
+    response = client.post("/auth/verify-email", json={"verificationCode": code})
+
+    assert response.json["isEmailVerified"] is True
+
+
+def test_emailed_link_signs_in(builder, anonymous_client, run_worker, smtp_server):
+    builder.create_user(email="pat@example.com")
+    request_sign_in_link(anonymous_client)
+    run_worker()
+    [message] = smtp_server.list_messages()
+
+    token = find_path(message, r"/sign-in-link/\S+").rpartition("/")[2]
+    response = anonymous_client.post("/auth/sign-in-links/redeem", json={"token": token})
+
+    assert response.json["session"]["user"]["email"] == "pat@example.com"
+
+
+def test_link_is_committed_before_the_email_arrives(
+    anonymous_client, load_rows, run_worker, smtp_server
+):
+    link_counts = []
+    smtp_server.on_message = lambda envelope: link_counts.append(len(load_rows(SignInLink)))
+    request_sign_in_link(anonymous_client)
+
+    run_worker()
+
+    assert link_counts == [1]
+
+
+def test_outage_delays_the_email(anonymous_client, clock, run_worker, smtp_server):
+    request_sign_in_link(anonymous_client)
+    smtp_server.stop()
+    run_worker()
+    smtp_server.start()
+
+    clock.advance(seconds=5)
+    run_worker()
+
+    assert smtp_server.list_subjects() == ["Your sign-in link for Regulars"]
+
+
+def test_address_leaves_the_outbox_once_sent(anonymous_client, load_rows, run_worker):
+    request_sign_in_link(anonymous_client)
+
+    run_worker()
+
+    assert [event.payload for event in load_rows(OutboxEvent)] == [{}]
