@@ -101,7 +101,8 @@ async function startDevelopment(isForPhone) {
   });
 
   await waitForServer(serverUrl, commands);
-  printAddresses({ appUrl: `http://${host}:${metroPort}`, serverUrl });
+  // Metro listens on whichever of 127.0.0.1 and ::1 the name localhost resolves to.
+  printAddresses({ appUrl: `http://${isForPhone ? host : 'localhost'}:${metroPort}`, serverUrl });
 }
 
 const { values } = parseArgs({ options: { phone: { type: 'boolean', default: false } } });
