@@ -5,13 +5,6 @@ from uuid import UUID
 
 import click
 from flask_migrate import upgrade
-from regulars.context import get_now
-from regulars.models import Occurrence, User, db
-from regulars.services.accounts import find_user
-from regulars.services.occurrence_changes import publish_change
-from regulars.services.occurrences import derive_times
-from regulars.services.realtime import emit_group_changed
-from regulars.services.transaction import commit
 from sqlalchemy import select
 from sqlalchemy.exc import ArgumentError
 
@@ -20,6 +13,13 @@ from dev.app import create_dev_app
 from dev.seed import seed_database
 from dev.seed.accounts import PREMIUM_REMAINING_BY_STATE, set_premium
 from dev.settings import DevSettings
+from regulars.context import get_now
+from regulars.models import Occurrence, User, db
+from regulars.services.accounts import find_user
+from regulars.services.occurrence_changes import publish_change
+from regulars.services.occurrences import derive_times
+from regulars.services.realtime import emit_group_changed
+from regulars.services.transaction import commit
 
 
 @click.group()

@@ -2,8 +2,9 @@ from pathlib import Path
 from typing import Self
 
 from pydantic import model_validator
-from regulars.settings import Settings
 from sqlalchemy import make_url
+
+from regulars.settings import Settings
 
 
 class DevSettings(Settings):

@@ -1,14 +1,14 @@
 """Sample data, dated relative to now. Rows are written directly, so nobody is notified."""
 
-from regulars.context import get_now
-from regulars.domain.status import compute_status
-from regulars.models import Occurrence, db
 from sqlalchemy import select
 
 from dev.seed.accounts import seed_accounts
 from dev.seed.book_club import seed_book_club
 from dev.seed.football import seed_football
 from dev.seed.run_club import seed_run_club
+from regulars.context import get_now
+from regulars.domain.status import compute_status
+from regulars.models import Occurrence, db
 
 
 def seed_database() -> None:

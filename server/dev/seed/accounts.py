@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
 
+from dev.seed.builders import add_user
 from regulars.context import get_now
 from regulars.models import User
 from regulars.services.passwords import hash_password
-
-from dev.seed.builders import add_user
 
 LOGINS_PATH = Path(__file__).parents[3] / "dev" / "logins.json"
 PREMIUM_REMAINING_BY_STATE = {"active": timedelta(days=300), "lapsed": timedelta(days=-5)}

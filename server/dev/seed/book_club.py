@@ -3,8 +3,6 @@
 from datetime import time, timedelta
 
 from dateutil.relativedelta import relativedelta
-from regulars.domain.enums import Answer, Frequency
-from regulars.models import Group
 
 from dev.seed.accounts import Accounts
 from dev.seed.builders import (
@@ -16,6 +14,8 @@ from dev.seed.builders import (
     add_user,
     get_local_now,
 )
+from regulars.domain.enums import Answer, Frequency
+from regulars.models import Group
 
 READER_NAMES = ["Harriet Boyle", "Idris Cole", "Marta Kowalska", "Noor Rahman", "Ruth Levy"]
 

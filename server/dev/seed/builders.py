@@ -7,6 +7,8 @@ from typing import Any
 from uuid import NAMESPACE_URL, UUID, uuid5
 
 from dateutil.rrule import WEEKLY, rrule, weekday
+from sqlalchemy import select
+
 from regulars.context import get_now
 from regulars.domain.enums import Answer, Role
 from regulars.domain.local_time import convert_to_instant, convert_to_local
@@ -15,7 +17,6 @@ from regulars.domain.roster import compute_party_size, has_room
 from regulars.models import Attendance, Group, Membership, Occurrence, Rsvp, Series, User, db
 from regulars.services.generation import build_schedule, extend_series, get_template_values
 from regulars.services.occurrences import add_occurrence
-from sqlalchemy import select
 
 TIME_ZONE = "Europe/London"
 

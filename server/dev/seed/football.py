@@ -4,9 +4,6 @@ from datetime import time, timedelta
 from random import Random
 
 from dateutil.rrule import TU
-from regulars.context import get_now
-from regulars.domain.enums import Answer, Frequency, Role, Status
-from regulars.models import Group, Occurrence, User
 
 from dev.seed.accounts import Accounts
 from dev.seed.builders import (
@@ -19,6 +16,9 @@ from dev.seed.builders import (
     find_next_date,
     get_membership,
 )
+from regulars.context import get_now
+from regulars.domain.enums import Answer, Frequency, Role, Status
+from regulars.models import Group, Occurrence, User
 
 START_LOCAL = time(19, 0)
 ATTENDEE_COUNTS = [8, 10, 9, 11, 7, 10, 9, 10, 9, 11]

@@ -5,10 +5,6 @@ from itertools import product
 from random import Random
 
 from dateutil.rrule import SA
-from regulars.context import get_now
-from regulars.domain.enums import Answer, Frequency
-from regulars.models import Group, LocationShare, User, db
-from regulars.services.occurrences import add_occurrence
 
 from dev.seed.accounts import Accounts
 from dev.seed.builders import (
@@ -19,6 +15,10 @@ from dev.seed.builders import (
     add_user,
     find_next_date,
 )
+from regulars.context import get_now
+from regulars.domain.enums import Answer, Frequency
+from regulars.models import Group, LocationShare, User, db
+from regulars.services.occurrences import add_occurrence
 
 MEMBER_COUNT = 300
 CAPACITY = 120
