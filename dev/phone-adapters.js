@@ -1,3 +1,4 @@
+/* eslint-disable import/export -- A named export shadows the same name from `export *`. */
 // A phone runs the real adapters. An export below the first replaces the adapter of its name.
 export * from '../src/adapters';
 export { fakeBilling as billing } from './fakes/billing';
