@@ -5,12 +5,14 @@ import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
 import { RsvpQueueProvider } from '../occurrences/rsvp-queue-context';
 import { useLiveUpdates } from '../occurrences/useLiveUpdates';
+import { useEntitlementSync } from '../premium/useEntitlementSync';
 import { savePendingLink, usePendingLink } from './pending-link';
 import { UserLoadingScreen } from './UserLoadingScreen';
 
 /** Mounted once per signed-in user: the place for hooks that work across screens. */
 function SignedInNavigator() {
   useLiveUpdates();
+  useEntitlementSync();
   usePendingLink(useIsFocused());
 
   return <Stack screenOptions={{ headerShown: false }} />;
