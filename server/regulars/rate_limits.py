@@ -7,6 +7,8 @@ from flask_limiter.util import get_remote_address
 # High enough for 300 people behind one router to sign up, mistype and retry.
 ADDRESS_LIMIT = "1000 per 10 minutes"
 GUESS_LIMIT = "10 per 15 minutes"
+CHAT_LIMIT = "120 per minute"
+UPLOAD_LIMIT = "60 per 10 minutes"
 EMAIL_REQUEST_LIMIT = "5 per 15 minutes"
 
 limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)

@@ -164,6 +164,7 @@ const buildGroupFields = ({ role = 'member' } = {}) => ({
   timeZone: 'Europe/London',
   defaultThreshold: 10,
   memberCount: 24,
+  unreadCount: 0,
   role,
   isReadOnly: false,
   inviteCode: role === 'admin' ? 'K7MQ4TXD' : null,

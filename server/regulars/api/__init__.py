@@ -2,7 +2,20 @@
 
 from apiflask import APIFlask
 
-from regulars.api import accounts, attendance, groups, health, members, occurrences, premium, series
+from regulars.api import (
+    accounts,
+    attendance,
+    chat,
+    groups,
+    health,
+    media,
+    media_files,
+    members,
+    moderation,
+    occurrences,
+    premium,
+    series,
+)
 from regulars.api.description import configure_description
 from regulars.api.errors import register_error_handlers
 from regulars.api.requests import ApiRequest
@@ -11,8 +24,11 @@ API_PREFIX = "/api/v1"
 BLUEPRINTS = [
     accounts.blueprint,
     attendance.blueprint,
+    chat.blueprint,
     groups.blueprint,
+    media.blueprint,
     members.blueprint,
+    moderation.blueprint,
     occurrences.blueprint,
     premium.blueprint,
     series.blueprint,
@@ -24,5 +40,6 @@ def register_api(app: APIFlask) -> None:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint, url_prefix=API_PREFIX)
     app.register_blueprint(health.blueprint)
+    app.register_blueprint(media_files.blueprint)
     register_error_handlers(app)
     configure_description(app)

@@ -8,6 +8,7 @@ from apiflask import APIFlask
 from pydantic.json_schema import models_json_schema
 
 from regulars.schemas.base import ErrorResponse, Schema
+from regulars.schemas.chat import MessageEvent
 from regulars.schemas.events import GroupEvent, OccurrenceEvent
 
 REFERENCE_PREFIX = "#/components/schemas/"
@@ -15,6 +16,7 @@ REFERENCE_PREFIX = "#/components/schemas/"
 EXTRA_MODELS: list[type[Schema]] = [
     ErrorResponse,
     GroupEvent,
+    MessageEvent,
     OccurrenceEvent,
 ]
 ERROR_RESPONSE = {

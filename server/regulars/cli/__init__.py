@@ -2,10 +2,11 @@
 
 from flask import Flask
 
-from regulars.cli import premium
+from regulars.cli import premium, reports
 
 COMMANDS = [
     premium.commands,
+    reports.commands,
 ]
 
 

@@ -28,6 +28,10 @@ class NotFoundError(RefusalError):
         super().__init__(code, message)
 
 
+class TooLargeError(RefusalError):
+    status_code = 413
+
+
 class InvalidFieldError(RefusalError):
     status_code = 422
 

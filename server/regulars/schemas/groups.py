@@ -38,6 +38,7 @@ class GroupView(Schema):
     time_zone: str
     default_threshold: int
     member_count: int
+    unread_count: int = Field(description="Chat messages; counted up to 100.")
     role: Role
     is_read_only: bool
     invite_code: str | None = Field(description="For admins.")

@@ -1,7 +1,7 @@
 """Loads an object and checks the user's access to it, in one step.
 
 A non-member gets the same 404 as for a missing row. Rows are locked in the order user, group,
-occurrence (by id). Access is read after the lock, so that it reflects a concurrent removal.
+occurrence (by id), channel. Access is read after the lock, to reflect a concurrent removal.
 """
 
 from dataclasses import dataclass
@@ -11,13 +11,14 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from regulars.context import get_now
-from regulars.domain.enums import Role
+from regulars.domain.enums import MessageKind, Role
 from regulars.domain.errors import ForbiddenError, NotFoundError
 from regulars.domain.tier import is_membership_read_only
 from regulars.models import (
     IS_EARLIEST_MEMBERSHIP,
     Group,
     Membership,
+    Message,
     Occurrence,
     Rsvp,
     Series,
@@ -54,6 +55,11 @@ class OccurrenceAccess(GroupAccess):
 @dataclass(frozen=True)
 class SeriesAccess(GroupAccess):
     series: Series
+
+
+@dataclass(frozen=True)
+class MessageAccess(GroupAccess):
+    message: Message
 
 
 SELECT_GROUPS = (
@@ -130,6 +136,15 @@ def authorize_series(
     access = authorize_group(user, group_id, permission, lock=lock)
     series = db.session.get_one(Series, series_id)
     return SeriesAccess(user, access.group, access.role, access.is_read_only, series)
+
+
+def authorize_message(user: User, message_id: UUID, permission: Permission) -> MessageAccess:
+    """A status message belongs to its occurrence, so no member can act on one."""
+    message = db.session.get(Message, message_id)
+    if message is None or message.kind is MessageKind.STATUS:
+        raise NotFoundError
+    access = authorize_group(user, message.group_id, permission)
+    return MessageAccess(user, access.group, access.role, access.is_read_only, message)
 
 
 def load_member(access: GroupAccess, user_id: UUID) -> tuple[User, Membership]:

@@ -5,6 +5,7 @@ from functools import partial
 from regulars.models import Group, db
 from regulars.schemas.events import GroupEvent
 from regulars.services.authorization import GroupAccess, Permission, check_permission
+from regulars.services.media_cleanup import delete_group_media
 from regulars.services.memberships import count_members
 from regulars.services.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import NAMESPACE, emit_event, get_socket_server
@@ -20,6 +21,7 @@ def check_can_delete_group(access: GroupAccess) -> None:
 def delete_group(group: Group) -> None:
     """The caller holds the lock on `group`. The foreign keys cascade to all of its rows."""
     lock_upcoming_occurrences(group.id)
+    delete_group_media(group.id)
     db.session.delete(group)
     emit_event(group.id, "membership.ended", GroupEvent(group_id=group.id))
     run_after_commit(partial(get_socket_server().close_room, str(group.id), NAMESPACE))

@@ -15,10 +15,11 @@ from regulars.services.occurrence_views import (
     list_open_occurrences,
     list_upcoming_occurrences,
 )
+from regulars.services.read_markers import count_unread, count_unread_by_group
 from regulars.services.roster_views import list_first_attendees
 
 
-def build_group_view(access: GroupAccess, member_count: int) -> GroupView:
+def build_group_view(access: GroupAccess, member_count: int, unread_count: int) -> GroupView:
     group = access.group
     return GroupView(
         id=group.id,
@@ -27,6 +28,7 @@ def build_group_view(access: GroupAccess, member_count: int) -> GroupView:
         time_zone=group.time_zone,
         default_threshold=group.default_threshold,
         member_count=member_count,
+        unread_count=unread_count,
         role=access.role,
         is_read_only=access.is_read_only,
         invite_code=group.invite_code if access.is_admin else None,
@@ -42,11 +44,18 @@ def build_group_list(user: User) -> GroupListView:
         .group_by(Membership.group_id)
     )
     member_counts = dict(count_rows.all())
+    unread_counts = count_unread_by_group(user.id)
     next_occurrences = get_next_occurrences(accesses)
     return GroupListView(
         items=[
             GroupCardView(
-                **dict(build_group_view(access, member_counts.get(access.group.id, 0))),
+                **dict(
+                    build_group_view(
+                        access,
+                        member_counts.get(access.group.id, 0),
+                        unread_counts.get(access.group.id, 0),
+                    )
+                ),
                 next_occurrence=next_occurrences.get(access.group.id),
             )
             for access in accesses
@@ -67,7 +76,7 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
         select(Series).where(Series.group_id == group_id, Series.active).order_by(Series.created_at)
     )
     return GroupDetailView(
-        **dict(build_group_view(access, count_members(group_id))),
+        **dict(build_group_view(access, count_members(group_id), count_unread(access))),
         occurrences=page.items,
         next_cursor=page.next_cursor,
         next_occurrence_attendees=list_first_attendees(next_occurrence.id)

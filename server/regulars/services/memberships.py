@@ -11,6 +11,7 @@ from regulars.domain.status import is_in_location_window
 from regulars.domain.tier import can_add_group
 from regulars.models import Group, Membership, Rsvp, RsvpLinkToken, SocketConnection, User, db
 from regulars.schemas.events import GroupEvent
+from regulars.services.channels import get_last_sequence
 from regulars.services.location_shares import delete_location_shares
 from regulars.services.occurrence_changes import publish_change
 from regulars.services.occurrence_locks import lock_upcoming_occurrences
@@ -41,7 +42,15 @@ def check_group_limit(user: User) -> None:
 
 
 def add_membership(user: User, group: Group, role: Role) -> None:
-    db.session.add(Membership(group_id=group.id, user_id=user.id, role=role, joined_at=get_now()))
+    db.session.add(
+        Membership(
+            group_id=group.id,
+            user_id=user.id,
+            role=role,
+            joined_at=get_now(),
+            last_read_sequence=get_last_sequence(group.id),
+        )
+    )
     subscribe_user(user.id, group.id)
     emit_group_changed(group.id)
 

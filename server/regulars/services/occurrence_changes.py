@@ -19,6 +19,7 @@ from regulars.schemas.rsvps import RosterEntry
 from regulars.services.location_shares import delete_location_shares
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_event
+from regulars.services.status_messages import update_status_message
 from regulars.services.waitlist import advance_waitlist
 
 # Lets the worker drop the notification if the status has reverted by then.
@@ -58,6 +59,7 @@ def handle_transition(
     occurrence: Occurrence, previous_status: Status, actor_id: UUID | None
 ) -> None:
     status = occurrence.status
+    update_status_message(occurrence)
     if status in FINAL_STATUSES:
         delete_location_shares(occurrence)
     if previous_status is Status.SCHEDULED and status in ANSWERABLE_STATUSES:

@@ -1,5 +1,6 @@
 """Socket events and room subscriptions. Everything is sent after the commit."""
 
+from collections.abc import Sequence
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -22,10 +23,15 @@ def get_socket_server() -> Any:
     return current_app.extensions["socketio"].server
 
 
-def emit_event(room_id: UUID, event_name: str, payload: Schema) -> None:
+def emit_event(
+    room_id: UUID, event_name: str, payload: Schema, *, skipped_socket_ids: Sequence[str] = ()
+) -> None:
     """Send an event to the sockets of a group or of a user, by the id of either."""
     data = payload.model_dump(mode="json")
-    run_after_commit(partial(get_socket_server().emit, event_name, data, to=str(room_id)))
+    emit = get_socket_server().emit
+    run_after_commit(
+        partial(emit, event_name, data, to=str(room_id), skip_sid=list(skipped_socket_ids))
+    )
 
 
 def emit_group_changed(group_id: UUID) -> None:

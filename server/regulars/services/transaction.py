@@ -18,6 +18,11 @@ def commit() -> None:
         callback()
 
 
+def release_connection() -> None:
+    """Return the connection to the pool before slow work. Nothing may have been written yet."""
+    db.session.commit()
+
+
 def roll_back() -> None:
     db.session.info.pop(CALLBACKS_KEY, None)
     db.session.rollback()

@@ -1,0 +1,52 @@
+"""Uploads and GIF search."""
+
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from regulars.api.authentication import auth, get_session, get_user
+from regulars.api.uploads import accept_upload
+from regulars.schemas.accounts import UserView
+from regulars.schemas.media import GifListView, GifQuery, PhotoView, UploadInput
+from regulars.services import avatars, gifs, photos
+from regulars.services.authorization import Permission, authorize_group
+from regulars.services.media import read_upload
+from regulars.services.user_views import build_user_view
+
+blueprint = APIBlueprint("media", __name__)
+
+
+@blueprint.post("/groups/<uuid:group_id>/photos")
+@blueprint.auth_required(auth)
+@accept_upload
+@blueprint.input(UploadInput, location="files")
+@blueprint.output(PhotoView, 201)
+def upload_photo(group_id: UUID, files_data: UploadInput) -> PhotoView:
+    access = authorize_group(get_user(), group_id, Permission.WRITE)
+    return photos.build_photo_view(photos.create_photo(access, read_upload(files_data.file)))
+
+
+@blueprint.put("/me/avatar")
+@blueprint.auth_required(auth)
+@accept_upload
+@blueprint.input(UploadInput, location="files")
+@blueprint.output(UserView)
+def set_avatar(files_data: UploadInput) -> UserView:
+    avatars.set_avatar(get_user(), read_upload(files_data.file))
+    return build_user_view(get_session())
+
+
+@blueprint.delete("/me/avatar")
+@blueprint.auth_required(auth)
+@blueprint.output(UserView)
+def delete_avatar() -> UserView:
+    avatars.delete_avatar(get_user())
+    return build_user_view(get_session())
+
+
+@blueprint.get("/gifs")
+@blueprint.auth_required(auth)
+@blueprint.input(GifQuery, location="query")
+@blueprint.output(GifListView)
+def search_gifs(query_data: GifQuery) -> GifListView:
+    return gifs.search_gifs(query_data.query)

@@ -1,0 +1,44 @@
+"""The pictures themselves. An image view sends no session, so the URL is the credential."""
+
+from uuid import UUID
+
+from apiflask import APIBlueprint
+from flask import Response, send_from_directory
+
+from regulars.adapters.gif_search import BUNDLED_GIF_DIRECTORY, BUNDLED_GIF_URL_PREFIX
+from regulars.schemas.media import SignatureQuery
+from regulars.services.media import (
+    URL_PERIOD_SECONDS,
+    build_avatar_store_key,
+    check_signature,
+    load_media,
+)
+
+blueprint = APIBlueprint("media_files", __name__, enable_openapi=False)
+
+PICTURE_HEADERS = {
+    "Cache-Control": f"private, max-age={URL_PERIOD_SECONDS}, immutable",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+@blueprint.get("/media/<any(photos, thumbnails):directory>/<uuid:photo_id>.webp")
+@blueprint.input(SignatureQuery, location="query")
+def get_photo(directory: str, photo_id: UUID, query_data: SignatureQuery) -> Response:
+    key = f"{directory}/{photo_id}.webp"
+    check_signature(key, query_data.expires, query_data.signature)
+    return build_picture_response(key)
+
+
+@blueprint.get("/media/avatars/<uuid:avatar_key>")
+def get_avatar(avatar_key: UUID) -> Response:
+    return build_picture_response(build_avatar_store_key(str(avatar_key)))
+
+
+@blueprint.get(f"{BUNDLED_GIF_URL_PREFIX}/<gif_id>.gif")
+def get_gif(gif_id: str) -> Response:
+    return send_from_directory(BUNDLED_GIF_DIRECTORY, f"{gif_id}.gif", max_age=URL_PERIOD_SECONDS)
+
+
+def build_picture_response(key: str) -> Response:
+    return Response(load_media(key), mimetype="image/webp", headers=PICTURE_HEADERS)

@@ -1,0 +1,143 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from regulars.domain.emojis import normalize_emoji
+from regulars.domain.enums import MessageKind, Status
+from regulars.domain.limits import MAX_MESSAGE_LENGTH
+from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.fields import Token
+from regulars.schemas.local_time import WallClockDateTime
+from regulars.schemas.media import GifView, PhotoView
+
+
+def parse_emoji(text: str) -> str:
+    emoji = normalize_emoji(text)
+    if emoji is None:
+        raise ValueError("A reaction has to be a single emoji")
+    return emoji
+
+
+Counter = Annotated[int, Field(ge=0, lt=2**53)]
+
+
+class MessageInput(InputSchema):
+    client_id: Token = Field(description="Repeating it returns the stored message.")
+    text: Annotated[str, Field(max_length=MAX_MESSAGE_LENGTH)] = ""
+    photo_id: UUID | None = None
+    gif_id: Token | None = None
+    reply_to_id: UUID | None = None
+
+
+class MessageQuery(InputSchema):
+    cursor: Counter | None = None
+    since_version: Counter | None = Field(None, description="Fills `changes`.")
+
+
+class ReactionInput(InputSchema):
+    emoji: Annotated[str, Field(max_length=32), AfterValidator(parse_emoji)]
+    is_selected: bool
+
+
+class ReadMarkerInput(InputSchema):
+    sequence: Counter
+
+
+class ChatUserView(Schema):
+    id: UUID
+    display_name: str
+    avatar_url: str | None
+
+
+class ReactionView(Schema):
+    emoji: str
+    count: int
+    user_ids: list[UUID]
+
+
+class QuoteView(Schema):
+    id: UUID
+    kind: MessageKind
+    sender: ChatUserView | None
+    text: str = Field(description="The beginning of the text.")
+    is_deleted: bool
+
+
+class AnnouncementView(Schema):
+    occurrence_id: UUID
+    title: str
+    local_starts_at: WallClockDateTime
+    status: Status
+
+
+class MessageView(Schema):
+    id: UUID
+    group_id: UUID
+    sequence: int
+    version: int
+    kind: MessageKind
+    client_id: str | None
+    sender: ChatUserView | None = Field(
+        description="Null for a status message and for a deleted account."
+    )
+    text: str
+    photo: PhotoView | None
+    gif: GifView | None
+    announcement: AnnouncementView | None
+    reply_to: QuoteView | None
+    reactions: list[ReactionView]
+    is_deleted: bool
+    created_at: datetime
+
+
+class MessagePageView(Schema):
+    items: list[MessageView] = Field(description="Newest first.")
+    next_cursor: str | None
+    changes: list[MessageView] | None = Field(
+        description="Messages older than `items` that were sent or changed after `sinceVersion`. "
+        "Null if it was not given, or if there are too many to return."
+    )
+    version: int
+    last_read_sequence: int
+    blocked_user_ids: list[UUID]
+    reported_message_count: int = Field(description="0 unless the user is an admin.")
+
+
+class ReportedMessageView(Schema):
+    message: MessageView
+    report_count: int
+
+
+class ReportListView(Schema):
+    items: list[ReportedMessageView]
+    next_cursor: None
+
+
+class BlockListView(Schema):
+    items: list[ChatUserView]
+    next_cursor: None
+
+
+class MessageEvent(Schema):
+    """`message`: one was sent or deleted."""
+
+    group_id: UUID
+    message: MessageView
+
+
+class ReactionEvent(Schema):
+    """`reaction`: all reactions of a message, after a change."""
+
+    group_id: UUID
+    message_id: UUID
+    version: int
+    reactions: list[ReactionView]
+
+
+class ReadEvent(Schema):
+    """`chat.read`, sent to the reader's own devices, and the answer to moving the marker."""
+
+    group_id: UUID
+    unread_count: int

@@ -1,0 +1,33 @@
+"""The chat part of a user's data export."""
+
+from datetime import datetime
+from uuid import UUID
+
+from regulars.schemas.base import Schema
+
+
+class ExportedMessage(Schema):
+    id: UUID
+    group_name: str
+    text: str
+    photo_url: str | None
+    gif_title: str | None
+    created_at: datetime
+
+
+class ExportedReaction(Schema):
+    message_id: UUID
+    emoji: str
+    created_at: datetime
+
+
+class ExportedReport(Schema):
+    message_id: UUID
+    created_at: datetime
+
+
+class ChatExport(Schema):
+    messages: list[ExportedMessage]
+    reactions: list[ExportedReaction]
+    reports: list[ExportedReport]
+    blocked_names: list[str]

@@ -1,0 +1,35 @@
+from uuid import uuid4
+
+from regulars.context import get_now
+from regulars.domain.errors import ForbiddenError
+from regulars.models import User
+from regulars.services.accounts import announce_profile_change
+from regulars.services.images import process_avatar
+from regulars.services.media import (
+    build_avatar_store_key,
+    delete_media_after_commit,
+    get_media_store,
+)
+from regulars.services.thread_pool import run_in_thread
+
+
+def set_avatar(user: User, upload: bytes) -> None:
+    """Each avatar gets a new random key, so its URL can be cached and cannot be guessed."""
+    if not user.has_premium(get_now()):
+        raise ForbiddenError("premium_required", "A profile photo is part of Premium")
+    avatar_key = str(uuid4())
+    content = run_in_thread(process_avatar, upload)
+    get_media_store().save(build_avatar_store_key(avatar_key), content)
+    replace_avatar_key(user, avatar_key)
+
+
+def delete_avatar(user: User) -> None:
+    if user.avatar_key is not None:
+        replace_avatar_key(user, None)
+
+
+def replace_avatar_key(user: User, avatar_key: str | None) -> None:
+    if user.avatar_key is not None:
+        delete_media_after_commit([build_avatar_store_key(user.avatar_key)])
+    user.avatar_key = avatar_key
+    announce_profile_change(user)

@@ -1,0 +1,51 @@
+"""Blocking hides a person's messages from the blocker, in every group. They are not told."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.dialects.postgresql import insert
+
+from regulars.context import get_now
+from regulars.domain.errors import NotFoundError, RefusalError
+from regulars.models import Block, Membership, Message, User, db
+from regulars.schemas.chat import BlockListView
+from regulars.services.message_views import build_chat_user_view
+
+
+def block_user(blocker: User, user_id: UUID) -> None:
+    if user_id == blocker.id:
+        raise RefusalError("cannot_block_self", "You can’t block yourself")
+    if not is_known_to(blocker, user_id):
+        raise NotFoundError
+    db.session.execute(
+        insert(Block)
+        .values(blocker_id=blocker.id, blocked_id=user_id, created_at=get_now())
+        .on_conflict_do_nothing()
+    )
+
+
+def is_known_to(viewer: User, user_id: UUID) -> bool:
+    """Return whether the user is in one of the viewer's groups, or has written there."""
+    group_ids = select(Membership.group_id).filter_by(user_id=viewer.id).correlate(None)
+    is_member = exists().where(Membership.user_id == user_id, Membership.group_id.in_(group_ids))
+    has_written = exists().where(Message.sender_id == user_id, Message.group_id.in_(group_ids))
+    return db.session.execute(select(is_member | has_written)).scalar_one()
+
+
+def unblock_user(blocker: User, user_id: UUID) -> None:
+    db.session.execute(delete(Block).filter_by(blocker_id=blocker.id, blocked_id=user_id))
+
+
+def list_blocked_users(blocker: User) -> Sequence[User]:
+    return db.session.scalars(
+        select(User)
+        .join(Block, Block.blocked_id == User.id)
+        .where(Block.blocker_id == blocker.id)
+        .order_by(User.display_name)
+    ).all()
+
+
+def build_block_list(blocker: User) -> BlockListView:
+    items = [build_chat_user_view(user) for user in list_blocked_users(blocker)]
+    return BlockListView(items=items, next_cursor=None)

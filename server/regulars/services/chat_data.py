@@ -1,0 +1,68 @@
+"""Export and erasure of everything that a user has put into chats."""
+
+from sqlalchemy import delete, select, union, update
+from sqlalchemy.orm import joinedload
+
+from regulars.models import Group, Message, MessageReport, Photo, Reaction, User, db
+from regulars.schemas.chat_export import (
+    ChatExport,
+    ExportedMessage,
+    ExportedReaction,
+    ExportedReport,
+)
+from regulars.services.avatars import delete_avatar
+from regulars.services.blocks import list_blocked_users
+from regulars.services.channels import lock_channel
+from regulars.services.messages import erase_messages
+from regulars.services.photos import build_photo_view, delete_photos
+from regulars.services.realtime import emit_group_changed
+
+
+def export_user_chat_data(user: User) -> ChatExport:
+    message_rows = db.session.execute(
+        select(Message, Group.name)
+        .join(Group, Group.id == Message.group_id)
+        .where(Message.sender_id == user.id, ~Message.is_deleted)
+        .options(joinedload(Message.photo))
+        .order_by(Message.created_at, Message.sequence)
+    )
+    reactions = db.session.scalars(select(Reaction).filter_by(user_id=user.id))
+    reports = db.session.scalars(select(MessageReport).filter_by(reporter_id=user.id))
+    return ChatExport(
+        messages=[
+            ExportedMessage(
+                id=message.id,
+                group_name=group_name,
+                text=message.text,
+                photo_url=build_photo_view(message.photo).url if message.photo else None,
+                gif_title=message.gif["title"] if message.gif else None,
+                created_at=message.created_at,
+            )
+            for message, group_name in message_rows
+        ],
+        reactions=[ExportedReaction.model_validate(reaction) for reaction in reactions],
+        reports=[ExportedReport.model_validate(report) for report in reports],
+        blocked_names=[blocked.display_name for blocked in list_blocked_users(user)],
+    )
+
+
+def erase_user_chat_data(user: User) -> None:
+    """Leave anonymous deleted messages, so that other members' apps drop their copies too."""
+    is_sent = Message.sender_id == user.id
+    has_reaction = Message.id.in_(select(Reaction.message_id).filter_by(user_id=user.id))
+    group_ids = db.session.scalars(
+        union(select(Message.group_id).where(is_sent), select(Message.group_id).where(has_reaction))
+    )
+    for group_id in sorted(group_ids):
+        channel = lock_channel(group_id)
+        erase_messages(channel, is_sent)
+        db.session.execute(
+            update(Message)
+            .where(Message.group_id == group_id, has_reaction)
+            .values(version=channel.version)
+        )
+        emit_group_changed(group_id)
+    db.session.execute(update(Message).where(is_sent).values(sender_id=None, client_id=None))
+    db.session.execute(delete(Reaction).filter_by(user_id=user.id))
+    delete_photos(Photo.uploader_id == user.id)
+    delete_avatar(user)

@@ -1,0 +1,65 @@
+"""Pages of a chat. Their cost does not depend on the length of its history."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, select
+
+from regulars.domain.enums import MessageKind
+from regulars.models import Channel, Membership, Message, db
+from regulars.schemas.chat import MessagePageView, MessageQuery
+from regulars.services.authorization import GroupAccess
+from regulars.services.blocks import list_blocked_users
+from regulars.services.message_reports import count_reported_messages
+from regulars.services.message_views import SELECT_MESSAGES, build_message_views
+
+PAGE_SIZE = 50
+MAX_CHANGE_COUNT = 200
+
+IS_LISTED = (Message.kind != MessageKind.STATUS) | Message.occurrence_id.is_not(None)
+
+
+def build_message_page(access: GroupAccess, query: MessageQuery) -> MessagePageView:
+    group = access.group
+    # Read before the messages: a change in between is then returned twice rather than never.
+    version, last_read_sequence = db.session.execute(
+        select(
+            select(Channel.version).where(Channel.group_id == group.id).scalar_subquery(),
+            select(Membership.last_read_sequence)
+            .where(Membership.group_id == group.id, Membership.user_id == access.user.id)
+            .scalar_subquery(),
+        )
+    ).one()
+    blocked_user_ids = [user.id for user in list_blocked_users(access.user)]
+    is_visible = (Message.group_id == group.id) & (
+        Message.sender_id.is_(None) | Message.sender_id.not_in(blocked_user_ids)
+    )
+
+    statement = SELECT_MESSAGES.where(is_visible, IS_LISTED).order_by(Message.sequence.desc())
+    if query.cursor is not None:
+        statement = statement.where(Message.sequence < query.cursor)
+    rows = db.session.scalars(statement.limit(PAGE_SIZE + 1)).all()
+    messages = rows[:PAGE_SIZE]
+    oldest_sequence = messages[-1].sequence if messages else 0
+    changes = load_changes(is_visible & (Message.sequence < oldest_sequence), query.since_version)
+    return MessagePageView(
+        items=build_message_views(messages, group),
+        next_cursor=str(oldest_sequence) if len(rows) > PAGE_SIZE else None,
+        changes=None if changes is None else build_message_views(changes, group),
+        version=version or 0,
+        last_read_sequence=last_read_sequence or 0,
+        blocked_user_ids=blocked_user_ids,
+        reported_message_count=count_reported_messages(group.id) if access.is_admin else 0,
+    )
+
+
+def load_changes(
+    condition: ColumnElement[bool], since_version: int | None
+) -> Sequence[Message] | None:
+    if since_version is None:
+        return None
+    changes = db.session.scalars(
+        SELECT_MESSAGES.where(condition, Message.version > since_version)
+        .order_by(Message.version)
+        .limit(MAX_CHANGE_COUNT + 1)
+    ).all()
+    return changes if len(changes) <= MAX_CHANGE_COUNT else None

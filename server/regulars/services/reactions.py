@@ -1,0 +1,56 @@
+from sqlalchemy import select
+
+from regulars.context import get_now
+from regulars.domain.errors import RefusalError
+from regulars.domain.limits import MAX_EMOJIS_PER_MESSAGE
+from regulars.models import Message, Reaction, db
+from regulars.schemas.chat import ReactionEvent, ReactionInput
+from regulars.services.authorization import MessageAccess
+from regulars.services.channels import lock_message, record_change
+from regulars.services.message_views import load_reactions
+from regulars.services.realtime import emit_event
+
+
+def set_reaction(access: MessageAccess, data: ReactionInput) -> ReactionEvent:
+    """Add or remove the user's reaction. Repeating the request changes nothing."""
+    message, user_id = access.message, access.user.id
+    channel = lock_message(message)
+    check_not_deleted(message)
+    reaction = db.session.get(Reaction, (message.id, user_id, data.emoji))
+    if data.is_selected == (reaction is not None):
+        return build_reaction_event(message)
+
+    if reaction is None:
+        check_emoji_limit(message, data.emoji)
+        db.session.add(
+            Reaction(message_id=message.id, user_id=user_id, emoji=data.emoji, created_at=get_now())
+        )
+    else:
+        db.session.delete(reaction)
+    record_change(channel, message)
+    event = build_reaction_event(message)
+    emit_event(message.group_id, "reaction", event)
+    return event
+
+
+def check_not_deleted(message: Message) -> None:
+    if message.is_deleted:
+        raise RefusalError("message_deleted", "This message has been deleted")
+
+
+def check_emoji_limit(message: Message, emoji: str) -> None:
+    emojis = db.session.scalars(select(Reaction.emoji).filter_by(message_id=message.id).distinct())
+    if len({emoji, *emojis}) > MAX_EMOJIS_PER_MESSAGE:
+        raise RefusalError(
+            "too_many_reactions",
+            f"A message can have up to {MAX_EMOJIS_PER_MESSAGE} different reactions",
+        )
+
+
+def build_reaction_event(message: Message) -> ReactionEvent:
+    return ReactionEvent(
+        group_id=message.group_id,
+        message_id=message.id,
+        version=message.version,
+        reactions=load_reactions([message.id])[message.id],
+    )

@@ -1,0 +1,50 @@
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+
+from regulars.models import IS_UNREAD, Membership, Message, db
+from regulars.schemas.chat import ReadEvent
+from regulars.services.authorization import GroupAccess
+from regulars.services.channels import get_last_sequence
+from regulars.services.realtime import emit_event
+
+# Counting stops here, however long the backlog; the app shows "99+".
+MAX_UNREAD_COUNT = 100
+
+UNREAD_MESSAGES = (
+    select(Message.sequence)
+    .where(IS_UNREAD)
+    .order_by(Message.sequence)
+    .limit(MAX_UNREAD_COUNT)
+    .correlate(Membership)
+    .subquery()
+)
+UNREAD_COUNT = select(func.count()).select_from(UNREAD_MESSAGES).scalar_subquery()
+
+
+def count_unread_by_group(user_id: UUID) -> dict[UUID, int]:
+    statement = select(Membership.group_id, UNREAD_COUNT).where(Membership.user_id == user_id)
+    return dict(db.session.execute(statement).all())
+
+
+def count_unread(access: GroupAccess) -> int:
+    statement = (
+        select(UNREAD_COUNT)
+        .select_from(Membership)
+        .filter_by(group_id=access.group.id, user_id=access.user.id)
+    )
+    return db.session.scalar(statement) or 0
+
+
+def move_read_marker(access: GroupAccess, sequence: int) -> ReadEvent:
+    """The marker never moves back, nor past the last message."""
+    sequence = min(sequence, get_last_sequence(access.group.id))
+    db.session.execute(
+        update(Membership)
+        .filter_by(group_id=access.group.id, user_id=access.user.id)
+        .where(Membership.last_read_sequence < sequence)
+        .values(last_read_sequence=sequence)
+    )
+    event = ReadEvent(group_id=access.group.id, unread_count=count_unread(access))
+    emit_event(access.user.id, "chat.read", event)
+    return event
