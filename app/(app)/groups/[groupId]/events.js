@@ -1,0 +1,1 @@
+export { AdminOccurrenceListScreen as default } from '../../../../src/features/attendance/AdminOccurrenceListScreen';

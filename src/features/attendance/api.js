@@ -1,0 +1,62 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { getLocales } from 'expo-localization';
+
+import { apiClient } from '../../api/client';
+import { queryKeys } from '../../api/query-keys';
+import { showErrorToast } from '../../components/show-error-toast';
+import { useAdapters } from '../../contexts/adapters';
+import { invalidateGroup } from '../occurrences/cache';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const EXPORT_TIMEOUT_MS = 60_000;
+
+const getSheetKey = (occurrenceId) => [...queryKeys.occurrence(occurrenceId), 'attendance'];
+const getSheetPath = (occurrenceId) =>
+  `/occurrences/${encodeURIComponent(occurrenceId)}/attendance`;
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['AttendanceSheetView']>} */
+export const useAttendanceSheet = (occurrenceId) =>
+  useQuery({
+    queryKey: getSheetKey(occurrenceId),
+    queryFn: () => apiClient.get(getSheetPath(occurrenceId)),
+  });
+
+/** The mutation's variables are the `records` of `AttendanceInput`. */
+export function useAttendanceSave({ occurrenceId, groupId }) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (records) => apiClient.put(getSheetPath(occurrenceId), { records }),
+    onSuccess: (sheet) => queryClient.setQueryData(getSheetKey(occurrenceId), sheet),
+    onError: showErrorToast,
+    // Not awaited, so that the screen closes as soon as the records are saved.
+    onSettled: () => {
+      invalidateGroup(queryClient, groupId);
+    },
+  });
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['AnalyticsView']>} */
+export const useAnalytics = (groupId) =>
+  useQuery({
+    queryKey: [...queryKeys.group(groupId), 'analytics'],
+    queryFn: () => apiClient.get(`/groups/${groupId}/analytics`),
+  });
+
+/** Excel splits columns at semicolons in regions that write decimals with a comma. */
+const getCsvDelimiter = () => (getLocales()[0].decimalSeparator === ',' ? ';' : ',');
+
+export function useAttendanceExport(groupId) {
+  const { sharing } = useAdapters();
+  return useMutation({
+    mutationFn: async () => {
+      /** @type {Schemas['AttendanceExportView']} */
+      const file = await apiClient.get(`/groups/${groupId}/attendance-export`, {
+        params: { delimiter: getCsvDelimiter() },
+        timeout: EXPORT_TIMEOUT_MS,
+      });
+      await sharing.shareFile({ ...file, mimeType: 'text/csv' });
+    },
+    onError: showErrorToast,
+  });
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { showErrorToast } from '../../components/show-error-toast';
+import { Button, Card, Sheet, showToast, Text } from '../../components/ui';
+import { useAdapters } from '../../contexts/adapters';
+import { themes } from '../../theme';
+import { formatInviteCode, InviteCode } from './components/InviteCode';
+
+const QR_CODE_SIZE = 216;
+const QR_CODE_QUIET_ZONE = 24;
+// Scanners expect dark modules on a light ground, so the QR code ignores the dark theme.
+const QR_CODE_COLORS = themes.light.colors;
+
+export function InviteSheet({ group, visible, onClose }) {
+  const { t } = useTranslation('members', { keyPrefix: 'invite' });
+  const { clipboard, sharing } = useAdapters();
+  const { name, inviteCode, inviteUrl } = group;
+  // An admin can be demoted while the sheet is open.
+  if (!inviteCode) return null;
+
+  function shareInvitation() {
+    const message = t('shareMessage', { name, url: inviteUrl, code: formatInviteCode(inviteCode) });
+    sharing.shareText(message).catch(showErrorToast);
+  }
+
+  function copyText(text, successMessage) {
+    clipboard
+      .copyText(text)
+      .then(() => showToast(successMessage, { tone: 'success' }), showErrorToast);
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={t('title')}
+      footer={<Button icon="share" label={t('share')} onPress={shareInvitation} />}
+    >
+      <Card className="items-center gap-2">
+        <View
+          accessible
+          role="img"
+          aria-label={t('qrCode')}
+          className="overflow-hidden rounded-field"
+        >
+          <QRCode
+            value={inviteUrl}
+            size={QR_CODE_SIZE}
+            quietZone={QR_CODE_QUIET_ZONE}
+            color={QR_CODE_COLORS.textPrimary}
+            backgroundColor={QR_CODE_COLORS.surface}
+          />
+        </View>
+        <InviteCode inviteCode={inviteCode} />
+        <Text variant="caption" tone="secondary" className="text-center">
+          {t('scanHint', { name })}
+        </Text>
+      </Card>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          size="small"
+          icon="link"
+          label={t('copyLink')}
+          className="grow"
+          onPress={() => copyText(inviteUrl, t('linkCopied'))}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="copy"
+          label={t('copyCode')}
+          className="grow"
+          onPress={() => copyText(inviteCode, t('codeCopied'))}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { apiClient } from '../../api/client';
+import { queryKeys } from '../../api/query-keys';
+import { showErrorToast } from '../../components/show-error-toast';
+import { invalidateGroup } from '../occurrences/cache';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['MemberListView']>} */
+export const useMembers = (groupId) =>
+  useQuery({
+    queryKey: [...queryKeys.group(groupId), 'members'],
+    queryFn: () => apiClient.get(`/groups/${groupId}/members`),
+  });
+
+/** Refetches after a refusal too, because its usual cause is a change by another admin. */
+function useGroupMutation(groupId, mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onError: showErrorToast,
+    onSettled: () => invalidateGroup(queryClient, groupId),
+  });
+}
+
+export const useRoleChange = (groupId) =>
+  useGroupMutation(groupId, ({ userId, role }) =>
+    apiClient.patch(`/groups/${groupId}/members/${userId}`, { role }),
+  );
+
+export const useMemberRemoval = (groupId) =>
+  useGroupMutation(groupId, (userId) => apiClient.delete(`/groups/${groupId}/members/${userId}`));
+
+export const useInviteCodeRegeneration = (groupId) =>
+  useGroupMutation(groupId, () => apiClient.post(`/groups/${groupId}/invite-code`));
+
+export const leaveGroup = (groupId) => apiClient.post(`/groups/${groupId}/leave`);
+
+export const deleteGroup = (groupId) => apiClient.delete(`/groups/${groupId}`);

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, IconButton, showToast, Text, useConfirm } from '../../../components/ui';
+import { useInviteCodeRegeneration } from '../api';
+import { InviteCode } from './InviteCode';
+
+export function InviteCard({ group, onInvite }) {
+  const { t } = useTranslation('members');
+  const confirm = useConfirm();
+  const regeneration = useInviteCodeRegeneration(group.id);
+
+  async function confirmRegeneration() {
+    const isConfirmed = await confirm({
+      title: t('regenerate.title'),
+      message: t('regenerate.message'),
+      confirmLabel: t('regenerate.confirm'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    regeneration.mutate(undefined, {
+      onSuccess: () => showToast(t('regenerate.success'), { tone: 'success' }),
+    });
+  }
+
+  return (
+    <Card variant="inverse" className="flex-row flex-wrap items-center justify-between gap-2">
+      <View>
+        <Text variant="overline" tone="highlight">
+          {t('invite.code')}
+        </Text>
+        <InviteCode inviteCode={group.inviteCode} tone="onInverse" />
+      </View>
+      <View className="flex-row gap-2.5">
+        {!group.isReadOnly && (
+          <IconButton
+            icon="refresh-cw"
+            variant="onInverse"
+            label={t('regenerate.label')}
+            loading={regeneration.isPending}
+            onPress={confirmRegeneration}
+          />
+        )}
+        <IconButton icon="share" variant="accent" label={t('invite.title')} onPress={onInvite} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+import { ListItem, useContentPadding, useRefreshControl } from '../../../components/ui';
+
+// FlashList would otherwise keep a row in position when a search changes the rows above it.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+/** A virtualized card with one `renderRow(user)` per user, which scrolls together with `header`. */
+export function UserList({ users, renderRow, header, footer, onRefresh }) {
+  return (
+    <FlashList
+      data={users}
+      keyExtractor={(user) => user.userId}
+      renderItem={({ item, index }) => (
+        <ListItem index={index} count={users.length}>
+          {renderRow(item)}
+        </ListItem>
+      )}
+      ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
+      ListFooterComponent={footer}
+      contentContainerStyle={useContentPadding()}
+      refreshControl={useRefreshControl(onRefresh)}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast } from '../../components/show-error-toast';
+import { showToast, useConfirm } from '../../components/ui';
+import { dropGroup } from '../occurrences/cache';
+
+/**
+ * Returns a function that asks first, sends a request that ends the user's membership of `group`,
+ * and returns to Groups. `keyPrefix` selects the texts.
+ */
+export function useGroupExit(group, keyPrefix, sendRequest) {
+  const { t } = useTranslation('members', { keyPrefix });
+  const confirm = useConfirm();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: ({ id }) => sendRequest(id),
+    onError: showErrorToast,
+    // Not an option of `mutate`: the socket's `membership.ended` may unmount the caller first.
+    onSuccess: (_, { id, name }) => {
+      router.dismissTo('/');
+      showToast(t('success', { name }));
+      return dropGroup(queryClient, id);
+    },
+  });
+
+  return async function confirmExit() {
+    const isConfirmed = await confirm({
+      title: t('title', { name: group.name }),
+      message: t('message'),
+      confirmLabel: t('confirm'),
+      destructive: true,
+    });
+    if (isConfirmed) mutate(group);
+  };
+}
