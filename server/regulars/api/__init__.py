@@ -8,11 +8,13 @@ from regulars.api import (
     chat,
     groups,
     health,
+    location_shares,
     media,
     media_files,
     members,
     moderation,
     occurrences,
+    places,
     premium,
     series,
 )
@@ -29,7 +31,9 @@ BLUEPRINTS = [
     media.blueprint,
     members.blueprint,
     moderation.blueprint,
+    location_shares.blueprint,
     occurrences.blueprint,
+    places.blueprint,
     premium.blueprint,
     series.blueprint,
 ]

@@ -10,12 +10,14 @@ from pydantic.json_schema import models_json_schema
 from regulars.schemas.base import ErrorResponse, Schema
 from regulars.schemas.chat import MessageEvent
 from regulars.schemas.events import GroupEvent, OccurrenceEvent
+from regulars.schemas.location_shares import LocationEvent
 
 REFERENCE_PREFIX = "#/components/schemas/"
 # Models that no route names: the error body and the socket payloads.
 EXTRA_MODELS: list[type[Schema]] = [
     ErrorResponse,
     GroupEvent,
+    LocationEvent,
     MessageEvent,
     OccurrenceEvent,
 ]

@@ -12,10 +12,16 @@ from regulars.domain.enums import OutboxKind, Status
 from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.domain.limits import MAX_UPCOMING_ONE_OFFS_PER_GROUP
 from regulars.domain.local_time import convert_to_instant, convert_to_local
-from regulars.domain.status import FINAL_STATUSES, compute_reminder_due_at, compute_status
+from regulars.domain.status import (
+    FINAL_STATUSES,
+    compute_reminder_due_at,
+    compute_status,
+    is_in_location_window,
+)
 from regulars.models import Occurrence, db
 from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
+from regulars.services.location_shares import delete_location_shares
 from regulars.services.occurrence_changes import publish_change
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
@@ -41,6 +47,9 @@ def revise_occurrence(
     if not changed_fields:
         return
     now = get_now()
+    if changed_fields & {"starts_at", "duration_min"} and is_in_location_window(occurrence, now):
+        # Members agreed to share their location for the previous times only.
+        delete_location_shares(occurrence)
     previous_opens_at = occurrence.rsvp_opens_at
     previous_reminder_due_at = occurrence.reminder_due_at
     for name in changed_fields:

@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from regulars.api.authentication import auth, get_user
+from regulars.schemas.places import PlaceQuery, PlaceSearchView, TimeZoneListView, TimeZoneQuery
+from regulars.services import places, time_zones
+from regulars.services.authorization import Permission, authorize_group
+
+blueprint = APIBlueprint("places", __name__)
+
+
+@blueprint.get("/groups/<uuid:group_id>/places")
+@blueprint.auth_required(auth)
+@blueprint.input(PlaceQuery, location="query")
+@blueprint.output(PlaceSearchView)
+def search_places(group_id: UUID, query_data: PlaceQuery) -> PlaceSearchView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
+    return places.search_places(access.group, query_data.query)
+
+
+@blueprint.get("/time-zones")
+@blueprint.auth_required(auth)
+@blueprint.input(TimeZoneQuery, location="query")
+@blueprint.output(TimeZoneListView)
+def list_time_zones(query_data: TimeZoneQuery) -> TimeZoneListView:
+    return time_zones.list_time_zones(query_data.include)
