@@ -1,0 +1,1 @@
+export { OccurrenceScreen as default } from '../../../../src/features/occurrences/OccurrenceScreen';

@@ -1,0 +1,39 @@
+import { isAttending, needsAnswer } from '../occurrences/roster';
+
+export const FILTERS = {
+  all: () => true,
+  needsAnswer,
+  attending: ({ myRsvp, status }) => isAttending(myRsvp) && status !== 'cancelled',
+};
+
+const getLocalDate = ({ localStartsAt }) => localStartsAt.slice(0, 'YYYY-MM-DD'.length);
+const getMonth = (date) => date.slice(0, 'YYYY-MM'.length);
+
+/** Local dates are sorted again, because groups in different zones can interleave them. */
+function groupByLocalDate(occurrences) {
+  const occurrencesByDate = new Map();
+  for (const occurrence of occurrences) {
+    const date = getLocalDate(occurrence);
+    occurrencesByDate.set(date, [...(occurrencesByDate.get(date) ?? []), occurrence]);
+  }
+  return [...occurrencesByDate].sort(([left], [right]) => left.localeCompare(right));
+}
+
+/** Flattens `occurrences` into the list's items: month headings, day headings and rows. */
+export function buildAgendaItems(occurrences) {
+  return groupByLocalDate(occurrences).flatMap(([date, dayOccurrences], dayIndex, days) => {
+    const startsMonth = dayIndex === 0 || getMonth(days[dayIndex - 1][0]) !== getMonth(date);
+    const rows = dayOccurrences.map((occurrence, index) => ({
+      type: 'occurrence',
+      key: occurrence.id,
+      occurrence,
+      index,
+      count: dayOccurrences.length,
+    }));
+    return [
+      ...(startsMonth ? [{ type: 'month', key: getMonth(date), date }] : []),
+      { type: 'day', key: date, date, utcOffsetMin: dayOccurrences[0].utcOffsetMin },
+      ...rows,
+    ];
+  });
+}

@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, ListRow, Text } from '../../../components/ui';
+import { formatTime, formatZoneLabel } from '../../../lib/dates';
+import { StatusChip } from '../../occurrences/components/StatusChip';
+import { joinParts } from '../../occurrences/occurrence-text';
+import { formatRosterLabel, needsAnswer } from '../../occurrences/roster';
+import { openOccurrence } from '../../occurrences/routes';
+import { getListName } from '../../occurrences/rsvp-rules';
+import { useIsLive } from '../../occurrences/timing';
+
+const ANSWER_TONES = { in: 'accent', waitlist: 'soft', out: 'neutral' };
+
+/** The user's answer where that matters, and otherwise the status. */
+function AnswerBadge({ occurrence }) {
+  const { t } = useTranslation('agenda');
+  const { id, status, myRsvp } = occurrence;
+  if (needsAnswer(occurrence)) return <Badge tone="warning" label={t('badges.reply')} />;
+  if (!myRsvp || status === 'cancelled') return <StatusChip key={id} status={status} />;
+
+  const listName = getListName(myRsvp);
+  const label = t(`badges.${listName}`);
+  return myRsvp.isPending ? (
+    <Badge tone="warning" icon="clock" label={t('badges.pending', { answer: label })} />
+  ) : (
+    <Badge tone={ANSWER_TONES[listName]} label={label} />
+  );
+}
+
+export const AgendaRow = memo(function AgendaRow({ occurrence }) {
+  const { t } = useTranslation('occurrences');
+  const isLive = useIsLive(occurrence);
+  const { id, title, groupName, status, localStartsAt, localEndsAt } = occurrence;
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinParts([groupName, formatRosterLabel(occurrence), formatZoneLabel(occurrence)])}
+      leading={
+        <View className="min-w-12 py-1">
+          <Text variant="subheading" tabular maxFontSizeMultiplier={1.3}>
+            {formatTime(localStartsAt)}
+          </Text>
+          <Text variant="caption" tone="secondary" tabular maxFontSizeMultiplier={1.3}>
+            {formatTime(localEndsAt)}
+          </Text>
+        </View>
+      }
+      trailing={<AnswerBadge occurrence={occurrence} />}
+      onPress={() => openOccurrence(id)}
+    >
+      {(isLive || status === 'confirmed') && (
+        <Text variant="caption" weight="bold" tone="success">
+          {t(isLive ? 'live' : 'summary.confirmed')}
+        </Text>
+      )}
+    </ListRow>
+  );
+});

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+
+import { Card, IconCircle, Text } from '../../../components/ui';
+
+/** A state of the occurrence that needs attention. `children` are its buttons. */
+export function NoticeCard({ icon, iconTone, title, message, children }) {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconCircle name={icon} tone={iconTone} size={40} />
+        <View className="flex-1">
+          <Text variant="subheading">{title}</Text>
+          {message ? <Text tone="secondary">{message}</Text> : null}
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}

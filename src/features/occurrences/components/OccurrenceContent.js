@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Card,
+  ListItem,
+  Text,
+  useContentPadding,
+  useRefreshControl,
+} from '../../../components/ui';
+import { useSession } from '../../../contexts/session';
+import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
+import { canManage } from '../rsvp-rules';
+import { useCanRsvp } from '../timing';
+import { useRosterLists } from '../useRosterLists';
+import { HeaderCard } from './HeaderCard';
+import { ManualReminderRow } from './ManualReminderRow';
+import { MemberAnswerSheet } from './MemberAnswerSheet';
+import { RosterRow } from './RosterRow';
+import { RosterTabs } from './RosterTabs';
+import { RsvpCard } from './RsvpCard';
+import { StatusNotice } from './StatusNotice';
+
+// Anchoring on a row would scroll the answer buttons away when a row is inserted above it.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getEntryKey = (entry) => entry.userId;
+
+/** The Event screen's one scrolling list: the cards, then the roster's rows, then the venue. */
+export function OccurrenceContent({ occurrence, onRefresh }) {
+  const { t } = useTranslation('occurrences');
+  const { user } = useSession();
+  const listRef = useRef(null);
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  const rosterLists = useRosterLists(occurrence.roster);
+  const { lists, listName, visibleEntries, isExpanded } = rosterLists;
+  const canManageRsvps = useCanRsvp(occurrence) && canManage(occurrence);
+
+  // The entry outlives the sheet's visibility, so that its name stays during the dismissal.
+  const [memberSheet, setMemberSheet] = useState({ entry: null, visible: false });
+  const openMemberSheet = useCallback((entry) => setMemberSheet({ entry, visible: true }), []);
+
+  const rowCount = visibleEntries.length;
+  const renderRow = useCallback(
+    ({ item: entry, index }) => {
+      const isOwn = entry.userId === user.id;
+      const onPress = canManageRsvps && !isOwn ? openMemberSheet : undefined;
+      return (
+        <ListItem index={index} count={rowCount}>
+          <RosterRow entry={entry} isOwn={isOwn} onPress={onPress} />
+        </ListItem>
+      );
+    },
+    [canManageRsvps, openMemberSheet, rowCount, user.id],
+  );
+
+  const header = (
+    <View className="gap-3 pb-3">
+      {occurrence.isReadOnly && <ReadOnlyBanner />}
+      <HeaderCard occurrence={occurrence} onVenuePress={() => listRef.current.scrollToEnd()} />
+      <StatusNotice occurrence={occurrence} />
+      <RsvpCard occurrence={occurrence} attendees={lists.in} />
+      <RosterTabs rosterLists={rosterLists} />
+      {listName === 'noReply' && canManageRsvps && rowCount > 0 && (
+        <ManualReminderRow occurrence={occurrence} />
+      )}
+    </View>
+  );
+
+  const emptyList = (
+    <Card>
+      <Text tone="secondary" className="py-2 text-center">
+        {t(`roster.empty.${listName}`)}
+      </Text>
+    </Card>
+  );
+
+  const footer = (
+    <View className="gap-3 pt-3">
+      {rosterLists.isCollapsible && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={
+            isExpanded
+              ? t('roster.showFewer')
+              : t('roster.showAll', { count: lists[listName].length })
+          }
+          onPress={rosterLists.toggleExpanded}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={visibleEntries}
+        keyExtractor={getEntryKey}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyList}
+        ListFooterComponent={footer}
+        contentContainerStyle={contentPadding}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        // The note sheet is a descendant, and its Save button must work with the keyboard open.
+        keyboardShouldPersistTaps="handled"
+      />
+      {memberSheet.entry && (
+        <MemberAnswerSheet
+          occurrence={occurrence}
+          {...memberSheet}
+          onClose={() => setMemberSheet({ ...memberSheet, visible: false })}
+        />
+      )}
+    </>
+  );
+}

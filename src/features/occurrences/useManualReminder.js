@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast } from '../../components/show-error-toast';
+import { showToast, useConfirm } from '../../components/ui';
+import { useSession } from '../../contexts/session';
+import { formatDay, formatTime, toWallClock } from '../../lib/dates';
+import { useHasPassed } from '../../lib/useHasPassed';
+import { useSendManualReminder } from './admin-api';
+
+/** Returns the manual reminder as an ActionSheet action. Its hint says why it is disabled. */
+export function useManualReminder({ id, roster, nextManualReminderAt }) {
+  const { t } = useTranslation('occurrences');
+  const { user } = useSession();
+  const confirm = useConfirm();
+  const mutation = useSendManualReminder(id, { onError: showErrorToast });
+  const isTooSoon = !useHasPassed(nextManualReminderAt) && nextManualReminderAt !== null;
+  const count = roster.filter(({ answer, userId }) => answer === null && userId !== user.id).length;
+
+  function formatHint() {
+    if (!isTooSoon) return t('reminder.recipients', { count });
+    const allowedAt = toWallClock(nextManualReminderAt);
+    return t('reminder.nextAllowed', { day: formatDay(allowedAt), time: formatTime(allowedAt) });
+  }
+
+  async function sendReminder() {
+    const isConfirmed = await confirm({
+      title: t('reminder.confirmTitle', { count }),
+      message: t('reminder.confirmMessage'),
+      confirmLabel: t('reminder.confirm'),
+    });
+    if (!isConfirmed) return;
+    mutation.mutate(undefined, {
+      onSuccess: () => showToast(t('reminder.sent'), { tone: 'success' }),
+    });
+  }
+
+  return {
+    icon: 'bell',
+    label: t('reminder.send'),
+    hint: formatHint(),
+    disabled: isTooSoon || count === 0 || mutation.isPending,
+    onPress: sendReminder,
+  };
+}

@@ -1,0 +1,47 @@
+import { useMemo, useState } from 'react';
+
+import { useSession } from '../../contexts/session';
+import { splitRoster } from './roster';
+
+const COLLAPSED_ROW_COUNT = 12;
+
+function moveUserToFront(entries, userId) {
+  const isOwnEntry = (entry) => entry.userId === userId;
+  return [...entries.filter(isOwnEntry), ...entries.filter((entry) => !isOwnEntry(entry))];
+}
+
+/**
+ * The state of the roster's tabs. A long list starts collapsed, so that what follows it stays
+ * within reach. The user's row comes first, except in the waitlist, whose order has a meaning.
+ */
+export function useRosterLists(roster) {
+  const { user } = useSession();
+  const [selectedName, setSelectedName] = useState('in');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const lists = useMemo(() => splitRoster(roster), [roster]);
+
+  const listNames = Object.keys(lists).filter(
+    (name) => name !== 'waitlist' || lists.waitlist.length > 0,
+  );
+  const listName = listNames.includes(selectedName) ? selectedName : 'in';
+
+  const visibleEntries = useMemo(() => {
+    const entries =
+      listName === 'waitlist' ? lists.waitlist : moveUserToFront(lists[listName], user.id);
+    return isExpanded ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
+  }, [isExpanded, listName, lists, user.id]);
+
+  return {
+    lists,
+    listNames,
+    listName,
+    visibleEntries,
+    isExpanded,
+    isCollapsible: lists[listName].length > COLLAPSED_ROW_COUNT,
+    toggleExpanded: () => setIsExpanded(!isExpanded),
+    selectList(name) {
+      setSelectedName(name);
+      setIsExpanded(false);
+    },
+  };
+}
