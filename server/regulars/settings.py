@@ -33,6 +33,10 @@ class Settings(BaseSettings):
     app_store_url: str | None = None
     play_store_url: str | None = None
 
+    # Shown on the terms and privacy pages.
+    operator_name: str | None = None
+    operator_email: str | None = None
+
     @field_validator("public_url")
     @classmethod
     def strip_trailing_slash(cls, public_url: str) -> str:

@@ -62,6 +62,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "account_deletion_links",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_account_deletion_links_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_account_deletion_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_account_deletion_links_token_hash")),
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -528,6 +542,7 @@ def upgrade() -> None:
             sa.Enum(
                 "sign_in_link",
                 "verification_code",
+                "account_deletion",
                 "rsvp_opened",
                 "reminder",
                 "manual_reminder",
@@ -793,6 +808,7 @@ def downgrade() -> None:
     op.drop_table("groups")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_table("account_deletion_links")
     op.drop_table("users")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")

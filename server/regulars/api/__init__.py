@@ -3,6 +3,7 @@
 from apiflask import APIFlask
 
 from regulars.api import (
+    account_data,
     accounts,
     attendance,
     chat,
@@ -24,6 +25,7 @@ from regulars.api.requests import ApiRequest
 
 API_PREFIX = "/api/v1"
 BLUEPRINTS = [
+    account_data.blueprint,
     accounts.blueprint,
     attendance.blueprint,
     chat.blueprint,

@@ -72,6 +72,7 @@ class OutboxKind(StrEnum):
 
     SIGN_IN_LINK = "sign_in_link"
     VERIFICATION_CODE = "verification_code"
+    ACCOUNT_DELETION = "account_deletion"
     RSVP_OPENED = "rsvp_opened"
     REMINDER = "reminder"
     MANUAL_REMINDER = "manual_reminder"

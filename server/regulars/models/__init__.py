@@ -1,6 +1,13 @@
 """SQLAlchemy tables and constraints."""
 
-from regulars.models.accounts import Session, SignInLink, SocketConnection, User, VerificationCode
+from regulars.models.accounts import (
+    AccountDeletionLink,
+    Session,
+    SignInLink,
+    SocketConnection,
+    User,
+    VerificationCode,
+)
 from regulars.models.base import Base, db
 from regulars.models.chat import IS_UNREAD, Block, Channel, Message, MessageReport, Photo, Reaction
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
@@ -27,6 +34,7 @@ __all__ = [
     "IS_EARLIEST_MEMBERSHIP",
     "IS_UNREAD",
     "TEMPLATE_FIELDS",
+    "AccountDeletionLink",
     "Attendance",
     "Base",
     "Block",

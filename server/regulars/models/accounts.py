@@ -60,6 +60,14 @@ class VerificationCode(Base):
     expires_at: Mapped[datetime]
 
 
+class AccountDeletionLink(Base):
+    __tablename__ = "account_deletion_links"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+
+
 class SocketConnection(Base):
     """An open socket. Another process can reach it only by its id.
 

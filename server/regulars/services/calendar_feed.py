@@ -32,6 +32,9 @@ def rotate_calendar_token(user: User) -> None:
 
 def render_feed(calendar_token: str) -> bytes:
     """The result depends only on stored data, so that its hash can serve as the ETag."""
+    # PostgreSQL raises an error for U+0000 in a parameter.
+    if "\0" in calendar_token:
+        raise NotFoundError
     user = db.session.scalar(select(User).where(User.calendar_token == calendar_token))
     if user is None:
         raise NotFoundError

@@ -2,9 +2,14 @@
 
 from flask import Blueprint, Flask
 
+from regulars.web import account_deletion, calendar, legal
 from regulars.web.responses import add_security_headers, render_error_page
 
-BLUEPRINTS: list[Blueprint] = []
+BLUEPRINTS = [
+    account_deletion.blueprint,
+    calendar.blueprint,
+    legal.blueprint,
+]
 
 
 def register_web(app: Flask) -> None:

@@ -7,6 +7,7 @@ from uuid import UUID
 from regulars.adapters.mail import Email, Mailer
 from regulars.domain.enums import OutboxKind
 from regulars.models import OutboxEvent, User, db
+from regulars.services.account_deletion import DELETION_LINK_LIFETIME, create_deletion_url
 from regulars.services.email_verification import CODE_LIFETIME, create_verification_code
 from regulars.services.notifications.emails import EmailButton, EmailContent, render_email
 from regulars.services.notifications.queue import (
@@ -46,10 +47,26 @@ def compose_sign_in_email(payload: dict[str, Any]) -> Email:
     return render_email(payload["email"], content)
 
 
+def compose_deletion_email(payload: dict[str, Any]) -> Email | None:
+    user = db.session.get(User, UUID(payload["user_id"]))
+    if user is None:
+        return None
+    content = EmailContent(
+        subject="Confirm that you want to delete your Regulars account",
+        heading="Delete your account?",
+        introduction="The link shows what will be deleted, and asks you to confirm. "
+        f"It works for {DELETION_LINK_LIFETIME.seconds // 60} minutes.",
+        buttons=[EmailButton("Review and delete", create_deletion_url(user))],
+        footer="If you didn’t ask for this, ignore this email and your account stays as it is.",
+    )
+    return render_email(user.email, content)
+
+
 # A composer receives the event's payload, and returns None if the email no longer applies.
 COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
     OutboxKind.SIGN_IN_LINK: compose_sign_in_email,
     OutboxKind.VERIFICATION_CODE: compose_verification_email,
+    OutboxKind.ACCOUNT_DELETION: compose_deletion_email,
 }
 
 

@@ -1,0 +1,27 @@
+from apiflask import APIBlueprint, EmptySchema
+
+from regulars.api.authentication import auth, get_user
+from regulars.api.rate_limit_keys import get_user_key
+from regulars.rate_limits import limiter
+from regulars.schemas.account_export import AccountExport
+from regulars.services import account_deletion, account_export
+
+EXPORT_LIMIT = "10 per 15 minutes"
+
+blueprint = APIBlueprint("account_data", __name__)
+
+
+@blueprint.get("/me/export")
+@blueprint.auth_required(auth)
+@blueprint.output(AccountExport)
+@limiter.limit(EXPORT_LIMIT, key_func=get_user_key)
+def export_account() -> AccountExport:
+    return account_export.build_account_export(get_user())
+
+
+@blueprint.delete("/me")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+def delete_account() -> str:
+    account_deletion.delete_account(get_user())
+    return ""

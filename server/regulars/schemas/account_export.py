@@ -1,0 +1,97 @@
+"""Everything stored about a user, apart from credentials."""
+
+from datetime import datetime
+from uuid import UUID
+
+from regulars.domain.enums import Answer, NotificationType, OutboxKind, Plan, Platform, Role, Theme
+from regulars.domain.notifications import Channel
+from regulars.schemas.base import Schema
+from regulars.schemas.chat_export import ChatExport
+
+
+class ExportedProfile(Schema):
+    id: UUID
+    email: str
+    is_email_verified: bool
+    display_name: str
+    avatar_url: str | None
+    theme: Theme
+    premium: bool
+    premium_until: datetime | None
+    created_at: datetime
+
+
+class ExportedPurchase(Schema):
+    id: str
+    plan: Plan
+    created_at: datetime
+
+
+class ExportedMembership(Schema):
+    group_name: str
+    role: Role
+    joined_at: datetime
+    flaky: bool
+    last_read_sequence: int
+
+
+class ExportedOccurrenceRecord(Schema):
+    group_name: str
+    title: str
+    starts_at: datetime
+
+
+class ExportedRsvp(ExportedOccurrenceRecord):
+    answer: Answer
+    guests: int
+    note: str
+    waitlist_position: int | None
+    is_answered_by_admin: bool
+    updated_at: datetime
+
+
+class ExportedAttendance(ExportedOccurrenceRecord):
+    attended: bool
+
+
+class ExportedLocationShare(ExportedOccurrenceRecord):
+    lat: float
+    lng: float
+    updated_at: datetime
+
+
+class ExportedPreference(Schema):
+    type: NotificationType
+    push: bool | None
+    email: bool | None
+
+
+class ExportedNotification(Schema):
+    kind: OutboxKind
+    channel: Channel
+    processed_at: datetime | None
+
+
+class ExportedSession(Schema):
+    expires_at: datetime
+
+
+class ExportedDevice(Schema):
+    platform: Platform
+
+
+class AccountExport(Schema):
+    exported_at: datetime
+    profile: ExportedProfile
+    purchases: list[ExportedPurchase]
+    memberships: list[ExportedMembership]
+    created_group_names: list[str]
+    removed_from_group_names: list[str]
+    rsvps: list[ExportedRsvp]
+    attendance: list[ExportedAttendance]
+    location_shares: list[ExportedLocationShare]
+    chat: ChatExport
+    notification_preferences: list[ExportedPreference]
+    notifications: list[ExportedNotification]
+    sessions: list[ExportedSession]
+    devices: list[ExportedDevice]

@@ -1,0 +1,154 @@
+"""Deleting an account with all its data, from the app or by an emailed link."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import uuid4
+
+from sqlalchemy import delete, or_, select, union, update
+
+from regulars.context import build_public_url, get_now
+from regulars.domain.enums import OutboxKind, Role
+from regulars.domain.errors import NotFoundError
+from regulars.models import (
+    AccountDeletionLink,
+    Group,
+    Membership,
+    Occurrence,
+    OutboxEvent,
+    Rsvp,
+    Session,
+    SignInLink,
+    User,
+    db,
+)
+from regulars.services.accounts import find_user
+from regulars.services.chat_data import erase_user_chat_data
+from regulars.services.group_deletion import delete_group
+from regulars.services.memberships import end_membership
+from regulars.services.outbox import enqueue_event
+from regulars.services.realtime import emit_group_changed
+from regulars.services.sessions import revoke_sessions
+from regulars.services.tokens import generate_token, hash_token
+from regulars.services.waitlist import advance_waitlist
+
+DELETION_LINK_LIFETIME = timedelta(minutes=30)
+
+
+def request_deletion_link(email: str) -> None:
+    """An address without an account gets no email."""
+    user = find_user(email)
+    if user is not None:
+        enqueue_event(OutboxKind.ACCOUNT_DELETION, str(uuid4()), payload={"user_id": str(user.id)})
+
+
+def create_deletion_url(user: User) -> str:
+    """Create a link. Called at send time, so that the outbox never holds a token."""
+    token = generate_token()
+    expires_at = get_now() + DELETION_LINK_LIFETIME
+    db.session.merge(
+        AccountDeletionLink(user_id=user.id, token_hash=hash_token(token), expires_at=expires_at)
+    )
+    return build_public_url(f"/delete-account/{token}")
+
+
+def find_deletion_link_user(token: str) -> User | None:
+    return db.session.scalar(
+        select(User)
+        .join(AccountDeletionLink)
+        .where(
+            AccountDeletionLink.token_hash == hash_token(token),
+            AccountDeletionLink.expires_at > get_now(),
+        )
+    )
+
+
+def delete_account(user: User) -> None:
+    """Foreign keys cascade to whatever needs no more than the removal of its rows."""
+    groups = lock_affected_rows(user)
+    for group in groups:
+        membership = db.session.get(Membership, (group.id, user.id))
+        if membership is not None:
+            vacate_group(group, membership)
+    delete_past_rsvps(user)
+    erase_user_chat_data(user)
+    erase_outbox_references(user)
+    revoke_sessions(Session.user_id == user.id)
+    db.session.execute(delete(SignInLink).where(SignInLink.email == user.email))
+    db.session.execute(delete(User).where(User.id == user.id))
+
+
+def lock_affected_rows(user: User) -> Sequence[Group]:
+    """Lock the user, then all groups, then all occurrences, and return the groups.
+
+    Taking every lock first and by id keeps two deletions with common groups from deadlocking.
+    """
+    lock_statement = select(User).where(User.id == user.id).with_for_update(key_share=True)
+    if db.session.scalar(lock_statement.execution_options(populate_existing=True)) is None:
+        raise NotFoundError(message="This account was already deleted")
+
+    is_answered = Occurrence.id.in_(select(Rsvp.occurrence_id).where(Rsvp.user_id == user.id))
+    group_ids = union(
+        select(Membership.group_id).where(Membership.user_id == user.id),
+        select(Occurrence.group_id).where(is_answered),
+    )
+    groups = db.session.scalars(
+        select(Group)
+        .where(Group.id.in_(group_ids))
+        .order_by(Group.id)
+        .with_for_update(key_share=True)
+    ).all()
+    db.session.execute(
+        select(Occurrence.id)
+        .where(
+            Occurrence.group_id.in_([group.id for group in groups]),
+            is_answered | (Occurrence.ends_at > get_now()),
+        )
+        .order_by(Occurrence.id)
+        .with_for_update(key_share=True)
+    )
+    return groups
+
+
+def vacate_group(group: Group, membership: Membership) -> None:
+    """End `membership`, leaving the group with an admin, or deleting it if nobody remains."""
+    # An admin if another exists, and otherwise the longest-standing member.
+    successor = db.session.scalar(
+        select(Membership)
+        .where(Membership.group_id == group.id, Membership.user_id != membership.user_id)
+        .order_by(Membership.role != Role.ADMIN, Membership.joined_at, Membership.join_sequence)
+        .limit(1)
+    )
+    if successor is None:
+        delete_group(group)
+        return
+    if membership.role is Role.ADMIN:
+        successor.role = Role.ADMIN
+    end_membership(membership)
+
+
+def delete_past_rsvps(user: User) -> None:
+    """Delete the RSVPs that ending a membership keeps, and correct their occurrences' totals."""
+    rows = db.session.execute(
+        select(Rsvp, Occurrence).join(Occurrence).where(Rsvp.user_id == user.id)
+    ).all()
+    for rsvp, occurrence in rows:
+        occurrence.roster_count -= rsvp.roster_size
+        occurrence.version += 1
+        db.session.delete(rsvp)
+        # Renumbers only: nobody is promoted after the start.
+        advance_waitlist(occurrence, get_now())
+    for group_id in {occurrence.group_id for _, occurrence in rows}:
+        emit_group_changed(group_id)
+
+
+def erase_outbox_references(user: User) -> None:
+    """Delete the events about the user. Those that they only caused still reach the others."""
+    is_about_user = or_(
+        OutboxEvent.payload["email"].astext == user.email,
+        OutboxEvent.payload["user_id"].astext == str(user.id),
+        OutboxEvent.deduplication_key.contains(str(user.id)),
+    )
+    db.session.execute(delete(OutboxEvent).where(is_about_user))
+    db.session.execute(
+        update(OutboxEvent).where(OutboxEvent.actor_id == user.id).values(actor_id=None)
+    )

@@ -1,0 +1,101 @@
+"""Export my data. A column is exported only if the AccountExport schema names it."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import select
+
+from regulars.context import get_now
+from regulars.models import (
+    Attendance,
+    Delivery,
+    DeviceToken,
+    Group,
+    LocationShare,
+    Membership,
+    NotificationPref,
+    Occurrence,
+    OutboxEvent,
+    Purchase,
+    Removal,
+    Rsvp,
+    Session,
+    User,
+    db,
+)
+from regulars.schemas.account_export import AccountExport, ExportedProfile
+from regulars.services.chat_data import export_user_chat_data
+from regulars.services.user_views import build_avatar_url
+
+GROUP_NAME = Group.name.label("group_name")
+
+
+def build_account_export(user: User) -> AccountExport:
+    return AccountExport(
+        exported_at=get_now(),
+        profile=build_profile(user),
+        purchases=list_user_rows(Purchase, user),
+        memberships=list_group_records(Membership, user),
+        created_group_names=db.session.scalars(
+            select(Group.name).where(Group.created_by == user.id)
+        ).all(),
+        removed_from_group_names=[row.group_name for row in list_group_records(Removal, user)],
+        rsvps=list_occurrence_records(Rsvp, user),
+        attendance=list_occurrence_records(Attendance, user),
+        location_shares=list_occurrence_records(LocationShare, user),
+        chat=export_user_chat_data(user),
+        notification_preferences=list_user_rows(NotificationPref, user),
+        notifications=list_notifications(user),
+        sessions=list_user_rows(Session, user),
+        devices=list_user_rows(DeviceToken, user),
+    )
+
+
+def build_profile(user: User) -> ExportedProfile:
+    return ExportedProfile(
+        id=user.id,
+        email=user.email,
+        is_email_verified=user.is_email_verified,
+        display_name=user.display_name,
+        avatar_url=build_avatar_url(user.avatar_key),
+        theme=user.theme,
+        premium=user.has_premium(get_now()),
+        premium_until=user.premium_until,
+        created_at=user.created_at,
+    )
+
+
+def list_user_rows(
+    model: type[Purchase | NotificationPref | Session | DeviceToken], user: User
+) -> Sequence[Any]:
+    return db.session.scalars(select(model).where(model.user_id == user.id)).all()
+
+
+def list_group_records(model: type[Membership | Removal], user: User) -> Sequence[Any]:
+    return db.session.execute(
+        select(model.__table__, GROUP_NAME)
+        .join(Group, Group.id == model.group_id)
+        .where(model.user_id == user.id)
+        .order_by(Group.name)
+    ).all()
+
+
+def list_occurrence_records(
+    model: type[Rsvp | Attendance | LocationShare], user: User
+) -> Sequence[Any]:
+    return db.session.execute(
+        select(model.__table__, GROUP_NAME, Occurrence.title, Occurrence.starts_at)
+        .join(Occurrence, Occurrence.id == model.occurrence_id)
+        .join(Group, Group.id == Occurrence.group_id)
+        .where(model.user_id == user.id)
+        .order_by(Occurrence.starts_at)
+    ).all()
+
+
+def list_notifications(user: User) -> Sequence[Any]:
+    return db.session.execute(
+        select(OutboxEvent.kind, Delivery.channel, Delivery.processed_at)
+        .join(Delivery, Delivery.event_id == OutboxEvent.id)
+        .where(Delivery.user_id == user.id)
+        .order_by(Delivery.id)
+    ).all()

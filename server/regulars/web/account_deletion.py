@@ -1,0 +1,56 @@
+"""Account deletion without the app. An emailed link proves ownership of the address."""
+
+from flask import Blueprint, render_template, request
+from flask.typing import ResponseReturnValue
+
+from regulars.rate_limits import ADDRESS_LIMIT, EMAIL_REQUEST_LIMIT, limiter
+from regulars.schemas.fields import normalize_email
+from regulars.services import account_deletion
+from regulars.services.tokens import hash_token
+
+blueprint = Blueprint("account_deletion", __name__, url_prefix="/delete-account")
+
+
+@blueprint.get("")
+def show_request_form() -> str:
+    return render_template("web/deletion_request.html")
+
+
+@blueprint.post("")
+@limiter.limit(ADDRESS_LIMIT)
+def request_link() -> ResponseReturnValue:
+    """The page is the same whether or not the address has an account."""
+    typed_email = request.form.get("email", "").strip()
+    try:
+        email = normalize_email(typed_email)
+    except ValueError as error:
+        return render_template("web/deletion_request.html", email=typed_email, error=error), 422
+    with limiter.limit(EMAIL_REQUEST_LIMIT, key_func=lambda: hash_token(email)):
+        account_deletion.request_deletion_link(email)
+    return render_template(
+        "web/deletion_link_sent.html",
+        email=email,
+        lifetime_minutes=account_deletion.DELETION_LINK_LIFETIME.seconds // 60,
+    )
+
+
+@blueprint.get("/<token>")
+def show_confirmation(token: str) -> ResponseReturnValue:
+    """Mail scanners open links, so only the page's button deletes."""
+    user = account_deletion.find_deletion_link_user(token)
+    if user is None:
+        return render_expired_page()
+    return render_template("web/deletion_confirmation.html", email=user.email)
+
+
+@blueprint.post("/<token>")
+def delete_account(token: str) -> ResponseReturnValue:
+    user = account_deletion.find_deletion_link_user(token)
+    if user is None:
+        return render_expired_page()
+    account_deletion.delete_account(user)
+    return render_template("web/deletion_done.html")
+
+
+def render_expired_page() -> ResponseReturnValue:
+    return render_template("web/deletion_link_expired.html"), 410

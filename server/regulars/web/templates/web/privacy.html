@@ -1,0 +1,34 @@
+{% extends "web/legal.html" %}
+{% block title %}Privacy policy{% endblock %}
+{% block sections %}
+  <p class="secondary">Regulars stores only what it needs to run your groups. It has no advertising, analytics or tracking, and we don’t sell your data.</p>
+
+  <h2>What we store</h2>
+  <ul>
+    <li><strong>Account:</strong> your email address and whether it is confirmed, your name, a hash of your password, your theme, your profile photo if you add one, when you signed up, and your signed-in sessions and their open connections.</li>
+    <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, and the events that admins set up.</li>
+    <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
+    <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
+    <li><strong>Location:</strong> only your latest position, and only while you share it with the app open, from 30 minutes before an event until its end. It is deleted when you stop sharing or answer Out, and when the event ends or is cancelled.</li>
+    <li><strong>Notifications:</strong> your preferences, your device’s push token and platform, a record of recent notifications, and hashes of the codes and links we send you.</li>
+    <li><strong>Premium:</strong> your plan, the store’s purchase number, when Premium ends, and your calendar link. We never see your payment details.</li>
+    <li><strong>Abuse prevention:</strong> counts of recent attempts for your IP address and account, which expire by themselves.</li>
+  </ul>
+  <p>The app keeps a copy of your groups on your phone so that it works offline, and clears it when you sign out. Answering from an email sets one cookie, which makes later answers a single tap.</p>
+
+  <h2>Who sees it</h2>
+  <ul>
+    <li>Members of your groups see your name, photo, role, answers, messages and any location you share. They never see your email address.</li>
+    <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages.</li>
+    <li>Anyone who has your calendar link can see your groups’ events. You can replace the link in Settings.</li>
+    <li>We read messages that are reported to us.</li>
+    <li>Notifications pass through our email provider and your phone’s push service. Maps come from Apple or Google, and your app store handles payments.</li>
+  </ul>
+
+  <h2>Your choices</h2>
+  <ul>
+    <li><strong>Get a copy:</strong> Settings → Export my data.</li>
+    <li><strong>Correct it:</strong> change your name, photo and notifications in Settings.</li>
+    <li><strong>Delete it:</strong> we keep your data until you delete your account, in Settings or <a href="{{ url_for('web.account_deletion.show_request_form') }}">on this site</a>. It is then erased at once. Groups and events that you set up stay with their other members, without your name.</li>
+  </ul>
+{% endblock %}

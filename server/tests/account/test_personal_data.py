@@ -1,0 +1,187 @@
+"""Every table that refers to a user must be covered by both the export and the deletion."""
+
+import uuid
+from datetime import timedelta
+from functools import reduce
+from operator import getitem
+
+import pytest
+from sqlalchemy import Uuid, select
+
+from regulars import models
+from regulars.domain.enums import NotificationType, Plan, Platform
+from regulars.domain.notifications import Channel
+from regulars.models import db
+from tests.support.chat import put_reaction, send_message, send_photo
+from tests.support.clients import put_rsvp
+
+# A table that is added here also needs a line on the privacy page.
+EXPORT_PATH_BY_TABLE = {
+    "attendances": "attendance",
+    "blocks": "chat.blockedNames",
+    "deliveries": "notifications",
+    "device_tokens": "devices",
+    "groups": "createdGroupNames",
+    "location_shares": "locationShares",
+    "memberships": "memberships",
+    "message_reports": "chat.reports",
+    "messages": "chat.messages",
+    "notification_prefs": "notificationPreferences",
+    "photos": "chat.messages",
+    "purchases": "purchases",
+    "reactions": "chat.reactions",
+    "removals": "removedFromGroupNames",
+    "rsvps": "rsvps",
+    "sessions": "sessions",
+    "users": "profile",
+}
+# These hold credentials and work in progress, which are deleted but not exported.
+UNEXPORTED_TABLES = {
+    "account_deletion_links",
+    "outbox_events",
+    "rsvp_link_tokens",
+    "sign_in_links",
+    "socket_connections",
+    "verification_codes",
+}
+SECRET = "stored-secret"
+
+
+def is_user_column(column):
+    """A UUID that is neither a foreign nor a primary key may be a user id, so it counts."""
+    if column.foreign_keys:
+        return column.references(models.User.__table__.c.id)
+    return column.name == "email" or (isinstance(column.type, Uuid) and not column.primary_key)
+
+
+def list_tables_mentioning(app, user):
+    identifiers = [str(user.id), user.email, user.display_name]
+    with app.app_context():
+        return {
+            table.name
+            for table in db.metadata.sorted_tables
+            for row in db.session.execute(select(table))
+            if any(identifier in str(value) for value in row for identifier in identifiers)
+        }
+
+
+@pytest.fixture
+def user(builder, group, admin):
+    return builder.create_member(group, display_name="Pat Quinn", password="correct horse")
+
+
+@pytest.fixture
+def client(builder, create_client, user, admin, admin_client, group, clock, load_rows):
+    """The client of `user`, who has a row in every table that can refer to a user."""
+    client = create_client(user)
+    occurrence = builder.create_occurrence(group)
+    past_occurrence = builder.create_occurrence(group, starts_in=timedelta(days=-7))
+    former_group = builder.create_group(name="Chess", created_by=user.id)
+    put_rsvp(client, occurrence, answer="in", guests=1, note="Running late")
+    send_photo(client, group)
+    message = send_message(admin_client, group)
+    put_reaction(client, message, "👍")
+    client.post(f"/messages/{message['id']}/reports")
+    client.put(f"/me/blocks/{admin.id}")
+    admin_client.put(f"/me/blocks/{user.id}")
+    client.post("/auth/sign-in-links", json={"email": user.email})
+
+    [session] = load_rows(models.Session, models.Session.user_id == user.id)
+    event = load_rows(models.OutboxEvent, models.OutboxEvent.actor_id == admin.id)[0]
+    now = clock.now
+    fields_by_model = {
+        models.AccountDeletionLink: {"token_hash": SECRET, "expires_at": now},
+        models.Attendance: {"occurrence_id": past_occurrence.id, "attended": False},
+        models.Delivery: {
+            "event_id": event.id,
+            "channel": Channel.EMAIL,
+            "deduplication_key": "key",
+            "due_at": now,
+        },
+        models.DeviceToken: {"token": SECRET, "session_id": session.id, "platform": Platform.IOS},
+        models.LocationShare: {
+            "occurrence_id": occurrence.id,
+            "lat": 51.5,
+            "lng": -0.1,
+            "updated_at": now,
+        },
+        models.NotificationPref: {"type": NotificationType.CHAT, "push": False},
+        models.Purchase: {"id": "purchase-1", "plan": Plan.YEARLY, "created_at": now},
+        models.Removal: {"group_id": former_group.id, "invite_code": SECRET},
+        models.RsvpLinkToken: {
+            "token_hash": SECRET,
+            "occurrence_id": past_occurrence.id,
+            "expires_at": now,
+        },
+        models.SocketConnection: {
+            "socket_id": "1",
+            "session_id": uuid.uuid4(),
+            "connected_at": now,
+        },
+        models.VerificationCode: {"code_hash": SECRET, "expires_at": now},
+    }
+    for model, fields in fields_by_model.items():
+        builder.save(model(user_id=user.id, **fields))
+    builder.save(models.SignInLink(token_hash=SECRET, email=user.email, expires_at=now))
+    return client
+
+
+def test_every_table_with_a_user_column_is_classified():
+    user_tables = {
+        table.name for table in db.metadata.sorted_tables if any(map(is_user_column, table.columns))
+    }
+
+    assert user_tables == set(EXPORT_PATH_BY_TABLE) | UNEXPORTED_TABLES
+
+
+def test_fixture_has_a_row_in_every_classified_table(app, client, user):
+    assert list_tables_mentioning(app, user) == set(EXPORT_PATH_BY_TABLE) | UNEXPORTED_TABLES
+
+
+def test_deletion_leaves_only_sockets_awaiting_their_disconnect(app, client, user, load_rows):
+    client.delete("/me")
+
+    assert list_tables_mentioning(app, user) == {"socket_connections"}
+    assert [socket.is_revoked for socket in load_rows(models.SocketConnection)] == [True]
+
+
+def test_export_has_content_from_every_exported_table(client):
+    export = client.get("/me/export").json
+
+    empty_paths = [
+        path
+        for path in EXPORT_PATH_BY_TABLE.values()
+        if not reduce(getitem, path.split("."), export)
+    ]
+    assert empty_paths == []
+
+
+def test_exported_rsvp_names_its_occurrence(client):
+    assert client.get("/me/export").json["rsvps"] == [
+        {
+            "groupName": "Football",
+            "title": "Five-a-side",
+            "startsAt": "2027-01-12T12:00:00Z",
+            "answer": "in",
+            "guests": 1,
+            "note": "Running late",
+            "waitlistPosition": None,
+            "isAnsweredByAdmin": False,
+            "updatedAt": "2027-01-10T12:00:00Z",
+        }
+    ]
+
+
+def test_export_has_no_credentials(client, user):
+    export_text = client.get("/me/export").text
+
+    for credential in (SECRET, user.password_hash, user.calendar_token):
+        assert credential not in export_text
+
+
+def test_export_has_nothing_of_another_user(client, builder, create_client, group):
+    export = create_client(builder.create_member(group)).get("/me/export").json
+
+    populated_keys = {key for key, value in export.items() if isinstance(value, list) and value}
+    assert populated_keys == {"memberships", "sessions"}
+    assert not any(export["chat"].values())
