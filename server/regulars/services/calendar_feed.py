@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
-from icalendar import Calendar, Event, Timezone, TimezoneStandard, vDuration
+from icalendar import Calendar, Event, Timezone, TimezoneStandard, vDuration, vText
 from sqlalchemy import Row, select
 
 from regulars.context import build_public_url, get_now
@@ -18,6 +18,14 @@ FEED_HISTORY = timedelta(days=90)
 REFRESH_INTERVAL = timedelta(hours=1)
 # RFC 5545 text has no escape for these. Tab, line feed and carriage return are not among them.
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+
+
+class LiteralText(vText):
+    """Text that a user typed. vText alone would read a backslash before N as a line break."""
+
+    def to_ical(self) -> bytes:
+        parts = CONTROL_CHARACTERS.sub("", self).split("\\")
+        return rb"\\".join(vText(part).to_ical() for part in parts)
 
 
 def build_feed_view(user: User) -> CalendarFeedView:
@@ -42,7 +50,7 @@ def render_feed(calendar_token: str) -> bytes:
     if user.has_premium(get_now()):
         for occurrence, group_name in list_feed_occurrences(user):
             calendar.add_component(build_event(occurrence, group_name))
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())
 
 
 def list_feed_occurrences(user: User) -> Sequence[Row[Occurrence, str]]:
@@ -61,8 +69,8 @@ def build_empty_calendar() -> Calendar:
     calendar.add("prodid", "-//Regulars//Calendar feed//EN")
     calendar.add("name", "Regulars")
     calendar.add("x-wr-calname", "Regulars")
-    calendar.add("refresh-interval", vDuration(REFRESH_INTERVAL), {"VALUE": "DURATION"})
-    calendar.add("x-published-ttl", vDuration(REFRESH_INTERVAL).to_ical().decode())
+    calendar.add("refresh-interval", REFRESH_INTERVAL, {"VALUE": "DURATION"})
+    calendar.add("x-published-ttl", vDuration(REFRESH_INTERVAL))
     # A calendar without any component is invalid, and clients would keep its old events.
     calendar.add_component(build_utc_time_zone())
     return calendar
@@ -93,14 +101,10 @@ def build_event(occurrence: Occurrence, group_name: str) -> Event:
     event.add("dtstart", occurrence.starts_at.astimezone(UTC))
     event.add("dtend", occurrence.ends_at.astimezone(UTC))
     event.add("status", "CANCELLED" if is_cancelled else "CONFIRMED")
-    event.add("summary", remove_control_characters(title))
-    event.add("location", remove_control_characters(occurrence.venue_name))
-    event.add("description", remove_control_characters("\n\n".join(filter(None, paragraphs))))
+    event.add("summary", LiteralText(title))
+    event.add("location", LiteralText(occurrence.venue_name))
+    event.add("description", LiteralText("\n\n".join(filter(None, paragraphs))))
     event.add("url", url)
     if occurrence.lat is not None and occurrence.lng is not None:
         event.add("geo", (occurrence.lat, occurrence.lng))
     return event
-
-
-def remove_control_characters(text: str) -> str:
-    return CONTROL_CHARACTERS.sub("", text)
