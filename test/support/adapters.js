@@ -1,6 +1,9 @@
 import { socketAuthentication } from '../../src/adapters/socket-authentication';
 import { createMemoryBilling } from './fakes/billing';
+import { fakeDateTimePicker } from './fakes/date-time-picker';
 import { createFakeImagePicker } from './fakes/image-picker';
+import { createFakeLocation } from './fakes/location';
+import { createFakeMap } from './fakes/map';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeSecureStore } from './fakes/secure-store';
 
@@ -8,8 +11,11 @@ import { createFakeSecureStore } from './fakes/secure-store';
 export const createTestAdapters = () => ({
   billing: createMemoryBilling(),
   clipboard: { copyText: jest.fn(async () => true) },
+  dateTimePicker: fakeDateTimePicker,
   haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
   imagePicker: createFakeImagePicker(),
+  location: createFakeLocation(),
+  map: createFakeMap(),
   network: createFakeNetwork(),
   secureStore: createFakeSecureStore(),
   sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
+import { LocationSenderProvider } from '../location/location-sender';
 import { RsvpQueueProvider } from '../occurrences/rsvp-queue-context';
 import { useLiveUpdates } from '../occurrences/useLiveUpdates';
 import { useEntitlementSync } from '../premium/useEntitlementSync';
@@ -43,7 +44,9 @@ export function SignedInLayout() {
   return (
     <SocketProvider key={user.id}>
       <RsvpQueueProvider>
-        <SignedInNavigator />
+        <LocationSenderProvider>
+          <SignedInNavigator />
+        </LocationSenderProvider>
       </RsvpQueueProvider>
     </SocketProvider>
   );

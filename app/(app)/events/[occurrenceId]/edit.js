@@ -1,0 +1,1 @@
+export { EditOccurrenceScreen as default } from '../../../../src/features/series/EditOccurrenceScreen';

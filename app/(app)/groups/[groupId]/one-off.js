@@ -1,0 +1,1 @@
+export { OneOffScreen as default } from '../../../../src/features/series/OneOffScreen';

@@ -1,0 +1,1 @@
+export { NewSeriesScreen as default } from '../../../../../src/features/series/NewSeriesScreen';

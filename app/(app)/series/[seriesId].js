@@ -1,0 +1,1 @@
+export { EditSeriesScreen as default } from '../../../src/features/series/EditSeriesScreen';

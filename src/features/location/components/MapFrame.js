@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { IconCircle } from '../../../components/ui';
+import { useAdapters } from '../../../contexts/adapters';
+import { joinClassNames } from '../../../lib/class-names';
+
+export const VenuePin = () => <IconCircle name="map-pin" tone="accent" size={38} />;
+
+export const buildVenueMarker = ({ venueName, lat, lng }) => ({
+  id: 'venue',
+  lat,
+  lng,
+  title: venueName,
+  element: <VenuePin />,
+});
+
+/** A map of the size that `className` gives it. A static one leaves touches to its parent. */
+export function MapFrame({ label, className, children, ...mapProps }) {
+  const { MapView } = useAdapters().map;
+  return (
+    <View
+      role="img"
+      aria-label={label}
+      accessible
+      className={joinClassNames('overflow-hidden bg-placeholder', className)}
+      style={{ pointerEvents: mapProps.isInteractive ? 'auto' : 'none' }}
+    >
+      <MapView {...mapProps} />
+      {children}
+    </View>
+  );
+}

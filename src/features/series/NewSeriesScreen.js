@@ -1,0 +1,47 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useGroup } from '../occurrences/api';
+import { createSeries } from './api';
+import { EditorLoader, EditorScreen, getRoleRefusal } from './components/EditorScreen';
+import { SeriesFields } from './components/SeriesFields';
+import { buildNewSeriesValues } from './form-values';
+import { seriesSchema } from './schemas';
+import { useEditorForm } from './useEditorForm';
+
+function NewSeriesForm({ group }) {
+  const { t } = useTranslation('series');
+  // After Create group the Group screen is not in the stack, and then replaces this one.
+  const openGroup = () => router.dismissTo(`/groups/${group.id}`);
+  const form = useEditorForm({
+    groupId: group.id,
+    schema: seriesSchema,
+    defaultValues: buildNewSeriesValues(group),
+    save: (values) => createSeries(group.id, values),
+    savedMessage: t('newSeries.saved'),
+    leave: openGroup,
+  });
+
+  return (
+    <EditorScreen
+      form={form}
+      overline={group.name}
+      title={t('newSeries.title')}
+      saveLabel={t('newSeries.save')}
+      isReadOnly={group.isReadOnly}
+      onBack={openGroup}
+    >
+      <SeriesFields form={form} groupId={group.id} timeZone={group.timeZone} />
+    </EditorScreen>
+  );
+}
+
+export function NewSeriesScreen() {
+  const { t } = useTranslation('series');
+  const query = useGroup(useLocalSearchParams().groupId);
+  return (
+    <EditorLoader query={query} title={t('newSeries.title')} getRefusal={getRoleRefusal}>
+      {(group) => <NewSeriesForm group={group} />}
+    </EditorLoader>
+  );
+}

@@ -1,0 +1,62 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { apiClient } from '../../api/client';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+/**
+ * @template {keyof Schemas} Name
+ * @typedef {import('@tanstack/react-query').UseQueryResult<Schemas[Name]>} QueryOf
+ */
+
+// An editor must start from current data, so nothing here outlives its screen.
+const UNCACHED = { gcTime: 0, meta: { persist: false } };
+
+/** @returns {QueryOf<'SeriesDetailView'>} */
+export const useSeries = (seriesId) =>
+  useQuery({
+    queryKey: ['series', seriesId],
+    queryFn: () => apiClient.get(`/series/${encodeURIComponent(seriesId)}`),
+    ...UNCACHED,
+  });
+
+/**
+ * @param {Schemas['SeriesPreviewInput']} schedule
+ * @returns {QueryOf<'SeriesPreviewView'>}
+ */
+export const useSeriesPreview = (groupId, schedule) =>
+  useQuery({
+    queryKey: ['seriesPreview', groupId, schedule],
+    queryFn: () => apiClient.post(`/groups/${groupId}/series/preview`, schedule),
+    placeholderData: keepPreviousData,
+    ...UNCACHED,
+  });
+
+/** @returns {QueryOf<'PlaceSearchView'>} */
+export const usePlaceSearch = (groupId, query) =>
+  useQuery({
+    queryKey: ['places', groupId, query],
+    queryFn: ({ signal }) =>
+      apiClient.get(`/groups/${groupId}/places`, { params: { query }, signal }),
+    placeholderData: keepPreviousData,
+    ...UNCACHED,
+  });
+
+/** @param {Schemas['SeriesInput']} series */
+export const createSeries = (groupId, series) =>
+  apiClient.post(`/groups/${groupId}/series`, series);
+
+/** @returns {Promise<Schemas['SeriesDetailView']>} */
+export const updateSeries = (seriesId, series) => apiClient.put(`/series/${seriesId}`, series);
+
+export const applyToRetained = (seriesId) =>
+  apiClient.post(`/series/${seriesId}/apply-to-retained`);
+
+export const endSeries = (seriesId) => apiClient.post(`/series/${seriesId}/end`);
+
+/** @param {Schemas['OneOffInput']} oneOff */
+export const createOneOff = (groupId, oneOff) =>
+  apiClient.post(`/groups/${groupId}/occurrences`, oneOff);
+
+/** @param {Schemas['OccurrenceInput']} occurrence */
+export const updateOccurrence = (occurrenceId, occurrence) =>
+  apiClient.put(`/occurrences/${occurrenceId}`, occurrence);

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button, Card, PickerField, Sheet } from '../../../components/ui';
+import { useAdapters } from '../../../contexts/adapters';
+import { formatDate, formatDay, formatTime } from '../../../lib/dates';
+import { getToday } from '../form-values';
+
+function formatValue(mode, value) {
+  if (mode === 'time') return formatTime(value);
+  const isThisYear = value.startsWith(getToday().slice(0, 'YYYY'.length));
+  return isThisYear ? formatDay(value) : formatDate(value);
+}
+
+/** A date or time field that opens the platform's picker. Its parent shows its error. */
+export function DateTimeField({ control, name, label, mode, minimumDate, className }) {
+  const { t } = useTranslation();
+  const { openDialog, InlinePicker } = useAdapters().dateTimePicker;
+  const { field } = useController({ control, name });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const pickerOptions = {
+    mode,
+    value: field.value,
+    // A picker cannot show a value before its minimum.
+    minimumDate: minimumDate && field.value < minimumDate ? field.value : minimumDate,
+    onChange: field.onChange,
+  };
+  const closeSheet = () => setIsSheetOpen(false);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    if (openDialog) {
+      openDialog(pickerOptions);
+    } else {
+      setIsSheetOpen(true);
+    }
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        hideLabel
+        icon={mode === 'date' ? 'calendar' : undefined}
+        value={formatValue(mode, field.value)}
+        onPress={openPicker}
+        className={className}
+      />
+      {InlinePicker && (
+        <Sheet
+          visible={isSheetOpen}
+          onClose={closeSheet}
+          title={label}
+          footer={<Button label={t('actions.done')} onPress={closeSheet} />}
+        >
+          <Card>
+            <InlinePicker label={t('series:picker.label', { label })} {...pickerOptions} />
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
+}

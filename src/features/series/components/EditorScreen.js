@@ -1,0 +1,89 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormError } from '../../../components/FormError';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { QueryContent } from '../../../components/QueryContent';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  FormScreen,
+  ScreenHeader,
+  ScrollScreen,
+  SkeletonCard,
+  SkeletonList,
+  useGoBack,
+} from '../../../components/ui';
+import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
+
+function EditorSkeleton() {
+  return (
+    <>
+      <SkeletonCard />
+      <SkeletonList rowCount={3} leading="none" />
+    </>
+  );
+}
+
+/**
+ * Renders `children(query.data)`, or a screen that says why there is nothing to edit.
+ * `getRefusal(data)` returns a key under `series:refusal`, or null.
+ */
+export function EditorLoader({ query, title, getRefusal, children }) {
+  const { t } = useTranslation('series');
+  const goBack = useGoBack();
+  const isLoaded = query.data !== undefined && query.error?.status !== 404;
+  const loadRefusal = query.error?.code === 'admin_required' ? 'notAdmin' : null;
+  const refusal = isLoaded ? getRefusal(query.data) : loadRefusal;
+
+  if (isLoaded && !refusal) return children(query.data);
+
+  return (
+    <ScrollScreen header={<ScreenHeader title={title} />}>
+      <OfflineBanner />
+      {refusal ? (
+        <EmptyState
+          icon="lock"
+          title={t(`refusal.${refusal}.title`)}
+          message={t(`refusal.${refusal}.message`)}
+        >
+          <Button label={t('refusal.action')} onPress={goBack} />
+        </EmptyState>
+      ) : (
+        <QueryContent query={query} skeleton={<EditorSkeleton />} className="gap-3" />
+      )}
+    </ScrollScreen>
+  );
+}
+
+export const getRoleRefusal = ({ role }) => (role === 'admin' ? null : 'notAdmin');
+
+/** The frame of an editor. Errors are repeated by the button, as their field may be off screen. */
+export function EditorScreen({ form, saveLabel, isReadOnly, children, ...headerProps }) {
+  const { t } = useTranslation('series');
+  const { errors } = useFormState({ control: form.control });
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
+
+  return (
+    <FormScreen
+      header={<ScreenHeader {...headerProps} />}
+      footer={
+        <>
+          {hasFieldErrors && <Banner tone="danger" message={t('validation.summary')} />}
+          <FormError control={form.control} />
+          <Button
+            label={saveLabel}
+            loading={form.isSubmitting}
+            disabled={isReadOnly}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <OfflineBanner />
+      {isReadOnly && <ReadOnlyBanner />}
+      {children}
+    </FormScreen>
+  );
+}

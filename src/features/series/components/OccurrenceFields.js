@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, FormTextField, ListCard } from '../../../components/ui';
+import { formatZoneName } from '../../../lib/dates';
+import { DetailsCard } from './DetailsCard';
+import { CapacityRow, NumberRow, ReminderRow } from './RuleRows';
+import { StartFields } from './StartFields';
+
+/** The fields of one date. Lead times can be set only when it is created. */
+export function OccurrenceFields({ control, groupId, timeZone, hasLeadTimes = false }) {
+  const { t } = useTranslation('series');
+  return (
+    <>
+      <DetailsCard control={control} groupId={groupId} />
+      <Card className="gap-3">
+        <StartFields
+          control={control}
+          dateName="localDate"
+          label={t('fields.when', { zone: formatZoneName(timeZone) })}
+        />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('fields.note')}
+          placeholder={t('fields.notePlaceholder')}
+          multiline
+        />
+      </Card>
+      <ListCard>
+        <NumberRow control={control} name="threshold" />
+        {hasLeadTimes && <NumberRow control={control} name="rsvpLeadDays" />}
+        {hasLeadTimes && <ReminderRow control={control} />}
+        <CapacityRow control={control} />
+      </ListCard>
+    </>
+  );
+}

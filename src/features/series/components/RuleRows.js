@@ -1,0 +1,99 @@
+import { addMonths, max, parseISO } from 'date-fns';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Field, ListRow, StepperRow, Switch } from '../../../components/ui';
+import { toDateString } from '../form-values';
+import { LIMITS } from '../schemas';
+import { DateTimeField } from './DateTimeField';
+
+const HOURS_PER_DAY = 24;
+const DEFAULT_CAPACITY = 10;
+const DEFAULT_SERIES_MONTH_COUNT = 3;
+
+/** A stepper for the number field `name`. Its hint can have a `_zero` form. */
+export function NumberRow({ control, name }) {
+  const { t } = useTranslation('series');
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <StepperRow
+      label={t(`rules.${name}.label`)}
+      hint={t(`rules.${name}.hint`, { count: field.value })}
+      error={fieldState.error?.message}
+      value={field.value}
+      onChange={field.onChange}
+      min={LIMITS[name].minimum}
+      max={LIMITS[name].maximum}
+      editable
+    />
+  );
+}
+
+export function ReminderRow({ control }) {
+  const { t } = useTranslation('series');
+  const [leadDays, leadHours] = useWatch({ control, name: ['rsvpLeadDays', 'reminderLeadHours'] });
+  return (
+    <>
+      <NumberRow control={control} name="reminderLeadHours" />
+      {leadHours >= leadDays * HOURS_PER_DAY && (
+        <Banner message={t('rules.reminderTooEarly')} className="mb-4" />
+      )}
+    </>
+  );
+}
+
+/** A switch that sets the field `name` to `initialValue` or null, and shows `children` when on. */
+function OptionalRow({ control, name, initialValue, children }) {
+  const { t } = useTranslation('series');
+  const { field } = useController({ control, name });
+  const isOn = field.value !== null;
+  const label = t(`options.${name}.label`);
+  return (
+    <>
+      <ListRow
+        title={label}
+        subtitle={t(`options.${name}.hint`)}
+        trailing={
+          <Switch
+            label={label}
+            value={isOn}
+            onChange={() => field.onChange(isOn ? null : initialValue)}
+          />
+        }
+      />
+      {isOn && children}
+    </>
+  );
+}
+
+export function CapacityRow({ control }) {
+  const threshold = useWatch({ control, name: 'threshold' });
+  return (
+    <OptionalRow control={control} name="capacity" initialValue={threshold || DEFAULT_CAPACITY}>
+      <NumberRow control={control} name="capacity" />
+    </OptionalRow>
+  );
+}
+
+export function EndDateRow({ control }) {
+  const { t } = useTranslation('series');
+  const { fieldState } = useController({ control, name: 'endDate' });
+  const anchorDate = useWatch({ control, name: 'anchorDate' });
+  const initialDate = addMonths(
+    max([parseISO(anchorDate), new Date()]),
+    DEFAULT_SERIES_MONTH_COUNT,
+  );
+  return (
+    <OptionalRow control={control} name="endDate" initialValue={toDateString(initialDate)}>
+      <Field error={fieldState.error?.message} className="pb-4">
+        <DateTimeField
+          control={control}
+          name="endDate"
+          mode="date"
+          label={t('fields.endDate')}
+          minimumDate={anchorDate}
+        />
+      </Field>
+    </OptionalRow>
+  );
+}

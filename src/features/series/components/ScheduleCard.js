@@ -1,0 +1,81 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Card, ChipGroup, Text } from '../../../components/ui';
+import { formatZoneName } from '../../../lib/dates';
+import { useSeriesPreview } from '../api';
+import { pickSchedule } from '../form-values';
+import {
+  formatAllDates,
+  formatFirstDates,
+  listMonthlyOptions,
+  resolveMonthlyMode,
+} from '../schedule-text';
+import { StartFields } from './StartFields';
+
+const FREQUENCIES = ['weekly', 'biweekly', 'monthly'];
+
+function SchedulePreview({ groupId, schedule, timeZone }) {
+  const { t } = useTranslation('series');
+  const { data: preview, error } = useSeriesPreview(groupId, schedule);
+  const retained = preview?.retained ?? [];
+
+  function getSummary() {
+    if (error) return Object.values(error.fieldErrors ?? {})[0] ?? t('preview.failed');
+    if (!preview) return t('preview.loading');
+    if (preview.items.length === 0) return t('preview.none');
+    return t('preview.next', {
+      dates: formatFirstDates(preview.items),
+      zone: formatZoneName(timeZone),
+    });
+  }
+
+  return (
+    <>
+      <Text variant="caption" tone="secondary" aria-live="polite">
+        {getSummary()}
+      </Text>
+      {retained.length > 0 && (
+        <Banner
+          tone="info"
+          message={t('preview.retained', {
+            dates: formatAllDates(retained),
+            count: retained.length,
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+/** `seriesId` is that of the series being edited, or null. */
+export function ScheduleCard({ control, groupId, seriesId, timeZone }) {
+  const { t } = useTranslation('series');
+  const { field: frequencyField } = useController({ control, name: 'frequency' });
+  const { field: monthlyModeField } = useController({ control, name: 'monthlyMode' });
+  const schedule = pickSchedule(useWatch({ control }));
+
+  return (
+    <Card className="gap-2.5">
+      <StartFields control={control} dateName="anchorDate" />
+      <ChipGroup
+        kind="radio"
+        label={t('frequency.label')}
+        options={FREQUENCIES.map((value) => ({ value, label: t(`frequency.${value}`) }))}
+        value={frequencyField.value}
+        onChange={frequencyField.onChange}
+      />
+      {schedule.frequency === 'monthly' && (
+        <ChipGroup
+          kind="radio"
+          label={t('monthly.label')}
+          options={listMonthlyOptions(schedule.anchorDate)}
+          value={resolveMonthlyMode(schedule)}
+          onChange={monthlyModeField.onChange}
+          className="border-t border-surfaceMuted pt-2.5"
+        />
+      )}
+      <SchedulePreview groupId={groupId} schedule={{ ...schedule, seriesId }} timeZone={timeZone} />
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListCard } from '../../../components/ui';
+import { DetailsCard } from './DetailsCard';
+import { CapacityRow, EndDateRow, NumberRow, ReminderRow } from './RuleRows';
+import { ScheduleCard } from './ScheduleCard';
+
+export function SeriesFields({ form, groupId, seriesId = null, timeZone }) {
+  const { t } = useTranslation('series');
+  const { control } = form;
+  const [areOptionsShown, setAreOptionsShown] = useState(() =>
+    form.getValues(['capacity', 'endDate']).some((value) => value !== null),
+  );
+
+  return (
+    <>
+      <DetailsCard control={control} groupId={groupId} />
+      <ScheduleCard control={control} groupId={groupId} seriesId={seriesId} timeZone={timeZone} />
+      <ListCard>
+        <NumberRow control={control} name="threshold" />
+        <NumberRow control={control} name="rsvpLeadDays" />
+        <ReminderRow control={control} />
+      </ListCard>
+      {areOptionsShown ? (
+        <ListCard>
+          <CapacityRow control={control} />
+          <EndDateRow control={control} />
+        </ListCard>
+      ) : (
+        <Button
+          variant="link"
+          icon="plus"
+          label={t('options.show')}
+          onPress={() => setAreOptionsShown(true)}
+        />
+      )}
+    </>
+  );
+}

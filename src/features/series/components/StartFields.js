@@ -1,0 +1,38 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Field } from '../../../components/ui';
+import { getToday } from '../form-values';
+import { DateTimeField } from './DateTimeField';
+import { DurationField } from './DurationField';
+
+/** The date, stored in the field `dateName`, with the start time and the duration. */
+export function StartFields({ control, dateName, label, hint }) {
+  const { t } = useTranslation('series');
+  const { errors } = useFormState({ control });
+  const error = errors[dateName] ?? errors.startLocal ?? errors.durationMin;
+
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <View className="flex-row flex-wrap gap-2">
+        <DateTimeField
+          control={control}
+          name={dateName}
+          mode="date"
+          label={t(`fields.${dateName}`)}
+          minimumDate={getToday()}
+          className="grow-[8]"
+        />
+        <DateTimeField
+          control={control}
+          name="startLocal"
+          mode="time"
+          label={t('fields.startLocal')}
+          className="grow"
+        />
+        <DurationField control={control} className="grow" />
+      </View>
+    </Field>
+  );
+}

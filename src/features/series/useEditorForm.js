@@ -1,0 +1,29 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useApiForm } from '../../api/useApiForm';
+import { showToast, useDiscardGuard } from '../../components/ui';
+import { invalidateGroup } from '../occurrences/cache';
+
+/**
+ * Returns a form that asks before its input is discarded. Its `finish(message)` refreshes the
+ * group, shows the message and calls `leave`; a submit runs it once `save(values)` has resolved.
+ */
+export function useEditorForm({ groupId, schema, defaultValues, save, savedMessage, leave }) {
+  const queryClient = useQueryClient();
+  const form = useApiForm({ schema, defaultValues, onSubmit: saveAndFinish });
+  const allowLeave = useDiscardGuard(form.formState.isDirty);
+
+  function finish(message) {
+    invalidateGroup(queryClient, groupId);
+    showToast(message, { tone: 'success' });
+    allowLeave();
+    leave();
+  }
+
+  async function saveAndFinish(values) {
+    await save(values);
+    finish(savedMessage);
+  }
+
+  return { ...form, finish };
+}
