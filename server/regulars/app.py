@@ -7,11 +7,13 @@ from flask import Flask, Response, request
 from flask_mail import Mail
 from flask_migrate import Migrate
 from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from regulars.adapters import Adapters
 from regulars.api import register_api
 from regulars.cli import register_commands
 from regulars.domain.limits import MAX_JSON_BODY_BYTES
+from regulars.logs import register_request_log
 from regulars.models import db
 from regulars.rate_limits import limiter
 from regulars.services.transaction import commit
@@ -48,6 +50,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     )
     app.extensions.update(settings=settings, adapters=adapters)
 
+    register_request_log(app)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)
@@ -58,6 +61,9 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_tasks(app, settings)
     register_commands(app)
     app.after_request(commit_successful_request)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
     return app
 
 

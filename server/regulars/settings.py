@@ -3,19 +3,27 @@
 from pathlib import Path
 
 from pydantic import Field, field_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_DISTINCT_SECRET_CHARACTERS = 8
+PLACEHOLDER_WORDS = ("secret", "password", "change", "example")
 
 
 class Settings(BaseSettings):
+    # A validation error must not print the secrets among its input.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
     database_url: str
     database_pool_size: int = 10
     redis_url: str
     redis_key_prefix: str = "regulars"
     secret_key: str = Field(min_length=32, repr=False)
-    public_url: str
+    public_url: str = Field(pattern=r"^https?://[^/]+/?$")
     media_directory: Path = Path("var/media")
     poll_interval_seconds: float = 5
     bcrypt_rounds: int = 12
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    log_level: str = "INFO"
 
     mail_server: str = "localhost"
     mail_port: int = 587
@@ -41,3 +49,15 @@ class Settings(BaseSettings):
     @classmethod
     def strip_trailing_slash(cls, public_url: str) -> str:
         return public_url.rstrip("/")
+
+
+class ProductionSettings(Settings):
+    """Refuses a secret that was typed or copied instead of generated."""
+
+    @field_validator("secret_key")
+    @classmethod
+    def check_secret_strength(cls, secret_key: str) -> str:
+        is_repetitive = len(set(secret_key)) < MIN_DISTINCT_SECRET_CHARACTERS
+        if is_repetitive or any(word in secret_key.lower() for word in PLACEHOLDER_WORDS):
+            raise ValueError("SECRET_KEY is weak: generate one with `openssl rand -hex 32`")
+        return secret_key

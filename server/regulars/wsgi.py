@@ -2,6 +2,9 @@
 
 from regulars.adapters import Adapters
 from regulars.app import create_app
-from regulars.settings import Settings
+from regulars.logs import configure_logging
+from regulars.settings import ProductionSettings
 
-app = create_app(Settings(), Adapters())
+settings = ProductionSettings()
+configure_logging(settings.log_level)
+app = create_app(settings, Adapters())

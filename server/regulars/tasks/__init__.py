@@ -6,10 +6,11 @@ from celery import Celery, Task
 from flask import Flask
 
 from regulars.settings import Settings
-from regulars.tasks import notifications, schedules
+from regulars.tasks import cleanup, notifications, schedules
 
 GENERATION_POLL_SECONDS = 60
 REVOCATION_RETRY_SECONDS = 5
+CLEANUP_INTERVAL_SECONDS = 3600
 OUTBOX_POLL_SECONDS = 1
 
 
@@ -24,10 +25,12 @@ def register_tasks(app: Flask, settings: Settings) -> None:
         (schedules.process_due_occurrences, settings.poll_interval_seconds),
         (schedules.generate_due_occurrences, GENERATION_POLL_SECONDS),
         (schedules.retry_socket_revocations, REVOCATION_RETRY_SECONDS),
+        (cleanup.delete_expired_data, CLEANUP_INTERVAL_SECONDS),
     ]
     celery = Celery(app.name, task_cls=AppContextTask, broker=settings.redis_url)
     celery.conf.update(
         task_ignore_result=True,
+        worker_hijack_root_logger=False,
         broker_connection_max_retries=None,
         broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
         worker_prefetch_multiplier=1,

@@ -1,0 +1,83 @@
+"""JSON logs on standard output, without tokens or coordinates."""
+
+import logging
+import logging.config
+import re
+from time import perf_counter
+
+from flask import Flask, Response, g, request
+from pythonjsonlogger.json import JsonFormatter
+
+# Tracebacks and other libraries' messages can quote a URL or a database row.
+SENSITIVE_PATTERN = re.compile(
+    "|".join(
+        [
+            r"(?<![\w-])[\w-]{43}(?![\w-])",  # A 32-byte token or signature
+            r"(?<=/join/)\w+|(?<=/invitations/)\w+",  # An invite code
+            r"(?<![\w:.])-?\d{1,3}\.\d{4,}",  # A coordinate
+            r"[\w.+-]{1,64}@[\w-]+\.[\w.-]+",  # An email address
+        ]
+    )
+)
+
+request_logger = logging.getLogger("regulars.requests")
+
+
+class RedactingFormatter(JsonFormatter):
+    def process_log_record(self, log_data: dict[str, object]) -> dict[str, object]:
+        for key in log_data.keys() & {"message", "exc_info"}:
+            log_data[key] = SENSITIVE_PATTERN.sub("[redacted]", str(log_data[key]))
+        return log_data
+
+
+def configure_logging(level: str) -> None:
+    logging.config.dictConfig(
+        {
+            "version": 1,
+            "disable_existing_loggers": False,
+            "formatters": {
+                "json": {
+                    "()": RedactingFormatter,
+                    "fmt": ["levelname", "name", "process", "message"],
+                    "timestamp": True,
+                }
+            },
+            "handlers": {
+                "stdout": {
+                    "class": "logging.StreamHandler",
+                    "formatter": "json",
+                    "stream": "ext://sys.stdout",
+                }
+            },
+            "root": {"level": level, "handlers": ["stdout"]},
+            "loggers": {
+                # At INFO, Celery reports every poll.
+                "celery": {"level": "WARNING"},
+                "gunicorn.error": {"handlers": [], "propagate": True},
+            },
+        }
+    )
+
+
+def register_request_log(app: Flask) -> None:
+    """Call before any other hook is registered, so that the final status is the one logged."""
+    app.before_request(start_request_timer)
+    app.after_request(log_request)
+
+
+def start_request_timer() -> None:
+    g.request_started_at = perf_counter()
+
+
+def log_request(response: Response) -> Response:
+    """The route's pattern stands in for the path, which can contain a token."""
+    request_logger.info(
+        "request",
+        extra={
+            "method": request.method,
+            "route": request.url_rule.rule if request.url_rule else None,
+            "status": response.status_code,
+            "duration_ms": round((perf_counter() - g.request_started_at) * 1000, 1),
+        },
+    )
+    return response

@@ -1,0 +1,29 @@
+"""Deletion of credentials and socket records that have expired."""
+
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from regulars.context import get_now
+from regulars.models import (
+    RsvpLinkToken,
+    Session,
+    SignInLink,
+    SocketConnection,
+    VerificationCode,
+    db,
+)
+from regulars.services.realtime import revoke_sockets
+from regulars.services.sessions import revoke_sessions
+
+# Removes the records of a killed worker. A socket that is still open just reconnects.
+MAX_SOCKET_AGE = timedelta(days=1)
+
+
+def delete_expired_rows() -> None:
+    now = get_now()
+    revoke_sessions(Session.expires_at <= now)
+    revoke_sockets(SocketConnection.connected_at <= now - MAX_SOCKET_AGE)
+    db.session.execute(delete(SignInLink).where(SignInLink.expires_at <= now))
+    db.session.execute(delete(VerificationCode).where(VerificationCode.expires_at <= now))
+    db.session.execute(delete(RsvpLinkToken).where(RsvpLinkToken.expires_at <= now))
