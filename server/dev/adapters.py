@@ -1,5 +1,6 @@
 """The adapters that the dev entries pass to `create_app`."""
 
+from dev.fake_push import FakePushSender, relay_push
 from dev.fake_store import FakeReceiptVerifier
 from regulars.adapters import Adapters
 from regulars.adapters.socket_token import read_bearer_token
@@ -14,5 +15,6 @@ def read_socket_token(auth: object) -> str | None:
 def build_dev_adapters() -> Adapters:
     return Adapters(
         read_socket_token=read_socket_token,
+        push_sender=FakePushSender(on_push=relay_push),
         receipt_verifier=FakeReceiptVerifier(),
     )

@@ -101,8 +101,17 @@ class Mailer:
         self.connection = VerifiedConnection(settings)
         self.connection_error: OSError | None = None
 
+    def connect(self) -> bool:
+        """Open the connection if necessary, and return whether it is usable."""
+        if self.connection.host is None and self.connection_error is None:
+            try:
+                self.connection.configure_host()
+            except OSError as error:
+                self.record_connection_error(error)
+        return self.connection_error is None
+
     def send(self, email: Email) -> None:
-        if self.connection_error is not None:
+        if not self.connect():
             raise MailUnavailableError(repr(self.connection_error))
         message = SafeMessage(
             subject=collapse_whitespace(email.subject),
@@ -113,8 +122,6 @@ class Mailer:
             extra_headers=email.headers,
         )
         try:
-            if self.connection.host is None:
-                self.connection.configure_host()
             self.connection.send(message)
         except smtplib.SMTPRecipientsRefused as error:
             [(reply_code, _)] = error.recipients.values()
@@ -122,9 +129,13 @@ class Mailer:
         except smtplib.SMTPDataError as error:
             raise build_reply_error(error.smtp_code) from error
         except OSError as error:
-            # Includes a refused login or sender: a configuration error must lose no email.
-            self.connection_error = error
+            # Includes a refused sender: a configuration error must lose no email.
+            self.record_connection_error(error)
             raise MailUnavailableError(repr(error)) from error
+
+    def record_connection_error(self, error: OSError) -> None:
+        current_app.logger.warning("SMTP connection failed: %r", error)
+        self.connection_error = error
 
     def close(self) -> None:
         self.connection.close()

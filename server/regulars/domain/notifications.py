@@ -7,7 +7,7 @@ from enum import StrEnum
 from regulars.domain.enums import NotificationType, OutboxKind
 
 
-class Channel(StrEnum):
+class DeliveryChannel(StrEnum):
     PUSH = "push"
     EMAIL = "email"
 
@@ -33,7 +33,6 @@ TYPE_BY_KIND = {
     OutboxKind.CHAT_MESSAGE: NotificationType.CHAT,
     OutboxKind.MESSAGE_REPORTED: NotificationType.CHAT,
 }
-DIGEST_KINDS = frozenset({OutboxKind.RSVP_CHANGED, OutboxKind.CHAT_MESSAGE})
 # An admin asked for the first, and must not miss the second.
 GROUP_SWITCH_EXEMPT_KINDS = frozenset({OutboxKind.MANUAL_REMINDER, OutboxKind.MESSAGE_REPORTED})
 
@@ -68,6 +67,11 @@ class ChannelRules:
         if self.email_preference is not None:
             return self.email_preference
         return self.type in DEFAULT_EMAIL_TYPES or (self.is_push_on and not self.can_receive_push)
+
+
+def is_late_change(starts_at: datetime, reminder_lead_hours: int, changed_at: datetime) -> bool:
+    """A change is late from reminder time on, or in the last day if there is no reminder."""
+    return changed_at >= starts_at - timedelta(hours=reminder_lead_hours or 24)
 
 
 def compute_digest_start(instant: datetime) -> datetime:

@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import NotificationType, OutboxKind, Platform
-from regulars.domain.notifications import Channel
+from regulars.domain.notifications import DeliveryChannel
 from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId
 
 
@@ -101,5 +101,5 @@ class Delivery(QueueItem):
         BigInteger, ForeignKey("outbox_events.id", ondelete="CASCADE"), index=True
     )
     user_id: Mapped[UserId]
-    channel: Mapped[Channel]
+    channel: Mapped[DeliveryChannel]
     deduplication_key: Mapped[str]

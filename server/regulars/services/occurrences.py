@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from regulars.context import get_now
 from regulars.domain.enums import OutboxKind, Status
@@ -18,7 +18,7 @@ from regulars.domain.status import (
     compute_status,
     is_in_location_window,
 )
-from regulars.models import Occurrence, db
+from regulars.models import Occurrence, RsvpLinkToken, db
 from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.location_shares import delete_location_shares
@@ -59,6 +59,12 @@ def revise_occurrence(
         occurrence.rsvp_opens_at = min(previous_opens_at, occurrence.rsvp_opens_at)
     if not changed_fields & {"starts_at", "rsvp_lead_days", "reminder_lead_hours"}:
         occurrence.reminder_due_at = previous_reminder_due_at
+    if "starts_at" in changed_fields:
+        db.session.execute(
+            update(RsvpLinkToken)
+            .where(RsvpLinkToken.occurrence_id == occurrence.id)
+            .values(expires_at=occurrence.starts_at)
+        )
 
     mark_revised(occurrence, now)
     publish_change(occurrence, actor_id=actor_id)

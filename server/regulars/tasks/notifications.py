@@ -7,7 +7,10 @@ from celery import shared_task
 
 from regulars.adapters.mail import Mailer
 from regulars.context import get_settings
-from regulars.services.notifications.account_emails import send_next_account_email
+from regulars.domain.notifications import DeliveryChannel
+from regulars.services.notifications.account_emails import send_next_account_emails
+from regulars.services.notifications.delivery import send_next_deliveries
+from regulars.services.notifications.expansion import expand_next_events
 
 # A backlog is left to the following polls, so that other tasks get a worker in between.
 TIME_BUDGET_SECONDS = 2
@@ -15,10 +18,21 @@ TIME_BUDGET_SECONDS = 2
 
 @shared_task
 def process_outbox() -> bool:
-    """Send what is due, account emails first. Return whether more may be due."""
+    """Send what is due. Return whether the time budget ended before the work did."""
     deadline = monotonic() + TIME_BUDGET_SECONDS
     with closing(Mailer(get_settings())) as mailer:
-        while send_next_account_email(mailer):
+        while process_batches(mailer):
             if monotonic() >= deadline:
                 return True
     return False
+
+
+def process_batches(mailer: Mailer) -> bool:
+    """Take one batch from each queue, so that none waits for another's backlog."""
+    had_work = [
+        send_next_account_emails(mailer),
+        expand_next_events(),
+        send_next_deliveries(DeliveryChannel.PUSH, mailer),
+        send_next_deliveries(DeliveryChannel.EMAIL, mailer),
+    ]
+    return any(had_work)

@@ -2,13 +2,16 @@
 
 from flask import Blueprint, Flask
 
-from regulars.web import account_deletion, calendar, legal
+from regulars.web import account_deletion, app_links, calendar, legal, rsvp_links, unsubscribe
 from regulars.web.responses import add_security_headers, render_error_page
 
 BLUEPRINTS = [
     account_deletion.blueprint,
+    app_links.blueprint,
     calendar.blueprint,
     legal.blueprint,
+    rsvp_links.blueprint,
+    unsubscribe.blueprint,
 ]
 
 

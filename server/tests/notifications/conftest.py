@@ -1,9 +1,24 @@
 """Fixtures for tests that run the outbox against a real SMTP server."""
 
+from datetime import timedelta
+
 import pytest
 
+from dev.fake_push import FakePushSender
+from regulars.adapters import Adapters
 from regulars.tasks.notifications import process_outbox
+from regulars.tasks.schedules import process_due_occurrences
 from tests.support.smtp_server import SmtpServer
+
+
+@pytest.fixture
+def push_sender():
+    return FakePushSender()
+
+
+@pytest.fixture
+def adapters(clock, push_sender):
+    return Adapters(clock=clock, push_sender=push_sender)
 
 
 @pytest.fixture
@@ -24,3 +39,44 @@ def run_worker(run_task, smtp_server):
             pass
 
     return process_due_items
+
+
+@pytest.fixture
+def register_device(create_client):
+    """Return a function that signs a user in on a new phone, and returns its client."""
+
+    def register_user_device(user, token="device-token"):
+        client = create_client(user)
+        client.put("/me/device-token", json={"token": token, "platform": "ios"})
+        return client
+
+    return register_user_device
+
+
+@pytest.fixture
+def open_rsvp(builder, group, clock, run_task):
+    """Return a function that creates an occurrence, and lets the clock open it."""
+
+    def open_new_occurrence(**fields):
+        occurrence = builder.create_occurrence(
+            group, starts_in=timedelta(days=2, hours=7), rsvp_lead_days=2, **fields
+        )
+        clock.now = occurrence.rsvp_opens_at
+        run_task(process_due_occurrences)
+        return occurrence
+
+    return open_new_occurrence
+
+
+@pytest.fixture
+def reach_reminder_time(clock, run_task):
+    def enqueue_reminder(occurrence):
+        clock.now = occurrence.reminder_due_at
+        run_task(process_due_occurrences)
+
+    return enqueue_reminder
+
+
+@pytest.fixture
+def browser(app):
+    return app.test_client()

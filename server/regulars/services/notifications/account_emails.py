@@ -18,6 +18,8 @@ from regulars.services.notifications.queue import (
 from regulars.services.sign_in_links import LINK_LIFETIME, create_sign_in_url
 from regulars.services.transaction import commit
 
+BATCH_SIZE = 25
+
 
 def compose_verification_email(payload: dict[str, Any]) -> Email | None:
     user = db.session.get(User, UUID(payload["user_id"]))
@@ -70,9 +72,9 @@ COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
 }
 
 
-def send_next_account_email(mailer: Mailer) -> bool:
-    """Send one email, and report whether one was due. The payload is erased afterwards."""
-    leased_events = lease_due_items(OutboxEvent, 1, OutboxEvent.kind.in_(COMPOSER_BY_KIND))
+def send_next_account_emails(mailer: Mailer) -> bool:
+    """Send a batch, and report whether any was due. A payload is erased once it is sent."""
+    leased_events = lease_due_items(OutboxEvent, BATCH_SIZE, OutboxEvent.kind.in_(COMPOSER_BY_KIND))
     for event, lease in leased_events:
         with retry_on_failure([lease]):
             email = COMPOSER_BY_KIND[event.kind](event.payload)

@@ -1,0 +1,84 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint, EmptySchema
+
+from regulars.api.authentication import auth, get_session, get_user
+from regulars.domain.enums import NotificationType
+from regulars.schemas.notifications import (
+    DeviceTokenInput,
+    GroupNotificationSettingInput,
+    GroupNotificationSettingListView,
+    NotificationPreferenceInput,
+    NotificationPreferenceListView,
+    RsvpLinkInput,
+    RsvpLinkResultView,
+)
+from regulars.services import rsvp_links
+from regulars.services.authorization import Permission, authorize_group
+from regulars.services.notifications import device_tokens, preferences
+
+blueprint = APIBlueprint("notifications", __name__)
+
+TYPE_SEGMENT = f"<any({','.join(NotificationType)}):notification_type>"
+
+
+@blueprint.get("/me/notification-preferences")
+@blueprint.auth_required(auth)
+@blueprint.output(NotificationPreferenceListView)
+def list_preferences() -> NotificationPreferenceListView:
+    return preferences.build_preference_list(get_user())
+
+
+@blueprint.patch(f"/me/notification-preferences/{TYPE_SEGMENT}")
+@blueprint.auth_required(auth)
+@blueprint.input(NotificationPreferenceInput)
+@blueprint.output(NotificationPreferenceListView)
+def update_preference(
+    notification_type: str, json_data: NotificationPreferenceInput
+) -> NotificationPreferenceListView:
+    preferences.update_preference(get_user(), NotificationType(notification_type), json_data)
+    return preferences.build_preference_list(get_user())
+
+
+@blueprint.get("/groups/<uuid:group_id>/notification-settings")
+@blueprint.auth_required(auth)
+@blueprint.output(GroupNotificationSettingListView)
+def list_group_settings(group_id: UUID) -> GroupNotificationSettingListView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
+    return preferences.build_group_setting_list(access)
+
+
+@blueprint.put(f"/groups/<uuid:group_id>/notification-settings/{TYPE_SEGMENT}")
+@blueprint.auth_required(auth)
+@blueprint.input(GroupNotificationSettingInput)
+@blueprint.output(GroupNotificationSettingListView)
+def update_group_setting(
+    group_id: UUID, notification_type: str, json_data: GroupNotificationSettingInput
+) -> GroupNotificationSettingListView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
+    preferences.update_group_setting(access, NotificationType(notification_type), json_data)
+    return preferences.build_group_setting_list(access)
+
+
+@blueprint.put("/me/device-token")
+@blueprint.auth_required(auth)
+@blueprint.input(DeviceTokenInput)
+@blueprint.output(EmptySchema, 204)
+def register_device_token(json_data: DeviceTokenInput) -> str:
+    device_tokens.register_device_token(get_session(), json_data)
+    return ""
+
+
+@blueprint.delete("/me/device-token")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+def delete_device_token() -> str:
+    device_tokens.delete_device_token(get_session())
+    return ""
+
+
+@blueprint.post("/rsvp-links/redeem")
+@blueprint.input(RsvpLinkInput)
+@blueprint.output(RsvpLinkResultView)
+def redeem_rsvp_link(json_data: RsvpLinkInput) -> RsvpLinkResultView:
+    return rsvp_links.build_result_view(*rsvp_links.redeem_rsvp_link(json_data))

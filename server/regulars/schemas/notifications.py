@@ -1,0 +1,71 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from regulars.domain.enums import Answer, NotificationType, Platform, Status
+from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.fields import Token
+from regulars.schemas.rsvps import MAX_QUEUE_AGE_MS, MutationId
+
+
+class NotificationPreferenceInput(InputSchema):
+    """An omitted channel stays as it is."""
+
+    push: bool | None = None
+    email: bool | None = None
+
+
+class NotificationPreferenceView(Schema):
+    """The effective values, after defaults, the Premium rule and the email fallback."""
+
+    type: NotificationType
+    push: bool
+    email: bool
+    is_push_premium_only: bool
+
+
+class NotificationPreferenceListView(Schema):
+    items: list[NotificationPreferenceView]
+    is_push_available: bool = Field(description="False if this server sends no pushes.")
+    has_device_token: bool
+
+
+class GroupNotificationSettingInput(InputSchema):
+    is_enabled: bool
+
+
+class GroupNotificationSettingView(Schema):
+    type: NotificationType
+    is_enabled: bool
+
+
+class GroupNotificationSettingListView(Schema):
+    items: list[GroupNotificationSettingView]
+
+
+class DeviceTokenInput(InputSchema):
+    token: Annotated[str, Field(pattern=r"^[!-~]{1,1024}$")]
+    platform: Platform
+
+
+class RsvpLinkInput(InputSchema):
+    token: Token
+    answer: Answer
+    client_mutation_id: MutationId | None = Field(
+        default=None, description="A replay with the id that used the token succeeds again."
+    )
+    queue_age_ms: int = Field(
+        default=0, ge=0, le=MAX_QUEUE_AGE_MS, description="The time since the tap."
+    )
+
+
+class RsvpLinkResultView(Schema):
+    occurrence_id: UUID
+    group_id: UUID
+    title: str
+    status: Status
+    roster_count: int
+    threshold: int
+    answer: Answer
+    waitlist_position: int | None

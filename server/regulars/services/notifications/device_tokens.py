@@ -1,0 +1,38 @@
+"""A session has at most one device token, which is deleted with it."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from regulars.adapters.push import PushToken
+from regulars.models import DeviceToken, Session, db
+from regulars.schemas.notifications import DeviceTokenInput
+
+
+def register_device_token(session: Session, device: DeviceTokenInput) -> None:
+    """A token that another account registered moves here, since the phone changed hands."""
+    delete_device_token(session)
+    owner = {"user_id": session.user_id, "session_id": session.id, "platform": device.platform}
+    db.session.execute(
+        insert(DeviceToken)
+        .values(token=device.token, **owner)
+        .on_conflict_do_update(index_elements=[DeviceToken.token], set_=owner)
+    )
+
+
+def delete_device_token(session: Session) -> None:
+    db.session.execute(delete(DeviceToken).where(DeviceToken.session_id == session.id))
+
+
+def delete_refused_token(token: PushToken) -> None:
+    db.session.execute(delete(DeviceToken).where(DeviceToken.token == token.value))
+
+
+def load_push_tokens(user_ids: Sequence[UUID]) -> defaultdict[UUID, list[PushToken]]:
+    tokens_by_user_id = defaultdict(list)
+    for device in db.session.scalars(select(DeviceToken).where(DeviceToken.user_id.in_(user_ids))):
+        tokens_by_user_id[device.user_id].append(PushToken(device.token, device.platform))
+    return tokens_by_user_id

@@ -1,0 +1,102 @@
+"""A group's members with everything that decides what they are sent, in one query."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, select
+
+from regulars.context import get_adapters, get_now
+from regulars.domain.enums import Answer, NotificationType, Role
+from regulars.domain.notifications import ChannelRules
+from regulars.domain.tier import is_entitlement_active, is_membership_read_only
+from regulars.models import (
+    IS_EARLIEST_MEMBERSHIP,
+    DeviceToken,
+    Membership,
+    NotificationPref,
+    Rsvp,
+    User,
+    db,
+)
+
+
+@dataclass(frozen=True)
+class Recipient:
+    user_id: UUID
+    email: str
+    is_email_verified: bool
+    is_admin: bool
+    is_read_only: bool
+    # None for no reply, and for a notification that is about no occurrence.
+    answer: Answer | None
+    waitlist_position: int | None
+    channels: ChannelRules
+
+    @property
+    def receives_push(self) -> bool:
+        return self.channels.is_push_on and self.channels.can_receive_push
+
+    @property
+    def receives_email(self) -> bool:
+        return self.is_email_verified and self.channels.is_email_on
+
+    @property
+    def accepts_email(self) -> bool:
+        return self.is_email_verified and self.channels.is_email_allowed
+
+
+def load_recipients(
+    group_id: UUID,
+    notification_type: NotificationType,
+    occurrence_id: UUID | None,
+    *conditions: ColumnElement[bool],
+) -> list[Recipient]:
+    """`conditions` are on Membership."""
+    rows = db.session.execute(
+        select(
+            User.id,
+            User.email,
+            User.is_email_verified,
+            User.premium,
+            User.premium_until,
+            Membership.role,
+            IS_EARLIEST_MEMBERSHIP.label("is_earliest_membership"),
+            Rsvp.answer,
+            Rsvp.waitlist_position,
+            NotificationPref.push.label("push_preference"),
+            NotificationPref.email.label("email_preference"),
+            exists().where(DeviceToken.user_id == User.id).label("has_device_token"),
+        )
+        .select_from(Membership)
+        .join(User, User.id == Membership.user_id)
+        .outerjoin(Rsvp, and_(Rsvp.user_id == User.id, Rsvp.occurrence_id == occurrence_id))
+        .outerjoin(
+            NotificationPref,
+            and_(NotificationPref.user_id == User.id, NotificationPref.type == notification_type),
+        )
+        .where(Membership.group_id == group_id, *conditions)
+    )
+    now = get_now()
+    has_push_sender = get_adapters().push_sender is not None
+    recipients = []
+    for row in rows:
+        has_premium = is_entitlement_active(row.premium, row.premium_until, now)
+        recipients.append(
+            Recipient(
+                user_id=row.id,
+                email=row.email,
+                is_email_verified=row.is_email_verified,
+                is_admin=row.role is Role.ADMIN,
+                is_read_only=is_membership_read_only(has_premium, row.is_earliest_membership),
+                answer=row.answer,
+                waitlist_position=row.waitlist_position,
+                channels=ChannelRules(
+                    type=notification_type,
+                    push_preference=row.push_preference,
+                    email_preference=row.email_preference,
+                    has_premium=has_premium,
+                    can_receive_push=has_push_sender and row.has_device_token,
+                ),
+            )
+        )
+    return recipients

@@ -1,0 +1,81 @@
+"""The pages behind an email's In and Out buttons.
+
+Mail scanners fetch links and run their scripts, so only a POST answers. The page submits itself
+only in a browser whose cookie shows that this user has pressed the button there before.
+"""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from flask import Blueprint, Response, make_response, render_template, request
+from itsdangerous import Signer
+from pydantic import ValidationError
+
+from regulars.context import get_now, get_settings
+from regulars.domain.enums import Answer
+from regulars.domain.errors import RefusalError
+from regulars.schemas.notifications import RsvpLinkInput
+from regulars.services.occurrence_cards import build_occurrence_card
+from regulars.services.rsvp_links import LinkExpiredError, preview_rsvp_link, redeem_rsvp_link
+
+blueprint = Blueprint("rsvp_links", __name__, url_prefix="/rsvp")
+
+COOKIE_NAME = "rsvp_user"
+COOKIE_LIFETIME = timedelta(days=365)
+
+
+@blueprint.get("/<token>/<any(in,out):answer>")
+def show_answer_form(token: str, answer: str) -> str:
+    access = preview_rsvp_link(token)
+    return render_template(
+        "web/rsvp_form.html",
+        answer=answer,
+        card=build_occurrence_card(access.group, access.occurrence, get_now()),
+        display_name=access.user.display_name,
+        # Makes a double tap on the button a replay, which shows the result again.
+        client_mutation_id=uuid4(),
+        submits_itself=has_user_cookie(access.user.id),
+    )
+
+
+@blueprint.post("/<token>/<any(in,out):answer>")
+def record_answer(token: str, answer: str) -> Response:
+    try:
+        link_input = RsvpLinkInput(
+            token=token,
+            answer=Answer(answer),
+            client_mutation_id=request.form.get("clientMutationId"),
+        )
+    except ValidationError as error:
+        raise LinkExpiredError from error
+    access, rsvp = redeem_rsvp_link(link_input)
+    page = render_template(
+        "web/rsvp_result.html",
+        rsvp=rsvp,
+        card=build_occurrence_card(access.group, access.occurrence, get_now()),
+    )
+    response = make_response(page)
+    response.set_cookie(
+        COOKIE_NAME,
+        create_signer().sign(str(access.user.id)).decode(),
+        max_age=COOKIE_LIFETIME,
+        path=blueprint.url_prefix,
+        secure=get_settings().public_url.startswith("https:"),
+        httponly=True,
+        samesite="Lax",
+    )
+    return response
+
+
+@blueprint.errorhandler(RefusalError)
+def show_refusal(error: RefusalError) -> tuple[str, int]:
+    return render_template("web/rsvp_refusal.html", error=error), error.status_code
+
+
+def create_signer() -> Signer:
+    return Signer(get_settings().secret_key, salt=COOKIE_NAME)
+
+
+def has_user_cookie(user_id: UUID) -> bool:
+    cookie = request.cookies.get(COOKIE_NAME, "")
+    return cookie.startswith(f"{user_id}.") and create_signer().validate(cookie)

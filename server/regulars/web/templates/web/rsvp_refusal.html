@@ -1,0 +1,11 @@
+{% extends "web/base.html" %}
+{% from "web/components.html" import app_button, introduction %}
+{% block title %}{{ error.message }}{% endblock %}
+{% block content %}
+  {% if error.code == "link_expired" %}
+    {{ introduction("clock", error.message, "An email’s buttons work once, until the event starts. You can see or change your answer in the app.") }}
+  {% else %}
+    {{ introduction("alert", error.message, "Nothing was changed. The app has the latest on this event.") }}
+  {% endif %}
+  {{ app_button("") }}
+{% endblock %}

@@ -1,0 +1,22 @@
+"""Unsubscribing. The POST serves both the page's button and RFC 8058's one click."""
+
+from flask import Blueprint, render_template
+
+from regulars.schemas.notifications import NotificationPreferenceInput
+from regulars.services.notifications.preferences import update_preference
+from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE, load_subscription
+
+blueprint = Blueprint("unsubscribe", __name__)
+
+
+@blueprint.get("/unsubscribe/<token>")
+def show_unsubscribe_form(token: str) -> str:
+    _, notification_type = load_subscription(token)
+    return render_template("web/unsubscribe_form.html", label=LABEL_BY_TYPE[notification_type])
+
+
+@blueprint.post("/unsubscribe/<token>")
+def unsubscribe_user(token: str) -> str:
+    user, notification_type = load_subscription(token)
+    update_preference(user, notification_type, NotificationPreferenceInput(email=False))
+    return render_template("web/unsubscribe_result.html", label=LABEL_BY_TYPE[notification_type])

@@ -1,0 +1,125 @@
+from regulars.domain.enums import Answer
+from tests.support.clients import put_rsvp
+from tests.support.smtp_server import find_path, get_body
+
+REQUEST_SUBJECT = "Can you make it? Five-a-side, Tue 12 Jan"
+
+
+def test_reminder_asks_a_member_with_no_reply(
+    member, open_occurrence, reach_reminder_time, run_worker, smtp_server
+):
+    reach_reminder_time(open_occurrence)
+
+    run_worker()
+
+    [message] = smtp_server.list_messages(member)
+    assert message["Subject"] == REQUEST_SUBJECT
+    assert find_path(message, r"/rsvp/\S+/in") is not None
+
+
+def test_reminder_tells_a_member_who_is_in(
+    builder, member, open_occurrence, reach_reminder_time, run_worker, smtp_server
+):
+    builder.create_rsvp(open_occurrence, member)
+    reach_reminder_time(open_occurrence)
+
+    run_worker()
+
+    [message] = smtp_server.list_messages(member)
+    assert message["Subject"] == "Coming up: Five-a-side, Tue 12 Jan"
+    assert find_path(message, r"/rsvp/\S+") is None
+
+
+def test_reminder_skips_a_member_who_is_out(
+    builder, member, open_occurrence, reach_reminder_time, run_worker, smtp_server
+):
+    builder.create_rsvp(open_occurrence, member, Answer.OUT)
+    reach_reminder_time(open_occurrence)
+
+    run_worker()
+
+    assert smtp_server.list_messages() == []
+
+
+def test_reminder_names_a_waitlist_position(
+    builder, group, admin, member, member_client, reach_reminder_time, run_worker, smtp_server
+):
+    occurrence = builder.create_occurrence(group, capacity=1)
+    builder.create_rsvp(occurrence, admin)
+    put_rsvp(member_client, occurrence, answer="in")
+    reach_reminder_time(occurrence)
+
+    run_worker()
+
+    [message] = smtp_server.list_messages(member)
+    assert "You’re number 1 on the waitlist" in get_body(message)
+
+
+def test_reminder_task_run_twice_sends_once(
+    member, open_occurrence, reach_reminder_time, run_worker, smtp_server
+):
+    for _ in range(2):
+        reach_reminder_time(open_occurrence)
+        run_worker()
+
+    assert smtp_server.list_subjects() == [REQUEST_SUBJECT]
+
+
+def test_cancellation_drops_a_due_reminder(
+    member, admin_client, open_occurrence, reach_reminder_time, run_worker, smtp_server
+):
+    reach_reminder_time(open_occurrence)
+    admin_client.post(f"/occurrences/{open_occurrence.id}/cancel")
+
+    run_worker()
+
+    assert smtp_server.list_subjects() == ["Cancelled: Five-a-side, Tue 12 Jan"]
+
+
+def test_admin_is_warned_at_reminder_time_when_short(
+    builder, group, admin, reach_reminder_time, run_worker, smtp_server
+):
+    occurrence = builder.create_occurrence(group, threshold=4)
+    builder.create_rsvp(occurrence, admin, Answer.OUT)
+    reach_reminder_time(occurrence)
+
+    run_worker()
+
+    [message] = smtp_server.list_messages(admin)
+    assert message["Subject"] == "Still short: Five-a-side, Tue 12 Jan"
+    assert "You need 4 more" in get_body(message)
+
+
+def test_manual_reminder_goes_to_those_with_no_reply(
+    builder, group, member, admin_client, open_occurrence, run_worker, smtp_server
+):
+    builder.create_rsvp(open_occurrence, builder.create_member(group))
+    admin_client.post(f"/occurrences/{open_occurrence.id}/manual-reminders")
+
+    run_worker()
+
+    assert [message["To"] for message in smtp_server.list_messages()] == [member.email]
+
+
+def test_manual_reminder_ignores_the_group_switch(
+    group, member, admin_client, open_occurrence, run_worker, smtp_server
+):
+    admin_client.put(
+        f"/groups/{group.id}/notification-settings/reminder", json={"isEnabled": False}
+    )
+    admin_client.post(f"/occurrences/{open_occurrence.id}/manual-reminders")
+
+    run_worker()
+
+    assert smtp_server.list_subjects(member) == [REQUEST_SUBJECT]
+
+
+def test_read_only_member_gets_no_rsvp_requests(
+    builder, group, open_rsvp, reach_reminder_time, run_worker, smtp_server
+):
+    builder.create_lapsed_member(group)
+    reach_reminder_time(open_rsvp())
+
+    run_worker()
+
+    assert smtp_server.list_messages() == []

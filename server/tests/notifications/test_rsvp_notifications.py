@@ -1,0 +1,73 @@
+"""The type "someone RSVPed"."""
+
+import pytest
+
+from regulars.models import Delivery
+from tests.support.clients import put_rsvp
+from tests.support.smtp_server import get_body
+
+
+@pytest.fixture
+def digest_reader(admin, admin_client):
+    admin_client.patch("/me/notification-preferences/someone_rsvped", json={"email": True})
+    return admin
+
+
+def test_premium_member_is_pushed_each_answer(
+    builder, group, member, member_client, register_device, open_occurrence, run_worker, push_sender
+):
+    register_device(builder.create_member(group, premium=True))
+    put_rsvp(member_client, open_occurrence, answer="in", guests=1)
+
+    run_worker()
+
+    [push] = push_sender.pushes
+    assert push.payload.title == f"{member.display_name} (+1) is in"
+    assert push.payload.body == "Five-a-side, Tue 12 Jan · 2 in"
+
+
+def test_answer_stores_nothing_for_members_who_receive_nothing(
+    admin, member_client, open_occurrence, run_worker, load_rows
+):
+    put_rsvp(member_client, open_occurrence, answer="in")
+
+    run_worker()
+
+    assert load_rows(Delivery) == []
+
+
+def test_answers_of_one_hour_share_a_digest(
+    builder, group, digest_reader, create_client, open_occurrence, clock, run_worker, smtp_server
+):
+    for name, answer in [("Ana", "in"), ("Leo", "out"), ("Mia", "in")]:
+        client = create_client(builder.create_member(group, display_name=name))
+        put_rsvp(client, open_occurrence, answer=answer)
+        clock.advance(minutes=21)
+        run_worker()
+
+    [message] = smtp_server.list_messages()
+    assert message["Subject"] == "3 new answers in Football"
+    assert "In: Ana, Mia\nOut: Leo" in get_body(message).replace("\r", "")
+
+
+def test_digest_omits_the_readers_own_answer(
+    digest_reader, admin_client, member_client, open_occurrence, clock, run_worker, smtp_server
+):
+    put_rsvp(member_client, open_occurrence, answer="in")
+    put_rsvp(admin_client, open_occurrence, answer="in")
+
+    clock.advance(minutes=61)
+    run_worker()
+
+    assert smtp_server.list_subjects() == ["1 new answer in Football"]
+
+
+def test_next_hour_has_its_own_digest(
+    digest_reader, member_client, open_occurrence, clock, run_worker, smtp_server
+):
+    for answer in ("in", "out"):
+        put_rsvp(member_client, open_occurrence, answer=answer)
+        clock.advance(minutes=61)
+        run_worker()
+
+    assert smtp_server.list_subjects() == ["1 new answer in Football"] * 2
