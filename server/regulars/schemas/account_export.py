@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from regulars.domain.enums import Answer, NotificationType, OutboxKind, Plan, Platform, Role, Theme
-from regulars.domain.notifications import Channel
+from regulars.domain.notifications import DeliveryChannel
 from regulars.schemas.base import Schema
 from regulars.schemas.chat_export import ChatExport
 
@@ -68,7 +68,7 @@ class ExportedPreference(Schema):
 
 class ExportedNotification(Schema):
     kind: OutboxKind
-    channel: Channel
+    channel: DeliveryChannel
     processed_at: datetime | None
 
 

@@ -10,7 +10,7 @@ from sqlalchemy import Uuid, select
 
 from regulars import models
 from regulars.domain.enums import NotificationType, Plan, Platform
-from regulars.domain.notifications import Channel
+from regulars.domain.notifications import DeliveryChannel
 from regulars.models import db
 from tests.support.chat import put_reaction, send_message, send_photo
 from tests.support.clients import put_rsvp
@@ -94,7 +94,7 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
         models.Attendance: {"occurrence_id": past_occurrence.id, "attended": False},
         models.Delivery: {
             "event_id": event.id,
-            "channel": Channel.EMAIL,
+            "channel": DeliveryChannel.EMAIL,
             "deduplication_key": "key",
             "due_at": now,
         },
