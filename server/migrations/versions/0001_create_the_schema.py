@@ -656,7 +656,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
             "channel",
-            sa.Enum("push", "email", name="channel", native_enum=False, length=32),
+            sa.Enum("push", "email", name="deliverychannel", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("deduplication_key", sa.Text(), nullable=False),
