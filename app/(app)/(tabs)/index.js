@@ -1,10 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { ScreenHeader, ScrollScreen } from '../../../src/components/ui';
-
-export default function GroupsScreen() {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen hasTabBar header={<ScreenHeader title={t('tabs.index')} showBack={false} />} />
-  );
-}
+export { GroupListScreen as default } from '../../../src/features/groups/GroupListScreen';

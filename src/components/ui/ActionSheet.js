@@ -24,7 +24,7 @@ export function ActionSheet({ visible, onClose, title, header, actions }) {
       <ListCard>
         {actions.filter(Boolean).map((action) => (
           <ListRow
-            key={action.label}
+            key={action.key ?? action.label}
             title={action.label}
             subtitle={action.hint}
             icon={action.icon}

@@ -1,0 +1,57 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { NotFoundState } from '../../components/NotFoundState';
+import { QueryContent } from '../../components/QueryContent';
+import { ScreenHeader, ScrollScreen, showToast, SkeletonList } from '../../components/ui';
+import { useGroup } from '../occurrences/api';
+import { updateGroup } from './api';
+import { GroupForm } from './components/GroupForm';
+import { GroupNotFoundState } from './components/GroupNotFoundState';
+import { isAdmin } from './permissions';
+import { getNewSeriesPath } from './routes';
+
+export function EditGroupScreen() {
+  const { t } = useTranslation('groups');
+  const { groupId } = useLocalSearchParams();
+  const query = useGroup(groupId);
+  const group = query.data;
+  const header = <ScreenHeader overline={group?.name} title={t('form.editTitle')} />;
+
+  function handleSaved({ series, occurrences }) {
+    showToast(t('form.saved'), { tone: 'success' });
+    if (series.length === 0 && occurrences.length === 0) {
+      router.replace(getNewSeriesPath(groupId));
+    } else {
+      router.dismissTo(`/groups/${groupId}`);
+    }
+  }
+
+  if (!group || !isAdmin(group)) {
+    return (
+      <ScrollScreen header={header} onRefresh={query.refetch}>
+        <QueryContent
+          query={query}
+          skeleton={<SkeletonList leading="none" />}
+          notFound={<GroupNotFoundState />}
+        >
+          {() => (
+            <NotFoundState title={t('form.adminOnlyTitle')} message={t('form.adminOnlyMessage')} />
+          )}
+        </QueryContent>
+      </ScrollScreen>
+    );
+  }
+
+  const { name, description, timeZone, defaultThreshold } = group;
+  return (
+    <GroupForm
+      header={header}
+      group={group}
+      defaultValues={{ name, description, timeZone, defaultThreshold }}
+      submitLabel={t('common:actions.save')}
+      sendRequest={(values) => updateGroup(groupId, values)}
+      onSaved={handleSaved}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormError } from '../../../components/FormError';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import {
+  Button,
+  Card,
+  FormScreen,
+  FormTextField,
+  ListCard,
+  StepperRow,
+} from '../../../components/ui';
+import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
+import { GROUP_LIMITS, groupSchema } from '../schemas';
+import { useGroupForm } from '../useGroupForm';
+import { TimeZoneField } from './TimeZoneField';
+
+/** The Create and Edit group screen. `group` is given when editing. */
+export function GroupForm({ header, group, submitLabel, ...formOptions }) {
+  const { t } = useTranslation('groups', { keyPrefix: 'form' });
+  const form = useGroupForm({ schema: groupSchema, ...formOptions });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      header={header}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={submitLabel}
+            loading={form.isSubmitting}
+            disabled={group?.isReadOnly}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <OfflineBanner />
+      {group?.isReadOnly && <ReadOnlyBanner />}
+      <Card className="gap-4">
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('name')}
+          placeholder={t('namePlaceholder')}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('description')}
+        />
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('description')}
+          placeholder={t('descriptionPlaceholder')}
+          multiline
+        />
+        <TimeZoneField control={control} hasSeries={group?.series.length > 0} />
+      </Card>
+      <ListCard>
+        <Controller
+          control={control}
+          name="defaultThreshold"
+          render={({ field, fieldState }) => (
+            <StepperRow
+              label={t('threshold')}
+              hint={t('thresholdHint')}
+              error={fieldState.error?.message}
+              value={field.value}
+              onChange={field.onChange}
+              max={GROUP_LIMITS.defaultThreshold.maximum}
+              editable
+            />
+          )}
+        />
+      </ListCard>
+    </FormScreen>
+  );
+}

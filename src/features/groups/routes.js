@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+export const openGroup = (groupId) => router.navigate(`/groups/${groupId}`);
+
+/** Replaces the current screen, so that Back does not return to a submitted form. */
+export const replaceWithGroup = (groupId) => router.replace(`/groups/${groupId}`);
+
+export const getNewSeriesPath = (groupId) => `/groups/${groupId}/series/new`;
+
+export const getOneOffPath = (groupId) => `/groups/${groupId}/one-off`;

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient } from '../../api/client';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @type {(body: Schemas['JoinInput']) => Promise<Schemas['GroupDetailView']>} */
+export const joinGroup = (body) => apiClient.post('/groups/join', body);
+
+/**
+ * Not cached, because the code may be replaced and the user may have joined or left.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['InvitationView']>}
+ */
+export function useInvitation(inviteCode) {
+  return useQuery({
+    queryKey: ['invitation', inviteCode],
+    queryFn: () => apiClient.get(`/invitations/${encodeURIComponent(inviteCode)}`),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
