@@ -55,7 +55,7 @@ export function AccountSection() {
       <ListCard>
         <ListRow
           icon="user"
-          title={t('name.title')}
+          title={t('name.label')}
           subtitle={user.displayName}
           onPress={() => setVisibleSheet('name')}
         />

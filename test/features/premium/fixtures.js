@@ -1,0 +1,16 @@
+import { buildUser } from '../../support';
+
+export const PREMIUM_USER = buildUser({ premium: true, premiumUntil: '2028-01-10T12:00:00Z' });
+export const LAPSED_USER = buildUser({ premium: false, premiumUntil: '2027-01-05T12:00:00Z' });
+
+/** Returns handlers for a server on which any receipt turns `initialUser` into PREMIUM_USER. */
+export function createUpgradeHandlers(initialUser = buildUser()) {
+  let user = initialUser;
+  return {
+    'GET /me': () => user,
+    'POST /me/receipts': () => {
+      user = PREMIUM_USER;
+      return user;
+    },
+  };
+}
