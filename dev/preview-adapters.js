@@ -7,6 +7,7 @@ export { fakeImagePicker as imagePicker } from './fakes/image-picker';
 export { fakeLocation as location } from './fakes/location';
 export { fakeMap as map } from './fakes/map';
 export { fakeNetwork as network } from './fakes/network';
+export { fakePreviewNotifications as notifications } from './fakes/preview-notifications';
 export { fakeSecureStore as secureStore } from './fakes/secure-store';
 export { fakeSharing as sharing } from './fakes/sharing';
 export { fakeSocketAuthentication as socketAuthentication } from './fakes/socket-authentication';

@@ -26,6 +26,16 @@ export function buildSignedInState(user) {
   return { cookies: [], origins: [{ origin: process.env.E2E_APP_URL, localStorage }] };
 }
 
+/** Sets the permission that the preview's notifications adapter starts with. */
+export function setNotificationPermission(context, permission) {
+  return context.addInitScript(
+    ({ origin, value }) => {
+      if (window.origin === origin) localStorage.fakeNotificationPermission ??= value;
+    },
+    { origin: process.env.E2E_APP_URL, value: permission },
+  );
+}
+
 export async function emulateSafeArea(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });

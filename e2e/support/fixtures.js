@@ -3,7 +3,12 @@ import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 
 import { Api } from './api.js';
-import { buildSignedInState, emulateSafeArea, listenForErrors } from './browser.js';
+import {
+  buildSignedInState,
+  emulateSafeArea,
+  listenForErrors,
+  setNotificationPermission,
+} from './browser.js';
 import { capturePage } from './capture.js';
 import { Mailbox } from './mailbox.js';
 
@@ -26,15 +31,20 @@ export const test = base.extend({
     await Promise.all(pages.map((page) => page.context().close()));
   },
 
-  /** Opens `path` in a browser context of its own, signed in unless `user` is null. */
+  /**
+   * Opens `path` in a browser context of its own, signed in unless `user` is null. With the default
+   * `notificationPermission`, neither the permission prompt nor a push covers the screen.
+   */
   openApp: async ({ browser, openedPages, expectedConsoleError }, use) => {
     const errors = [];
-    await use(async (user, path = '/', contextOptions = {}) => {
+    await use(async (user, path = '/', options = {}) => {
+      const { notificationPermission = 'denied', ...contextOptions } = options;
       const context = await browser.newContext({
         baseURL: process.env.E2E_APP_URL,
         storageState: user ? buildSignedInState(user) : undefined,
         ...contextOptions,
       });
+      await setNotificationPermission(context, notificationPermission);
       listenForErrors(context, (error) => errors.push(error));
       const page = await context.newPage();
       openedPages.push(page);

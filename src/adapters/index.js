@@ -7,6 +7,7 @@ export { imagePicker } from './image-picker';
 export { location } from './location';
 export { map } from './map';
 export { network } from './network';
+export { notifications } from './notifications';
 export { secureStore } from './secure-store';
 export { sharing } from './sharing';
 export { socketAuthentication } from './socket-authentication';

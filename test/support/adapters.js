@@ -5,6 +5,7 @@ import { createFakeImagePicker } from './fakes/image-picker';
 import { createFakeLocation } from './fakes/location';
 import { createFakeMap } from './fakes/map';
 import { createFakeNetwork } from './fakes/network';
+import { createMemoryNotifications } from './fakes/notifications';
 import { createFakeSecureStore } from './fakes/secure-store';
 
 /** Returns a fresh set of the adapters that `renderApp` passes to the app. */
@@ -17,6 +18,7 @@ export const createTestAdapters = () => ({
   location: createFakeLocation(),
   map: createFakeMap(),
   network: createFakeNetwork(),
+  notifications: createMemoryNotifications(),
   secureStore: createFakeSecureStore(),
   sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
   socketAuthentication,

@@ -27,6 +27,12 @@ export function useConfirm() {
   return useContext(ConfirmContext);
 }
 
+/** Return true while a sheet, a dialog or another ModalFrame is presented. */
+export function useIsModalOpen() {
+  const { layerIds, confirmRequest } = useContext(LayerContext);
+  return layerIds.length > 0 || confirmRequest !== null;
+}
+
 function useConfirmRequest() {
   const [request, setRequest] = useState(null);
   const isPendingRef = useRef(false);

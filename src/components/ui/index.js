@@ -15,7 +15,7 @@ export { IconButton } from './IconButton';
 export { Input } from './Input';
 export { useBottomInset, useContentPadding } from './insets';
 export { ListCard, ListItem, ListRow } from './List';
-export { ModalFrame, OverlayProvider, useConfirm } from './Overlay';
+export { ModalFrame, OverlayProvider, useConfirm, useIsModalOpen } from './Overlay';
 export { ProgressBar } from './ProgressBar';
 export { FormScreen, Screen, ScreenFooter, ScrollContent, ScrollScreen } from './Screen';
 export { ScreenHeader, useGoBack } from './ScreenHeader';

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
 import { LocationSenderProvider } from '../location/location-sender';
+import { PushNotifications } from '../notifications/PushNotifications';
 import { RsvpQueueProvider } from '../occurrences/rsvp-queue-context';
 import { useLiveUpdates } from '../occurrences/useLiveUpdates';
 import { useEntitlementSync } from '../premium/useEntitlementSync';
@@ -46,6 +47,7 @@ export function SignedInLayout() {
       <RsvpQueueProvider>
         <LocationSenderProvider>
           <SignedInNavigator />
+          <PushNotifications />
         </LocationSenderProvider>
       </RsvpQueueProvider>
     </SocketProvider>

@@ -1,0 +1,1 @@
+export { GroupNotificationsScreen as default } from '../../../../src/features/notifications/GroupNotificationsScreen';

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, ListRow, Switch, Touchable } from '../../../components/ui';
+
+/** Stands in for a Switch, and has its size. */
+function PremiumLock({ label, onPress }) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} className="h-11 w-12 justify-center">
+      <View className="h-7 items-center justify-center rounded-full bg-accentSoft">
+        <Icon name="lock" size={14} tone="accent" />
+      </View>
+    </Touchable>
+  );
+}
+
+/** One notification type, with a switch for each of `channels`. */
+export function PreferenceRow({ preference, channels, isPushLocked, onChange, onUnlock }) {
+  const { t } = useTranslation('notifications');
+  const { type } = preference;
+  const title = t(`types.${type}`);
+
+  const renderControl = (channel) =>
+    channel === 'push' && isPushLocked ? (
+      <PremiumLock key={channel} label={t('preferences.unlock', { title })} onPress={onUnlock} />
+    ) : (
+      <Switch
+        key={channel}
+        label={t(`preferences.switchLabels.${channel}`, { title })}
+        value={preference[channel]}
+        onChange={(value) => onChange({ type, [channel]: value })}
+      />
+    );
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={isPushLocked && t('preferences.premiumOnly')}
+      titleLines={3}
+      trailing={<View className="flex-row gap-3">{channels.map(renderControl)}</View>}
+    />
+  );
+}

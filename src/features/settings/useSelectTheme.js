@@ -1,0 +1,43 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { queryKeys } from '../../api/query-keys';
+import { showErrorToast } from '../../components/show-error-toast';
+import { useSession } from '../../contexts/session';
+import { updateProfile } from '../account/api';
+
+const MUTATION_KEY = ['theme'];
+
+/** Returns `selectTheme(theme)`, which applies a theme at once and reverts it if saving fails. */
+export function useSelectTheme() {
+  const queryClient = useQueryClient();
+  const { user } = useSession();
+  const savedThemeRef = useRef(user.theme);
+  const countPendingSaves = () => queryClient.isMutating({ mutationKey: MUTATION_KEY });
+
+  async function applyTheme(theme) {
+    // A response that is in flight still has the previous theme.
+    await queryClient.cancelQueries({ queryKey: queryKeys.currentUser });
+    queryClient.setQueryData(queryKeys.currentUser, (cached) => cached && { ...cached, theme });
+  }
+
+  const mutation = useMutation({
+    mutationKey: MUTATION_KEY,
+    scope: { id: 'theme' },
+    mutationFn: (theme) => updateProfile({ theme }),
+    onMutate: applyTheme,
+    onSuccess(savedUser) {
+      savedThemeRef.current = savedUser.theme;
+    },
+    onError: showErrorToast,
+    async onSettled() {
+      // The count includes this save. A later selection stays applied until it settles.
+      if (countPendingSaves() === 1) await applyTheme(savedThemeRef.current);
+    },
+  });
+
+  return function selectTheme(theme) {
+    if (countPendingSaves() === 0) savedThemeRef.current = user.theme;
+    mutation.mutate(theme);
+  };
+}
