@@ -1,0 +1,19 @@
+import { formatRosterSummary } from '../../../src/features/occurrences/occurrence-text';
+import { buildOccurrence } from '../../support';
+
+const CONFIRMED = { status: 'confirmed', rosterCount: 10 };
+
+test.each([
+  [{ rosterCount: 8 }, '2 more to confirm'],
+  [{ status: 'scheduled' }, 'Needs 10 to confirm'],
+  [{ rosterCount: 10 }, 'That’s enough'],
+  [CONFIRMED, 'It’s on'],
+  [{ ...CONFIRMED, remainingCapacity: 4 }, 'It’s on · 4 spots left'],
+  [{ ...CONFIRMED, remainingCapacity: 1, waitlistCount: 1 }, 'It’s on · 1 spot left · 1 waiting'],
+  [{ ...CONFIRMED, remainingCapacity: 0, waitlistCount: 3 }, 'Full · 3 waiting'],
+  [{ threshold: 0 }, 'No one’s in yet'],
+  [{ threshold: 0, rosterCount: 3 }, 'In so far'],
+  [{ status: 'completed', rosterCount: 8 }, 'Final count'],
+])('summarizes %j as "%s"', (fields, expected) => {
+  expect(formatRosterSummary(buildOccurrence(fields))).toBe(expected);
+});
