@@ -35,6 +35,10 @@ test('event for an admin', async ({ api, openApp, capture }) => {
   await page.getByRole('tab', { name: /^No reply/ }).click();
   await capture('event-no-reply');
 
+  await page.getByRole('button', { name: /^Remind/ }).click();
+  await capture('event-reminder-dialog');
+
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel' }).click();
   await getButton(page, 'More options').click();
   await capture('event-menu');
 
@@ -99,6 +103,14 @@ test('event not yet open', async ({ api, openApp, capture }) => {
   await capture('event-scheduled');
 });
 
+test('event happening now', async ({ api, openApp, capture }) => {
+  const { admin, occurrence } = await createAnsweredOccurrence(api, { threshold: 4 });
+  await moveOccurrence(occurrence, -10);
+  const page = await openOccurrence(openApp, admin, occurrence, { permissions: ['geolocation'] });
+  await expect(page.getByText('Share my location')).toBeVisible();
+  await capture('event-live');
+});
+
 test('event read-only', async ({ api, openApp, capture }) => {
   await openSeededOccurrence({ api, openApp }, LOGINS.lapsed, 'Chapter One Book Club');
   await capture('event-read-only');
@@ -109,8 +121,9 @@ test('event with 300 members', async ({ api, openApp, capture }) => {
   const page = await openSeededOccurrence({ api, openApp }, LOGINS.admin, 'Canal Run Club', isFull);
   await capture('event-large-roster');
 
+  await page.getByRole('button', { name: /^Show all/ }).click();
   await page.getByRole('button', { name: /show the venue/ }).click();
-  await expect(page.getByRole('button', { name: /^Show all/ })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /directions/i })).toBeInViewport();
   await capture('event-large-roster-venue');
 });
 

@@ -61,7 +61,7 @@ export function TabBar({ state, descriptors, navigation }) {
   return (
     <View
       role="tablist"
-      className="absolute left-4 right-4 flex-row rounded-full bg-surface p-1.5"
+      className="absolute left-4 right-4 flex-row rounded-full border border-surfaceMuted bg-surface p-[5px]"
       style={{ bottom: bottomInset, height: TAB_BAR_HEIGHT, boxShadow: FLOATING_SHADOW }}
     >
       {state.routes.map((route, index) => (

@@ -41,8 +41,10 @@ function formatCapacity({ remainingCapacity, waitlistCount }) {
 
 /** The line beside the roster label: "2 more to confirm", "It’s on · 4 spots left". */
 export function formatRosterSummary(occurrence) {
-  const { status, threshold, rosterCount, remainingCapacity } = occurrence;
+  const { status, threshold, rosterCount, remainingCapacity, canRsvp, isReadOnly } = occurrence;
   if (hasFinalStatus(occurrence)) return t('summary.final');
+  const hasStarted = status !== 'scheduled' && !canRsvp && !isReadOnly;
+  if (hasStarted) return t(status === 'confirmed' ? 'summary.confirmed' : 'summary.final');
   if (status === 'scheduled' && threshold > 0) return t('summary.threshold', { count: threshold });
 
   const shortfall = computeShortfall(occurrence);

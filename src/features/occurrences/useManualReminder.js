@@ -7,7 +7,7 @@ import { formatDay, formatTime, toWallClock } from '../../lib/dates';
 import { useHasPassed } from '../../lib/useHasPassed';
 import { useSendManualReminder } from './admin-api';
 
-/** Returns the manual reminder as an ActionSheet action. Its hint says why it is disabled. */
+/** Returns the manual reminder as an ActionSheet action. */
 export function useManualReminder({ id, roster, nextManualReminderAt }) {
   const { t } = useTranslation('occurrences');
   const { user } = useSession();
@@ -15,6 +15,8 @@ export function useManualReminder({ id, roster, nextManualReminderAt }) {
   const mutation = useSendManualReminder(id, { onError: showErrorToast });
   const isTooSoon = !useHasPassed(nextManualReminderAt) && nextManualReminderAt !== null;
   const count = roster.filter(({ answer, userId }) => answer === null && userId !== user.id).length;
+
+  const isAvailable = !isTooSoon && count > 0 && !mutation.isPending;
 
   function formatHint() {
     if (!isTooSoon) return t('reminder.recipients', { count });
@@ -35,10 +37,11 @@ export function useManualReminder({ id, roster, nextManualReminderAt }) {
   }
 
   return {
-    icon: 'bell',
+    icon: isTooSoon ? 'clock' : 'bell',
     label: t('reminder.send'),
     hint: formatHint(),
-    disabled: isTooSoon || count === 0 || mutation.isPending,
-    onPress: sendReminder,
+    isAvailable,
+    // Never `disabled`: dimming would make the hint, which gives the reason, hard to read.
+    onPress: isAvailable ? sendReminder : () => showToast(formatHint()),
   };
 }

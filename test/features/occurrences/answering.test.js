@@ -135,7 +135,7 @@ describe('waitlist', () => {
 
     await pressButton('Join waitlist');
 
-    expect(getButton('Waitlist · #3')).toBeSelected();
+    expect(getButton('Waitlist #3')).toBeSelected();
     expect(screen.getByText('10/10')).toBeOnTheScreen();
   });
 });

@@ -13,6 +13,7 @@ test.each([
   [{ ...CONFIRMED, remainingCapacity: 0, waitlistCount: 3 }, 'Full · 3 waiting'],
   [{ threshold: 0 }, 'No one’s in yet'],
   [{ threshold: 0, rosterCount: 3 }, 'In so far'],
+  [{ rosterCount: 8, canRsvp: false }, 'Final count'],
   [{ status: 'completed', rosterCount: 8 }, 'Final count'],
 ])('summarizes %j as "%s"', (fields, expected) => {
   expect(formatRosterSummary(buildOccurrence(fields))).toBe(expected);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsOffline } from '../../../api/connectivity';
 import { Button, Icon, IconCircle, Text } from '../../../components/ui';
@@ -12,6 +12,8 @@ import { getListName } from '../rsvp-rules';
 import { hasFinalStatus, useCanRsvp } from '../timing';
 import { useConfirmationHaptic } from '../useConfirmationHaptic';
 
+const MIN_BUTTON_WIDTH = 110;
+
 function ChosenIcon({ rsvp }) {
   if (rsvp.isPending) return <Icon name="clock" size={18} tone="onSelected" />;
   if (isAttending(rsvp)) return <IconCircle name="check" size={26} tone="accent" />;
@@ -20,6 +22,7 @@ function ChosenIcon({ rsvp }) {
 
 function AnswerButton({ answer, rsvp, onAnswer, ...buttonProps }) {
   const { t } = useTranslation('occurrences');
+  const { fontScale } = useWindowDimensions();
   const isChosen = rsvp?.answer === answer;
   const chosenProps = isChosen && {
     variant: 'selected',
@@ -30,7 +33,8 @@ function AnswerButton({ answer, rsvp, onAnswer, ...buttonProps }) {
   return (
     <Button
       accessibilityState={{ selected: isChosen }}
-      className="flex-1"
+      // The two buttons share a row, and stack when large text would not fit.
+      style={{ flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale, paddingHorizontal: 4 }}
       onPress={() => !isChosen && onAnswer(answer)}
       {...buttonProps}
       {...chosenProps}
@@ -97,7 +101,7 @@ export function AnswerControl({ occurrence, size = 'medium', isOnAccent = false 
   return (
     <View className="gap-3">
       {canRsvp ? (
-        <View className="flex-row gap-2.5">
+        <View className="flex-row flex-wrap gap-2.5">
           <AnswerButton
             answer="out"
             label={t('answer.out')}

@@ -7,6 +7,8 @@ import { formatSchedule } from '../occurrence-text';
 import { hasFinalStatus, useIsLive } from '../timing';
 import { StatusChip } from './StatusChip';
 
+const MAX_LARGE_TITLE_LENGTH = 28;
+
 export function HeaderCard({ occurrence, onVenuePress }) {
   const { t } = useTranslation('occurrences');
   const isLive = useIsLive(occurrence);
@@ -19,7 +21,11 @@ export function HeaderCard({ occurrence, onVenuePress }) {
           <Text variant="overline" tone="highlight" numberOfLines={2} className="mb-1">
             {isLive ? t('live') : groupName}
           </Text>
-          <Text role="heading" variant="title" tone="onInverse">
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            tone="onInverse"
+          >
             {title}
           </Text>
           <Text tone="onInverseSecondary">{formatSchedule(occurrence)}</Text>

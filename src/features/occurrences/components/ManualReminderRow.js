@@ -2,11 +2,15 @@ import { ListCard, ListRow } from '../../../components/ui';
 import { useManualReminder } from '../useManualReminder';
 
 export function ManualReminderRow({ occurrence }) {
-  const { icon, label, hint, disabled, onPress } = useManualReminder(occurrence);
-  // Without `onPress` rather than dimmed, because the hint then carries the information.
+  const { icon, label, hint, isAvailable, onPress } = useManualReminder(occurrence);
   return (
     <ListCard>
-      <ListRow icon={icon} title={label} subtitle={hint} onPress={disabled ? undefined : onPress} />
+      <ListRow
+        icon={icon}
+        title={label}
+        subtitle={hint}
+        onPress={isAvailable ? onPress : undefined}
+      />
     </ListCard>
   );
 }

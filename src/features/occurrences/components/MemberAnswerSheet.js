@@ -57,7 +57,7 @@ export function MemberAnswerSheet({ occurrence, entry, visible, onClose }) {
       }
     >
       <Text tone="secondary" className="px-1">
-        {t('memberAnswer.message')}
+        {t(`memberAnswer.message.${getListName(entry)}`)}
       </Text>
       <Card>
         <GuestStepper

@@ -12,6 +12,8 @@ import {
   useRefreshControl,
 } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
+import { LocationSection } from '../../location/components/LocationSection';
+import { VenueCard } from '../../location/components/VenueCard';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
 import { canManage } from '../rsvp-rules';
 import { useCanRsvp } from '../timing';
@@ -38,7 +40,8 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
   const refreshControl = useRefreshControl(onRefresh);
   const rosterLists = useRosterLists(occurrence.roster);
   const { lists, listName, visibleEntries, isExpanded } = rosterLists;
-  const canManageRsvps = useCanRsvp(occurrence) && canManage(occurrence);
+  const canRsvp = useCanRsvp(occurrence);
+  const canManageRsvps = canRsvp && canManage(occurrence);
 
   // The entry outlives the sheet's visibility, so that its name stays during the dismissal.
   const [memberSheet, setMemberSheet] = useState({ entry: null, visible: false });
@@ -58,12 +61,16 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
     [canManageRsvps, openMemberSheet, rowCount, user.id],
   );
 
+  // The answer leads until the start; from then on the map does.
+  const rsvpCard = <RsvpCard occurrence={occurrence} attendees={lists.in} />;
   const header = (
     <View className="gap-3 pb-3">
       {occurrence.isReadOnly && <ReadOnlyBanner />}
       <HeaderCard occurrence={occurrence} onVenuePress={() => listRef.current.scrollToEnd()} />
       <StatusNotice occurrence={occurrence} />
-      <RsvpCard occurrence={occurrence} attendees={lists.in} />
+      {canRsvp && rsvpCard}
+      <LocationSection occurrence={occurrence} />
+      {!canRsvp && rsvpCard}
       <RosterTabs rosterLists={rosterLists} />
       {listName === 'noReply' && canManageRsvps && rowCount > 0 && (
         <ManualReminderRow occurrence={occurrence} />
@@ -94,6 +101,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
           onPress={rosterLists.toggleExpanded}
         />
       )}
+      <VenueCard occurrence={occurrence} />
     </View>
   );
 
