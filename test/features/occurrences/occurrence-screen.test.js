@@ -103,6 +103,15 @@ describe('roster', () => {
   });
 });
 
+test('updates the venue card after an edit', async () => {
+  const app = await renderOccurrenceScreen();
+  app.server.on(DETAIL_ROUTE, buildOccurrenceDetail({ version: 2, venueName: 'Town Hall' }));
+
+  await app.emitSocketEvent('group.changed', { groupId: GROUP_ID });
+
+  expect(screen.getByRole('button', { name: /^Town Hall.*directions/i })).toBeOnTheScreen();
+});
+
 describe('states', () => {
   test('loads again on Retry', async () => {
     const failure = buildErrorResponse(400, 'bad_request', 'That failed');

@@ -13,7 +13,6 @@ import {
 } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { LocationSection } from '../../location/components/LocationSection';
-import { VenueCard } from '../../location/components/VenueCard';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
 import { canManage } from '../rsvp-rules';
 import { useCanRsvp } from '../timing';
@@ -21,6 +20,7 @@ import { useRosterLists } from '../useRosterLists';
 import { HeaderCard } from './HeaderCard';
 import { ManualReminderRow } from './ManualReminderRow';
 import { MemberAnswerSheet } from './MemberAnswerSheet';
+import { MemoizedVenueCard } from './MemoizedVenueCard';
 import { RosterRow } from './RosterRow';
 import { RosterTabs } from './RosterTabs';
 import { RsvpCard } from './RsvpCard';
@@ -101,7 +101,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
           onPress={rosterLists.toggleExpanded}
         />
       )}
-      <VenueCard occurrence={occurrence} />
+      <MemoizedVenueCard occurrence={occurrence} />
     </View>
   );
 
