@@ -1,3 +1,5 @@
+import './preview.css';
+
 // Each export replaces the adapter of the same name in the browser preview.
 export { clipboard } from '../src/adapters/clipboard';
 export { fakeBilling as billing } from './fakes/billing';

@@ -23,13 +23,16 @@ export function createQueryClient() {
   });
 }
 
+const isPersistable = (data, { persist = true } = {}) =>
+  typeof persist === 'function' ? persist(data) : persist;
+
 // The library's default drops a query from storage as soon as one refetch fails.
 const shouldDehydrateQuery = ({ state, meta }) =>
   state.data !== undefined &&
-  meta?.persist !== false &&
+  isPersistable(state.data, meta) &&
   Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS;
 
-/** A query stays out of storage with `meta: { persist: false }`. */
+/** A query stays out of storage with `meta: { persist: false }`, or a predicate on its data. */
 export function createPersistOptions() {
   return {
     persister: createAsyncStoragePersister({

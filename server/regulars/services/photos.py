@@ -1,6 +1,6 @@
 """Chat photos."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, delete
 
@@ -8,7 +8,7 @@ from regulars.context import get_now
 from regulars.models import Photo, db
 from regulars.schemas.media import PhotoView
 from regulars.services.authorization import GroupAccess
-from regulars.services.images import process_photo
+from regulars.services.images import ProcessedPhoto, process_photo
 from regulars.services.media import (
     build_photo_keys,
     build_signed_url,
@@ -21,11 +21,14 @@ from regulars.services.transaction import release_connection
 
 def create_photo(access: GroupAccess, upload: bytes) -> Photo:
     release_connection()
-    processed = run_in_thread(process_photo, upload)
+    return store_photo(run_in_thread(process_photo, upload), access.group.id, access.user.id)
+
+
+def store_photo(processed: ProcessedPhoto, group_id: UUID, uploader_id: UUID) -> Photo:
     photo = Photo(
         id=uuid4(),
-        group_id=access.group.id,
-        uploader_id=access.user.id,
+        group_id=group_id,
+        uploader_id=uploader_id,
         width=processed.width,
         height=processed.height,
         created_at=get_now(),

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
+import { useLiveUnreadCounts } from '../chat/unread-counts';
 import { LocationSenderProvider } from '../location/location-sender';
 import { PushNotifications } from '../notifications/PushNotifications';
 import { RsvpQueueProvider } from '../occurrences/rsvp-queue-context';
@@ -14,6 +15,7 @@ import { UserLoadingScreen } from './UserLoadingScreen';
 /** Mounted once per signed-in user: the place for hooks that work across screens. */
 function SignedInNavigator() {
   useLiveUpdates();
+  useLiveUnreadCounts();
   useEntitlementSync();
   usePendingLink(useIsFocused());
 

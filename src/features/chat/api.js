@@ -1,0 +1,136 @@
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { apiClient } from '../../api/client';
+import { queryKeys } from '../../api/query-keys';
+import { showErrorToast } from '../../components/show-error-toast';
+import { useSession } from '../../contexts/session';
+import { applyMessage, applyReactions, setOwnReaction } from './conversation';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+const BLOCKS_KEY = ['blocks'];
+
+export const getConversationKey = (groupId) => [...queryKeys.group(groupId), 'conversation'];
+const getReportsKey = (groupId) => [...queryKeys.group(groupId), 'reports'];
+
+/** Replaces the cached conversation, if there is one, by `update(conversation)`. */
+export const updateConversation = (queryClient, groupId, update) =>
+  queryClient.setQueryData(getConversationKey(groupId), (data) => data && update(data));
+
+/** @returns {Promise<Schemas['MessagePageView']>} */
+export const fetchMessagePage = (groupId, params) =>
+  apiClient.get(`/groups/${groupId}/messages`, { params });
+
+/**
+ * @param {Schemas['MessageInput']} body
+ * @returns {Promise<Schemas['MessageView']>}
+ */
+export const postMessage = (groupId, body) => apiClient.post(`/groups/${groupId}/messages`, body);
+
+/**
+ * `onProgress` receives the fraction sent.
+ * @returns {Promise<Schemas['PhotoView']>}
+ */
+export function uploadPhoto(groupId, file, onProgress) {
+  const form = new FormData();
+  form.append('file', file);
+  return apiClient.post(`/groups/${groupId}/photos`, form, {
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  });
+}
+
+/** @returns {Promise<Schemas['ReadEvent']>} */
+export const putReadMarker = (groupId, sequence) =>
+  apiClient.put(`/groups/${groupId}/read-marker`, { sequence });
+
+/** Takes `{ messageId, emoji, isSelected }`. Shows the change at once, and undoes a refused one. */
+export function useSetReaction(groupId) {
+  const queryClient = useQueryClient();
+  const { user } = useSession();
+  const update = (transform) => updateConversation(queryClient, groupId, transform);
+
+  return useMutation({
+    scope: { id: `reactions:${groupId}` },
+    mutationFn: ({ messageId, ...body }) => apiClient.put(`/messages/${messageId}/reactions`, body),
+    onMutate: (change) => update((data) => setOwnReaction(data, user.id, change)),
+    onSuccess: (event) => update((data) => applyReactions(data, event)),
+    onError(error, change) {
+      update((data) =>
+        setOwnReaction(data, user.id, { ...change, isSelected: !change.isSelected }),
+      );
+      showErrorToast(error);
+    },
+  });
+}
+
+const refreshReports = (queryClient, groupId) =>
+  Promise.all(
+    [getReportsKey(groupId), getConversationKey(groupId)].map((queryKey) =>
+      queryClient.invalidateQueries({ queryKey }),
+    ),
+  );
+
+export function useDeleteMessage(groupId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (messageId) => apiClient.delete(`/messages/${messageId}`),
+    onSuccess(message) {
+      updateConversation(queryClient, groupId, (data) => applyMessage(data, message));
+      return refreshReports(queryClient, groupId);
+    },
+    onError: showErrorToast,
+  });
+}
+
+export const useReportMessage = () =>
+  useMutation({
+    mutationFn: (messageId) => apiClient.post(`/messages/${messageId}/reports`),
+    onError: showErrorToast,
+  });
+
+export function useDismissReports(groupId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (messageId) => apiClient.delete(`/messages/${messageId}/reports`),
+    onSuccess: () => refreshReports(queryClient, groupId),
+    onError: showErrorToast,
+  });
+}
+
+/** The data is a `Schemas['ReportListView']`. */
+export const useReports = (groupId) =>
+  useQuery({
+    queryKey: getReportsKey(groupId),
+    queryFn: () => apiClient.get(`/groups/${groupId}/reports`),
+    meta: { persist: false },
+  });
+
+/** The data is a `Schemas['BlockListView']`. */
+export const useBlockedUsers = () =>
+  useQuery({ queryKey: BLOCKS_KEY, queryFn: () => apiClient.get('/me/blocks') });
+
+/** Takes `{ userId, isBlocked }`. */
+export function useSetBlocked() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ userId, isBlocked }) =>
+      apiClient.request({ method: isBlocked ? 'put' : 'delete', url: `/me/blocks/${userId}` }),
+    onSuccess(blockList) {
+      queryClient.setQueryData(BLOCKS_KEY, blockList);
+      // A block changes the messages and the unread count of every group.
+      queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== BLOCKS_KEY[0] });
+    },
+    onError: showErrorToast,
+  });
+}
+
+/** The data is a `Schemas['GifListView']`. */
+export const useGifSearch = (query) =>
+  useQuery({
+    queryKey: ['gifs', query],
+    queryFn: ({ signal }) => apiClient.get('/gifs', { params: { query }, signal }),
+    placeholderData: keepPreviousData,
+    meta: { persist: false },
+  });

@@ -1,0 +1,179 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { useIsOffline } from '../../../api/connectivity';
+import inputLimits from '../../../api/inputLimits.json';
+import {
+  ActionSheet,
+  FieldError,
+  Icon,
+  IconButton,
+  Input,
+  Text,
+  Touchable,
+} from '../../../components/ui';
+import { usePickImage } from '../../account/usePickImage';
+import { getSenderName } from '../message-text';
+import { EMPTY_DRAFT } from '../useDraft';
+import { GifSheet } from './GifSheet';
+import { Quote } from './Quote';
+
+const MAX_LENGTH = inputLimits.MessageInput.text.maxLength;
+const PREVIEW_STYLE = { width: 56, height: 56, borderRadius: 10 };
+
+function Notice({ icon, children }) {
+  return (
+    <View role="status" className="flex-row items-center justify-center gap-2">
+      <Icon name={icon} size={14} tone="secondary" />
+      <Text variant="caption" tone="secondary" className="shrink">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+export function ReadOnlyNotice() {
+  const { t } = useTranslation('chat');
+  return (
+    <View className="mx-4 mt-3 min-h-11 justify-center rounded-card bg-surface px-4 py-2">
+      <Notice icon="lock">{t('composer.readOnly')}</Notice>
+    </View>
+  );
+}
+
+function Attachment({ removeLabel, onRemove, children }) {
+  return (
+    <View className="flex-row items-center rounded-message bg-surface py-2 pl-3 pr-1">
+      <View className="flex-1">{children}</View>
+      <IconButton icon="x" variant="muted" size={28} label={removeLabel} onPress={onRemove} />
+    </View>
+  );
+}
+
+function DraftAttachments({ draft: { replyTo, image }, onChange }) {
+  const { t } = useTranslation('chat');
+  return (
+    <>
+      {replyTo && (
+        <Attachment
+          removeLabel={t('composer.cancelReply')}
+          onRemove={() => onChange({ replyTo: null })}
+        >
+          <Quote
+            message={replyTo}
+            title={t('composer.replyingTo', { name: getSenderName(replyTo) })}
+          />
+        </Attachment>
+      )}
+      {image && (
+        <Attachment
+          removeLabel={t('composer.removePhoto')}
+          onRemove={() => onChange({ image: null })}
+        >
+          <View className="flex-row items-center gap-3">
+            <Image source={{ uri: image.uri }} accessibilityLabel="" style={PREVIEW_STYLE} />
+            <Text variant="caption" tone="secondary" className="flex-1">
+              {t('composer.photoAttached')}
+            </Text>
+          </View>
+        </Attachment>
+      )}
+    </>
+  );
+}
+
+/** `onSend` receives `{ text, replyTo, image }` or `{ text, replyTo, gif }`. */
+export function Composer({ inputRef, draft, isReady, onChange, onSend }) {
+  const { t } = useTranslation('chat');
+  const isOffline = useIsOffline();
+  const pickImage = usePickImage();
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const text = draft.text.trim();
+  // The server counts code points.
+  const excessLength = Array.from(text).length - MAX_LENGTH;
+  const isAvailable = isReady && !isOffline;
+  const canSend = isAvailable && excessLength <= 0 && (text !== '' || draft.image !== null);
+
+  function openSheet(name) {
+    Keyboard.dismiss();
+    setVisibleSheet(name);
+  }
+
+  async function attachPhoto(source) {
+    const image = await pickImage({ source });
+    if (image) onChange({ image });
+  }
+
+  function sendDraft() {
+    onSend({ ...draft, text });
+    onChange(EMPTY_DRAFT);
+  }
+
+  function sendGif(gif) {
+    setVisibleSheet(null);
+    onSend({ text: '', replyTo: draft.replyTo, gif });
+    onChange({ replyTo: null });
+  }
+
+  return (
+    <View className="gap-2 px-4 pt-3">
+      {isOffline && <Notice icon="wifi-off">{t('composer.offline')}</Notice>}
+      <DraftAttachments draft={draft} onChange={onChange} />
+      <View className="flex-row items-end gap-2">
+        <IconButton
+          icon="plus"
+          label={t('composer.addPhoto')}
+          disabled={!isAvailable}
+          onPress={() => openSheet('photo')}
+        />
+        <View className="flex-1 flex-row items-end rounded-[22px] bg-surface pl-4 pr-1">
+          <Input
+            ref={inputRef}
+            multiline
+            aria-label={t('composer.label')}
+            placeholder={t(draft.image ? 'composer.captionPlaceholder' : 'composer.label')}
+            value={draft.text}
+            onChangeText={(value) => onChange({ text: value })}
+            className="max-h-32 min-h-11 flex-1 py-3"
+          />
+          <Touchable
+            aria-label={t('gifs.open')}
+            disabled={!isAvailable}
+            className="min-h-11 min-w-11 items-center justify-center"
+            onPress={() => openSheet('gif')}
+          >
+            <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.4}>
+              {t('kinds.gif')}
+            </Text>
+          </Touchable>
+        </View>
+        <IconButton
+          icon="arrow-up"
+          variant="accent"
+          label={t('composer.send')}
+          disabled={!canSend}
+          onPress={sendDraft}
+        />
+      </View>
+      {excessLength > 0 && (
+        <FieldError message={t('composer.tooLong', { count: excessLength, max: MAX_LENGTH })} />
+      )}
+      <ActionSheet
+        visible={visibleSheet === 'photo'}
+        title={t('composer.addPhoto')}
+        onClose={() => setVisibleSheet(null)}
+        actions={[
+          { label: t('composer.camera'), icon: 'camera', onPress: () => attachPhoto('camera') },
+          { label: t('composer.library'), icon: 'image', onPress: () => attachPhoto('library') },
+        ]}
+      />
+      <GifSheet
+        visible={visibleSheet === 'gif'}
+        onClose={() => setVisibleSheet(null)}
+        onSelect={sendGif}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, showToast, Text } from '../../../components/ui';
+import { useAdapters } from '../../../contexts/adapters';
+import { useSession } from '../../../contexts/session';
+import { hasReacted } from '../conversation';
+import { getSenderName, summarizeMessage } from '../message-text';
+import { useModeration } from '../useModeration';
+import { ReactionPicker } from './ReactionPicker';
+
+/** The long-press menu of `message`, which is null until the first one. */
+export function MessageActionSheet({
+  group,
+  message,
+  visible,
+  onClose,
+  onReact,
+  onReply,
+  onRetry,
+  onDiscard,
+}) {
+  const { t } = useTranslation('chat');
+  const { user } = useSession();
+  const { clipboard } = useAdapters();
+  const { deleteMessage, reportMessage, blockSender } = useModeration(group.id);
+  if (!message) return null;
+
+  const { unsent } = message;
+  const isOwn = message.sender?.id === user.id;
+  const hasFailed = Boolean(unsent?.errorMessage);
+  const canWrite = !group.isReadOnly && !unsent;
+
+  async function copyText() {
+    await clipboard.copyText(message.text);
+    showToast(t('menu.copied'), { tone: 'success' });
+  }
+
+  function reactAndClose(emoji) {
+    onReact(message, emoji);
+    onClose();
+  }
+
+  const buildAction = (name, icon, onPress, destructive = false) => ({
+    label: t(`menu.${name}`, { name: getSenderName(message) }),
+    icon,
+    onPress,
+    destructive,
+  });
+
+  return (
+    <ActionSheet
+      visible={visible}
+      title={isOwn ? t('menu.ownTitle') : getSenderName(message)}
+      onClose={onClose}
+      header={
+        <>
+          <Text tone="secondary" numberOfLines={2} className="px-1">
+            {summarizeMessage(message)}
+          </Text>
+          {canWrite && (
+            <ReactionPicker
+              isSelected={(emoji) => hasReacted(message, user.id, emoji)}
+              onSelect={reactAndClose}
+            />
+          )}
+        </>
+      }
+      actions={[
+        hasFailed && buildAction('retry', 'refresh-cw', () => onRetry(unsent)),
+        canWrite && buildAction('reply', 'corner-up-left', () => onReply(message)),
+        message.text !== '' && buildAction('copy', 'copy', copyText),
+        !isOwn && buildAction('report', 'flag', () => reportMessage(message)),
+        !isOwn && buildAction('block', 'slash', () => blockSender(message), true),
+        canWrite &&
+          (isOwn || group.role === 'admin') &&
+          buildAction('delete', 'trash-2', () => deleteMessage(message), true),
+        hasFailed && buildAction('discard', 'trash-2', () => onDiscard(unsent), true),
+      ]}
+    />
+  );
+}

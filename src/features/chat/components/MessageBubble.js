@@ -1,0 +1,144 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, Pressable, useWindowDimensions, View } from 'react-native';
+
+import { Icon, showToast, Text } from '../../../components/ui';
+import { i18n } from '../../../i18n';
+import { joinClassNames } from '../../../lib/class-names';
+import { describeMessage, formatMessageTime, getSenderName, splitLinks } from '../message-text';
+import { computePictureSize, MessagePicture } from './MessagePicture';
+import { Quote } from './Quote';
+
+const LONG_PRESS_DELAY_MS = 300;
+const OWN_TONES = { text: 'onInverse', secondary: 'onInverseSecondary', link: 'highlight' };
+const OTHER_TONES = { text: 'primary', secondary: 'secondary', link: 'accent' };
+
+const openLink = (href) =>
+  Linking.openURL(href).catch(() => showToast(i18n.t('chat:linkFailed'), { tone: 'error' }));
+
+function LinkedText({ parts, tones, onLongPress }) {
+  return (
+    <Text tone={tones.text}>
+      {parts.map(({ text, href }, index) =>
+        href ? (
+          <Text
+            key={index}
+            role="link"
+            tone={tones.link}
+            className="underline"
+            onPress={() => openLink(href)}
+            onLongPress={onLongPress}
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+function Timestamp({ message, tone }) {
+  const isSending = message.unsent && !message.unsent.errorMessage;
+  return (
+    <View className="ml-auto flex-row items-center gap-1">
+      {isSending && <Icon name="clock" size={11} tone={tone} />}
+      <Text variant="label" weight="medium" tone={tone} tabular>
+        {formatMessageTime(message)}
+      </Text>
+    </View>
+  );
+}
+
+function DeletedNotice({ tone }) {
+  const { t } = useTranslation('chat');
+  return (
+    <View className="shrink flex-row items-center gap-1.5">
+      <Icon name="slash" size={13} tone={tone} />
+      <Text tone={tone} className="shrink">
+        {t('deleted')}
+      </Text>
+    </View>
+  );
+}
+
+export function MessageBubble({ row, actions }) {
+  const { t } = useTranslation('chat');
+  const { width: windowWidth } = useWindowDimensions();
+  const { message, isOwn, isFirstOfRun, isLastOfRun, isQuoteHidden } = row;
+  const { photo, gif, replyTo, text, isDeleted } = message;
+  const tones = isOwn ? OWN_TONES : OTHER_TONES;
+  const pictureSize = (photo ?? gif) && computePictureSize(photo ?? gif, windowWidth);
+  const hasName = !isOwn && isFirstOfRun;
+  const hasHeader = hasName || Boolean(replyTo);
+  const parts = splitLinks(text);
+  const openMenu = isDeleted ? undefined : () => actions.openMenu(message);
+
+  // A screen reader treats the bubble as one element, so its menu and links are actions.
+  const linkActions = parts
+    .filter(({ href }) => href)
+    .map(({ href, text: link }) => ({ name: href, label: t('openLink', { link }) }));
+  const menuAction = { name: 'longpress', label: t('menu.open') };
+  const runAccessibilityAction = ({ nativeEvent: { actionName } }) =>
+    actionName === menuAction.name ? openMenu() : openLink(actionName);
+
+  return (
+    <Pressable
+      role="article"
+      aria-label={describeMessage(row)}
+      accessibilityActions={isDeleted ? [] : [menuAction, ...linkActions]}
+      onAccessibilityAction={runAccessibilityAction}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onLongPress={openMenu}
+      onPress={photo ? () => actions.openPhoto(message) : undefined}
+      className={joinClassNames(
+        'max-w-[80%] shrink overflow-hidden rounded-t-message active:opacity-90',
+        isOwn ? 'rounded-bl-message bg-surfaceInverse' : 'rounded-br-message bg-surface',
+        isOwn && (isLastOfRun ? 'rounded-br-md' : 'rounded-br-message'),
+        !isOwn && (isLastOfRun ? 'rounded-bl-md' : 'rounded-bl-message'),
+      )}
+      style={pictureSize ? { width: pictureSize.width } : undefined}
+    >
+      {hasHeader && (
+        <View className={joinClassNames('gap-1 px-3 pt-2', (pictureSize || replyTo) && 'pb-1.5')}>
+          {hasName && (
+            <Text variant="label" tone="accent" numberOfLines={1}>
+              {getSenderName(message)}
+            </Text>
+          )}
+          {replyTo && (
+            <Pressable onPress={() => actions.showMessage(replyTo.id)} onLongPress={openMenu}>
+              <Quote message={replyTo} isOnInverse={isOwn} isHidden={isQuoteHidden} />
+            </Pressable>
+          )}
+        </View>
+      )}
+      {pictureSize && (
+        <MessagePicture message={message} height={pictureSize.height}>
+          {!text && (
+            <View className="absolute bottom-2 right-2 rounded-full bg-surfaceInverse px-2 py-0.5">
+              <Timestamp message={message} tone="onInverse" />
+            </View>
+          )}
+        </MessagePicture>
+      )}
+      {(text !== '' || isDeleted) && (
+        <View
+          className={joinClassNames(
+            'flex-row flex-wrap items-end gap-x-2 px-3 pb-2',
+            hasHeader && !pictureSize ? 'pt-0.5' : 'pt-2',
+          )}
+        >
+          {isDeleted ? (
+            <DeletedNotice tone={tones.secondary} />
+          ) : (
+            <View className="max-w-full">
+              <LinkedText parts={parts} tones={tones} onLongPress={openMenu} />
+            </View>
+          )}
+          <Timestamp message={message} tone={tones.secondary} />
+        </View>
+      )}
+    </Pressable>
+  );
+}

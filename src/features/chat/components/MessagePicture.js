@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Icon, ProgressBar } from '../../../components/ui';
+
+const MAX_WIDTH = 240;
+const MAX_WINDOW_FRACTION = 0.62;
+const MIN_WIDTH = 140;
+const MAX_HEIGHT = 300;
+const MIN_HEIGHT = 72;
+
+/** Keeps the proportions. Only a panorama or a very tall picture is cropped. */
+export function computePictureSize({ width, height }, windowWidth) {
+  const maxWidth = Math.min(MAX_WIDTH, windowWidth * MAX_WINDOW_FRACTION);
+  const scale = Math.min(maxWidth / width, MAX_HEIGHT / height);
+  return {
+    width: Math.max(Math.round(width * scale), MIN_WIDTH),
+    height: Math.max(Math.round(height * scale), MIN_HEIGHT),
+  };
+}
+
+/** The signature in a photo's URL changes daily, which must not discard the cached file. */
+export const buildImageSource = (url) => ({ uri: url, cacheKey: url.split('?')[0] });
+
+/** The thumbnail of a message's photo, or its GIF, under `children`. */
+export function MessagePicture({ message, height, contentFit = 'cover', children }) {
+  const { t } = useTranslation('chat');
+  const isMotionReduced = useReducedMotion();
+  const { photo, gif, unsent } = message;
+  const isUploading = photo && unsent && !unsent.errorMessage;
+
+  return (
+    <View className="items-center justify-center bg-placeholder" style={{ height }}>
+      <Icon name="image" size={24} tone="secondary" />
+      <Image
+        source={photo ? buildImageSource(photo.thumbnailUrl) : { uri: gif.url }}
+        // Unchanged by the confirmation, so the local picture stays until the served one loads.
+        recyclingKey={message.clientId ?? message.id}
+        contentFit={contentFit}
+        autoplay={!isMotionReduced}
+        accessibilityLabel={gif?.title ?? t('kinds.photo')}
+        style={StyleSheet.absoluteFill}
+      />
+      {isUploading && (
+        <View className="absolute inset-0 justify-center bg-scrim/30 px-8">
+          <View className="rounded-full bg-surface p-2">
+            <ProgressBar
+              continuous
+              value={(unsent.progress ?? 0) * 100}
+              max={100}
+              label={t('uploading')}
+            />
+          </View>
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}

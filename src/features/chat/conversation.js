@@ -1,0 +1,100 @@
+/**
+ * Pure updates of a cached conversation:
+ * - `messages`, oldest first, from `startSequence` on. That is 0 once the whole history is loaded,
+ *   and otherwise the cursor of the next older page.
+ * - `version`, up to which no change of the server is missing.
+ * Pages, responses and events arrive in any order; the higher version of a message always wins.
+ */
+
+export const PAGE_SIZE = 50;
+
+const getStartSequence = (page) => Number(page.nextCursor ?? 0);
+
+function mergeMessages(conversation, incomingMessages) {
+  const messagesById = new Map(conversation.messages.map((message) => [message.id, message]));
+  for (const message of incomingMessages) {
+    const cachedVersion = messagesById.get(message.id)?.version ?? 0;
+    if (message.version >= cachedVersion) messagesById.set(message.id, message);
+  }
+  const eraseDeletedQuote = (message) =>
+    messagesById.get(message.replyTo?.id)?.isDeleted && !message.replyTo.isDeleted
+      ? { ...message, replyTo: { ...message.replyTo, text: '', isDeleted: true } }
+      : message;
+
+  const messages = [...messagesById.values()]
+    .filter((message) => message.sequence >= conversation.startSequence)
+    .map(eraseDeletedQuote)
+    .sort((first, second) => first.sequence - second.sequence);
+  return { ...conversation, messages };
+}
+
+function advanceVersion(conversation) {
+  const knownVersions = new Set(conversation.messages.map((message) => message.version));
+  let { version } = conversation;
+  while (knownVersions.has(version + 1)) version += 1;
+  return { ...conversation, version };
+}
+
+/** Older cached messages stay only if `page.changes` brings them up to date. */
+export function applyNewestPage(conversation, page) {
+  const pageStart = getStartSequence(page);
+  const keepsHistory =
+    conversation !== undefined &&
+    page.changes !== null &&
+    conversation.startSequence <= pageStart &&
+    String(conversation.blockedUserIds) === String(page.blockedUserIds);
+  const keptMessages = (conversation?.messages ?? []).filter((message) =>
+    message.sequence < pageStart ? keepsHistory : message.version > page.version,
+  );
+
+  return mergeMessages(
+    {
+      messages: keptMessages,
+      startSequence: keepsHistory ? conversation.startSequence : pageStart,
+      version: page.version,
+      lastReadSequence: page.lastReadSequence,
+      blockedUserIds: page.blockedUserIds,
+      reportedMessageCount: page.reportedMessageCount,
+    },
+    [...page.items, ...(page.changes ?? [])],
+  );
+}
+
+/** Ignores a page whose `cursor` no longer adjoins the cached messages. */
+export function applyOlderPage(conversation, page, cursor) {
+  if (cursor !== conversation.startSequence) return conversation;
+  return mergeMessages({ ...conversation, startSequence: getStartSequence(page) }, page.items);
+}
+
+export const applyMessage = (conversation, message) =>
+  advanceVersion(mergeMessages(conversation, [message]));
+
+export function applyReactions(conversation, { messageId, version, reactions }) {
+  const message = conversation.messages.find(({ id }) => id === messageId);
+  return message ? applyMessage(conversation, { ...message, version, reactions }) : conversation;
+}
+
+/** Predicts the server's answer to a reaction of `userId`. */
+export function setOwnReaction(conversation, userId, { messageId, emoji, isSelected }) {
+  const message = conversation.messages.find(({ id }) => id === messageId);
+  if (!message) return conversation;
+
+  const userIdsByEmoji = new Map(message.reactions.map((item) => [item.emoji, item.userIds]));
+  const otherUserIds = (userIdsByEmoji.get(emoji) ?? []).filter((id) => id !== userId);
+  userIdsByEmoji.set(emoji, isSelected ? [...otherUserIds, userId] : otherUserIds);
+  const reactions = [...userIdsByEmoji]
+    .map(([key, userIds]) => ({ emoji: key, count: userIds.length, userIds }))
+    .filter(({ count }) => count > 0);
+  return mergeMessages(conversation, [{ ...message, reactions }]);
+}
+
+export function trimToNewestPage(conversation) {
+  if (conversation.messages.length <= PAGE_SIZE) return conversation;
+  const messages = conversation.messages.slice(-PAGE_SIZE);
+  return { ...conversation, messages, startSequence: messages[0].sequence };
+}
+
+export const getLastSequence = (conversation) => conversation.messages.at(-1)?.sequence ?? 0;
+
+export const hasReacted = (message, userId, emoji) =>
+  message.reactions.some((item) => item.emoji === emoji && item.userIds.includes(userId));

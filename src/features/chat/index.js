@@ -1,0 +1,3 @@
+export { ChatTab } from './ChatTab';
+export { BlockedUsersRow } from './components/BlockedUsersRow';
+export { isConversationOpen } from './open-conversation';

@@ -1,0 +1,40 @@
+import { tokenize } from 'linkifyjs';
+
+import { i18n } from '../../i18n';
+import { formatTime, toWallClock } from '../../lib/dates';
+
+const SAFE_LINK_PATTERN = /^(https?|mailto):/i;
+
+/** Splits `text` into `{ text, href }` parts. Only web and email addresses have an `href`. */
+export const splitLinks = (text) =>
+  tokenize(text).map((token) => {
+    const href = token.isLink ? token.toHref('https') : '';
+    return { text: token.toString(), href: SAFE_LINK_PATTERN.test(href) ? href : null };
+  });
+
+export const getSenderName = ({ sender }) => sender?.displayName ?? i18n.t('chat:formerMember');
+
+export const formatMessageTime = (message) => formatTime(toWallClock(message.createdAt));
+
+/** One line that stands for a message or a quote, whatever its kind. */
+export function summarizeMessage({ kind, text, isDeleted }) {
+  if (isDeleted) return i18n.t('chat:deleted');
+  if (kind === 'text') return text;
+  return [i18n.t(`chat:kinds.${kind}`), text].filter(Boolean).join(': ');
+}
+
+/** What a screen reader says for a message. */
+export function describeMessage({ message, isOwn, isQuoteHidden }) {
+  const { replyTo, unsent, gif } = message;
+  const quote = replyTo && { name: getSenderName(replyTo), text: summarizeMessage(replyTo) };
+  return [
+    isOwn ? i18n.t('chat:you') : getSenderName(message),
+    quote && !isQuoteHidden && i18n.t('chat:inReplyTo', quote),
+    summarizeMessage(message),
+    gif?.title,
+    unsent ? i18n.t(unsent.errorMessage ? 'chat:notSent' : 'chat:sending') : null,
+    formatMessageTime(message),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

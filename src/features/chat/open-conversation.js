@@ -1,0 +1,27 @@
+import { focusManager } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+
+let openGroupId = null;
+
+/** Whether the user is looking at the chat of this group. */
+export const isConversationOpen = (groupId) => openGroupId !== null && openGroupId === groupId;
+
+const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
+const isAppFocused = () => focusManager.isFocused();
+
+/** Registers the chat as open while its screen and the app are in front, and returns that state. */
+export function useOpenConversation(groupId) {
+  const isScreenFocused = useIsFocused();
+  const isOpen = useSyncExternalStore(subscribeToAppFocus, isAppFocused) && isScreenFocused;
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    openGroupId = groupId;
+    return () => {
+      if (openGroupId === groupId) openGroupId = null;
+    };
+  }, [groupId, isOpen]);
+
+  return isOpen;
+}

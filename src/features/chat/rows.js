@@ -1,0 +1,88 @@
+import { differenceInMinutes } from 'date-fns';
+
+import { toWallClock } from '../../lib/dates';
+
+const RUN_TIMEOUT_MINUTES = 5;
+
+const getLocalDate = (message) => toWallClock(message.createdAt).slice(0, 'YYYY-MM-DD'.length);
+
+// A message keeps its key when the server confirms it.
+const getMessageKey = ({ id, sender, clientId }) =>
+  sender && clientId ? `${sender.id}:${clientId}` : id;
+
+/** Gives an unsent message the shape of a confirmed one, with the original under `unsent`. */
+function convertUnsentMessage(unsent, user) {
+  const { clientId, text, replyTo, image, gif, createdAt } = unsent;
+  const photo = image && { ...image, url: image.uri, thumbnailUrl: image.uri };
+  const kind = (photo && 'photo') || (gif && 'gif') || 'text';
+  const content = { kind, text, replyTo, photo, gif };
+  return { ...content, id: clientId, clientId, sender: user, createdAt, reactions: [], unsent };
+}
+
+function listVisibleMessages(conversation, unsentMessages, user) {
+  const messages = conversation.messages.filter(
+    (message) => message.kind !== 'status' || message.announcement,
+  );
+  const confirmedKeys = new Set(messages.map(getMessageKey));
+  const pendingMessages = unsentMessages
+    .map((unsent) => convertUnsentMessage(unsent, user))
+    .filter((message) => !confirmedKeys.has(getMessageKey(message)));
+  return [...messages, ...pendingMessages];
+}
+
+/** Returns nothing while the first unread message may be on a page that is not loaded. */
+function findFirstUnread(conversation, unreadRange, user) {
+  if (!unreadRange || conversation.startSequence > unreadRange.afterSequence + 1) return undefined;
+  return conversation.messages.find(
+    ({ sequence, sender, isDeleted }) =>
+      sequence > unreadRange.afterSequence &&
+      sequence <= unreadRange.lastSequence &&
+      sender &&
+      sender.id !== user.id &&
+      !isDeleted,
+  );
+}
+
+const continuesRun = (row, message) =>
+  row?.type === 'message' &&
+  row.message.sender?.id === message.sender?.id &&
+  differenceInMinutes(message.createdAt, row.message.createdAt) < RUN_TIMEOUT_MINUTES;
+
+/**
+ * Returns the list's rows, oldest first, of the types `day`, `unread`, `status` and `message`.
+ * Consecutive messages of one sender form a run, which shows the name and the avatar once.
+ */
+export function buildRows({ conversation, unsentMessages, unreadRange, user }) {
+  const firstUnread = findFirstUnread(conversation, unreadRange, user);
+  const rows = [];
+  let previousDate = null;
+
+  for (const message of listVisibleMessages(conversation, unsentMessages, user)) {
+    const key = getMessageKey(message);
+    const date = getLocalDate(message);
+    // The list anchors on its first visible row while a page is prepended, and a separator at
+    // the top of a partial history would move. So only the complete history starts with one.
+    if (date !== previousDate && (previousDate !== null || conversation.startSequence === 0)) {
+      rows.push({ type: 'day', key: `day:${key}`, date });
+    }
+    previousDate = date;
+    if (message === firstUnread) rows.push({ type: 'unread', key: 'unread' });
+
+    if (message.kind === 'status') {
+      rows.push({ type: 'status', key, message });
+      continue;
+    }
+    const isFirstOfRun = !continuesRun(rows.at(-1), message);
+    if (!isFirstOfRun) rows.at(-1).isLastOfRun = false;
+    rows.push({
+      type: 'message',
+      key,
+      message,
+      isOwn: message.sender?.id === user.id,
+      isFirstOfRun,
+      isLastOfRun: true,
+      isQuoteHidden: conversation.blockedUserIds.includes(message.replyTo?.sender?.id),
+    });
+  }
+  return rows;
+}

@@ -1,0 +1,46 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { queryKeys } from '../../api/query-keys';
+import { useSession } from '../../contexts/session';
+import { useSocketEvent } from '../../contexts/socket';
+import { useGroups } from '../occurrences/api';
+import { isConversationOpen } from './open-conversation';
+
+function updateUnreadCount(queryClient, groupId, computeCount) {
+  const updateGroup = (group) =>
+    group?.id === groupId ? { ...group, unreadCount: computeCount(group.unreadCount) } : group;
+  queryClient.setQueryData(queryKeys.group(groupId), updateGroup);
+  queryClient.setQueryData(
+    queryKeys.groups,
+    (list) => list && { ...list, items: list.items.map(updateGroup) },
+  );
+}
+
+export const applyReadEvent = (queryClient, { groupId, unreadCount }) =>
+  updateUnreadCount(queryClient, groupId, () => unreadCount);
+
+/** Keeps `unreadCount` current in the cached group list and group details. */
+export function useLiveUnreadCounts() {
+  const queryClient = useQueryClient();
+  const { user } = useSession();
+
+  useSocketEvent('chat.read', (event) => applyReadEvent(queryClient, event));
+  useSocketEvent('message', ({ groupId, message }) => {
+    const canBeUnread = message.kind !== 'status' && message.sender?.id !== user.id;
+    if (!canBeUnread || isConversationOpen(groupId)) return;
+    if (message.isDeleted) {
+      // Only the server knows whether this message was among the unread ones.
+      for (const queryKey of [queryKeys.groups, queryKeys.group(groupId)]) {
+        queryClient.invalidateQueries({ queryKey, exact: true });
+      }
+    } else {
+      updateUnreadCount(queryClient, groupId, (count) => count + 1);
+    }
+  });
+}
+
+/** The sum over all groups, from the cache that the Groups screen fills. */
+export function useTotalUnreadCount() {
+  const groups = useGroups({ refetchOnMount: false }).data?.items ?? [];
+  return groups.reduce((total, group) => total + group.unreadCount, 0);
+}

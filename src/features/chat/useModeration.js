@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast, useConfirm } from '../../components/ui';
+import { useDeleteMessage, useReportMessage, useSetBlocked } from './api';
+
+/** Returns the actions on a message that ask for confirmation first. */
+export function useModeration(groupId) {
+  const { t } = useTranslation('chat');
+  const confirm = useConfirm();
+  const deletion = useDeleteMessage(groupId);
+  const report = useReportMessage();
+  const block = useSetBlocked();
+
+  const confirmAction = (action, values) =>
+    confirm({
+      title: t(`${action}.title`, values),
+      message: t(`${action}.message`, values),
+      confirmLabel: t(`${action}.confirm`),
+      destructive: true,
+    });
+
+  return {
+    async deleteMessage(message) {
+      if (await confirmAction('delete')) deletion.mutate(message.id);
+    },
+    async reportMessage(message) {
+      if (!(await confirmAction('report'))) return;
+      const onSuccess = () => showToast(t('report.done'), { tone: 'success' });
+      report.mutate(message.id, { onSuccess });
+    },
+    async blockSender({ sender }) {
+      const values = { name: sender.displayName };
+      if (!(await confirmAction('block', values))) return;
+      const onSuccess = () => showToast(t('block.done', values), { tone: 'success' });
+      block.mutate({ userId: sender.id, isBlocked: true }, { onSuccess });
+    },
+  };
+}

@@ -1,0 +1,108 @@
+/**
+ * Messages that the server has not confirmed: `{ clientId, text, replyTo, image, gif, createdAt }`,
+ * with `progress` and then `photoId` for an image, and `errorMessage` after a failure. They live in
+ * the query cache, so that sending goes on after the chat closes, and in storage for a restart.
+ */
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useMemo } from 'react';
+
+import { getErrorMessage } from '../../api/errors';
+import { userStorage } from '../../api/user-storage';
+import { useSession } from '../../contexts/session';
+import { i18n } from '../../i18n';
+import { postMessage, updateConversation, uploadPhoto } from './api';
+import { applyMessage } from './conversation';
+
+const NO_MESSAGES = [];
+
+const getStorageKey = (groupId) => `unsentMessages:${groupId}`;
+
+async function loadUnsentMessages(groupId) {
+  const messages = JSON.parse((await userStorage.getItem(getStorageKey(groupId))) ?? '[]');
+  return messages.map((message) => ({ errorMessage: i18n.t('chat:interrupted'), ...message }));
+}
+
+function createUnsentStore(queryClient, groupId) {
+  const storageKey = getStorageKey(groupId);
+
+  // The cache has no entry after a sign-out, and a late response must then store nothing.
+  function updateList(update) {
+    const messages = queryClient.setQueryData([storageKey], (list) => list && update(list));
+    if (messages) userStorage.setItem(storageKey, JSON.stringify(messages));
+  }
+
+  return {
+    add: (message) => updateList((list) => [...list, message]),
+    remove: (clientId) => updateList((list) => list.filter((item) => item.clientId !== clientId)),
+    update: (clientId, changes) =>
+      updateList((list) =>
+        list.map((item) => (item.clientId === clientId ? { ...item, ...changes } : item)),
+      ),
+  };
+}
+
+async function deliverMessage(groupId, store, { clientId, text, replyTo, image, gif, photoId }) {
+  const body = { clientId, text, replyToId: replyTo?.id, gifId: gif?.id, photoId };
+  if (image && !photoId) {
+    const onProgress = (progress) => store.update(clientId, { progress });
+    body.photoId = (await uploadPhoto(groupId, image.file, onProgress)).id;
+    store.update(clientId, { photoId: body.photoId, progress: 1 });
+  }
+  return postMessage(groupId, body);
+}
+
+/** `confirmedMessages` are those of the conversation. */
+export function useUnsentMessages(groupId, confirmedMessages) {
+  const queryClient = useQueryClient();
+  const { user } = useSession();
+  const store = useMemo(() => createUnsentStore(queryClient, groupId), [queryClient, groupId]);
+  const { data: unsentMessages = NO_MESSAGES, isSuccess: isReady } = useQuery({
+    queryKey: [getStorageKey(groupId)],
+    queryFn: () => loadUnsentMessages(groupId),
+    staleTime: 'static',
+    meta: { persist: false },
+  });
+
+  const { mutate } = useMutation({
+    // One scope sends its messages one at a time, in order.
+    scope: { id: getStorageKey(groupId) },
+    mutationFn: (message) => deliverMessage(groupId, store, message),
+    onSuccess(message) {
+      updateConversation(queryClient, groupId, (data) => applyMessage(data, message));
+      store.remove(message.clientId);
+    },
+    onError: (error, { clientId }) =>
+      store.update(clientId, {
+        errorMessage: getErrorMessage(error),
+        ...(error.code === 'photo_expired' && { photoId: undefined }),
+      }),
+  });
+
+  // A message can reach the server although its response never reaches the app.
+  useEffect(() => {
+    for (const { clientId } of unsentMessages) {
+      const isConfirmed = confirmedMessages.some(
+        (message) => message.clientId === clientId && message.sender?.id === user.id,
+      );
+      if (isConfirmed) store.remove(clientId);
+    }
+  }, [unsentMessages, confirmedMessages, user.id, store]);
+
+  const actions = useMemo(
+    () => ({
+      sendMessage(content) {
+        const message = { ...content, clientId: randomUUID(), createdAt: new Date().toISOString() };
+        store.add(message);
+        mutate(message);
+      },
+      retryMessage(message) {
+        store.update(message.clientId, { errorMessage: undefined, progress: 0 });
+        mutate(message);
+      },
+      discardMessage: (message) => store.remove(message.clientId),
+    }),
+    [store, mutate],
+  );
+  return { unsentMessages, isReady, ...actions };
+}
