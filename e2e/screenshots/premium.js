@@ -1,0 +1,70 @@
+import { expect, LOGINS, test } from '../support/fixtures.js';
+import { createStoreAccount } from '../support/store.js';
+
+const TEXT_BY_OUTCOME = {
+  cancelled: /Purchase cancelled/,
+  pending: /waiting for approval/,
+  failed: /store couldn’t finish/,
+  expired: /subscription has ended/,
+};
+
+async function openPaywall({ api, openApp, request }, outcome) {
+  const user = await api.createUser();
+  const buildDeviceOptions = await createStoreAccount(request, outcome);
+  return openApp(user, '/paywall', buildDeviceOptions(user));
+}
+
+test('paywall', async ({ api, openApp, request, capture }) => {
+  const page = await openPaywall({ api, openApp, request });
+  await expect(page.getByRole('radio', { name: /Yearly/ })).toBeVisible();
+  await capture('paywall', { includeNarrow: true });
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: /^Continue/ })).toBeDisabled();
+  await capture('paywall-offline');
+});
+
+for (const [outcome, text] of Object.entries(TEXT_BY_OUTCOME)) {
+  test(`paywall after a ${outcome} purchase`, async ({ api, openApp, request, capture }) => {
+    const page = await openPaywall({ api, openApp, request }, outcome);
+    await page.getByRole('button', { name: /^Continue/ }).click();
+    await expect(page.getByText(text)).toBeVisible();
+    await capture(`paywall-${outcome}`);
+  });
+}
+
+test('paywall without plans', async ({ api, openApp, request, capture }) => {
+  const page = await openPaywall({ api, openApp, request }, 'unavailable');
+  await expect(page.getByText('Purchases are unavailable')).toBeVisible();
+  await capture('paywall-unavailable');
+
+  await page.route('**/dev/store/*', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Prices didn’t load')).toBeVisible();
+  await capture('paywall-error');
+
+  await page.route('**/dev/store/*', () => {});
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('paywall-loading');
+});
+
+test('paywall with Premium', async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signIn(LOGINS.admin), '/paywall');
+  await expect(page.getByText('You have Premium')).toBeVisible();
+  await capture('paywall-active');
+});
+
+test('premium settings after a lapse', async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signIn(LOGINS.lapsed), '/settings');
+  await page.getByRole('button', { name: 'Export my data' }).scrollIntoViewIfNeeded();
+  await expect(page.getByText('Renew Premium')).toBeVisible();
+  await capture('premium-lapsed', { includeNarrow: true });
+});
+
+test('calendar feed', async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signIn(LOGINS.admin), '/settings');
+  await page.getByRole('button', { name: 'Calendar feed' }).click();
+  await expect(page.getByText(/\.ics$/)).toBeVisible();
+  await capture('calendar-feed', { includeNarrow: true });
+});
