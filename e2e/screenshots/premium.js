@@ -25,7 +25,7 @@ test('paywall', async ({ api, openApp, request, capture }) => {
 });
 
 for (const [outcome, text] of Object.entries(TEXT_BY_OUTCOME)) {
-  test(`paywall after a ${outcome} purchase`, async ({ api, openApp, request, capture }) => {
+  test(`paywall after the outcome ${outcome}`, async ({ api, openApp, request, capture }) => {
     const page = await openPaywall({ api, openApp, request }, outcome);
     await page.getByRole('button', { name: /^Continue/ }).click();
     await expect(page.getByText(text)).toBeVisible();
