@@ -8,6 +8,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { ChipGroup, IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { AnalyticsTab } from '../attendance/AnalyticsTab';
+import { ChatTab } from '../chat';
 import { InviteSheet } from '../members/InviteSheet';
 import { MembersTab } from '../members/MembersTab';
 import { useGroup } from '../occurrences/api';
@@ -60,6 +61,7 @@ function GroupContent({ group, query }) {
       {tab === 'upcoming' && (
         <UpcomingTab group={group} onRefresh={query.refetch} onInvite={openInviteSheet} />
       )}
+      {tab === 'chat' && <ChatTab group={group} />}
       {tab === 'members' && <MembersTab group={group} />}
       {tab === 'analytics' && <AnalyticsTab group={group} />}
       <GroupMenu

@@ -1,0 +1,113 @@
+import {
+  applyMessage,
+  applyNewestPage,
+  applyOlderPage,
+  applyReactions,
+  PAGE_SIZE,
+  trimToNewestPage,
+} from '../../../src/features/chat/conversation';
+import { splitLinks } from '../../../src/features/chat/message-text';
+import { ANA, buildMessage, buildMessagePage, buildMessages, buildReaction } from './builders';
+
+const loadConversation = (messages, fields) =>
+  applyNewestPage(undefined, buildMessagePage(messages, fields));
+
+const listSequences = ({ messages }) => messages.map(({ sequence }) => sequence);
+
+describe('events', () => {
+  test('that arrive out of order are sorted and leave no gap', () => {
+    const conversation = buildMessages(3, 2).reduce(
+      applyMessage,
+      loadConversation(buildMessages(1)),
+    );
+
+    expect(listSequences(conversation)).toEqual([1, 2, 3]);
+    expect(conversation.version).toBe(3);
+  });
+
+  test('after a missed one do not advance the version', () => {
+    const conversation = loadConversation(buildMessages(1));
+
+    expect(applyMessage(conversation, buildMessage({ sequence: 3 })).version).toBe(1);
+  });
+
+  test('with an older version do not overwrite newer reactions', () => {
+    const message = buildMessage({ version: 3, reactions: [buildReaction('👍', [ANA.id])] });
+    const event = { messageId: message.id, version: 2, reactions: [] };
+
+    expect(applyReactions(loadConversation([message]), event).messages).toEqual([message]);
+  });
+
+  test('of a deletion erase its quote, even if the original is not loaded', () => {
+    const { id, kind, sender, text, isDeleted } = buildMessage({ sequence: 1 });
+    const reply = buildMessage({ sequence: 9, replyTo: { id, kind, sender, text, isDeleted } });
+    const deleted = buildMessage({ sequence: 1, version: 10, text: '', isDeleted: true });
+
+    const { messages } = applyMessage(loadConversation([reply], { nextCursor: '9' }), deleted);
+
+    expect(messages).toMatchObject([{ sequence: 9, replyTo: { text: '', isDeleted: true } }]);
+  });
+});
+
+describe('the newest page', () => {
+  const cached = loadConversation(buildMessages(1, 2));
+
+  test('joins the cached history through its changes', () => {
+    const page = buildMessagePage(buildMessages(5), {
+      nextCursor: '5',
+      changes: buildMessages(3, 4),
+    });
+
+    expect(listSequences(applyNewestPage(cached, page))).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  test('replaces the history when the gap is too long to fill', () => {
+    const page = buildMessagePage(buildMessages(500), { nextCursor: '500', changes: null });
+
+    expect(applyNewestPage(cached, page)).toMatchObject({
+      startSequence: 500,
+      messages: page.items,
+    });
+  });
+
+  test('replaces the history when someone has been blocked', () => {
+    const fields = { nextCursor: '3', changes: [], blockedUserIds: [ANA.id] };
+
+    const conversation = applyNewestPage(cached, buildMessagePage(buildMessages(3), fields));
+
+    expect(listSequences(conversation)).toEqual([3]);
+  });
+
+  test('keeps a message whose event overtook the response', () => {
+    const page = buildMessagePage(buildMessages(1), { changes: [] });
+
+    expect(listSequences(applyNewestPage(cached, page))).toEqual([1, 2]);
+  });
+});
+
+test('an older page that no longer adjoins the messages is ignored', () => {
+  const conversation = loadConversation(buildMessages(500), { nextCursor: '500' });
+
+  expect(applyOlderPage(conversation, buildMessagePage(buildMessages(1)), 2)).toBe(conversation);
+});
+
+test('trimming keeps one page and the cursor of the rest', () => {
+  const sequences = Array.from({ length: PAGE_SIZE + 3 }, (_, index) => index + 1);
+
+  const conversation = trimToNewestPage(loadConversation(buildMessages(...sequences)));
+
+  expect([conversation.messages.length, conversation.startSequence]).toEqual([PAGE_SIZE, 4]);
+});
+
+test.each([
+  ['See https://example.com/a?b=1.', ['https://example.com/a?b=1']],
+  ['(www.example.com)', ['https://www.example.com']],
+  ['Write to pat@example.com', ['mailto:pat@example.com']],
+  ['javascript:alert(1) file:///etc/hosts', []],
+  ['Kick-off is 19.30, pitch no.2', []],
+])('the links of "%s" are %j', (text, expectedLinks) => {
+  const parts = splitLinks(text);
+
+  expect(parts.map(({ href }) => href).filter(Boolean)).toEqual(expectedLinks);
+  expect(parts.map((part) => part.text).join('')).toBe(text);
+});
