@@ -13,7 +13,7 @@ export function CreateGroupScreen() {
 
   return (
     <GroupForm
-      header={<ScreenHeader overline={t('form.createOverline')} title={t('form.createTitle')} />}
+      header={<ScreenHeader title={t('form.createTitle')} />}
       defaultValues={{ name: '', description: '', timeZone, defaultThreshold: 0 }}
       submitLabel={t('form.createSubmit')}
       sendRequest={createGroup}

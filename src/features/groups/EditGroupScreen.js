@@ -48,7 +48,9 @@ export function EditGroupScreen() {
     <GroupForm
       header={header}
       group={group}
-      defaultValues={{ name, description, timeZone, defaultThreshold }}
+      // The cached group may be outdated, so untouched fields follow each refetch.
+      values={{ name, description, timeZone, defaultThreshold }}
+      resetOptions={{ keepDirtyValues: true }}
       submitLabel={t('common:actions.save')}
       sendRequest={(values) => updateGroup(groupId, values)}
       onSaved={handleSaved}

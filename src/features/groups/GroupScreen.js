@@ -11,7 +11,7 @@ import { AnalyticsTab } from '../attendance/AnalyticsTab';
 import { ChatTab } from '../chat';
 import { InviteSheet } from '../members/InviteSheet';
 import { MembersTab } from '../members/MembersTab';
-import { useGroup } from '../occurrences/api';
+import { useGroup, useGroups } from '../occurrences/api';
 import { ReadOnlyBanner } from '../premium/components/ReadOnlyBanner';
 import { GroupMenu } from './components/GroupMenu';
 import { GroupNotFoundState } from './components/GroupNotFoundState';
@@ -21,6 +21,18 @@ import { isAdmin } from './permissions';
 
 const MEMBER_TABS = ['upcoming', 'chat', 'members'];
 const ADMIN_TABS = [...MEMBER_TABS, 'analytics'];
+
+/** `group` is undefined while nothing is known about it. */
+function GroupHeader({ group, actions }) {
+  const { t } = useTranslation('groups');
+  return (
+    <ScreenHeader
+      overline={group && t('memberCount', { count: group.memberCount })}
+      title={group?.name}
+      actions={actions}
+    />
+  );
+}
 
 function GroupContent({ group, query }) {
   const { t } = useTranslation('groups');
@@ -33,9 +45,8 @@ function GroupContent({ group, query }) {
 
   return (
     <>
-      <ScreenHeader
-        overline={t('memberCount', { count: group.memberCount })}
-        title={group.name}
+      <GroupHeader
+        group={group}
         actions={
           <IconButton
             icon="more-horizontal"
@@ -85,10 +96,11 @@ export function GroupScreen() {
   const { groupId } = useLocalSearchParams();
   const query = useGroup(groupId);
   useRefetchWhileVisible(query);
+  const listedGroup = useGroups({ enabled: false }).data?.items.find(({ id }) => id === groupId);
   const hasContent = query.data !== undefined && query.error?.status !== 404;
 
   return (
-    <Screen header={!hasContent && <ScreenHeader />}>
+    <Screen header={!hasContent && <GroupHeader group={listedGroup} />}>
       <QueryContent
         query={query}
         skeleton={<GroupSkeleton />}

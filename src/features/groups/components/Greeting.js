@@ -27,7 +27,7 @@ export function Greeting({ groupList }) {
         {formatLongDay(localTime)}
       </Text>
       <View>
-        <Text role="heading" variant="display" numberOfLines={2}>
+        <Text role="heading" variant="display">
           {t(groupCount === 0 ? 'welcome' : getDayPeriod(localTime), { name: firstName })}
         </Text>
         {groupCount > 0 && <UnansweredCount occurrences={groupList.openOccurrences} />}

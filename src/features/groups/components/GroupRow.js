@@ -29,7 +29,7 @@ function GroupBadges({ unreadCount, isReadOnly }) {
 
 function OccurrenceState({ occurrence }) {
   return (
-    <View className="items-end gap-0.5">
+    <View className="items-end gap-0.5 py-1.5">
       <RosterLabel occurrence={occurrence} variant="subheading" />
       <StatusChip key={occurrence.id} status={occurrence.status} />
     </View>

@@ -10,8 +10,8 @@ import { TimeZoneList } from './TimeZoneList';
 /** With `hasSeries`, a changed value is followed by its effect on the upcoming occurrences. */
 export function TimeZoneField({ control, hasSeries }) {
   const { t } = useTranslation('groups', { keyPrefix: 'form' });
-  const { field, fieldState } = useController({ control, name: 'timeZone' });
-  const [initialZone] = useState(field.value);
+  const { field, fieldState, formState } = useController({ control, name: 'timeZone' });
+  const initialZone = formState.defaultValues.timeZone;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const zoneName = field.value && formatZoneName(field.value);
 
