@@ -1,0 +1,51 @@
+import { expect, test } from '../support/fixtures.js';
+import { buildEmail, pressButton, signUp } from '../support/interactions.js';
+
+async function createInvitingGroup(api) {
+  return api.createGroup(await api.createUser(), { name: 'Sunday Padel' });
+}
+
+test('an invitation survives sign-up', async ({ api, openApp }) => {
+  const group = await createInvitingGroup(api);
+  const page = await openApp(null, `/join/${group.inviteCode}`);
+
+  await signUp(page, buildEmail());
+  await expect(page.getByRole('heading', { name: 'Sunday Padel' })).toBeVisible();
+  await pressButton(page, 'Join group');
+
+  await expect(page).toHaveURL(new RegExp(`/groups/${group.id}$`));
+  await expect(page.getByText('2 members').filter({ visible: true })).toBeVisible();
+});
+
+test('an invitation survives the Paywall', async ({ api, openApp }) => {
+  const group = await createInvitingGroup(api);
+  const user = await api.createUser();
+  await api.createGroup(user);
+  const page = await openApp(user, `/join/${group.inviteCode}`);
+  await page.evaluate((name) => localStorage.setItem('fakeStoreAccount', name), user.id);
+
+  await pressButton(page, 'Join group');
+  await page.getByRole('button', { name: /^Continue/ }).click();
+
+  await expect(page).toHaveURL(new RegExp(`/groups/${group.id}$`));
+  expect((await api.get(user, '/groups')).items).toHaveLength(2);
+});
+
+const CODE_FORMATS = {
+  'a code typed in lower case with a hyphen': ({ inviteCode }) =>
+    ` ${inviteCode.slice(0, 4)}-${inviteCode.slice(4)} `.toLowerCase(),
+  'a pasted message with the link': ({ inviteUrl }) => `Join us on Regulars: ${inviteUrl}`,
+};
+
+for (const [formatName, formatCode] of Object.entries(CODE_FORMATS)) {
+  test(`Join by code accepts ${formatName}`, async ({ api, openApp }) => {
+    const group = await createInvitingGroup(api);
+    const page = await openApp(await api.createUser());
+
+    await pressButton(page, 'Join by code');
+    await page.getByRole('textbox', { name: 'Invite code' }).fill(formatCode(group));
+    await pressButton(page, 'Join group');
+
+    await expect(page).toHaveURL(new RegExp(`/groups/${group.id}$`));
+  });
+}

@@ -1,0 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
+export const buildEmail = () => `user-${randomUUID().slice(0, 8)}@example.com`;
+
+export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Creates an account from the Sign in screen. */
+export async function signUp(page, email) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill('correct horse battery');
+  await pressButton(page, 'Sign in');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Nina Rossi');
+  await pressButton(page, 'Create account');
+}
