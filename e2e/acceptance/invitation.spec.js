@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures.js';
 import { buildEmail, pressButton, signUp } from '../support/interactions.js';
+import { createStoreAccount } from '../support/store.js';
 
 async function createInvitingGroup(api) {
   return api.createGroup(await api.createUser(), { name: 'Sunday Padel' });
@@ -17,12 +18,12 @@ test('an invitation survives sign-up', async ({ api, openApp }) => {
   await expect(page.getByText('2 members').filter({ visible: true })).toBeVisible();
 });
 
-test('an invitation survives the Paywall', async ({ api, openApp }) => {
+test('an invitation survives the Paywall', async ({ api, openApp, request }) => {
   const group = await createInvitingGroup(api);
   const user = await api.createUser();
   await api.createGroup(user);
-  const page = await openApp(user, `/join/${group.inviteCode}`);
-  await page.evaluate((name) => localStorage.setItem('fakeStoreAccount', name), user.id);
+  const buildDeviceOptions = await createStoreAccount(request);
+  const page = await openApp(user, `/join/${group.inviteCode}`, buildDeviceOptions(user));
 
   await pressButton(page, 'Join group');
   await page.getByRole('button', { name: /^Continue/ }).click();

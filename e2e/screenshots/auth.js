@@ -1,6 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from '../support/interactions.js';
 
 async function fillCredentials(page, email) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
