@@ -1,0 +1,157 @@
+import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+
+import { notifications } from '../../../src/adapters/notifications';
+import { apiClient } from '../../../src/api/client';
+import { createApp } from '../../../src/create-app';
+import { buildErrorResponse, NETWORK_ERROR } from '../../support';
+import { buildListenerResponse, buildTaskBody } from '../../support/fakes/expo-notifications';
+import { FakeServer } from '../../support/fakes/server';
+import { buildPush, buildRedeemResult, RSVP_TOKEN } from './builders';
+
+jest.mock('expo-notifications', () =>
+  require('../../support/fakes/expo-notifications').createExpoNotificationsMock(),
+);
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+const REDEEM_ROUTE = 'POST /rsvp-links/redeem';
+const RETRY_DELAY_MS = 30_000;
+
+let server;
+
+/** Does what the entry module does. Nothing is rendered, and no session is loaded. */
+const loadEntryModule = () => createApp({ notifications }, { routeContext: null });
+
+/** Android runs the background task. iOS launches the app with the response stored. */
+async function pressActionWhileKilled(answer) {
+  if (Platform.OS === 'android') {
+    loadEntryModule();
+    const [, runTask] = TaskManager.defineTask.mock.lastCall;
+    runTask(buildTaskBody(answer, buildPush()));
+  } else {
+    const response = buildListenerResponse(answer, buildPush());
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
+    loadEntryModule();
+  }
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+const getRequestBodies = () => server.getRequests(REDEEM_ROUTE).map(({ body }) => body);
+
+const getPresentedContents = () =>
+  Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllTimers();
+  jest.clearAllMocks();
+  server = new FakeServer();
+  server.on(REDEEM_ROUTE, ({ body }) => buildRedeemResult({ answer: body.answer }));
+  apiClient.defaults.adapter = server.handleRequest;
+});
+
+afterEach(() => expect(server.contractErrors).toEqual([]));
+
+test.each(['in', 'out'])('acceptance 6: records %s without opening the app', async (answer) => {
+  await pressActionWhileKilled(answer);
+
+  expect(getRequestBodies()).toEqual([expect.objectContaining({ token: RSVP_TOKEN, answer })]);
+});
+
+test('dismisses the answered notification and presents no other', async () => {
+  await pressActionWhileKilled('in');
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(buildPush().id);
+  expect(getPresentedContents()).toEqual([]);
+});
+
+test('sends nothing when a later launch reports the same tap', async () => {
+  await pressActionWhileKilled('in');
+
+  await pressActionWhileKilled('in');
+
+  expect(getRequestBodies()).toHaveLength(1);
+});
+
+test('says why an answer was refused, and does not retry it', async () => {
+  server.on(REDEEM_ROUTE, buildErrorResponse(409, 'event_closed', 'This event is closed'));
+
+  await pressActionWhileKilled('in');
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(getPresentedContents()).toMatchObject([
+    { title: 'Your answer wasn’t saved', body: 'This event is closed' },
+  ]);
+  expect(getRequestBodies()).toHaveLength(1);
+});
+
+test('says that an answer landed on the waitlist', async () => {
+  server.on(REDEEM_ROUTE, buildRedeemResult({ waitlistPosition: 2 }));
+
+  await pressActionWhileKilled('in');
+
+  expect(getPresentedContents()).toMatchObject([
+    { title: 'You’re on the waitlist', body: 'Five-a-side is full. You’re #2 in line.' },
+  ]);
+});
+
+test.each([
+  ['no response', NETWORK_ERROR],
+  ['status 503', buildErrorResponse(503, 'unavailable', 'Try again')],
+])('says once that an answer is not sent yet after %s', async (_, result) => {
+  server.on(REDEEM_ROUTE, result);
+
+  await pressActionWhileKilled('in');
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(getPresentedContents()).toMatchObject([{ title: 'Your answer hasn’t been sent yet' }]);
+});
+
+test('retries with the same clientMutationId and the age of the tap', async () => {
+  server.on(REDEEM_ROUTE, NETWORK_ERROR);
+
+  await pressActionWhileKilled('in');
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  const [firstBody, secondBody] = getRequestBodies();
+  expect(secondBody).toEqual({ ...firstBody, queueAgeMs: RETRY_DELAY_MS });
+});
+
+test('replaces the notice of a delay once the answer is sent', async () => {
+  server.on(REDEEM_ROUTE, NETWORK_ERROR);
+  await pressActionWhileKilled('in');
+  server.on(REDEEM_ROUTE, buildRedeemResult());
+
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  const [[delayNotice], [resultNotice]] = Notifications.scheduleNotificationAsync.mock.calls;
+  expect(resultNotice).toMatchObject({
+    identifier: delayNotice.identifier,
+    content: { title: 'You’re in' },
+  });
+});
+
+if (Platform.OS === 'android') {
+  test('ends the task only after the request', async () => {
+    loadEntryModule();
+    const [, runTask] = TaskManager.defineTask.mock.lastCall;
+
+    await runTask(buildTaskBody('in', buildPush()));
+
+    expect(getRequestBodies()).toHaveLength(1);
+  });
+
+  test('sends once when both the task and the listener report a tap', async () => {
+    loadEntryModule();
+    const [, runTask] = TaskManager.defineTask.mock.lastCall;
+    const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+    await Promise.all([
+      runTask(buildTaskBody('in', buildPush())),
+      listener(buildListenerResponse('in', buildPush())),
+    ]);
+
+    expect(getRequestBodies()).toHaveLength(1);
+  });
+}

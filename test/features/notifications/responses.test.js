@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  buildId,
+  buildOccurrenceDetail,
+  buildRsvp,
+  buildSession,
+  fillField,
+  OCCURRENCE_ID,
+  pressButton,
+  renderApp,
+  settleApp,
+} from '../../support';
+import { createMemoryNotifications } from '../../support/fakes/notifications';
+import { buildPush, buildRedeemResult } from './builders';
+
+const EVENT_PATH = `/events/${OCCURRENCE_ID}`;
+const REDEEM_ROUTE = 'POST /rsvp-links/redeem';
+const handlers = {
+  'GET /occurrences/{id}': buildOccurrenceDetail(),
+  [REDEEM_ROUTE]: buildRedeemResult(),
+};
+
+async function respondToPush(app, answer, push = buildPush()) {
+  await act(async () => {
+    app.adapters.notifications.respond(push, answer);
+  });
+  await settleApp();
+}
+
+describe('a plain tap', () => {
+  test('opens the screen of the notification', async () => {
+    const app = await renderApp({ handlers });
+
+    await respondToPush(app, null);
+
+    expect(app.getPathname()).toBe(EVENT_PATH);
+  });
+
+  test('opens the screen on a cold start', async () => {
+    const notifications = createMemoryNotifications();
+    notifications.start = async ({ onResponse }) =>
+      onResponse({ notificationId: 'push-1', answer: null, data: buildPush().data });
+
+    const app = await renderApp({ handlers, adapters: { notifications } });
+
+    expect(app.getPathname()).toBe(EVENT_PATH);
+  });
+
+  test('opens the screen after sign-in', async () => {
+    const app = await renderApp({
+      user: null,
+      handlers: { ...handlers, 'POST /auth/sign-in': buildSession() },
+    });
+    await respondToPush(app, null);
+
+    await fillField('Email', 'sam@example.com');
+    await fillField('Password', 'correct horse');
+    await pressButton('Sign in');
+
+    expect(app.getPathname()).toBe(EVENT_PATH);
+  });
+
+  test('opens nothing for a notification of another account', async () => {
+    const app = await renderApp({ handlers });
+
+    await respondToPush(app, null, buildPush({ userId: buildId(99) }));
+
+    expect(app.getPathname()).toBe('/');
+  });
+});
+
+describe('an action', () => {
+  test('updates the open screen', async () => {
+    const app = await renderApp({ route: EVENT_PATH, handlers });
+    const answered = buildOccurrenceDetail({ version: 2, myRsvp: buildRsvp({ answer: 'in' }) });
+    app.server.on('GET /occurrences/{id}', answered);
+
+    await respondToPush(app, 'in');
+
+    expect(screen.getByRole('button', { name: /You’re in/ })).toBeOnTheScreen();
+  });
+
+  test('is sent when the connection returns', async () => {
+    const app = await renderApp({ handlers, isOnline: false });
+    await respondToPush(app, 'out');
+
+    await app.setOnline(true);
+
+    expect(app.server.getRequests(REDEEM_ROUTE)).toMatchObject([{ body: { answer: 'out' } }]);
+  });
+
+  test('is replayed at the next start if the app ended during the request', async () => {
+    const app = await renderApp({
+      handlers: { ...handlers, [REDEEM_ROUTE]: () => new Promise(() => {}) },
+    });
+    await respondToPush(app, 'in');
+    app.server.on(REDEEM_ROUTE, buildRedeemResult());
+
+    await app.restart();
+
+    const [firstRequest, secondRequest] = app.server.getRequests(REDEEM_ROUTE);
+    expect(secondRequest.body.clientMutationId).toBe(firstRequest.body.clientMutationId);
+  });
+});
