@@ -1,6 +1,7 @@
 const path = require('node:path');
 
 const { version } = require('./package.json');
+const withNoBackgroundFetch = require('./scripts/with-no-background-fetch');
 const { light, dark } = require('./src/theme/colors.json');
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.regulars';
@@ -129,6 +130,7 @@ module.exports = {
       'expo-notifications',
       { icon: resolveImage('notification-icon.png'), color: light.accentText },
     ],
+    withNoBackgroundFetch,
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],
   ],
   // An Android map crashes without a key, so the app needs to know whether the build has one.

@@ -1,13 +1,14 @@
 import { createContext, useContext } from 'react';
 
 import { userStorage } from '../../api/user-storage';
+import { isConversationOpen } from '../chat/open-conversation';
 import { redeemRsvpToken } from './api';
 import { PushRsvpQueue } from './push-rsvp-queue';
 import { describeAcceptance, describeDelay, describeRefusal } from './rsvp-result-text';
 
 const logFailure = (error) => console.warn('Notification handling failed', error);
 
-const shouldPresent = () => true;
+const shouldPresent = ({ type, groupId }) => !(type === 'chat' && isConversationOpen(groupId));
 
 /**
  * Acts on the user's responses to notifications. It lives outside React, because an action can

@@ -1,11 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  buildGroupDetail,
   buildId,
   buildOccurrenceDetail,
   buildRsvp,
   buildSession,
   fillField,
+  GROUP_ID,
   OCCURRENCE_ID,
   pressButton,
   renderApp,
@@ -67,6 +69,23 @@ describe('a plain tap', () => {
     await respondToPush(app, null, buildPush({ userId: buildId(99) }));
 
     expect(app.getPathname()).toBe('/');
+  });
+});
+
+describe('a push that arrives while a conversation is open', () => {
+  test.each([
+    ['is hidden if it is about that conversation', { type: 'chat' }, 0],
+    ['is shown if it is about another conversation', { type: 'chat', groupId: buildId(99) }, 1],
+    ['is shown if it is about an event', { type: 'reminder' }, 1],
+  ])('%s', async (_, data, expectedCount) => {
+    const app = await renderApp({
+      route: `/groups/${GROUP_ID}?tab=chat`,
+      handlers: { 'GET /groups/{id}': buildGroupDetail() },
+    });
+
+    await app.adapters.notifications.present(buildPush(data));
+
+    expect(app.adapters.notifications.getPresented()).toHaveLength(expectedCount);
   });
 });
 
