@@ -35,13 +35,14 @@ export function useDeviceTokenSync() {
   const { notifications } = useAdapters();
   const queryClient = useQueryClient();
   const permission = useNotificationPermission();
-  const isGranted = permission === 'granted';
 
   const { refetch } = useQuery({
     queryKey: ['deviceToken', permission],
     enabled: permission !== undefined,
     meta: { persist: false },
     async queryFn() {
+      // On foreground this runs before `permission` has been read again.
+      const isGranted = (await notifications.getPermission()) === 'granted';
       const hasChanged = isGranted ? await registerToken(notifications) : await removeToken();
       // The effective email preferences depend on whether a push can be delivered.
       if (hasChanged) queryClient.invalidateQueries({ queryKey: preferencesQueryOptions.queryKey });
@@ -50,8 +51,9 @@ export function useDeviceTokenSync() {
   });
 
   useEffect(() => {
-    if (isGranted) return notifications.subscribeToDeviceToken(() => refetch());
-  }, [isGranted, notifications, refetch]);
+    if (permission !== 'granted') return undefined;
+    return notifications.subscribeToDeviceToken(() => refetch());
+  }, [permission, notifications, refetch]);
 
   // The server deletes the token with the session, but an offline sign-out does not reach it.
   const clearDevice = useCallback(() => {
