@@ -1,0 +1,176 @@
+"""Who may call each route. A route that is missing here fails the suite."""
+
+from typing import NamedTuple
+
+from tests.support.builders import PASSWORD, build_occurrence_body, build_series_body
+
+OK = "ok"
+UNAUTHENTICATED = "unauthenticated"
+NOT_FOUND = "not_found"
+ADMIN_REQUIRED = "admin_required"
+READ_ONLY = "read_only"
+PREMIUM_REQUIRED = "premium_required"
+
+
+class Outcomes(NamedTuple):
+    """OK, an error code, or the status of a page. Only `admin` has Premium."""
+
+    anonymous: str | int
+    non_member: str | int
+    member: str | int
+    admin: str | int
+    lapsed_member: str | int
+    lapsed_admin: str | int
+
+
+def expect_for_everyone(outcome):
+    return Outcomes(*[outcome] * len(Outcomes._fields))
+
+
+def expect_for_users(outcome):
+    return expect_for_everyone(outcome)._replace(anonymous=UNAUTHENTICATED)
+
+
+PUBLIC = expect_for_everyone(OK)
+USERS = expect_for_users(OK)
+PREMIUM = expect_for_users(PREMIUM_REQUIRED)._replace(admin=OK)
+WITHIN_TIER = PREMIUM._replace(non_member=OK)
+READERS = USERS._replace(non_member=NOT_FOUND)
+WRITERS = READERS._replace(lapsed_member=READ_ONLY, lapsed_admin=READ_ONLY)
+ADMIN_READERS = READERS._replace(member=ADMIN_REQUIRED, lapsed_member=ADMIN_REQUIRED)
+ADMIN_WRITERS = ADMIN_READERS._replace(lapsed_admin=READ_ONLY)
+
+
+class Route(NamedTuple):
+    """`body` is JSON, FILE, or a function of the path values. `occurrence` names its state."""
+
+    outcomes: Outcomes
+    body: object = None
+    occurrence: str = "imminent"
+
+
+FILE = object()
+GROUP = {"name": "Book Club", "timeZone": "Europe/London"}
+ONE_OFF = build_occurrence_body(rsvpLeadDays=7, reminderLeadHours=24)
+LOCATION = {"lat": 51.5, "lng": -0.1}
+CREDENTIALS = {"email": "author@example.com", "password": PASSWORD}
+
+
+def build_attendance_body(values):
+    return {"records": [{"userId": str(values["user_id"]), "attended": True}]}
+
+
+API_ROUTES = {
+    "POST /auth/register": Route(
+        PUBLIC, {"email": "new@example.com", "password": PASSWORD, "displayName": "Pat"}
+    ),
+    "POST /auth/sign-in": Route(PUBLIC, CREDENTIALS),
+    "POST /auth/sign-in-links": Route(PUBLIC, CREDENTIALS),
+    "POST /auth/sign-in-links/redeem": Route(expect_for_everyone("link_expired"), {"token": "x"}),
+    "POST /auth/sign-out": Route(USERS),
+    "POST /auth/verification-codes": Route(USERS),
+    "POST /auth/verify-email": Route(USERS, {"verificationCode": "123456"}),
+    "POST /rsvp-links/redeem": Route(
+        expect_for_everyone("link_expired"), {"token": "x", "answer": "in"}
+    ),
+    "GET /me": Route(USERS),
+    "PATCH /me": Route(USERS, {"theme": "dark"}),
+    "DELETE /me": Route(USERS),
+    "PUT /me/password": Route(expect_for_users("wrong_password"), {"newPassword": PASSWORD}),
+    "GET /me/export": Route(USERS),
+    "PUT /me/avatar": Route(PREMIUM, FILE),
+    "DELETE /me/avatar": Route(USERS),
+    "GET /me/blocks": Route(USERS),
+    "PUT /me/blocks/{user_id}": Route(READERS),
+    "DELETE /me/blocks/{user_id}": Route(USERS),
+    "GET /me/calendar-feed": Route(PREMIUM),
+    "POST /me/calendar-feed/rotate": Route(PREMIUM),
+    "POST /me/receipts": Route(expect_for_users("purchases_unavailable"), {"receipt": "x"}),
+    "PUT /me/device-token": Route(USERS, {"token": "x", "platform": "ios"}),
+    "DELETE /me/device-token": Route(USERS),
+    "GET /me/notification-preferences": Route(USERS),
+    "PATCH /me/notification-preferences/{notification_type}": Route(PREMIUM, {"push": True}),
+    "GET /agenda": Route(USERS),
+    "GET /gifs": Route(USERS),
+    "GET /time-zones": Route(USERS),
+    "GET /invitations/{invite_code}": Route(USERS),
+    "GET /groups": Route(USERS),
+    "POST /groups": Route(WITHIN_TIER, GROUP),
+    "POST /groups/join": Route(WITHIN_TIER, lambda values: {"inviteCode": values["invite_code"]}),
+    "GET /groups/{group_id}": Route(READERS),
+    "PUT /groups/{group_id}": Route(ADMIN_WRITERS, GROUP),
+    "DELETE /groups/{group_id}": Route(ADMIN_WRITERS),
+    "POST /groups/{group_id}/leave": Route(READERS),
+    "POST /groups/{group_id}/invite-code": Route(ADMIN_WRITERS),
+    "GET /groups/{group_id}/members": Route(READERS),
+    "PATCH /groups/{group_id}/members/{user_id}": Route(ADMIN_WRITERS, {"role": "admin"}),
+    "DELETE /groups/{group_id}/members/{user_id}": Route(ADMIN_WRITERS),
+    "GET /groups/{group_id}/analytics": Route(ADMIN_READERS),
+    "GET /groups/{group_id}/attendance-export": Route(ADMIN_READERS),
+    "GET /groups/{group_id}/notification-settings": Route(ADMIN_READERS),
+    "PUT /groups/{group_id}/notification-settings/{notification_type}": Route(
+        ADMIN_WRITERS, {"isEnabled": False}
+    ),
+    "GET /groups/{group_id}/places": Route(ADMIN_READERS),
+    "GET /groups/{group_id}/occurrences": Route(READERS),
+    "POST /groups/{group_id}/occurrences": Route(ADMIN_WRITERS, ONE_OFF),
+    "POST /groups/{group_id}/series": Route(ADMIN_WRITERS, build_series_body()),
+    "POST /groups/{group_id}/series/preview": Route(ADMIN_READERS, build_series_body()),
+    "GET /groups/{group_id}/messages": Route(READERS),
+    "POST /groups/{group_id}/messages": Route(WRITERS, {"clientId": "x", "text": "Hello"}),
+    "POST /groups/{group_id}/photos": Route(WRITERS, FILE),
+    "PUT /groups/{group_id}/read-marker": Route(READERS, {"sequence": 1}),
+    "GET /groups/{group_id}/reports": Route(ADMIN_READERS),
+    "DELETE /messages/{message_id}": Route(WRITERS._replace(member=ADMIN_REQUIRED)),
+    "PUT /messages/{message_id}/reactions": Route(WRITERS, {"emoji": "👍", "isSelected": True}),
+    "POST /messages/{message_id}/reports": Route(READERS),
+    "DELETE /messages/{message_id}/reports": Route(ADMIN_WRITERS),
+    "GET /series/{series_id}": Route(ADMIN_READERS),
+    "PUT /series/{series_id}": Route(ADMIN_WRITERS, build_series_body()),
+    "POST /series/{series_id}/apply-to-retained": Route(ADMIN_WRITERS),
+    "POST /series/{series_id}/end": Route(ADMIN_WRITERS),
+    "GET /occurrences/{occurrence_id}": Route(READERS),
+    "PUT /occurrences/{occurrence_id}": Route(ADMIN_WRITERS, build_occurrence_body()),
+    "POST /occurrences/{occurrence_id}/cancel": Route(ADMIN_WRITERS),
+    "POST /occurrences/{occurrence_id}/restore": Route(ADMIN_WRITERS),
+    "POST /occurrences/{occurrence_id}/manual-reminders": Route(ADMIN_WRITERS),
+    "PUT /occurrences/{occurrence_id}/rsvp": Route(WRITERS, {"answer": "in"}),
+    "PUT /occurrences/{occurrence_id}/rsvps/{user_id}": Route(ADMIN_WRITERS, {"answer": "out"}),
+    "GET /occurrences/{occurrence_id}/attendance": Route(ADMIN_READERS, occurrence="completed"),
+    "PUT /occurrences/{occurrence_id}/attendance": Route(
+        ADMIN_WRITERS, build_attendance_body, occurrence="completed"
+    ),
+    "GET /occurrences/{occurrence_id}/location-shares": Route(READERS),
+    "POST /occurrences/{occurrence_id}/location-share": Route(WRITERS, LOCATION),
+    "PUT /occurrences/{occurrence_id}/location-share": Route(
+        WRITERS._replace(member="location_share_ended", admin="location_share_ended"), LOCATION
+    ),
+    "DELETE /occurrences/{occurrence_id}/location-share": Route(READERS),
+}
+
+# These ignore the session. Where the URL is the credential, the test sends a wrong one.
+OUTCOME_BY_SESSIONLESS_ROUTE = {
+    "GET /health": OK,
+    "GET /ready": OK,
+    "GET /terms": OK,
+    "GET /privacy": OK,
+    "GET /assets/{filename}": 404,
+    "GET /.well-known/apple-app-site-association": 404,
+    "GET /.well-known/assetlinks.json": 404,
+    "GET /sign-in-link/{token}": OK,
+    "GET /join/{invite_code}": OK,
+    "GET /events/{occurrence_id}": OK,
+    "GET /groups/{group_id}": OK,
+    "GET /calendar/{calendar_token}.ics": 404,
+    "GET /rsvp/{token}/{answer}": 410,
+    "POST /rsvp/{token}/{answer}": 410,
+    "GET /unsubscribe/{token}": 404,
+    "POST /unsubscribe/{token}": 404,
+    "GET /delete-account": OK,
+    "POST /delete-account": 422,
+    "GET /delete-account/{token}": 410,
+    "POST /delete-account/{token}": 410,
+    "GET /media/avatars/{avatar_key}": NOT_FOUND,
+    "GET /media/{directory}/{photo_id}.webp": "link_expired",
+    "GET /media/gifs/{gif_id}.gif": OK,
+}

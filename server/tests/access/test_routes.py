@@ -1,0 +1,115 @@
+import re
+from datetime import timedelta
+from io import BytesIO
+from uuid import uuid4
+
+import pytest
+
+from regulars.api import API_PREFIX
+from regulars.domain.enums import Role
+from tests.access.table import API_ROUTES, FILE, OK, OUTCOME_BY_SESSIONLESS_ROUTE, Outcomes
+from tests.support.builders import PASSWORD, build_series_body
+from tests.support.chat import build_image_file, send_message
+
+START_OFFSETS = {"imminent": timedelta(minutes=10), "completed": timedelta(days=-1)}
+
+
+@pytest.fixture
+def create_actor_client(builder, group, create_client):
+    create_user_by_actor = {
+        "anonymous": lambda: None,
+        "non_member": builder.create_user,
+        "member": lambda: builder.create_member(group),
+        "admin": lambda: builder.create_member(group, Role.ADMIN, premium=True),
+        "lapsed_member": lambda: builder.create_lapsed_member(group),
+        "lapsed_admin": lambda: builder.create_lapsed_member(group, Role.ADMIN),
+    }
+    return lambda actor: create_client(create_user_by_actor[actor]())
+
+
+@pytest.fixture
+def create_path_values(builder, group, admin_client, create_client):
+    """Return a function that creates a row for each placeholder, none of them the actor's."""
+
+    def create_rows(occurrence_state="imminent"):
+        author = builder.create_member(group, email="author@example.com", password=PASSWORD)
+        occurrence = builder.create_occurrence(group, START_OFFSETS[occurrence_state])
+        builder.create_rsvp(occurrence, author)
+        series_body = build_series_body(endDate="2027-01-12")
+        series = admin_client.post(f"/groups/{group.id}/series", json=series_body).json
+        return {
+            "group_id": group.id,
+            "user_id": author.id,
+            "occurrence_id": occurrence.id,
+            "series_id": series["id"],
+            "message_id": send_message(create_client(author), group)["id"],
+            "invite_code": builder.create_group().invite_code,
+            "notification_type": "reminder",
+            "answer": "in",
+            "directory": "photos",
+            "gif_id": "im-in",
+        } | dict.fromkeys(
+            ["token", "calendar_token", "filename", "avatar_key", "photo_id"], uuid4()
+        )
+
+    return create_rows
+
+
+def build_request_options(body, path_values):
+    if body is FILE:
+        return {"data": {"file": (BytesIO(build_image_file()), "a.jpg")}}
+    return {"json": body(path_values) if callable(body) else body}
+
+
+def get_outcome(response):
+    if response.status_code < 300:
+        return OK
+    return response.json["error"]["code"] if response.is_json else response.status_code
+
+
+@pytest.mark.parametrize("actor", Outcomes._fields)
+@pytest.mark.parametrize("route_name", API_ROUTES)
+def test_api_route_admits_only_its_actors(
+    create_actor_client, create_path_values, route_name, actor
+):
+    method, path = route_name.split()
+    route = API_ROUTES[route_name]
+    path_values = create_path_values(route.occurrence)
+
+    response = create_actor_client(actor).open(
+        path.format_map(path_values),
+        method=method,
+        **build_request_options(route.body, path_values),
+    )
+
+    assert get_outcome(response) == getattr(route.outcomes, actor)
+
+
+@pytest.mark.parametrize(("route_name", "expected"), OUTCOME_BY_SESSIONLESS_ROUTE.items())
+def test_sessionless_route_treats_every_actor_alike(
+    app, create_actor_client, create_path_values, route_name, expected
+):
+    method, path = route_name.split()
+    path = path.format_map(create_path_values())
+
+    responses = [
+        app.test_client().open(
+            path,
+            method=method,
+            headers={"Authorization": f"Bearer {create_actor_client(actor).token}"},
+        )
+        for actor in Outcomes._fields
+    ]
+
+    assert {get_outcome(response) for response in responses} == {expected}
+
+
+def test_table_covers_every_route(app):
+    route_names = {
+        f"{method} " + re.sub(r"<(?:[^>]+:)?(\w+)>", r"{\1}", rule.rule)
+        for rule in app.url_map.iter_rules()
+        for method in rule.methods - {"HEAD", "OPTIONS"}
+    }
+
+    api_route_names = {name.replace(" ", f" {API_PREFIX}") for name in API_ROUTES}
+    assert route_names == api_route_names | set(OUTCOME_BY_SESSIONLESS_ROUTE)
