@@ -21,8 +21,13 @@ export function AnswerRequestCard({ occurrence, showGroupName = false }) {
         />
         <View className="flex-1">
           <Text variant="subheading">{joinParts([title, formatStartTime(occurrence)])}</Text>
+          {showGroupName && (
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {groupName}
+            </Text>
+          )}
           <Text variant="caption" tone="secondary">
-            {joinParts([showGroupName && groupName, formatRosterSummary(occurrence)])}
+            {formatRosterSummary(occurrence)}
           </Text>
         </View>
         <RosterLabel occurrence={occurrence} />
