@@ -47,7 +47,7 @@ export function HeaderCard({ occurrence, onVenuePress }) {
             {venueName}
           </Text>
         </Touchable>
-        <StatusChip status={status} />
+        <StatusChip status={status} isOnInverse />
       </View>
       {note ? (
         <View className="mt-3 border-t border-textOnInverse/15 pt-3">
