@@ -5,7 +5,7 @@ from uuid import UUID
 
 import click
 from flask_migrate import upgrade
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.exc import ArgumentError
 
 from dev import datastores
@@ -14,7 +14,7 @@ from dev.seed import seed_database
 from dev.seed.accounts import PREMIUM_REMAINING_BY_STATE, set_premium
 from dev.settings import DevSettings
 from regulars.context import get_now
-from regulars.models import Occurrence, User, db
+from regulars.models import Delivery, Occurrence, OutboxEvent, User, db
 from regulars.services.accounts import find_user
 from regulars.services.occurrence_changes import publish_change
 from regulars.services.occurrences import derive_times
@@ -88,6 +88,24 @@ def set_user_premium(email: str, state: str) -> None:
     if user is None:
         raise click.ClickException(f"No user has the email {email}")
     set_premium(user, state)
+    commit()
+
+
+@cli.command("skip-delays")
+def skip_notification_delays() -> None:
+    """Make the waiting status notifications and digests due now."""
+    for model in (OutboxEvent, Delivery):
+        db.session.execute(update(model).where(model.attempt_count == 0).values(due_at=get_now()))
+    commit()
+
+
+@cli.command("remind")
+@click.argument("occurrence_id", type=click.UUID)
+def make_reminder_due(occurrence_id: UUID) -> None:
+    """Make an occurrence's reminder due now."""
+    db.session.execute(
+        update(Occurrence).where(Occurrence.id == occurrence_id).values(reminder_due_at=get_now())
+    )
     commit()
 
 

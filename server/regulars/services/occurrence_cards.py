@@ -66,7 +66,7 @@ def describe_roster(occurrence: Occurrence, status: Status) -> str:
     elif occurrence.roster_count < occurrence.threshold:
         hints.append(f"{occurrence.threshold - occurrence.roster_count} more to confirm")
     else:
-        hints.append("in so far")
+        hints.append("in")
     remaining_capacity = compute_remaining_capacity(occurrence.capacity, occurrence.roster_count)
     if remaining_capacity == 0:
         hints.append("Full")

@@ -28,11 +28,15 @@ def process_outbox() -> bool:
 
 
 def process_batches(mailer: Mailer) -> bool:
-    """Take one batch from each queue, so that none waits for another's backlog."""
+    """Take one batch from each queue, so that none waits for another's backlog.
+
+    After a connection failure the remaining emails stay due, for the next poll's connection.
+    """
+    can_send_email = mailer.connection_error is None
     had_work = [
-        send_next_account_emails(mailer),
+        can_send_email and send_next_account_emails(mailer),
         expand_next_events(),
         send_next_deliveries(DeliveryChannel.PUSH, mailer),
-        send_next_deliveries(DeliveryChannel.EMAIL, mailer),
+        can_send_email and send_next_deliveries(DeliveryChannel.EMAIL, mailer),
     ]
     return any(had_work)

@@ -59,6 +59,20 @@ def test_outage_delays_emails_and_loses_none(
     assert count_by_recipient(smtp_server) == count_once_each(members)
 
 
+def test_connection_failure_defers_only_one_batch(
+    create_members, open_rsvp, run_worker, smtp_server
+):
+    create_members(BATCH_SIZE + 5)
+    open_rsvp()
+    smtp_server.stop()
+    run_worker()
+    smtp_server.start()
+
+    run_worker()
+
+    assert len(smtp_server.envelopes) == 5
+
+
 def test_retry_delay_doubles(member, open_rsvp, clock, run_worker, smtp_server, load_rows):
     open_rsvp()
     smtp_server.stop()

@@ -73,6 +73,7 @@ main, form, .card, .introduction {
 h1, h2 {
   letter-spacing: -0.02em;
   line-height: 1.16;
+  text-wrap: balance;
 }
 
 h1 { font-size: 2.125rem; }
@@ -97,7 +98,7 @@ a { color: var(--accent-text); font-weight: 700; }
 .introduction { margin-bottom: 12px; }
 .secondary, .caption { color: var(--text-secondary); }
 .caption { font-size: 0.8125rem; }
-.centered { text-align: center; }
+.centered { text-align: center; text-wrap: balance; }
 .multiline { white-space: pre-line; }
 
 .overline {

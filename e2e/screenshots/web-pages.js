@@ -1,0 +1,73 @@
+import { findAnswerUrl } from '../support/emails.js';
+import { test as base, expect, LOGINS } from '../support/fixtures.js';
+import { findLinks } from '../support/mailbox.js';
+
+const INVITATION_SUBJECT = /^Are you in/;
+
+const test = base.extend({
+  captureWebPage: async ({ capture }, use) =>
+    use(async (page, name, heading, options = {}) => {
+      await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+      await capture(`page-${name}`, { page, fullPage: true, ...options });
+    }),
+});
+
+test('RSVP pages', async ({ api, mailbox, openApp, captureWebPage }) => {
+  const { admin, members, occurrence } = await api.createOpenOccurrence({
+    memberCount: 4,
+    isVerified: true,
+    threshold: 4,
+    capacity: 4,
+  });
+  const messages = await Promise.all(
+    members.map(({ email }) => mailbox.waitForMessage(email, INVITATION_SUBJECT)),
+  );
+  await api.putRsvp(admin, occurrence, { guests: 2 });
+
+  const page = await openApp(null, findAnswerUrl(messages[0], 'in'));
+  await captureWebPage(page, 'rsvp-form', 'Count you in?', { includeNarrow: true });
+  await page.getByRole('button').click();
+  await captureWebPage(page, 'rsvp-in', 'You’re in');
+
+  await page.goto(findAnswerUrl(messages[0], 'in'));
+  await captureWebPage(page, 'rsvp-expired', 'Link expired');
+
+  await page.goto(findAnswerUrl(messages[1], 'in'));
+  await page.getByRole('button').click();
+  await captureWebPage(page, 'rsvp-waitlist', 'You’re on the waitlist');
+
+  await page.goto(findAnswerUrl(messages[2], 'out'));
+  await page.getByRole('button').click();
+  await captureWebPage(page, 'rsvp-out', 'You’re out');
+
+  await api.post(admin, `/occurrences/${occurrence.id}/cancel`);
+  await page.goto(findAnswerUrl(messages[3], 'in'));
+  await captureWebPage(page, 'rsvp-closed', 'This event is closed');
+});
+
+test('unsubscribe pages', async ({ api, mailbox, openApp, captureWebPage }) => {
+  const { admin } = await api.createOpenOccurrence({ isVerified: true });
+  const message = await mailbox.waitForMessage(admin.email, INVITATION_SUBJECT);
+
+  const page = await openApp(null, findLinks(message).at(-1));
+  await captureWebPage(page, 'unsubscribe-form', 'Stop these emails?');
+  await page.getByRole('button').click();
+  await captureWebPage(page, 'unsubscribed', 'You’re unsubscribed');
+});
+
+test('landing pages', async ({ api, openApp, captureWebPage }) => {
+  const group = await api.findGroup(await api.signIn(LOGINS.admin), 'Tuesday Football');
+  const page = await openApp(null, 'about:blank');
+
+  for (const [name, path, heading] of [
+    ['invitation', '/join/K7MQ4TXD', group.name],
+    ['unknown-invitation', '/join/UNKNOWN2', 'This invitation doesn’t work'],
+    ['sign-in-link', '/sign-in-link/token', 'Finish signing in'],
+    ['event-link', `/events/${crypto.randomUUID()}`, 'This event is in the app'],
+    ['chat-link', `/groups/${group.id}?tab=chat`, 'This chat is in the app'],
+    ['not-found', '/missing', 'Page not found'],
+  ]) {
+    await page.goto(process.env.E2E_SERVER_URL + path);
+    await captureWebPage(page, name, heading);
+  }
+});
