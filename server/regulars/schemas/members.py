@@ -27,7 +27,7 @@ class MemberView(UserSummary):
     joined_at: datetime
     flaky: bool | None = Field(description="For admins.")
     is_unreachable: bool | None = Field(
-        description="For admins. True if no notification can reach the member."
+        description="For admins. True if neither RSVP requests nor reminders reach the member."
     )
     attendance_rate: AttendanceRateView | None = Field(
         description="For admins, once attendance has been recorded since the member joined."

@@ -10,6 +10,7 @@ from regulars.schemas.members import MemberListView, MemberView, UserSummary
 from regulars.services.attendance_history import load_recent_attendance
 from regulars.services.authorization import GroupAccess
 from regulars.services.members import can_promote
+from regulars.services.notifications.reachability import find_unreachable_user_ids
 from regulars.services.user_views import build_avatar_url
 
 NAME_ORDER = (func.lower(User.display_name), User.id)
@@ -36,13 +37,14 @@ def list_members(group_id: UUID) -> list[tuple[User, Membership]]:
 def build_member_list(access: GroupAccess) -> MemberListView:
     group_id = access.group.id
     recent_attendance = load_recent_attendance(group_id) if access.is_admin else None
+    unreachable_ids = find_unreachable_user_ids(group_id) if access.is_admin else set()
     items = [
         MemberView(
             **dict(build_user_summary(user)),
             role=membership.role,
             joined_at=membership.joined_at,
             flaky=membership.flaky if access.is_admin else None,
-            is_unreachable=not user.is_email_verified if access.is_admin else None,
+            is_unreachable=user.id in unreachable_ids if access.is_admin else None,
             attendance_rate=recent_attendance.compute_rate(membership)
             if recent_attendance
             else None,

@@ -2,6 +2,7 @@ from regulars.domain.enums import Role
 from regulars.models import Attendance, Group, Membership, Occurrence, Rsvp, Series
 from tests.support.attendance import record_history
 from tests.support.builders import build_series_body
+from tests.support.chat import send_photo
 from tests.support.clients import get_error_code
 
 
@@ -13,6 +14,16 @@ def test_deletion_removes_all_rows_of_the_group(builder, group, admin_client, me
 
     for model in (Group, Membership, Series, Occurrence, Rsvp, Attendance):
         assert load_rows(model) == []
+
+
+def test_deletion_removes_the_photo_files(settings, group, admin_client):
+    earlier_files = set(settings.media_directory.rglob("*.*"))
+    send_photo(admin_client, group)
+    assert set(settings.media_directory.rglob("*.*")) > earlier_files
+
+    admin_client.delete(f"/groups/{group.id}")
+
+    assert set(settings.media_directory.rglob("*.*")) == earlier_files
 
 
 def test_deletion_keeps_other_groups(builder, group, admin_client, load_rows):
