@@ -39,7 +39,10 @@ function EmptyAnalytics({ groupId, onRefresh }) {
   return (
     <ScrollContent onRefresh={onRefresh}>
       <EmptyState icon="bar-chart-2" title={t('emptyTitle')} message={t('emptyMessage')}>
-        <Button label={t('emptyAction')} onPress={() => router.push(`/groups/${groupId}/events`)} />
+        <Button
+          label={t('emptyAction')}
+          onPress={() => router.navigate(`/groups/${groupId}/events`)}
+        />
       </EmptyState>
     </ScrollContent>
   );
@@ -56,7 +59,7 @@ function HistoryButtons({ groupId }) {
         icon="calendar"
         label={t('pastEvents')}
         className="grow"
-        onPress={() => router.push(`/groups/${groupId}/events?period=past`)}
+        onPress={() => router.navigate(`/groups/${groupId}/events?period=past`)}
       />
       <Button
         variant="surface"

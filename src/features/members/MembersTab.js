@@ -5,6 +5,7 @@ import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
 import { QueryContent } from '../../components/QueryContent';
 import { Button, EmptyState, SearchField, SkeletonList } from '../../components/ui';
 import { filterByDisplayName } from '../../lib/search';
+import { isAdmin } from '../groups/permissions';
 import { useMembers } from './api';
 import { InviteCard } from './components/InviteCard';
 import { MemberActionSheet } from './components/MemberActionSheet';
@@ -33,7 +34,6 @@ function MemberList({ group, memberList, onRefresh }) {
     () => filterByDisplayName(memberList.items, searchText),
     [memberList, searchText],
   );
-  const isAdmin = group.role === 'admin';
   const isOnlyMember = memberList.items.length === 1 && searchText === '';
   const showInvite = () => setIsInviteVisible(true);
 
@@ -47,11 +47,14 @@ function MemberList({ group, memberList, onRefresh }) {
       <UserList
         users={members}
         renderRow={(member) => (
-          <MemberRow member={member} onPress={isAdmin ? () => showActions(member) : undefined} />
+          <MemberRow
+            member={member}
+            onPress={isAdmin(group) ? () => showActions(member) : undefined}
+          />
         )}
         header={
           <>
-            {isAdmin && <InviteCard group={group} onInvite={showInvite} />}
+            {isAdmin(group) && <InviteCard group={group} onInvite={showInvite} />}
             {!isOnlyMember && (
               <SearchField
                 placeholder={t('search')}

@@ -1,18 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NextPageFooter } from '../../../components/NextPageFooter';
 import {
   Badge,
-  Banner,
   Button,
   EmptyState,
   ListItem,
-  SkeletonList,
+  SectionLabel,
   useContentPadding,
   useRefreshControl,
 } from '../../../components/ui';
+import { canManageGroup } from '../../groups/permissions';
+import { getNewSeriesPath } from '../../groups/routes';
+import { buildUpcomingItems } from '../../groups/upcoming-items';
+import { useLocalTime } from '../../groups/useLocalTime';
 import { getPageItems } from '../../occurrences/api';
 import { OccurrenceRow } from '../../occurrences/components/OccurrenceRow';
 import { StatusChip } from '../../occurrences/components/StatusChip';
@@ -27,31 +32,29 @@ function MissingAttendanceStatus({ status }) {
   );
 }
 
-function NextPageFooter({ query }) {
-  const { t } = useTranslation('attendance');
-  if (query.isFetchingNextPage)
-    return <SkeletonList rowCount={1} leading="tile" className="mt-3" />;
-  if (!query.isFetchNextPageError) return null;
+function renderItem({ item, index }) {
+  if (item.type === 'month') {
+    return <SectionLabel className={index > 0 ? 'my-3' : 'mb-3'}>{item.label}</SectionLabel>;
+  }
+  const { isAttendanceMissing, status } = item.occurrence;
   return (
-    <Banner
-      tone="danger"
-      message={t('list.loadMoreFailed')}
-      actionLabel={t('common:actions.retry')}
-      onAction={() => query.fetchNextPage()}
-      className="mt-3"
-    />
+    <ListItem index={item.index} count={item.count}>
+      <OccurrenceRow
+        occurrence={item.occurrence}
+        trailing={isAttendanceMissing ? <MissingAttendanceStatus status={status} /> : null}
+      />
+    </ListItem>
   );
 }
 
 function EmptyPeriod({ group, period }) {
   const { t } = useTranslation('attendance', { keyPrefix: `list.${period}` });
-  const canAddSeries = period === 'upcoming' && group?.role === 'admin' && !group.isReadOnly;
   return (
     <EmptyState icon="calendar" title={t('emptyTitle')} message={t('emptyMessage')}>
-      {canAddSeries && (
+      {period === 'upcoming' && group && canManageGroup(group) && (
         <Button
           label={t('emptyAction')}
-          onPress={() => router.push(`/groups/${group.id}/series/new`)}
+          onPress={() => router.navigate(getNewSeriesPath(group.id))}
         />
       )}
     </EmptyState>
@@ -60,7 +63,11 @@ function EmptyPeriod({ group, period }) {
 
 /** `query` is the infinite query of the `period`; `group` is undefined until it has loaded. */
 export function AdminOccurrenceList({ group, period, query }) {
-  const occurrences = getPageItems(query.data);
+  const localTime = useLocalTime();
+  const items = useMemo(
+    () => buildUpcomingItems(getPageItems(query.data), localTime),
+    [query.data, localTime],
+  );
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
@@ -68,22 +75,18 @@ export function AdminOccurrenceList({ group, period, query }) {
 
   return (
     <FlashList
-      data={occurrences}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <ListItem index={index} count={occurrences.length}>
-          <OccurrenceRow
-            occurrence={item}
-            trailing={
-              item.isAttendanceMissing ? (
-                <MissingAttendanceStatus status={item.status} />
-              ) : undefined
-            }
-          />
-        </ListItem>
-      )}
+      data={items}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderItem}
       ListEmptyComponent={<EmptyPeriod group={group} period={period} />}
-      ListFooterComponent={<NextPageFooter query={query} />}
+      ListFooterComponent={
+        <NextPageFooter
+          isLoading={query.isFetchingNextPage}
+          hasError={query.isFetchNextPageError}
+          onRetry={loadNextPage}
+        />
+      }
       onEndReached={loadNextPage}
       contentContainerStyle={useContentPadding()}
       refreshControl={useRefreshControl(query.refetch)}

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, SectionLabel, Text } from '../../../components/ui';
 import { formatShortDate } from '../../../lib/dates';
+import { openAttendance } from '../../occurrences/routes';
 
 /** Links to the attendance sheets of those `occurrences` that have none saved, latest first. */
 export function UnmarkedSection({ occurrences }) {
@@ -20,7 +20,7 @@ export function UnmarkedSection({ occurrences }) {
             icon="check-square"
             title={t('titleWithDate', { title, date: formatShortDate(localStartsAt) })}
             subtitle={t('markAttendance')}
-            onPress={() => router.push(`/events/${id}/attendance`)}
+            onPress={() => openAttendance(id)}
           />
         ))}
       </ListCard>

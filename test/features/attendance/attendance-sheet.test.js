@@ -1,0 +1,139 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import {
+  buildErrorResponse,
+  buildId,
+  fillField,
+  GROUP_ID,
+  NETWORK_ERROR,
+  OCCURRENCE_ID,
+  pressButton,
+  renderApp,
+} from '../../support';
+
+const SHEET_ROUTE = 'GET /occurrences/{id}/attendance';
+const SAVE_ROUTE = 'PUT /occurrences/{id}/attendance';
+const PATH = `/events/${OCCURRENCE_ID}/attendance`;
+const NAMES = ['Ana Ruiz', 'Leo Kim', 'Mia Lund', 'Omar Said', 'Priya Nair', 'Tom Berger', 'Zoë'];
+
+const buildSheet = (attendedValues, overrides) => ({
+  occurrenceId: OCCURRENCE_ID,
+  groupId: GROUP_ID,
+  title: 'Five-a-side',
+  localStartsAt: '2027-01-05T19:00:00',
+  isSaved: attendedValues.some((attended) => attended !== null),
+  isReadOnly: false,
+  entries: attendedValues.map((attended, index) => ({
+    userId: buildId(index),
+    displayName: NAMES[index],
+    avatarUrl: null,
+    guests: 0,
+    attended,
+  })),
+  ...overrides,
+});
+
+const renderSheet = (sheet, handlers) =>
+  renderApp({ route: PATH, handlers: { [SHEET_ROUTE]: sheet, [SAVE_ROUTE]: sheet, ...handlers } });
+
+const findCheckbox = (name) => screen.findByRole('checkbox', { name });
+const toggleMember = async (name) => userEvent.press(await findCheckbox(name));
+const getSavedValues = (app) =>
+  app.server.getRequests(SAVE_ROUTE)[0].body.records.map(({ attended }) => attended);
+
+test('saves an unticked member as a no-show and the rest as attended', async () => {
+  const app = await renderSheet(buildSheet([null, null]));
+  await toggleMember('Leo Kim');
+
+  await pressButton('Save attendance');
+
+  expect(getSavedValues(app)).toEqual([true, false]);
+});
+
+test('closes after saving without asking to discard', async () => {
+  const app = await renderSheet(buildSheet([null]));
+  await toggleMember('Ana Ruiz');
+
+  await pressButton('Save attendance');
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('shows the saved marks for correction', async () => {
+  await renderSheet(buildSheet([true, false]));
+
+  expect(await findCheckbox('Ana Ruiz')).toBeChecked();
+  expect(await findCheckbox('Leo Kim')).not.toBeChecked();
+});
+
+test.each([
+  ['Everyone came', [false, true], 'Attended: 2'],
+  ['Untick all', [true, true], 'No-show: 2'],
+])('%s marks the whole list', async (buttonName, attendedValues, expectedTotal) => {
+  await renderSheet(buildSheet(attendedValues));
+
+  await pressButton(buttonName);
+
+  expect(screen.getByLabelText(expectedTotal)).toBeOnTheScreen();
+});
+
+test('saves the members that a search hides', async () => {
+  const app = await renderSheet(buildSheet(NAMES.map(() => null)));
+  await fillField('Search names', 'zoe');
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  await toggleMember('Zoë');
+
+  await pressButton('Save attendance');
+
+  expect(getSavedValues(app)).toEqual([true, true, true, true, true, true, false]);
+});
+
+test('asks before discarding unsaved marks', async () => {
+  const app = await renderSheet(buildSheet([null]));
+  await toggleMember('Ana Ruiz');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe(PATH);
+});
+
+test('keeps the marks when saving fails', async () => {
+  await renderSheet(buildSheet([null]), { [SAVE_ROUTE]: NETWORK_ERROR });
+  await toggleMember('Ana Ruiz');
+
+  await pressButton('Save attendance');
+
+  expect(await findCheckbox('Ana Ruiz')).not.toBeChecked();
+});
+
+test('keeps the marks when the list is refetched', async () => {
+  const app = await renderSheet(buildSheet([null]));
+  await toggleMember('Ana Ruiz');
+  app.server.on(SHEET_ROUTE, buildSheet([null, null]));
+
+  await app.emitSocketEvent('group.changed', { groupId: GROUP_ID });
+
+  expect(await findCheckbox('Leo Kim')).toBeChecked();
+  expect(await findCheckbox('Ana Ruiz')).not.toBeChecked();
+});
+
+test('offers no editing in a read-only group', async () => {
+  await renderSheet(buildSheet([true], { isReadOnly: true }));
+
+  expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Save attendance' })).toBeNull();
+});
+
+test('says when nobody answered In', async () => {
+  await renderSheet(buildSheet([]));
+
+  expect(await screen.findByText('Nobody said they were in')).toBeOnTheScreen();
+});
+
+test('shows the refusal for an occurrence that has not ended', async () => {
+  await renderSheet(buildErrorResponse(409, 'event_not_ended', 'The event has not ended'));
+
+  expect(await screen.findByText('The event has not ended')).toBeOnTheScreen();
+});
