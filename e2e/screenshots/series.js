@@ -1,0 +1,120 @@
+import { expect, LOGINS, test } from '../support/fixtures.js';
+import { fillDetails, pickDateTime } from '../support/series-editor.js';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+async function openFootballEditor(api, openApp, path, login = LOGINS.admin) {
+  const user = await api.signIn(login);
+  const group = await api.findGroup(user, 'Tuesday Football');
+  return openApp(user, `/groups/${group.id}/${path}`);
+}
+
+test('new series', async ({ api, openApp, capture }) => {
+  const page = await openFootballEditor(api, openApp, 'series/new');
+  await expect(page.getByText(/^Next:/)).toBeVisible();
+  await pressButton(page, 'Save series');
+  await expect(page.getByText('Enter a title')).toBeVisible();
+  await capture('series-errors');
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('Five-a-side');
+  await pressButton(page, /^Venue,/);
+  await pressButton(page, /Pinned on the map/);
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  await capture('series-new', { includeNarrow: true });
+
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await page.getByRole('textbox', { name: 'Reminder' }).fill('200');
+  await capture('series-monthly');
+
+  await pressButton(page, 'Limit spots or set an end date');
+  await page.getByRole('switch', { name: 'Limit spots' }).click();
+  await page.getByRole('switch', { name: 'End date' }).click();
+  await page.getByRole('button', { name: 'Last date' }).scrollIntoViewIfNeeded();
+  await capture('series-options');
+});
+
+test('series pickers', async ({ api, openApp, capture }) => {
+  const page = await openFootballEditor(api, openApp, 'series/new');
+  await pressButton(page, 'Duration');
+  await capture('series-duration');
+
+  await pressButton(page, 'Done');
+  await pressButton(page, 'First date');
+  await capture('series-date');
+});
+
+test('venue sheet', async ({ api, openApp, capture }) => {
+  const page = await openFootballEditor(api, openApp, 'series/new');
+  await pressButton(page, /^Venue,/);
+  await page.getByRole('searchbox').fill('Ri');
+  await expect(page.getByText('Towns from GeoNames')).toBeAttached();
+  await capture('venue-search');
+
+  await page.getByRole('searchbox').fill('Roundhay Park, Leeds');
+  await pressButton(page, /^Leeds/);
+  await capture('venue-pin', { includeNarrow: true });
+});
+
+test('venue sheet of a new group', async ({ api, openApp, capture }) => {
+  const admin = await api.createUser();
+  const group = await api.createGroup(admin);
+  const page = await openApp(admin, `/groups/${group.id}/series/new`);
+  await pressButton(page, /^Venue,/);
+  await expect(page.getByText('Name the place')).toBeVisible();
+  await capture('venue-empty');
+});
+
+test('edit series', async ({ api, openApp, capture }) => {
+  const { admin, series, occurrence } = await api.createOpenOccurrence({ threshold: 10 });
+  await api.putRsvp(admin, occurrence);
+  const page = await openApp(admin, `/series/${series.id}`);
+  await expect(page.getByText(/stays as it is/)).toBeVisible();
+  await capture('series-edit');
+
+  await pressButton(page, 'End this series');
+  await capture('series-end');
+
+  await pressButton(page, 'Keep it');
+  await pickDateTime(page, 'Start time', '20:00');
+  await pressButton(page, 'Save changes');
+  await expect(page.getByText('Update this date too?')).toBeVisible();
+  await capture('series-apply-to-retained');
+});
+
+test('one-off', async ({ api, openApp, capture }) => {
+  const page = await openFootballEditor(api, openApp, 'one-off');
+  await fillDetails(page, { title: 'End-of-season dinner', venueName: 'The Prince Albert' });
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  await capture('one-off');
+});
+
+test('edit one date', async ({ api, openApp, capture }) => {
+  const { admin, occurrence } = await api.createOpenOccurrence({ threshold: 10 });
+  const page = await openApp(admin, `/events/${occurrence.id}/edit`);
+  await page.getByRole('textbox', { name: 'Note' }).fill('The main gate is shut: use the side one.');
+  await capture('occurrence-edit', { includeNarrow: true });
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/).filter({ visible: true })).toBeVisible();
+  await capture('occurrence-edit-offline');
+});
+
+test('editor as a member', async ({ api, openApp, capture }) => {
+  const page = await openFootballEditor(api, openApp, 'series/new', LOGINS.free);
+  await expect(page.getByText('Only admins can do this')).toBeVisible();
+  await capture('series-not-admin');
+});
+
+test('editor while loading and after a failure', async ({ api, openApp, capture }) => {
+  const { admin, series } = await api.createOpenOccurrence();
+  const page = await openApp(admin);
+  await page.route('**/api/v1/series/*', () => {});
+  await page.goto(`/series/${series.id}`);
+  await expect(page.getByRole('heading', { name: 'Edit series' })).toBeVisible();
+  await capture('series-loading');
+
+  await page.route('**/api/v1/series/*', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('series-load-error');
+});

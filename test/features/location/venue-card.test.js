@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import { VenueCard } from '../../../src/features/location/components/VenueCard';
+import { buildOccurrenceDetail, pressButton, renderInApp } from '../../support';
+import { createFakeMap } from '../../support/fakes/map';
+
+const PIN = { lat: 51.5, lng: -0.12 };
+
+const renderCard = (fields, map = createFakeMap()) =>
+  renderInApp(<VenueCard occurrence={buildOccurrenceDetail(fields)} />, { adapters: { map } });
+
+test('marks the pin on a map', async () => {
+  await renderCard(PIN);
+
+  expect(screen.getByTestId('map').props.markers).toMatchObject([PIN]);
+});
+
+test('shows no map without a pin', async () => {
+  await renderCard({ lat: null, lng: null });
+
+  expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
+});
+
+test('shows no map in a build without one', async () => {
+  await renderCard(PIN, createFakeMap({ isAvailable: false }));
+
+  expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
+});
+
+test('opens directions to the pin', async () => {
+  const app = await renderCard(PIN);
+
+  await pressButton(/Get directions/);
+
+  expect(app.adapters.map.openDirections).toHaveBeenCalledWith({ name: 'Riverside Park', ...PIN });
+});

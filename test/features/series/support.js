@@ -1,0 +1,77 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import {
+  buildGroupDetail,
+  buildSeries,
+  fillField,
+  GROUP_ID,
+  pressButton,
+  renderApp,
+  settleApp,
+} from '../../support';
+import { validateSchema } from '../../support/openapi';
+
+export const buildStart = (date) => ({
+  startsAt: `${date}T19:00:00Z`,
+  localStartsAt: `${date}T19:00:00`,
+});
+
+export const buildPreview = (overrides) => ({
+  items: [buildStart('2027-01-12'), buildStart('2027-01-19')],
+  nextCursor: null,
+  retained: [],
+  ...overrides,
+});
+
+export const buildPlaces = (overrides) => ({
+  venues: [],
+  towns: [],
+  mapCenter: { lat: 51.5, lng: -0.12 },
+  ...overrides,
+});
+
+export const buildSeriesDetail = (overrides) =>
+  validateSchema('SeriesDetailView', {
+    ...buildSeries(),
+    groupName: 'Tuesday Football',
+    timeZone: 'Europe/London',
+    differing: [],
+    ...overrides,
+  });
+
+/** Opens an editor as an admin; by default, that of a new series. */
+export const renderEditor = ({ handlers, ...options } = {}) =>
+  renderApp({
+    route: `/groups/${GROUP_ID}/series/new`,
+    handlers: {
+      'GET /groups/{id}': buildGroupDetail({ role: 'admin' }),
+      'GET /groups/{id}/places': buildPlaces(),
+      'POST /groups/{id}/series': buildSeriesDetail(),
+      'POST /groups/{id}/series/preview': buildPreview(),
+      ...handlers,
+    },
+    ...options,
+  });
+
+export async function searchVenue(query) {
+  await pressButton(/^Venue,/);
+  await fillField('Venue name or town', query);
+  await settleApp();
+}
+
+export async function fillDetails() {
+  await fillField('Title', 'Five-a-side');
+  await searchVenue('Riverside Park');
+  await pressButton(/Use “Riverside Park”/);
+}
+
+export async function pickDateTime(label, value) {
+  await pressButton(new RegExp(`^${label},`));
+  await fillField(`${label} picker`, value);
+  await pressButton('Done');
+}
+
+export async function pressControl(role, name) {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await settleApp();
+}
