@@ -17,7 +17,7 @@ test('a monthly series on the 31st falls on the last day of February', async ({ 
 
   await saveSeries(page, group, { anchorDate: `${year}-01-31`, frequencyLabel: 'Monthly' });
 
-  await expect(page.getByRole('button', { name: new RegExp(`${lastDay} February`) })).toBeVisible();
+  await expect(page.getByRole('button', { name: new RegExp(`Feb ${lastDay}`, 'i') })).toBeVisible();
   const [, february] = await api.listOccurrences(admin, group);
   expect(february.localStartsAt).toBe(`${year}-02-${lastDay}T19:00:00`);
 });

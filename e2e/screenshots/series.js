@@ -91,7 +91,9 @@ test('one-off', async ({ api, openApp, capture }) => {
 test('edit one date', async ({ api, openApp, capture }) => {
   const { admin, occurrence } = await api.createOpenOccurrence({ threshold: 10 });
   const page = await openApp(admin, `/events/${occurrence.id}/edit`);
-  await page.getByRole('textbox', { name: 'Note' }).fill('The main gate is shut: use the side one.');
+  await page
+    .getByRole('textbox', { name: 'Note' })
+    .fill('The main gate is shut: use the side one.');
   await capture('occurrence-edit', { includeNarrow: true });
 
   await page.context().setOffline(true);

@@ -67,7 +67,10 @@ test.each([
   ],
   [
     { name: 'Fox & Hounds', lat: null, lng: null },
-    { ios: 'https://maps.apple.com/?q=Fox%20%26%20Hounds', android: 'geo:0,0?q=Fox%20%26%20Hounds' },
+    {
+      ios: 'https://maps.apple.com/?q=Fox%20%26%20Hounds',
+      android: 'geo:0,0?q=Fox%20%26%20Hounds',
+    },
   ],
 ])('opens the maps app for %j', async (venue, expectedUrls) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

@@ -32,11 +32,17 @@ function mergeShares(items, { shares = [], removedUserIds = [] }) {
 }
 
 /** Applies `{ shares, removedUserIds }` to the cached list of the occurrence, if there is one. */
-export function applyShareChange(queryClient, occurrence, change) {
+function applyShareChange(queryClient, occurrence, change) {
   queryClient.setQueryData(
     getSharesKey(occurrence),
     (list) => list && { ...list, items: mergeShares(list.items, change) },
   );
+}
+
+/** Applies the user's own change, which a response that is under way must not undo. */
+export async function applyOwnShareChange(queryClient, occurrence, change) {
+  await queryClient.cancelQueries({ queryKey: getSharesKey(occurrence) });
+  applyShareChange(queryClient, occurrence, change);
 }
 
 /**

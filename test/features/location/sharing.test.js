@@ -2,7 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, buildErrorResponse, buildPage, NETWORK_ERROR, pressButton, USER_ID } from '../../support';
+import {
+  advanceTime,
+  buildErrorResponse,
+  buildPage,
+  NETWORK_ERROR,
+  pressButton,
+  USER_ID,
+} from '../../support';
 import {
   buildLocationEvent,
   buildOwnShare,
@@ -11,6 +18,11 @@ import {
   queryToggle,
   renderEvent,
 } from './support';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', measurementSystem: 'metric' }],
+}));
 
 const UPDATE_ROUTE = 'PUT /occurrences/{id}/location-share';
 

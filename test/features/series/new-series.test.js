@@ -135,6 +135,19 @@ test('refuses fewer spots than people needed', async () => {
   expect(screen.getByText(/at least as many spots as people needed/)).toBeOnTheScreen();
 });
 
+test('clears the error of the spots when fewer people are needed', async () => {
+  const app = await renderEditor();
+  await fillDetails();
+  await pressButton('Limit spots or set an end date');
+  await pressControl('switch', 'Limit spots');
+  await pressButton('Decrease Spots');
+  await saveSeries(app);
+
+  await pressButton('Decrease People needed');
+
+  expect(screen.queryByText(/at least as many spots/)).not.toBeOnTheScreen();
+});
+
 test('shows a refusal and keeps what was entered', async () => {
   const refusal = buildErrorResponse(409, 'limit_reached', 'A group can have up to 50 series');
   const app = await renderEditor({ handlers: { 'POST /groups/{id}/series': refusal } });

@@ -67,11 +67,13 @@ function LiveLocations({ occurrence }) {
         </Touchable>
       )}
       <ListCard>
-        <ShareToggleRow
-          occurrence={occurrence}
-          isSharing={Boolean(ownShare)}
-          {...permissionProps}
-        />
+        {query.data && (
+          <ShareToggleRow
+            occurrence={occurrence}
+            isSharing={Boolean(ownShare)}
+            {...permissionProps}
+          />
+        )}
         {visibleRows.map((row) => (
           <SharerRow
             key={row.share.userId}

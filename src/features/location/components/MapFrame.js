@@ -21,7 +21,7 @@ export function MapFrame({ label, className, children, ...mapProps }) {
     <View
       role="img"
       aria-label={label}
-      accessible
+      accessible={!mapProps.isInteractive}
       className={joinClassNames('overflow-hidden bg-placeholder', className)}
       style={{ pointerEvents: mapProps.isInteractive ? 'auto' : 'none' }}
     >

@@ -7,7 +7,7 @@ import { Button, ListRow, showToast, Switch } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
 import { useSession } from '../../../contexts/session';
 import { formatTime } from '../../../lib/dates';
-import { applyShareChange, startShare, stopShare } from '../api';
+import { applyOwnShareChange, startShare, stopShare } from '../api';
 import { useLocationSender } from '../location-sender';
 
 /** `isSharing` says that the server has the user's share, which may predate this app launch. */
@@ -28,13 +28,13 @@ export function ShareToggleRow({ occurrence, isSharing, permission, requestPermi
     if (permission !== 'granted' && (await requestPermission()) !== 'granted') return;
     const share = await startShare(id, await location.getPosition());
     startSending(id, endsAt);
-    applyShareChange(queryClient, occurrence, { shares: [share] });
+    await applyOwnShareChange(queryClient, occurrence, { shares: [share] });
   }
 
   async function stopSharing() {
     stopSending(id);
     await stopShare(id);
-    applyShareChange(queryClient, occurrence, { removedUserIds: [user.id] });
+    await applyOwnShareChange(queryClient, occurrence, { removedUserIds: [user.id] });
   }
 
   const toggle = useMutation({

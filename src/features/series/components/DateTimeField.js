@@ -14,11 +14,22 @@ function formatValue(mode, value) {
   return isThisYear ? formatDay(value) : formatDate(value);
 }
 
-/** A date or time field that opens the platform's picker. Its parent shows its error. */
-export function DateTimeField({ control, name, label, mode, minimumDate, className }) {
+/**
+ * A date or time field that opens the platform's picker. Its parent shows its error.
+ * A change also revalidates the field `dependentName`.
+ */
+export function DateTimeField({
+  control,
+  name,
+  dependentName,
+  label,
+  mode,
+  minimumDate,
+  className,
+}) {
   const { t } = useTranslation();
   const { openDialog, InlinePicker } = useAdapters().dateTimePicker;
-  const { field } = useController({ control, name });
+  const { field } = useController({ control, name, rules: { deps: dependentName } });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pickerOptions = {
     mode,

@@ -11,7 +11,8 @@ import {
   FormScreen,
   ScreenHeader,
   ScrollScreen,
-  SkeletonCard,
+  Skeleton,
+  SkeletonGroup,
   SkeletonList,
   useGoBack,
 } from '../../../components/ui';
@@ -20,7 +21,12 @@ import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
 function EditorSkeleton() {
   return (
     <>
-      <SkeletonCard />
+      <SkeletonGroup className="gap-3 rounded-card bg-surface p-4">
+        <Skeleton className="h-3 w-14 rounded-full" />
+        <Skeleton className="h-12 rounded-field" />
+        <Skeleton className="h-3 w-14 rounded-full" />
+        <Skeleton className="h-12 rounded-field" />
+      </SkeletonGroup>
       <SkeletonList rowCount={3} leading="none" />
     </>
   );

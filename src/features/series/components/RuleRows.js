@@ -14,7 +14,8 @@ const DEFAULT_SERIES_MONTH_COUNT = 3;
 /** A stepper for the number field `name`. Its hint can have a `_zero` form. */
 export function NumberRow({ control, name }) {
   const { t } = useTranslation('series');
-  const { field, fieldState } = useController({ control, name });
+  const deps = name === 'threshold' ? 'capacity' : undefined;
+  const { field, fieldState } = useController({ control, name, rules: { deps } });
   return (
     <StepperRow
       label={t(`rules.${name}.label`)}

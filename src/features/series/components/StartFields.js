@@ -19,19 +19,23 @@ export function StartFields({ control, dateName, label, hint }) {
         <DateTimeField
           control={control}
           name={dateName}
+          dependentName={dateName === 'anchorDate' ? 'endDate' : undefined}
           mode="date"
           label={t(`fields.${dateName}`)}
           minimumDate={getToday()}
           className="grow-[8]"
         />
-        <DateTimeField
-          control={control}
-          name="startLocal"
-          mode="time"
-          label={t('fields.startLocal')}
-          className="grow"
-        />
-        <DurationField control={control} className="grow" />
+        <View className="max-w-full grow flex-row flex-wrap gap-2">
+          <DateTimeField
+            control={control}
+            name="startLocal"
+            dependentName={dateName}
+            mode="time"
+            label={t('fields.startLocal')}
+            className="grow"
+          />
+          <DurationField control={control} className="grow" />
+        </View>
       </View>
     </Field>
   );
