@@ -27,7 +27,7 @@ SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
-    app = APIFlask("regulars", spec_path=None, docs_path=None, static_folder=None)
+    app = APIFlask("regulars", spec_path=None, docs_path=None, static_folder=None)  # type: ignore[arg-type]
     app.config.update(
         SECRET_KEY=settings.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
