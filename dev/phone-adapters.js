@@ -1,4 +1,3 @@
-/* eslint-disable import/export -- A named export shadows the same name from `export *`. */
 // A phone runs the real adapters. An export below the first replaces the adapter of its name.
 /* eslint-disable import/export -- A named export takes precedence over `export *`. */
 export * from '../src/adapters';
