@@ -1,12 +1,18 @@
 """Configuration, read from environment variables."""
 
 from pathlib import Path
+from typing import Any
+from urllib.parse import urlsplit
 
 from pydantic import Field, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_DISTINCT_SECRET_CHARACTERS = 8
 PLACEHOLDER_WORDS = ("secret", "password", "change", "example")
+
+
+def build_default_sender(fields: dict[str, Any]) -> str:
+    return f"Regulars <regulars@{urlsplit(fields.get('public_url', '')).hostname}>"
 
 
 class Settings(BaseSettings):
@@ -31,7 +37,7 @@ class Settings(BaseSettings):
     mail_use_ssl: bool = False
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
-    mail_default_sender: str = "Regulars <regulars@localhost>"
+    mail_default_sender: str = Field(default_factory=build_default_sender)
     mail_timeout_seconds: float = 10
 
     # The app's identity, for links that open it, and where to get it.
