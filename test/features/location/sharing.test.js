@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
+import { Button } from '../../../src/components/ui';
+import { useSession } from '../../../src/contexts/session';
 import {
   advanceTime,
   buildErrorResponse,
@@ -27,6 +29,8 @@ jest.mock('expo-localization', () => ({
 const UPDATE_ROUTE = 'PUT /occurrences/{id}/location-share';
 
 const countUpdates = (app) => app.server.getRequests(UPDATE_ROUTE).length;
+
+const SignOutButton = () => <Button label="Sign out" onPress={useSession().signOut} />;
 
 async function renderSharing(options) {
   const app = await renderEvent(options);
@@ -128,6 +132,15 @@ describe('sending', () => {
 
     await advanceTime(61_000);
     expect(countUpdates(app)).toBe(0);
+  });
+
+  test('deletes the share at sign-out', async () => {
+    const app = await renderSharing({ routeOverrides: { '(app)/subject': SignOutButton } });
+    await app.navigate('/subject');
+
+    await pressButton('Sign out');
+
+    expect(app.server.getRequests('DELETE /occurrences/{id}/location-share')).toHaveLength(1);
   });
 
   test('says so when the phone finds no position', async () => {

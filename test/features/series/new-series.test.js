@@ -41,6 +41,17 @@ test('opens the Group screen after saving, and Back does not return to the form'
   expect(app.getPathname()).toBe('/');
 });
 
+test('returns to the Group screen that opened it, without adding a second one', async () => {
+  const app = await renderEditor({ route: `/groups/${GROUP_ID}` });
+  await app.navigate(`/groups/${GROUP_ID}/series/new`);
+  await fillDetails();
+  await saveSeries(app);
+
+  await app.goBack();
+
+  expect(app.getPathname()).toBe('/');
+});
+
 test('names the missing fields and sends nothing', async () => {
   const app = await renderEditor();
 

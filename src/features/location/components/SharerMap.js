@@ -9,7 +9,7 @@ const buildSharerMarker = ({ userId, displayName, lat, lng }) => ({
   lat,
   lng,
   title: displayName,
-  element: <Avatar name={displayName} tone="inverse" size={36} />,
+  element: <Avatar name={displayName} tone="selected" size={36} />,
 });
 
 /** The venue and the sharers around `center`. */
