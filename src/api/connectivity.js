@@ -3,6 +3,9 @@ import { useSyncExternalStore } from 'react';
 
 const state = { isDeviceConnected: true, isServerReachable: true };
 
+// `state` is the only source. The default listener could report online before `state` does.
+onlineManager.setEventListener(() => undefined);
+
 function updateState(changes) {
   Object.assign(state, changes);
   onlineManager.setOnline(state.isDeviceConnected && state.isServerReachable);

@@ -111,7 +111,7 @@ describe('the preferences in Settings', () => {
   test('explain that an unverified address gets no email', async () => {
     await renderSettings({ user: buildUser({ isEmailVerified: false }) });
 
-    expect(screen.getByText(/until you confirm your address/)).toBeOnTheScreen();
+    expect(screen.getByText(/Reminders can’t reach/)).toBeOnTheScreen();
   });
 });
 

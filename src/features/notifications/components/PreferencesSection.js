@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryContent } from '../../../components/QueryContent';
-import { Banner, ListCard, SectionLabel, SkeletonList, Text } from '../../../components/ui';
+import { ListCard, SectionLabel, SkeletonList, Text } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { EmailVerificationCard } from '../../auth/components/EmailVerificationCard';
 import { usePaywall } from '../../premium/usePaywall';
@@ -57,7 +57,6 @@ export function PreferencesSection({ preferences: { query, items, submitChange }
           </>
         )}
       </QueryContent>
-      {!user.isEmailVerified && <Banner icon="mail" message={t('status.unverified')} />}
       <EmailVerificationCard />
     </>
   );
