@@ -74,7 +74,7 @@ export function useUnsentMessages(groupId, confirmedMessages) {
     },
     onError: (error, { clientId }) =>
       store.update(clientId, {
-        errorMessage: getErrorMessage(error),
+        errorMessage: error.status === null ? i18n.t('chat:noConnection') : getErrorMessage(error),
         ...(error.code === 'photo_expired' && { photoId: undefined }),
       }),
   });

@@ -116,7 +116,13 @@ export function MessageBubble({ row, actions }) {
       {pictureSize && (
         <MessagePicture message={message} height={pictureSize.height}>
           {!text && (
-            <View className="absolute bottom-2 right-2 rounded-full bg-surfaceInverse px-2 py-0.5">
+            <View
+              className={joinClassNames(
+                'absolute right-2 rounded-full bg-surfaceInverse px-2 py-0.5',
+                // A GIF has its own caption along the bottom edge.
+                gif ? 'top-2' : 'bottom-2',
+              )}
+            >
               <Timestamp message={message} tone="onInverse" />
             </View>
           )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Icon, ProgressBar } from '../../../components/ui';
+import { Icon, ProgressBar, Text } from '../../../components/ui';
 
 const MAX_WIDTH = 240;
 const MAX_WINDOW_FRACTION = 0.62;
@@ -24,6 +24,21 @@ export function computePictureSize({ width, height }, windowWidth) {
 /** The signature in a photo's URL changes daily, which must not discard the cached file. */
 export const buildImageSource = (url) => ({ uri: url, cacheKey: url.split('?')[0] });
 
+function UploadProgress({ progress }) {
+  const { t } = useTranslation('chat');
+  const percent = Math.round(progress * 100);
+  return (
+    <View className="absolute inset-0 items-center justify-center bg-scrim/30 px-2">
+      <View className="gap-1.5 rounded-field bg-surface px-3 py-2">
+        <Text variant="label" tabular maxFontSizeMultiplier={1.3}>
+          {t('uploadProgress', { percent })}
+        </Text>
+        <ProgressBar continuous value={percent} max={100} label={t('uploading')} />
+      </View>
+    </View>
+  );
+}
+
 /** The thumbnail of a message's photo, or its GIF, under `children`. */
 export function MessagePicture({ message, height, contentFit = 'cover', children }) {
   const { t } = useTranslation('chat');
@@ -43,18 +58,7 @@ export function MessagePicture({ message, height, contentFit = 'cover', children
         accessibilityLabel={gif?.title ?? t('kinds.photo')}
         style={StyleSheet.absoluteFill}
       />
-      {isUploading && (
-        <View className="absolute inset-0 justify-center bg-scrim/30 px-8">
-          <View className="rounded-full bg-surface p-2">
-            <ProgressBar
-              continuous
-              value={(unsent.progress ?? 0) * 100}
-              max={100}
-              label={t('uploading')}
-            />
-          </View>
-        </View>
-      )}
+      {isUploading && <UploadProgress progress={unsent.progress ?? 0} />}
       {children}
     </View>
   );
