@@ -4,6 +4,8 @@ const PENDING_TEXT = 'Pending · sends when you’re back online';
 const RSVP_URL = '**/api/v1/occurrences/*/rsvp';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+// The Groups screen under the stack shows the same answer.
+const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function openOccurrence(openApp, user, occurrence) {
   const page = await openApp(user, `/events/${occurrence.id}`);
@@ -27,13 +29,13 @@ test('Out tapped offline shows as pending and is synced after reconnecting', asy
   await getButton(page, 'Out').click();
 
   await expect(getButton(page, 'You’re out')).toBeVisible();
-  await expect(page.getByText(PENDING_TEXT)).toBeVisible();
+  await expect(getVisibleText(page, PENDING_TEXT)).toBeVisible();
   expect(await fetchAnswer(api, admin, occurrence)).toBeUndefined();
 
   await page.context().setOffline(false);
 
   await expect.poll(() => fetchAnswer(api, admin, occurrence)).toBe('out');
-  await expect(page.getByText(PENDING_TEXT)).toBeHidden();
+  await expect(getVisibleText(page, PENDING_TEXT)).toBeHidden();
   await expect(getButton(page, 'You’re out')).toBeVisible();
 });
 
@@ -61,12 +63,12 @@ test('a refused queued answer is rolled back with a toast', async ({ api, openAp
   const page = await openOccurrence(openApp, members[0], occurrence);
   await page.context().setOffline(true);
   await getButton(page, 'Out').click();
-  await expect(page.getByText(PENDING_TEXT)).toBeVisible();
+  await expect(getVisibleText(page, PENDING_TEXT)).toBeVisible();
   await api.post(admin, `/occurrences/${occurrence.id}/cancel`, {});
 
   await page.context().setOffline(false);
 
   await expect(page.getByRole('alert')).toContainText('This event is closed');
-  await expect(page.getByText(/You said In/)).toBeVisible();
+  await expect(getVisibleText(page, /You said In/)).toBeVisible();
   expect(await fetchAnswer(api, members[0], occurrence)).toBe('in');
 });
