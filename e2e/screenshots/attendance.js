@@ -94,6 +94,6 @@ test('admin event list', async ({ api, openApp, capture }) => {
 
 test('past admin event list', async ({ api, openApp, capture }) => {
   const page = await openSeededGroup(api, openApp, '/events?period=past', 'Chapter One Book Club');
-  await expect(page.getByText('Needs attendance')).toBeVisible();
+  await expect(page.getByText('Not marked')).toBeVisible();
   await capture('admin-events-past', { includeNarrow: true });
 });

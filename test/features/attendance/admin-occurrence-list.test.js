@@ -36,7 +36,7 @@ test('marks a past occurrence that lacks attendance', async () => {
 
   await userEvent.press(await screen.findByRole('tab', { name: 'Past' }));
 
-  expect(await screen.findByText('Needs attendance')).toBeOnTheScreen();
+  expect(await screen.findByText('Not marked')).toBeOnTheScreen();
 });
 
 test('groups the occurrences by month, and names other years', async () => {
