@@ -16,7 +16,7 @@ import {
 } from '../../../components/ui';
 import { canManageGroup } from '../../groups/permissions';
 import { getNewSeriesPath } from '../../groups/routes';
-import { buildUpcomingItems } from '../../groups/upcoming-items';
+import { buildMonthItems } from '../../groups/month-items';
 import { useLocalTime } from '../../groups/useLocalTime';
 import { getPageItems } from '../../occurrences/api';
 import { OccurrenceRow } from '../../occurrences/components/OccurrenceRow';
@@ -65,7 +65,7 @@ function EmptyPeriod({ group, period }) {
 export function AdminOccurrenceList({ group, period, query }) {
   const localTime = useLocalTime();
   const items = useMemo(
-    () => buildUpcomingItems(getPageItems(query.data), localTime),
+    () => buildMonthItems(getPageItems(query.data), localTime),
     [query.data, localTime],
   );
 

@@ -13,7 +13,7 @@ import {
   useRefreshControl,
 } from '../../../components/ui';
 import { OccurrenceRow } from '../../occurrences/components/OccurrenceRow';
-import { buildUpcomingItems } from '../upcoming-items';
+import { buildMonthItems } from '../month-items';
 import { useLocalTime } from '../useLocalTime';
 import { useUpcomingOccurrences } from '../useUpcomingOccurrences';
 import { UpcomingHeader } from './UpcomingHeader';
@@ -48,7 +48,7 @@ export function UpcomingTab({ group, onRefresh, onInvite }) {
   const nextOccurrence = group.occurrences.find(({ status }) => status !== 'cancelled');
   const items = useMemo(
     () =>
-      buildUpcomingItems(
+      buildMonthItems(
         occurrences.filter((occurrence) => occurrence !== nextOccurrence),
         localTime,
       ),

@@ -13,8 +13,8 @@ function splitByMonth(occurrences) {
   return [...months];
 }
 
-/** Returns list items: a label for each month, then its rows. Later years are named. */
-export function buildUpcomingItems(occurrences, today) {
+/** Returns list items: a label for each month, then its rows. Other years are named. */
+export function buildMonthItems(occurrences, today) {
   return splitByMonth(occurrences).flatMap(([yearMonth, monthOccurrences]) => {
     const formatLabel = getYear(yearMonth) === getYear(today) ? formatMonth : formatMonthYear;
     return [
