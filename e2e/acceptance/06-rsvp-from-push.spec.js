@@ -47,6 +47,8 @@ test('an action older than the stored answer is refused', async ({ api, openApp 
   await banner.getByRole('button', { name: 'I’m in' }).click();
   await expect(banner).toContainText('Your answer hasn’t been sent yet');
   await api.putRsvp(member, occurrence, { answer: 'out' });
+  // The server dates a tap by queueAgeMs, so two answers must be further apart than the latency.
+  await page.clock.setFixedTime(Date.now() + 60_000);
 
   await page.context().setOffline(false);
 
