@@ -3,7 +3,9 @@
 import os
 import secrets
 from contextlib import contextmanager
+from datetime import timedelta
 from threading import Thread
+from uuid import uuid4
 
 import pytest
 from flask_migrate import upgrade
@@ -18,13 +20,16 @@ from regulars.models import User, db
 from regulars.rate_limits import limiter
 from regulars.services.sessions import create_session, encode_session_token
 from regulars.settings import Settings
-from tests.support.builders import Builder
+from tests.support.builders import PASSWORD, Builder, build_series_body
+from tests.support.chat import send_message
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.database import create_temporary_database
 from tests.support.fake_clock import FakeClock
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+START_OFFSETS = {"imminent": timedelta(minutes=10), "completed": timedelta(days=-1)}
 
 
 @pytest.fixture(scope="session")
@@ -194,3 +199,31 @@ def member_client(create_client, member):
 @pytest.fixture
 def open_occurrence(builder, group):
     return builder.create_occurrence(group)
+
+
+@pytest.fixture
+def create_path_values(builder, group, admin_client, create_client):
+    """Return a function that creates a row for each placeholder, none of them the actor's."""
+
+    def create_rows(occurrence_state="imminent"):
+        author = builder.create_member(group, email="author@example.com", password=PASSWORD)
+        occurrence = builder.create_occurrence(group, START_OFFSETS[occurrence_state])
+        builder.create_rsvp(occurrence, author)
+        series_body = build_series_body(endDate="2027-01-12")
+        series = admin_client.post(f"/groups/{group.id}/series", json=series_body).json
+        return {
+            "group_id": group.id,
+            "user_id": author.id,
+            "occurrence_id": occurrence.id,
+            "series_id": series["id"],
+            "message_id": send_message(create_client(author), group)["id"],
+            "invite_code": builder.create_group().invite_code,
+            "notification_type": "reminder",
+            "answer": "in",
+            "directory": "photos",
+            "gif_id": "im-in",
+        } | dict.fromkeys(
+            ["token", "calendar_token", "filename", "avatar_key", "photo_id"], uuid4()
+        )
+
+    return create_rows

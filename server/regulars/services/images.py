@@ -3,6 +3,7 @@
 Every picture is decoded and encoded again as WebP, so no byte of an upload is ever served.
 """
 
+import struct
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
@@ -12,7 +13,7 @@ from PIL import Image, ImageCms, ImageOps, ImageSequence
 from pillow_heif import register_heif_opener
 
 from regulars.domain.errors import InvalidFieldError
-from regulars.domain.limits import MAX_ANIMATION_FRAMES, MAX_PHOTO_MEGAPIXELS
+from regulars.domain.limits import MAX_ANIMATION_FRAMES, MAX_PHOTO_MEGAPIXELS, MAX_PHOTO_SIDE_PIXELS
 
 register_heif_opener()
 
@@ -26,7 +27,15 @@ ANIMATION_MAX_SIDE = 480
 AVATAR_SIDE = 512
 DEFAULT_FRAME_DURATION_MS = 100
 WEBP_OPTIONS = {"quality": 82, "method": 2}
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError)
+DECODING_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    IndexError,
+    struct.error,
+)
 
 
 @dataclass(frozen=True)
@@ -58,7 +67,8 @@ def open_image(upload: bytes) -> Iterator[Image.Image]:
     """Pillow decodes lazily, so the errors of the `with` block become refusals too."""
     try:
         with Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS) as image:
-            if image.width * image.height > MAX_PIXELS:
+            # Pillow's memory also grows with the row count, however narrow the rows are.
+            if image.width * image.height > MAX_PIXELS or max(image.size) > MAX_PHOTO_SIDE_PIXELS:
                 raise build_pixel_limit_error()
             yield image
     except Image.DecompressionBombError as error:
@@ -72,7 +82,10 @@ def open_image(upload: bytes) -> Iterator[Image.Image]:
 
 
 def build_pixel_limit_error() -> InvalidFieldError:
-    message = f"This photo is too large: the limit is {MAX_PHOTO_MEGAPIXELS} megapixels"
+    message = (
+        f"This photo is too large: the limit is {MAX_PHOTO_MEGAPIXELS} megapixels "
+        f"and {MAX_PHOTO_SIDE_PIXELS:,} pixels a side"
+    )
     return InvalidFieldError("file", message, "too_large")
 
 
@@ -101,7 +114,9 @@ def normalize_frame(image: Image.Image, max_side: int) -> Image.Image:
     color_profile = image.info.get("icc_profile")
     # Lets the JPEG decoder skip the detail that the resize would discard.
     image.draft(None, (max_side, max_side))
-    ImageOps.exif_transpose(image, in_place=True)
+    # After rotating, Pillow serializes the EXIF data again, which fails for a mistyped tag.
+    with suppress(struct.error, TypeError, AttributeError):
+        ImageOps.exif_transpose(image, in_place=True)
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)

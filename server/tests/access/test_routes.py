@@ -1,17 +1,12 @@
 import re
-from datetime import timedelta
 from io import BytesIO
-from uuid import uuid4
 
 import pytest
 
 from regulars.api import API_PREFIX
 from regulars.domain.enums import Role
 from tests.access.table import API_ROUTES, FILE, OK, OUTCOME_BY_SESSIONLESS_ROUTE, Outcomes
-from tests.support.builders import PASSWORD, build_series_body
-from tests.support.chat import build_image_file, send_message
-
-START_OFFSETS = {"imminent": timedelta(minutes=10), "completed": timedelta(days=-1)}
+from tests.support.chat import build_image_file
 
 
 @pytest.fixture
@@ -25,34 +20,6 @@ def create_actor_client(builder, group, create_client):
         "lapsed_admin": lambda: builder.create_lapsed_member(group, Role.ADMIN),
     }
     return lambda actor: create_client(create_user_by_actor[actor]())
-
-
-@pytest.fixture
-def create_path_values(builder, group, admin_client, create_client):
-    """Return a function that creates a row for each placeholder, none of them the actor's."""
-
-    def create_rows(occurrence_state="imminent"):
-        author = builder.create_member(group, email="author@example.com", password=PASSWORD)
-        occurrence = builder.create_occurrence(group, START_OFFSETS[occurrence_state])
-        builder.create_rsvp(occurrence, author)
-        series_body = build_series_body(endDate="2027-01-12")
-        series = admin_client.post(f"/groups/{group.id}/series", json=series_body).json
-        return {
-            "group_id": group.id,
-            "user_id": author.id,
-            "occurrence_id": occurrence.id,
-            "series_id": series["id"],
-            "message_id": send_message(create_client(author), group)["id"],
-            "invite_code": builder.create_group().invite_code,
-            "notification_type": "reminder",
-            "answer": "in",
-            "directory": "photos",
-            "gif_id": "im-in",
-        } | dict.fromkeys(
-            ["token", "calendar_token", "filename", "avatar_key", "photo_id"], uuid4()
-        )
-
-    return create_rows
 
 
 def build_request_options(body, path_values):

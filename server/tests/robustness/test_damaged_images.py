@@ -1,0 +1,83 @@
+"""Damaged files are processed in a child process with a memory cap and a CPU time cap."""
+
+import multiprocessing
+import os
+import resource
+from concurrent.futures import ProcessPoolExecutor
+from contextlib import suppress
+from random import Random
+
+import pytest
+from PIL import Image, PngImagePlugin
+
+from regulars.domain.errors import InvalidFieldError
+from regulars.services.images import process_photo
+from tests.support.chat import build_image_file
+
+MEMORY_CAP_BYTES = 1024**3
+CPU_CAP_SECONDS = 60
+VARIANT_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 300))
+
+
+def apply_resource_caps():
+    resource.setrlimit(resource.RLIMIT_DATA, (MEMORY_CAP_BYTES, MEMORY_CAP_BYTES))
+    resource.setrlimit(resource.RLIMIT_CPU, (CPU_CAP_SECONDS, CPU_CAP_SECONDS))
+
+
+def get_outcome(upload):
+    with suppress(InvalidFieldError):
+        process_photo(upload)
+        return "accepted"
+    return "refused"
+
+
+@pytest.fixture(scope="module")
+def capped_executor():
+    context = multiprocessing.get_context("spawn")
+    with ProcessPoolExecutor(1, context, initializer=apply_resource_caps) as executor:
+        yield executor
+
+
+def build_sample_file(image_format):
+    exif = Image.Exif()
+    exif.update({0x0112: 6, 0x010F: "Camera", 0x011A: 72.0})
+    options = {"exif": exif.tobytes()}
+    if image_format != "JPEG":
+        options |= {"save_all": True, "append_images": [Image.new("RGB", (64, 48), "red")]}
+    return build_image_file(image_format, (64, 48), **options)
+
+
+def damage_file(content, random):
+    damaged = bytearray(content)
+    for _ in range(random.randint(1, 4)):
+        damaged[random.randrange(len(damaged))] = random.randrange(256)
+    return bytes(damaged)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF", "GIF"])
+def test_damaged_file_is_accepted_or_refused(capped_executor, image_format):
+    content, random = build_sample_file(image_format), Random(0)
+    uploads = [damage_file(content, random) for _ in range(VARIANT_COUNT)]
+    uploads += [content[:length] for length in range(0, len(content), 7)]
+
+    assert set(capped_executor.map(get_outcome, uploads)) == {"accepted", "refused"}
+
+
+def test_largest_transparent_picture_fits_the_caps(capped_executor):
+    upload = build_image_file("PNG", (8000, 8000), "RGBA", compress_level=1)
+
+    assert capped_executor.submit(get_outcome, upload).result() == "accepted"
+
+
+def test_picture_of_one_pixel_column_is_refused(capped_executor):
+    upload = build_image_file("PNG", (1, 64_000_000), "1", 0)
+
+    assert capped_executor.submit(get_outcome, upload).result() == "refused"
+
+
+def test_compressed_metadata_bomb_is_refused(capped_executor):
+    metadata = PngImagePlugin.PngInfo()
+    metadata.add_text("Comment", "x" * 50_000_000, zip=True)
+    upload = build_image_file("PNG", pnginfo=metadata)
+
+    assert capped_executor.submit(get_outcome, upload).result() == "refused"
