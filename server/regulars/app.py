@@ -3,10 +3,11 @@
 from pathlib import Path
 
 from apiflask import APIFlask
-from flask import Flask, Response, request
+from flask import Flask, Response, current_app, request
 from flask_mail import Mail
 from flask_migrate import Migrate
 from sqlalchemy import make_url
+from sqlalchemy.exc import SQLAlchemyError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from regulars.adapters import Adapters
@@ -70,5 +71,9 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
 def commit_successful_request(response: Response) -> Response:
     """Commit before the response is sent. Any other request is rolled back at teardown."""
     if request.method not in SAFE_METHODS and response.status_code < 400:
-        commit()
+        try:
+            commit()
+        # Flask applies no error handler to an exception from an after_request function.
+        except SQLAlchemyError as error:
+            return current_app.make_response(current_app.handle_user_exception(error))
     return response

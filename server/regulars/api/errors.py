@@ -2,8 +2,10 @@
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify, request
+from psycopg.errors import ForeignKeyViolation
 from pydantic import ValidationError
 from sqlalchemy import exc
+from sqlalchemy.orm.exc import StaleDataError
 
 from regulars.domain.errors import RefusalError
 from regulars.schemas.base import ErrorDetail, ErrorResponse
@@ -25,6 +27,8 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(RefusalError, handle_refusal)
     app.register_error_handler(exc.OperationalError, handle_database_outage)
     app.register_error_handler(exc.TimeoutError, handle_database_outage)
+    app.register_error_handler(exc.IntegrityError, handle_concurrent_deletion)
+    app.register_error_handler(StaleDataError, handle_concurrent_deletion)
     # The JSON parser raises it for deeply nested input.
     app.register_error_handler(RecursionError, lambda _: handle_http_error(HTTPError(400)))
 
@@ -36,6 +40,14 @@ def handle_refusal(error: RefusalError) -> Response:
 def handle_database_outage(error: exc.SQLAlchemyError) -> Response:
     current_app.logger.error("Database unavailable: %s", type(error).__name__)
     return handle_http_error(HTTPError(503))
+
+
+def handle_concurrent_deletion(error: exc.IntegrityError | StaleDataError) -> Response:
+    """A write that found its row, or a row that it references, deleted since the access check."""
+    if isinstance(error, exc.IntegrityError) and not isinstance(error.orig, ForeignKeyViolation):
+        raise error
+    current_app.logger.warning("Write raced with a deletion: %s", type(error).__name__)
+    return handle_http_error(HTTPError(404))
 
 
 def handle_http_error(error: HTTPError) -> Response:

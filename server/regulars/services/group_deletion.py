@@ -5,6 +5,7 @@ from functools import partial
 from regulars.models import Group, db
 from regulars.schemas.events import GroupEvent
 from regulars.services.authorization import GroupAccess, Permission, check_permission
+from regulars.services.channels import lock_channel
 from regulars.services.media_cleanup import delete_group_media
 from regulars.services.memberships import count_members
 from regulars.services.occurrence_locks import lock_upcoming_occurrences
@@ -21,6 +22,8 @@ def check_can_delete_group(access: GroupAccess) -> None:
 def delete_group(group: Group) -> None:
     """The caller holds the lock on `group`. The foreign keys cascade to all of its rows."""
     lock_upcoming_occurrences(group.id)
+    # The cascade would lock it after the group row, and deadlock with a message being sent.
+    lock_channel(group.id)
     delete_group_media(group.id)
     db.session.delete(group)
     emit_event(group.id, "membership.ended", GroupEvent(group_id=group.id))

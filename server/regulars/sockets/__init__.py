@@ -3,21 +3,19 @@
 from flask import Flask
 from flask_socketio import SocketIO
 from gevent.monkey import is_module_patched
-from socketio import RedisManager
 
 from regulars.domain.limits import MAX_JSON_BODY_BYTES
 from regulars.settings import Settings
 from regulars.sockets.connections import handle_connect, handle_disconnect
+from regulars.sockets.message_queue import RedisMessageQueue
 
 
 def register_sockets(app: Flask, settings: Settings) -> None:
     socketio = SocketIO(
         app,
         async_mode="gevent" if is_module_patched("socket") else "threading",
-        client_manager=RedisManager(
-            settings.redis_url,
-            channel=f"{settings.redis_key_prefix}:sockets",
-            redis_options={"socket_connect_timeout": 1},
+        client_manager=RedisMessageQueue(
+            settings.redis_url, f"{settings.redis_key_prefix}:sockets"
         ),
         # Without long polling, workers need no sticky sessions.
         transports=["websocket"],

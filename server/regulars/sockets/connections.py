@@ -1,7 +1,8 @@
 from typing import Any, cast
 
-from flask import request
+from flask import current_app, request
 from flask_socketio import ConnectionRefusedError
+from sqlalchemy import exc
 
 from regulars.context import get_adapters
 from regulars.domain.errors import UnauthenticatedError
@@ -18,10 +19,14 @@ def get_socket_id() -> str:
 def handle_connect(auth: object = None) -> None:
     try:
         session = authenticate_token(get_adapters().read_socket_token(auth))
+        register_socket(get_socket_id(), session)
+        commit()
     except UnauthenticatedError as error:
         raise ConnectionRefusedError(error.code) from error
-    register_socket(get_socket_id(), session)
-    commit()
+    # Any other exception leaves the handshake unanswered, and the app would never retry.
+    except exc.SQLAlchemyError as error:
+        current_app.logger.error("Socket handshake failed: %s", type(error).__name__)
+        raise ConnectionRefusedError("unavailable") from error
 
 
 def handle_disconnect(reason: str) -> None:

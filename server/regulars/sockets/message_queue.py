@@ -1,0 +1,74 @@
+"""Carries socket events between workers through Redis, and outlasts its outages.
+
+python-socketio's RedisManager makes every request wait for a Redis that hangs, backs off for up
+to a minute, and leaves its sockets unaware of what they missed.
+"""
+
+import logging
+from collections.abc import Iterator
+from time import monotonic
+from typing import Any
+
+import redis
+from socketio import PubSubManager
+
+from regulars.services.realtime import NAMESPACE
+
+REDIS_TIMEOUT_SECONDS = 1
+PUBLISH_PAUSE_SECONDS = 5
+RESUBSCRIBE_DELAY_SECONDS = 1
+IDLE_PING_SECONDS = 2
+
+logger = logging.getLogger(__name__)
+
+
+class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
+    def __init__(self, redis_url: str, channel: str) -> None:
+        super().__init__(channel=channel)
+        self.redis = redis.Redis.from_url(
+            redis_url,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_timeout=REDIS_TIMEOUT_SECONDS,
+        )
+        self.publish_resumes_at = 0.0
+
+    def _publish(self, data: dict[str, Any]) -> None:
+        """Drop `data` if Redis is unavailable. After a timeout, drop without trying for a while."""
+        if monotonic() < self.publish_resumes_at:
+            return
+        try:
+            self.redis.publish(self.channel, self.json.dumps(data))
+        except redis.RedisError as error:
+            logger.warning("Publishing to Redis failed: %r", error)
+            if isinstance(error, redis.TimeoutError):
+                self.publish_resumes_at = monotonic() + PUBLISH_PAUSE_SECONDS
+
+    def _listen(self) -> Iterator[bytes]:
+        has_missed_messages = False
+        while True:
+            try:
+                with self.redis.pubsub() as subscription:
+                    subscription.subscribe(self.channel)
+                    if has_missed_messages:
+                        self.publish_resumes_at = 0.0
+                        self.close_local_sockets()
+                    yield from self.receive_messages(subscription)
+            except redis.RedisError as error:
+                logger.warning("Receiving from Redis failed: %r", error)
+                has_missed_messages = True
+                self.server.sleep(RESUBSCRIBE_DELAY_SECONDS)
+
+    def receive_messages(self, subscription: redis.client.PubSub) -> Iterator[bytes]:
+        while True:
+            message = subscription.get_message(timeout=IDLE_PING_SECONDS)
+            if message is None:
+                # Raises if the silence is that of a Redis that hangs.
+                self.redis.ping()
+            elif message["type"] == "message":
+                yield message["data"]
+
+    def close_local_sockets(self) -> None:
+        """Make each app reconnect, which replaces missed events, joins and removals."""
+        for _, transport_id in list(self.get_participants(NAMESPACE, None)):
+            # Closing waits for the client, so a slow one must not block the listener.
+            self.server.start_background_task(self.server.eio.disconnect, transport_id)
