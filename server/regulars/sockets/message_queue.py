@@ -5,7 +5,7 @@ to a minute, and leaves its sockets unaware of what they missed.
 """
 
 import logging
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from time import monotonic
 from typing import Any
 
@@ -20,6 +20,14 @@ RESUBSCRIBE_DELAY_SECONDS = 1
 IDLE_PING_SECONDS = 2
 
 logger = logging.getLogger(__name__)
+
+
+def retry_on_timeout(command: Callable[[], object]) -> None:
+    """One timeout proves nothing: a busy worker can be late to read the reply."""
+    try:
+        command()
+    except redis.TimeoutError:
+        command()
 
 
 class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
@@ -37,11 +45,9 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
         if monotonic() < self.publish_resumes_at:
             return
         try:
-            self.redis.publish(self.channel, self.json.dumps(data))
+            retry_on_timeout(lambda: self.redis.publish(self.channel, self.json.dumps(data)))
         except redis.RedisError as error:
-            logger.warning("Publishing to Redis failed: %r", error)
-            if isinstance(error, redis.TimeoutError):
-                self.publish_resumes_at = monotonic() + PUBLISH_PAUSE_SECONDS
+            self.record_failure(error)
 
     def _listen(self) -> Iterator[bytes]:
         has_missed_messages = False
@@ -54,7 +60,7 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
                         self.close_local_sockets()
                     yield from self.receive_messages(subscription)
             except redis.RedisError as error:
-                logger.warning("Receiving from Redis failed: %r", error)
+                self.record_failure(error)
                 has_missed_messages = True
                 self.server.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
@@ -63,9 +69,14 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
             message = subscription.get_message(timeout=IDLE_PING_SECONDS)
             if message is None:
                 # Raises if the silence is that of a Redis that hangs.
-                self.redis.ping()
+                retry_on_timeout(self.redis.ping)
             elif message["type"] == "message":
                 yield message["data"]
+
+    def record_failure(self, error: redis.RedisError) -> None:
+        logger.warning("Redis unavailable: %r", error)
+        if isinstance(error, redis.TimeoutError):
+            self.publish_resumes_at = monotonic() + PUBLISH_PAUSE_SECONDS
 
     def close_local_sockets(self) -> None:
         """Make each app reconnect, which replaces missed events, joins and removals."""

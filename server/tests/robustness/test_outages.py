@@ -2,6 +2,7 @@
 
 import socket
 from contextlib import contextmanager
+from itertools import chain, repeat
 from unittest.mock import Mock
 
 import pytest
@@ -75,11 +76,22 @@ def test_redis_that_hangs_delays_only_the_first_publication():
     with socket.create_server(("127.0.0.1", 0)) as silent_server:
         queue = RedisMessageQueue(f"redis://127.0.0.1:{silent_server.getsockname()[1]}", "sockets")
         queue.redis = Mock(wraps=queue.redis)
+        queue.enter_room("socket on another worker", "/", "room")
+        queue.redis.reset_mock()
 
-        for _ in range(3):
-            queue.enter_room("socket on another worker", "/", "room")
+        queue.enter_room("socket on another worker", "/", "room")
 
-    assert queue.redis.publish.call_count == 1
+    queue.redis.publish.assert_not_called()
+
+
+def test_single_timeout_drops_no_publication():
+    queue = RedisMessageQueue("redis://127.0.0.1", "sockets")
+    queue.redis = Mock(publish=Mock(side_effect=[redis.TimeoutError, 1, 1]))
+
+    for _ in range(2):
+        queue.enter_room("socket on another worker", "/", "room")
+
+    assert queue.redis.publish.call_count == 3
 
 
 def test_socket_is_closed_after_an_interrupted_subscription(
@@ -87,7 +99,8 @@ def test_socket_is_closed_after_an_interrupted_subscription(
 ):
     viewer = connect_socket(member_client)
     queue = app.extensions["socketio"].server.manager
+    ping_results = chain([redis.ConnectionError], repeat(True))
 
-    monkeypatch.setattr(queue.redis, "ping", Mock(side_effect=redis.TimeoutError))
+    monkeypatch.setattr(queue.redis, "ping", Mock(side_effect=ping_results))
 
     assert viewer.wait_for_event("disconnect")
