@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolateRightToLeftText } from '../lib/bidi';
 import account from './en/account.json';
 import agenda from './en/agenda.json';
 import app from './en/app.json';
@@ -47,6 +48,6 @@ i18n.use(initReactI18next).init({
   resources: { en },
   defaultNS: 'common',
   initAsync: false,
-  // React Native renders strings as text, never as markup.
-  interpolation: { escapeValue: false },
+  // React Native renders strings as text, never as markup, so this replaces the HTML escaping.
+  interpolation: { escape: isolateRightToLeftText },
 });

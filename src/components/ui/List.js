@@ -62,7 +62,7 @@ export function ListRow({
       ) : null}
       {leading ? <View className="py-3">{leading}</View> : null}
       <View className="flex-1 py-3">
-        <Text variant="subheading" tone={tone} numberOfLines={titleLines}>
+        <Text variant="subheading" tone={tone} numberOfLines={titleLines} className="text-left">
           {title}
         </Text>
         {subtitle ? (

@@ -39,12 +39,18 @@ export function ScreenHeader({
       )}
       <View className={joinClassNames('flex-1', !showBack && 'pl-1')}>
         {overline ? (
-          <Text variant="overline" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="overline"
+            tone="accent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            className="text-left"
+          >
             {overline}
           </Text>
         ) : null}
         {title ? (
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title" numberOfLines={2} className="text-left">
             {title}
           </Text>
         ) : null}

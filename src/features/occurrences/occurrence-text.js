@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n';
+import { isolateRightToLeftText } from '../../lib/bidi';
 import {
   formatDay,
   formatShortDate,
@@ -12,7 +13,7 @@ import { hasFinalStatus } from './timing';
 const t = i18n.getFixedT(null, 'occurrences');
 
 /** Joins the non-empty `parts` of a caption. */
-export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+export const joinParts = (parts) => parts.filter(Boolean).map(isolateRightToLeftText).join(' · ');
 
 /** "19:00", or "19:00 London time" when the device's offset differs from the group's. */
 export const formatStartTime = (occurrence) =>
