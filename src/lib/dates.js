@@ -25,14 +25,14 @@ function formatWallClock(wallClock, options) {
   return formatterCache.get(cacheKey).format(parseWallClock(wallClock));
 }
 
-function getHourOptions() {
+function getTimeOptions() {
   const { uses24hourClock } = getCalendars()[0];
   if (uses24hourClock === null) {
-    return { hour: 'numeric' };
+    return { timeStyle: 'short' };
   }
   return uses24hourClock
-    ? { hour: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', hourCycle: 'h12' };
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
 function getDeviceOffsetMin(instant) {
@@ -91,7 +91,7 @@ export function formatMonthYear(wallClock) {
 /** "19:00" or "7:00 PM". `value` is a wall-clock string or a time of day such as "19:00". */
 export function formatTime(value) {
   const wallClock = value.includes('T') ? value : `2000-01-01T${value}`;
-  return formatWallClock(wallClock, { ...getHourOptions(), minute: '2-digit' });
+  return formatWallClock(wallClock, getTimeOptions());
 }
 
 /** "19:00–20:30" */

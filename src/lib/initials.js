@@ -3,12 +3,20 @@ const LETTER_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
 const SYMBOL_PATTERN =
   /\p{Regional_Indicator}{2}|\S(?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\S)*/u;
 
+const listFirstLetters = (name) =>
+  name.split(/\s+/).flatMap((word) => word.match(LETTER_PATTERN) ?? []);
+
 /** Return the first letters of the first and last word, or the first symbol if `name` has no letter. */
 export function getInitials(name) {
-  const letters = name.split(/\s+/).flatMap((word) => word.match(LETTER_PATTERN) ?? []);
+  const letters = listFirstLetters(name);
   if (letters.length === 0) {
     return name.match(SYMBOL_PATTERN)?.[0] ?? '';
   }
   const lastLetter = letters.length > 1 ? letters[letters.length - 1] : '';
   return (letters[0] + lastLetter).toUpperCase();
+}
+
+/** Return the initials of the first two words, since many group names share their last word. */
+export function getGroupInitials(name) {
+  return listFirstLetters(name).slice(0, 2).join('').toUpperCase() || getInitials(name);
 }

@@ -1,4 +1,4 @@
-import { getInitials } from '../../src/lib/initials';
+import { getGroupInitials, getInitials } from '../../src/lib/initials';
 
 test.each([
   ['Sam Okafor', 'SO'],
@@ -14,4 +14,12 @@ test.each([
   ['', ''],
 ])('returns the initials of %j', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  ['Canal Run Club', 'CR'],
+  ['🏃 Run Club', 'RC'],
+  ['⚽', '⚽'],
+])('returns the initials of the group %j', (name, expected) => {
+  expect(getGroupInitials(name)).toBe(expected);
 });

@@ -17,7 +17,15 @@ function selectTone(key) {
 }
 
 /** Decorative. The initials stay under the photo, and show while it loads or if it fails. */
-export function Avatar({ name, id, imageUrl, size = 40, tone, className }) {
+export function Avatar({
+  name,
+  initials = getInitials(name),
+  id,
+  imageUrl,
+  size = 40,
+  tone,
+  className,
+}) {
   const fill = FILLS[tone ?? selectTone(id ?? name)];
   return (
     <View
@@ -35,7 +43,7 @@ export function Avatar({ name, id, imageUrl, size = 40, tone, className }) {
         allowFontScaling={false}
         style={{ fontSize: Math.round(size * 0.35), lineHeight: Math.round(size * 0.5) }}
       >
-        {getInitials(name)}
+        {initials}
       </Text>
       {imageUrl ? (
         <Image

@@ -1,5 +1,6 @@
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
 import { CountBadge } from './Badge';
@@ -31,7 +32,8 @@ export function Chip({
     >
       <View
         className={joinClassNames(
-          'min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1',
+          'min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-full py-1',
+          role === 'tab' ? 'px-3' : 'px-3.5',
           fill.className,
         )}
       >
@@ -45,8 +47,41 @@ export function Chip({
   );
 }
 
+/** Scrolls sideways, and centres the selected tab as far as the content allows. */
+function TabList({ label, selectedLayout, children }) {
+  const scrollViewRef = useRef(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollOffset = selectedLayout
+    ? Math.max(0, selectedLayout.x + (selectedLayout.width - windowWidth) / 2)
+    : 0;
+
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 -my-[3px]"
+    >
+      <View role="tablist" aria-label={label} className="flex-row gap-1.5 px-4">
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
 /** A single choice. Tabs scroll to the screen's edges; radio options wrap. */
 export function ChipGroup({ label, options, value, onChange, kind = 'tabs', disabled, className }) {
+  const [layoutByValue, setLayoutByValue] = useState({});
+
+  function saveLayout(optionValue, { layout }) {
+    setLayoutByValue((layouts) => ({ ...layouts, [optionValue]: layout }));
+  }
+
   const chips = options.map(({ value: optionValue, ...chipProps }) => (
     <Chip
       key={optionValue}
@@ -54,6 +89,7 @@ export function ChipGroup({ label, options, value, onChange, kind = 'tabs', disa
       selected={optionValue === value}
       disabled={disabled}
       onPress={() => onChange(optionValue)}
+      onLayout={(event) => saveLayout(optionValue, event.nativeEvent)}
       {...chipProps}
     />
   ));
@@ -71,16 +107,9 @@ export function ChipGroup({ label, options, value, onChange, kind = 'tabs', disa
   }
   return (
     <View className={className}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4 -my-[3px]"
-      >
-        <View role="tablist" aria-label={label} className="flex-row gap-1.5 px-4">
-          {chips}
-        </View>
-      </ScrollView>
+      <TabList label={label} selectedLayout={layoutByValue[value]}>
+        {chips}
+      </TabList>
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { joinClassNames } from '../../lib/class-names';
-import { FLOATING_SHADOW } from '../../theme';
+import { FLOATING_SHADOW, GUTTER, useTheme } from '../../theme';
 import { CountBadge } from './Badge';
 import { Icon } from './Icon';
 import { TAB_BAR_HEIGHT, useBottomInset } from './insets';
@@ -47,6 +48,24 @@ function Tab({ options, isSelected, onPress }) {
   );
 }
 
+/** Fades the list out behind the bar, so that no text shows around the home indicator. */
+function BottomFade({ height }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden className="absolute inset-x-0 bottom-0" style={{ pointerEvents: 'none' }}>
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id="bottomFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
+            <Stop offset="0.45" stopColor={colors.background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill="url(#bottomFade)" />
+      </Svg>
+    </View>
+  );
+}
+
 /** The `tabBar` of a Tabs navigator. Reads the options `title`, `tabBarIconName` and `tabBarBadge`. */
 export function TabBar({ state, descriptors, navigation }) {
   const bottomInset = useBottomInset();
@@ -59,19 +78,22 @@ export function TabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute left-4 right-4 flex-row rounded-full border border-surfaceMuted bg-surface p-[5px]"
-      style={{ bottom: bottomInset, height: TAB_BAR_HEIGHT, boxShadow: FLOATING_SHADOW }}
-    >
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          options={descriptors[route.key].options}
-          isSelected={index === state.index}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      <BottomFade height={bottomInset + TAB_BAR_HEIGHT + GUTTER} />
+      <View
+        role="tablist"
+        className="absolute left-4 right-4 flex-row rounded-full border border-surfaceMuted bg-surface p-[5px]"
+        style={{ bottom: bottomInset, height: TAB_BAR_HEIGHT, boxShadow: FLOATING_SHADOW }}
+      >
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            options={descriptors[route.key].options}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
 
-import { FLOATING_SHADOW } from '../../theme';
+import { FLOATING_SHADOW, GUTTER } from '../../theme';
 import { Icon } from './Icon';
+import { TAB_BAR_HEIGHT, useBottomInset } from './insets';
 import { Text } from './Text';
 
 const TONES = {
@@ -43,6 +44,7 @@ function presentLatestToast() {
     ToastMessage.show({
       type: latestToast.tone,
       text1: latestToast.message,
+      position: Keyboard.isVisible() ? 'top' : 'bottom',
       visibilityTime: remainingMs,
       onHide: forgetToast,
     });
@@ -60,8 +62,10 @@ export function showToast(message, { tone = 'info' } = {}) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** A toast clears the tab bar or the pinned button, and is at the top while the keyboard is open. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  const bottomOffset = useBottomInset() + TAB_BAR_HEIGHT + GUTTER;
   useEffect(presentLatestToast, []);
-  return <ToastMessage config={TOAST_CONFIG} topOffset={top + 8} />;
+  return <ToastMessage config={TOAST_CONFIG} topOffset={top + 8} bottomOffset={bottomOffset} />;
 }

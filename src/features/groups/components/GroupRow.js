@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Avatar, Badge, ListRow } from '../../../components/ui';
 import { formatDay } from '../../../lib/dates';
+import { getGroupInitials } from '../../../lib/initials';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 import { formatStartTime, joinParts } from '../../occurrences/occurrence-text';
@@ -47,7 +48,7 @@ export function GroupRow({ group }) {
     <ListRow
       title={name}
       subtitle={subtitle}
-      leading={<Avatar id={id} name={name} />}
+      leading={<Avatar id={id} initials={getGroupInitials(name)} />}
       trailing={nextOccurrence && <OccurrenceState occurrence={nextOccurrence} />}
       onPress={() => openGroup(id)}
     >

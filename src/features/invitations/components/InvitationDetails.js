@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Card, Icon, ListCard, ListRow, Text } from '../../../components/ui';
+import { getGroupInitials } from '../../../lib/initials';
 
 const BENEFIT_ICONS = { rsvp: 'check', roster: 'users', chat: 'message-circle' };
 
@@ -13,7 +14,7 @@ export function InvitationDetails({ invitation }) {
     <>
       <Card variant="inverse">
         <View className="gap-4 p-1">
-          <Avatar name={groupName} size={56} tone="accent" />
+          <Avatar initials={getGroupInitials(groupName)} size={56} tone="accent" />
           <View className="gap-1">
             <Text variant="overline" tone="highlight">
               {t(joinedGroupId ? 'invitation.alreadyMember' : 'invitation.invited')}

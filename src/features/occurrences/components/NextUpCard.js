@@ -20,26 +20,24 @@ export function NextUpCard({ occurrence, attendees = [] }) {
     <Card variant="accent" className="gap-3">
       <Touchable className="gap-3" onPress={() => openOccurrence(occurrence.id)}>
         <View className="flex-row items-center gap-2.5">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+          <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
             <Badge tone="surface" label={t(isLive ? 'live' : 'nextUp')} />
-            <Text variant="caption" tone="secondary" tabular className="shrink">
-              {joinParts([formatDay(occurrence.localStartsAt), formatStartTime(occurrence)])}
-            </Text>
+            <StatusChip key={occurrence.id} status={occurrence.status} />
           </View>
           <View className="h-10 w-10 items-center justify-center rounded-full bg-textPrimary">
             <Icon name="arrow-up-right" size={18} tone="onSelected" />
           </View>
         </View>
         <View>
-          <Text variant="title" numberOfLines={3}>
+          <Text variant="title" numberOfLines={3} className="text-left">
             {occurrence.title}
           </Text>
-          <View className="flex-row items-center gap-2.5">
-            <Text variant="caption" tone="secondary" numberOfLines={2} className="flex-1">
-              {occurrence.venueName}
-            </Text>
-            <StatusChip key={occurrence.id} status={occurrence.status} />
-          </View>
+          <Text weight="semibold" tabular className="mt-0.5">
+            {joinParts([formatDay(occurrence.localStartsAt), formatStartTime(occurrence)])}
+          </Text>
+          <Text variant="caption" tone="secondary" numberOfLines={2} className="text-left">
+            {occurrence.venueName}
+          </Text>
         </View>
         <View className="flex-row items-center gap-2.5">
           <AttendeeStack attendees={attendees} />

@@ -10,7 +10,7 @@ import { StatusChip } from './StatusChip';
 function formatCaption(occurrence) {
   const rosterLabel = formatRosterLabel(occurrence);
   if (occurrence.status === 'scheduled') {
-    return joinParts([rosterLabel, formatRsvpOpening(occurrence)]);
+    return joinParts([occurrence.threshold > 0 && rosterLabel, formatRsvpOpening(occurrence)]);
   }
   const weekday = formatWeekday(occurrence.localStartsAt, 'short');
   return joinParts([`${weekday} ${formatStartTime(occurrence)}`, rosterLabel]);
