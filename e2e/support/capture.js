@@ -8,6 +8,8 @@ import { NARROW_VIEWPORT } from './browser.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const FAILING_IMPACTS = ['serious', 'critical'];
+/** A sheet under a dialog. It is unreachable, and react-native-web removes its role meanwhile. */
+const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
 const MAX_SCREENSHOT_ATTEMPTS = 10;
 
 /** Overwrites the file until two screenshots in a row are equal, so that no transition shows. */
@@ -26,6 +28,7 @@ async function saveStableScreenshot(page, fileName, fullPage) {
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    .exclude(COVERED_MODAL_SELECTOR)
     .setLegacyMode()
     .analyze();
   return violations
