@@ -3,6 +3,7 @@
  * ModalFrame. A toast anywhere else would be covered, and iOS presents a Modal only from the
  * topmost one, and never while another is being dismissed.
  */
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   useCallback,
@@ -101,12 +102,18 @@ function ModalLayer({ isClosing }) {
   return isTopmost && !isClosing ? <Overlays /> : null;
 }
 
-/** A themed full-screen Modal over which toasts and confirm dialogs can appear. */
-export function ModalFrame({ visible, children, ...modalProps }) {
+/**
+ * A themed full-screen Modal over which toasts and confirm dialogs can appear. A link or a
+ * notification can push a screen at any time, so the Modal is hidden, without `onClosed`, until
+ * its own screen has the focus again.
+ */
+export function ModalFrame({ visible, onClosed, children, ...modalProps }) {
+  const isPresented = useIsFocused() && visible;
+
   return (
-    <ThemedModal visible={visible} {...modalProps}>
+    <ThemedModal visible={isPresented} onClosed={visible ? undefined : onClosed} {...modalProps}>
       {children}
-      <ModalLayer isClosing={!visible} />
+      <ModalLayer isClosing={!isPresented} />
     </ThemedModal>
   );
 }

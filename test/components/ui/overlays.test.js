@@ -1,15 +1,8 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import {
-  ActionSheet,
-  Button,
-  OverlayProvider,
-  Sheet,
-  showToast,
-  useConfirm,
-} from '../../../src/components/ui';
-import '../../../src/i18n';
+import { ActionSheet, Button, Sheet, showToast, useConfirm } from '../../../src/components/ui';
+import { pressButton, renderInApp } from '../../support';
 
 const CONFIRM_OPTIONS = { title: 'Remove Ana?', confirmLabel: 'Remove' };
 
@@ -36,22 +29,12 @@ function ConfirmingMenu() {
   return <ActionSheet visible={isVisible} onClose={() => setIsVisible(false)} actions={actions} />;
 }
 
-function renderWithOverlays(element) {
-  return render(element, { wrapper: OverlayProvider });
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
-beforeEach(() => jest.useFakeTimers());
-
 test.each([
   ['Remove', true],
   ['Cancel', false],
 ])('pressing %s resolves confirm to %s', async (buttonName, expected) => {
   const onResult = jest.fn();
-  await renderWithOverlays(<ConfirmButton onResult={onResult} />);
+  await renderInApp(<ConfirmButton onResult={onResult} />);
   await pressButton('Ask');
 
   await pressButton(buttonName);
@@ -61,7 +44,7 @@ test.each([
 
 test('confirm works over an open sheet', async () => {
   const onResult = jest.fn();
-  await renderWithOverlays(<Sheet visible footer={<ConfirmButton onResult={onResult} />} />);
+  await renderInApp(<Sheet visible footer={<ConfirmButton onResult={onResult} />} />);
   await pressButton('Ask');
 
   await pressButton('Remove');
@@ -70,7 +53,7 @@ test('confirm works over an open sheet', async () => {
 });
 
 test('a menu action can open a confirm dialog', async () => {
-  await renderWithOverlays(<ConfirmingMenu />);
+  await renderInApp(<ConfirmingMenu />);
 
   await pressButton('Remove member');
 
@@ -78,7 +61,7 @@ test('a menu action can open a confirm dialog', async () => {
 });
 
 test('closing a menu runs no action', async () => {
-  await renderWithOverlays(<ConfirmingMenu />);
+  await renderInApp(<ConfirmingMenu />);
 
   await pressButton('Close');
 
@@ -86,9 +69,39 @@ test('closing a menu runs no action', async () => {
 });
 
 test('a toast stays visible after its sheet closes', async () => {
-  await renderWithOverlays(<SavingSheet />);
+  await renderInApp(<SavingSheet />);
 
   await pressButton('Save');
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+describe('a sheet whose screen is covered by a link', () => {
+  async function renderCoveredSheet(sheetProps) {
+    const app = await renderInApp(<Sheet visible title="Your note" {...sheetProps} />);
+    await app.navigate('/join');
+    return app;
+  }
+
+  test('is dismissed', async () => {
+    await renderCoveredSheet();
+
+    expect(screen.queryByText('Your note', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('does not count as closed', async () => {
+    const onClosed = jest.fn();
+
+    await renderCoveredSheet({ onClosed });
+
+    expect(onClosed).not.toHaveBeenCalled();
+  });
+
+  test('returns with its screen', async () => {
+    const app = await renderCoveredSheet();
+
+    await app.goBack();
+
+    expect(screen.getByRole('heading', { name: 'Your note' })).toBeOnTheScreen();
+  });
 });
