@@ -1,7 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 // The default reachability check polls a third-party host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// iOS reports no change to a suspended app, which would otherwise stay offline after its return.
+AppState.addEventListener('change', (appState) => {
+  if (appState === 'active') NetInfo.refresh();
+});
 
 export const network = {
   /** Calls `listener(isConnected)` now and on each change. Returns the unsubscribe function. */

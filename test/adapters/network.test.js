@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { network } from '../../src/adapters/network';
 
@@ -19,4 +20,12 @@ test.each([
   network.subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('reads the connection again when the app returns to the foreground', () => {
+  const [, notifyAppState] = AppState.addEventListener.mock.lastCall;
+
+  notifyAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
