@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -56,6 +56,7 @@ export const MessageList = memo(function MessageList({
 }) {
   const { t } = useTranslation('chat');
   const olderMessages = useOlderMessages(groupId);
+  const heightRef = useRef(0);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [markerIndex] = useState(() => rows.findIndex((row) => row.type === 'unread'));
 
@@ -81,8 +82,15 @@ export const MessageList = memo(function MessageList({
     setIsFarFromEnd(nativeEvent.contentSize.height - viewportBottom > viewportHeight / 2);
   }
 
+  // FlashList follows the end only through a small resize, and the keyboard halves the list.
+  function keepEndVisible({ nativeEvent: { layout } }) {
+    const hasShrunk = layout.height < heightRef.current;
+    heightRef.current = layout.height;
+    if (hasShrunk && !isFarFromEnd) listRef.current.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepEndVisible} testID="message-list">
       <FlashList
         ref={listRef}
         data={rows}
