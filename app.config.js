@@ -95,7 +95,8 @@ module.exports = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    // The app's text is English, which Android would mirror on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

@@ -12,7 +12,8 @@ const ALL_EMOJIS = [
   ...'😢 👎 👏 🙏 💪 🔥 🎉 😍 😅 🤔 👀 💯 ✅ ❌ ⏰ ☀️ 🌧️ ☕ 🍻 🍕 ⚽ 🏃 🎲 📚 🏆'.split(' '),
 ];
 
-const CELL_CLASS_NAME = 'h-12 w-1/6 items-center justify-center';
+// NativeWind rounds a sixth up to 16.67%, which would wrap the last cell of each row.
+const CELL_CLASS_NAME = 'h-12 w-[16.6%] items-center justify-center';
 
 export function ReactionPicker({ isSelected, onSelect }) {
   const { t } = useTranslation('chat');

@@ -13,6 +13,8 @@ import { hasFinalStatus, useCanRsvp } from '../timing';
 import { useConfirmationHaptic } from '../useConfirmationHaptic';
 
 const MIN_BUTTON_WIDTH = 110;
+// A `px-` class sets each edge, and on a phone an edge takes precedence over `paddingHorizontal`.
+const BUTTON_STYLE = { flexGrow: 1, paddingLeft: 4, paddingRight: 4 };
 
 function ChosenIcon({ rsvp }) {
   if (rsvp.isPending) return <Icon name="clock" size={18} tone="onSelected" />;
@@ -34,7 +36,7 @@ function AnswerButton({ answer, rsvp, onAnswer, ...buttonProps }) {
     <Button
       accessibilityState={{ selected: isChosen }}
       // The two buttons share a row, and stack when large text would not fit.
-      style={{ flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale, paddingHorizontal: 4 }}
+      style={{ ...BUTTON_STYLE, flexBasis: MIN_BUTTON_WIDTH * fontScale }}
       onPress={() => !isChosen && onAnswer(answer)}
       {...buttonProps}
       {...chosenProps}
