@@ -47,7 +47,7 @@ async function readFreePort(variableName, defaultPort, host) {
 function buildMetroCommand({ isForPhone, host, metroPort, serverUrl }) {
   return {
     name: 'metro',
-    command: `exec node_modules/.bin/expo start dev --port ${metroPort} ${isForPhone ? '--lan' : '--localhost'}`,
+    command: `exec node_modules/.bin/expo start dev --port ${metroPort} ${isForPhone ? '--lan --dev-client' : '--localhost'}`,
     cwd: ROOT_DIRECTORY,
     // Expo needs the terminal itself for its QR code and keyboard commands.
     raw: true,
