@@ -15,7 +15,7 @@ from regulars.schemas.accounts import (
 from regulars.services.email_verification import request_verification_code
 from regulars.services.passwords import hash_password, is_password_correct
 from regulars.services.realtime import emit_group_changed
-from regulars.services.sessions import create_session, revoke_sessions
+from regulars.services.sessions import create_session, lock_session, revoke_sessions
 
 
 def find_user(email: str) -> User | None:
@@ -72,7 +72,10 @@ def change_password(session: Session, change: PasswordChangeInput) -> None:
     user = session.user
     if not (session.can_reset_password or is_password_correct(user, change.current_password or "")):
         raise InvalidFieldError("currentPassword", "That password isn’t right", "wrong_password")
-    user.password_hash = hash_password(change.new_password)
+    password_hash = hash_password(change.new_password)
+    # A session that was revoked during the slow hashes must not set the password.
+    lock_session(session)
+    user.password_hash = password_hash
     session.can_reset_password = False
     revoke_sessions((Session.user_id == user.id) & (Session.id != session.id))
 

@@ -41,6 +41,18 @@ def authenticate_token(token: str | None) -> Session:
     return session
 
 
+def lock_session(session: Session) -> None:
+    """Lock the user and then the session, and refuse a session that has ended meanwhile."""
+    db.session.execute(
+        select(User.id).where(User.id == session.user_id).with_for_update(key_share=True)
+    )
+    session_id = db.session.scalar(
+        select(Session.id).where(Session.id == session.id).with_for_update(key_share=True)
+    )
+    if session_id is None:
+        raise build_unauthenticated_error()
+
+
 def revoke_sessions(condition: ColumnElement[bool]) -> None:
     """End the matching sessions, with their sockets and device tokens."""
     session_ids = db.session.scalars(delete(Session).where(condition).returning(Session.id)).all()

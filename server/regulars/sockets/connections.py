@@ -7,7 +7,7 @@ from sqlalchemy import exc
 from regulars.context import get_adapters
 from regulars.domain.errors import UnauthenticatedError
 from regulars.services.realtime import register_socket, unregister_socket
-from regulars.services.sessions import authenticate_token
+from regulars.services.sessions import authenticate_token, lock_session
 from regulars.services.transaction import commit
 
 
@@ -19,6 +19,8 @@ def get_socket_id() -> str:
 def handle_connect(auth: object = None) -> None:
     try:
         session = authenticate_token(get_adapters().read_socket_token(auth))
+        # A concurrent sign-out or join waits for this lock, and then finds the socket.
+        lock_session(session)
         register_socket(get_socket_id(), session)
         commit()
     except UnauthenticatedError as error:

@@ -1,5 +1,15 @@
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from threading import Barrier
+
+from sqlalchemy import text
+
+from regulars.models import db
+
+POLL_INTERVAL_SECONDS = 0.02
+COUNT_BLOCKED_CONNECTIONS = text(
+    "SELECT count(*) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 def run_simultaneously(functions):
@@ -12,3 +22,15 @@ def run_simultaneously(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_after_barrier, functions))
+
+
+def run_until_blocked(app, function):
+    """Start `function` in a thread, and return its future once it ends or waits for a row lock."""
+    executor = ThreadPoolExecutor(1)
+    future = executor.submit(function)
+    executor.shutdown(wait=False)
+    while wait([future], POLL_INTERVAL_SECONDS).not_done:
+        with app.app_context():
+            if db.session.scalar(COUNT_BLOCKED_CONNECTIONS) > 0:
+                break
+    return future
