@@ -1,9 +1,14 @@
-"""Work that the clock makes due. Each function handles one item and reports if there was one.
+"""Work that the clock makes due.
 
-Items are claimed with SKIP LOCKED, so that any number of workers can run at once.
+An item is claimed with SKIP LOCKED and checked again, so that any number of workers can run at
+once.
 """
 
-from sqlalchemy import and_, or_, select, text
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select, text
 
 from regulars.context import get_now
 from regulars.domain.enums import OutboxKind
@@ -15,24 +20,29 @@ from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
 
 
-def process_next_due_occurrence() -> bool:
-    """Open, remind of or complete one occurrence."""
+def build_due_condition(now: datetime) -> ColumnElement[bool]:
+    """The statuses are literals so that a prepared plan can use the partial indexes."""
+    return or_(
+        and_(text("status = 'scheduled'"), Occurrence.rsvp_opens_at <= now),
+        and_(text("status IN ('open', 'confirmed')"), Occurrence.ends_at <= now),
+        Occurrence.reminder_due_at <= now,
+    )
+
+
+def list_due_occurrence_ids() -> Sequence[UUID]:
+    return db.session.scalars(select(Occurrence.id).where(build_due_condition(get_now()))).all()
+
+
+def process_due_occurrence(occurrence_id: UUID) -> None:
+    """Open, remind of or complete the occurrence."""
     now = get_now()
     occurrence = db.session.scalar(
         select(Occurrence)
-        .where(
-            # The statuses are literals so that a prepared plan can use the partial indexes.
-            or_(
-                and_(text("status = 'scheduled'"), Occurrence.rsvp_opens_at <= now),
-                and_(text("status IN ('open', 'confirmed')"), Occurrence.ends_at <= now),
-                Occurrence.reminder_due_at <= now,
-            )
-        )
-        .limit(1)
+        .where(Occurrence.id == occurrence_id, build_due_condition(now))
         .with_for_update(skip_locked=True, key_share=True)
     )
     if occurrence is None:
-        return False
+        return
     if compute_status(occurrence, now) is not occurrence.status:
         publish_change(occurrence)
     if occurrence.reminder_due_at is not None and occurrence.reminder_due_at <= now:
@@ -43,21 +53,22 @@ def process_next_due_occurrence() -> bool:
                 occurrence_id=occurrence.id,
             )
         occurrence.reminder_due_at = None
-    return True
 
 
-def extend_next_due_series() -> bool:
-    """Run the daily generation of one series."""
+def list_due_series_ids() -> Sequence[UUID]:
+    return db.session.scalars(select(Series.id).where(Series.generation_due_at <= get_now())).all()
+
+
+def extend_due_series(series_id: UUID) -> None:
+    """Run the daily generation of the series."""
     row = db.session.execute(
         select(Series, Group)
         .join(Group, Group.id == Series.group_id)
-        .where(Series.generation_due_at <= get_now())
-        .limit(1)
+        .where(Series.id == series_id, Series.generation_due_at <= get_now())
         .with_for_update(skip_locked=True, key_share=True)
     ).first()
     if row is None:
-        return False
+        return
     series, group = row
     if extend_series(series, group.time_zone) > 0:
         emit_group_changed(group.id)
-    return True

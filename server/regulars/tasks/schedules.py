@@ -1,27 +1,34 @@
 """Periodic tasks for occurrences, series and sockets."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
+from uuid import UUID
 
 from celery import shared_task
+from flask import current_app
 
 from regulars.services import due_work, realtime
-from regulars.services.transaction import commit
+from regulars.services.transaction import commit, roll_back
 
 
-def process_all(process_next: Callable[[], bool]) -> None:
-    """Call `process_next`, one transaction an item, until it finds nothing."""
-    while process_next():
-        commit()
+def process_each(item_ids: Sequence[UUID], process_item: Callable[[UUID], None]) -> None:
+    """Use one transaction an item. One that fails stays due, and the others go on."""
+    for item_id in item_ids:
+        try:
+            process_item(item_id)
+            commit()
+        except Exception:
+            roll_back()
+            current_app.logger.exception("%s failed for %s", process_item.__name__, item_id)
 
 
 @shared_task
 def process_due_occurrences() -> None:
-    process_all(due_work.process_next_due_occurrence)
+    process_each(due_work.list_due_occurrence_ids(), due_work.process_due_occurrence)
 
 
 @shared_task
 def generate_due_occurrences() -> None:
-    process_all(due_work.extend_next_due_series)
+    process_each(due_work.list_due_series_ids(), due_work.extend_due_series)
 
 
 @shared_task

@@ -3,8 +3,9 @@ from functools import partial
 
 import pytest
 
-from regulars.domain.enums import OutboxKind, Status
-from regulars.models import Occurrence, OutboxEvent, SocketConnection, db
+from regulars.domain.enums import OutboxKind, Role, Status
+from regulars.models import Group, Occurrence, OutboxEvent, SocketConnection, db
+from regulars.services import occurrence_changes
 from regulars.tasks.schedules import (
     generate_due_occurrences,
     process_due_occurrences,
@@ -74,6 +75,41 @@ def test_occurrence_completes_at_its_end(open_occurrence, clock, run_task, load_
     run_task(process_due_occurrences)
 
     assert load_rows(Occurrence)[0].status is Status.COMPLETED
+
+
+def test_failing_occurrence_does_not_block_the_others(
+    builder, group, clock, run_task, load_rows, monkeypatch
+):
+    def fail_for_title(occurrence):
+        if occurrence.title == "Failing":
+            raise RuntimeError("Injected failure")
+
+    monkeypatch.setattr(occurrence_changes, "update_status_message", fail_for_title)
+    for title in ("Failing", "Sound", "Failing"):
+        builder.create_occurrence(group, title=title)
+    clock.advance(days=3)
+
+    run_task(process_due_occurrences)
+
+    completed = load_rows(Occurrence, Occurrence.status == Status.COMPLETED)
+    assert [occurrence.title for occurrence in completed] == ["Sound"]
+
+
+def test_failing_series_does_not_block_the_others(
+    app, builder, create_client, clock, run_task, load_rows
+):
+    failing_group, sound_group = builder.create_group(), builder.create_group()
+    for group in (failing_group, sound_group):
+        client = create_client(builder.create_member(group, Role.ADMIN))
+        client.post(f"/groups/{group.id}/series", json=build_series_body())
+    with app.app_context():
+        db.session.get_one(Group, failing_group.id).time_zone = "Removed/Zone"
+        db.session.commit()
+    clock.advance(days=7)
+
+    run_task(generate_due_occurrences)
+
+    assert len(load_rows(Occurrence, Occurrence.group_id == sound_group.id)) == 9
 
 
 def test_unconfirmed_socket_revocation_is_retried(app, member_client, connect_socket, run_task):
