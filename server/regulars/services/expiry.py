@@ -6,6 +6,7 @@ from sqlalchemy import delete
 
 from regulars.context import get_now
 from regulars.models import (
+    AccountDeletionLink,
     RsvpLinkToken,
     Session,
     SignInLink,
@@ -24,6 +25,5 @@ def delete_expired_rows() -> None:
     now = get_now()
     revoke_sessions(Session.expires_at <= now)
     revoke_sockets(SocketConnection.connected_at <= now - MAX_SOCKET_AGE)
-    db.session.execute(delete(SignInLink).where(SignInLink.expires_at <= now))
-    db.session.execute(delete(VerificationCode).where(VerificationCode.expires_at <= now))
-    db.session.execute(delete(RsvpLinkToken).where(RsvpLinkToken.expires_at <= now))
+    for model in (SignInLink, VerificationCode, RsvpLinkToken, AccountDeletionLink):
+        db.session.execute(delete(model).where(model.expires_at <= now))

@@ -2,10 +2,17 @@ from datetime import timedelta
 
 import pytest
 
-from regulars.models import RsvpLinkToken, Session, SignInLink, SocketConnection, VerificationCode
+from regulars.models import (
+    AccountDeletionLink,
+    RsvpLinkToken,
+    Session,
+    SignInLink,
+    SocketConnection,
+    VerificationCode,
+)
 from regulars.tasks.cleanup import delete_expired_data
 
-EXPIRING_MODELS = [Session, SignInLink, VerificationCode, RsvpLinkToken]
+EXPIRING_MODELS = [Session, SignInLink, VerificationCode, RsvpLinkToken, AccountDeletionLink]
 
 
 @pytest.fixture(autouse=True)
@@ -14,6 +21,7 @@ def expiring_rows(builder, member, open_occurrence, clock):
     builder.save(Session(user_id=member.id, expires_at=expires_at))
     builder.save(SignInLink(token_hash="hash", email=member.email, expires_at=expires_at))
     builder.save(VerificationCode(user_id=member.id, code_hash="hash", expires_at=expires_at))
+    builder.save(AccountDeletionLink(user_id=member.id, token_hash="hash", expires_at=expires_at))
     builder.save(
         RsvpLinkToken(
             token_hash="hash",
