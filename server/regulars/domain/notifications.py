@@ -33,6 +33,11 @@ TYPE_BY_KIND = {
     OutboxKind.CHAT_MESSAGE: NotificationType.CHAT,
     OutboxKind.MESSAGE_REPORTED: NotificationType.CHAT,
 }
+STATUS_KINDS = (
+    OutboxKind.STATUS_CHANGED,
+    OutboxKind.OCCURRENCE_CANCELLED,
+    OutboxKind.OCCURRENCE_RESTORED,
+)
 # An admin asked for the first, and must not miss the second.
 GROUP_SWITCH_EXEMPT_KINDS = frozenset({OutboxKind.MANUAL_REMINDER, OutboxKind.MESSAGE_REPORTED})
 

@@ -148,6 +148,12 @@ def erase_outbox_references(user: User) -> None:
         OutboxEvent.payload["user_id"].astext == str(user.id),
         OutboxEvent.deduplication_key.contains(str(user.id)),
     )
+    # An answer's event is emptied instead, because other members' digests may refer to it.
+    db.session.execute(
+        update(OutboxEvent)
+        .where(is_about_user, OutboxEvent.kind == OutboxKind.RSVP_CHANGED)
+        .values(payload={})
+    )
     db.session.execute(delete(OutboxEvent).where(is_about_user))
     db.session.execute(
         update(OutboxEvent).where(OutboxEvent.actor_id == user.id).values(actor_id=None)

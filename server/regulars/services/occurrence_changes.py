@@ -42,7 +42,7 @@ def publish_change(
     previous_status = previous_status or occurrence.status
     occurrence.version += 1
     entry_by_user_id = {
-        entry.user_id: entry for entry in [*entries, *advance_waitlist(occurrence, now)]
+        entry.user_id: entry for entry in [*entries, *advance_waitlist(occurrence, now, actor_id)]
     }
     occurrence.status = compute_status(occurrence, now)
 

@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -11,7 +12,9 @@ from regulars.services.outbox import enqueue_event
 from regulars.services.roster_views import build_roster_entry
 
 
-def advance_waitlist(occurrence: Occurrence, now: datetime) -> list[RosterEntry]:
+def advance_waitlist(
+    occurrence: Occurrence, now: datetime, actor_id: UUID | None = None
+) -> list[RosterEntry]:
     """Promote the entries that fit, renumber the rest, and return those that changed.
 
     `occurrence` is locked, and its `waitlist_count` is 0 only if nobody is waiting.
@@ -36,7 +39,7 @@ def advance_waitlist(occurrence: Occurrence, now: datetime) -> list[RosterEntry]
     for index, (rsvp, user) in enumerate(rows):
         previous_position = rsvp.waitlist_position
         if index in promoted_indexes:
-            promote_waitlist_entry(occurrence, rsvp)
+            promote_waitlist_entry(occurrence, rsvp, actor_id)
         else:
             occurrence.waitlist_count += 1
             rsvp.waitlist_position = occurrence.waitlist_count
@@ -45,12 +48,13 @@ def advance_waitlist(occurrence: Occurrence, now: datetime) -> list[RosterEntry]
     return changed_entries
 
 
-def promote_waitlist_entry(occurrence: Occurrence, rsvp: Rsvp) -> None:
+def promote_waitlist_entry(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None) -> None:
     rsvp.waitlist_position = None
     occurrence.roster_count += rsvp.roster_size
     enqueue_event(
         OutboxKind.WAITLIST_PROMOTED,
         f"{occurrence.version}:{rsvp.user_id}",
         occurrence_id=occurrence.id,
+        actor_id=actor_id,
         payload={"user_id": str(rsvp.user_id)},
     )

@@ -2,7 +2,7 @@
 
 import pytest
 
-from regulars.models import Delivery
+from regulars.models import Delivery, OutboxEvent
 from tests.support.clients import put_rsvp
 from tests.support.smtp_server import get_body
 
@@ -71,3 +71,29 @@ def test_next_hour_has_its_own_digest(
         run_worker()
 
     assert smtp_server.list_subjects() == ["1 new answer in Football"] * 2
+
+
+def test_digest_survives_the_account_deletion_of_its_first_answer(
+    builder, group, digest_reader, create_client, open_occurrence, clock, run_worker, smtp_server
+):
+    clients = [create_client(builder.create_member(group)) for _ in range(2)]
+    for client in clients:
+        put_rsvp(client, open_occurrence, answer="in")
+    run_worker()
+
+    clients[0].delete("/me")
+    clock.advance(minutes=61)
+    run_worker()
+
+    assert smtp_server.list_subjects() == ["1 new answer in Football"]
+
+
+def test_answer_of_a_deleted_account_is_not_announced(
+    digest_reader, member_client, open_occurrence, run_worker, load_rows
+):
+    put_rsvp(member_client, open_occurrence, answer="in")
+    member_client.delete("/me")
+
+    run_worker()
+
+    assert load_rows(Delivery) == load_rows(OutboxEvent, OutboxEvent.processed_at.is_(None)) == []

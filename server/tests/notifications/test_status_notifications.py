@@ -161,3 +161,28 @@ def test_promotion_is_announced_to_the_promoted_member(
     [message] = smtp_server.list_messages()
     assert message["To"] == member.email
     assert message["Subject"] == "You got a spot: Five-a-side, Tue 12 Jan"
+
+
+def test_promotion_by_dropping_ones_own_guests_is_not_announced(
+    builder, group, admin, member, member_client, list_headings
+):
+    occurrence = builder.create_occurrence(group, capacity=2)
+    builder.create_rsvp(occurrence, admin)
+    put_rsvp(member_client, occurrence, answer="in", guests=1)
+
+    put_rsvp(member_client, occurrence, answer="in", guests=0)
+
+    assert list_headings(member) == []
+
+
+def test_cancellation_repeated_during_an_outage_is_sent_once(
+    member, admin_client, occurrence, run_worker, smtp_server, list_headings
+):
+    smtp_server.stop()
+    for action in ("cancel", "restore", "cancel"):
+        admin_client.post(f"/occurrences/{occurrence.id}/{action}")
+        run_worker()
+
+    smtp_server.start()
+
+    assert list_headings(member) == ["Cancelled"]

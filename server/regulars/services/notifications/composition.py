@@ -1,7 +1,10 @@
 """Selects the composer for an event."""
 
+from sqlalchemy import exists, select
+
 from regulars.domain.enums import OutboxKind
-from regulars.domain.notifications import DeliveryChannel
+from regulars.domain.notifications import STATUS_KINDS, DeliveryChannel
+from regulars.models import OutboxEvent, db
 from regulars.services.notifications import chat_notices, occurrence_notices, rsvp_notices
 from regulars.services.notifications.notices import AddressedNotices, NoticeScope
 
@@ -35,4 +38,15 @@ def compose_notices(scope: NoticeScope) -> AddressedNotices:
 def compose_channel_notices(scope: NoticeScope, channel: DeliveryChannel) -> AddressedNotices:
     if is_digest(scope.event.kind, channel):
         return DIGEST_COMPOSER_BY_KIND[scope.event.kind](scope)
-    return compose_notices(scope)
+    return [] if is_superseded(scope.event) else compose_notices(scope)
+
+
+def is_superseded(event: OutboxEvent) -> bool:
+    """Return whether a later announcement replaces a status that is still waiting to be sent."""
+    has_later_announcement = exists().where(
+        OutboxEvent.occurrence_id == event.occurrence_id,
+        OutboxEvent.kind == event.kind,
+        OutboxEvent.id > event.id,
+        OutboxEvent.is_announced,
+    )
+    return event.kind in STATUS_KINDS and bool(db.session.scalar(select(has_later_announcement)))

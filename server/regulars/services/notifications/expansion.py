@@ -12,6 +12,7 @@ from regulars.context import get_now
 from regulars.domain.enums import OutboxKind, Status
 from regulars.domain.notifications import (
     DIGEST_INTERVAL,
+    STATUS_KINDS,
     TYPE_BY_KIND,
     DeliveryChannel,
     compute_digest_start,
@@ -23,11 +24,6 @@ from regulars.services.notifications.queue import Lease, lease_due_items, retry_
 from regulars.services.transaction import commit
 
 BATCH_SIZE = 10
-STATUS_KINDS = (
-    OutboxKind.STATUS_CHANGED,
-    OutboxKind.OCCURRENCE_CANCELLED,
-    OutboxKind.OCCURRENCE_RESTORED,
-)
 # Lets the transactions that were open at the end of a digest's hour commit.
 DIGEST_DELAY = timedelta(seconds=10)
 

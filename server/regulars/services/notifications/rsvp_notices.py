@@ -31,7 +31,8 @@ class DigestAnswer:
 
 def compose_rsvp_notices(scope: NoticeScope) -> AddressedNotices:
     occurrence, payload = scope.occurrence, scope.event.payload
-    if occurrence is None:
+    # The payload is empty once the member's account is deleted.
+    if occurrence is None or not payload:
         return []
     card = build_occurrence_card(scope.group, occurrence, get_now())
     row = db.session.execute(
