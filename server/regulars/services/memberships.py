@@ -5,12 +5,14 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 
 from regulars.context import get_now
+from regulars.domain.attendance import is_flaky
 from regulars.domain.enums import Role
 from regulars.domain.errors import ForbiddenError
 from regulars.domain.status import is_in_location_window
 from regulars.domain.tier import can_add_group
 from regulars.models import Group, Membership, Rsvp, RsvpLinkToken, SocketConnection, User, db
 from regulars.schemas.events import GroupEvent
+from regulars.services.attendance_history import load_latest_records
 from regulars.services.channels import get_last_sequence
 from regulars.services.location_shares import delete_location_shares
 from regulars.services.occurrence_changes import publish_change
@@ -42,12 +44,14 @@ def check_group_limit(user: User) -> None:
 
 
 def add_membership(user: User, group: Group, role: Role) -> None:
+    """Attendance outlives a membership, so a returning member gets their flaky flag back."""
     db.session.add(
         Membership(
             group_id=group.id,
             user_id=user.id,
             role=role,
             joined_at=get_now(),
+            flaky=is_flaky(load_latest_records(group.id, [user.id])[user.id]),
             last_read_sequence=get_last_sequence(group.id),
         )
     )

@@ -18,7 +18,7 @@ from regulars.domain.status import (
     compute_status,
     is_in_location_window,
 )
-from regulars.models import Occurrence, RsvpLinkToken, db
+from regulars.models import Membership, Occurrence, Rsvp, RsvpLinkToken, db
 from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.location_shares import delete_location_shares
@@ -50,6 +50,8 @@ def revise_occurrence(
     if changed_fields & {"starts_at", "duration_min"} and is_in_location_window(occurrence, now):
         # Members agreed to share their location for the previous times only.
         delete_location_shares(occurrence)
+    if "starts_at" in changed_fields and occurrence.starts_at <= now:
+        delete_former_member_rsvps(occurrence)
     previous_opens_at = occurrence.rsvp_opens_at
     previous_reminder_due_at = occurrence.reminder_due_at
     for name in changed_fields:
@@ -76,6 +78,17 @@ def revise_occurrence(
             actor_id=actor_id,
             payload={"changed_fields": sorted(changed_fields & ANNOUNCED_FIELDS)},
         )
+
+
+def delete_former_member_rsvps(occurrence: Occurrence) -> None:
+    """Leaving keeps the RSVP of a started occurrence, which a postponement makes a future one."""
+    member_ids = select(Membership.user_id).where(Membership.group_id == occurrence.group_id)
+    rsvps = db.session.scalars(
+        select(Rsvp).where(Rsvp.occurrence_id == occurrence.id, Rsvp.user_id.not_in(member_ids))
+    )
+    for rsvp in rsvps:
+        occurrence.roster_count -= rsvp.roster_size
+        db.session.delete(rsvp)
 
 
 def find_changed_fields(occurrence: Occurrence, values: Mapping[str, Any]) -> set[str]:

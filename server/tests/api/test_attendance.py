@@ -146,3 +146,12 @@ def test_simultaneously_saved_sheets_set_the_flag(builder, group, admin, member,
     )
 
     assert get_member(create_client(admin), group, member)["flaky"] is True
+
+
+def test_rejoining_does_not_clear_the_flag(builder, group, admin_client, member, member_client):
+    record_history(builder, group, admin_client, member, [False] * 3)
+    member_client.post(f"/groups/{group.id}/leave")
+
+    member_client.post("/groups/join", json={"inviteCode": group.invite_code})
+
+    assert get_member(admin_client, group, member)["flaky"] is True

@@ -50,6 +50,17 @@ def test_postponed_occurrence_stays_answerable(admin_client, answered_path):
     assert response.json["canRsvp"] is True
 
 
+def test_postponing_a_started_occurrence_drops_former_members(
+    group, admin_client, member_client, open_occurrence, answered_path, clock
+):
+    clock.now = open_occurrence.starts_at
+    member_client.post(f"/groups/{group.id}/leave")
+
+    response = admin_client.put(answered_path, json=build_occurrence_body(localDate="2027-01-13"))
+
+    assert (response.json["rosterCount"], len(response.json["roster"])) == (0, 1)
+
+
 def test_occurrence_cannot_move_into_the_past(admin_client, path):
     response = admin_client.put(path, json=build_occurrence_body(localDate="2027-01-09"))
 
