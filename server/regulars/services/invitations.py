@@ -29,12 +29,16 @@ def find_invited_group(invite_text: str, *, lock: bool = False) -> Group:
 
 
 def preview_invitation(user: User, invite_text: str) -> InvitationView:
+    """Raise the refusals that buying Premium would not lift, before the user gets that far."""
     group = find_invited_group(invite_text)
+    has_joined = is_member(user, group)
+    if not has_joined:
+        check_can_join(user, group)
     return InvitationView(
         group_name=group.name,
         description=group.description,
         member_count=count_members(group.id),
-        joined_group_id=group.id if is_member(user, group) else None,
+        joined_group_id=group.id if has_joined else None,
     )
 
 
@@ -44,6 +48,13 @@ def join_group(user: User, invite_text: str) -> Group:
     group = find_invited_group(invite_text, lock=True)
     if is_member(user, group):
         return group
+    check_can_join(user, group)
+    check_group_limit(user)
+    add_membership(user, group, Role.MEMBER)
+    return group
+
+
+def check_can_join(user: User, group: Group) -> None:
     removal = db.session.get(Removal, (group.id, user.id))
     if removal is not None and removal.invite_code == group.invite_code:
         raise ForbiddenError(
@@ -53,9 +64,6 @@ def join_group(user: User, invite_text: str) -> Group:
         raise RefusalError(
             "limit_reached", f"This group has reached its {MAX_MEMBERS_PER_GROUP:,} members"
         )
-    check_group_limit(user)
-    add_membership(user, group, Role.MEMBER)
-    return group
 
 
 def is_member(user: User, group: Group) -> bool:

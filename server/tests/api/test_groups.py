@@ -59,6 +59,28 @@ def test_invitation_names_the_group(new_client, group):
     assert new_client.get(f"/invitations/{group.invite_code}").json["groupName"] == group.name
 
 
+def test_invitation_tells_a_removed_member(admin_client, member, member_client, group):
+    admin_client.delete(f"/groups/{group.id}/members/{member.id}")
+
+    response = member_client.get(f"/invitations/{group.invite_code}")
+
+    assert get_error_code(response) == "removed_from_group"
+
+
+def test_invitation_says_that_the_group_is_full(new_client, group, member, monkeypatch):
+    monkeypatch.setattr(invitations, "MAX_MEMBERS_PER_GROUP", 1)
+
+    assert get_error_code(new_client.get(f"/invitations/{group.invite_code}")) == "limit_reached"
+
+
+def test_invitation_to_a_full_group_still_leads_its_member_there(member_client, group, monkeypatch):
+    monkeypatch.setattr(invitations, "MAX_MEMBERS_PER_GROUP", 1)
+
+    response = member_client.get(f"/invitations/{group.invite_code}")
+
+    assert response.json["joinedGroupId"] == str(group.id)
+
+
 def test_invite_code_guesses_are_limited(new_client, group):
     for _ in range(10):
         join_group(new_client, "22222222")

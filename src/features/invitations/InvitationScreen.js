@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '../../api/errors';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import {
@@ -15,6 +16,9 @@ import { useInvitation } from './api';
 import { InvitationActions } from './components/InvitationActions';
 import { InvitationDetails } from './components/InvitationDetails';
 
+const UNKNOWN_CODE = 'unknown_invite_code';
+const REFUSAL_CODES = [UNKNOWN_CODE, 'removed_from_group', 'limit_reached'];
+
 function InvitationSkeleton() {
   return (
     <SkeletonGroup className="gap-3">
@@ -24,10 +28,11 @@ function InvitationSkeleton() {
   );
 }
 
-function UnknownInvitation() {
+function RefusedInvitation({ error }) {
   const { t } = useTranslation('invitations', { keyPrefix: 'invitation' });
+  const message = error.code === UNKNOWN_CODE ? t('unknownMessage') : getErrorMessage(error);
   return (
-    <EmptyState icon="link" title={t('unknownTitle')} message={t('unknownMessage')}>
+    <EmptyState icon="link" title={t('unknownTitle')} message={message}>
       <Button label={t('enterCode')} onPress={() => router.replace('/join')} />
     </EmptyState>
   );
@@ -37,8 +42,8 @@ export function InvitationScreen() {
   const { t } = useTranslation('invitations');
   const { inviteCode } = useLocalSearchParams();
   const query = useInvitation(inviteCode);
-  const isUnknownCode = query.error?.code === 'unknown_invite_code';
-  const invitation = isUnknownCode ? undefined : query.data;
+  const isRefused = REFUSAL_CODES.includes(query.error?.code);
+  const invitation = isRefused ? undefined : query.data;
 
   return (
     <ScrollScreen
@@ -51,8 +56,8 @@ export function InvitationScreen() {
       onRefresh={query.refetch}
     >
       <OfflineBanner />
-      {isUnknownCode ? (
-        <UnknownInvitation />
+      {isRefused ? (
+        <RefusedInvitation error={query.error} />
       ) : (
         <QueryContent query={query} skeleton={<InvitationSkeleton />}>
           {() => <InvitationDetails invitation={invitation} />}

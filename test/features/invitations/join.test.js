@@ -139,6 +139,16 @@ describe('an invitation', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test.each([
+    [403, 'removed_from_group', 'You were removed.'],
+    [409, 'limit_reached', 'This group is full.'],
+  ])('that is refused with %i %s says why and offers no retry', async (status, code, message) => {
+    await renderInvitation({ invitation: buildErrorResponse(status, code, message) });
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Enter a code' })).toBeOnTheScreen();
+  });
+
   test('is accepted after a purchase on the Paywall', async () => {
     const app = await renderInvitation({ joinResult: PREMIUM_REQUIRED });
     await pressButton('Join group');
