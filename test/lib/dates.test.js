@@ -50,6 +50,10 @@ test.each([
   },
 );
 
+test('the tests run in a zone that skips 02:30 on 28 March 2027', () => {
+  expect(new Date('2027-03-28T02:30:00').getHours()).toBe(3);
+});
+
 test('shows a time that daylight saving skips in Berlin unchanged', () => {
   expect(formatTime(toWallClock('2027-03-28T02:30:00Z', 0))).toBe('02:30');
 });
