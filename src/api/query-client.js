@@ -4,6 +4,7 @@ import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { milliseconds } from 'date-fns';
 
 import { version as appVersion } from '../../package.json';
+import { serializeCache } from './serialize-cache';
 import { userStorage } from './user-storage';
 
 const CACHE_LIFETIME_MS = milliseconds({ days: 21 });
@@ -38,6 +39,7 @@ export function createPersistOptions() {
     persister: createAsyncStoragePersister({
       storage: userStorage,
       key: 'queryCache',
+      serialize: serializeCache,
       retry: removeOldestQuery,
     }),
     maxAge: CACHE_LIFETIME_MS,

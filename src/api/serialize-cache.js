@@ -1,0 +1,34 @@
+import { hashKey } from '@tanstack/react-query';
+
+import { queryKeys } from './query-keys';
+
+// Android stores a value over 2 MB but cannot read it back. A code unit takes up to 3 bytes.
+const MAX_SERIALIZED_LENGTH = 650_000;
+
+/** The app cannot start offline without the user, so that query is the last to be left out. */
+const getPriority = (query) =>
+  query.queryHash === hashKey(queryKeys.currentUser)
+    ? Number.MAX_SAFE_INTEGER
+    : query.state.dataUpdatedAt;
+
+function selectFittingQueries(queries) {
+  const fittingQueries = [];
+  let remainingLength = MAX_SERIALIZED_LENGTH;
+  for (const query of [...queries].sort((left, right) => getPriority(right) - getPriority(left))) {
+    const { length } = JSON.stringify(query);
+    if (length <= remainingLength) {
+      fittingQueries.push(query);
+      remainingLength -= length;
+    }
+  }
+  return fittingQueries;
+}
+
+/** Returns the JSON of a `PersistedClient`, without the oldest queries if it is too large. */
+export function serializeCache(persistedClient) {
+  const json = JSON.stringify(persistedClient);
+  if (json.length <= MAX_SERIALIZED_LENGTH) return json;
+  const { clientState } = persistedClient;
+  const queries = selectFittingQueries(clientState.queries);
+  return JSON.stringify({ ...persistedClient, clientState: { ...clientState, queries } });
+}
