@@ -12,8 +12,9 @@ export const apiClient = create({ baseURL: `${SERVER_URL}/api/v1`, timeout: REQU
 let credentials = null;
 
 /**
- * Sets the session of all later requests; `onRejected` runs when the server no longer accepts it.
- * @param {{ token: string, onRejected: () => void } | null} nextCredentials
+ * Sets the session of all later requests. `onRejected` runs when the server no longer accepts it,
+ * and `onLapsed` when the server refuses a write because Premium has lapsed.
+ * @param {{ token: string, onRejected: () => void, onLapsed: () => void } | null} nextCredentials
  */
 export function setCredentials(nextCredentials) {
   credentials = nextCredentials;
@@ -40,6 +41,7 @@ function handleError(error) {
   const isCurrentSession =
     credentials && error.config.headers.Authorization === getAuthorizationHeader();
   if (apiError.code === 'unauthenticated' && isCurrentSession) credentials.onRejected();
+  if (apiError.code === 'read_only' && isCurrentSession) credentials.onLapsed();
   throw apiError;
 }
 

@@ -4,7 +4,9 @@ import { createContext, useCallback, useContext, useEffect, useMemo, useState } 
 import { apiClient, setCredentials } from '../api/client';
 import { useIsOffline } from '../api/connectivity';
 import { queryKeys } from '../api/query-keys';
-import { userStorage } from '../api/user-storage';
+import { RSVP_QUEUE_KEY, userStorage } from '../api/user-storage';
+import { showToast } from '../components/ui';
+import { i18n } from '../i18n';
 import { useAdapters } from './adapters';
 
 export const SESSION_TOKEN_KEY = 'sessionToken';
@@ -12,8 +14,11 @@ const REACHABILITY_PROBE_INTERVAL_MS = 5_000;
 
 const SessionContext = createContext(null);
 
-/** @returns {Promise<import('../api/schema').components['schemas']['UserView']>} */
-const fetchCurrentUser = () => apiClient.get('/me');
+const currentUserQueryOptions = {
+  queryKey: queryKeys.currentUser,
+  /** @returns {Promise<import('../api/schema').components['schemas']['UserView']>} */
+  queryFn: () => apiClient.get('/me'),
+};
 
 export function SessionProvider({ children }) {
   const { secureStore } = useAdapters();
@@ -25,19 +30,33 @@ export function SessionProvider({ children }) {
   const [token, setToken] = useState(undefined);
   const [restoreError, setRestoreError] = useState(null);
 
-  const endSession = useCallback(async () => {
-    setCredentials(null);
-    setToken(null);
-    queryClient.clear();
-    await Promise.allSettled([secureStore.removeItem(SESSION_TOKEN_KEY), userStorage.clear()]);
-  }, [queryClient, secureStore]);
+  const endSession = useCallback(
+    async ({ retainedStorageKeys } = {}) => {
+      setCredentials(null);
+      setToken(null);
+      queryClient.clear();
+      await Promise.allSettled([
+        secureStore.removeItem(SESSION_TOKEN_KEY),
+        userStorage.clear(retainedStorageKeys),
+      ]);
+    },
+    [queryClient, secureStore],
+  );
 
   const activateToken = useCallback(
     (nextToken) => {
-      setCredentials(nextToken ? { token: nextToken, onRejected: endSession } : null);
+      // The user did not choose to sign out, so their unsent answers wait for the next sign-in.
+      function onRejected() {
+        endSession({ retainedStorageKeys: [RSVP_QUEUE_KEY] });
+        showToast(i18n.t('app:sessionEnded'));
+      }
+      // A changed `user.premium` refetches the groups, whose screens then offer the renewal.
+      const onLapsed = () => queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+
+      setCredentials(nextToken ? { token: nextToken, onRejected, onLapsed } : null);
       setToken(nextToken);
     },
-    [endSession],
+    [endSession, queryClient],
   );
 
   useEffect(() => {
@@ -45,27 +64,19 @@ export function SessionProvider({ children }) {
   }, [secureStore, activateToken]);
 
   const userQuery = useQuery({
-    queryKey: queryKeys.currentUser,
-    queryFn: fetchCurrentUser,
+    ...currentUserQueryOptions,
     enabled: Boolean(token),
     // Any response ends the offline state, so this query doubles as the probe.
     refetchInterval: isOffline && REACHABILITY_PROBE_INTERVAL_MS,
   });
 
+  // A response that outlasts its session must not restore that user or replace the next one.
   const setUser = useCallback(
-    (user) => queryClient.setQueryData(queryKeys.currentUser, user),
+    (user) =>
+      queryClient.setQueryData(queryKeys.currentUser, (cachedUser) =>
+        cachedUser?.id === user.id ? user : undefined,
+      ),
     [queryClient],
-  );
-
-  const startSession = useCallback(
-    async (session) => {
-      const previousUser = queryClient.getQueryData(queryKeys.currentUser);
-      if (previousUser && previousUser.id !== session.user.id) await endSession();
-      await secureStore.setItem(SESSION_TOKEN_KEY, session.token);
-      setUser(session.user);
-      activateToken(session.token);
-    },
-    [queryClient, secureStore, endSession, setUser, activateToken],
   );
 
   // Signing out has to work offline, so a failed clean-up or revocation does not stop it.
@@ -74,6 +85,22 @@ export function SessionProvider({ children }) {
     await Promise.allSettled([apiClient.post('/auth/sign-out')]);
     await endSession();
   }, [signOutCleanups, endSession]);
+
+  const startSession = useCallback(
+    async (session) => {
+      // A link can start the app before the user of the stored token has been loaded.
+      const previousUser =
+        token &&
+        (await queryClient
+          .query({ ...currentUserQueryOptions, staleTime: 'static' })
+          .catch(() => null));
+      if (previousUser && previousUser.id !== session.user.id) await signOut();
+      await secureStore.setItem(SESSION_TOKEN_KEY, session.token);
+      queryClient.setQueryData(queryKeys.currentUser, session.user);
+      activateToken(session.token);
+    },
+    [token, queryClient, secureStore, signOut, activateToken],
+  );
 
   const { data: cachedUser, error: userError, refetch: refreshUser } = userQuery;
   const session = useMemo(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-const STORAGE_KEY = 'rsvpQueue';
+import { RSVP_QUEUE_KEY } from '../../api/user-storage';
+
 const STORAGE_FORMAT_VERSION = 1;
 const MAX_REPLACED_MUTATION_IDS = 20;
 const MIN_RETRY_DELAY_MS = 1_000;
@@ -101,7 +102,7 @@ export class RsvpQueue {
     try {
       occurrence = await this.sendRsvp(occurrenceId, { ...rsvp, ...mutationIds, queueAgeMs });
     } catch (error) {
-      // A 401 ends the session, and the queue with it.
+      // A 401 ends the session. The entry stays stored until its user signs in again.
       if (error.isTransient || error.status === 401 || !this.isRunning) return false;
       this.removeEntry(entry);
       this.onRefused(error);
@@ -145,8 +146,12 @@ export class RsvpQueue {
   }
 
   async loadEntries() {
-    const stored = JSON.parse(await this.storage.getItem(STORAGE_KEY));
-    if (stored?.version !== STORAGE_FORMAT_VERSION || stored.userId !== this.userId) return;
+    const stored = JSON.parse(await this.storage.getItem(RSVP_QUEUE_KEY));
+    if (stored === null) return;
+    if (stored.version !== STORAGE_FORMAT_VERSION || stored.userId !== this.userId) {
+      await this.storage.removeItem(RSVP_QUEUE_KEY);
+      return;
+    }
     const isReplaced = ({ occurrenceId }) =>
       this.entries.some((entry) => entry.occurrenceId === occurrenceId);
     this.setEntries([...stored.entries.filter((entry) => !isReplaced(entry)), ...this.entries]);
@@ -155,6 +160,6 @@ export class RsvpQueue {
   async saveEntries() {
     if (!this.isRunning) return;
     const stored = { version: STORAGE_FORMAT_VERSION, userId: this.userId, entries: this.entries };
-    await this.storage.setItem(STORAGE_KEY, JSON.stringify(stored));
+    await this.storage.setItem(RSVP_QUEUE_KEY, JSON.stringify(stored));
   }
 }

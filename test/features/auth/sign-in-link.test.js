@@ -9,6 +9,7 @@ import {
   NETWORK_ERROR,
   pressButton,
   renderApp,
+  SESSION_TOKEN,
 } from '../../support';
 
 const REDEEM_ROUTE = 'POST /auth/sign-in-links/redeem';
@@ -43,6 +44,16 @@ test('replaces the session of another user', async () => {
 
   expect(app.getSocket().options.extraHeaders.Authorization).toBe('Bearer new-token');
   expect(app.getPathname()).toBe('/');
+});
+
+test('revokes the session that it replaces', async () => {
+  const session = buildSession({ token: 'new-token' });
+
+  const app = await openLink({ email: EMAIL, session }, buildUser({ id: buildId(2) }));
+
+  expect(app.server.getRequests('POST /auth/sign-out')).toMatchObject([
+    { headers: { Authorization: `Bearer ${SESSION_TOKEN}` } },
+  ]);
 });
 
 test('leads back to Sign in from an expired link', async () => {

@@ -9,7 +9,6 @@ import {
   buildErrorResponse,
   buildSession,
   buildUser,
-  fillField,
   NETWORK_ERROR,
   pressButton,
   renderApp,
@@ -17,6 +16,7 @@ import {
   SESSION_TOKEN,
 } from '../../support';
 import { createFakeSecureStore } from '../../support/fakes/secure-store';
+import { signIn } from './support';
 
 const UNAUTHENTICATED = buildErrorResponse(401, 'unauthenticated', 'Sign in again');
 const SIGN_IN_HANDLERS = { 'POST /auth/sign-in': buildSession() };
@@ -28,12 +28,6 @@ function SignOutButton() {
   const { user, signOut } = useSession();
   useSignOutCleanup(requestAgenda);
   return <Button label={`Sign out ${user.displayName}`} onPress={signOut} />;
-}
-
-async function signIn() {
-  await fillField('Email', 'sam@example.com');
-  await fillField('Password', 'correct horse');
-  await pressButton('Sign in');
 }
 
 describe('starting', () => {

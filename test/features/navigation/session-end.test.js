@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { Button } from '../../../src/components/ui';
+import { useSession } from '../../../src/contexts/session';
+import { updateProfile } from '../../../src/features/account/api';
+import {
+  advanceTime,
+  buildErrorResponse,
+  buildId,
+  buildOccurrence,
+  buildSession,
+  buildUser,
+  pressButton,
+  renderInApp,
+} from '../../support';
+import { renderOccurrenceScreen, RSVP_ROUTE } from '../occurrences/render-occurrence';
+import { signIn } from './support';
+
+const UNAUTHENTICATED = buildErrorResponse(401, 'unauthenticated', 'Sign in again');
+
+describe('an RSVP that finds the session ended', () => {
+  async function answerWithEndedSession() {
+    const app = await renderOccurrenceScreen({}, { handlers: { [RSVP_ROUTE]: UNAUTHENTICATED } });
+    await pressButton('Out');
+    app.server.on(RSVP_ROUTE, buildOccurrence({ version: 2 }));
+    return app;
+  }
+
+  test('leads to Sign in with an explanation', async () => {
+    await answerWithEndedSession();
+
+    expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
+  });
+
+  test('is delivered when the same user signs in again', async () => {
+    const app = await answerWithEndedSession();
+    app.server.on('POST /auth/sign-in', buildSession());
+
+    await signIn();
+
+    expect(app.server.getRequests(RSVP_ROUTE)).toHaveLength(2);
+  });
+
+  test('is deleted unsent when another user signs in', async () => {
+    const app = await answerWithEndedSession();
+    const user = buildUser({ id: buildId(2) });
+    app.server.on('POST /auth/sign-in', buildSession({ user }));
+    app.server.on('GET /me', user);
+
+    await signIn();
+
+    expect(app.server.getRequests(RSVP_ROUTE)).toHaveLength(1);
+    expect(await AsyncStorage.getAllKeys()).not.toContain('user:rsvpQueue');
+  });
+});
+
+test('a profile response that arrives after sign-out stores nothing', async () => {
+  function SaveAndSignOutButton() {
+    const { setUser, signOut } = useSession();
+    const saveAndSignOut = () => Promise.all([updateProfile({}).then(setUser), signOut()]);
+    return <Button label="Save and sign out" onPress={saveAndSignOut} />;
+  }
+  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 3_000, buildUser()));
+  await renderInApp(<SaveAndSignOutButton />, { handlers: { 'PATCH /me': respondSlowly } });
+
+  await pressButton('Save and sign out');
+  await advanceTime(6_000);
+
+  expect(await AsyncStorage.getItem('user:queryCache')).not.toContain('Sam');
+});
