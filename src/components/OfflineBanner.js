@@ -1,9 +1,27 @@
 import { isToday } from 'date-fns';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '../api/connectivity';
 import { formatShortDate, formatTime, toWallClock } from '../lib/dates';
 import { Banner } from './ui';
+
+const SLOW_REFETCH_THRESHOLD_MS = 3_000;
+
+function useIsRefetchSlow(isRefetching) {
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    if (!isRefetching) return undefined;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_REFETCH_THRESHOLD_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isRefetching]);
+
+  return isSlow;
+}
 
 function formatMessage(t, savedAt) {
   if (!savedAt) return t('offline.plain');
@@ -13,11 +31,12 @@ function formatMessage(t, savedAt) {
     : t('offline.savedOn', { date: formatShortDate(wallClock) });
 }
 
-/** Says that the app is offline and how old the data of `query` is. Renders nothing online. */
+/** Says how old the data of `query` is, while the app is offline or its refetch is slow. */
 export function OfflineBanner({ query, className }) {
   const { t } = useTranslation('app');
   const isOffline = useIsOffline();
-  if (!isOffline) return null;
+  const isRefetchSlow = useIsRefetchSlow(query?.isRefetching);
+  if (!isOffline && !isRefetchSlow) return null;
 
   return (
     <Banner

@@ -3,9 +3,10 @@ import { useEffect, useRef } from 'react';
 
 import { useSession } from '../../contexts/session';
 import { useSocketEvent } from '../../contexts/socket';
-import { dropGroup, invalidateGroup, publishChange } from './cache';
+import { dropGroup, publishChange } from './cache';
 import { createChangeFromEvent, hasVersionGap } from './changes';
 import { collectOccurrences } from './map-occurrences';
+import { useThrottledGroupRefetch } from './useThrottledGroupRefetch';
 
 const GAP_TIMEOUT_MS = 1_500;
 
@@ -36,6 +37,7 @@ export function useLiveUpdates() {
   const queryClient = useQueryClient();
   const { user } = useSession();
   const scheduleGapCheck = useGapCheck(queryClient);
+  const refetchGroup = useThrottledGroupRefetch();
 
   function applyEvent(event) {
     publishChange(queryClient, createChangeFromEvent(event, user.id));
@@ -46,8 +48,8 @@ export function useLiveUpdates() {
   useSocketEvent('occurrence.status', (event) => {
     const shouldRefetch = changesAvailability(queryClient, event);
     applyEvent(event);
-    if (shouldRefetch) invalidateGroup(queryClient, event.groupId);
+    if (shouldRefetch) refetchGroup(event.groupId);
   });
-  useSocketEvent('group.changed', ({ groupId }) => invalidateGroup(queryClient, groupId));
+  useSocketEvent('group.changed', ({ groupId }) => refetchGroup(groupId));
   useSocketEvent('membership.ended', ({ groupId }) => dropGroup(queryClient, groupId));
 }

@@ -166,6 +166,18 @@ describe('live updates', () => {
     expect(screen.getByText('Count 7')).toBeOnTheScreen();
   });
 
+  test('refetches at the start and the end of a burst of group.changed', async () => {
+    const app = await renderSummary();
+    const initialRequestCount = app.server.getRequests(DETAIL_ROUTE).length;
+
+    for (let index = 0; index < 10; index += 1) {
+      await app.emitSocketEvent('group.changed', { groupId: GROUP_ID });
+    }
+    await advanceTime(10_000);
+
+    expect(app.server.getRequests(DETAIL_ROUTE)).toHaveLength(initialRequestCount + 2);
+  });
+
   test('drops the occurrence when the membership ends', async () => {
     const app = await renderSummary();
     app.server.on(DETAIL_ROUTE, neverRespond);
@@ -173,6 +185,27 @@ describe('live updates', () => {
     await app.emitSocketEvent('membership.ended', { groupId: GROUP_ID });
 
     expect(screen.queryByText('Count 3')).toBeNull();
+  });
+});
+
+describe('a slow server', () => {
+  async function startSlowRefetch() {
+    const app = await renderSummary();
+    const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 6_000, buildDetail()));
+    app.server.on(DETAIL_ROUTE, respondSlowly);
+    await app.emitSocketEvent('group.changed', { groupId: GROUP_ID });
+  }
+
+  test.each([
+    ['is not shown after 2 seconds', 2_000, 0],
+    ['is shown after 4 seconds', 4_000, 1],
+    ['is removed by the response', 7_000, 0],
+  ])('the Offline banner %s', async (_, elapsedMs, expectedCount) => {
+    await startSlowRefetch();
+
+    await advanceTime(elapsedMs);
+
+    expect(screen.queryAllByText(/Offline/)).toHaveLength(expectedCount);
   });
 });
 
