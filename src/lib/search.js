@@ -1,7 +1,7 @@
 // Letters that Unicode does not decompose into a base letter and an accent.
 const REPLACEMENTS = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', '’': "'" };
 
-function normalizeForSearch(text) {
+export function normalizeForSearch(text) {
   const unaccented = text
     .toLowerCase()
     .normalize('NFKD')
@@ -9,12 +9,20 @@ function normalizeForSearch(text) {
   return Array.from(unaccented, (character) => REPLACEMENTS[character] ?? character).join('');
 }
 
-/** Return the users whose `displayName` has every word of `searchText`, ignoring case and accents. */
-export function filterByDisplayName(users, searchText) {
-  const words = normalizeForSearch(searchText).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return users;
-  return users.filter((user) => {
-    const name = normalizeForSearch(user.displayName);
-    return words.every((word) => name.includes(word));
+export const splitSearchWords = (searchText) =>
+  normalizeForSearch(searchText)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+
+/** Return the `items` whose `getText(item)` has every word of `searchText`, ignoring case and accents. */
+export function filterByWords(items, searchText, getText) {
+  const words = splitSearchWords(searchText);
+  if (words.length === 0) return items;
+  return items.filter((item) => {
+    const text = normalizeForSearch(getText(item));
+    return words.every((word) => text.includes(word));
   });
 }
+
+export const filterByDisplayName = (users, searchText) =>
+  filterByWords(users, searchText, (user) => user.displayName);

@@ -1,19 +1,18 @@
 import { minutesInHour } from 'date-fns/constants';
 
+import { filterByWords, normalizeForSearch, splitSearchWords } from '../../lib/search';
+
 /** Returns the zones that match every word of `searchText`, or all with the selected one first. */
 export function filterTimeZones(timeZones, searchText, selectedId) {
-  const words = searchText
-    .toLowerCase()
-    .split(/[\s,]+/)
-    .filter(Boolean);
-  if (words.length === 0) {
+  const [firstWord] = splitSearchWords(searchText);
+  if (firstWord === undefined) {
     return [
       ...timeZones.filter(({ id }) => id === selectedId),
       ...timeZones.filter(({ id }) => id !== selectedId),
     ];
   }
-  const matches = timeZones.filter((zone) => words.every((word) => zone.searchText.includes(word)));
-  const isCityMatch = ({ city }) => city.toLowerCase().startsWith(words[0]);
+  const matches = filterByWords(timeZones, searchText, (zone) => zone.searchText);
+  const isCityMatch = ({ city }) => normalizeForSearch(city).startsWith(firstWord);
   return [...matches.filter(isCityMatch), ...matches.filter((zone) => !isCityMatch(zone))];
 }
 

@@ -10,6 +10,7 @@ test.each([
   ['no text puts the selected zone first', ' ', ['London', 'Auckland', 'New York']],
   ['a city ranks above a country', 'New', ['New York', 'Auckland']],
   ['every word must match', 'london, United ', ['London']],
+  ['accents are ignored', 'Nëw Yórk', ['New York']],
   ['an unknown name matches nothing', 'Atlantis', []],
 ])('%s', (_, searchText, expectedCities) => {
   const timeZones = filterTimeZones(TIME_ZONES, searchText, 'Europe/London');

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   ListItem,
+  SearchField,
   Text,
   useContentPadding,
   useRefreshControl,
@@ -39,7 +40,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const rosterLists = useRosterLists(occurrence.roster);
-  const { lists, listName, visibleEntries, isExpanded } = rosterLists;
+  const { lists, listName, visibleEntries, isExpanded, isSearching, searchText } = rosterLists;
   const canRsvp = useCanRsvp(occurrence);
   const canManageRsvps = canRsvp && canManage(occurrence);
 
@@ -72,7 +73,14 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
       <LocationSection occurrence={occurrence} />
       {!canRsvp && rsvpCard}
       <RosterTabs rosterLists={rosterLists} />
-      {listName === 'noReply' && canManageRsvps && rowCount > 0 && (
+      {rosterLists.isSearchable && (
+        <SearchField
+          placeholder={t('roster.search')}
+          value={searchText}
+          onChangeText={rosterLists.setSearchText}
+        />
+      )}
+      {listName === 'noReply' && canManageRsvps && rowCount > 0 && !isSearching && (
         <ManualReminderRow occurrence={occurrence} />
       )}
     </View>
@@ -81,7 +89,9 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
   const emptyList = (
     <Card>
       <Text tone="secondary" className="py-2 text-center">
-        {t(`roster.empty.${listName}`)}
+        {isSearching
+          ? t('roster.noMatch', { searchText: searchText.trim() })
+          : t(`roster.empty.${listName}`)}
       </Text>
     </Card>
   );
@@ -120,6 +130,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         // The note sheet is a descendant, and its Save button must work with the keyboard open.
         keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
       />
       {memberSheet.entry && (
         <MemberAnswerSheet
