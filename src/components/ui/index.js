@@ -31,5 +31,5 @@ export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { showToast } from './Toast';
 export { Touchable } from './Touchable';
-export { useConfirmDiscard, useDiscardGuard } from './useDiscardGuard';
+export { useDiscardGuard, useGuardedClose } from './useDiscardGuard';
 export { useRefreshControl } from './useRefreshControl';

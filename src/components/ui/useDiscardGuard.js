@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from './Overlay';
 
 /** Return a function that asks whether to discard unsaved input, and resolves to the answer. */
-export function useConfirmDiscard() {
+function useConfirmDiscard() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   return function confirmDiscard() {
@@ -17,6 +17,14 @@ export function useConfirmDiscard() {
       cancelLabel: t('discard.cancel'),
       destructive: true,
     });
+  };
+}
+
+/** Return a function that closes a sheet through `onClose`, and asks first while `isDirty`. */
+export function useGuardedClose(isDirty, onClose) {
+  const confirmDiscard = useConfirmDiscard();
+  return async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
   };
 }
 

@@ -1,10 +1,17 @@
-import { addDays, formatISO } from 'date-fns';
+import { addDays, formatISO, isValid } from 'date-fns';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 export const toDateString = (date) => formatISO(date, { representation: 'date' });
 
-export const getToday = () => toDateString(new Date());
+/** Falls back to the device's zone, because Hermes on iOS rejects some valid zone names. */
+function getZonedNow(timeZone) {
+  const zonedNow = toZonedTime(Date.now(), timeZone);
+  return isValid(zonedNow) ? zonedNow : new Date();
+}
 
-const getTomorrow = () => toDateString(addDays(new Date(), 1));
+export const getToday = (timeZone) => toDateString(getZonedNow(timeZone));
+
+const getTomorrow = (timeZone) => toDateString(addDays(getZonedNow(timeZone), 1));
 
 const pickDetails = ({ title, venueName, lat, lng, durationMin, threshold, capacity }) => ({
   title,
@@ -31,7 +38,7 @@ const buildDefaults = (group) => ({
 
 export const buildNewSeriesValues = (group) => ({
   ...buildDefaults(group),
-  anchorDate: getTomorrow(),
+  anchorDate: getTomorrow(group.timeZone),
   frequency: 'weekly',
   monthlyMode: 'day_of_month',
   endDate: null,
@@ -39,7 +46,7 @@ export const buildNewSeriesValues = (group) => ({
 
 export const buildOneOffValues = (group) => ({
   ...buildDefaults(group),
-  localDate: getTomorrow(),
+  localDate: getTomorrow(group.timeZone),
   note: '',
 });
 

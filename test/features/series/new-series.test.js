@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildErrorResponse,
   buildGroupDetail,
+  buildUser,
   fillField,
   GROUP_ID,
   pressButton,
@@ -190,4 +191,27 @@ test('disables saving in a read-only group', async () => {
   await renderEditor({ handlers: { 'GET /groups/{id}': group } });
 
   expect(screen.getByRole('button', { name: 'Save series' })).toBeDisabled();
+});
+
+test.each([
+  ['the time zone of the group', 'Pacific/Auckland', '2027-01-12'],
+  ['that of the device, if the engine rejects the zone', 'Unknown/Zone', '2027-01-11'],
+])('proposes tomorrow in %s', async (_, timeZone, expectedDate) => {
+  const group = buildGroupDetail({ role: 'admin', timeZone });
+  const app = await renderEditor({ handlers: { 'GET /groups/{id}': group } });
+  await fillDetails();
+
+  expect((await saveSeries(app)).anchorDate).toBe(expectedDate);
+});
+
+test('offers to renew when Premium has lapsed since the form opened', async () => {
+  const app = await renderEditor({ user: buildUser({ premium: true }) });
+  await fillDetails();
+  app.server.on('GET /me', buildUser({ premium: false }));
+  app.server.on('GET /groups/{id}', buildGroupDetail({ role: 'admin', isReadOnly: true }));
+  app.server.on('POST /groups/{id}/series', buildErrorResponse(403, 'read_only', 'Read-only'));
+
+  await saveSeries(app);
+
+  expect(screen.getByRole('button', { name: /Renew/ })).toBeOnTheScreen();
 });

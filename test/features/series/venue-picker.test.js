@@ -73,3 +73,25 @@ test('offers no pin in a build without a map', async () => {
   expect(screen.getByText('Use “Riverside Park”')).toBeOnTheScreen();
   expect(screen.queryByText('Pin it on the map')).not.toBeOnTheScreen();
 });
+
+describe('closing the sheet', () => {
+  test('asks before it discards a typed name', async () => {
+    await renderWithPlaces(buildPlaces());
+    await searchVenue('Riverside Park');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  test('does not ask when nothing was typed since the last choice', async () => {
+    await renderWithPlaces(buildPlaces());
+    await searchVenue('Riverside Park');
+    await pressButton(/Use “Riverside Park”/);
+    await pressButton(/^Venue,/);
+
+    await pressButton('Close');
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  });
+});

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { useApiForm } from '../../../api/useApiForm';
 import { FormError } from '../../../components/FormError';
-import { Button, Sheet, useConfirmDiscard } from '../../../components/ui';
+import { Button, Sheet, useGuardedClose } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { DisplayNameField } from '../../auth/components/DisplayNameField';
 import { displayNameSchema } from '../../auth/schemas';
@@ -15,7 +15,6 @@ const schema = z.object({ displayName: displayNameSchema });
 export function DisplayNameSheet({ visible, onClose }) {
   const { t } = useTranslation('account');
   const { user, setUser } = useSession();
-  const confirmDiscard = useConfirmDiscard();
   const { displayName } = user;
 
   const form = useApiForm({
@@ -27,15 +26,11 @@ export function DisplayNameSheet({ visible, onClose }) {
     },
   });
   const { reset } = form;
-  const { isDirty } = form.formState;
+  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   useEffect(() => {
     if (visible) reset({ displayName });
   }, [visible, displayName, reset]);
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   return (
     <Sheet

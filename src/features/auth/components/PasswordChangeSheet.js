@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '../../../api/useApiForm';
 import { FormError } from '../../../components/FormError';
-import { Button, Sheet, showToast, useConfirmDiscard } from '../../../components/ui';
+import { Button, Sheet, showToast, useGuardedClose } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { changePassword } from '../api';
 import { passwordChangeSchema, passwordResetSchema } from '../schemas';
@@ -12,7 +12,6 @@ import { PasswordField } from './PasswordField';
 export function PasswordChangeSheet({ visible, onClose }) {
   const { t } = useTranslation('auth');
   const { user, setUser } = useSession();
-  const confirmDiscard = useConfirmDiscard();
   const { requiresCurrentPassword } = user;
 
   const form = useApiForm({
@@ -24,11 +23,7 @@ export function PasswordChangeSheet({ visible, onClose }) {
       showToast(t('password.done'), { tone: 'success' });
     },
   });
-  const { isDirty } = form.formState;
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   return (
     <Sheet

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { useApiForm } from '../../../api/useApiForm';
 import { FormError } from '../../../components/FormError';
-import { Button, Card, FormTextField, Sheet, useConfirmDiscard } from '../../../components/ui';
+import { Button, Card, FormTextField, Sheet, useGuardedClose } from '../../../components/ui';
 
 /**
  * A sheet with one optional text field, which closes once `onSubmit(text)` resolves.
@@ -11,7 +11,6 @@ import { Button, Card, FormTextField, Sheet, useConfirmDiscard } from '../../../
  */
 export function TextSheet({ visible, onClose, title, field, submitButton, onSubmit, children }) {
   const { t } = useTranslation('occurrences');
-  const confirmDiscard = useConfirmDiscard();
   const { name, maxLength, initialValue = '', ...fieldProps } = field;
 
   const form = useApiForm({
@@ -22,11 +21,7 @@ export function TextSheet({ visible, onClose, title, field, submitButton, onSubm
       onClose();
     },
   });
-  const { isDirty } = form.formState;
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   return (
     <Sheet

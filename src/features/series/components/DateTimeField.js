@@ -1,3 +1,4 @@
+import { isThisYear, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,10 @@ import { Keyboard } from 'react-native';
 import { Button, Card, PickerField, Sheet } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
 import { formatDate, formatDay, formatTime } from '../../../lib/dates';
-import { getToday } from '../form-values';
 
 function formatValue(mode, value) {
   if (mode === 'time') return formatTime(value);
-  const isThisYear = value.startsWith(getToday().slice(0, 'YYYY'.length));
-  return isThisYear ? formatDay(value) : formatDate(value);
+  return isThisYear(parseISO(value)) ? formatDay(value) : formatDate(value);
 }
 
 /**

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Card, FormTextField, PickerField, Sheet } from '../../../components/ui';
+import { Card, FormTextField, PickerField, Sheet, useGuardedClose } from '../../../components/ui';
 import { hasPin } from '../../location/geometry';
 import { VenuePicker } from './VenuePicker';
 
@@ -13,10 +13,13 @@ function VenueField({ control, groupId }) {
   const { field: latField } = useController({ control, name: 'lat' });
   const { field: lngField } = useController({ control, name: 'lng' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [hasTypedText, setHasTypedText] = useState(false);
+  const requestClose = useGuardedClose(hasTypedText, () => setIsSheetOpen(false));
   const venue = { name: nameField.value, lat: latField.value, lng: lngField.value };
 
   function openSheet() {
     Keyboard.dismiss();
+    setHasTypedText(false);
     setIsSheetOpen(true);
   }
 
@@ -40,12 +43,17 @@ function VenueField({ control, groupId }) {
       />
       <Sheet
         visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={requestClose}
         title={t('venue.label')}
         scrollable={false}
         fullHeight
       >
-        <VenuePicker groupId={groupId} venue={venue} onSelect={selectVenue} />
+        <VenuePicker
+          groupId={groupId}
+          venue={venue}
+          onSelect={selectVenue}
+          onTextChange={(text) => setHasTypedText(text.trim() !== '')}
+        />
       </Sheet>
     </>
   );

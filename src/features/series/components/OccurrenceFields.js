@@ -16,6 +16,7 @@ export function OccurrenceFields({ control, groupId, timeZone, hasLeadTimes = fa
         <StartFields
           control={control}
           dateName="localDate"
+          timeZone={timeZone}
           label={t('fields.when', { zone: formatZoneName(timeZone) })}
         />
         <FormTextField

@@ -7,19 +7,24 @@ import { MapFrame, VenuePin } from '../../location/components/MapFrame';
 import { LIMITS } from '../schemas';
 
 /** The map moves under a fixed pin, which a thumb then never covers. */
-export function PinEditor({ initialName, region, onSelect, onSearch }) {
+export function PinEditor({ initialName, region, onNameChange, onSelect, onSearch }) {
   const { t } = useTranslation('series');
   const [name, setName] = useState(initialName);
   const [pin, setPin] = useState({ lat: region.lat, lng: region.lng });
   const trimmedName = name.trim();
   const isNameMissing = trimmedName === '';
 
+  function changeName(text) {
+    setName(text);
+    onNameChange(text);
+  }
+
   return (
     <>
       <TextField
         label={t('venue.name')}
         value={name}
-        onChangeText={setName}
+        onChangeText={changeName}
         maxLength={LIMITS.venueName.maxLength}
         returnKeyType="done"
         error={isNameMissing ? t('validation.venueNameRequired') : undefined}

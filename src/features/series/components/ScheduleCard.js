@@ -57,7 +57,7 @@ export function ScheduleCard({ control, groupId, seriesId, timeZone }) {
 
   return (
     <Card className="gap-2.5">
-      <StartFields control={control} dateName="anchorDate" />
+      <StartFields control={control} dateName="anchorDate" timeZone={timeZone} />
       <ChipGroup
         kind="radio"
         label={t('frequency.label')}

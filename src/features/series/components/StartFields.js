@@ -8,13 +8,13 @@ import { DateTimeField } from './DateTimeField';
 import { DurationField } from './DurationField';
 
 /** The date, stored in the field `dateName`, with the start time and the duration. */
-export function StartFields({ control, dateName, label, hint }) {
+export function StartFields({ control, dateName, timeZone, label }) {
   const { t } = useTranslation('series');
   const { errors } = useFormState({ control });
   const error = errors[dateName] ?? errors.startLocal ?? errors.durationMin;
 
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field label={label} error={error?.message}>
       <View className="flex-row flex-wrap gap-2">
         <DateTimeField
           control={control}
@@ -22,7 +22,7 @@ export function StartFields({ control, dateName, label, hint }) {
           dependentName={dateName === 'anchorDate' ? 'endDate' : undefined}
           mode="date"
           label={t(`fields.${dateName}`)}
-          minimumDate={getToday()}
+          minimumDate={getToday(timeZone)}
           className="grow-[8]"
         />
         <View className="max-w-full grow flex-row flex-wrap gap-2">

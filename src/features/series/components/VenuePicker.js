@@ -9,7 +9,7 @@ const TOWN_SPAN_METERS = 6000;
 const WORLD_REGION = { lat: 20, lng: 0, latSpan: 120, lngSpan: 120 };
 
 /** The search for a venue, followed by the map on which the admin confirms its pin. */
-export function VenuePicker({ groupId, venue, onSelect }) {
+export function VenuePicker({ groupId, venue, onSelect, onTextChange }) {
   const isMapAvailable = useAdapters().map.isAvailable();
   const [query, setQuery] = useState(hasPin(venue) ? '' : venue.name);
   const [pinDraft, setPinDraft] = useState(
@@ -22,9 +22,15 @@ export function VenuePicker({ groupId, venue, onSelect }) {
         initialName={pinDraft.name}
         region={pinDraft.region}
         onSelect={onSelect}
+        onNameChange={onTextChange}
         onSearch={() => setPinDraft(null)}
       />
     );
+  }
+
+  function changeQuery(text) {
+    setQuery(text);
+    onTextChange(text);
   }
 
   const openMap = (name, center) =>
@@ -34,7 +40,7 @@ export function VenuePicker({ groupId, venue, onSelect }) {
     <PlaceSearch
       groupId={groupId}
       query={query}
-      onQueryChange={setQuery}
+      onQueryChange={changeQuery}
       onSelect={onSelect}
       onOpenMap={isMapAvailable ? openMap : null}
     />
