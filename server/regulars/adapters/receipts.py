@@ -16,7 +16,8 @@ class VerifiedReceipt:
 
 class ReceiptVerifier(Protocol):
     def verify_receipt(self, receipt: str) -> VerifiedReceipt | None:
-        """Return what the store says of `receipt`, or None if it is forged or was refunded.
+        """Return the present state of the purchase, or None if `receipt` is forged or was refunded.
 
-        An unreachable store raises an exception, so that the app sends the receipt again.
+        A receipt from before a renewal gives the renewed expiry. An unreachable store must raise
+        an exception, after a timeout: None would end the entitlement.
         """

@@ -1,8 +1,12 @@
 """What the free tier and Premium allow."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 FREE_GROUP_LIMIT = 1
+VERIFICATION_INTERVAL = timedelta(days=1)
+RENEWAL_VERIFICATION_INTERVAL = timedelta(hours=1)
+# The stores retry a failed renewal payment for up to this long.
+BILLING_RETRY_PERIOD = timedelta(days=60)
 
 
 def is_entitlement_active(premium: bool, premium_until: datetime | None, now: datetime) -> bool:
@@ -13,6 +17,17 @@ def is_entitlement_active(premium: bool, premium_until: datetime | None, now: da
 def select_later_expiry(first: datetime | None, second: datetime | None) -> datetime | None:
     """None means lifetime, which is later than any instant."""
     return None if first is None or second is None else max(first, second)
+
+
+def compute_verification_due_at(expires_at: datetime | None, now: datetime) -> datetime | None:
+    """Return when to ask the store about a purchase again, or None if it cannot renew any more."""
+    if expires_at is None or expires_at - now > VERIFICATION_INTERVAL:
+        return now + VERIFICATION_INTERVAL
+    if now < expires_at:
+        return min(now + RENEWAL_VERIFICATION_INTERVAL, expires_at)
+    if now - expires_at < VERIFICATION_INTERVAL:
+        return now + RENEWAL_VERIFICATION_INTERVAL
+    return now + VERIFICATION_INTERVAL if now - expires_at < BILLING_RETRY_PERIOD else None
 
 
 def can_add_group(has_premium: bool, group_count: int) -> bool:

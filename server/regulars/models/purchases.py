@@ -14,4 +14,10 @@ class Purchase(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(index=True)
     plan: Mapped[Plan]
+    # The last one that the app sent. With it the server asks the store for renewals and refunds.
+    receipt: Mapped[str]
+    # Null for a lifetime purchase.
+    expires_at: Mapped[datetime | None]
+    # Null once the purchase cannot renew any more.
+    verification_due_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime]

@@ -24,6 +24,7 @@ class ExportedProfile(Schema):
 class ExportedPurchase(Schema):
     id: str
     plan: Plan
+    expires_at: datetime | None
     created_at: datetime
 
 

@@ -1,15 +1,18 @@
-"""Granting and ending Premium. Only `revoke_entitlement` and the clock ever shorten it."""
+"""Granting and ending Premium. Only the clock, a refund and an operator shorten it."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from regulars.adapters.receipts import VerifiedReceipt
+from regulars.adapters.receipts import ReceiptVerifier, VerifiedReceipt
 from regulars.context import get_adapters, get_now
 from regulars.domain.errors import InvalidFieldError, RefusalError
-from regulars.domain.tier import select_later_expiry
+from regulars.domain.tier import compute_verification_due_at, select_later_expiry
 from regulars.models import Purchase, User, db
 from regulars.services.memberships import lock_user
+
+VERIFICATION_RETRY_DELAY = timedelta(hours=1)
 
 
 def redeem_receipt(user: User, receipt: str) -> None:
@@ -23,26 +26,83 @@ def redeem_receipt(user: User, receipt: str) -> None:
             "receipt", "The store couldn’t confirm this purchase", "invalid_receipt"
         )
     lock_user(user)
-    claim_purchase(user, verified_receipt)
-    extend_entitlement(user, verified_receipt.expires_at)
+    record_verification(user, claim_purchase(user, receipt, verified_receipt), verified_receipt)
 
 
-def claim_purchase(user: User, receipt: VerifiedReceipt) -> None:
-    purchase_id = db.session.scalar(
+def claim_purchase(user: User, receipt: str, verified_receipt: VerifiedReceipt) -> Purchase:
+    purchase = db.session.scalar(
         insert(Purchase)
-        .values(id=receipt.purchase_id, user_id=user.id, plan=receipt.plan, created_at=get_now())
+        .values(
+            id=verified_receipt.purchase_id,
+            user_id=user.id,
+            plan=verified_receipt.plan,
+            receipt=receipt,
+            expires_at=verified_receipt.expires_at,
+            created_at=get_now(),
+        )
         .on_conflict_do_update(
             index_elements=[Purchase.id],
-            set_={"plan": receipt.plan},
+            set_={"receipt": receipt},
             where=Purchase.user_id == user.id,
         )
-        .returning(Purchase.id)
+        .returning(Purchase)
     )
-    if purchase_id is None:
+    if purchase is None:
         raise RefusalError(
             "receipt_in_use",
             "This purchase belongs to another Regulars account. Sign in to that one to use it.",
         )
+    return purchase
+
+
+def lease_due_purchase() -> Purchase | None:
+    """Postpone one due purchase and return it. A verification that fails is thereby retried."""
+    now = get_now()
+    purchase = db.session.scalar(
+        select(Purchase)
+        .where(Purchase.verification_due_at <= now)
+        .order_by(Purchase.verification_due_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if purchase is not None:
+        purchase.verification_due_at = now + VERIFICATION_RETRY_DELAY
+    return purchase
+
+
+def verify_purchase(verifier: ReceiptVerifier, leased_purchase: Purchase) -> None:
+    """Apply a renewal or a refund. No lock is held while the store answers."""
+    receipt = leased_purchase.receipt
+    verified_receipt = verifier.verify_receipt(receipt)
+    user = db.session.get(
+        User, leased_purchase.user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    purchase = db.session.get(Purchase, leased_purchase.id, populate_existing=True)
+    # Meanwhile the account may have been deleted, or its app may have sent a newer receipt.
+    if user is None or purchase is None or purchase.receipt != receipt:
+        return
+    if verified_receipt is None:
+        delete_refunded_purchase(user, purchase)
+    else:
+        record_verification(user, purchase, verified_receipt)
+
+
+def record_verification(user: User, purchase: Purchase, verified_receipt: VerifiedReceipt) -> None:
+    purchase.plan = verified_receipt.plan
+    purchase.expires_at = select_later_expiry(purchase.expires_at, verified_receipt.expires_at)
+    purchase.verification_due_at = compute_verification_due_at(purchase.expires_at, get_now())
+    extend_entitlement(user, verified_receipt.expires_at)
+
+
+def delete_refunded_purchase(user: User, purchase: Purchase) -> None:
+    """If the entitlement rests on `purchase`, reduce it to that of the user's other purchases."""
+    db.session.delete(purchase)
+    if user.premium_until == purchase.expires_at:
+        revoke_entitlement(user)
+        for expires_at in db.session.scalars(
+            select(Purchase.expires_at).filter_by(user_id=user.id)
+        ):
+            extend_entitlement(user, expires_at)
 
 
 def extend_entitlement(user: User, expires_at: datetime | None) -> None:

@@ -6,9 +6,10 @@ from celery import Celery, Task
 from flask import Flask
 
 from regulars.settings import Settings
-from regulars.tasks import cleanup, notifications, schedules
+from regulars.tasks import cleanup, notifications, purchases, schedules
 
 GENERATION_POLL_SECONDS = 60
+PURCHASE_POLL_SECONDS = 60
 REVOCATION_RETRY_SECONDS = 5
 CLEANUP_INTERVAL_SECONDS = 3600
 OUTBOX_POLL_SECONDS = 1
@@ -25,6 +26,7 @@ def register_tasks(app: Flask, settings: Settings) -> None:
         (schedules.process_due_occurrences, settings.poll_interval_seconds),
         (schedules.generate_due_occurrences, GENERATION_POLL_SECONDS),
         (schedules.retry_socket_revocations, REVOCATION_RETRY_SECONDS),
+        (purchases.verify_due_purchases, PURCHASE_POLL_SECONDS),
         (cleanup.delete_expired_data, CLEANUP_INTERVAL_SECONDS),
     ]
     celery = Celery(app.name, task_cls=AppContextTask, broker=settings.redis_url)

@@ -106,7 +106,12 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
             "updated_at": now,
         },
         models.NotificationPref: {"type": NotificationType.CHAT, "push": False},
-        models.Purchase: {"id": "purchase-1", "plan": Plan.YEARLY, "created_at": now},
+        models.Purchase: {
+            "id": "purchase-1",
+            "plan": Plan.YEARLY,
+            "receipt": SECRET,
+            "created_at": now,
+        },
         models.Removal: {"group_id": former_group.id, "invite_code": SECRET},
         models.RsvpLinkToken: {
             "token_hash": SECRET,

@@ -61,7 +61,11 @@ def test_revoke_ends_a_lifetime_entitlement(run_command, builder, create_client)
 
 
 def test_revoke_warns_of_a_store_purchase(run_command, builder, member, clock):
-    builder.save(Purchase(id="1", user_id=member.id, plan=Plan.YEARLY, created_at=clock.now))
+    builder.save(
+        Purchase(
+            id="1", user_id=member.id, plan=Plan.YEARLY, receipt="receipt", created_at=clock.now
+        )
+    )
 
     result = run_command("revoke", member.email)
 

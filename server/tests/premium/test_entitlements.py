@@ -4,6 +4,7 @@ from functools import partial
 import pytest
 
 from regulars.adapters import Adapters
+from regulars.tasks.purchases import verify_due_purchases
 from tests.support.clients import get_error_code, put_rsvp
 from tests.support.concurrency import run_simultaneously
 from tests.support.fake_clock import START_TIME
@@ -151,3 +152,79 @@ def test_renewal_makes_a_read_only_group_writable(
     post_receipt(client, store.issue_receipt(NEXT_MONTH))
 
     assert put_rsvp(client, open_occurrence, answer="in").status_code == 200
+
+
+def test_renewal_counts_without_the_app(member_client, store, clock, run_task):
+    receipt = store.issue_receipt(NEXT_MONTH)
+    post_receipt(member_client, receipt)
+    store.renew_receipt(receipt, NEXT_YEAR)
+    clock.now = NEXT_MONTH
+
+    run_task(verify_due_purchases)
+
+    assert get_entitlement(member_client) == (True, "2028-01-10T12:00:00Z")
+
+
+@pytest.mark.parametrize("expires_at", [NEXT_MONTH, None])
+def test_refund_ends_premium_within_a_day(member_client, store, clock, run_task, expires_at):
+    receipt = store.issue_receipt(expires_at)
+    post_receipt(member_client, receipt)
+    store.refund_receipt(receipt)
+    clock.advance(days=1)
+
+    run_task(verify_due_purchases)
+
+    assert member_client.get("/me").json["premium"] is False
+
+
+def test_refund_falls_back_to_another_purchase(member_client, store, clock, run_task):
+    post_receipt(member_client, store.issue_receipt(NEXT_MONTH))
+    lifetime_receipt = store.issue_receipt(None, "purchase-2")
+    post_receipt(member_client, lifetime_receipt)
+    store.refund_receipt(lifetime_receipt)
+    clock.advance(days=1)
+
+    run_task(verify_due_purchases)
+
+    assert get_entitlement(member_client) == (True, "2027-02-10T12:00:00Z")
+
+
+def test_refund_keeps_a_longer_grant(builder, create_client, store, clock, run_task):
+    client = create_client(builder.create_user(premium=True, premium_until=NEXT_YEAR))
+    receipt = store.issue_receipt(NEXT_MONTH)
+    post_receipt(client, receipt)
+    store.refund_receipt(receipt)
+    clock.advance(days=1)
+
+    run_task(verify_due_purchases)
+
+    assert get_entitlement(client) == (True, "2028-01-10T12:00:00Z")
+
+
+@pytest.fixture
+def failed_receipt(member_client, store, clock, run_task):
+    """A receipt whose verification has just met an unreachable store."""
+    receipt = store.issue_receipt(NEXT_MONTH)
+    post_receipt(member_client, receipt)
+    clock.advance(days=1)
+    store.is_reachable = False
+    with pytest.raises(ConnectionError):
+        run_task(verify_due_purchases)
+    store.is_reachable = True
+    return receipt
+
+
+def test_failed_verification_keeps_premium(member_client, failed_receipt):
+    assert member_client.get("/me").json["premium"] is True
+
+
+@pytest.mark.parametrize(("minute_count", "expected_premium"), [(59, True), (60, False)])
+def test_failed_verification_is_retried_after_an_hour(
+    member_client, store, failed_receipt, clock, run_task, minute_count, expected_premium
+):
+    store.refund_receipt(failed_receipt)
+    clock.advance(minutes=minute_count)
+
+    run_task(verify_due_purchases)
+
+    assert member_client.get("/me").json["premium"] is expected_premium

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from regulars.adapters.receipts import VerifiedReceipt
 from regulars.domain.enums import Plan
 
@@ -14,6 +16,9 @@ class FakeReceiptVerifier:
         plan = Plan.LIFETIME if expires_at is None else Plan.MONTHLY
         self.receipts[receipt] = VerifiedReceipt(purchase_id, plan, expires_at)
         return receipt
+
+    def renew_receipt(self, receipt, expires_at):
+        self.receipts[receipt] = replace(self.receipts[receipt], expires_at=expires_at)
 
     def refund_receipt(self, receipt):
         del self.receipts[receipt]

@@ -1,0 +1,19 @@
+"""The periodic task that learns of renewals and refunds."""
+
+from celery import shared_task
+
+from regulars.context import get_adapters
+from regulars.services.entitlements import lease_due_purchase, verify_purchase
+from regulars.services.transaction import commit
+
+
+@shared_task
+def verify_due_purchases() -> None:
+    """An error ends the run, so that an unreachable store costs each poll one timeout."""
+    verifier = get_adapters().receipt_verifier
+    if verifier is None:
+        return
+    while purchase := lease_due_purchase():
+        commit()
+        verify_purchase(verifier, purchase)
+        commit()
