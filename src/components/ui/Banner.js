@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { FILLS } from './tones';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const DEFAULT_ICONS = {
   info: 'info',
@@ -14,6 +15,7 @@ const DEFAULT_ICONS = {
 };
 
 export function Banner({ message, tone = 'warning', icon, actionLabel, onAction, className }) {
+  const isLargeText = useIsLargeText();
   const fill = tone === 'info' ? FILLS.soft : FILLS[tone];
   return (
     <View
@@ -26,19 +28,28 @@ export function Banner({ message, tone = 'warning', icon, actionLabel, onAction,
       )}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={16} tone={fill.tone} />
-      <Text variant="caption" weight="semibold" tone={fill.tone} className="flex-1 py-2">
-        {message}
-      </Text>
-      {actionLabel ? (
-        <Touchable
-          onPress={onAction}
-          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center"
+      <View
+        className={joinClassNames(
+          'flex-1',
+          isLargeText ? 'items-start' : 'flex-row items-center gap-2',
+        )}
+      >
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone={fill.tone}
+          className={joinClassNames('py-2', !isLargeText && 'flex-1')}
         >
-          <Text variant="caption" weight="bold" tone={fill.tone} className="underline">
-            {actionLabel}
-          </Text>
-        </Touchable>
-      ) : null}
+          {message}
+        </Text>
+        {actionLabel ? (
+          <Touchable onPress={onAction} className="min-h-11 min-w-11 items-center justify-center">
+            <Text variant="caption" weight="bold" tone={fill.tone} className="underline">
+              {actionLabel}
+            </Text>
+          </Touchable>
+        ) : null}
+      </View>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { joinClassNames } from '../../lib/class-names';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 /** One slice of a shared card, so that a virtualized list can draw the card row by row. */
 export function ListItem({ index, count, className, children }) {
@@ -36,12 +37,14 @@ export function ListCard({ className, children }) {
   );
 }
 
+/** `badges` stand at the end of the row like `trailing`, but move under the text when it is large. */
 export function ListRow({
   title,
   subtitle,
   icon,
   leading,
   trailing,
+  badges,
   tone = 'primary',
   titleLines = 2,
   showChevron,
@@ -49,9 +52,10 @@ export function ListRow({
   children,
   ...containerProps
 }) {
+  const isLargeText = useIsLargeText();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
-  const hasChevron = showChevron ?? (isPressable && !trailing);
+  const hasChevron = showChevron ?? (isPressable && !trailing && !badges);
   return (
     <Container
       className={joinClassNames('min-h-[52px] flex-row items-center gap-3', className)}
@@ -66,12 +70,14 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" className="text-left">
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {badges && isLargeText ? <View className="mt-1 items-start">{badges}</View> : null}
       </View>
+      {badges && !isLargeText ? <View className="max-w-[60%] py-1">{badges}</View> : null}
       {trailing ? <View className="max-w-[60%] py-1">{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-right" size={18} />}
     </Container>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { selectTitleVariant, Text } from './Text';
 
 /** Return a function that goes back, or to `/` when a deep link left no history. */
 export function useGoBack() {
@@ -50,7 +50,12 @@ export function ScreenHeader({
           </Text>
         ) : null}
         {title ? (
-          <Text role="heading" variant="title" numberOfLines={2} className="text-left">
+          <Text
+            role="heading"
+            variant={selectTitleVariant(title)}
+            numberOfLines={2}
+            className="text-left"
+          >
             {title}
           </Text>
         ) : null}

@@ -24,6 +24,13 @@ const WEIGHT_CLASSES = {
 
 const TABULAR_STYLE = { fontVariant: ['tabular-nums'] };
 
+const MAX_TITLE_VARIANT_LENGTH = 20;
+
+/** Return the variant for a title that a user typed: a long one is set smaller. */
+export function selectTitleVariant(title) {
+  return title.length > MAX_TITLE_VARIANT_LENGTH ? 'heading' : 'title';
+}
+
 export function Text({
   variant = 'body',
   tone = 'primary',

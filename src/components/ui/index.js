@@ -27,7 +27,7 @@ export { Spinner } from './Spinner';
 export { Stepper, StepperRow } from './Stepper';
 export { Switch } from './Switch';
 export { TabBar } from './TabBar';
-export { Text } from './Text';
+export { selectTitleVariant, Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { showToast } from './Toast';
 export { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Text } from '../../../components/ui';
+import { Badge, selectTitleVariant, Text } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { AvatarEditor } from './AvatarEditor';
 
@@ -14,7 +14,12 @@ export function ProfileHeader() {
       <AvatarEditor />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View className="shrink">
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={selectTitleVariant(user.displayName)}
+            className="text-left"
+            numberOfLines={2}
+          >
             {user.displayName}
           </Text>
           <Text variant="caption" tone="secondary" numberOfLines={2}>

@@ -48,7 +48,7 @@ export const AgendaRow = memo(function AgendaRow({ occurrence }) {
           </Text>
         </View>
       }
-      trailing={<AnswerBadge occurrence={occurrence} />}
+      badges={<AnswerBadge occurrence={occurrence} />}
       onPress={() => openOccurrence(id)}
     >
       {(isLive || status === 'confirmed') && (

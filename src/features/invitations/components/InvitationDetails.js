@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Card, Icon, ListCard, ListRow, Text } from '../../../components/ui';
+import {
+  Avatar,
+  Card,
+  Icon,
+  ListCard,
+  ListRow,
+  selectTitleVariant,
+  Text,
+} from '../../../components/ui';
 import { getGroupInitials } from '../../../lib/initials';
 
 const BENEFIT_ICONS = { rsvp: 'check', roster: 'users', chat: 'message-circle' };
@@ -19,7 +27,12 @@ export function InvitationDetails({ invitation }) {
             <Text variant="overline" tone="highlight">
               {t(joinedGroupId ? 'invitation.alreadyMember' : 'invitation.invited')}
             </Text>
-            <Text role="heading" variant="display" tone="onInverse">
+            <Text
+              role="heading"
+              variant={selectTitleVariant(groupName)}
+              className="text-left"
+              tone="onInverse"
+            >
               {groupName}
             </Text>
             {description ? <Text tone="onInverseSecondary">{description}</Text> : null}

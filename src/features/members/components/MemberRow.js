@@ -22,7 +22,7 @@ export function MemberRow({ member, onPress }) {
           ? t('attendanceRate', attendanceRate)
           : t('joined', { date: formatDate(toWallClock(member.joinedAt)) })
       }
-      trailing={
+      badges={
         (isAdmin || flaky) && (
           <View className="items-end gap-1">
             {isAdmin && <Badge tone="soft" label={t('badges.admin')} />}

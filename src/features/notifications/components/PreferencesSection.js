@@ -16,7 +16,7 @@ function ChannelHeadings({ channels }) {
     <View aria-hidden className="flex-row gap-3 pr-3">
       {channels.map((channel) => (
         <View key={channel} className="w-12 items-center">
-          <Text variant="caption" tone="secondary" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {t(`preferences.channels.${channel}`)}
           </Text>
         </View>

@@ -22,7 +22,7 @@ export function AnswerRequestCard({ occurrence, showGroupName = false }) {
         <View className="flex-1">
           <Text variant="subheading">{joinParts([title, formatStartTime(occurrence)])}</Text>
           {showGroupName && (
-            <Text variant="caption" tone="secondary" numberOfLines={1}>
+            <Text variant="caption" tone="secondary" numberOfLines={1} className="text-left">
               {groupName}
             </Text>
           )}

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, DateTile, Icon, Text, Touchable } from '../../../components/ui';
+import { Card, DateTile, Icon, selectTitleVariant, Text, Touchable } from '../../../components/ui';
 import { formatMonth, getDayOfMonth } from '../../../lib/dates';
 import { formatSchedule } from '../occurrence-text';
 import { hasFinalStatus, useIsLive } from '../timing';
 import { StatusChip } from './StatusChip';
-
-const MAX_LARGE_TITLE_LENGTH = 28;
 
 export function HeaderCard({ occurrence, onVenuePress }) {
   const { t } = useTranslation('occurrences');
@@ -18,12 +16,13 @@ export function HeaderCard({ occurrence, onVenuePress }) {
     <Card variant="inverse">
       <View className="flex-row items-start gap-3">
         <View className="flex-1 gap-0.5">
-          <Text variant="overline" tone="highlight" numberOfLines={2} className="mb-1">
+          <Text variant="overline" tone="highlight" numberOfLines={2} className="mb-1 text-left">
             {isLive ? t('live') : groupName}
           </Text>
           <Text
             role="heading"
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            variant={selectTitleVariant(title)}
+            className="text-left"
             tone="onInverse"
           >
             {title}
@@ -43,7 +42,7 @@ export function HeaderCard({ occurrence, onVenuePress }) {
           onPress={onVenuePress}
         >
           <Icon name="map-pin" size={16} tone="onInverse" />
-          <Text tone="onInverse" numberOfLines={2} className="flex-1">
+          <Text tone="onInverse" numberOfLines={2} className="flex-1 text-left">
             {venueName}
           </Text>
         </Touchable>

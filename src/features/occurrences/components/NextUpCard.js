@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Icon, Text, Touchable } from '../../../components/ui';
+import { Badge, Card, Icon, selectTitleVariant, Text, Touchable } from '../../../components/ui';
 import { formatDay } from '../../../lib/dates';
 import { formatRosterSummary, formatStartTime, joinParts } from '../occurrence-text';
 import { openOccurrence } from '../routes';
@@ -29,7 +29,11 @@ export function NextUpCard({ occurrence, attendees = [] }) {
           </View>
         </View>
         <View>
-          <Text variant="title" numberOfLines={3} className="text-left">
+          <Text
+            variant={selectTitleVariant(occurrence.title)}
+            numberOfLines={3}
+            className="text-left"
+          >
             {occurrence.title}
           </Text>
           <Text weight="semibold" tabular className="mt-0.5">

@@ -20,7 +20,7 @@ export const RosterRow = memo(function RosterRow({ entry, isOwn, onPress }) {
       title={isOwn ? t('roster.ownName', { name: displayName }) : displayName}
       subtitle={joinParts([note, entry.isAnsweredByAdmin && t('roster.answeredByAdmin')])}
       leading={<Avatar id={userId} name={displayName} imageUrl={avatarUrl} />}
-      trailing={
+      badges={
         badges.length > 0 && (
           <View className="flex-row flex-wrap justify-end gap-1">
             {badges.map((badge) => (
