@@ -28,7 +28,13 @@ const SCREEN_NAMES_BY_STATE = {
   error: [...ADMIN_SCREEN_NAMES, 'occurrence-edit', 'attendance', 'invitation', 'group'],
   offline: [
     ...ADMIN_SCREEN_NAMES,
-    ...['group', 'members', 'analytics', 'series', 'group-create', 'invitation', 'join'],
+    'group',
+    'members',
+    'analytics',
+    'series',
+    'group-create',
+    'invitation',
+    'join',
   ],
   'read-only': [...ADMIN_SCREEN_NAMES, 'occurrence-edit', 'series', 'analytics'],
 };

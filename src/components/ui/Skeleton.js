@@ -80,3 +80,17 @@ export function SkeletonCard({ className }) {
     </SkeletonGroup>
   );
 }
+
+export function SkeletonForm() {
+  return (
+    <View className="gap-3">
+      <SkeletonGroup className="gap-3 rounded-card bg-surface p-4">
+        <Skeleton className="h-3 w-14 rounded-full" />
+        <Skeleton className="h-12 rounded-field" />
+        <Skeleton className="h-3 w-14 rounded-full" />
+        <Skeleton className="h-12 rounded-field" />
+      </SkeletonGroup>
+      <SkeletonList rowCount={3} leading="none" />
+    </View>
+  );
+}

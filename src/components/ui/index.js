@@ -22,7 +22,7 @@ export { ScreenHeader, useGoBack } from './ScreenHeader';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { Sheet } from './Sheet';
-export { Skeleton, SkeletonCard, SkeletonGroup, SkeletonList } from './Skeleton';
+export { Skeleton, SkeletonCard, SkeletonForm, SkeletonGroup, SkeletonList } from './Skeleton';
 export { Spinner } from './Spinner';
 export { Stepper, StepperRow } from './Stepper';
 export { Switch } from './Switch';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NotFoundState } from '../../components/NotFoundState';
 import { QueryContent } from '../../components/QueryContent';
-import { ScreenHeader, ScrollScreen, showToast, SkeletonList } from '../../components/ui';
+import { ScreenHeader, ScrollScreen, showToast, SkeletonForm } from '../../components/ui';
 import { useGroup } from '../occurrences/api';
 import { updateGroup } from './api';
 import { GroupForm } from './components/GroupForm';
@@ -30,11 +30,7 @@ export function EditGroupScreen() {
   if (!group || !isAdmin(group)) {
     return (
       <ScrollScreen header={header} onRefresh={query.refetch}>
-        <QueryContent
-          query={query}
-          skeleton={<SkeletonList leading="none" />}
-          notFound={<GroupNotFoundState />}
-        >
+        <QueryContent query={query} skeleton={<SkeletonForm />} notFound={<GroupNotFoundState />}>
           {() => (
             <NotFoundState title={t('form.adminOnlyTitle')} message={t('form.adminOnlyMessage')} />
           )}

@@ -11,26 +11,10 @@ import {
   FormScreen,
   ScreenHeader,
   ScrollScreen,
-  Skeleton,
-  SkeletonGroup,
-  SkeletonList,
+  SkeletonForm,
   useGoBack,
 } from '../../../components/ui';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
-
-function EditorSkeleton() {
-  return (
-    <>
-      <SkeletonGroup className="gap-3 rounded-card bg-surface p-4">
-        <Skeleton className="h-3 w-14 rounded-full" />
-        <Skeleton className="h-12 rounded-field" />
-        <Skeleton className="h-3 w-14 rounded-full" />
-        <Skeleton className="h-12 rounded-field" />
-      </SkeletonGroup>
-      <SkeletonList rowCount={3} leading="none" />
-    </>
-  );
-}
 
 /**
  * Renders `children(query.data)`, or a screen that says why there is nothing to edit.
@@ -57,7 +41,7 @@ export function EditorLoader({ query, title, getRefusal, children }) {
           <Button label={t('refusal.action')} onPress={goBack} />
         </EmptyState>
       ) : (
-        <QueryContent query={query} skeleton={<EditorSkeleton />} className="gap-3" />
+        <QueryContent query={query} skeleton={<SkeletonForm />} />
       )}
     </ScrollScreen>
   );
