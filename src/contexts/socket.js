@@ -33,11 +33,9 @@ export function SocketProvider({ children }) {
   return <SocketContext value={socket}>{children}</SocketContext>;
 }
 
-export const useSocket = () => useContext(SocketContext);
-
 /** Calls the latest `handler(payload)` for each socket event called `name`, while mounted. */
 export function useSocketEvent(name, handler) {
-  const socket = useSocket();
+  const socket = useContext(SocketContext);
   const handlerRef = useRef(handler);
 
   useLayoutEffect(() => {

@@ -171,7 +171,7 @@ const buildGroupFields = ({ role = 'member' } = {}) => ({
   inviteUrl: role === 'admin' ? 'https://regulars.test/join/K7MQ4TXD' : null,
 });
 
-export const buildGroup = (overrides) =>
+const buildGroup = (overrides) =>
   validateSchema('GroupView', { ...buildGroupFields(overrides), ...overrides });
 
 export const buildGroupCard = (overrides) =>

@@ -1,11 +1,11 @@
 export { ActionSheet } from './ActionSheet';
 export { Avatar, AvatarStack } from './Avatar';
-export { Badge, CountBadge } from './Badge';
+export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BrandMark } from './BrandMark';
 export { Button } from './Button';
 export { Card } from './Card';
-export { Checkbox, CheckMark } from './Checkbox';
+export { CheckMark } from './CheckMark';
 export { Chip, ChipGroup } from './Chip';
 export { DateTile } from './DateTile';
 export { EmptyState, ErrorState } from './EmptyState';

@@ -15,7 +15,7 @@ export const useMembers = (groupId) =>
   });
 
 /** Refetches after a refusal too, because its usual cause is a change by another admin. */
-function useGroupMutation(groupId, mutationFn) {
+function useAdminMutation(groupId, mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
@@ -24,16 +24,17 @@ function useGroupMutation(groupId, mutationFn) {
   });
 }
 
+/** The mutation's variables are `userId` and the `role` of `Schemas['RoleInput']`. */
 export const useRoleChange = (groupId) =>
-  useGroupMutation(groupId, ({ userId, role }) =>
+  useAdminMutation(groupId, ({ userId, role }) =>
     apiClient.patch(`/groups/${groupId}/members/${userId}`, { role }),
   );
 
 export const useMemberRemoval = (groupId) =>
-  useGroupMutation(groupId, (userId) => apiClient.delete(`/groups/${groupId}/members/${userId}`));
+  useAdminMutation(groupId, (userId) => apiClient.delete(`/groups/${groupId}/members/${userId}`));
 
 export const useInviteCodeRegeneration = (groupId) =>
-  useGroupMutation(groupId, () => apiClient.post(`/groups/${groupId}/invite-code`));
+  useAdminMutation(groupId, () => apiClient.post(`/groups/${groupId}/invite-code`));
 
 export const leaveGroup = (groupId) => apiClient.post(`/groups/${groupId}/leave`);
 

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../../components/show-error-toast';
 import { showToast, useConfirm } from '../../components/ui';
 import { dropGroup } from '../occurrences/cache';
+import { deleteGroup, leaveGroup } from './api';
 
 /**
  * Returns a function that asks first, sends a request that ends the user's membership of `group`,
  * and returns to Groups. `keyPrefix` selects the texts.
  */
-export function useGroupExit(group, keyPrefix, sendRequest) {
+function useGroupExit(group, keyPrefix, sendRequest) {
   const { t } = useTranslation('members', { keyPrefix });
   const confirm = useConfirm();
   const queryClient = useQueryClient();
@@ -35,3 +36,7 @@ export function useGroupExit(group, keyPrefix, sendRequest) {
     if (isConfirmed) mutate(group);
   };
 }
+
+export const useLeaveGroup = (group) => useGroupExit(group, 'leave', leaveGroup);
+
+export const useDeleteGroup = (group) => useGroupExit(group, 'delete', deleteGroup);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast, useConfirm } from '../../components/ui';
 import { useSession } from '../../contexts/session';
 import { useMemberRemoval, useRoleChange } from './api';
-import { useLeaveGroup } from './useLeaveGroup';
+import { useLeaveGroup } from './useGroupExit';
 
 /** Returns the `ActionSheet` actions that an admin has for `member`, who may be null. */
 export function useMemberActions(group, memberList, member) {

@@ -11,6 +11,7 @@ function useOccurrenceMutation(mutationFn, options) {
   return useMutation({ mutationFn, onSuccess: applyOccurrence, ...options });
 }
 
+/** The mutation's variable is the `reason` of `Schemas['CancellationInput']`. */
 export const useCancelOccurrence = (occurrenceId) =>
   useOccurrenceMutation((reason) =>
     apiClient.post(`/occurrences/${occurrenceId}/cancel`, { reason }),
@@ -25,6 +26,7 @@ export const useSendManualReminder = (occurrenceId, options) =>
     options,
   );
 
+/** The mutation's variables are `userId` and a `Schemas['RsvpInput']`. */
 export const useRecordMemberRsvp = (occurrenceId) =>
   useOccurrenceMutation(({ userId, ...rsvp }) =>
     apiClient.put(`/occurrences/${occurrenceId}/rsvps/${userId}`, rsvp),

@@ -1,4 +1,6 @@
-export const MAX_GUESTS = 5;
+import inputLimits from '../../api/inputLimits.json';
+
+export const MAX_GUESTS = inputLimits.RsvpInput.guests.maximum;
 
 const isWaitlisted = (rsvp) => rsvp.waitlistPosition !== null;
 

@@ -11,6 +11,3 @@ export function computeMaxGuests({ capacity, remainingCapacity }, rsvp) {
   const fittingGuests = isAttending(rsvp) ? rsvp.guests + remainingCapacity : capacity - 1;
   return Math.min(MAX_GUESTS, Math.max(rsvp.guests, fittingGuests));
 }
-
-/** Whether the user may change the occurrence, given an `OccurrenceDetailView`. */
-export const canManage = ({ role, isReadOnly }) => role === 'admin' && !isReadOnly;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../../components/show-error-toast';
 import { showToast, useConfirm } from '../../components/ui';
 import { useHasPassed } from '../../lib/useHasPassed';
+import { canManageGroup } from '../groups/permissions';
 import { useRestoreOccurrence } from './admin-api';
-import { canManage } from './rsvp-rules';
 
 /** Returns the undo as an ActionSheet action, or null when there is nothing the user can undo. */
 export function useUndoCancellation(occurrence) {
@@ -26,7 +26,7 @@ export function useUndoCancellation(occurrence) {
     });
   }
 
-  if (occurrence.status !== 'cancelled' || hasEnded || !canManage(occurrence)) return null;
+  if (occurrence.status !== 'cancelled' || hasEnded || !canManageGroup(occurrence)) return null;
   return {
     icon: 'rotate-ccw',
     label: t('cancellation.undo'),

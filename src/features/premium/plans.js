@@ -1,8 +1,9 @@
+import { monthsInYear } from 'date-fns/constants';
+
 import { i18n } from '../../i18n';
 import { formatDate, toWallClock } from '../../lib/dates';
 
 const DISPLAY_ORDER = ['yearly', 'monthly', 'lifetime'];
-const MONTHS_PER_YEAR = 12;
 
 export const findPlan = (plans, planId) => plans.find((plan) => plan.id === planId);
 
@@ -14,7 +15,7 @@ export function computeYearlySavingPercent(plans) {
   const monthly = findPlan(plans, 'monthly');
   const yearly = findPlan(plans, 'yearly');
   if (!monthly || !yearly) return 0;
-  return Math.max(0, Math.floor(100 - (100 * yearly.price) / (monthly.price * MONTHS_PER_YEAR)));
+  return Math.max(0, Math.floor(100 - (100 * yearly.price) / (monthly.price * monthsInYear)));
 }
 
 /** Returns one line on the user's Premium: lifetime, active until, ended on, or never had. */

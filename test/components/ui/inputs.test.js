@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 
 import {
   Button,
-  Checkbox,
   ChipGroup,
   FormTextField,
   SearchField,
@@ -94,14 +93,11 @@ test('Clear search empties the query', async () => {
   expect(onChangeText).toHaveBeenCalledWith('');
 });
 
-test.each([
-  ['switch', Switch, { value: true }],
-  ['checkbox', Checkbox, { checked: true }],
-])('a checked %s reports false when pressed', async (role, Control, stateProps) => {
+test('a checked switch reports false when pressed', async () => {
   const onChange = jest.fn();
-  await render(<Control label="Reminder" onChange={onChange} {...stateProps} />);
+  await render(<Switch label="Reminder" value onChange={onChange} />);
 
-  await userEvent.press(screen.getByRole(role, { name: 'Reminder', checked: true }));
+  await userEvent.press(screen.getByRole('switch', { name: 'Reminder', checked: true }));
 
   expect(onChange).toHaveBeenCalledWith(false);
 });

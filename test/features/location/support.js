@@ -12,7 +12,7 @@ import {
 } from '../../support';
 import { validateSchema } from '../../support/openapi';
 
-export const EVENT_ROUTE = `/events/${OCCURRENCE_ID}`;
+const OCCURRENCE_ROUTE = `/events/${OCCURRENCE_ID}`;
 
 /** By default another member's share, 110 m north of the venue. */
 export const buildShare = (overrides) =>
@@ -40,7 +40,7 @@ export const buildLocationEvent = (overrides) =>
 /** Opens the Event screen of an occurrence with a pin, which by default starts now. */
 export const renderEvent = ({ occurrence, shares = [], handlers, ...options } = {}) =>
   renderApp({
-    route: EVENT_ROUTE,
+    route: OCCURRENCE_ROUTE,
     handlers: {
       'GET /occurrences/{id}': buildOccurrenceDetail({
         startsAt: NOW,

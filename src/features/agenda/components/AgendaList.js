@@ -4,13 +4,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getPagingState } from '../../../api/paging';
+import { NextPageFooter } from '../../../components/NextPageFooter';
 import {
-  Banner,
   Button,
   EmptyState,
   ListItem,
   SectionLabel,
-  SkeletonList,
   useContentPadding,
   useRefreshControl,
 } from '../../../components/ui';
@@ -58,23 +58,6 @@ function EmptyAgenda({ filterName, onClearFilter }) {
   );
 }
 
-function NextPageState({ query }) {
-  const { t } = useTranslation('agenda');
-  if (query.isFetchingNextPage) {
-    return <SkeletonList rowCount={1} leading="none" className="mt-3" />;
-  }
-  if (!query.isFetchNextPageError) return null;
-  return (
-    <Banner
-      tone="danger"
-      message={t('nextPageError')}
-      actionLabel={t('common:actions.retry')}
-      onAction={() => query.fetchNextPage()}
-      className="mt-3"
-    />
-  );
-}
-
 export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
   const contentPadding = useContentPadding({ hasTabBar: true });
   const refreshControl = useRefreshControl(query.refetch);
@@ -82,10 +65,7 @@ export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
     () => buildAgendaItems(occurrences.filter(FILTERS[filterName])),
     [filterName, occurrences],
   );
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
-  }
+  const paging = getPagingState(query);
 
   return (
     <FlashList
@@ -94,10 +74,10 @@ export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
       getItemType={getItemType}
       renderItem={renderItem}
       ListEmptyComponent={<EmptyAgenda filterName={filterName} onClearFilter={onClearFilter} />}
-      ListFooterComponent={<NextPageState query={query} />}
+      ListFooterComponent={<NextPageFooter {...paging} leading="none" />}
       contentContainerStyle={contentPadding}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={paging.loadNextPage}
     />
   );
 }

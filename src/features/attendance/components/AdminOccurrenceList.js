@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getPagingState } from '../../../api/paging';
 import { NextPageFooter } from '../../../components/NextPageFooter';
 import {
   Badge,
@@ -68,10 +69,7 @@ export function AdminOccurrenceList({ group, period, query }) {
     () => buildMonthItems(getPageItems(query.data), localTime),
     [query.data, localTime],
   );
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
-  }
+  const paging = getPagingState(query);
 
   return (
     <FlashList
@@ -80,14 +78,8 @@ export function AdminOccurrenceList({ group, period, query }) {
       getItemType={({ type }) => type}
       renderItem={renderItem}
       ListEmptyComponent={<EmptyPeriod group={group} period={period} />}
-      ListFooterComponent={
-        <NextPageFooter
-          isLoading={query.isFetchingNextPage}
-          hasError={query.isFetchNextPageError}
-          onRetry={loadNextPage}
-        />
-      }
-      onEndReached={loadNextPage}
+      ListFooterComponent={<NextPageFooter {...paging} />}
+      onEndReached={paging.loadNextPage}
       contentContainerStyle={useContentPadding()}
       refreshControl={useRefreshControl(query.refetch)}
     />

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../components/ui';
-import { useDeleteGroup } from '../../members/useDeleteGroup';
-import { useLeaveGroup } from '../../members/useLeaveGroup';
+import { useDeleteGroup, useLeaveGroup } from '../../members/useGroupExit';
 import { describeSchedule } from '../../series/schedule-text';
 import { canManageGroup, isAdmin } from '../permissions';
 import { getNewSeriesPath, getOneOffPath } from '../routes';

@@ -44,7 +44,7 @@ export function UpcomingTab({ group, onRefresh, onInvite }) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const localTime = useLocalTime();
-  const { occurrences, loadNextPage, isLoadingPage, hasPageError } = useUpcomingOccurrences(group);
+  const { occurrences, ...paging } = useUpcomingOccurrences(group);
   const nextOccurrence = group.occurrences.find(({ status }) => status !== 'cancelled');
   const items = useMemo(
     () =>
@@ -67,15 +67,11 @@ export function UpcomingTab({ group, onRefresh, onInvite }) {
       }
       ListFooterComponent={
         <>
-          <NextPageFooter
-            isLoading={isLoadingPage}
-            hasError={hasPageError}
-            onRetry={loadNextPage}
-          />
+          <NextPageFooter {...paging} />
           <GroupDescription description={group.description} />
         </>
       }
-      onEndReached={loadNextPage}
+      onEndReached={paging.loadNextPage}
       contentContainerStyle={contentPadding}
       refreshControl={refreshControl}
     />

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../../../components/show-error-toast';
 import { ActionSheet, IconButton } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
+import { canManageGroup } from '../../groups/permissions';
 import { formatShareMessage } from '../occurrence-text';
 import { openAttendance } from '../routes';
-import { canManage } from '../rsvp-rules';
 import { hasFinalStatus, useCanRsvp } from '../timing';
 import { useManualReminder } from '../useManualReminder';
 import { useUndoCancellation } from '../useUndoCancellation';
@@ -96,7 +96,7 @@ export function OccurrenceActions({ occurrence }) {
   return (
     <>
       <IconButton icon="share" label={t('share')} onPress={shareOccurrence} />
-      {canManage(occurrence) ? (
+      {canManageGroup(occurrence) ? (
         <AdminMenu occurrence={occurrence} groupAction={groupAction} />
       ) : (
         <IconButton {...groupAction} />

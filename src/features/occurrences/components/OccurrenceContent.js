@@ -13,9 +13,9 @@ import {
   useRefreshControl,
 } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
+import { canManageGroup } from '../../groups/permissions';
 import { LocationSection } from '../../location/components/LocationSection';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
-import { canManage } from '../rsvp-rules';
 import { useCanRsvp } from '../timing';
 import { useRosterLists } from '../useRosterLists';
 import { HeaderCard } from './HeaderCard';
@@ -42,7 +42,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
   const rosterLists = useRosterLists(occurrence.roster);
   const { lists, listName, visibleEntries, isExpanded, isSearching, searchText } = rosterLists;
   const canRsvp = useCanRsvp(occurrence);
-  const canManageRsvps = canRsvp && canManage(occurrence);
+  const canManageRsvps = canRsvp && canManageGroup(occurrence);
 
   // The entry outlives the sheet's visibility, so that its name stays during the dismissal.
   const [memberSheet, setMemberSheet] = useState({ entry: null, visible: false });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui';
+import { canManageGroup } from '../../groups/permissions';
 import { openAttendance } from '../routes';
-import { canManage } from '../rsvp-rules';
 import { useUndoCancellation } from '../useUndoCancellation';
 import { NoticeCard } from './NoticeCard';
 
@@ -24,7 +24,7 @@ export function StatusNotice({ occurrence }) {
       </NoticeCard>
     );
   }
-  if (status !== 'completed' || !canManage(occurrence)) return null;
+  if (status !== 'completed' || !canManageGroup(occurrence)) return null;
 
   return (
     <NoticeCard

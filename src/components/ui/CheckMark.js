@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
 /** The drawing of a checkbox, for a row that is itself the control. */
 export function CheckMark({ checked }) {
@@ -15,20 +14,5 @@ export function CheckMark({ checked }) {
     >
       {checked ? <Icon name="check" size={16} tone="onAccent" /> : null}
     </View>
-  );
-}
-
-export function Checkbox({ label, checked, onChange, className, ...touchableProps }) {
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={checked}
-      onPress={() => onChange(!checked)}
-      className={joinClassNames('h-11 w-11 items-center justify-center', className)}
-      {...touchableProps}
-    >
-      <CheckMark checked={checked} />
-    </Touchable>
   );
 }

@@ -1,4 +1,0 @@
-import { deleteGroup } from './api';
-import { useGroupExit } from './useGroupExit';
-
-export const useDeleteGroup = (group) => useGroupExit(group, 'delete', deleteGroup);
