@@ -1,7 +1,7 @@
 process.env.EXPO_PUBLIC_API_URL = 'https://regulars.test';
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-// A zone with a daylight-saving gap, which the date tests rely on. The workers inherit it.
-process.env.TZ = 'Europe/Berlin';
+// Screens label a time whose offset differs from the device's, so the machine's zone must not count.
+process.env.TZ = 'UTC';
 
 const UNTRANSPILED_PACKAGES = [
   'react-native',

@@ -1,3 +1,4 @@
+/** @jest-environment ./test/support/berlin-environment.js */
 import { getCalendars, getLocales } from 'expo-localization';
 
 import {
@@ -50,7 +51,7 @@ test.each([
   },
 );
 
-test('the tests run in a zone that skips 02:30 on 28 March 2027', () => {
+test('this file runs in a zone that skips 02:30 on 28 March 2027', () => {
   expect(new Date('2027-03-28T02:30:00').getHours()).toBe(3);
 });
 

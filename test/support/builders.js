@@ -171,9 +171,6 @@ const buildGroupFields = ({ role = 'member' } = {}) => ({
   inviteUrl: role === 'admin' ? 'https://regulars.test/join/K7MQ4TXD' : null,
 });
 
-const buildGroup = (overrides) =>
-  validateSchema('GroupView', { ...buildGroupFields(overrides), ...overrides });
-
 export const buildGroupCard = (overrides) =>
   validateSchema('GroupCardView', {
     ...buildGroupFields(overrides),
