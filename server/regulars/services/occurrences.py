@@ -42,7 +42,7 @@ def add_occurrence(**values: Any) -> Occurrence:
 def revise_occurrence(
     occurrence: Occurrence, values: Mapping[str, Any], actor_id: UUID, *, is_retained: bool
 ) -> None:
-    """Apply `values` to a locked occurrence. A retained one that is open stays open."""
+    """Apply `values` to a locked occurrence."""
     changed_fields = find_changed_fields(occurrence, values)
     if not changed_fields:
         return
@@ -52,15 +52,9 @@ def revise_occurrence(
         delete_location_shares(occurrence)
     if "starts_at" in changed_fields and occurrence.starts_at <= now:
         delete_former_member_rsvps(occurrence)
-    previous_opens_at = occurrence.rsvp_opens_at
-    previous_reminder_due_at = occurrence.reminder_due_at
     for name in changed_fields:
         setattr(occurrence, name, values[name])
-    derive_times(occurrence, now)
-    if is_retained and previous_opens_at <= now:
-        occurrence.rsvp_opens_at = min(previous_opens_at, occurrence.rsvp_opens_at)
-    if not changed_fields & {"starts_at", "rsvp_lead_days", "reminder_lead_hours"}:
-        occurrence.reminder_due_at = previous_reminder_due_at
+    revise_times(occurrence, changed_fields, now, is_retained=is_retained)
     if "starts_at" in changed_fields:
         db.session.execute(
             update(RsvpLinkToken)
@@ -78,6 +72,27 @@ def revise_occurrence(
             actor_id=actor_id,
             payload={"changed_fields": sorted(changed_fields & ANNOUNCED_FIELDS)},
         )
+
+
+def revise_times(
+    occurrence: Occurrence, changed_fields: set[str], now: datetime, *, is_retained: bool
+) -> None:
+    """Derive the times again. A retained occurrence stays open, and no reminder is skipped."""
+    previous_opens_at = occurrence.rsvp_opens_at
+    previous_reminder_due_at = occurrence.reminder_due_at
+    was_open = previous_opens_at <= now
+    derive_times(occurrence, now)
+    if is_retained and was_open:
+        occurrence.rsvp_opens_at = min(previous_opens_at, occurrence.rsvp_opens_at)
+    if not changed_fields & {"starts_at", "rsvp_lead_days", "reminder_lead_hours"}:
+        occurrence.reminder_due_at = previous_reminder_due_at
+    elif was_open and previous_reminder_due_at and is_past_reminder_time(occurrence, now):
+        occurrence.reminder_due_at = now
+
+
+def is_past_reminder_time(occurrence: Occurrence, now: datetime) -> bool:
+    lead_time = timedelta(hours=occurrence.reminder_lead_hours)
+    return occurrence.starts_at - lead_time <= now < occurrence.starts_at
 
 
 def delete_former_member_rsvps(occurrence: Occurrence) -> None:

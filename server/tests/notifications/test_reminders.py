@@ -1,4 +1,6 @@
 from regulars.domain.enums import Answer
+from regulars.tasks.schedules import process_due_occurrences
+from tests.support.builders import build_occurrence_body
 from tests.support.clients import put_rsvp
 from tests.support.smtp_server import find_path, get_body
 
@@ -74,6 +76,32 @@ def test_cancellation_drops_a_due_reminder(
     run_worker()
 
     assert smtp_server.list_subjects() == ["Cancelled: Five-a-side, Tue 12 Jan"]
+
+
+def test_reminder_goes_at_once_if_an_earlier_start_skips_its_time(
+    member, admin_client, open_occurrence, run_task, run_worker, smtp_server
+):
+    body = build_occurrence_body(localDate="2027-01-11", startLocal="09:00")
+    admin_client.put(f"/occurrences/{open_occurrence.id}", json=body)
+
+    run_task(process_due_occurrences)
+    run_worker()
+
+    assert smtp_server.list_subjects(member) == ["Can you make it? Five-a-side, Mon 11 Jan"]
+
+
+def test_sent_reminder_is_not_repeated_for_an_earlier_start(
+    member, admin_client, open_occurrence, reach_reminder_time, run_task, run_worker, smtp_server
+):
+    reach_reminder_time(open_occurrence)
+    run_worker()
+    body = build_occurrence_body(startLocal="11:00")
+    admin_client.put(f"/occurrences/{open_occurrence.id}", json=body)
+
+    run_task(process_due_occurrences)
+    run_worker()
+
+    assert smtp_server.list_subjects(member) == [REQUEST_SUBJECT]
 
 
 def test_admin_is_warned_at_reminder_time_when_short(
