@@ -1,11 +1,12 @@
 """GIF search, and its implementation over the animations that ship with the server."""
 
 import json
-import re
 from dataclasses import dataclass
 from functools import cached_property
 from pathlib import Path
 from typing import Protocol
+
+from regulars.domain.search_text import normalize_search_text
 
 BUNDLED_GIF_DIRECTORY = Path(__file__).parent.parent / "data" / "gifs"
 BUNDLED_GIF_URL_PREFIX = "/media/gifs"
@@ -59,8 +60,7 @@ class BundledGifSearch:
 
 
 def split_words(text: str) -> list[str]:
-    """Apostrophes are dropped, so that a contraction matches with or without one."""
-    return re.findall(r"\w+", re.sub("['’]", "", text.casefold()))
+    return normalize_search_text(text).split()
 
 
 def compute_match_score(gif: Gif, query_words: list[str]) -> int:

@@ -6,7 +6,7 @@ from pydantic import Field
 from regulars.domain.enums import Answer, NotificationType, Platform, Status
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.fields import Token
-from regulars.schemas.rsvps import MAX_QUEUE_AGE_MS, MutationId
+from regulars.schemas.rsvps import MutationId, QueueAgeMs
 
 
 class NotificationPreferenceInput(InputSchema):
@@ -55,9 +55,7 @@ class RsvpLinkInput(InputSchema):
     client_mutation_id: MutationId | None = Field(
         default=None, description="A replay with the id that used the token succeeds again."
     )
-    queue_age_ms: int = Field(
-        default=0, ge=0, le=MAX_QUEUE_AGE_MS, description="The time since the tap."
-    )
+    queue_age_ms: QueueAgeMs = 0
 
 
 class RsvpLinkResultView(Schema):

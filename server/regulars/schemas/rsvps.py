@@ -12,6 +12,7 @@ MAX_MUTATION_IDS = 20
 MAX_QUEUE_AGE_MS = 10 * 365 * 24 * 3600 * 1000
 
 MutationId = Annotated[str, Field(pattern=r"^[!-~]{1,64}$")]
+QueueAgeMs = Annotated[int, Field(ge=0, le=MAX_QUEUE_AGE_MS, description="The time since the tap.")]
 
 
 class RsvpInput(InputSchema):
@@ -29,9 +30,7 @@ class RsvpInput(InputSchema):
         description="Earlier answers of this device that were unacknowledged at this tap. "
         "This answer wins over them, in whichever order they arrive.",
     )
-    queue_age_ms: int = Field(
-        default=0, ge=0, le=MAX_QUEUE_AGE_MS, description="The time since the tap."
-    )
+    queue_age_ms: QueueAgeMs = 0
 
 
 class RsvpView(Schema):
