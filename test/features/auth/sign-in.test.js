@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { SESSION_TOKEN_KEY } from '../../../src/contexts/session';
 import {
@@ -66,6 +67,16 @@ describe('signing in with a password', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
+  });
+
+  test('announces a failure to screen readers', async () => {
+    await renderSignedOut({
+      'POST /auth/sign-in': buildErrorResponse(429, 'rate_limited', 'Wait'),
+    });
+
+    await submitCredentials();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Wait');
   });
 
   test('fails without a request when offline', async () => {
