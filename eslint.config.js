@@ -43,6 +43,12 @@ const colorLiteral = {
   message: 'Use a colour token from src/theme.',
 };
 
+// Metro bundles all that an entry point exports, and each platform's bytecode is limited to 6 MB.
+const largeEntryPoints = [
+  { name: 'date-fns', message: 'Import from date-fns/FUNCTION.' },
+  { name: 'zod', message: 'Import from zod/v3, which has no locales.' },
+];
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
@@ -73,6 +79,7 @@ module.exports = defineConfig([
     files: ['index.js', 'app/**', 'src/**'],
     rules: {
       'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
+      'no-restricted-imports': ['error', ...largeEntryPoints],
       'no-restricted-syntax': ['error', pressableStyleFunction, webPlatformBranch, colorLiteral],
     },
   },

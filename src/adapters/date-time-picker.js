@@ -1,5 +1,6 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 

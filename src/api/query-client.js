@@ -1,7 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import { version as appVersion } from '../../package.json';
 import { serializeCache } from './serialize-cache';

@@ -1,4 +1,4 @@
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

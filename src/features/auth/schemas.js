@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import inputLimits from '../../api/inputLimits.json';
 import { i18n } from '../../i18n';
@@ -41,8 +41,8 @@ export const linkRegistrationSchema = z.object({ displayName: displayNameSchema 
 export const verificationSchema = z.object({
   verificationCode: z
     .string()
-    .overwrite((value) => value.replace(/\D/g, ''))
-    .length(VERIFICATION_CODE_LENGTH, getMessage('verificationCodeInvalid')),
+    .transform((value) => value.replace(/\D/g, ''))
+    .pipe(z.string().length(VERIFICATION_CODE_LENGTH, getMessage('verificationCodeInvalid'))),
 });
 
 export const passwordChangeSchema = z.object({ currentPassword: existingPassword, newPassword });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import inputLimits from '../../api/inputLimits.json';
 import { showToast } from '../../components/ui';

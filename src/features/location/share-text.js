@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { getLocales } from 'expo-localization';
 
 import { i18n } from '../../i18n';

@@ -1,17 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { showErrorToast } from '../../components/show-error-toast';
 import { Button, Card, Sheet, showToast, Text } from '../../components/ui';
 import { useAdapters } from '../../contexts/adapters';
-import { themes } from '../../theme';
 import { formatInviteCode, InviteCode } from './components/InviteCode';
-
-const QR_CODE_SIZE = 216;
-const QR_CODE_QUIET_ZONE = 24;
-// Scanners expect dark modules on a light ground, so the QR code ignores the dark theme.
-const QR_CODE_COLORS = themes.light.colors;
+import { QrCode } from './components/QrCode';
 
 export function InviteSheet({ group, visible, onClose }) {
   const { t } = useTranslation('members', { keyPrefix: 'invite' });
@@ -39,20 +33,7 @@ export function InviteSheet({ group, visible, onClose }) {
       footer={<Button icon="share" label={t('share')} onPress={shareInvitation} />}
     >
       <Card className="items-center gap-2">
-        <View
-          accessible
-          role="img"
-          aria-label={t('qrCode')}
-          className="overflow-hidden rounded-field"
-        >
-          <QRCode
-            value={inviteUrl}
-            size={QR_CODE_SIZE}
-            quietZone={QR_CODE_QUIET_ZONE}
-            color={QR_CODE_COLORS.textPrimary}
-            backgroundColor={QR_CODE_COLORS.surface}
-          />
-        </View>
+        <QrCode value={inviteUrl} label={t('qrCode')} />
         <InviteCode inviteCode={inviteCode} />
         <Text variant="caption" tone="secondary" className="text-center">
           {t('scanHint', { name })}

@@ -1,4 +1,6 @@
-import { addDays, formatISO, isValid } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 export const toDateString = (date) => formatISO(date, { representation: 'date' });

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '../../i18n';
 import { formatShortDate, formatTime, formatWeekday, getDayOfMonth } from '../../lib/dates';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import inputLimits from '../../api/inputLimits.json';
 import { i18n } from '../../i18n';
@@ -12,19 +12,22 @@ const buildText = (name) =>
   z.string().trim().max(LIMITS[name].maxLength, getMessage('tooLong', LIMITS[name].maxLength));
 
 // Pickers and steppers produce only valid values, so their fields pass through unchecked.
-const detailsSchema = z
-  .looseObject({
-    title: buildText('title').min(1, getMessage('titleRequired')),
-    venueName: buildText('venueName').min(1, getMessage('venueRequired')),
-  })
-  .refine(({ capacity, threshold }) => capacity === null || capacity >= threshold, {
-    path: ['capacity'],
-    message: getMessage('capacityBelowThreshold'),
-  });
+const buildEditorSchema = (extraFields) =>
+  z
+    .object({
+      title: buildText('title').min(1, getMessage('titleRequired')),
+      venueName: buildText('venueName').min(1, getMessage('venueRequired')),
+      ...extraFields,
+    })
+    .passthrough()
+    .refine(({ capacity, threshold }) => capacity === null || capacity >= threshold, {
+      path: ['capacity'],
+      message: getMessage('capacityBelowThreshold'),
+    });
 
-export const seriesSchema = detailsSchema.refine(
+export const seriesSchema = buildEditorSchema({}).refine(
   ({ anchorDate, endDate }) => endDate === null || endDate >= anchorDate,
   { path: ['endDate'], message: getMessage('endBeforeStart') },
 );
 
-export const occurrenceSchema = detailsSchema.safeExtend({ note: buildText('note') });
+export const occurrenceSchema = buildEditorSchema({ note: buildText('note') });

@@ -1,4 +1,4 @@
-import { startOfTomorrow } from 'date-fns';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { View } from 'react-native';
 
 import { Text } from '../../../components/ui';

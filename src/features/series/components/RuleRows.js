@@ -1,4 +1,6 @@
-import { addMonths, max, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
