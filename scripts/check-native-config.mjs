@@ -9,7 +9,7 @@ import configPlugins from 'expo/config-plugins.js';
 import { EXPO_PATH, EXPO_VARIABLES, ROOT_DIRECTORY } from '../dev/runner/environment.mjs';
 import { createTemporaryDirectory } from './temporary-directory.mjs';
 
-const CONFIG_INPUTS = ['app.config.js', 'package.json', 'assets', 'src/theme'];
+const CONFIG_INPUTS = ['app.config.js', 'package.json', 'assets', 'scripts', 'src/theme'];
 const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const LIBRARY_MANIFEST_PATH = 'android/src/main/AndroidManifest.xml';
 
