@@ -51,8 +51,7 @@ def process_photo(upload: bytes) -> ProcessedPhoto:
         if image.format in ANIMATED_FORMATS and getattr(image, "is_animated", False):
             return process_animation(image)
         photo = normalize_frame(image, PHOTO_MAX_SIDE)
-    thumbnail = photo.copy()
-    thumbnail.thumbnail((THUMBNAIL_MAX_SIDE, THUMBNAIL_MAX_SIDE))
+    thumbnail = shrink_image(photo, THUMBNAIL_MAX_SIDE)
     return ProcessedPhoto(encode_webp(photo), encode_webp(thumbnail), *photo.size)
 
 
@@ -120,8 +119,7 @@ def normalize_frame(image: Image.Image, max_side: int) -> Image.Image:
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
-    frame = image.convert("RGBA" if image.has_transparency_data else "RGB")
-    frame.thumbnail((max_side, max_side))
+    frame = shrink_image(image.convert("RGBA" if image.has_transparency_data else "RGB"), max_side)
     if color_profile:
         # A damaged profile, or one for another colour model, leaves the colours as they are.
         with suppress(ImageCms.PyCMSError):
@@ -130,6 +128,13 @@ def normalize_frame(image: Image.Image, max_side: int) -> Image.Image:
             )
     frame.info.clear()
     return frame
+
+
+def shrink_image(image: Image.Image, max_side: int) -> Image.Image:
+    """Image.thumbnail would round the short side of a very narrow picture down to 0."""
+    scale = min(1, max_side / max(image.size))
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def encode_webp(image: Image.Image, **options: object) -> bytes:

@@ -1,7 +1,6 @@
 """Damaged files are processed in a child process with a memory cap and a CPU time cap."""
 
 import multiprocessing
-import os
 import resource
 from concurrent.futures import ProcessPoolExecutor
 from contextlib import suppress
@@ -16,7 +15,7 @@ from tests.support.chat import build_image_file
 
 MEMORY_CAP_BYTES = 1024**3
 CPU_CAP_SECONDS = 60
-VARIANT_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 300))
+VARIANT_COUNT = 300
 
 
 def apply_resource_caps():
@@ -73,6 +72,11 @@ def test_picture_of_one_pixel_column_is_refused(capped_executor):
     upload = build_image_file("PNG", (1, 64_000_000), "1", 0)
 
     assert capped_executor.submit(get_outcome, upload).result() == "refused"
+
+
+@pytest.mark.parametrize("size", [(2000, 1), (1, 60_000)])
+def test_narrow_picture_is_accepted(size):
+    assert get_outcome(build_image_file("PNG", size)) == "accepted"
 
 
 def test_compressed_metadata_bomb_is_refused(capped_executor):
