@@ -23,6 +23,14 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
+# The description cannot express their rules, so generated values would all end in 422.
+VALID_VALUE_BY_FIELD = {
+    "email": "pat@example.com",
+    "timeZone": "Europe/London",
+    "anchorDate": "2027-01-12",
+    "localDate": "2027-01-12",
+    "endDate": None,
+}
 
 schema = schemathesis.openapi.from_path(
     Path(__file__).parents[2] / "openapi.json",
@@ -54,6 +62,10 @@ def test_response_conforms_to_the_description(
         parameter.name: str(path_values_by_state[state][parameter.name])
         for parameter in case.operation.path_parameters
     }
+    if isinstance(case.body, dict):
+        case.body = {
+            name: VALID_VALUE_BY_FIELD.get(name, value) for name, value in case.body.items()
+        }
 
     case.call_and_validate(
         base_url=server_url,
