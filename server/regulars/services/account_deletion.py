@@ -123,7 +123,7 @@ def vacate_group(group: Group, membership: Membership) -> None:
         return
     if membership.role is Role.ADMIN:
         successor.role = Role.ADMIN
-    end_membership(membership)
+    end_membership(membership, membership.user_id)
 
 
 def delete_past_rsvps(user: User) -> None:

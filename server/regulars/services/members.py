@@ -44,12 +44,14 @@ def remove_member(access: GroupAccess, user_id: UUID) -> None:
     group = access.group
     _, membership = load_member(access, user_id)
     db.session.merge(Removal(group_id=group.id, user_id=user_id, invite_code=group.invite_code))
-    end_membership(membership)
+    end_membership(membership, access.user.id)
 
 
 def leave_group(access: GroupAccess) -> None:
     check_not_last_admin(access)
-    end_membership(db.session.get_one(Membership, (access.group.id, access.user.id)))
+    end_membership(
+        db.session.get_one(Membership, (access.group.id, access.user.id)), access.user.id
+    )
 
 
 def regenerate_invite_code(group: Group) -> None:

@@ -59,7 +59,7 @@ def add_membership(user: User, group: Group, role: Role) -> None:
     emit_group_changed(group.id)
 
 
-def end_membership(membership: Membership) -> None:
+def end_membership(membership: Membership, actor_id: UUID) -> None:
     """Delete a membership with its future RSVPs, locations, link tokens and subscriptions.
 
     The caller holds the lock on the group.
@@ -86,7 +86,7 @@ def end_membership(membership: Membership) -> None:
         occurrence = future_occurrences[rsvp.occurrence_id]
         occurrence.roster_count -= rsvp.roster_size
         db.session.delete(rsvp)
-        publish_change(occurrence)
+        publish_change(occurrence, actor_id=actor_id)
     for occurrence in occurrences:
         if is_in_location_window(occurrence, now):
             delete_location_shares(occurrence, user_id)

@@ -1,6 +1,7 @@
 import pytest
 
-from regulars.models import RsvpLinkToken
+from regulars.domain.enums import OutboxKind
+from regulars.models import OutboxEvent, RsvpLinkToken
 from tests.support.attendance import create_past_occurrence
 from tests.support.clients import get_error_code, put_rsvp
 
@@ -87,3 +88,14 @@ def test_member_who_left_can_rejoin_with_the_same_code(group, admin, member_clie
     response = member_client.post("/groups/join", json={"inviteCode": group.invite_code})
 
     assert response.status_code == 200
+
+
+def test_status_change_from_a_removal_is_the_action_of_the_admin(
+    builder, group, admin, member, remove_member, load_rows
+):
+    builder.create_rsvp(builder.create_occurrence(group, threshold=1), member)
+
+    remove_member()
+
+    [event] = load_rows(OutboxEvent, OutboxEvent.kind == OutboxKind.STATUS_CHANGED)
+    assert event.actor_id == admin.id
