@@ -11,6 +11,7 @@ from regulars.domain.notifications import DeliveryChannel
 from regulars.services.notifications.account_emails import send_next_account_emails
 from regulars.services.notifications.delivery import send_next_deliveries
 from regulars.services.notifications.expansion import expand_next_events
+from regulars.services.notifications.rsvp_expansion import expand_next_rsvp_changes
 
 # A backlog is left to the following polls, so that other tasks get a worker in between.
 TIME_BUDGET_SECONDS = 2
@@ -36,6 +37,7 @@ def process_batches(mailer: Mailer) -> bool:
     had_work = [
         can_send_email and send_next_account_emails(mailer),
         expand_next_events(),
+        expand_next_rsvp_changes(),
         send_next_deliveries(DeliveryChannel.PUSH, mailer),
         can_send_email and send_next_deliveries(DeliveryChannel.EMAIL, mailer),
     ]

@@ -97,3 +97,32 @@ def test_answer_of_a_deleted_account_is_not_announced(
     run_worker()
 
     assert load_rows(Delivery) == load_rows(OutboxEvent, OutboxEvent.processed_at.is_(None)) == []
+
+
+def test_answers_of_one_poll_are_each_pushed_to_the_other_member(
+    builder, group, create_client, register_device, open_occurrence, run_worker, push_sender
+):
+    ana, leo = [
+        builder.create_member(group, display_name=name, premium=True) for name in ("Ana", "Leo")
+    ]
+    for user in (ana, leo):
+        register_device(user, token=user.display_name)
+        put_rsvp(create_client(user), open_occurrence, answer="in")
+
+    run_worker()
+
+    pushes = [(push.payload.data["userId"], push.payload.title) for push in push_sender.pushes]
+    assert pushes == [(str(leo.id), "Ana is in"), (str(ana.id), "Leo is in")]
+
+
+def test_query_count_of_a_poll_does_not_grow_with_the_answers(
+    builder, group, digest_reader, create_client, open_occurrence, run_worker, record_queries
+):
+    def count_queries(answer_count):
+        for _ in range(answer_count):
+            put_rsvp(create_client(builder.create_member(group)), open_occurrence, answer="in")
+        with record_queries() as statements:
+            run_worker()
+        return len(statements)
+
+    assert count_queries(5) == count_queries(1)

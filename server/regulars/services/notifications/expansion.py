@@ -1,12 +1,12 @@
 """Turns an outbox event into one delivery per recipient and channel."""
 
-from collections.abc import Sequence
+from collections.abc import Collection
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Uuid, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from regulars.context import get_now
 from regulars.domain.enums import OutboxKind, Status
@@ -24,13 +24,28 @@ from regulars.services.notifications.queue import Lease, lease_due_items, retry_
 from regulars.services.transaction import commit
 
 BATCH_SIZE = 10
+# rsvp_expansion.py takes the RSVP changes.
+EXPANDED_KINDS = [kind for kind in TYPE_BY_KIND if kind is not OutboxKind.RSVP_CHANGED]
 # Lets the transactions that were open at the end of a digest's hour commit.
 DIGEST_DELAY = timedelta(seconds=10)
+
+SHARED_COLUMNS = [Delivery.event_id, Delivery.channel, Delivery.deduplication_key, Delivery.due_at]
+INSERT_DELIVERIES = (
+    insert(Delivery)
+    .from_select(
+        [*SHARED_COLUMNS, Delivery.user_id],
+        select(
+            *(bindparam(column.key, type_=column.type) for column in SHARED_COLUMNS),
+            func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
+        ),
+    )
+    .on_conflict_do_nothing()
+)
 
 
 def expand_next_events() -> bool:
     """Expand a batch of events, and report whether any was due."""
-    leased_events = lease_due_items(OutboxEvent, BATCH_SIZE, OutboxEvent.kind.in_(TYPE_BY_KIND))
+    leased_events = lease_due_items(OutboxEvent, BATCH_SIZE, OutboxEvent.kind.in_(EXPANDED_KINDS))
     for event, lease in leased_events:
         with retry_on_failure([lease]):
             expand_event(event, lease)
@@ -87,10 +102,7 @@ def build_delivery_values(scope: NoticeScope, channel: DeliveryChannel) -> dict[
     return {"event_id": event.id, "channel": channel, "deduplication_key": key, "due_at": due_at}
 
 
-def add_deliveries(values: dict[str, Any], user_ids: Sequence[UUID]) -> None:
+def add_deliveries(values: dict[str, Any], user_ids: Collection[UUID]) -> None:
     """Skip the users who have this delivery. Sorting keeps two workers from deadlocking."""
     if user_ids:
-        db.session.connection().execute(
-            insert(Delivery).on_conflict_do_nothing(),
-            [{**values, "user_id": user_id} for user_id in sorted(user_ids)],
-        )
+        db.session.connection().execute(INSERT_DELIVERIES, {**values, "user_ids": sorted(user_ids)})

@@ -85,6 +85,20 @@ def lease_due_items(
     return [(item, Lease(model, item.id, item.attempt_count + 1)) for item in items]
 
 
+def complete_items(items: Sequence[ItemT]) -> list[ItemT]:
+    """Mark leased rows of one table processed, and return those that no other worker had."""
+    model = type(items[0])
+    completed_ids = set(
+        db.session.connection().scalars(
+            update(model)
+            .where(model.id.in_([item.id for item in items]), model.processed_at.is_(None))
+            .values(processed_at=get_now())
+            .returning(model.id)
+        )
+    )
+    return [item for item in items if item.id in completed_ids]
+
+
 @contextmanager
 def retry_on_failure(leases: Sequence[Lease]) -> Iterator[None]:
     """Confine an unexpected error to these rows, so that it cannot block the queue."""

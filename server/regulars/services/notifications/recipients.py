@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, select
 
 from regulars.context import get_adapters, get_now
 from regulars.domain.enums import Answer, NotificationType, Role
@@ -17,6 +17,33 @@ from regulars.models import (
     Rsvp,
     User,
     db,
+)
+
+SELECT_RECIPIENTS = (
+    select(
+        User.id,
+        User.email,
+        User.is_email_verified,
+        User.premium,
+        User.premium_until,
+        Membership.role,
+        IS_EARLIEST_MEMBERSHIP.label("is_earliest_membership"),
+        Rsvp.answer,
+        Rsvp.waitlist_position,
+        NotificationPref.push.label("push_preference"),
+        NotificationPref.email.label("email_preference"),
+        exists().where(DeviceToken.user_id == User.id).label("has_device_token"),
+    )
+    .select_from(Membership)
+    .join(User, User.id == Membership.user_id)
+    .outerjoin(
+        Rsvp, and_(Rsvp.user_id == User.id, Rsvp.occurrence_id == bindparam("occurrence_id"))
+    )
+    .outerjoin(
+        NotificationPref,
+        and_(NotificationPref.user_id == User.id, NotificationPref.type == bindparam("type")),
+    )
+    .where(Membership.group_id == bindparam("group_id"))
 )
 
 
@@ -52,29 +79,9 @@ def load_recipients(
     *conditions: ColumnElement[bool],
 ) -> list[Recipient]:
     """`conditions` are on Membership."""
-    rows = db.session.execute(
-        select(
-            User.id,
-            User.email,
-            User.is_email_verified,
-            User.premium,
-            User.premium_until,
-            Membership.role,
-            IS_EARLIEST_MEMBERSHIP.label("is_earliest_membership"),
-            Rsvp.answer,
-            Rsvp.waitlist_position,
-            NotificationPref.push.label("push_preference"),
-            NotificationPref.email.label("email_preference"),
-            exists().where(DeviceToken.user_id == User.id).label("has_device_token"),
-        )
-        .select_from(Membership)
-        .join(User, User.id == Membership.user_id)
-        .outerjoin(Rsvp, and_(Rsvp.user_id == User.id, Rsvp.occurrence_id == occurrence_id))
-        .outerjoin(
-            NotificationPref,
-            and_(NotificationPref.user_id == User.id, NotificationPref.type == notification_type),
-        )
-        .where(Membership.group_id == group_id, *conditions)
+    rows = db.session.connection().execute(
+        SELECT_RECIPIENTS.where(*conditions) if conditions else SELECT_RECIPIENTS,
+        {"group_id": group_id, "type": notification_type, "occurrence_id": occurrence_id},
     )
     now = get_now()
     has_push_sender = get_adapters().push_sender is not None
