@@ -12,6 +12,7 @@ from regulars.models.base import Base, UserId, UuidKey
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "avatar_key", postgresql_where=text("avatar_key IS NOT NULL")),)
 
     id: Mapped[UuidKey]
     email: Mapped[str] = mapped_column(unique=True)

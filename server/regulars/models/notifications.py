@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import NotificationType, OutboxKind, Platform
@@ -80,8 +80,12 @@ class OutboxEvent(QueueItem):
         ForeignKey("occurrences.id", ondelete="CASCADE"), index=True
     )
     # The user whose action this was, who is not notified of it.
-    actor_id: Mapped[uuid.UUID | None]
+    actor_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
     payload: Mapped[dict[str, Any]]
+    # The id or email address of the user whom the event is about, for account deletion.
+    subject: Mapped[str | None] = mapped_column(
+        Computed("COALESCE(payload ->> 'user_id', payload ->> 'email')", persisted=True), index=True
+    )
     # True if the event still applied when the worker expanded it.
     is_announced: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import delete, or_, select, union, update
+from sqlalchemy import delete, select, union, update
 
 from regulars.context import build_public_url, get_now
 from regulars.domain.enums import OutboxKind, Role
@@ -143,11 +143,7 @@ def delete_past_rsvps(user: User) -> None:
 
 def erase_outbox_references(user: User) -> None:
     """Delete the events about the user. Those that they only caused still reach the others."""
-    is_about_user = or_(
-        OutboxEvent.payload["email"].astext == user.email,
-        OutboxEvent.payload["user_id"].astext == str(user.id),
-        OutboxEvent.deduplication_key.contains(str(user.id)),
-    )
+    is_about_user = OutboxEvent.subject.in_([str(user.id), user.email])
     # An answer's event is emptied instead, because other members' digests may refer to it.
     db.session.execute(
         update(OutboxEvent)

@@ -10,7 +10,7 @@ from regulars.context import get_now
 from regulars.domain.enums import OutboxKind
 from regulars.models import OutboxEvent, db
 
-INSERT_EVENT = insert(OutboxEvent).on_conflict_do_nothing()
+INSERT_EVENT = insert(OutboxEvent).on_conflict_do_nothing().inline()
 
 
 def enqueue_event(
