@@ -1,5 +1,6 @@
 """Starting and ending a membership."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -23,6 +24,11 @@ from regulars.services.realtime import (
     revoke_sockets,
     subscribe_user,
 )
+
+# An announcement makes every open app refetch the group. Past this rate, the apps learn of new
+# members from their periodic refetch instead.
+MAX_ANNOUNCED_JOINS = 10
+JOIN_WINDOW = timedelta(minutes=2)
 
 
 def lock_user(user: User) -> None:
@@ -56,7 +62,15 @@ def add_membership(user: User, group: Group, role: Role) -> None:
         )
     )
     subscribe_user(user.id, group.id)
-    emit_group_changed(group.id)
+    if count_recent_joins(group.id) <= MAX_ANNOUNCED_JOINS:
+        emit_group_changed(group.id)
+
+
+def count_recent_joins(group_id: UUID) -> int:
+    statement = select(func.count()).where(
+        Membership.group_id == group_id, Membership.joined_at > get_now() - JOIN_WINDOW
+    )
+    return db.session.execute(statement).scalar_one()
 
 
 def end_membership(membership: Membership, actor_id: UUID) -> None:

@@ -1,5 +1,8 @@
 """The Socket.IO server."""
 
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
 from flask import Flask
 from flask_socketio import SocketIO
 from gevent.monkey import is_module_patched
@@ -26,3 +29,17 @@ def register_sockets(app: Flask, settings: Settings) -> None:
     )
     socketio.on_event("connect", handle_connect)
     socketio.on_event("disconnect", handle_disconnect)
+    app.wsgi_app = decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+
+
+def decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Hide a client's offer of permessage-deflate, which simple-websocket would always accept.
+
+    It would keep a compressor for each socket, and compress a small event once per viewer.
+    """
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request

@@ -1,6 +1,10 @@
+from contextlib import closing
+
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
+from websocket import create_connection
 
+from regulars.services.memberships import MAX_ANNOUNCED_JOINS
 from tests.support.clients import put_rsvp
 
 
@@ -51,3 +55,25 @@ def test_sign_out_disconnects_the_socket(member_client, connect_socket):
 def test_handshake_without_a_valid_bearer_header_is_refused(anonymous_client, connect_socket):
     with pytest.raises(SocketConnectionError):
         connect_socket(anonymous_client)
+
+
+def test_joins_past_the_announced_rate_cause_no_refetch(
+    builder, group, admin_client, open_occurrence, clock, create_client, connect_socket
+):
+    clock.advance(hours=1)
+    socket = connect_socket(admin_client)
+
+    for _ in range(MAX_ANNOUNCED_JOINS + 2):
+        client = create_client(builder.create_user())
+        client.post("/groups/join", json={"inviteCode": group.invite_code})
+    put_rsvp(admin_client, open_occurrence, answer="in")
+
+    assert socket.list_events_before("rsvp.changed") == ["group.changed"] * MAX_ANNOUNCED_JOINS
+
+
+def test_socket_compression_is_declined(server_url):
+    url = f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
+    offer = {"Sec-WebSocket-Extensions": "permessage-deflate"}
+
+    with closing(create_connection(url, header=offer)) as connection:
+        assert "sec-websocket-extensions" not in connection.getheaders()

@@ -45,6 +45,10 @@ class SocketClient:
             if name == expected_name:
                 return payload
 
+    def list_events_before(self, final_name):
+        """Return the names of the events that precede the next one with this name."""
+        return list(iter(lambda: self.events.get(timeout=EVENT_TIMEOUT_SECONDS)[0], final_name))
+
 
 def put_rsvp(client, occurrence, **body):
     return client.put(f"/occurrences/{occurrence.id}/rsvp", json=body)
