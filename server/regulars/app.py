@@ -8,6 +8,7 @@ from flask_mail import Mail
 from flask_migrate import Migrate
 from sqlalchemy import make_url
 from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.util import immutabledict
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from regulars.adapters import Adapters
@@ -61,11 +62,22 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_sockets(app, settings)
     register_tasks(app, settings)
     register_commands(app)
+    app.before_request(use_autocommit_for_reads)
     app.after_request(commit_successful_request)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
     return app
+
+
+def use_autocommit_for_reads() -> None:
+    """A safe request writes nothing, and READ COMMITTED gives each statement its own snapshot.
+
+    A transaction would only add two round trips, and its ROLLBACK would make psycopg discard the
+    connection's prepared statements.
+    """
+    if request.method in SAFE_METHODS:
+        db.session().execution_options = immutabledict(isolation_level="AUTOCOMMIT")
 
 
 def commit_successful_request(response: Response) -> Response:

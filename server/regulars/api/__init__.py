@@ -23,6 +23,7 @@ from regulars.api import (
 from regulars.api.description import configure_description
 from regulars.api.errors import register_error_handlers
 from regulars.api.requests import ApiRequest
+from regulars.api.responses import PydanticJSONProvider
 
 API_PREFIX = "/api/v1"
 BLUEPRINTS = [
@@ -45,6 +46,7 @@ BLUEPRINTS = [
 
 def register_api(app: APIFlask) -> None:
     app.request_class = ApiRequest
+    app.json = PydanticJSONProvider(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint, url_prefix=API_PREFIX)
     app.register_blueprint(health.blueprint)

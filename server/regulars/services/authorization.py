@@ -114,7 +114,7 @@ def authorize_occurrence(
     user: User, occurrence_id: UUID, permission: Permission, *, lock: bool = False
 ) -> OccurrenceAccess:
     if lock:
-        db.session.execute(LOCK_OCCURRENCE, {"occurrence_id": occurrence_id})
+        db.session.connection().execute(LOCK_OCCURRENCE, {"occurrence_id": occurrence_id})
     row = db.session.execute(
         SELECT_OCCURRENCE, {"user_id": user.id, "occurrence_id": occurrence_id}
     ).first()

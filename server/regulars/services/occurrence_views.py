@@ -5,8 +5,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select, tuple_
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import Select, Uuid, any_, bindparam, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 
 from regulars.context import build_public_url, get_now
 from regulars.domain.enums import Status
@@ -26,7 +26,7 @@ PAGE_SIZE = 50
 SELECT_OCCURRENCES = (
     select(Occurrence, Rsvp)
     .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == bindparam("user_id")))
-    .where(Occurrence.group_id.in_(bindparam("group_ids", expanding=True)))
+    .where(Occurrence.group_id == any_(bindparam("group_ids", type_=ARRAY(Uuid))))
 )
 SELECT_UPCOMING = SELECT_OCCURRENCES.where(Occurrence.ends_at > bindparam("now"))
 SELECT_UPCOMING_PAGE = SELECT_UPCOMING.order_by(Occurrence.starts_at, Occurrence.id).limit(

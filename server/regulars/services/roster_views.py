@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import Select, bindparam, func, select, union
 
 from regulars.domain.enums import Answer
@@ -11,6 +12,7 @@ from regulars.schemas.rsvps import RosterEntry
 from regulars.services.user_views import build_avatar_url
 
 ATTENDEE_PREVIEW_COUNT = 4
+ENTRY_LIST_ADAPTER = TypeAdapter(list[RosterEntry])
 
 # A former member stays on the lists of the past occurrences that they answered.
 LISTED_USER_IDS = union(
@@ -61,8 +63,9 @@ def build_roster_entry(user: User, rsvp: Rsvp) -> RosterEntry:
 
 
 def load_entries(statement: Select[*tuple[Any, ...]], **parameters: UUID) -> list[RosterEntry]:
-    rows = db.session.execute(statement, parameters).mappings()
-    return [
-        RosterEntry.model_validate({**row, "avatar_url": build_avatar_url(row["avatar_key"])})
-        for row in rows
-    ]
+    result = db.session.connection().execute(statement, parameters)
+    names = list(result.keys())
+    entries = [dict(zip(names, row, strict=True)) for row in result.all()]
+    for entry in entries:
+        entry["avatar_url"] = build_avatar_url(entry["avatar_key"])
+    return ENTRY_LIST_ADAPTER.validate_python(entries, by_alias=False, by_name=True)

@@ -1,6 +1,7 @@
 """Sessions: a signed token that names a revocable row."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -30,7 +31,7 @@ def create_session(user: User, *, can_reset_password: bool = False) -> Session:
 
 def encode_session_token(session: Session) -> str:
     claims = {"sub": str(session.user_id), "sid": str(session.id)}
-    return jwt.encode(claims, load_signing_key(), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(get_settings().secret_key), JWT_ALGORITHM)
 
 
 def authenticate_token(token: str | None) -> Session:
@@ -60,17 +61,17 @@ def revoke_sessions(condition: ColumnElement[bool]) -> None:
 
 
 def decode_session_id(token: str) -> UUID:
+    key = load_signing_key(get_settings().secret_key)
     try:
-        claims = jwt.decode(
-            token, load_signing_key(), [JWT_ALGORITHM], options={"require": ["sid"]}
-        )
+        claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise build_unauthenticated_error() from error
     return UUID(claims["sid"])
 
 
-def load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key, JWT_ALGORITHM)
+@cache
+def load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, JWT_ALGORITHM)
 
 
 def build_unauthenticated_error() -> UnauthenticatedError:
