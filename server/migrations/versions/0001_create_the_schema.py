@@ -61,6 +61,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("calendar_token", name=op.f("uq_users_calendar_token")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(
+        op.f("ix_users_avatar_key"),
+        "users",
+        ["avatar_key"],
+        unique=False,
+        postgresql_where=sa.text("avatar_key IS NOT NULL"),
+    )
     op.create_table(
         "account_deletion_links",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -569,6 +576,12 @@ def upgrade() -> None:
         sa.Column("occurrence_id", sa.Uuid(), nullable=True),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Text(),
+            sa.Computed("COALESCE(payload ->> 'user_id', payload ->> 'email')", persisted=True),
+            nullable=True,
+        ),
         sa.Column("is_announced", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
@@ -583,6 +596,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_events")),
         sa.UniqueConstraint("deduplication_key", name=op.f("uq_outbox_events_deduplication_key")),
     )
+    op.create_index(op.f("ix_outbox_events_actor_id"), "outbox_events", ["actor_id"], unique=False)
     op.create_index(
         op.f("ix_outbox_events_created_at"), "outbox_events", ["created_at"], unique=False
     )
@@ -596,6 +610,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_outbox_events_occurrence_id"), "outbox_events", ["occurrence_id"], unique=False
     )
+    op.create_index(op.f("ix_outbox_events_subject"), "outbox_events", ["subject"], unique=False)
     op.create_table(
         "rsvp_link_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
@@ -755,6 +770,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rsvp_link_tokens_occurrence_id"), table_name="rsvp_link_tokens")
     op.drop_index(op.f("ix_rsvp_link_tokens_expires_at"), table_name="rsvp_link_tokens")
     op.drop_table("rsvp_link_tokens")
+    op.drop_index(op.f("ix_outbox_events_subject"), table_name="outbox_events")
     op.drop_index(op.f("ix_outbox_events_occurrence_id"), table_name="outbox_events")
     op.drop_index(
         op.f("ix_outbox_events_due_at"),
@@ -762,6 +778,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("processed_at IS NULL"),
     )
     op.drop_index(op.f("ix_outbox_events_created_at"), table_name="outbox_events")
+    op.drop_index(op.f("ix_outbox_events_actor_id"), table_name="outbox_events")
     op.drop_table("outbox_events")
     op.drop_index(op.f("ix_messages_reply_to_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_occurrence_id"), table_name="messages")
@@ -816,6 +833,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_table("account_deletion_links")
+    op.drop_index(
+        op.f("ix_users_avatar_key"),
+        table_name="users",
+        postgresql_where=sa.text("avatar_key IS NOT NULL"),
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
