@@ -136,7 +136,6 @@ test('invitation, refused', async ({ api, openApp, capture }) => {
   const { admin, members, group } = await api.createOpenOccurrence({ memberCount: 1 });
   await api.delete(admin, `/groups/${group.id}/members/${members[0].id}`);
   const page = await openApp(members[0], `/join/${group.inviteCode}`);
-  await pressButton(page, 'Join group');
   await waitForText(page, 'You were removed');
   await capture('invitation-removed');
   await waitForText(await openApp(members[0], '/join/ZZZZ2222'), 'Enter a code');
