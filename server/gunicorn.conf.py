@@ -16,6 +16,9 @@ worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
 # Every open socket holds one connection.
 worker_connections = 10_000
+# Longer than a proxy's usual idle timeout of 60 s. With the default of 2 s, a worker can close a
+# connection just as a request is sent on it.
+keepalive = 75
 
 
 def post_worker_init(worker: object) -> None:
@@ -24,8 +27,3 @@ def post_worker_init(worker: object) -> None:
     # Without a fixed threshold, glibc keeps the memory of decoded photos after they are freed.
     if platform.libc_ver()[0] == "glibc":
         ctypes.CDLL(None).mallopt(M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES)
-
-
-# Longer than a proxy's usual idle timeout of 60 s. With the default of 2 s, a worker can close a
-# connection just as a request is sent on it.
-keepalive = 75
