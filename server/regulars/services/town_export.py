@@ -1,4 +1,4 @@
-"""Prints the GeoNames towns as tab-separated lines, largest first. See `towns.load_town_lines`."""
+"""Prints the GeoNames towns as tab-separated lines, largest first. See `towns.load_town_table`."""
 
 import sys
 

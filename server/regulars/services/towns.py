@@ -2,7 +2,9 @@
 
 import subprocess
 import sys
+from collections.abc import Iterator
 from functools import cache
+from io import BytesIO
 from pathlib import Path
 from typing import NamedTuple
 
@@ -26,14 +28,18 @@ class Town(NamedTuple):
 
 
 @cache
-def load_town_lines() -> list[bytes]:
+def load_town_table() -> bytes:
     """Return one unparsed line per town, largest first.
 
     A child process reads the source file. In a web worker, parsing it would block every socket
     and keep about 60 MB allocated.
     """
     export = subprocess.run(EXPORT_COMMAND, cwd=SERVER_DIRECTORY, capture_output=True, check=True)
-    return export.stdout.splitlines()
+    return export.stdout
+
+
+def iterate_town_lines() -> Iterator[bytes]:
+    return BytesIO(load_town_table())
 
 
 def parse_town(line: bytes) -> Town:
@@ -59,11 +65,11 @@ def search_towns(query: str, time_zone: str, limit: int) -> list[Town]:
 
 def find_towns(prefix: str) -> list[Town]:
     encoded_prefix = prefix.encode()
-    candidates = (parse_town(line) for line in load_town_lines() if encoded_prefix in line)
+    candidates = (parse_town(line) for line in iterate_town_lines() if encoded_prefix in line)
     return [town for town in candidates if prefix in town.search_key]
 
 
 @cache
 def find_largest_town(time_zone: str) -> Town | None:
     column = f"\t{get_canonical_zone(time_zone)}\t".encode()
-    return next((parse_town(line) for line in load_town_lines() if column in line), None)
+    return next((parse_town(line) for line in iterate_town_lines() if column in line), None)
