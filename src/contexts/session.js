@@ -96,6 +96,8 @@ export function SessionProvider({ children }) {
           .catch(() => null));
       if (previousUser && previousUser.id !== session.user.id) await signOut();
       await secureStore.setItem(SESSION_TOKEN_KEY, session.token);
+      // A mutation of the previous user can have written to the cache since their sign-out.
+      if (previousUser?.id !== session.user.id) queryClient.clear();
       queryClient.setQueryData(queryKeys.currentUser, session.user);
       activateToken(session.token);
     },

@@ -4,9 +4,11 @@ import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components/ui';
 import { useSession } from '../../../src/contexts/session';
 import { updateProfile } from '../../../src/features/account/api';
+import { createGroup, useGroupMutation } from '../../../src/features/groups/api';
 import {
   advanceTime,
   buildErrorResponse,
+  buildGroupDetail,
   buildId,
   buildOccurrence,
   buildSession,
@@ -68,4 +70,32 @@ test('a profile response that arrives after sign-out stores nothing', async () =
   await advanceTime(6_000);
 
   expect(await AsyncStorage.getItem('user:queryCache')).not.toContain('Sam');
+});
+
+test('a group that is saved after sign-out does not reach the next user', async () => {
+  function CreateAndSignOutButton() {
+    const { signOut } = useSession();
+    const { mutate } = useGroupMutation(createGroup);
+    const createAndSignOut = () => {
+      mutate({ name: 'Private club', timeZone: 'UTC' });
+      return signOut();
+    };
+    return <Button label="Create and sign out" onPress={createAndSignOut} />;
+  }
+  const group = buildGroupDetail({ name: 'Private club' });
+  const user = buildUser({ id: buildId(2) });
+  const app = await renderInApp(<CreateAndSignOutButton />, {
+    handlers: {
+      'POST /groups': () => new Promise((resolve) => setTimeout(resolve, 3_000, group)),
+      'POST /auth/sign-in': buildSession({ user }),
+    },
+  });
+  await pressButton('Create and sign out');
+  await advanceTime(6_000);
+  app.server.on('GET /me', user);
+
+  await signIn();
+  await advanceTime(2_000);
+
+  expect(await AsyncStorage.getItem('user:queryCache')).not.toContain('Private club');
 });
