@@ -45,7 +45,10 @@ export function uploadPhoto(groupId, file, onProgress) {
 export const putReadMarker = (groupId, sequence) =>
   apiClient.put(`/groups/${groupId}/read-marker`, { sequence });
 
-/** Takes `{ messageId, emoji, isSelected }`. Shows the change at once, and undoes a refused one. */
+/**
+ * Takes a `Schemas['ReactionInput']` with a `messageId`. Shows the change at once, and undoes a
+ * refused one.
+ */
 export function useSetReaction(groupId) {
   const queryClient = useQueryClient();
   const { user } = useSession();
@@ -72,6 +75,7 @@ const refreshReports = (queryClient, groupId) =>
     ),
   );
 
+/** Takes a message id; the data is a `Schemas['MessageView']`. */
 export function useDeleteMessage(groupId) {
   const queryClient = useQueryClient();
   return useMutation({
@@ -111,7 +115,7 @@ export const useReports = (groupId) =>
 export const useBlockedUsers = () =>
   useQuery({ queryKey: BLOCKS_KEY, queryFn: () => apiClient.get('/me/blocks') });
 
-/** Takes `{ userId, isBlocked }`. */
+/** Takes `{ userId, isBlocked }`; the data is a `Schemas['BlockListView']`. */
 export function useSetBlocked() {
   const queryClient = useQueryClient();
   return useMutation({

@@ -41,13 +41,14 @@ export const usePlaceSearch = (groupId, query) =>
     ...UNCACHED,
   });
 
-/** @param {Schemas['SeriesInput']} series */
+/** @type {(id: string, series: Schemas['SeriesInput']) => Promise<Schemas['SeriesDetailView']>} */
 export const createSeries = (groupId, series) =>
   apiClient.post(`/groups/${groupId}/series`, series);
 
-/** @returns {Promise<Schemas['SeriesDetailView']>} */
+/** @type {(id: string, series: Schemas['SeriesInput']) => Promise<Schemas['SeriesDetailView']>} */
 export const updateSeries = (seriesId, series) => apiClient.put(`/series/${seriesId}`, series);
 
+/** @returns {Promise<Schemas['SeriesDetailView']>} */
 export const applyToRetained = (seriesId) =>
   apiClient.post(`/series/${seriesId}/apply-to-retained`);
 

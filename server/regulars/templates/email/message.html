@@ -61,7 +61,7 @@
 <div class="muted" style="margin:8px 0 4px;border-radius:4px;background:#ECE8DE"><div class="progress" style="width:{{ card.progress_percent }}%;height:8px;border-radius:4px;background:#55660A"></div></div>
 {%- endif %}
 {%- if card.note %}
-<p style="margin:12px 0 0;white-space:pre-line">{{ card.note }}</p>
+<p dir="auto" style="margin:12px 0 0;white-space:pre-line">{{ card.note }}</p>
 {%- endif %}
 </div>
 {%- endif %}
@@ -75,7 +75,7 @@
 {%- if not loop.first %}
 <div class="muted" style="height:1px;background:#ECE8DE"></div>
 {%- endif %}
-<div style="padding:12px 0"><div style="font-weight:700">{{ row.label }}</div><div class="secondary" style="color:#626757;white-space:pre-line">{{ row.text }}</div></div>
+<div style="padding:12px 0"><div style="font-weight:700">{{ row.label }}</div><div class="secondary" dir="auto" style="color:#626757;white-space:pre-line">{{ row.text }}</div></div>
 {%- endfor %}
 </div>
 {%- endif %}

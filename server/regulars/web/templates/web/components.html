@@ -46,7 +46,7 @@
       {% if card.progress_percent is not none %}
         <progress max="100" value="{{ card.progress_percent }}" aria-hidden="true"></progress>
       {% endif %}
-      {% if card.note %}<p class="multiline">{{ card.note }}</p>{% endif %}
+      {% if card.note %}<p class="multiline" dir="auto">{{ card.note }}</p>{% endif %}
     </section>
   {% endif %}
 {% endmacro %}

@@ -12,7 +12,7 @@
       <h1>{{ group.name }}</h1>
       <p class="secondary">{{ member_count }} {{ "member" if member_count == 1 else "members" }}</p>
     </div>
-    {% if group.description %}<p class="multiline">{{ group.description }}</p>{% endif %}
+    {% if group.description %}<p class="multiline" dir="auto">{{ group.description }}</p>{% endif %}
   </section>
   <section class="card centered">
     <p class="overline">Invite code</p>
