@@ -29,7 +29,13 @@ export function ThemedModal({ visible, label, onClose, onClosed, children }) {
       visible={visible}
       onRequestClose={onClose}
     >
-      <View className="flex-1" style={variables} onAccessibilityEscape={onClose}>
+      {/* The content stays mounted while it fades out, and must not be announced then. */}
+      <View
+        aria-hidden={!visible}
+        className="flex-1"
+        style={variables}
+        onAccessibilityEscape={onClose}
+      >
         {children}
       </View>
       <DismissalObserver onDismissed={notifyClosed} />
