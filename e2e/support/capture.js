@@ -11,6 +11,7 @@ const FAILING_IMPACTS = ['serious', 'critical'];
 /** A sheet under a dialog. It is unreachable, and react-native-web removes its role meanwhile. */
 const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
 const MAX_SCREENSHOT_ATTEMPTS = 10;
+const MAX_THEME_ATTEMPTS = 3;
 
 /** Overwrites the file until two screenshots in a row are equal, so that no transition shows. */
 async function saveStableScreenshot(page, fileName, fullPage) {
@@ -19,10 +20,11 @@ async function saveStableScreenshot(page, fileName, fullPage) {
   for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
     const image = await page.screenshot(options);
     if (previousImage?.equals(image)) {
-      return;
+      break;
     }
     previousImage = image;
   }
+  return previousImage;
 }
 
 async function listSeriousViolations(page) {
@@ -36,13 +38,23 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary}\n${node.html}`));
 }
 
+async function captureTheme(page, name, colorScheme, fullPage) {
+  await page.emulateMedia({ colorScheme });
+  const image = await saveStableScreenshot(page, `${name}.${colorScheme}.png`, fullPage);
+  const violations = await listSeriousViolations(page);
+  expect.soft(violations, `accessibility violations of ${name}.${colorScheme}`).toEqual([]);
+  return image;
+}
+
 /** Saves `page` in both themes, and reports its serious accessibility violations as failures. */
 export async function capturePage(page, name, { includeNarrow = false, fullPage = false } = {}) {
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await saveStableScreenshot(page, `${name}.${colorScheme}.png`, fullPage);
-    const violations = await listSeriousViolations(page);
-    expect.soft(violations, `accessibility violations of ${name}.${colorScheme}`).toEqual([]);
+  // The preview can miss a change of the emulated scheme, which leaves both images equal.
+  for (let attempt = 0; attempt < MAX_THEME_ATTEMPTS; attempt += 1) {
+    const darkImage = await captureTheme(page, name, 'dark', fullPage);
+    const lightImage = await captureTheme(page, name, 'light', fullPage);
+    if (!darkImage.equals(lightImage)) {
+      break;
+    }
   }
   if (includeNarrow) {
     const viewport = page.viewportSize();
