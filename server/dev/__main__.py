@@ -15,9 +15,9 @@ from dev.seed.accounts import PREMIUM_REMAINING_BY_STATE, set_premium
 from dev.settings import DevSettings
 from regulars.context import get_now
 from regulars.models import Delivery, Occurrence, OutboxEvent, User, db
-from regulars.services.accounts import find_user
-from regulars.services.occurrence_changes import publish_change
-from regulars.services.occurrences import derive_times
+from regulars.services.accounts.accounts import find_user
+from regulars.services.occurrences.occurrence_changes import publish_change
+from regulars.services.occurrences.occurrences import derive_times
 from regulars.services.realtime import emit_group_changed
 from regulars.services.transaction import commit
 

@@ -18,7 +18,7 @@ from regulars.app import create_app
 from regulars.domain.enums import Role
 from regulars.models import User, db
 from regulars.rate_limits import limiter
-from regulars.services.sessions import create_session, encode_session_token
+from regulars.services.accounts.sessions import create_session, encode_session_token
 from regulars.settings import Settings
 from tests.support.builders import PASSWORD, Builder, build_series_body
 from tests.support.chat import send_message

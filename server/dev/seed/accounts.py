@@ -8,7 +8,7 @@ from pathlib import Path
 from dev.seed.builders import add_user
 from regulars.context import get_now
 from regulars.models import User
-from regulars.services.passwords import hash_password
+from regulars.services.accounts.passwords import hash_password
 
 LOGINS_PATH = Path(__file__).parents[3] / "dev" / "logins.json"
 PREMIUM_REMAINING_BY_STATE = {"active": timedelta(days=300), "lapsed": timedelta(days=-5)}

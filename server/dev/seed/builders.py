@@ -15,8 +15,8 @@ from regulars.domain.local_time import convert_to_instant, convert_to_local
 from regulars.domain.recurrence import build_rule
 from regulars.domain.roster import compute_party_size, has_room
 from regulars.models import Attendance, Group, Membership, Occurrence, Rsvp, Series, User, db
-from regulars.services.generation import build_schedule, extend_series, get_template_values
-from regulars.services.occurrences import add_occurrence
+from regulars.services.occurrences.occurrences import add_occurrence
+from regulars.services.series.generation import build_schedule, extend_series, get_template_values
 
 TIME_ZONE = "Europe/London"
 

@@ -11,10 +11,10 @@ from dev.seed.pitch_picture import draw_pitch_picture
 from regulars.context import get_now
 from regulars.domain.enums import MessageKind, Status
 from regulars.models import Group, Membership, Message, Occurrence, Reaction, User, db
-from regulars.services.channels import append_message, lock_channel
-from regulars.services.images import process_photo
-from regulars.services.messages import load_gif
-from regulars.services.photos import store_photo
+from regulars.services.chat.channels import append_message, lock_channel
+from regulars.services.chat.messages import load_gif
+from regulars.services.chat.photos import store_photo
+from regulars.services.media.images import process_photo
 
 DAY_MINUTES = 24 * 60
 

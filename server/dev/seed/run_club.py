@@ -18,7 +18,7 @@ from dev.seed.builders import (
 from regulars.context import get_now
 from regulars.domain.enums import Answer, Frequency
 from regulars.models import Group, LocationShare, User, db
-from regulars.services.occurrences import add_occurrence
+from regulars.services.occurrences.occurrences import add_occurrence
 
 MEMBER_COUNT = 300
 CAPACITY = 120

@@ -4,7 +4,7 @@ from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
 from regulars.rate_limits import limiter
 from regulars.schemas.account_export import AccountExport
-from regulars.services import account_deletion, account_export
+from regulars.services.personal_data import account_deletion, account_export
 
 EXPORT_LIMIT = "10 per 15 minutes"
 

@@ -22,9 +22,9 @@ from regulars.schemas.accounts import (
     UserView,
     VerificationInput,
 )
-from regulars.services import accounts, email_verification, sign_in_links
-from regulars.services.sessions import revoke_sessions
-from regulars.services.user_views import build_session_view, build_user_view
+from regulars.services.accounts import accounts, email_verification, sign_in_links
+from regulars.services.accounts.sessions import revoke_sessions
+from regulars.services.accounts.user_views import build_session_view, build_user_view
 
 blueprint = APIBlueprint("accounts", __name__)
 

@@ -10,8 +10,8 @@ from regulars.schemas.attendance import (
     AttendanceInput,
     AttendanceSheetView,
 )
-from regulars.services import attendance, attendance_export
-from regulars.services.analytics import build_analytics
+from regulars.services.attendance import attendance, attendance_export
+from regulars.services.attendance.analytics import build_analytics
 from regulars.services.authorization import Permission, authorize_group, authorize_occurrence
 
 blueprint = APIBlueprint("attendance", __name__)

@@ -3,7 +3,7 @@ from typing import cast
 from apiflask import HTTPTokenAuth
 
 from regulars.models import Session, User
-from regulars.services.sessions import authenticate_token
+from regulars.services.accounts.sessions import authenticate_token
 
 auth = HTTPTokenAuth(name="BearerAuth")
 auth.verify_token(authenticate_token)

@@ -15,9 +15,9 @@ from regulars.schemas.chat import (
     ReadEvent,
     ReadMarkerInput,
 )
-from regulars.services import messages, reactions, read_markers
 from regulars.services.authorization import Permission, authorize_group, authorize_message
-from regulars.services.message_pages import build_message_page
+from regulars.services.chat import messages, reactions, read_markers
+from regulars.services.chat.message_pages import build_message_page
 
 blueprint = APIBlueprint("chat", __name__)
 

@@ -12,9 +12,9 @@ from regulars.schemas.groups import (
     InvitationView,
     JoinInput,
 )
-from regulars.services import groups, invitations
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.group_views import build_group_detail, build_group_list
+from regulars.services.groups import groups, invitations
+from regulars.services.groups.group_views import build_group_detail, build_group_list
 
 blueprint = APIBlueprint("groups", __name__)
 

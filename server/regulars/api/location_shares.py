@@ -10,8 +10,8 @@ from regulars.schemas.location_shares import (
     LocationShareListView,
     LocationShareView,
 )
-from regulars.services import location_shares
 from regulars.services.authorization import Permission, authorize_occurrence
+from regulars.services.occurrences import location_shares
 
 # Stopping and starting again would otherwise bypass the update interval without bound.
 START_LIMIT = "10 per 5 minutes"

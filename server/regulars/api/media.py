@@ -8,10 +8,11 @@ from regulars.api.authentication import auth, get_session, get_user
 from regulars.api.uploads import accept_upload
 from regulars.schemas.accounts import UserView
 from regulars.schemas.media import GifListView, GifQuery, PhotoView, UploadInput
-from regulars.services import avatars, gifs, photos
+from regulars.services.accounts import avatars
+from regulars.services.accounts.user_views import build_user_view
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.media import read_upload
-from regulars.services.user_views import build_user_view
+from regulars.services.chat import gifs, photos
+from regulars.services.media.storage import read_upload
 
 blueprint = APIBlueprint("media", __name__)
 

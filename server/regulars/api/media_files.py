@@ -7,7 +7,7 @@ from flask import Response, send_from_directory
 
 from regulars.adapters.gif_search import BUNDLED_GIF_DIRECTORY, BUNDLED_GIF_URL_PREFIX
 from regulars.schemas.media import SignatureQuery
-from regulars.services.media import (
+from regulars.services.media.storage import (
     URL_PERIOD_SECONDS,
     build_avatar_store_key,
     check_signature,

@@ -5,10 +5,10 @@ from apiflask import APIBlueprint, EmptySchema
 from regulars.api.authentication import auth, get_user
 from regulars.schemas.groups import GroupDetailView
 from regulars.schemas.members import MemberListView, RoleInput
-from regulars.services import group_deletion, members
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.group_views import build_group_detail
-from regulars.services.member_views import build_member_list
+from regulars.services.groups import group_deletion, members
+from regulars.services.groups.group_views import build_group_detail
+from regulars.services.groups.member_views import build_member_list
 
 blueprint = APIBlueprint("members", __name__)
 

@@ -6,8 +6,8 @@ from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
 from regulars.schemas.chat import BlockListView, ReportListView
-from regulars.services import blocks, message_reports
 from regulars.services.authorization import Permission, authorize_group, authorize_message
+from regulars.services.chat import blocks, message_reports
 
 blueprint = APIBlueprint("moderation", __name__)
 

@@ -13,9 +13,9 @@ from regulars.schemas.notifications import (
     RsvpLinkInput,
     RsvpLinkResultView,
 )
-from regulars.services import rsvp_links
 from regulars.services.authorization import Permission, authorize_group
 from regulars.services.notifications import device_tokens, preferences
+from regulars.services.occurrences import rsvp_links
 
 blueprint = APIBlueprint("notifications", __name__)
 

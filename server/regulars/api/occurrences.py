@@ -15,14 +15,14 @@ from regulars.schemas.occurrences import (
     OneOffInput,
 )
 from regulars.schemas.rsvps import RsvpInput
-from regulars.services import manual_reminders, occurrences, rsvps
 from regulars.services.authorization import (
     Permission,
     authorize_group,
     authorize_occurrence,
     list_group_accesses,
 )
-from regulars.services.occurrence_views import (
+from regulars.services.occurrences import manual_reminders, occurrences, rsvps
+from regulars.services.occurrences.occurrence_views import (
     build_occurrence_detail,
     build_occurrence_view,
     list_past_occurrences,

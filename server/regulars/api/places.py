@@ -4,8 +4,8 @@ from apiflask import APIBlueprint
 
 from regulars.api.authentication import auth, get_user
 from regulars.schemas.places import PlaceQuery, PlaceSearchView, TimeZoneListView, TimeZoneQuery
-from regulars.services import places, time_zones
 from regulars.services.authorization import Permission, authorize_group
+from regulars.services.places import places, time_zones
 
 blueprint = APIBlueprint("places", __name__)
 

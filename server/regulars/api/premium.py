@@ -5,8 +5,8 @@ from regulars.api.rate_limit_keys import get_user_key
 from regulars.rate_limits import limiter
 from regulars.schemas.accounts import UserView
 from regulars.schemas.premium import CalendarFeedView, ReceiptInput
-from regulars.services import calendar_feed, entitlements
-from regulars.services.user_views import build_user_view
+from regulars.services.accounts.user_views import build_user_view
+from regulars.services.premium import calendar_feed, entitlements
 
 # Each receipt costs a request to the store.
 RECEIPT_LIMIT = "60 per 15 minutes"

@@ -9,8 +9,8 @@ from regulars.schemas.series import (
     SeriesPreviewInput,
     SeriesPreviewView,
 )
-from regulars.services import series
 from regulars.services.authorization import Permission, authorize_group, authorize_series
+from regulars.services.series import series
 
 blueprint = APIBlueprint("series", __name__)
 

@@ -7,9 +7,9 @@ from sqlalchemy import exists, select
 from regulars.context import get_now
 from regulars.models import Purchase, User, db
 from regulars.schemas.fields import normalize_email
-from regulars.services.accounts import find_user
-from regulars.services.entitlements import extend_entitlement, revoke_entitlement
-from regulars.services.memberships import lock_user
+from regulars.services.accounts.accounts import find_user
+from regulars.services.groups.memberships import lock_user
+from regulars.services.premium.entitlements import extend_entitlement, revoke_entitlement
 from regulars.services.transaction import commit
 
 MAX_GRANT_DAYS = 36_500

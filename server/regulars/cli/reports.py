@@ -4,9 +4,9 @@ import click
 from flask.cli import AppGroup
 
 from regulars.models import Message, db
-from regulars.services.message_reports import delete_reports, list_all_reported_messages
-from regulars.services.messages import erase_message
-from regulars.services.photos import build_photo_view
+from regulars.services.chat.message_reports import delete_reports, list_all_reported_messages
+from regulars.services.chat.messages import erase_message
+from regulars.services.chat.photos import build_photo_view
 from regulars.services.transaction import commit
 
 commands = AppGroup("reports", help="Review the chat messages that members have reported.")

@@ -6,8 +6,8 @@ from sqlalchemy import exc
 
 from regulars.context import get_adapters
 from regulars.domain.errors import UnauthenticatedError
+from regulars.services.accounts.sessions import authenticate_token, lock_session
 from regulars.services.realtime import register_socket, unregister_socket
-from regulars.services.sessions import authenticate_token, lock_session
 from regulars.services.transaction import commit
 
 

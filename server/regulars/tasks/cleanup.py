@@ -1,7 +1,7 @@
 from celery import shared_task
 
-from regulars.services.expiry import delete_expired_rows
-from regulars.services.media_cleanup import delete_orphaned_media
+from regulars.services.accounts.expiry import delete_expired_rows
+from regulars.services.chat.photo_cleanup import delete_orphaned_media
 from regulars.services.notifications.cleanup import delete_old_outbox_rows
 from regulars.services.transaction import commit
 

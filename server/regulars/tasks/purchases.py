@@ -3,7 +3,7 @@
 from celery import shared_task
 
 from regulars.context import get_adapters
-from regulars.services.entitlements import lease_due_purchase, verify_purchase
+from regulars.services.premium.entitlements import lease_due_purchase, verify_purchase
 from regulars.services.transaction import commit
 
 

@@ -6,7 +6,8 @@ from uuid import UUID
 from celery import shared_task
 from flask import current_app
 
-from regulars.services import due_work, realtime
+from regulars.services import realtime
+from regulars.services.series import due_work
 from regulars.services.transaction import commit, roll_back
 
 

@@ -5,7 +5,8 @@ from flask.typing import ResponseReturnValue
 
 from regulars.rate_limits import ADDRESS_LIMIT, EMAIL_REQUEST_LIMIT, limiter
 from regulars.schemas.fields import normalize_email
-from regulars.services import account_deletion
+from regulars.services.accounts import deletion_links
+from regulars.services.personal_data import account_deletion
 from regulars.services.tokens import hash_token
 
 blueprint = Blueprint("account_deletion", __name__, url_prefix="/delete-account")
@@ -26,18 +27,18 @@ def request_link() -> ResponseReturnValue:
     except ValueError as error:
         return render_template("web/deletion_request.html", email=typed_email, error=error), 422
     with limiter.limit(EMAIL_REQUEST_LIMIT, key_func=lambda: hash_token(email)):
-        account_deletion.request_deletion_link(email)
+        deletion_links.request_deletion_link(email)
     return render_template(
         "web/deletion_link_sent.html",
         email=email,
-        lifetime_minutes=account_deletion.DELETION_LINK_LIFETIME.seconds // 60,
+        lifetime_minutes=deletion_links.DELETION_LINK_LIFETIME.seconds // 60,
     )
 
 
 @blueprint.get("/<token>")
 def show_confirmation(token: str) -> ResponseReturnValue:
     """Mail scanners open links, so only the page's button deletes."""
-    user = account_deletion.find_deletion_link_user(token)
+    user = deletion_links.find_deletion_link_user(token)
     if user is None:
         return render_expired_page()
     return render_template("web/deletion_confirmation.html", email=user.email)
@@ -45,7 +46,7 @@ def show_confirmation(token: str) -> ResponseReturnValue:
 
 @blueprint.post("/<token>")
 def delete_account(token: str) -> ResponseReturnValue:
-    user = account_deletion.find_deletion_link_user(token)
+    user = deletion_links.find_deletion_link_user(token)
     if user is None:
         return render_expired_page()
     account_deletion.delete_account(user)

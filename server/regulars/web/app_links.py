@@ -8,8 +8,8 @@ from flask import Blueprint, render_template, request
 from regulars.context import get_settings
 from regulars.domain.errors import InvalidFieldError, NotFoundError
 from regulars.rate_limits import limiter
-from regulars.services.invitations import find_invited_group
-from regulars.services.memberships import count_members
+from regulars.services.groups.invitations import find_invited_group
+from regulars.services.groups.memberships import count_members
 
 blueprint = Blueprint("app_links", __name__)
 

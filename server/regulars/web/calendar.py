@@ -2,7 +2,7 @@
 
 from flask import Blueprint, Response, request
 
-from regulars.services.calendar_feed import render_feed
+from regulars.services.premium.calendar_feed import render_feed
 
 blueprint = Blueprint("calendar", __name__)
 

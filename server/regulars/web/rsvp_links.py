@@ -15,8 +15,12 @@ from regulars.context import get_now, get_settings
 from regulars.domain.enums import Answer
 from regulars.domain.errors import RefusalError
 from regulars.schemas.notifications import RsvpLinkInput
-from regulars.services.occurrence_cards import build_occurrence_card
-from regulars.services.rsvp_links import LinkExpiredError, preview_rsvp_link, redeem_rsvp_link
+from regulars.services.occurrences.occurrence_cards import build_occurrence_card
+from regulars.services.occurrences.rsvp_links import (
+    LinkExpiredError,
+    preview_rsvp_link,
+    redeem_rsvp_link,
+)
 
 blueprint = Blueprint("rsvp_links", __name__, url_prefix="/rsvp")
 

@@ -10,7 +10,7 @@ import pytest
 from PIL import Image, PngImagePlugin
 
 from regulars.domain.errors import InvalidFieldError
-from regulars.services.images import process_photo
+from regulars.services.media.images import process_photo
 from tests.support.chat import build_image_file
 
 MEMORY_CAP_BYTES = 1024**3

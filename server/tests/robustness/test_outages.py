@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 
 from regulars.models import Group, db
 from regulars.rate_limits import limiter
-from regulars.services import messages
+from regulars.services.chat import messages
 from regulars.sockets.message_queue import RedisMessageQueue
 from tests.support.chat import post_message
 from tests.support.clients import get_error_code, put_rsvp

@@ -6,8 +6,8 @@ from itertools import count
 from regulars.domain.enums import Answer, Role
 from regulars.domain.status import compute_status
 from regulars.models import Group, Membership, Occurrence, Rsvp, User, db
-from regulars.services.occurrences import add_occurrence
-from regulars.services.passwords import hash_password
+from regulars.services.accounts.passwords import hash_password
+from regulars.services.occurrences.occurrences import add_occurrence
 
 PASSWORD = "correct horse"
 

@@ -5,7 +5,7 @@ import pytest
 
 from regulars.domain.enums import OutboxKind, Role, Status
 from regulars.models import Group, Occurrence, OutboxEvent, SocketConnection, db
-from regulars.services import occurrence_changes
+from regulars.services.occurrences import occurrence_changes
 from regulars.tasks.schedules import (
     generate_due_occurrences,
     process_due_occurrences,

@@ -12,10 +12,10 @@ from regulars.schemas.accounts import (
     RegistrationInput,
     SignInInput,
 )
-from regulars.services.email_verification import request_verification_code
-from regulars.services.passwords import hash_password, is_password_correct
+from regulars.services.accounts.email_verification import request_verification_code
+from regulars.services.accounts.passwords import hash_password, is_password_correct
+from regulars.services.accounts.sessions import create_session, lock_session, revoke_sessions
 from regulars.services.realtime import emit_group_changed
-from regulars.services.sessions import create_session, lock_session, revoke_sessions
 
 
 def find_user(email: str) -> User | None:

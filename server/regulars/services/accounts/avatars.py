@@ -3,9 +3,9 @@ from uuid import uuid4
 from regulars.context import get_now
 from regulars.domain.errors import ForbiddenError
 from regulars.models import User
-from regulars.services.accounts import announce_profile_change
-from regulars.services.images import process_avatar
-from regulars.services.media import (
+from regulars.services.accounts.accounts import announce_profile_change
+from regulars.services.media.images import process_avatar
+from regulars.services.media.storage import (
     build_avatar_store_key,
     delete_media_after_commit,
     get_media_store,

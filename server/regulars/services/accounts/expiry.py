@@ -14,8 +14,8 @@ from regulars.models import (
     VerificationCode,
     db,
 )
+from regulars.services.accounts.sessions import revoke_sessions
 from regulars.services.realtime import revoke_sockets
-from regulars.services.sessions import revoke_sessions
 
 # Removes the records of a killed worker. A socket that is still open just reconnects.
 MAX_SOCKET_AGE = timedelta(days=1)

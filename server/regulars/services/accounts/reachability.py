@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from regulars.domain.enums import NotificationType
-from regulars.services.notifications.recipients import load_recipients
+from regulars.services.accounts.recipients import load_recipients
 
 
 def find_unreachable_user_ids(group_id: UUID) -> set[UUID]:

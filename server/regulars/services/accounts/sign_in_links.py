@@ -10,11 +10,11 @@ from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import RefusalError
 from regulars.models import RsvpLinkToken, Session, SignInLink, User, VerificationCode, db
 from regulars.schemas.accounts import LinkRedemptionInput, LinkRedemptionView
-from regulars.services.accounts import create_user, find_user
+from regulars.services.accounts.accounts import create_user, find_user
+from regulars.services.accounts.sessions import create_session, revoke_sessions
+from regulars.services.accounts.user_views import build_session_view
 from regulars.services.outbox import enqueue_event
-from regulars.services.sessions import create_session, revoke_sessions
 from regulars.services.tokens import generate_token, hash_token
-from regulars.services.user_views import build_session_view
 
 LINK_LIFETIME = timedelta(minutes=15)
 

@@ -1,7 +1,7 @@
 from regulars.context import build_public_url, get_now
 from regulars.models import Session
 from regulars.schemas.accounts import SessionView, UserView
-from regulars.services.sessions import encode_session_token
+from regulars.services.accounts.sessions import encode_session_token
 
 
 def build_avatar_url(avatar_key: str | None) -> str | None:

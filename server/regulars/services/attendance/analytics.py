@@ -9,12 +9,12 @@ from regulars.schemas.attendance import (
     MemberRate,
     OccurrenceAttendance,
 )
-from regulars.services.attendance_history import (
+from regulars.services.groups.member_views import build_user_summary, list_members
+from regulars.services.occurrences.attendance_history import (
     RecentAttendance,
     load_latest_records,
     load_recent_attendance,
 )
-from regulars.services.member_views import build_user_summary, list_members
 
 
 def build_analytics(group: Group) -> AnalyticsView:

@@ -13,13 +13,13 @@ from regulars.domain.local_time import convert_to_local
 from regulars.domain.status import compute_status
 from regulars.models import Attendance, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.attendance import AttendanceEntry, AttendanceInput, AttendanceSheetView
-from regulars.services.attendance_history import (
+from regulars.services.authorization import OccurrenceAccess
+from regulars.services.groups.member_views import NAME_ORDER, build_user_summary
+from regulars.services.occurrences.attendance_history import (
     IS_ATTENDANCE_OF_RSVP,
     IS_ON_ROSTER,
     load_latest_records,
 )
-from regulars.services.authorization import OccurrenceAccess
-from regulars.services.member_views import NAME_ORDER, build_user_summary
 from regulars.services.realtime import emit_group_changed
 
 

@@ -10,12 +10,12 @@ from regulars.domain.local_time import convert_to_local
 from regulars.domain.spreadsheets import Cell, format_csv
 from regulars.models import Attendance, Group, Occurrence, Rsvp, User, db
 from regulars.schemas.attendance import AttendanceExportView
-from regulars.services.attendance_history import (
+from regulars.services.groups.member_views import NAME_ORDER
+from regulars.services.occurrences.attendance_history import (
     IS_ATTENDANCE_OF_RSVP,
     IS_ON_ROSTER,
     build_completed_condition,
 )
-from regulars.services.member_views import NAME_ORDER
 
 HEADER = ("Date", "Time", "Event", "Venue", "Member", "Guests", "Attendance")
 ATTENDANCE_LABELS = {True: "Attended", False: "No-show", None: "Not marked"}

@@ -10,7 +10,7 @@ from regulars.context import get_now
 from regulars.domain.errors import NotFoundError, RefusalError
 from regulars.models import Block, Membership, Message, User, db
 from regulars.schemas.chat import BlockListView
-from regulars.services.message_views import build_chat_user_view
+from regulars.services.chat.message_views import build_chat_user_view
 
 
 def block_user(blocker: User, user_id: UUID) -> None:

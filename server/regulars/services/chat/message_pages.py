@@ -8,9 +8,9 @@ from regulars.domain.enums import MessageKind
 from regulars.models import Channel, Membership, Message, db
 from regulars.schemas.chat import MessagePageView, MessageQuery
 from regulars.services.authorization import GroupAccess
-from regulars.services.blocks import list_blocked_users
-from regulars.services.message_reports import count_reported_messages
-from regulars.services.message_views import SELECT_MESSAGES, build_message_views
+from regulars.services.chat.blocks import list_blocked_users
+from regulars.services.chat.message_reports import count_reported_messages
+from regulars.services.chat.message_views import SELECT_MESSAGES, build_message_views
 
 PAGE_SIZE = 50
 MAX_CHANGE_COUNT = 200

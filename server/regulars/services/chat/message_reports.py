@@ -11,10 +11,10 @@ from regulars.domain.errors import RefusalError
 from regulars.models import Group, Message, MessageReport, db
 from regulars.schemas.chat import ReportedMessageView, ReportListView
 from regulars.services.authorization import MessageAccess
-from regulars.services.channels import lock_message
-from regulars.services.message_views import SELECT_MESSAGES, build_message_views
+from regulars.services.chat.channels import lock_message
+from regulars.services.chat.message_views import SELECT_MESSAGES, build_message_views
+from regulars.services.chat.reactions import check_not_deleted
 from regulars.services.outbox import enqueue_event
-from regulars.services.reactions import check_not_deleted
 
 # Further reported messages appear as the admins deal with these.
 MAX_LISTED_REPORTS = 50

@@ -17,10 +17,10 @@ from regulars.schemas.chat import (
     QuoteView,
     ReactionView,
 )
-from regulars.services.gifs import build_gif_view
-from regulars.services.photos import build_photo_view
+from regulars.services.accounts.user_views import build_avatar_url
+from regulars.services.chat.gifs import build_gif_view
+from regulars.services.chat.photos import build_photo_view
 from regulars.services.realtime import emit_event
-from regulars.services.user_views import build_avatar_url
 
 QUOTE_LENGTH = 120
 

@@ -13,10 +13,10 @@ from regulars.models import Channel, Message, MessageReport, Photo, Reaction, db
 from regulars.schemas.chat import MessageInput, MessageView
 from regulars.schemas.media import GifView
 from regulars.services.authorization import GroupAccess, MessageAccess
-from regulars.services.channels import append_message, lock_channel, lock_message
-from regulars.services.message_views import build_message_views, publish_message
+from regulars.services.chat.channels import append_message, lock_channel, lock_message
+from regulars.services.chat.message_views import build_message_views, publish_message
+from regulars.services.chat.photos import delete_photos
 from regulars.services.outbox import enqueue_event
-from regulars.services.photos import delete_photos
 
 # Lets an open chat move its read marker first, which suppresses the notification.
 CHAT_NOTIFICATION_DELAY = timedelta(seconds=3)

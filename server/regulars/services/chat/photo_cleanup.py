@@ -7,13 +7,13 @@ from sqlalchemy import exists, select
 
 from regulars.context import get_now
 from regulars.models import Message, Photo, User, db
-from regulars.services.media import (
+from regulars.services.chat.photos import delete_photos
+from regulars.services.media.storage import (
     build_avatar_store_key,
     build_photo_keys,
     delete_media_after_commit,
     get_media_store,
 )
-from regulars.services.photos import delete_photos
 
 # A younger file may belong to an open transaction, and a younger photo to a message in transit.
 ORPHAN_MIN_AGE = timedelta(days=1)

@@ -8,8 +8,8 @@ from regulars.context import get_now
 from regulars.models import Photo, db
 from regulars.schemas.media import PhotoView
 from regulars.services.authorization import GroupAccess
-from regulars.services.images import ProcessedPhoto, process_photo
-from regulars.services.media import (
+from regulars.services.media.images import ProcessedPhoto, process_photo
+from regulars.services.media.storage import (
     build_photo_keys,
     build_signed_url,
     delete_media_after_commit,

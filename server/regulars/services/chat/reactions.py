@@ -6,8 +6,8 @@ from regulars.domain.limits import MAX_EMOJIS_PER_MESSAGE
 from regulars.models import Message, Reaction, db
 from regulars.schemas.chat import ReactionEvent, ReactionInput
 from regulars.services.authorization import MessageAccess
-from regulars.services.channels import lock_message, record_change
-from regulars.services.message_views import load_reactions
+from regulars.services.chat.channels import lock_message, record_change
+from regulars.services.chat.message_views import load_reactions
 from regulars.services.realtime import emit_event
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import func, select, update
 from regulars.models import IS_UNREAD, Membership, Message, db
 from regulars.schemas.chat import ReadEvent
 from regulars.services.authorization import GroupAccess
-from regulars.services.channels import get_last_sequence
+from regulars.services.chat.channels import get_last_sequence
 from regulars.services.realtime import emit_event
 
 # Counting stops here, however long the backlog; the app shows "99+".

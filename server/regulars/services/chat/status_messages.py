@@ -8,9 +8,9 @@ from sqlalchemy import select
 
 from regulars.domain.enums import MessageKind, Status
 from regulars.models import Message, Occurrence, db
-from regulars.services.channels import append_message, lock_channel
-from regulars.services.message_views import publish_message
-from regulars.services.messages import erase_message
+from regulars.services.chat.channels import append_message, lock_channel
+from regulars.services.chat.message_views import publish_message
+from regulars.services.chat.messages import erase_message
 
 ANNOUNCED_STATUSES = {Status.CONFIRMED, Status.CANCELLED}
 

@@ -5,10 +5,10 @@ from functools import partial
 from regulars.models import Group, db
 from regulars.schemas.events import GroupEvent
 from regulars.services.authorization import GroupAccess, Permission, check_permission
-from regulars.services.channels import lock_channel
-from regulars.services.media_cleanup import delete_group_media
-from regulars.services.memberships import count_members
-from regulars.services.occurrence_locks import lock_upcoming_occurrences
+from regulars.services.chat.channels import lock_channel
+from regulars.services.chat.photo_cleanup import delete_group_media
+from regulars.services.groups.memberships import count_members
+from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import NAMESPACE, emit_event, get_socket_server
 from regulars.services.transaction import run_after_commit
 

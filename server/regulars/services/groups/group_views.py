@@ -9,14 +9,14 @@ from regulars.models import Membership, Series, User, db
 from regulars.schemas.groups import GroupCardView, GroupDetailView, GroupListView, GroupView
 from regulars.schemas.series import SeriesView
 from regulars.services.authorization import GroupAccess, list_group_accesses
-from regulars.services.memberships import count_members
-from regulars.services.occurrence_views import (
+from regulars.services.chat.read_markers import count_unread, count_unread_by_group
+from regulars.services.groups.memberships import count_members
+from regulars.services.occurrences.occurrence_views import (
     get_next_occurrences,
     list_open_occurrences,
     list_upcoming_occurrences,
 )
-from regulars.services.read_markers import count_unread, count_unread_by_group
-from regulars.services.roster_views import list_first_attendees
+from regulars.services.occurrences.roster_views import list_first_attendees
 
 
 def build_group_view(access: GroupAccess, member_count: int, unread_count: int) -> GroupView:

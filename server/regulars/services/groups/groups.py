@@ -7,10 +7,10 @@ from regulars.domain.enums import Role
 from regulars.models import Group, Series, User, db
 from regulars.schemas.groups import GroupInput
 from regulars.services.authorization import GroupAccess
-from regulars.services.generation import regenerate_series
-from regulars.services.memberships import add_membership, check_group_limit, lock_user
-from regulars.services.occurrence_locks import lock_upcoming_occurrences
+from regulars.services.groups.memberships import add_membership, check_group_limit, lock_user
+from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import emit_group_changed
+from regulars.services.series.generation import regenerate_series
 
 
 def create_group(user: User, group_input: GroupInput) -> Group:

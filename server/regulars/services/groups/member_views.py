@@ -7,11 +7,11 @@ from sqlalchemy import func, select
 from regulars.domain.enums import Role
 from regulars.models import Membership, User, db
 from regulars.schemas.members import MemberListView, MemberView, UserSummary
-from regulars.services.attendance_history import load_recent_attendance
+from regulars.services.accounts.reachability import find_unreachable_user_ids
+from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.authorization import GroupAccess
-from regulars.services.members import can_promote
-from regulars.services.notifications.reachability import find_unreachable_user_ids
-from regulars.services.user_views import build_avatar_url
+from regulars.services.groups.members import can_promote
+from regulars.services.occurrences.attendance_history import load_recent_attendance
 
 NAME_ORDER = (func.lower(User.display_name), User.id)
 

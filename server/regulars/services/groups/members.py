@@ -9,7 +9,7 @@ from regulars.domain.errors import RefusalError
 from regulars.domain.invite_codes import generate_invite_code
 from regulars.models import Group, Membership, Removal, db
 from regulars.services.authorization import GroupAccess, Permission, check_permission, load_member
-from regulars.services.memberships import count_members, end_membership
+from regulars.services.groups.memberships import count_members, end_membership
 from regulars.services.realtime import emit_group_changed
 
 

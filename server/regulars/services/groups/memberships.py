@@ -13,11 +13,11 @@ from regulars.domain.status import is_in_location_window
 from regulars.domain.tier import can_add_group
 from regulars.models import Group, Membership, Rsvp, RsvpLinkToken, SocketConnection, User, db
 from regulars.schemas.events import GroupEvent
-from regulars.services.attendance_history import load_latest_records
-from regulars.services.channels import get_last_sequence
-from regulars.services.location_shares import delete_location_shares
-from regulars.services.occurrence_changes import publish_change
-from regulars.services.occurrence_locks import lock_upcoming_occurrences
+from regulars.services.chat.channels import get_last_sequence
+from regulars.services.occurrences.attendance_history import load_latest_records
+from regulars.services.occurrences.location_shares import delete_location_shares
+from regulars.services.occurrences.occurrence_changes import publish_change
+from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import (
     emit_event,
     emit_group_changed,

@@ -7,15 +7,18 @@ from uuid import UUID
 from regulars.adapters.mail import Email, Mailer
 from regulars.domain.enums import OutboxKind
 from regulars.models import OutboxEvent, User, db
-from regulars.services.account_deletion import DELETION_LINK_LIFETIME, create_deletion_url
-from regulars.services.email_verification import CODE_LIFETIME, create_verification_code
+from regulars.services.accounts.deletion_links import (
+    DELETION_LINK_LIFETIME,
+    create_deletion_url,
+)
+from regulars.services.accounts.email_verification import CODE_LIFETIME, create_verification_code
+from regulars.services.accounts.sign_in_links import LINK_LIFETIME, create_sign_in_url
 from regulars.services.notifications.emails import EmailButton, EmailContent, render_email
 from regulars.services.notifications.queue import (
     lease_due_items,
     retry_on_failure,
     send_leased_email,
 )
-from regulars.services.sign_in_links import LINK_LIFETIME, create_sign_in_url
 from regulars.services.transaction import commit
 
 BATCH_SIZE = 25

@@ -11,7 +11,7 @@ from regulars.domain.notifications import DIGEST_INTERVAL, compute_digest_start
 from regulars.models import IS_UNREAD, Membership, Message, MessageReport, db
 from regulars.services.notifications.emails import EmailRow
 from regulars.services.notifications.notices import AddressedNotices, Notice, NoticeScope
-from regulars.services.occurrence_cards import format_count
+from regulars.services.occurrences.occurrence_cards import format_count
 
 MAX_EXCERPT_LENGTH = 200
 MAX_DIGEST_MESSAGE_COUNT = 5

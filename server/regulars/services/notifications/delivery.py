@@ -13,6 +13,7 @@ from regulars.adapters.push import PushPayload, PushRefusedError, PushToken
 from regulars.context import get_adapters
 from regulars.domain.notifications import DeliveryChannel
 from regulars.models import Delivery, OutboxEvent, db
+from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.composition import compose_channel_notices
 from regulars.services.notifications.device_tokens import delete_refused_token, load_push_tokens
 from regulars.services.notifications.expansion import add_deliveries, build_delivery_values
@@ -23,13 +24,12 @@ from regulars.services.notifications.queue import (
     retry_on_failure,
     send_leased_email,
 )
-from regulars.services.notifications.recipients import Recipient
 from regulars.services.notifications.rendering import (
     RSVP_ACTIONS,
     render_notice_email,
     render_notice_push,
 )
-from regulars.services.rsvp_links import create_rsvp_tokens
+from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
 from regulars.services.transaction import commit
 
 BATCH_SIZE = 25

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from flask import render_template
 
 from regulars.adapters.mail import Email
-from regulars.services.occurrence_cards import OccurrenceCard
+from regulars.services.occurrences.occurrence_cards import OccurrenceCard
 
 
 @dataclass(frozen=True)

@@ -9,10 +9,10 @@ from sqlalchemy import ColumnElement
 from regulars.domain.enums import NotificationType
 from regulars.domain.notifications import GROUP_SWITCH_EXEMPT_KINDS, TYPE_BY_KIND
 from regulars.models import Group, Membership, Occurrence, OutboxEvent, db
+from regulars.services.accounts.recipients import Recipient, load_recipients
 from regulars.services.notifications.emails import EmailRow
 from regulars.services.notifications.preferences import load_disabled_types
-from regulars.services.notifications.recipients import Recipient, load_recipients
-from regulars.services.occurrence_cards import OccurrenceCard
+from regulars.services.occurrences.occurrence_cards import OccurrenceCard
 
 
 @dataclass(frozen=True)

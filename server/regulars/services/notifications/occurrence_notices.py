@@ -12,9 +12,9 @@ from regulars.domain.enums import Answer, OutboxKind, Status
 from regulars.domain.notifications import is_late_change
 from regulars.domain.status import FINAL_STATUSES, is_accepting_rsvps
 from regulars.models import Occurrence, OutboxEvent
+from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.notices import AddressedNotices, Notice, NoticeScope
-from regulars.services.notifications.recipients import Recipient
-from regulars.services.occurrence_cards import OccurrenceCard, build_occurrence_card
+from regulars.services.occurrences.occurrence_cards import OccurrenceCard, build_occurrence_card
 
 FIELD_LABELS = {
     "starts_at": "time",

@@ -4,9 +4,9 @@ from regulars.adapters.mail import Email
 from regulars.adapters.push import PushAction, PushPayload
 from regulars.context import build_public_url
 from regulars.domain.enums import Answer
+from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.emails import EmailButton, EmailContent, render_email
 from regulars.services.notifications.notices import Notice, NoticeScope
-from regulars.services.notifications.recipients import Recipient
 from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE, build_unsubscribe_url
 
 RSVP_CATEGORY_ID = "rsvp"

@@ -14,7 +14,7 @@ from regulars.domain.status import ANSWERABLE_STATUSES
 from regulars.models import Group, Membership, Occurrence, OutboxEvent, Rsvp, User, db
 from regulars.services.notifications.emails import EmailRow
 from regulars.services.notifications.notices import AddressedNotices, Notice, NoticeScope
-from regulars.services.occurrence_cards import build_occurrence_card, format_count
+from regulars.services.occurrences.occurrence_cards import build_occurrence_card, format_count
 
 MAX_NAMES_PER_LINE = 20
 ANSWER_LABELS = ("in", "on the waitlist", "out")

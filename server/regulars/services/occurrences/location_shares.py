@@ -15,9 +15,9 @@ from regulars.schemas.location_shares import (
     LocationShareListView,
     LocationShareView,
 )
+from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.authorization import OccurrenceAccess
 from regulars.services.realtime import emit_event
-from regulars.services.user_views import build_avatar_url
 
 MIN_UPDATE_INTERVAL = timedelta(seconds=30)
 

@@ -7,8 +7,8 @@ from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import RefusalError
 from regulars.models import Occurrence
 from regulars.services.authorization import OccurrenceAccess
+from regulars.services.occurrences.rsvps import check_accepting_rsvps
 from regulars.services.outbox import enqueue_event
-from regulars.services.rsvps import check_accepting_rsvps
 
 MANUAL_REMINDER_INTERVAL = timedelta(hours=12)
 

@@ -16,11 +16,11 @@ from regulars.domain.status import (
 from regulars.models import Occurrence
 from regulars.schemas.events import OccurrenceEvent
 from regulars.schemas.rsvps import RosterEntry
-from regulars.services.location_shares import delete_location_shares
+from regulars.services.chat.status_messages import update_status_message
+from regulars.services.occurrences.location_shares import delete_location_shares
+from regulars.services.occurrences.waitlist import advance_waitlist
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_event
-from regulars.services.status_messages import update_status_message
-from regulars.services.waitlist import advance_waitlist
 
 # Lets the worker drop the notification if the status has reverted by then.
 STATUS_NOTIFICATION_DELAY = timedelta(minutes=2)

@@ -17,9 +17,9 @@ from regulars.models import Occurrence, Rsvp, db
 from regulars.schemas.occurrences import OccurrenceDetailView, OccurrencePage, OccurrenceView
 from regulars.schemas.rsvps import RsvpView
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
-from regulars.services.manual_reminders import compute_next_manual_reminder_at
+from regulars.services.occurrences.manual_reminders import compute_next_manual_reminder_at
+from regulars.services.occurrences.roster_views import list_roster
 from regulars.services.pagination import decode_cursor, encode_cursor
-from regulars.services.roster_views import list_roster
 
 PAGE_SIZE = 50
 

@@ -21,8 +21,8 @@ from regulars.domain.status import (
 from regulars.models import Membership, Occurrence, Rsvp, RsvpLinkToken, db
 from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
-from regulars.services.location_shares import delete_location_shares
-from regulars.services.occurrence_changes import publish_change
+from regulars.services.occurrences.location_shares import delete_location_shares
+from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
 

@@ -9,7 +9,7 @@ from sqlalchemy import Select, bindparam, func, select, union
 from regulars.domain.enums import Answer
 from regulars.models import Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import RosterEntry
-from regulars.services.user_views import build_avatar_url
+from regulars.services.accounts.user_views import build_avatar_url
 
 ATTENDEE_PREVIEW_COUNT = 4
 ENTRY_LIST_ADAPTER = TypeAdapter(list[RosterEntry])

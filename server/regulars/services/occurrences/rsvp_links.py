@@ -12,7 +12,7 @@ from regulars.models import Occurrence, Rsvp, RsvpLinkToken, User, db
 from regulars.schemas.notifications import RsvpLinkInput, RsvpLinkResultView
 from regulars.schemas.rsvps import RsvpInput
 from regulars.services.authorization import OccurrenceAccess, Permission, authorize_occurrence
-from regulars.services.rsvps import check_accepting_rsvps, record_own_rsvp
+from regulars.services.occurrences.rsvps import check_accepting_rsvps, record_own_rsvp
 from regulars.services.tokens import generate_token, hash_token
 
 

@@ -12,10 +12,10 @@ from regulars.domain.status import compute_status, is_accepting_rsvps, is_in_loc
 from regulars.models import Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import MAX_MUTATION_IDS, RsvpInput
 from regulars.services.authorization import OccurrenceAccess, load_member
-from regulars.services.location_shares import delete_location_shares
-from regulars.services.occurrence_changes import publish_change
+from regulars.services.occurrences.location_shares import delete_location_shares
+from regulars.services.occurrences.occurrence_changes import publish_change
+from regulars.services.occurrences.roster_views import build_roster_entry
 from regulars.services.outbox import enqueue_event
-from regulars.services.roster_views import build_roster_entry
 
 
 def record_own_rsvp(access: OccurrenceAccess, rsvp_input: RsvpInput) -> Rsvp:

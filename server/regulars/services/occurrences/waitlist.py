@@ -8,8 +8,8 @@ from regulars.domain.roster import compute_party_size, select_promotions
 from regulars.domain.status import is_accepting_rsvps
 from regulars.models import Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import RosterEntry
+from regulars.services.occurrences.roster_views import build_roster_entry
 from regulars.services.outbox import enqueue_event
-from regulars.services.roster_views import build_roster_entry
 
 
 def advance_waitlist(

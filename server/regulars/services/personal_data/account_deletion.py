@@ -1,16 +1,13 @@
-"""Deleting an account with all its data, from the app or by an emailed link."""
+"""Deleting an account with all its data."""
 
 from collections.abc import Sequence
-from datetime import timedelta
-from uuid import uuid4
 
 from sqlalchemy import delete, select, union, update
 
-from regulars.context import build_public_url, get_now
+from regulars.context import get_now
 from regulars.domain.enums import OutboxKind, Role
 from regulars.domain.errors import NotFoundError
 from regulars.models import (
-    AccountDeletionLink,
     Group,
     Membership,
     Occurrence,
@@ -21,45 +18,12 @@ from regulars.models import (
     User,
     db,
 )
-from regulars.services.accounts import find_user
-from regulars.services.chat_data import erase_user_chat_data
-from regulars.services.group_deletion import delete_group
-from regulars.services.memberships import end_membership
-from regulars.services.outbox import enqueue_event
+from regulars.services.accounts.sessions import revoke_sessions
+from regulars.services.groups.group_deletion import delete_group
+from regulars.services.groups.memberships import end_membership
+from regulars.services.occurrences.waitlist import advance_waitlist
+from regulars.services.personal_data.chat_data import erase_user_chat_data
 from regulars.services.realtime import emit_group_changed
-from regulars.services.sessions import revoke_sessions
-from regulars.services.tokens import generate_token, hash_token
-from regulars.services.waitlist import advance_waitlist
-
-DELETION_LINK_LIFETIME = timedelta(minutes=30)
-
-
-def request_deletion_link(email: str) -> None:
-    """An address without an account gets no email."""
-    user = find_user(email)
-    if user is not None:
-        enqueue_event(OutboxKind.ACCOUNT_DELETION, str(uuid4()), payload={"user_id": str(user.id)})
-
-
-def create_deletion_url(user: User) -> str:
-    """Create a link. Called at send time, so that the outbox never holds a token."""
-    token = generate_token()
-    expires_at = get_now() + DELETION_LINK_LIFETIME
-    db.session.merge(
-        AccountDeletionLink(user_id=user.id, token_hash=hash_token(token), expires_at=expires_at)
-    )
-    return build_public_url(f"/delete-account/{token}")
-
-
-def find_deletion_link_user(token: str) -> User | None:
-    return db.session.scalar(
-        select(User)
-        .join(AccountDeletionLink)
-        .where(
-            AccountDeletionLink.token_hash == hash_token(token),
-            AccountDeletionLink.expires_at > get_now(),
-        )
-    )
 
 
 def delete_account(user: User) -> None:

@@ -24,8 +24,8 @@ from regulars.models import (
     db,
 )
 from regulars.schemas.account_export import AccountExport, ExportedProfile
-from regulars.services.chat_data import export_user_chat_data
-from regulars.services.user_views import build_avatar_url
+from regulars.services.accounts.user_views import build_avatar_url
+from regulars.services.personal_data.chat_data import export_user_chat_data
 
 GROUP_NAME = Group.name.label("group_name")
 

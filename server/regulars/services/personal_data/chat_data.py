@@ -10,11 +10,11 @@ from regulars.schemas.chat_export import (
     ExportedReaction,
     ExportedReport,
 )
-from regulars.services.avatars import delete_avatar
-from regulars.services.blocks import list_blocked_users
-from regulars.services.channels import lock_channel
-from regulars.services.messages import erase_messages
-from regulars.services.photos import build_photo_view, delete_photos
+from regulars.services.accounts.avatars import delete_avatar
+from regulars.services.chat.blocks import list_blocked_users
+from regulars.services.chat.channels import lock_channel
+from regulars.services.chat.messages import erase_messages
+from regulars.services.chat.photos import build_photo_view, delete_photos
 from regulars.services.realtime import emit_group_changed
 
 

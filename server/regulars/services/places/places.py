@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from regulars.domain.search_text import normalize_search_text
 from regulars.models import Group, Occurrence, db
 from regulars.schemas.places import CoordinatesView, PlaceSearchView, TownView, VenueView
-from regulars.services.towns import find_largest_town, search_towns
+from regulars.services.places.towns import find_largest_town, search_towns
 
 MAX_VENUE_COUNT = 5
 MAX_TOWN_COUNT = 8

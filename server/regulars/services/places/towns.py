@@ -9,10 +9,10 @@ from pathlib import Path
 from typing import NamedTuple
 
 from regulars.domain.search_text import normalize_search_text
-from regulars.services.time_zones import get_canonical_zone, get_country_code
+from regulars.services.places.time_zones import get_canonical_zone, get_country_code
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
-EXPORT_COMMAND = [sys.executable, "-m", "regulars.services.town_export"]
+SERVER_DIRECTORY = Path(__file__).parents[3]
+EXPORT_COMMAND = [sys.executable, "-m", "regulars.services.places.town_export"]
 MIN_TERM_LENGTH = 2
 MAX_TERM_COUNT = 3
 

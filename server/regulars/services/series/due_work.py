@@ -14,10 +14,10 @@ from regulars.context import get_now
 from regulars.domain.enums import OutboxKind
 from regulars.domain.status import compute_status, is_accepting_rsvps
 from regulars.models import Group, Occurrence, Series, db
-from regulars.services.generation import extend_series
-from regulars.services.occurrence_changes import publish_change
+from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
+from regulars.services.series.generation import extend_series
 
 
 def build_due_condition(now: datetime) -> ColumnElement[bool]:

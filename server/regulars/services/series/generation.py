@@ -12,7 +12,7 @@ from regulars.domain.enums import Status
 from regulars.domain.recurrence import Schedule, compute_period, generate_starts
 from regulars.models import TEMPLATE_FIELDS, Occurrence, Rsvp, Series, db
 from regulars.schemas.series import ScheduleInput
-from regulars.services.occurrences import add_occurrence, revise_occurrence
+from regulars.services.occurrences.occurrences import add_occurrence, revise_occurrence
 
 GENERATION_INTERVAL = timedelta(days=1)
 # An occurrence older than this cannot share a month with a future date.

@@ -21,7 +21,13 @@ from regulars.schemas.series import (
     StartView,
 )
 from regulars.services.authorization import GroupAccess, SeriesAccess
-from regulars.services.generation import (
+from regulars.services.occurrences.occurrences import (
+    cancel_occurrence,
+    find_changed_fields,
+    revise_occurrence,
+)
+from regulars.services.realtime import emit_group_changed
+from regulars.services.series.generation import (
     ExistingOccurrences,
     build_schedule,
     extend_series,
@@ -30,8 +36,6 @@ from regulars.services.generation import (
     plan_starts,
     regenerate_series,
 )
-from regulars.services.occurrences import cancel_occurrence, find_changed_fields, revise_occurrence
-from regulars.services.realtime import emit_group_changed
 
 SERIES_ENDED_REASON = "The series has ended"
 

@@ -1,7 +1,7 @@
 import pytest
 
 from regulars.models import db
-from regulars.services.email_verification import create_verification_code
+from regulars.services.accounts.email_verification import create_verification_code
 from tests.support.clients import get_error_code
 
 

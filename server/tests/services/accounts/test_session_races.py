@@ -6,7 +6,7 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from regulars.models import User
-from regulars.services import accounts
+from regulars.services.accounts import accounts
 from regulars.sockets import connections
 from tests.support.builders import PASSWORD
 from tests.support.clients import put_rsvp

@@ -4,7 +4,7 @@ import pytest
 
 from regulars.domain.enums import Platform
 from regulars.models import DeviceToken, RsvpLinkToken, Session, SignInLink, User, db
-from regulars.services.sign_in_links import create_sign_in_url
+from regulars.services.accounts.sign_in_links import create_sign_in_url
 from tests.support.builders import PASSWORD
 from tests.support.clients import get_error_code
 from tests.support.concurrency import run_simultaneously

@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from regulars.models import Photo, User, db
-from regulars.services.chat_data import erase_user_chat_data, export_user_chat_data
-from regulars.services.media_cleanup import delete_orphaned_media
+from regulars.services.chat.photo_cleanup import delete_orphaned_media
+from regulars.services.personal_data.chat_data import erase_user_chat_data, export_user_chat_data
 from regulars.services.transaction import commit
 from tests.support.chat import (
     get_page,

@@ -1,7 +1,7 @@
 from sqlalchemy import text
 
 from regulars.models import db
-from regulars.services.message_pages import MAX_CHANGE_COUNT, PAGE_SIZE
+from regulars.services.chat.message_pages import MAX_CHANGE_COUNT, PAGE_SIZE
 from tests.support.chat import (
     get_page,
     get_unread_count,

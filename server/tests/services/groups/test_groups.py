@@ -5,7 +5,7 @@ import pytest
 
 from regulars.domain.enums import Status
 from regulars.models import Membership
-from regulars.services import invitations
+from regulars.services.groups import invitations
 from tests.support.clients import get_error_code
 from tests.support.concurrency import run_simultaneously
 

@@ -1,7 +1,7 @@
 import pytest
 
 from regulars.models import DeviceToken
-from regulars.services.notifications.reachability import find_unreachable_user_ids
+from regulars.services.accounts.reachability import find_unreachable_user_ids
 from tests.support.clients import get_error_code
 
 

@@ -7,7 +7,7 @@ import pytest
 
 from regulars.domain.enums import Answer
 from regulars.models import Rsvp, db
-from regulars.services.rsvp_links import create_rsvp_tokens
+from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
 from tests.support.clients import get_error_code, put_rsvp
 from tests.support.concurrency import run_simultaneously
 from tests.support.smtp_server import find_path

@@ -4,7 +4,7 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from websocket import create_connection
 
-from regulars.services.memberships import MAX_ANNOUNCED_JOINS
+from regulars.services.groups.memberships import MAX_ANNOUNCED_JOINS
 from tests.support.clients import put_rsvp
 
 

@@ -1,0 +1,1 @@
+"""Registration, sessions, verification, profiles and each user's notification channels."""

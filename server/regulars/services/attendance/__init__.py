@@ -1,0 +1,1 @@
+"""The attendance sheet, analytics and their export."""

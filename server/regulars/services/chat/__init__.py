@@ -1,0 +1,1 @@
+"""Messages, photos, GIFs, reactions, read markers and moderation."""

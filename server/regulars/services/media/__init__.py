@@ -1,0 +1,1 @@
+"""The image pipeline and the storage of its files."""

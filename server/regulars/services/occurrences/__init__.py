@@ -1,0 +1,1 @@
+"""Occurrences, their roster and their location shares."""

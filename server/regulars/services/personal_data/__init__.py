@@ -1,0 +1,1 @@
+"""Export and deletion of an account's data, over every feature."""

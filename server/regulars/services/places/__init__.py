@@ -1,0 +1,1 @@
+"""Place search and time zones."""

@@ -1,0 +1,1 @@
+"""Entitlements and the calendar feed."""

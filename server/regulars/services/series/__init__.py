@@ -1,0 +1,1 @@
+"""Editing a series, generating its occurrences, and their due work."""
