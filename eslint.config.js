@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -19,6 +21,34 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   from: LAYERS.slice(0, index + 1).flat(),
   message: 'Imports point down the LAYERS of eslint.config.js.',
 }));
+
+/** A feature may import only the features in later rows. */
+const FEATURE_ORDER = [
+  ['navigation'],
+  // Screens that compose several features.
+  ['agenda', 'group-detail', 'group-list', 'occurrence-detail', 'settings'],
+  // Features that own data.
+  ['attendance', 'invitations', 'notifications', 'series'],
+  ['chat', 'members'],
+  ['account', 'location'],
+  ['groups'],
+  ['occurrences'],
+  ['premium'],
+  ['auth'],
+];
+
+const featureNames = readdirSync(`${__dirname}/src/features`).filter((name) => name[0] !== '.');
+
+const featureZones = featureNames.map((feature) => {
+  const rowIndex = FEATURE_ORDER.findIndex((row) => row.includes(feature));
+  if (rowIndex === -1) throw new Error(`Add src/features/${feature} to FEATURE_ORDER.`);
+  return {
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [feature, ...FEATURE_ORDER.slice(rowIndex + 1).flat()],
+    message: 'Imports point down the FEATURE_ORDER of eslint.config.js.',
+  };
+});
 
 const productionZone = {
   target: ['./index.js', './src'],
@@ -70,7 +100,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [productionZone, ...layerZones] },
+        { basePath: __dirname, zones: [productionZone, ...layerZones, ...featureZones] },
       ],
       'no-restricted-syntax': ['error', pressableStyleFunction],
     },

@@ -6,3 +6,6 @@ export const getPagingState = (query) => ({
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   },
 });
+
+/** Returns the items of all loaded pages of an infinite query's `data`. */
+export const getPageItems = (data) => data?.pages.flatMap((page) => page.items) ?? [];

@@ -1,1 +1,1 @@
-export { GroupListScreen as default } from '../../../src/features/groups/GroupListScreen';
+export { GroupListScreen as default } from '../../../src/features/group-list/GroupListScreen';

@@ -4,12 +4,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import inputLimits from '../../api/inputLimits.json';
+import { getPageItems } from '../../api/paging';
 import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { ChipGroup, Screen, ScreenHeader } from '../../components/ui';
-import { getPageItems, useAgenda } from '../occurrences/api';
 import { FILTERS } from './agenda-items';
+import { useAgenda } from './api';
 import { AgendaList } from './components/AgendaList';
 import { AgendaSkeleton } from './components/AgendaSkeleton';
 

@@ -6,7 +6,7 @@ import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { ChipGroup, Screen, ScreenHeader, SkeletonList } from '../../components/ui';
-import { useGroup, useGroupOccurrences } from '../occurrences/api';
+import { useGroup, useGroupOccurrences } from '../groups/api';
 import { ReadOnlyBanner } from '../premium/components/ReadOnlyBanner';
 import { AdminOccurrenceList } from './components/AdminOccurrenceList';
 

@@ -2,10 +2,10 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 
 import { apiClient } from '../../api/client';
+import { invalidateGroup } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
 import { showErrorToast } from '../../components/show-error-toast';
 import { useAdapters } from '../../contexts/adapters';
-import { invalidateGroup } from '../occurrences/cache';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../../api/query-keys';
 import { useSession } from '../../contexts/session';
 import { useSocketEvent } from '../../contexts/socket';
-import { useGroups } from '../occurrences/api';
+import { useGroups } from '../groups/api';
 import { isConversationOpen } from './open-conversation';
 
 function updateUnreadCount(queryClient, groupId, computeCount) {

@@ -1,10 +1,35 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
+import { invalidateGroup } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
-import { invalidateGroup } from '../occurrences/cache';
+import { useLivePages, useLiveQuery } from '../occurrences/api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
+/**
+ * @template {keyof Schemas} Name
+ * @typedef {import('@tanstack/react-query').UseQueryResult<Schemas[Name]>} QueryOf
+ */
+
+/** @returns {QueryOf<'GroupListView'>} */
+export const useGroups = (options) => useLiveQuery(queryKeys.groups, '/groups', options);
+
+/** @returns {QueryOf<'GroupDetailView'>} */
+export const useGroup = (groupId, options) =>
+  useLiveQuery(queryKeys.group(groupId), `/groups/${encodeURIComponent(groupId)}`, options);
+
+/**
+ * An infinite query of `OccurrencePage`.
+ * @param {{ period?: 'upcoming' | 'past', cursor?: string }} params `cursor` sets the first page.
+ */
+export function useGroupOccurrences(groupId, { period = 'upcoming', cursor = null } = {}, options) {
+  return useLivePages(
+    queryKeys.groupOccurrences(groupId, { period, cursor }),
+    `/groups/${encodeURIComponent(groupId)}/occurrences`,
+    { period },
+    { initialPageParam: cursor, ...options },
+  );
+}
 
 /** @type {(body: Schemas['GroupInput']) => Promise<Schemas['GroupDetailView']>} */
 export const createGroup = (body) => apiClient.post('/groups', body);
@@ -26,7 +51,7 @@ export function useGroupMutation(mutationFn) {
 
 /**
  * The list contains `includedZone` even if that is a legacy name, such as Asia/Calcutta.
- * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['TimeZoneListView']>}
+ * @returns {QueryOf<'TimeZoneListView'>}
  */
 export function useTimeZones(includedZone) {
   return useQuery({

@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
+import { invalidateGroup } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
 import { showErrorToast } from '../../components/show-error-toast';
-import { invalidateGroup } from '../occurrences/cache';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 

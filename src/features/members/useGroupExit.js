@@ -2,9 +2,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { dropGroup } from '../../api/group-cache';
 import { showErrorToast } from '../../components/show-error-toast';
 import { showToast, useConfirm } from '../../components/ui';
-import { dropGroup } from '../occurrences/cache';
 import { deleteGroup, leaveGroup } from './api';
 
 /**

@@ -13,7 +13,7 @@ import {
   Switch,
   Text,
 } from '../../components/ui';
-import { useGroup } from '../occurrences/api';
+import { useGroup } from '../groups/api';
 import { ReadOnlyBanner } from '../premium/components/ReadOnlyBanner';
 import { getGroupSettingsQueryOptions, updateGroupSetting } from './api';
 import { ICON_BY_NOTIFICATION_TYPE } from './notification-icons';

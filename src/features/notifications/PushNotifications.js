@@ -2,8 +2,8 @@ import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-que
 import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
+import { invalidateGroup } from '../../api/group-cache';
 import { useSession } from '../../contexts/session';
-import { invalidateGroup } from '../occurrences/cache';
 import { PermissionPrompt } from './components/PermissionPrompt';
 import { usePushHandler } from './push-handler';
 import { useDeviceTokenSync } from './useDeviceTokenSync';

@@ -31,12 +31,12 @@ function usePendingRsvpSelector() {
   return useCallback((data) => overlayPendingRsvps(data, entries, userId), [entries, userId]);
 }
 
-function useLiveQuery(queryKey, path, options) {
+export function useLiveQuery(queryKey, path, options) {
   const select = usePendingRsvpSelector();
   return useQuery({ queryKey, queryFn: () => fetchLiveData(path), select, ...options });
 }
 
-function useLivePages(queryKey, path, params, options) {
+export function useLivePages(queryKey, path, params, options) {
   const select = usePendingRsvpSelector();
   return useInfiniteQuery({
     queryKey,
@@ -51,13 +51,6 @@ function useLivePages(queryKey, path, params, options) {
   });
 }
 
-/** @returns {QueryOf<'GroupListView'>} */
-export const useGroups = (options) => useLiveQuery(queryKeys.groups, '/groups', options);
-
-/** @returns {QueryOf<'GroupDetailView'>} */
-export const useGroup = (groupId, options) =>
-  useLiveQuery(queryKeys.group(groupId), `/groups/${encodeURIComponent(groupId)}`, options);
-
 /** @returns {QueryOf<'OccurrenceDetailView'>} */
 export const useOccurrence = (occurrenceId, options) =>
   useLiveQuery(
@@ -65,25 +58,6 @@ export const useOccurrence = (occurrenceId, options) =>
     `/occurrences/${encodeURIComponent(occurrenceId)}`,
     options,
   );
-
-/** An infinite query of `OccurrencePage`, across the user's groups. */
-export const useAgenda = (options) => useLivePages(queryKeys.agenda, '/agenda', {}, options);
-
-/**
- * An infinite query of `OccurrencePage`.
- * @param {{ period?: 'upcoming' | 'past', cursor?: string }} params `cursor` sets the first page.
- */
-export function useGroupOccurrences(groupId, { period = 'upcoming', cursor = null } = {}, options) {
-  return useLivePages(
-    queryKeys.groupOccurrences(groupId, { period, cursor }),
-    `/groups/${encodeURIComponent(groupId)}/occurrences`,
-    { period },
-    { initialPageParam: cursor, ...options },
-  );
-}
-
-/** Returns the items of all loaded pages of an infinite query's `data`. */
-export const getPageItems = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
 /** Returns `submitRsvp(occurrenceId, { answer, guests?, note? })`, which also works offline. */
 export function useSubmitRsvp() {

@@ -1,4 +1,3 @@
-import { queryKeys } from '../../api/query-keys';
 import { applyChange } from './changes';
 
 /** For each request in flight, the changes published since it started. */
@@ -24,30 +23,3 @@ export function publishChange(queryClient, change) {
     if (nextData !== state.data) queryClient.setQueryData(queryKey, nextData);
   }
 }
-
-const createOccurrenceFilter = (groupId) => ({
-  queryKey: queryKeys.occurrences,
-  predicate: ({ state }) => state.data?.groupId === groupId,
-});
-
-const invalidateOverviews = (queryClient) =>
-  Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.groups }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.agenda }),
-  ]);
-
-/** Refetches everything that shows the group or its occurrences. */
-export const invalidateGroup = (queryClient, groupId) =>
-  Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.group(groupId) }),
-    queryClient.invalidateQueries(createOccurrenceFilter(groupId)),
-    invalidateOverviews(queryClient),
-  ]);
-
-/** Discards the data of a group that the user is no longer in. Its open screens get a 404. */
-export const dropGroup = (queryClient, groupId) =>
-  Promise.all([
-    queryClient.resetQueries({ queryKey: queryKeys.group(groupId) }),
-    queryClient.resetQueries(createOccurrenceFilter(groupId)),
-    invalidateOverviews(queryClient),
-  ]);

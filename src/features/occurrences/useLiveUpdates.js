@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { dropGroup } from '../../api/group-cache';
 import { useSession } from '../../contexts/session';
 import { useSocketEvent } from '../../contexts/socket';
-import { dropGroup, publishChange } from './cache';
+import { publishChange } from './cache';
 import { createChangeFromEvent, hasVersionGap } from './changes';
 import { collectOccurrences } from './map-occurrences';
 import { useThrottledGroupRefetch } from './useThrottledGroupRefetch';

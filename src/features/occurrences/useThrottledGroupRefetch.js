@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { invalidateGroup } from './cache';
+import { invalidateGroup } from '../../api/group-cache';
 
 const THROTTLE_INTERVAL_MS = 1_000;
 

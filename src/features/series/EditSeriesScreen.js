@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '../../components/show-error-toast';
 import { Button, useConfirm } from '../../components/ui';
-import { useGroup } from '../occurrences/api';
+import { useGroup } from '../groups/api';
 import { applyToRetained, endSeries, updateSeries, useSeries } from './api';
 import { EditorLoader, EditorScreen } from './components/EditorScreen';
 import { SeriesFields } from './components/SeriesFields';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useGroup } from '../occurrences/api';
+import { useGroup } from '../groups/api';
 import { createOneOff } from './api';
 import { EditorLoader, EditorScreen, getRoleRefusal } from './components/EditorScreen';
 import { OccurrenceFields } from './components/OccurrenceFields';

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { invalidateGroup } from '../../api/group-cache';
 import { useApiForm } from '../../api/useApiForm';
 import { showToast, useDiscardGuard } from '../../components/ui';
-import { invalidateGroup } from '../occurrences/cache';
 
 /**
  * Returns a form that asks before its input is discarded. Its `finish(message)` refreshes the

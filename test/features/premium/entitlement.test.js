@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { Text } from '../../../src/components/ui';
-import { useGroup } from '../../../src/features/occurrences/api';
+import { useGroup } from '../../../src/features/groups/api';
 import { ReadOnlyBanner } from '../../../src/features/premium/components/ReadOnlyBanner';
 import { computeYearlySavingPercent } from '../../../src/features/premium/plans';
 import { buildGroupDetail, GROUP_ID, pressButton, renderInApp, settleApp } from '../../support';

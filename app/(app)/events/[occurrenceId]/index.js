@@ -1,1 +1,1 @@
-export { OccurrenceScreen as default } from '../../../../src/features/occurrences/OccurrenceScreen';
+export { OccurrenceScreen as default } from '../../../../src/features/occurrence-detail/OccurrenceScreen';

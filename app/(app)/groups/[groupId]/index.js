@@ -1,1 +1,1 @@
-export { GroupScreen as default } from '../../../../src/features/groups/GroupScreen';
+export { GroupScreen as default } from '../../../../src/features/group-detail/GroupScreen';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getPagingState } from '../../../api/paging';
+import { getPageItems, getPagingState } from '../../../api/paging';
 import { NextPageFooter } from '../../../components/NextPageFooter';
 import {
   Badge,
@@ -15,11 +15,10 @@ import {
   useContentPadding,
   useRefreshControl,
 } from '../../../components/ui';
+import { buildMonthItems } from '../../groups/month-items';
 import { canManageGroup } from '../../groups/permissions';
 import { getNewSeriesPath } from '../../groups/routes';
-import { buildMonthItems } from '../../groups/month-items';
 import { useLocalTime } from '../../groups/useLocalTime';
-import { getPageItems } from '../../occurrences/api';
 import { OccurrenceRow } from '../../occurrences/components/OccurrenceRow';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { userStorage } from '../../../api/user-storage';
 import { useIsModalOpen } from '../../../components/ui';
-import { useGroups } from '../../occurrences/api';
+import { useGroups } from '../../groups/api';
 import { preferencesQueryOptions } from '../api';
 import { useNotificationPermission, useRequestPermission } from '../permission';
 import { PermissionSheet } from './PermissionSheet';

@@ -1,0 +1,114 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryContent } from '../../components/QueryContent';
+import { ChipGroup, IconButton, Screen, ScreenHeader } from '../../components/ui';
+import { AnalyticsTab } from '../attendance/AnalyticsTab';
+import { ChatTab } from '../chat';
+import { useGroup, useGroups } from '../groups/api';
+import { GroupNotFoundState } from '../groups/components/GroupNotFoundState';
+import { isAdmin } from '../groups/permissions';
+import { InviteSheet } from '../members/InviteSheet';
+import { MembersTab } from '../members/MembersTab';
+import { ReadOnlyBanner } from '../premium/components/ReadOnlyBanner';
+import { GroupMenu } from './components/GroupMenu';
+import { GroupSkeleton } from './components/GroupSkeleton';
+import { UpcomingTab } from './components/UpcomingTab';
+
+const MEMBER_TABS = ['upcoming', 'chat', 'members'];
+const ADMIN_TABS = [...MEMBER_TABS, 'analytics'];
+
+/** `group` is undefined while nothing is known about it. */
+function GroupHeader({ group, actions }) {
+  const { t } = useTranslation('groups');
+  return (
+    <ScreenHeader
+      overline={group && t('memberCount', { count: group.memberCount })}
+      title={group?.name}
+      actions={actions}
+    />
+  );
+}
+
+function GroupContent({ group, query }) {
+  const { t } = useTranslation('groups');
+  const { tab: requestedTab } = useLocalSearchParams();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isInviteVisible, setIsInviteVisible] = useState(false);
+  const tabs = isAdmin(group) ? ADMIN_TABS : MEMBER_TABS;
+  const tab = tabs.includes(requestedTab) ? requestedTab : 'upcoming';
+  const openInviteSheet = () => setIsInviteVisible(true);
+
+  return (
+    <>
+      <GroupHeader
+        group={group}
+        actions={
+          <IconButton
+            icon="more-horizontal"
+            label={t('common:actions.more')}
+            onPress={() => setIsMenuVisible(true)}
+          />
+        }
+      />
+      <View className="gap-3 px-4 pb-3">
+        <ChipGroup
+          label={t('tabs.label')}
+          options={tabs.map((value) => ({
+            value,
+            label: t(`tabs.${value}`),
+            badgeCount: value === 'chat' ? group.unreadCount : 0,
+          }))}
+          value={tab}
+          onChange={(value) => router.setParams({ tab: value })}
+        />
+        <OfflineBanner query={query} />
+        {group.isReadOnly && <ReadOnlyBanner />}
+      </View>
+      {tab === 'upcoming' && (
+        <UpcomingTab group={group} onRefresh={query.refetch} onInvite={openInviteSheet} />
+      )}
+      {tab === 'chat' && <ChatTab group={group} />}
+      {tab === 'members' && <MembersTab group={group} />}
+      {tab === 'analytics' && <AnalyticsTab group={group} />}
+      <GroupMenu
+        group={group}
+        visible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        onInvite={openInviteSheet}
+      />
+      {isAdmin(group) && (
+        <InviteSheet
+          group={group}
+          visible={isInviteVisible}
+          onClose={() => setIsInviteVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function GroupScreen() {
+  const { groupId } = useLocalSearchParams();
+  const query = useGroup(groupId);
+  useRefetchWhileVisible(query);
+  const listedGroup = useGroups({ enabled: false }).data?.items.find(({ id }) => id === groupId);
+  const hasContent = query.data !== undefined && query.error?.status !== 404;
+
+  return (
+    <Screen header={!hasContent && <GroupHeader group={listedGroup} />}>
+      <QueryContent
+        query={query}
+        skeleton={<GroupSkeleton />}
+        notFound={<GroupNotFoundState />}
+        className="px-4"
+      >
+        {(group) => <GroupContent key={group.id} group={group} query={query} />}
+      </QueryContent>
+    </Screen>
+  );
+}

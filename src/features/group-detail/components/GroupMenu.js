@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '../../../components/ui';
+import { canManageGroup, isAdmin } from '../../groups/permissions';
+import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
+import { useDeleteGroup, useLeaveGroup } from '../../members/useGroupExit';
+import { describeSchedule } from '../../series/schedule-text';
+
+const createLink = (label, icon, path) => ({ label, icon, onPress: () => router.navigate(path) });
+
+export function GroupMenu({ group, visible, onClose, onInvite }) {
+  const { t } = useTranslation('groups', { keyPrefix: 'menu' });
+  const [isSeriesMenuVisible, setIsSeriesMenuVisible] = useState(false);
+  const leaveGroup = useLeaveGroup(group);
+  const deleteGroup = useDeleteGroup(group);
+  const groupPath = `/groups/${group.id}`;
+  const canManage = canManageGroup(group);
+  const isOnlyMember = group.memberCount === 1;
+
+  const addSeriesAction = createLink(t('addSeries'), 'plus', getNewSeriesPath(group.id));
+  const listSeriesAction = {
+    label: t('series'),
+    icon: 'repeat',
+    onPress: () => setIsSeriesMenuVisible(true),
+  };
+  const editSeriesActions = group.series.map((series) => ({
+    ...createLink(series.title, 'repeat', `/series/${series.id}`),
+    key: series.id,
+    hint: describeSchedule(series),
+  }));
+
+  const actions = [
+    isAdmin(group) && { label: t('invite'), icon: 'user-plus', onPress: onInvite },
+    canManage && createLink(t('edit'), 'edit-2', `${groupPath}/edit`),
+    canManage && (group.series.length > 0 ? listSeriesAction : addSeriesAction),
+    canManage && createLink(t('addOneOff'), 'calendar', getOneOffPath(group.id)),
+    isAdmin(group) && createLink(t('allOccurrences'), 'list', `${groupPath}/events`),
+    canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),
+    // The only member is the last admin, who cannot leave, and so may delete a read-only group.
+    !isOnlyMember && { label: t('leave'), icon: 'log-out', destructive: true, onPress: leaveGroup },
+    (canManage || isOnlyMember) && {
+      label: t('delete'),
+      icon: 'trash-2',
+      destructive: true,
+      onPress: deleteGroup,
+    },
+  ];
+
+  return (
+    <>
+      <ActionSheet visible={visible} title={group.name} actions={actions} onClose={onClose} />
+      <ActionSheet
+        visible={isSeriesMenuVisible}
+        title={t('series')}
+        actions={[...editSeriesActions, addSeriesAction]}
+        onClose={() => setIsSeriesMenuVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Card, Icon, selectTitleVariant, Text, Touchable } from '../../../components/ui';
+import { formatDay } from '../../../lib/dates';
+import { AnswerControl } from '../../occurrences/components/AnswerControl';
+import { AttendeeStack } from '../../occurrences/components/AttendeeStack';
+import { RosterLabel } from '../../occurrences/components/RosterLabel';
+import { StatusChip } from '../../occurrences/components/StatusChip';
+import { formatRosterSummary, formatStartTime, joinParts } from '../../occurrences/occurrence-text';
+import { openOccurrence } from '../../occurrences/routes';
+import { useIsLive } from '../../occurrences/timing';
+
+/** A group's next occurrence. `attendees` are a few of its In roster entries. */
+export function NextUpCard({ occurrence, attendees = [] }) {
+  const { t } = useTranslation('occurrences');
+  const isLive = useIsLive(occurrence);
+
+  return (
+    <Card variant="accent" className="gap-3">
+      <Touchable className="gap-3" onPress={() => openOccurrence(occurrence.id)}>
+        <View className="flex-row items-center gap-2.5">
+          <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
+            <Badge tone="surface" label={t(isLive ? 'live' : 'nextUp')} />
+            <StatusChip key={occurrence.id} status={occurrence.status} />
+          </View>
+          <View className="h-10 w-10 items-center justify-center rounded-full bg-textPrimary">
+            <Icon name="arrow-up-right" size={18} tone="onSelected" />
+          </View>
+        </View>
+        <View>
+          <Text
+            variant={selectTitleVariant(occurrence.title)}
+            numberOfLines={3}
+            className="text-left"
+          >
+            {occurrence.title}
+          </Text>
+          <Text weight="semibold" tabular className="mt-0.5">
+            {joinParts([formatDay(occurrence.localStartsAt), formatStartTime(occurrence)])}
+          </Text>
+          <Text variant="caption" tone="secondary" numberOfLines={2} className="text-left">
+            {occurrence.venueName}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2.5">
+          <AttendeeStack attendees={attendees} />
+          <Text variant="caption" tone="secondary" className="flex-1">
+            {formatRosterSummary(occurrence)}
+          </Text>
+          <RosterLabel occurrence={occurrence} />
+        </View>
+      </Touchable>
+      <AnswerControl occurrence={occurrence} isOnAccent />
+    </Card>
+  );
+}

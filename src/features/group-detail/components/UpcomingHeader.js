@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, EmptyState, ListCard, ListRow } from '../../../components/ui';
+import { canManageGroup } from '../../groups/permissions';
+import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
+import { NextUpCard } from './NextUpCard';
+
+function EmptyUpcoming({ group }) {
+  const { t } = useTranslation('groups');
+  const title = t('upcoming.emptyTitle');
+  if (!canManageGroup(group)) {
+    return <EmptyState icon="calendar" title={title} message={t('upcoming.emptyMessage')} />;
+  }
+
+  return (
+    <EmptyState icon="calendar" title={title} message={t('upcoming.emptyAdminMessage')}>
+      <Button
+        label={t('upcoming.addSeries')}
+        onPress={() => router.navigate(getNewSeriesPath(group.id))}
+      />
+      <Button
+        variant="secondary"
+        label={t('menu.addOneOff')}
+        onPress={() => router.navigate(getOneOffPath(group.id))}
+      />
+    </EmptyState>
+  );
+}
+
+export function UpcomingHeader({ group, nextOccurrence, onInvite }) {
+  const { t } = useTranslation('groups');
+
+  return (
+    <View className="gap-3">
+      {nextOccurrence && (
+        <NextUpCard
+          key={nextOccurrence.id}
+          occurrence={nextOccurrence}
+          attendees={group.nextOccurrenceAttendees}
+        />
+      )}
+      {group.occurrences.length === 0 && <EmptyUpcoming group={group} />}
+      {group.memberCount === 1 && canManageGroup(group) && (
+        <ListCard>
+          <ListRow
+            icon="user-plus"
+            title={t('upcoming.inviteTitle')}
+            subtitle={t('upcoming.inviteMessage')}
+            onPress={onInvite}
+          />
+        </ListCard>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryContent } from '../../components/QueryContent';
+import {
+  EmptyState,
+  ListCard,
+  ScrollScreen,
+  SectionLabel,
+  SkeletonCard,
+  SkeletonList,
+} from '../../components/ui';
+import { EmailVerificationCard } from '../auth/components/EmailVerificationCard';
+import { useGroups } from '../groups/api';
+import { AddGroupButtons } from './components/AddGroupButtons';
+import { AnswerRequestSection } from './components/AnswerRequestSection';
+import { BrandRow } from './components/BrandRow';
+import { Greeting } from './components/Greeting';
+import { GroupRow } from './components/GroupRow';
+
+function GroupListContent({ groupList }) {
+  const { t } = useTranslation('groups');
+  const { items, openOccurrences, canAddGroup } = groupList;
+
+  if (items.length === 0) {
+    return (
+      <>
+        <EmptyState
+          icon="users"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+          className="mt-3"
+        >
+          <AddGroupButtons canAddGroup={canAddGroup} isProminent />
+        </EmptyState>
+        <EmailVerificationCard />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <AnswerRequestSection occurrences={openOccurrences} showGroupName={items.length > 1} />
+      <EmailVerificationCard />
+      <SectionLabel>{t('list.title')}</SectionLabel>
+      <ListCard>
+        {items.map((group) => (
+          <GroupRow key={group.id} group={group} />
+        ))}
+      </ListCard>
+      <View className="flex-row flex-wrap gap-2.5">
+        <AddGroupButtons canAddGroup={canAddGroup} />
+      </View>
+    </>
+  );
+}
+
+export function GroupListScreen() {
+  const query = useGroups();
+  useRefetchWhileVisible(query);
+
+  return (
+    <ScrollScreen hasTabBar header={<BrandRow />} onRefresh={query.refetch}>
+      <OfflineBanner query={query} />
+      <Greeting groupList={query.data} />
+      <QueryContent
+        query={query}
+        className="gap-3"
+        skeleton={
+          <>
+            <SkeletonCard />
+            <SkeletonList rowCount={2} />
+          </>
+        }
+      >
+        {(groupList) => <GroupListContent groupList={groupList} />}
+      </QueryContent>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Badge, ListRow } from '../../../components/ui';
+import { formatDay } from '../../../lib/dates';
+import { getGroupInitials } from '../../../lib/initials';
+import { openGroup } from '../../groups/routes';
+import { RosterLabel } from '../../occurrences/components/RosterLabel';
+import { StatusChip } from '../../occurrences/components/StatusChip';
+import { formatStartTime, joinParts } from '../../occurrences/occurrence-text';
+
+// The server stops counting at 100.
+const MAX_EXACT_UNREAD_COUNT = 99;
+
+function GroupBadges({ unreadCount, isReadOnly }) {
+  const { t } = useTranslation('groups', { keyPrefix: 'list' });
+  if (unreadCount === 0 && !isReadOnly) return null;
+  const unreadLabel =
+    unreadCount > MAX_EXACT_UNREAD_COUNT
+      ? t('unreadOverflow', { count: MAX_EXACT_UNREAD_COUNT })
+      : t('unread', { count: unreadCount });
+
+  return (
+    <View className="mt-1.5 flex-row flex-wrap gap-1">
+      {unreadCount > 0 && <Badge tone="soft" icon="message-circle" label={unreadLabel} />}
+      {isReadOnly && <Badge tone="warning" icon="lock" label={t('readOnly')} />}
+    </View>
+  );
+}
+
+function OccurrenceState({ occurrence }) {
+  return (
+    <View className="items-end gap-0.5 py-1.5">
+      <RosterLabel occurrence={occurrence} variant="subheading" />
+      <StatusChip key={occurrence.id} status={occurrence.status} />
+    </View>
+  );
+}
+
+export function GroupRow({ group }) {
+  const { t } = useTranslation('groups');
+  const { id, name, nextOccurrence, unreadCount, isReadOnly } = group;
+  const subtitle = nextOccurrence
+    ? joinParts([formatDay(nextOccurrence.localStartsAt), formatStartTime(nextOccurrence)])
+    : t('list.noOccurrence');
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={subtitle}
+      leading={<Avatar id={id} initials={getGroupInitials(name)} />}
+      trailing={nextOccurrence && <OccurrenceState occurrence={nextOccurrence} />}
+      onPress={() => openGroup(id)}
+    >
+      <GroupBadges unreadCount={unreadCount} isReadOnly={isReadOnly} />
+    </ListRow>
+  );
+}

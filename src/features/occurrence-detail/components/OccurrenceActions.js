@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast } from '../../../components/show-error-toast';
+import { ActionSheet, IconButton } from '../../../components/ui';
+import { useAdapters } from '../../../contexts/adapters';
+import { canManageGroup } from '../../groups/permissions';
+import { formatShareMessage } from '../../occurrences/occurrence-text';
+import { openAttendance } from '../../occurrences/routes';
+import { hasFinalStatus, useCanRsvp } from '../../occurrences/timing';
+import { useManualReminder } from '../useManualReminder';
+import { useUndoCancellation } from '../useUndoCancellation';
+import { CancellationSheet } from './CancellationSheet';
+
+function AdminMenu({ occurrence, groupAction }) {
+  const { t } = useTranslation('occurrences');
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const canRsvp = useCanRsvp(occurrence);
+  const reminderAction = useManualReminder(occurrence);
+  const undoAction = useUndoCancellation(occurrence);
+  const { id, seriesId, status } = occurrence;
+  const isEditable = !hasFinalStatus(occurrence);
+  const isCompleted = status === 'completed';
+
+  const actions = [
+    canRsvp && reminderAction,
+    isEditable && {
+      icon: 'edit-2',
+      label: t('menu.edit'),
+      onPress: () => router.push(`/events/${id}/edit`),
+    },
+    seriesId && {
+      icon: 'repeat',
+      label: t('menu.editSeries'),
+      onPress: () => router.push(`/series/${seriesId}`),
+    },
+    status !== 'cancelled' && {
+      icon: 'user-check',
+      label: t('attendance.mark'),
+      hint: isCompleted ? undefined : t('attendance.notYet'),
+      disabled: !isCompleted,
+      onPress: () => openAttendance(id),
+    },
+    groupAction,
+    undoAction,
+    isEditable && {
+      icon: 'x-circle',
+      label: t('cancellation.action'),
+      destructive: true,
+      onPress: () => setIsCancelling(true),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="more-horizontal"
+        label={t('common:actions.more')}
+        onPress={() => setIsMenuVisible(true)}
+      />
+      <ActionSheet
+        visible={isMenuVisible}
+        title={t('menu.title')}
+        actions={actions}
+        onClose={() => setIsMenuVisible(false)}
+      />
+      <CancellationSheet
+        occurrence={occurrence}
+        visible={isCancelling}
+        onClose={() => setIsCancelling(false)}
+      />
+    </>
+  );
+}
+
+/** The buttons in the Event screen's header. */
+export function OccurrenceActions({ occurrence }) {
+  const { t } = useTranslation('occurrences');
+  const { sharing } = useAdapters();
+  const groupAction = {
+    icon: 'users',
+    label: t('menu.openGroup'),
+    onPress: () => router.dismissTo(`/groups/${occurrence.groupId}`),
+  };
+
+  async function shareOccurrence() {
+    try {
+      await sharing.shareText(formatShareMessage(occurrence));
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return (
+    <>
+      <IconButton icon="share" label={t('share')} onPress={shareOccurrence} />
+      {canManageGroup(occurrence) ? (
+        <AdminMenu occurrence={occurrence} groupAction={groupAction} />
+      ) : (
+        <IconButton {...groupAction} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,144 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Card,
+  ListItem,
+  SearchField,
+  Text,
+  useContentPadding,
+  useRefreshControl,
+} from '../../../components/ui';
+import { useSession } from '../../../contexts/session';
+import { canManageGroup } from '../../groups/permissions';
+import { LocationSection } from '../../location/components/LocationSection';
+import { useCanRsvp } from '../../occurrences/timing';
+import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
+import { useRosterLists } from '../useRosterLists';
+import { HeaderCard } from './HeaderCard';
+import { ManualReminderRow } from './ManualReminderRow';
+import { MemberAnswerSheet } from './MemberAnswerSheet';
+import { MemoizedVenueCard } from './MemoizedVenueCard';
+import { RosterRow } from './RosterRow';
+import { RosterTabs } from './RosterTabs';
+import { RsvpCard } from './RsvpCard';
+import { StatusNotice } from './StatusNotice';
+
+// Anchoring on a row would scroll the answer buttons away when a row is inserted above it.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getEntryKey = (entry) => entry.userId;
+
+/** The Event screen's one scrolling list: the cards, then the roster's rows, then the venue. */
+export function OccurrenceContent({ occurrence, onRefresh }) {
+  const { t } = useTranslation('occurrences');
+  const { user } = useSession();
+  const listRef = useRef(null);
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  const rosterLists = useRosterLists(occurrence.roster);
+  const { lists, listName, visibleEntries, isExpanded, isSearching, searchText } = rosterLists;
+  const canRsvp = useCanRsvp(occurrence);
+  const canManageRsvps = canRsvp && canManageGroup(occurrence);
+
+  // The entry outlives the sheet's visibility, so that its name stays during the dismissal.
+  const [memberSheet, setMemberSheet] = useState({ entry: null, visible: false });
+  const openMemberSheet = useCallback((entry) => setMemberSheet({ entry, visible: true }), []);
+
+  const rowCount = visibleEntries.length;
+  const renderRow = useCallback(
+    ({ item: entry, index }) => {
+      const isOwn = entry.userId === user.id;
+      const onPress = canManageRsvps && !isOwn ? openMemberSheet : undefined;
+      return (
+        <ListItem index={index} count={rowCount}>
+          <RosterRow entry={entry} isOwn={isOwn} onPress={onPress} />
+        </ListItem>
+      );
+    },
+    [canManageRsvps, openMemberSheet, rowCount, user.id],
+  );
+
+  // The answer leads until the start; from then on the map does.
+  const rsvpCard = <RsvpCard occurrence={occurrence} attendees={lists.in} />;
+  const header = (
+    <View className="gap-3 pb-3">
+      {occurrence.isReadOnly && <ReadOnlyBanner />}
+      <HeaderCard occurrence={occurrence} onVenuePress={() => listRef.current.scrollToEnd()} />
+      <StatusNotice occurrence={occurrence} />
+      {canRsvp && rsvpCard}
+      <LocationSection occurrence={occurrence} />
+      {!canRsvp && rsvpCard}
+      <RosterTabs rosterLists={rosterLists} />
+      {rosterLists.isSearchable && (
+        <SearchField
+          placeholder={t('roster.search')}
+          value={searchText}
+          onChangeText={rosterLists.setSearchText}
+        />
+      )}
+      {listName === 'noReply' && canManageRsvps && rowCount > 0 && !isSearching && (
+        <ManualReminderRow occurrence={occurrence} />
+      )}
+    </View>
+  );
+
+  const emptyList = (
+    <Card>
+      <Text tone="secondary" className="py-2 text-center">
+        {isSearching
+          ? t('roster.noMatch', { searchText: searchText.trim() })
+          : t(`roster.empty.${listName}`)}
+      </Text>
+    </Card>
+  );
+
+  const footer = (
+    <View className="gap-3 pt-3">
+      {rosterLists.isCollapsible && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={
+            isExpanded
+              ? t('roster.showFewer')
+              : t('roster.showAll', { count: lists[listName].length })
+          }
+          onPress={rosterLists.toggleExpanded}
+        />
+      )}
+      <MemoizedVenueCard occurrence={occurrence} />
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={visibleEntries}
+        keyExtractor={getEntryKey}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyList}
+        ListFooterComponent={footer}
+        contentContainerStyle={contentPadding}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        // The note sheet is a descendant, and its Save button must work with the keyboard open.
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+      />
+      {memberSheet.entry && (
+        <MemberAnswerSheet
+          occurrence={occurrence}
+          {...memberSheet}
+          onClose={() => setMemberSheet({ ...memberSheet, visible: false })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+
+import { Card, Text } from '../../../components/ui';
+import { useSubmitRsvp } from '../../occurrences/api';
+import { AnswerControl } from '../../occurrences/components/AnswerControl';
+import { AttendeeStack } from '../../occurrences/components/AttendeeStack';
+import { RosterLabel } from '../../occurrences/components/RosterLabel';
+import { RosterProgress } from '../../occurrences/components/RosterProgress';
+import { formatRosterSummary } from '../../occurrences/occurrence-text';
+import { computeMaxGuests } from '../../occurrences/rsvp-rules';
+import { useCanRsvp } from '../../occurrences/timing';
+import { GuestStepper } from './GuestStepper';
+import { RsvpNoteButton } from './RsvpNoteButton';
+
+/** The count, and everything that the user can say about their own attendance. */
+export function RsvpCard({ occurrence, attendees }) {
+  const submitRsvp = useSubmitRsvp();
+  const canRsvp = useCanRsvp(occurrence);
+  const { id, myRsvp } = occurrence;
+  const updateRsvp = (fields) => submitRsvp(id, { answer: myRsvp.answer, ...fields });
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <RosterLabel occurrence={occurrence} variant="title" />
+          <Text variant="caption" tone="secondary" className="shrink">
+            {formatRosterSummary(occurrence)}
+          </Text>
+        </View>
+        <AttendeeStack attendees={attendees} />
+      </View>
+      <RosterProgress occurrence={occurrence} />
+      <AnswerControl occurrence={occurrence} size="large" />
+      {canRsvp && myRsvp && (
+        <View className="-mb-2 -mt-1">
+          {myRsvp.answer === 'in' && (
+            <GuestStepper
+              value={myRsvp.guests}
+              max={computeMaxGuests(occurrence, myRsvp)}
+              onChange={(guests) => updateRsvp({ guests })}
+            />
+          )}
+          <RsvpNoteButton note={myRsvp.note} onChange={(note) => updateRsvp({ note })} />
+        </View>
+      )}
+    </Card>
+  );
+}

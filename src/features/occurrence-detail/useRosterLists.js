@@ -1,0 +1,57 @@
+import { useMemo, useState } from 'react';
+
+import { useSession } from '../../contexts/session';
+import { filterByDisplayName } from '../../lib/search';
+import { splitRoster } from '../occurrences/roster';
+
+const COLLAPSED_ROW_COUNT = 12;
+
+function moveUserToFront(entries, userId) {
+  const isOwnEntry = (entry) => entry.userId === userId;
+  return [...entries.filter(isOwnEntry), ...entries.filter((entry) => !isOwnEntry(entry))];
+}
+
+/**
+ * The state of the roster's tabs. A long list starts collapsed, so that what follows it stays
+ * within reach, and can be searched. The search carries over to the other tabs. The user's row
+ * comes first, except in the waitlist, whose order has a meaning.
+ */
+export function useRosterLists(roster) {
+  const { user } = useSession();
+  const [selectedName, setSelectedName] = useState('in');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const lists = useMemo(() => splitRoster(roster), [roster]);
+
+  const listNames = Object.keys(lists).filter(
+    (name) => name !== 'waitlist' || lists.waitlist.length > 0,
+  );
+  const listName = listNames.includes(selectedName) ? selectedName : 'in';
+  const isLong = lists[listName].length > COLLAPSED_ROW_COUNT;
+  const isSearching = searchText.trim() !== '';
+
+  const visibleEntries = useMemo(() => {
+    const entries =
+      listName === 'waitlist' ? lists.waitlist : moveUserToFront(lists[listName], user.id);
+    if (isSearching) return filterByDisplayName(entries, searchText);
+    return isExpanded ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
+  }, [isExpanded, isSearching, listName, lists, searchText, user.id]);
+
+  return {
+    lists,
+    listNames,
+    listName,
+    visibleEntries,
+    isExpanded,
+    isCollapsible: isLong && !isSearching,
+    isSearchable: isLong || searchText !== '',
+    isSearching,
+    searchText,
+    setSearchText,
+    toggleExpanded: () => setIsExpanded(!isExpanded),
+    selectList(name) {
+      setSelectedName(name);
+      setIsExpanded(false);
+    },
+  };
+}
