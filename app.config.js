@@ -89,11 +89,12 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // The iOS 27 SDK requires the scene life cycle, which the SDK 57 template does not adopt.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     // The app's text is English, which Android would mirror on a phone set to Arabic or Hebrew.
     ['expo-localization', { supportsRTL: false }],
@@ -115,7 +116,9 @@ module.exports = {
           'Regulars shows your location to your group during an event, and only while you choose to share it.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links Core Motion, so an upload without this text is rejected.
+        motionUsagePermission:
+          'Regulars does not read your motion activity. Sharing your location at an event works without it.',
       },
     ],
     [

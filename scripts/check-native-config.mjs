@@ -1,4 +1,4 @@
-// Generates the native projects in a copy of the app, and checks which permissions they request.
+// Generates the native projects in a copy of the app, and checks their permissions and iOS launch.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync } from 'node:fs';
@@ -12,6 +12,8 @@ import { createTemporaryDirectory } from './temporary-directory.mjs';
 const CONFIG_INPUTS = ['app.config.js', 'package.json', 'assets', 'scripts', 'src/theme'];
 const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const LIBRARY_MANIFEST_PATH = 'android/src/main/AndroidManifest.xml';
+const INFO_PLIST_PATH = 'ios/Regulars/Info.plist';
+const APP_DELEGATE_PATH = 'ios/Regulars/AppDelegate.swift';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
@@ -23,6 +25,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
+  // expo-image-picker requires it to launch the camera on Android 7 to 9.
+  'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
 const EXPECTED_IOS_PURPOSE_KEYS = [
@@ -30,6 +34,8 @@ const EXPECTED_IOS_PURPOSE_KEYS = [
   // Added by expo-dev-client, whose build phase removes it from a release build.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // expo-location links Core Motion, so App Store Connect rejects an upload without this key.
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -72,12 +78,22 @@ async function listAndroidPermissions(projectDirectory) {
   return [...names].sort();
 }
 
-function listIosPurposeKeys(projectDirectory) {
-  const infoPlist = readFileSync(path.join(projectDirectory, 'ios/Regulars/Info.plist'), 'utf8');
-  return infoPlist.match(/(?<=<key>)NS\w+UsageDescription/g).sort();
+const listIosPurposeKeys = (infoPlist) =>
+  infoPlist.match(/(?<=<key>)NS\w+UsageDescription/g).sort();
+
+/** An app that is built with the iOS 27 SDK and has no scene delegate terminates at launch. */
+function assertSceneLifeCycle(infoPlist, appDelegate) {
+  assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
+  assert.match(infoPlist, /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+  // The scene delegate gets the factory through this protocol, and starts React Native itself.
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
 }
 
 const projectDirectory = generateNativeProjects();
+const infoPlist = readFileSync(path.join(projectDirectory, INFO_PLIST_PATH), 'utf8');
+const appDelegate = readFileSync(path.join(projectDirectory, APP_DELEGATE_PATH), 'utf8');
 assert.deepEqual(await listAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
-assert.deepEqual(listIosPurposeKeys(projectDirectory), EXPECTED_IOS_PURPOSE_KEYS);
-console.log('The iOS and Android projects request exactly the expected permissions.');
+assert.deepEqual(listIosPurposeKeys(infoPlist), EXPECTED_IOS_PURPOSE_KEYS);
+assertSceneLifeCycle(infoPlist, appDelegate);
+console.log('Both projects request exactly the expected permissions, and iOS launches a scene.');

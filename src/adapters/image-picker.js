@@ -31,6 +31,18 @@ async function convertToJpeg(uri, squareSize) {
   return converted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
 }
 
+/** Resolves with null if the user denies a permission. */
+async function launchCamera(options) {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return null;
+  try {
+    return await ImagePicker.launchCameraAsync(options);
+  } catch (error) {
+    // On Android 7 to 9 the launch also requests the storage permission.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return null;
+    throw error;
+  }
+}
+
 export const imagePicker = {
   /**
    * `image.file` is the value for `FormData.append`. Only the camera needs a permission: the
@@ -39,17 +51,12 @@ export const imagePicker = {
    * @returns {Promise<{ status: 'picked' | 'cancelled' | 'denied', image?: object }>}
    */
   async pickImage({ source, squareSize }) {
-    const isCamera = source === 'camera';
-    if (isCamera && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-      return { status: 'denied' };
-    }
-    const launchPicker = isCamera
-      ? ImagePicker.launchCameraAsync
-      : ImagePicker.launchImageLibraryAsync;
+    const launchPicker = source === 'camera' ? launchCamera : ImagePicker.launchImageLibraryAsync;
     const result = await launchPicker({
       mediaTypes: ['images'],
       ...(squareSize && { allowsEditing: true, aspect: [1, 1] }),
     });
+    if (result === null) return { status: 'denied' };
     if (result.canceled) return { status: 'cancelled' };
 
     const { uri, width, height } = await convertToJpeg(result.assets[0].uri, squareSize);

@@ -76,3 +76,10 @@ test('reports a denied camera permission', async () => {
 
   expect(await imagePicker.pickImage({ source: 'camera' })).toEqual({ status: 'denied' });
 });
+
+test('reports a denied storage permission, which the camera needs on Android 7 to 9', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  expect(await imagePicker.pickImage({ source: 'camera' })).toEqual({ status: 'denied' });
+});
