@@ -21,6 +21,10 @@ const ANSWERS = ['in', 'out'];
 
 const isAndroid = Platform.OS === 'android';
 
+// iOS starts React Native only when a scene connects, and expo-notifications ends an action's
+// background time at once. An answer from a background action could therefore be lost silently.
+const isAppOpenedByAction = !isAndroid;
+
 /** @returns {Permission} */
 function convertPermission({ status, granted, canAskAgain }) {
   if (status === 'granted') return 'granted';
@@ -51,7 +55,7 @@ function createRsvpCategory() {
   const actions = ANSWERS.map((answer) => ({
     identifier: answer,
     buttonTitle: i18n.t(`notifications:actions.${answer}`),
-    options: { opensAppToForeground: false },
+    options: { opensAppToForeground: isAppOpenedByAction },
   }));
   return Notifications.setNotificationCategoryAsync(RSVP_CATEGORY_ID, actions);
 }
@@ -67,9 +71,12 @@ async function registerResponseTask(onResponse) {
 }
 
 function listenForResponses(onResponse) {
-  function handleResponse(response) {
+  function handleResponse(nativeResponse) {
     Notifications.clearLastNotificationResponse();
-    return onResponse(convertResponse(response));
+    const response = convertResponse(nativeResponse);
+    onResponse(response);
+    // An action that opens the app is also a tap, which navigates to the occurrence.
+    if (response.answer && isAppOpenedByAction) onResponse({ ...response, answer: null });
   }
 
   Notifications.addNotificationResponseReceivedListener(handleResponse);
@@ -95,7 +102,7 @@ function filterForegroundNotifications(shouldPresent) {
 
 export const notifications = {
   /**
-   * Must be called while the entry module loads: an action starts the app without rendering it.
+   * Must be called while the entry module loads: an Android action starts the app unrendered.
    * `onResponse(response)` can run more than once for one tap. `shouldPresent(data)` decides on a
    * notification that arrives in the foreground.
    */

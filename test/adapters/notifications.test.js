@@ -25,12 +25,14 @@ async function startAdapter(shouldPresent = () => true) {
 
 beforeEach(() => jest.clearAllMocks());
 
-test('registers In and Out as actions that do not open the app', async () => {
+test('registers In and Out as actions that open the app on iOS only', async () => {
+  const options = { opensAppToForeground: !isAndroid };
+
   await startAdapter();
 
   expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('rsvp', [
-    { identifier: 'in', buttonTitle: 'I’m in', options: { opensAppToForeground: false } },
-    { identifier: 'out', buttonTitle: 'Out', options: { opensAppToForeground: false } },
+    { identifier: 'in', buttonTitle: 'I’m in', options },
+    { identifier: 'out', buttonTitle: 'Out', options },
   ]);
 });
 
@@ -136,7 +138,25 @@ if (isAndroid) {
 
     expect(onResponse).not.toHaveBeenCalled();
   });
+
+  test('reports no tap for an action', async () => {
+    const onResponse = await startAdapter();
+    const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+    listener(buildListenerResponse('in', PUSH));
+
+    expect(onResponse.mock.calls.map(([{ answer }]) => answer)).toEqual(['in']);
+  });
 } else {
+  test('reports an action as a tap too, so that the opened app shows the occurrence', async () => {
+    const onResponse = await startAdapter();
+    const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+    listener(buildListenerResponse('in', PUSH));
+
+    expect(onResponse.mock.calls.map(([{ answer }]) => answer)).toEqual(['in', null]);
+  });
+
   test('registers no task, which would need a background mode', async () => {
     await startAdapter();
 
