@@ -13,9 +13,9 @@ from regulars.context import get_now
 from regulars.domain.enums import Answer, Role
 from regulars.domain.local_time import convert_to_instant, convert_to_local
 from regulars.domain.recurrence import build_rule
-from regulars.domain.roster import compute_party_size, has_room
-from regulars.models import Attendance, Group, Membership, Occurrence, Rsvp, Series, User, db
+from regulars.models import Attendance, Group, Membership, Occurrence, Series, User, db
 from regulars.services.occurrences.occurrences import add_occurrence
+from regulars.services.occurrences.roster import add_empty_rsvp, set_party
 from regulars.services.series.generation import build_schedule, extend_series, get_template_values
 
 TIME_ZONE = "Europe/London"
@@ -111,20 +111,9 @@ def add_rsvp(
     """Add an RSVP, on the waitlist if it does not fit, and update the occurrence's totals."""
     answer_index = occurrence.roster_count + occurrence.waitlist_count
     first_answer_at = min(occurrence.rsvp_opens_at, get_now() - timedelta(hours=1))
-    rsvp = Rsvp(
-        occurrence_id=occurrence.id,
-        user_id=user.id,
-        answer=answer,
-        guests=guests,
-        note=note,
-        updated_at=first_answer_at + timedelta(seconds=answer_index),
-    )
-    fits = has_room(occurrence.capacity, occurrence.roster_count, compute_party_size(guests))
-    if answer is Answer.IN and not fits:
-        occurrence.waitlist_count += 1
-        rsvp.waitlist_position = occurrence.waitlist_count
-    occurrence.roster_count += rsvp.roster_size
-    db.session.add(rsvp)
+    rsvp = add_empty_rsvp(occurrence, user, first_answer_at + timedelta(seconds=answer_index))
+    rsvp.note, rsvp.answered_by_id = note, user.id
+    set_party(occurrence, rsvp, answer, guests)
 
 
 def add_rsvps(occurrence: Occurrence, users: Sequence[User], answer: Answer) -> None:

@@ -39,6 +39,13 @@ class Answer(StrEnum):
     OUT = "out"
 
 
+class RsvpSource(StrEnum):
+    """What gave the stored answer."""
+
+    MEMBER = "member"
+    ADMIN = "admin"
+
+
 class MessageKind(StrEnum):
     TEXT = "text"
     PHOTO = "photo"

@@ -1,7 +1,5 @@
 """Roster count, capacity and waitlist rules."""
 
-from collections.abc import Sequence
-
 from regulars.domain.errors import RefusalError
 
 
@@ -15,34 +13,22 @@ def compute_remaining_capacity(capacity: int | None, roster_count: int) -> int |
     return None if capacity is None else max(0, capacity - roster_count)
 
 
-def has_room(capacity: int | None, roster_count: int, added_count: int) -> bool:
+def has_capacity(capacity: int | None, roster_count: int, added_count: int) -> bool:
     return capacity is None or added_count <= 0 or roster_count + added_count <= capacity
 
 
 def check_guests_fit(
     capacity: int | None, roster_count: int, current_size: int, guests: int
 ) -> None:
-    """Refuse guests that would displace someone, or a party that could never fit.
+    """Refuse guests that exceed the remaining capacity, or a party larger than `capacity`.
 
     `current_size` is what the member adds to `roster_count` now, 0 if not on the roster.
     """
     party_size = compute_party_size(guests)
-    if current_size == 0 and not has_room(capacity, 0, party_size):
+    if current_size == 0 and not has_capacity(capacity, 0, party_size):
         raise RefusalError("capacity_reached", f"This event only has room for {capacity}")
-    if current_size > 0 and not has_room(capacity, roster_count, party_size - current_size):
+    if current_size > 0 and not has_capacity(capacity, roster_count, party_size - current_size):
         raise RefusalError("capacity_reached", "There aren’t enough spots left for more guests")
-
-
-def select_promotions(
-    capacity: int | None, roster_count: int, party_sizes: Sequence[int]
-) -> list[int]:
-    """Return the indexes of the waitlist entries that fit, taken in waitlist order."""
-    promoted_indexes = []
-    for index, party_size in enumerate(party_sizes):
-        if has_room(capacity, roster_count, party_size):
-            promoted_indexes.append(index)
-            roster_count += party_size
-    return promoted_indexes
 
 
 def format_roster_label(roster_count: int, threshold: int) -> str:

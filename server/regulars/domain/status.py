@@ -54,6 +54,6 @@ def is_in_location_window(occurrence: OccurrenceState, now: datetime) -> bool:
 def compute_reminder_due_at(
     starts_at: datetime, reminder_lead_hours: int, rsvp_opens_at: datetime, now: datetime
 ) -> datetime | None:
-    """Return when to remind, or None if there is no reminder or the opening notice replaces it."""
+    """Return None if the reminder is disabled or not after `rsvp_opens_at` and `now`."""
     due_at = starts_at - timedelta(hours=reminder_lead_hours)
     return due_at if max(rsvp_opens_at, now) < due_at < starts_at else None

@@ -3,9 +3,10 @@ from datetime import date, datetime, time
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
-from regulars.domain.enums import Answer, Frequency, MonthlyMode, Status
+from regulars.domain.enums import Answer, Frequency, MonthlyMode, RsvpSource, Status
 from regulars.domain.limits import MAX_GUESTS
 from regulars.domain.roster import compute_party_size
 from regulars.models.base import Base, GroupId, OccurrenceId, UserId, UuidKey
@@ -93,18 +94,30 @@ class Rsvp(Base):
     answer: Mapped[Answer]
     guests: Mapped[int] = mapped_column(default=0)
     note: Mapped[str] = mapped_column(default="")
-    # 1-based; null unless the member answered In and is waiting for a spot.
+    # 1-based; null unless the member answered In and is on the waitlist.
     waitlist_position: Mapped[int | None]
-    is_answered_by_admin: Mapped[bool] = mapped_column(default=False)
+    source: Mapped[RsvpSource] = mapped_column(default=RsvpSource.MEMBER)
+    # Null if no user answered, or if that user's account is deleted.
+    answered_by_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     # The most recent client mutation ids, oldest first, to recognise replays.
     mutation_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     updated_at: Mapped[datetime]
 
+    @hybrid_property
+    def is_on_roster(self) -> bool:
+        # `is None` and `and` have no SQL form; this expression serves Python and SQL.
+        return (self.answer == Answer.IN) & (self.waitlist_position == None)  # noqa: E711
+
+    @hybrid_property
+    def is_answered_by_admin(self) -> bool:
+        return self.source == RsvpSource.ADMIN
+
     @property
     def roster_size(self) -> int:
         """What this RSVP adds to the roster count."""
-        is_on_roster = self.answer is Answer.IN and self.waitlist_position is None
-        return compute_party_size(self.guests) if is_on_roster else 0
+        return compute_party_size(self.guests) if self.is_on_roster else 0
 
 
 class Attendance(Base):

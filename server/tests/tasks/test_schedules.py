@@ -85,21 +85,21 @@ def test_failing_occurrence_does_not_block_the_others(
             raise RuntimeError("Injected failure")
 
     monkeypatch.setattr(occurrence_changes, "update_status_message", fail_for_title)
-    for title in ("Failing", "Sound", "Failing"):
+    for title in ("Failing", "Valid", "Failing"):
         builder.create_occurrence(group, title=title)
     clock.advance(days=3)
 
     run_task(process_due_occurrences)
 
     completed = load_rows(Occurrence, Occurrence.status == Status.COMPLETED)
-    assert [occurrence.title for occurrence in completed] == ["Sound"]
+    assert [occurrence.title for occurrence in completed] == ["Valid"]
 
 
 def test_failing_series_does_not_block_the_others(
     app, builder, create_client, clock, run_task, load_rows
 ):
-    failing_group, sound_group = builder.create_group(), builder.create_group()
-    for group in (failing_group, sound_group):
+    failing_group, valid_group = builder.create_group(), builder.create_group()
+    for group in (failing_group, valid_group):
         client = create_client(builder.create_member(group, Role.ADMIN))
         client.post(f"/groups/{group.id}/series", json=build_series_body())
     with app.app_context():
@@ -109,7 +109,7 @@ def test_failing_series_does_not_block_the_others(
 
     run_task(generate_due_occurrences)
 
-    assert len(load_rows(Occurrence, Occurrence.group_id == sound_group.id)) == 9
+    assert len(load_rows(Occurrence, Occurrence.group_id == valid_group.id)) == 9
 
 
 def test_unconfirmed_socket_revocation_is_retried(app, member_client, connect_socket, run_task):

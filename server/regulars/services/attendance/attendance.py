@@ -17,7 +17,6 @@ from regulars.services.authorization import OccurrenceAccess
 from regulars.services.groups.member_views import NAME_ORDER, build_user_summary
 from regulars.services.occurrences.attendance_history import (
     IS_ATTENDANCE_OF_RSVP,
-    IS_ON_ROSTER,
     load_latest_records,
 )
 from regulars.services.realtime import emit_group_changed
@@ -30,7 +29,7 @@ def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
         select(User, Rsvp.guests, Attendance.attended)
         .join(Rsvp, Rsvp.user_id == User.id)
         .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
-        .where(Rsvp.occurrence_id == occurrence.id, IS_ON_ROSTER)
+        .where(Rsvp.occurrence_id == occurrence.id, Rsvp.is_on_roster)
         .order_by(*NAME_ORDER)
     )
     return AttendanceSheetView(
@@ -52,7 +51,7 @@ def save_attendance(occurrence: Occurrence, attendance_input: AttendanceInput) -
     check_completed(occurrence)
     records = attendance_input.records
     user_ids = db.session.scalars(
-        select(Rsvp.user_id).where(Rsvp.occurrence_id == occurrence.id, IS_ON_ROSTER)
+        select(Rsvp.user_id).where(Rsvp.occurrence_id == occurrence.id, Rsvp.is_on_roster)
     ).all()
     if sorted(record.user_id for record in records) != sorted(user_ids):
         raise RefusalError(

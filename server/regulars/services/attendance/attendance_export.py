@@ -13,7 +13,6 @@ from regulars.schemas.attendance import AttendanceExportView
 from regulars.services.groups.member_views import NAME_ORDER
 from regulars.services.occurrences.attendance_history import (
     IS_ATTENDANCE_OF_RSVP,
-    IS_ON_ROSTER,
     build_completed_condition,
 )
 
@@ -42,7 +41,7 @@ def generate_rows(group: Group) -> Iterator[list[Cell]]:
         .join(Rsvp, Rsvp.occurrence_id == Occurrence.id)
         .join(User, User.id == Rsvp.user_id)
         .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
-        .where(build_completed_condition(group.id), IS_ON_ROSTER)
+        .where(build_completed_condition(group.id), Rsvp.is_on_roster)
         .order_by(Occurrence.starts_at, Occurrence.id, *NAME_ORDER)
     )
     for starts_at, title, venue_name, display_name, guests, attended in rows:

@@ -13,11 +13,10 @@ from regulars.domain.attendance import (
     FLAKY_RECORD_COUNT,
     compute_attendance_rate,
 )
-from regulars.domain.enums import Answer, Status
+from regulars.domain.enums import Status
 from regulars.models import Attendance, Membership, Occurrence, Rsvp, db
 from regulars.schemas.members import AttendanceRateView
 
-IS_ON_ROSTER = (Rsvp.answer == Answer.IN) & Rsvp.waitlist_position.is_(None)
 IS_ATTENDANCE_OF_RSVP = (Attendance.occurrence_id == Rsvp.occurrence_id) & (
     Attendance.user_id == Rsvp.user_id
 )
@@ -26,7 +25,7 @@ LATEST_START_FIRST = (Occurrence.starts_at.desc(), Occurrence.id.desc())
 
 @dataclass(frozen=True)
 class RecentAttendance:
-    """The last completed occurrences of a group, latest first, and who attended them."""
+    """The last completed occurrences of a group, latest first, and their attendance."""
 
     occurrences: Sequence[Occurrence]
     attended_ids_by_user_id: dict[UUID, set[UUID]]

@@ -1,4 +1,4 @@
-"""An admin's reminder to those with no reply."""
+"""A reminder that an admin sends to the members without an RSVP."""
 
 from datetime import datetime, timedelta
 

@@ -1,4 +1,4 @@
-"""An occurrence in words, in its group's time zone, for emails, pushes and web pages."""
+"""An occurrence's labels, in its group's time zone, for emails, pushes and web pages."""
 
 from dataclasses import dataclass
 from datetime import datetime

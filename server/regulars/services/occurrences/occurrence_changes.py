@@ -1,4 +1,4 @@
-"""What follows from any change to a locked occurrence: waitlist, status, version and events."""
+"""The effects of any change to a locked occurrence: version, status, events and notifications."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -18,7 +18,6 @@ from regulars.schemas.events import OccurrenceEvent
 from regulars.schemas.rsvps import RosterEntry
 from regulars.services.chat.status_messages import update_status_message
 from regulars.services.occurrences.location_shares import delete_location_shares
-from regulars.services.occurrences.waitlist import advance_waitlist
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_event
 
@@ -41,9 +40,7 @@ def publish_change(
     now = get_now()
     previous_status = previous_status or occurrence.status
     occurrence.version += 1
-    entry_by_user_id = {
-        entry.user_id: entry for entry in [*entries, *advance_waitlist(occurrence, now, actor_id)]
-    }
+    entry_by_user_id = {entry.user_id: entry for entry in entries}
     occurrence.status = compute_status(occurrence, now)
 
     event = build_event(occurrence, list(entry_by_user_id.values()), now)

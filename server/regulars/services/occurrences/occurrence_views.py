@@ -1,4 +1,4 @@
-"""Occurrences as one user sees them."""
+"""The views of occurrences for one user."""
 
 from collections.abc import Sequence
 from datetime import datetime

@@ -23,6 +23,7 @@ from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
+from regulars.services.occurrences.roster import advance_waitlist, delete_rsvp
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
 
@@ -63,7 +64,7 @@ def revise_occurrence(
         )
 
     mark_revised(occurrence, now)
-    publish_change(occurrence, actor_id=actor_id)
+    publish_change(occurrence, actor_id=actor_id, entries=advance_waitlist(occurrence, actor_id))
     if changed_fields & ANNOUNCED_FIELDS and occurrence.roster_count > 0:
         enqueue_event(
             OutboxKind.OCCURRENCE_EDITED,
@@ -102,8 +103,7 @@ def delete_former_member_rsvps(occurrence: Occurrence) -> None:
         select(Rsvp).where(Rsvp.occurrence_id == occurrence.id, Rsvp.user_id.not_in(member_ids))
     )
     for rsvp in rsvps:
-        occurrence.roster_count -= rsvp.roster_size
-        db.session.delete(rsvp)
+        delete_rsvp(occurrence, rsvp)
 
 
 def find_changed_fields(occurrence: Occurrence, values: Mapping[str, Any]) -> set[str]:
@@ -168,7 +168,8 @@ def restore_occurrence(occurrence: Occurrence, actor_id: UUID) -> None:
     occurrence.status = Status.SCHEDULED
     occurrence.cancel_reason = ""
     mark_revised(occurrence, now)
-    publish_change(occurrence, actor_id=actor_id, previous_status=Status.CANCELLED)
+    entries = advance_waitlist(occurrence, actor_id)
+    publish_change(occurrence, actor_id=actor_id, entries=entries, previous_status=Status.CANCELLED)
     emit_group_changed(occurrence.group_id)
 
 

@@ -1,4 +1,4 @@
-"""The people on an occurrence's lists."""
+"""The entries of an occurrence's In, waitlist, Out and no-reply lists."""
 
 from typing import Any
 from uuid import UUID
@@ -6,7 +6,6 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import Select, bindparam, func, select, union
 
-from regulars.domain.enums import Answer
 from regulars.models import Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import RosterEntry
 from regulars.services.accounts.user_views import build_avatar_url
@@ -35,9 +34,7 @@ SELECT_ENTRIES = (
     .order_by(Rsvp.updated_at, func.lower(User.display_name), User.id)
 )
 SELECT_ROSTER = SELECT_ENTRIES.where(User.id.in_(LISTED_USER_IDS))
-SELECT_FIRST_ATTENDEES = SELECT_ENTRIES.where(
-    Rsvp.answer == Answer.IN, Rsvp.waitlist_position.is_(None)
-).limit(ATTENDEE_PREVIEW_COUNT)
+SELECT_FIRST_ATTENDEES = SELECT_ENTRIES.where(Rsvp.is_on_roster).limit(ATTENDEE_PREVIEW_COUNT)
 
 
 def list_roster(occurrence: Occurrence) -> list[RosterEntry]:

@@ -40,7 +40,7 @@ def create_rsvp_tokens(occurrence: Occurrence, user_ids: Sequence[UUID]) -> dict
 
 
 def preview_rsvp_link(token: str) -> OccurrenceAccess:
-    """Return what the token would answer, or raise the refusal that it would meet."""
+    """Return the access that `token` grants, or raise the refusal that redeeming it would raise."""
     link = load_link(token)
     check_unused(link)
     access = authorize_link(link, lock=False)
@@ -49,7 +49,7 @@ def preview_rsvp_link(token: str) -> OccurrenceAccess:
 
 
 def redeem_rsvp_link(link_input: RsvpLinkInput) -> tuple[OccurrenceAccess, Rsvp]:
-    """Record the answer and use up the token. A refusal leaves the token valid."""
+    """Record the answer and mark the token as used. A refusal leaves the token valid."""
     access = authorize_link(load_link(link_input.token), lock=True)
     # Read again: a request that held the occurrence's lock before may have used the token.
     link = load_link(link_input.token)

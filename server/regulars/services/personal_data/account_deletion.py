@@ -21,7 +21,7 @@ from regulars.models import (
 from regulars.services.accounts.sessions import revoke_sessions
 from regulars.services.groups.group_deletion import delete_group
 from regulars.services.groups.memberships import end_membership
-from regulars.services.occurrences.waitlist import advance_waitlist
+from regulars.services.occurrences.roster import delete_rsvp
 from regulars.services.personal_data.chat_data import erase_user_chat_data
 from regulars.services.realtime import emit_group_changed
 
@@ -91,16 +91,12 @@ def vacate_group(group: Group, membership: Membership) -> None:
 
 
 def delete_past_rsvps(user: User) -> None:
-    """Delete the RSVPs that ending a membership keeps, and correct their occurrences' totals."""
+    """Delete the RSVPs that ending a membership keeps."""
     rows = db.session.execute(
         select(Rsvp, Occurrence).join(Occurrence).where(Rsvp.user_id == user.id)
     ).all()
     for rsvp, occurrence in rows:
-        occurrence.roster_count -= rsvp.roster_size
-        occurrence.version += 1
-        db.session.delete(rsvp)
-        # Renumbers only: nobody is promoted after the start.
-        advance_waitlist(occurrence, get_now())
+        delete_rsvp(occurrence, rsvp)
     for group_id in {occurrence.group_id for _, occurrence in rows}:
         emit_group_changed(group_id)
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import SQLColumnExpression, select
 
 from regulars.context import get_now
 from regulars.models import (
@@ -40,7 +40,7 @@ def build_account_export(user: User) -> AccountExport:
             select(Group.name).where(Group.created_by == user.id)
         ).all(),
         removed_from_group_names=[row.group_name for row in list_group_records(Removal, user)],
-        rsvps=list_occurrence_records(Rsvp, user),
+        rsvps=list_occurrence_records(Rsvp, user, Rsvp.is_answered_by_admin),
         attendance=list_occurrence_records(Attendance, user),
         location_shares=list_occurrence_records(LocationShare, user),
         chat=export_user_chat_data(user),
@@ -81,10 +81,10 @@ def list_group_records(model: type[Membership | Removal], user: User) -> Sequenc
 
 
 def list_occurrence_records(
-    model: type[Rsvp | Attendance | LocationShare], user: User
+    model: type[Rsvp | Attendance | LocationShare], user: User, *columns: SQLColumnExpression[Any]
 ) -> Sequence[Any]:
     return db.session.execute(
-        select(model.__table__, GROUP_NAME, Occurrence.title, Occurrence.starts_at)
+        select(model.__table__, GROUP_NAME, Occurrence.title, Occurrence.starts_at, *columns)
         .join(Occurrence, Occurrence.id == model.occurrence_id)
         .join(Group, Group.id == Occurrence.group_id)
         .where(model.user_id == user.id)

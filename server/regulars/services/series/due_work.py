@@ -1,4 +1,4 @@
-"""Work that the clock makes due.
+"""Periodic processing of the occurrences and series that are due.
 
 An item is claimed with SKIP LOCKED and checked again, so that any number of workers can run at
 once.
@@ -34,7 +34,7 @@ def list_due_occurrence_ids() -> Sequence[UUID]:
 
 
 def process_due_occurrence(occurrence_id: UUID) -> None:
-    """Open, remind of or complete the occurrence."""
+    """Update the occurrence's status, and enqueue its reminder if that is due."""
     now = get_now()
     occurrence = db.session.scalar(
         select(Occurrence)

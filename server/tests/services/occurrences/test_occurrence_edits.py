@@ -50,7 +50,7 @@ def test_postponed_occurrence_stays_answerable(admin_client, answered_path):
     assert response.json["canRsvp"] is True
 
 
-def test_postponing_a_started_occurrence_drops_former_members(
+def test_postponing_a_started_occurrence_deletes_rsvps_of_former_members(
     group, admin_client, member_client, open_occurrence, answered_path, clock
 ):
     clock.now = open_occurrence.starts_at
@@ -83,7 +83,9 @@ def test_completed_occurrence_cannot_be_cancelled(admin_client, path, clock):
     assert get_error_code(admin_client.post(f"{path}/cancel")) == "event_closed"
 
 
-def test_restoration_brings_back_answers_and_status(builder, group, member, admin_client):
+def test_restoration_recomputes_the_status_from_the_stored_rsvps(
+    builder, group, member, admin_client
+):
     occurrence = builder.create_occurrence(group, threshold=1)
     builder.create_rsvp(occurrence, member)
     admin_client.post(f"/occurrences/{occurrence.id}/cancel")

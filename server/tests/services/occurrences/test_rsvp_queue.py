@@ -37,7 +37,7 @@ def test_queued_answers_apply_in_the_order_of_their_taps(member_client, open_occ
     assert response.json["myRsvp"]["answer"] == "out"
 
 
-def test_answer_wins_over_the_slow_request_that_it_replaces(member_client, open_occurrence):
+def test_answer_supersedes_the_delayed_request_that_it_replaces(member_client, open_occurrence):
     put_rsvp(member_client, open_occurrence, answer="in", clientMutationId="slow")
 
     response = put_rsvp(

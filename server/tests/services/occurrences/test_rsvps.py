@@ -93,7 +93,7 @@ def test_repeated_answer_is_announced_once(member_client, open_occurrence, load_
     assert len(load_rows(OutboxEvent, OutboxEvent.kind == OutboxKind.RSVP_CHANGED)) == 1
 
 
-def test_50_simultaneous_answers_leave_the_right_count_and_status(
+def test_50_simultaneous_answers_store_the_expected_count_and_status(
     builder, group, create_client, load_rows
 ):
     occurrence = builder.create_occurrence(group, threshold=100)
@@ -122,19 +122,19 @@ def test_query_count_does_not_grow_with_the_group(
     assert len(large_group_statements) == len(small_group_statements)
 
 
-def answer_for(admin_client, occurrence, user):
+def put_member_rsvp(admin_client, occurrence, user):
     return admin_client.put(f"/occurrences/{occurrence.id}/rsvps/{user.id}", json={"answer": "in"})
 
 
 def test_answer_by_an_admin_is_marked(admin_client, member, member_client, open_occurrence):
-    answer_for(admin_client, open_occurrence, member)
+    put_member_rsvp(admin_client, open_occurrence, member)
 
     my_rsvp = member_client.get(f"/occurrences/{open_occurrence.id}").json["myRsvp"]
     assert (my_rsvp["answer"], my_rsvp["isAnsweredByAdmin"]) == ("in", True)
 
 
 def test_own_answer_clears_the_admin_mark(admin_client, member, member_client, open_occurrence):
-    answer_for(admin_client, open_occurrence, member)
+    put_member_rsvp(admin_client, open_occurrence, member)
 
     response = put_rsvp(member_client, open_occurrence, answer="in")
 
@@ -142,6 +142,6 @@ def test_own_answer_clears_the_admin_mark(admin_client, member, member_client, o
 
 
 def test_admin_cannot_answer_for_a_non_member(builder, admin_client, open_occurrence):
-    response = answer_for(admin_client, open_occurrence, builder.create_user())
+    response = put_member_rsvp(admin_client, open_occurrence, builder.create_user())
 
     assert get_error_code(response) == "not_found"

@@ -38,7 +38,7 @@ def set_capacity(admin_client, occurrence, capacity):
     return admin_client.put(f"/occurrences/{occurrence.id}", json=body)
 
 
-def test_later_answers_wait_in_order(occurrence, add_party):
+def test_later_answers_join_the_waitlist_in_order(occurrence, add_party):
     clients = [add_party() for _ in range(4)]
 
     assert get_positions(occurrence, *clients) == [None, None, 1, 2]
@@ -52,7 +52,7 @@ def test_waitlist_does_not_count_in_the_roster(occurrence, add_party, member_cli
     assert (response.json["rosterCount"], response.json["waitlistCount"]) == (2, 1)
 
 
-def test_freed_spot_promotes_the_first_entry_that_fits(occurrence, add_party):
+def test_freed_capacity_promotes_the_first_entry_that_fits(occurrence, add_party):
     leaver, _, couple, single = add_party(), add_party(), add_party(guests=1), add_party()
 
     put_rsvp(leaver, occurrence, answer="out")
@@ -70,7 +70,7 @@ def test_promotion_is_announced(occurrence, add_party, member, member_client, lo
     assert event.payload == {"user_id": str(member.id)}
 
 
-def test_leaving_the_waitlist_moves_the_others_up(occurrence, add_party):
+def test_leaving_the_waitlist_renumbers_the_other_entries(occurrence, add_party):
     _, first, second = add_party(guests=1), add_party(), add_party()
 
     put_rsvp(first, occurrence, answer="out")
@@ -78,7 +78,7 @@ def test_leaving_the_waitlist_moves_the_others_up(occurrence, add_party):
     assert get_positions(occurrence, second) == [1]
 
 
-def test_waiting_party_that_shrinks_to_fit_is_promoted(occurrence, add_party):
+def test_waitlist_entry_is_promoted_once_fewer_guests_fit(occurrence, add_party):
     _, couple = add_party(), add_party(guests=1)
 
     response = put_rsvp(couple, occurrence, answer="in", guests=0)
@@ -86,7 +86,7 @@ def test_waiting_party_that_shrinks_to_fit_is_promoted(occurrence, add_party):
     assert response.json["myRsvp"]["waitlistPosition"] is None
 
 
-def test_adding_guests_displaces_nobody(occurrence, add_party):
+def test_guests_beyond_the_remaining_capacity_are_refused(occurrence, add_party):
     first, _ = add_party(), add_party()
 
     response = put_rsvp(first, occurrence, answer="in", guests=1)
@@ -100,7 +100,7 @@ def test_party_larger_than_the_capacity_is_refused(occurrence, member_client):
     assert response.json["error"]["message"] == "This event only has room for 2"
 
 
-def test_lowering_the_capacity_removes_nobody(occurrence, add_party, admin_client):
+def test_lowering_the_capacity_keeps_the_roster(occurrence, add_party, admin_client):
     add_party(guests=1)
 
     assert set_capacity(admin_client, occurrence, 1).json["rosterCount"] == 2
@@ -122,7 +122,7 @@ def test_capacity_below_the_threshold_is_refused(occurrence, admin_client):
     assert list(response.json["error"]["fieldErrors"]) == ["capacity"]
 
 
-def test_17_simultaneous_answers_for_10_spots_leave_7_waiting(builder, group, create_client):
+def test_17_simultaneous_answers_for_a_capacity_of_10_waitlist_7(builder, group, create_client):
     occurrence = builder.create_occurrence(group, capacity=10)
     clients = [create_client(builder.create_member(group)) for _ in range(17)]
 

@@ -73,8 +73,8 @@ class WaitlistMachine(RuleBasedStateMachine):
         assert self.detail["rosterCount"] <= allowed_count
 
     @invariant()
-    def check_no_fitting_entry_waits(self):
-        party_sizes = [1 + entry["guests"] for entry in select_waiting(self.detail)]
+    def check_no_waitlist_entry_fits(self):
+        party_sizes = [1 + entry["guests"] for entry in select_waitlist_entries(self.detail)]
         assert all(size > self.detail["remainingCapacity"] for size in party_sizes)
 
     @invariant()
@@ -87,24 +87,28 @@ class WaitlistMachine(RuleBasedStateMachine):
         assert stored_answers == self.expected_answers
 
     @invariant()
-    def check_nobody_is_displaced(self):
-        earlier_ids = {entry["userId"] for entry in select_attending(self.previous_detail)}
-        assert earlier_ids.isdisjoint(entry["userId"] for entry in select_waiting(self.detail))
+    def check_no_roster_entry_is_waitlisted(self):
+        earlier_ids = {entry["userId"] for entry in select_roster_entries(self.previous_detail)}
+        assert earlier_ids.isdisjoint(
+            entry["userId"] for entry in select_waitlist_entries(self.detail)
+        )
 
     @invariant()
     def check_totals_match_the_lists(self):
-        positions = sorted(entry["waitlistPosition"] for entry in select_waiting(self.detail))
+        positions = sorted(
+            entry["waitlistPosition"] for entry in select_waitlist_entries(self.detail)
+        )
         assert positions == list(range(1, self.detail["waitlistCount"] + 1))
         assert self.detail["rosterCount"] == sum(
-            1 + entry["guests"] for entry in select_attending(self.detail)
+            1 + entry["guests"] for entry in select_roster_entries(self.detail)
         )
 
 
-def select_waiting(detail):
+def select_waitlist_entries(detail):
     return [entry for entry in detail["roster"] if entry["waitlistPosition"]]
 
 
-def select_attending(detail):
+def select_roster_entries(detail):
     return [
         entry
         for entry in detail["roster"]

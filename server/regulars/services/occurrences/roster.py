@@ -1,0 +1,153 @@
+"""Every change to a roster: answers, their deletion, and the waitlist.
+
+Only this module writes `roster_count`, `waitlist_count` and `waitlist_position`. The caller holds
+the lock on the occurrence and has checked access. `actor_id` is None for an automatic change.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from regulars.context import get_now
+from regulars.domain.enums import Answer, OutboxKind, RsvpSource
+from regulars.domain.roster import check_guests_fit, compute_party_size, has_capacity
+from regulars.domain.status import is_accepting_rsvps, is_in_location_window
+from regulars.models import Occurrence, Rsvp, User, db
+from regulars.schemas.rsvps import MAX_MUTATION_IDS, RosterEntry
+from regulars.services.occurrences.location_shares import delete_location_shares
+from regulars.services.occurrences.occurrence_changes import publish_change
+from regulars.services.occurrences.roster_views import build_roster_entry
+from regulars.services.outbox import enqueue_event
+
+
+def set_answer(
+    occurrence: Occurrence,
+    member: User,
+    rsvp: Rsvp | None,
+    answer: Answer,
+    *,
+    source: RsvpSource,
+    actor_id: UUID | None = None,
+    guests: int | None = None,
+    note: str | None = None,
+    answered_at: datetime | None = None,
+    mutation_ids: Sequence[str] = ("",),
+) -> Rsvp:
+    """Store and announce the answer of `member`, whose stored RSVP is `rsvp`.
+
+    None keeps the stored `guests`, and keeps the stored `note` unless the answer changes. The
+    last of `mutation_ids` identifies this answer; it is empty for an answer without an id.
+    """
+    answered_at = answered_at or get_now()
+    previous_party = (rsvp.answer, rsvp.guests) if rsvp else None
+    rsvp = rsvp or add_empty_rsvp(occurrence, member, answered_at)
+    previous_annotation = (rsvp.note, rsvp.source, rsvp.answered_by_id)
+
+    if note is not None or answer is not rsvp.answer:
+        rsvp.note = note or ""
+    rsvp.source, rsvp.answered_by_id = source, actor_id
+    rsvp.updated_at = max(rsvp.updated_at, answered_at)
+    rsvp.mutation_ids = [*rsvp.mutation_ids, *mutation_ids][-MAX_MUTATION_IDS:]
+    set_party(occurrence, rsvp, answer, rsvp.guests if guests is None else guests)
+    if answer is Answer.OUT and is_in_location_window(occurrence, get_now()):
+        delete_location_shares(occurrence, member.id)
+
+    has_new_party = previous_party != (rsvp.answer, rsvp.guests)
+    if has_new_party or previous_annotation != (rsvp.note, rsvp.source, rsvp.answered_by_id):
+        entries = [build_roster_entry(member, rsvp), *advance_waitlist(occurrence, actor_id)]
+        publish_change(occurrence, actor_id=actor_id, entries=entries)
+    if has_new_party:
+        enqueue_event(
+            OutboxKind.RSVP_CHANGED,
+            str(occurrence.version),
+            occurrence_id=occurrence.id,
+            actor_id=actor_id,
+            payload={"user_id": str(member.id), "answer": rsvp.answer},
+        )
+    return rsvp
+
+
+def add_empty_rsvp(occurrence: Occurrence, member: User, answered_at: datetime) -> Rsvp:
+    """Add an RSVP whose `roster_size` is 0, so that a first answer is applied like any other."""
+    rsvp = Rsvp(
+        occurrence_id=occurrence.id,
+        user_id=member.id,
+        answer=Answer.OUT,
+        guests=0,
+        note="",
+        waitlist_position=None,
+        mutation_ids=[],
+        updated_at=answered_at,
+    )
+    db.session.add(rsvp)
+    return rsvp
+
+
+def set_party(occurrence: Occurrence, rsvp: Rsvp, answer: Answer, guests: int) -> None:
+    """Set the answer, guests and waitlist position of `rsvp`, and the occurrence's totals."""
+    capacity, previous_size = occurrence.capacity, rsvp.roster_size
+    if answer is Answer.OUT:
+        rsvp.guests, rsvp.waitlist_position = 0, None
+    else:
+        was_out = rsvp.answer is Answer.OUT
+        if was_out or guests > rsvp.guests:
+            check_guests_fit(capacity, occurrence.roster_count, previous_size, guests)
+        rsvp.guests = guests
+        if was_out and not fits_roster(occurrence, rsvp):
+            append_to_waitlist(occurrence, rsvp)
+    rsvp.answer = answer
+    occurrence.roster_count += rsvp.roster_size - previous_size
+
+
+def delete_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None = None) -> None:
+    occurrence.roster_count -= rsvp.roster_size
+    db.session.delete(rsvp)
+    publish_change(occurrence, actor_id=actor_id, entries=advance_waitlist(occurrence, actor_id))
+
+
+def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> list[RosterEntry]:
+    """Promote the waitlist entries that fit, renumber the rest, and return those that changed."""
+    if occurrence.waitlist_count == 0:
+        return []
+    rows = db.session.execute(
+        select(Rsvp, User)
+        .join(User, User.id == Rsvp.user_id)
+        .where(Rsvp.occurrence_id == occurrence.id, Rsvp.waitlist_position.is_not(None))
+        .order_by(Rsvp.waitlist_position)
+    ).all()
+    can_promote = is_accepting_rsvps(occurrence, get_now())
+    changed_entries = []
+    occurrence.waitlist_count = 0
+    for rsvp, user in rows:
+        previous_position = rsvp.waitlist_position
+        if can_promote and fits_roster(occurrence, rsvp):
+            promote_waitlist_entry(occurrence, rsvp, actor_id)
+        else:
+            append_to_waitlist(occurrence, rsvp)
+        if rsvp.waitlist_position != previous_position:
+            changed_entries.append(build_roster_entry(user, rsvp))
+    return changed_entries
+
+
+def promote_waitlist_entry(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None) -> None:
+    rsvp.waitlist_position = None
+    occurrence.roster_count += rsvp.roster_size
+    enqueue_event(
+        OutboxKind.WAITLIST_PROMOTED,
+        f"{occurrence.version}:{rsvp.user_id}",
+        occurrence_id=occurrence.id,
+        actor_id=actor_id,
+        payload={"user_id": str(rsvp.user_id)},
+    )
+
+
+def append_to_waitlist(occurrence: Occurrence, rsvp: Rsvp) -> None:
+    occurrence.waitlist_count += 1
+    rsvp.waitlist_position = occurrence.waitlist_count
+
+
+def fits_roster(occurrence: Occurrence, rsvp: Rsvp) -> bool:
+    party_size = compute_party_size(rsvp.guests)
+    return has_capacity(occurrence.capacity, occurrence.roster_count, party_size)
