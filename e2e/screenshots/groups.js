@@ -134,7 +134,7 @@ test('invitation', async ({ api, openApp, capture }) => {
 
 test('invitation, refused', async ({ api, openApp, capture }) => {
   const { admin, members, group } = await api.createOpenOccurrence({ memberCount: 1 });
-  await api.delete(admin, `/groups/${group.id}/members/${members[0].id}`);
+  await api.delete(admin, `/groups/${group.id}/members/${members[0].id}?keepInviteCode=true`);
   const page = await openApp(members[0], `/join/${group.inviteCode}`);
   await waitForText(page, 'You were removed');
   await capture('invitation-removed');

@@ -4,7 +4,7 @@ from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
 from regulars.schemas.groups import GroupDetailView
-from regulars.schemas.members import MemberListView, RoleInput
+from regulars.schemas.members import MemberListView, RemovalQuery, RoleInput
 from regulars.services.authorization import Permission, authorize_group
 from regulars.services.groups import group_deletion, members
 from regulars.services.groups.group_views import build_group_detail
@@ -32,10 +32,11 @@ def change_role(group_id: UUID, user_id: UUID, json_data: RoleInput) -> MemberLi
 
 @blueprint.delete("/groups/<uuid:group_id>/members/<uuid:user_id>")
 @blueprint.auth_required(auth)
+@blueprint.input(RemovalQuery, location="query")
 @blueprint.output(EmptySchema, 204)
-def remove_member(group_id: UUID, user_id: UUID) -> str:
+def remove_member(group_id: UUID, user_id: UUID, query_data: RemovalQuery) -> str:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
-    members.remove_member(access, user_id)
+    members.remove_member(access, user_id, keep_invite_code=query_data.keep_invite_code)
     return ""
 
 

@@ -9,7 +9,16 @@ from regulars.models.accounts import (
     VerificationCode,
 )
 from regulars.models.base import Base, db
-from regulars.models.chat import IS_UNREAD, Block, Channel, Message, MessageReport, Photo, Reaction
+from regulars.models.chat import (
+    IS_UNREAD,
+    Block,
+    Channel,
+    JoinAnnouncement,
+    Message,
+    MessageReport,
+    Photo,
+    Reaction,
+)
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
 from regulars.models.notifications import (
     Delivery,
@@ -43,6 +52,7 @@ __all__ = [
     "DeviceToken",
     "DisabledNotificationType",
     "Group",
+    "JoinAnnouncement",
     "LocationShare",
     "Membership",
     "Message",

@@ -95,6 +95,17 @@ class Reaction(Base):
     created_at: Mapped[datetime]
 
 
+class JoinAnnouncement(Base):
+    """A new member that a status message names. It remains after the member has left."""
+
+    __tablename__ = "join_announcements"
+
+    message_id: Mapped[MessageId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    # The version that this join gave the message, which orders the names.
+    version: Mapped[int] = mapped_column(BigInteger)
+
+
 class MessageReport(Base):
     __tablename__ = "message_reports"
 

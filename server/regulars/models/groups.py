@@ -40,7 +40,7 @@ class Membership(Base):
 
 
 class Removal(Base):
-    """The invite code that was current when an admin removed a member."""
+    """The invite code that an admin kept when removing a member, who cannot rejoin with it."""
 
     __tablename__ = "removals"
 

@@ -72,6 +72,11 @@ class AnnouncementView(Schema):
     status: Status
 
 
+class NewMembersView(Schema):
+    count: int
+    display_names: list[str] = Field(description="Of the last three who joined, newest first.")
+
+
 class MessageView(Schema):
     id: UUID
     group_id: UUID
@@ -86,6 +91,7 @@ class MessageView(Schema):
     photo: PhotoView | None
     gif: GifView | None
     announcement: AnnouncementView | None
+    new_members: NewMembersView | None = Field(description="For a status message about joins.")
     reply_to: QuoteView | None
     reactions: list[ReactionView]
     is_deleted: bool

@@ -31,3 +31,4 @@ class ChatExport(Schema):
     reactions: list[ExportedReaction]
     reports: list[ExportedReport]
     blocked_names: list[str]
+    joined_group_names: list[str]

@@ -11,6 +11,10 @@ class RoleInput(InputSchema):
     role: Role
 
 
+class RemovalQuery(InputSchema):
+    keep_invite_code: bool = Field(False, description="By default, the invite code is replaced.")
+
+
 class UserSummary(Schema):
     user_id: UUID
     display_name: str

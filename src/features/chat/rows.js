@@ -21,7 +21,7 @@ function convertUnsentMessage(unsent, user) {
 
 function listVisibleMessages(conversation, unsentMessages, user) {
   const messages = conversation.messages.filter(
-    (message) => message.kind !== 'status' || message.announcement,
+    (message) => message.kind !== 'status' || message.announcement || message.newMembers,
   );
   const confirmedKeys = new Set(messages.map(getMessageKey));
   const pendingMessages = unsentMessages
@@ -49,8 +49,8 @@ const continuesRun = (row, message) =>
   differenceInMinutes(message.createdAt, row.message.createdAt) < RUN_TIMEOUT_MINUTES;
 
 /**
- * Returns the list's rows, oldest first, of the types `day`, `unread`, `status` and `message`.
- * Consecutive messages of one sender form a run, which shows the name and the avatar once.
+ * Returns the list's rows, oldest first, of the types `day`, `unread`, `status`, `newMembers` and
+ * `message`. Consecutive messages of one sender form a run, which shows name and avatar once.
  */
 export function buildRows({ conversation, unsentMessages, unreadRange, user }) {
   const firstUnread = findFirstUnread(conversation, unreadRange, user);
@@ -69,7 +69,7 @@ export function buildRows({ conversation, unsentMessages, unreadRange, user }) {
     if (message === firstUnread) rows.push({ type: 'unread', key: 'unread' });
 
     if (message.kind === 'status') {
-      rows.push({ type: 'status', key, message });
+      rows.push({ type: message.newMembers ? 'newMembers' : 'status', key, message });
       continue;
     }
     const isFirstOfRun = !continuesRun(rows.at(-1), message);

@@ -31,7 +31,9 @@ export const useRoleChange = (groupId) =>
   );
 
 export const useMemberRemoval = (groupId) =>
-  useAdminMutation(groupId, (userId) => apiClient.delete(`/groups/${groupId}/members/${userId}`));
+  useAdminMutation(groupId, ({ userId, keepInviteCode }) =>
+    apiClient.delete(`/groups/${groupId}/members/${userId}`, { params: { keepInviteCode } }),
+  );
 
 export const useInviteCodeRegeneration = (groupId) =>
   useAdminMutation(groupId, () => apiClient.post(`/groups/${groupId}/invite-code`));

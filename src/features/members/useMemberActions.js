@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast, useConfirm } from '../../components/ui';
 import { useSession } from '../../contexts/session';
-import { useMemberRemoval, useRoleChange } from './api';
+import { useRoleChange } from './api';
 import { useLeaveGroup } from './useGroupExit';
 
 /** Returns the `ActionSheet` actions that an admin has for `member`, who may be null. */
-export function useMemberActions(group, memberList, member) {
+export function useMemberActions(group, memberList, member, onRemove) {
   const { t } = useTranslation('members');
   const { user } = useSession();
   const confirm = useConfirm();
   const roleChange = useRoleChange(group.id);
-  const removal = useMemberRemoval(group.id);
   const leaveGroup = useLeaveGroup(group);
   if (!member) return [];
 
@@ -20,7 +19,7 @@ export function useMemberActions(group, memberList, member) {
   const readOnlyReason = group.isReadOnly ? t('readOnlyHint') : null;
   const lastAdminReason = isLastAdmin ? t('lastAdminHint') : null;
 
-  async function confirmMutation(key, mutation, variables) {
+  async function confirmRoleChange(key, role) {
     const isConfirmed = await confirm({
       title: t(`${key}.title`, { name }),
       message: t(`${key}.message`),
@@ -28,9 +27,12 @@ export function useMemberActions(group, memberList, member) {
       destructive: key !== 'promote',
     });
     if (!isConfirmed) return;
-    mutation.mutate(variables, {
-      onSuccess: () => showToast(t(`${key}.success`, { name }), { tone: 'success' }),
-    });
+    roleChange.mutate(
+      { userId, role },
+      {
+        onSuccess: () => showToast(t(`${key}.success`, { name }), { tone: 'success' }),
+      },
+    );
   }
 
   const buildAction = (key, disabledReason, actionProps) => ({
@@ -42,7 +44,7 @@ export function useMemberActions(group, memberList, member) {
   const buildRoleAction = (key, disabledReason, role) =>
     buildAction(key, disabledReason, {
       icon: role === 'admin' ? 'shield' : 'shield-off',
-      onPress: () => confirmMutation(key, roleChange, { userId, role }),
+      onPress: () => confirmRoleChange(key, role),
     });
 
   if (userId === user.id) {
@@ -62,7 +64,7 @@ export function useMemberActions(group, memberList, member) {
     buildAction('remove', readOnlyReason, {
       icon: 'user-x',
       destructive: true,
-      onPress: () => confirmMutation('remove', removal, userId),
+      onPress: onRemove,
     }),
   ];
 }

@@ -39,6 +39,7 @@ export const buildMessage = ({ sequence = 1, ...fields } = {}) =>
     photo: null,
     gif: null,
     announcement: null,
+    newMembers: null,
     replyTo: null,
     reactions: [],
     isDeleted: false,

@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, exists, or_, select
 
 from regulars.domain.enums import MessageKind
-from regulars.models import Channel, Membership, Message, db
+from regulars.models import Channel, JoinAnnouncement, Membership, Message, db
 from regulars.schemas.chat import MessagePageView, MessageQuery
 from regulars.services.authorization import GroupAccess
 from regulars.services.chat.blocks import list_blocked_users
@@ -15,7 +15,11 @@ from regulars.services.chat.message_views import SELECT_MESSAGES, build_message_
 PAGE_SIZE = 50
 MAX_CHANGE_COUNT = 200
 
-IS_LISTED = (Message.kind != MessageKind.STATUS) | Message.occurrence_id.is_not(None)
+IS_LISTED = or_(
+    Message.kind != MessageKind.STATUS,
+    Message.occurrence_id.is_not(None),
+    exists().where(JoinAnnouncement.message_id == Message.id),
+)
 
 
 def build_message_page(access: GroupAccess, query: MessageQuery) -> MessagePageView:

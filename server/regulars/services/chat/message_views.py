@@ -19,6 +19,7 @@ from regulars.schemas.chat import (
 )
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.chat.gifs import build_gif_view
+from regulars.services.chat.join_views import load_new_members
 from regulars.services.chat.photos import build_photo_view
 from regulars.services.realtime import emit_event
 
@@ -46,8 +47,9 @@ def publish_message(message: Message) -> MessageView:
 
 
 def build_message_views(messages: Sequence[Message], group: Group) -> list[MessageView]:
-    """Costs one query if `messages` were loaded with SELECT_MESSAGES."""
+    """Costs at most two queries if `messages` were loaded with SELECT_MESSAGES."""
     reactions = load_reactions([message.id for message in messages])
+    new_members = load_new_members(messages)
     return [
         MessageView(
             id=message.id,
@@ -61,6 +63,7 @@ def build_message_views(messages: Sequence[Message], group: Group) -> list[Messa
             photo=build_photo_view(message.photo) if message.photo else None,
             gif=build_gif_view(message.gif) if message.gif else None,
             announcement=build_announcement_view(message, group.time_zone),
+            new_members=new_members.get(message.id),
             reply_to=build_quote_view(message.reply_to) if message.reply_to else None,
             reactions=reactions[message.id],
             is_deleted=message.is_deleted,

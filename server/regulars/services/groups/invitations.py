@@ -8,6 +8,7 @@ from regulars.domain.invite_codes import parse_invite_code
 from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
 from regulars.models import Group, Membership, Removal, User, db
 from regulars.schemas.groups import InvitationView
+from regulars.services.chat.join_messages import announce_join
 from regulars.services.groups.memberships import (
     add_membership,
     check_group_limit,
@@ -51,6 +52,7 @@ def join_group(user: User, invite_text: str) -> Group:
     check_can_join(user, group)
     check_group_limit(user)
     add_membership(user, group, Role.MEMBER)
+    announce_join(group.id, user.id)
     return group
 
 

@@ -37,14 +37,18 @@ def change_role(access: GroupAccess, user_id: UUID, role: Role) -> None:
     emit_group_changed(access.group.id)
 
 
-def remove_member(access: GroupAccess, user_id: UUID) -> None:
+def remove_member(access: GroupAccess, user_id: UUID, *, keep_invite_code: bool) -> None:
+    """With the same invite code, the removed member could rejoin from a new account."""
     if user_id == access.user.id:
         leave_group(access)
         return
     group = access.group
     _, membership = load_member(access, user_id)
-    db.session.merge(Removal(group_id=group.id, user_id=user_id, invite_code=group.invite_code))
     end_membership(membership, access.user.id)
+    if keep_invite_code:
+        db.session.merge(Removal(group_id=group.id, user_id=user_id, invite_code=group.invite_code))
+    else:
+        regenerate_invite_code(group)
 
 
 def leave_group(access: GroupAccess) -> None:

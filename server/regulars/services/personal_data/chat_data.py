@@ -3,7 +3,16 @@
 from sqlalchemy import delete, select, union, update
 from sqlalchemy.orm import joinedload
 
-from regulars.models import Group, Message, MessageReport, Photo, Reaction, User, db
+from regulars.models import (
+    Group,
+    JoinAnnouncement,
+    Message,
+    MessageReport,
+    Photo,
+    Reaction,
+    User,
+    db,
+)
 from regulars.schemas.chat_export import (
     ChatExport,
     ExportedMessage,
@@ -28,6 +37,9 @@ def export_user_chat_data(user: User) -> ChatExport:
     )
     reactions = db.session.scalars(select(Reaction).filter_by(user_id=user.id))
     reports = db.session.scalars(select(MessageReport).filter_by(reporter_id=user.id))
+    joined_group_names = db.session.scalars(
+        select(Group.name).join(Message).join(JoinAnnouncement).filter_by(user_id=user.id)
+    ).all()
     return ChatExport(
         messages=[
             ExportedMessage(
@@ -43,22 +55,28 @@ def export_user_chat_data(user: User) -> ChatExport:
         reactions=[ExportedReaction.model_validate(reaction) for reaction in reactions],
         reports=[ExportedReport.model_validate(report) for report in reports],
         blocked_names=[blocked.display_name for blocked in list_blocked_users(user)],
+        joined_group_names=joined_group_names,
     )
 
 
 def erase_user_chat_data(user: User) -> None:
     """Leave anonymous deleted messages, so that other members' apps drop their copies too."""
     is_sent = Message.sender_id == user.id
-    has_reaction = Message.id.in_(select(Reaction.message_id).filter_by(user_id=user.id))
+    names_user = Message.id.in_(
+        union(
+            select(Reaction.message_id).filter_by(user_id=user.id),
+            select(JoinAnnouncement.message_id).filter_by(user_id=user.id),
+        )
+    )
     group_ids = db.session.scalars(
-        union(select(Message.group_id).where(is_sent), select(Message.group_id).where(has_reaction))
+        union(select(Message.group_id).where(is_sent), select(Message.group_id).where(names_user))
     )
     for group_id in sorted(group_ids):
         channel = lock_channel(group_id)
         erase_messages(channel, is_sent)
         db.session.execute(
             update(Message)
-            .where(Message.group_id == group_id, has_reaction)
+            .where(Message.group_id == group_id, names_user)
             .values(version=channel.version)
         )
         emit_group_changed(group_id)

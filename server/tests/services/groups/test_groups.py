@@ -60,7 +60,7 @@ def test_invitation_names_the_group(new_client, group):
 
 
 def test_invitation_tells_a_removed_member(admin_client, member, member_client, group):
-    admin_client.delete(f"/groups/{group.id}/members/{member.id}")
+    admin_client.delete(f"/groups/{group.id}/members/{member.id}?keepInviteCode=true")
 
     response = member_client.get(f"/invitations/{group.invite_code}")
 

@@ -8,7 +8,9 @@ from tests.support.clients import get_error_code, put_rsvp
 
 @pytest.fixture
 def remove_member(group, admin_client, member):
-    return lambda: admin_client.delete(f"/groups/{group.id}/members/{member.id}")
+    return lambda **query: admin_client.delete(
+        f"/groups/{group.id}/members/{member.id}", query_string=query
+    )
 
 
 def test_removed_member_cannot_read_the_group(group, member_client, remove_member):
@@ -62,8 +64,23 @@ def test_removal_keeps_past_rsvps(builder, group, admin_client, member, remove_m
     assert [entry["userId"] for entry in sheet["entries"]] == [str(member.id)]
 
 
-def test_removed_member_cannot_rejoin_with_the_same_code(group, member_client, remove_member):
+def test_removal_replaces_the_invite_code(builder, group, create_client, remove_member):
     remove_member()
+
+    client = create_client(builder.create_user())
+    response = client.post("/groups/join", json={"inviteCode": group.invite_code})
+
+    assert get_error_code(response) == "unknown_invite_code"
+
+
+def test_admin_can_keep_the_invite_code(group, admin_client, remove_member):
+    remove_member(keepInviteCode=True)
+
+    assert admin_client.get(f"/groups/{group.id}").json["inviteCode"] == group.invite_code
+
+
+def test_removed_member_cannot_rejoin_with_a_kept_code(group, member_client, remove_member):
+    remove_member(keepInviteCode=True)
 
     response = member_client.post("/groups/join", json={"inviteCode": group.invite_code})
 
@@ -73,11 +90,11 @@ def test_removed_member_cannot_rejoin_with_the_same_code(group, member_client, r
 def test_second_removal_blocks_the_code_used_to_rejoin(
     group, admin_client, member_client, remove_member
 ):
-    remove_member()
+    remove_member(keepInviteCode=True)
     body = {"inviteCode": admin_client.post(f"/groups/{group.id}/invite-code").json["inviteCode"]}
     assert member_client.post("/groups/join", json=body).status_code == 200
 
-    remove_member()
+    remove_member(keepInviteCode=True)
 
     assert get_error_code(member_client.post("/groups/join", json=body)) == "removed_from_group"
 

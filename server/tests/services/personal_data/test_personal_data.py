@@ -22,6 +22,7 @@ EXPORT_PATH_BY_TABLE = {
     "deliveries": "notifications",
     "device_tokens": "devices",
     "groups": "createdGroupNames",
+    "join_announcements": "chat.joinedGroupNames",
     "location_shares": "locationShares",
     "memberships": "memberships",
     "message_reports": "chat.reports",
@@ -99,6 +100,7 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
             "due_at": now,
         },
         models.DeviceToken: {"token": SECRET, "session_id": session.id, "platform": Platform.IOS},
+        models.JoinAnnouncement: {"message_id": message["id"], "version": 1},
         models.LocationShare: {
             "occurrence_id": occurrence.id,
             "lat": 51.5,

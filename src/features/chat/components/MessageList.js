@@ -7,6 +7,7 @@ import { Banner, IconButton, showToast, Spinner } from '../../../components/ui';
 import { GUTTER } from '../../../theme';
 import { useOlderMessages } from '../useConversation';
 import { MessageRow } from './MessageRow';
+import { NewMembersLine } from './NewMembersLine';
 import { DaySeparator, StatusLine, UnreadMarker } from './Separators';
 
 const CONTENT_STYLE = { paddingHorizontal: GUTTER };
@@ -23,6 +24,8 @@ function Row({ row, actions }) {
       return <UnreadMarker />;
     case 'status':
       return <StatusLine announcement={row.message.announcement} />;
+    case 'newMembers':
+      return <NewMembersLine {...row.message.newMembers} />;
     default:
       return <MessageRow row={row} actions={actions} />;
   }

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, Banner, ListCard } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { useMemberActions } from '../useMemberActions';
+import { MemberRemovalSheet } from './MemberRemovalSheet';
 import { MemberRow } from './MemberRow';
 
 function MemberSummary({ member }) {
@@ -26,13 +28,26 @@ function MemberSummary({ member }) {
 
 export function MemberActionSheet({ group, memberList, member, visible, onClose }) {
   const { t } = useTranslation('members');
+  const [isRemovalVisible, setIsRemovalVisible] = useState(false);
+  const actions = useMemberActions(group, memberList, member, () => setIsRemovalVisible(true));
+
   return (
-    <ActionSheet
-      visible={visible}
-      onClose={onClose}
-      title={t('manage')}
-      header={member && <MemberSummary member={member} />}
-      actions={useMemberActions(group, memberList, member)}
-    />
+    <>
+      <ActionSheet
+        visible={visible}
+        onClose={onClose}
+        title={t('manage')}
+        header={member && <MemberSummary member={member} />}
+        actions={actions}
+      />
+      {member && (
+        <MemberRemovalSheet
+          group={group}
+          member={member}
+          visible={isRemovalVisible}
+          onClose={() => setIsRemovalVisible(false)}
+        />
+      )}
+    </>
   );
 }

@@ -8,7 +8,7 @@
     <li><strong>Account:</strong> your email address and whether it is confirmed, your name, a hash of your password, your theme, your profile photo if you add one, when you signed up, and your signed-in sessions and their open connections.</li>
     <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, and the events that admins set up.</li>
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
-    <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
+    <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
     <li><strong>Location:</strong> only your latest position, and only while you share it with the app open, from 30 minutes before an event until its end. It is deleted when you stop sharing or answer Out, and when the event ends or is cancelled.</li>
     <li><strong>Notifications:</strong> your preferences, your device’s push token and platform, a record of the last three weeks’ notifications, and hashes of the codes and links we send you.</li>
     <li><strong>Premium:</strong> your plan, the store’s purchase number and receipt, with which we check for renewals and refunds, when Premium ends, and your calendar link. We never see your payment details.</li>
