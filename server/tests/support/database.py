@@ -12,14 +12,14 @@ SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:543
 
 
 @contextmanager
-def create_temporary_database():
-    """Yield the URL of an empty database, and drop it afterwards."""
+def create_temporary_database(template="template1"):
+    """Yield the URL of a copy of the database `template`, and drop it afterwards."""
     name = f"regulars_test_{secrets.token_hex(6)}"
     engine = create_engine(
         SERVER_URL.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
     )
     with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
+        connection.execute(text(f"CREATE DATABASE {name} TEMPLATE {template}"))
         connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
         try:
             yield SERVER_URL.set(database=name).render_as_string(hide_password=False)
