@@ -13,6 +13,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from regulars.adapters import Adapters
 from regulars.api import register_api
+from regulars.api.requests import buffer_request_body
 from regulars.cli import register_commands
 from regulars.domain.limits import MAX_JSON_BODY_BYTES
 from regulars.logs import register_request_log
@@ -53,6 +54,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     app.extensions.update(settings=settings, adapters=adapters)
 
     register_request_log(app)
+    app.before_request(buffer_request_body)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)

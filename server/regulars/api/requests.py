@@ -1,17 +1,42 @@
-from typing import Any
+from shutil import copyfileobj
+from tempfile import SpooledTemporaryFile
+from typing import IO, Any, cast
 
-from flask import Request
-from werkzeug.exceptions import RequestEntityTooLarge
+from flask import Request, current_app, request
+from werkzeug.wsgi import LimitedStream
+
+# A larger body is buffered in a temporary file.
+MAX_BUFFER_MEMORY_BYTES = 64 * 1024
 
 
 class ApiRequest(Request):
-    def get_data(self, *args: Any, **kwargs: Any) -> Any:
-        """Refuse an oversized chunked body, which Werkzeug would truncate at the limit."""
-        data = super().get_data(*args, **kwargs)
-        if self.content_length is None and len(data) == self.max_content_length:
-            raise RequestEntityTooLarge
-        return data
+    body_buffer: IO[bytes] | None = None
+
+    def buffer_body(self) -> None:
+        """Read the whole body, and make `stream` return it from the buffer."""
+        source: Any = self.stream
+        if self.content_length is not None:
+            source = LimitedStream(source, self.content_length)
+        self.body_buffer = SpooledTemporaryFile(MAX_BUFFER_MEMORY_BYTES)  # noqa: SIM115
+        copyfileobj(source, self.body_buffer)
+        self.body_buffer.seek(0)
+        self.stream = self.body_buffer
+
+    def close(self) -> None:
+        super().close()
+        if self.body_buffer is not None:
+            self.body_buffer.close()
 
     def on_json_loading_failed(self, error: ValueError | None) -> Any:
         """Read an empty body as no fields, so that a body of optional fields may be omitted."""
         return super().on_json_loading_failed(error) if self.data else {}
+
+
+def buffer_request_body() -> None:
+    """Read the body before any query, so that a slow client holds no database connection.
+
+    A route's `max_content_length` attribute overrides the MAX_CONTENT_LENGTH setting.
+    """
+    route = current_app.view_functions.get(request.endpoint or "")
+    request.max_content_length = getattr(route, "max_content_length", None)
+    cast(ApiRequest, request).buffer_body()

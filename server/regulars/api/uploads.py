@@ -2,8 +2,6 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
-from flask import request
-
 from regulars.api.rate_limit_keys import get_user_key
 from regulars.domain.limits import MAX_PHOTO_BYTES
 from regulars.rate_limits import UPLOAD_LIMIT, limiter
@@ -17,11 +15,12 @@ def accept_upload(route: Callable[..., Any]) -> Callable[..., Any]:
 
     @wraps(route)
     def prepare_request(*args: Any, **kwargs: Any) -> Any:
-        request.max_content_length = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
-        # A phone may take minutes to send the body.
+        # Parsing and decoding an upload are slow, and need no connection.
         release_connection()
         return route(*args, **kwargs)
 
+    # `buffer_request_body` reads this attribute, which `wraps` copies to the outer decorators.
+    vars(prepare_request)["max_content_length"] = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
     return limiter.shared_limit(UPLOAD_LIMIT, scope="upload", key_func=get_user_key)(
         prepare_request
     )
