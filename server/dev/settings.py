@@ -17,6 +17,7 @@ class DevSettings(Settings):
     redis_key_prefix: str = "regulars_dev"
     secret_key: str = "development-only-secret-key-0123456789"
     public_url: str = "http://127.0.0.1:8000"
+    media_directory: Path = Path("var/media").absolute()
 
     mail_server: str = "127.0.0.1"
     mail_use_tls: bool = False

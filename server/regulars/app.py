@@ -27,6 +27,15 @@ from regulars.web import register_web
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
+DATABASE_CONNECTION_OPTIONS = {
+    "connect_timeout": 5,
+    "options": "-c timezone=UTC",
+    # Probes keep a firewall from dropping an idle connection, and detect a lost server in 60 s.
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 60_000,
+}
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
@@ -42,7 +51,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
             "max_overflow": 0,
             # Parameters include tokens and coordinates, which must stay out of logged errors.
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+            "connect_args": DATABASE_CONNECTION_OPTIONS,
         },
         RATELIMIT_STORAGE_URI=settings.redis_url,
         RATELIMIT_STORAGE_OPTIONS={

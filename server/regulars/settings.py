@@ -20,12 +20,12 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
-    database_pool_size: int = 10
+    database_pool_size: int = Field(default=10, ge=1)
     redis_url: str
     redis_key_prefix: str = "regulars"
     secret_key: str = Field(min_length=32, repr=False)
     public_url: str = Field(pattern=r"^https?://[^/]+/?$")
-    media_directory: Path = Path("var/media")
+    media_directory: Path
     poll_interval_seconds: float = 5
     bcrypt_rounds: int = 12
     trusted_proxy_count: int = Field(default=0, ge=0)
@@ -56,9 +56,21 @@ class Settings(BaseSettings):
     def strip_trailing_slash(cls, public_url: str) -> str:
         return public_url.rstrip("/")
 
+    @field_validator("media_directory")
+    @classmethod
+    def check_absolute_path(cls, media_directory: Path) -> Path:
+        """A relative path would name another directory in each release."""
+        if not media_directory.is_absolute():
+            raise ValueError(f"MEDIA_DIRECTORY must be an absolute path, got {media_directory}")
+        return media_directory
+
 
 class ProductionSettings(Settings):
-    """Refuses a secret that was typed or copied instead of generated."""
+    """Adds the requirements that development and tests do not have."""
+
+    # No default is safe: too low a count gives all clients the proxy's address and rate limits,
+    # and too high a count lets a client choose its address.
+    trusted_proxy_count: int = Field(ge=0)
 
     @field_validator("secret_key")
     @classmethod

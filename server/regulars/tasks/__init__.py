@@ -1,5 +1,7 @@
 """Celery. Beat only triggers polls of PostgreSQL, so Redis holds nothing that cannot be lost."""
 
+import os
+import ssl
 from typing import Any
 
 from celery import Celery, Task
@@ -13,6 +15,10 @@ PURCHASE_POLL_SECONDS = 60
 REVOCATION_RETRY_SECONDS = 5
 CLEANUP_INTERVAL_SECONDS = 3600
 OUTBOX_POLL_SECONDS = 1
+# Each process holds a database connection.
+MAX_DEFAULT_CONCURRENCY = 8
+# Without these options, Celery accepts any certificate from a rediss:// broker.
+BROKER_TLS_OPTIONS = {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True}
 
 
 def register_tasks(app: Flask, settings: Settings) -> None:
@@ -34,7 +40,12 @@ def register_tasks(app: Flask, settings: Settings) -> None:
         task_ignore_result=True,
         worker_hijack_root_logger=False,
         broker_connection_max_retries=None,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            "socket_keepalive": True,
+        },
+        broker_use_ssl=BROKER_TLS_OPTIONS if settings.redis_url.startswith("rediss:") else None,
+        worker_concurrency=min(os.cpu_count() or 1, MAX_DEFAULT_CONCURRENCY),
         worker_prefetch_multiplier=1,
         # A poll that waited longer than its interval expires: the next one replaces it.
         beat_schedule={
