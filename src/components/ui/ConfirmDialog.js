@@ -6,21 +6,25 @@ import { Button } from './Button';
 import { Text } from './Text';
 import { Backdrop, ThemedModal } from './ThemedModal';
 
-/** Reports the result after its dismissal, when iOS can present or dismiss the next modal. */
+/**
+ * Reports the result after its dismissal, when iOS can present or dismiss the next modal.
+ * Unless `isCancellable`, it has one button, and Android's Back confirms too.
+ */
 export function ConfirmDialog({
   title,
   message,
   confirmLabel,
   cancelLabel,
   destructive = false,
+  isCancellable = true,
   onResult,
 }) {
   const { t } = useTranslation();
   const [result, setResult] = useState(null);
   const hasResult = result !== null;
 
-  function cancel() {
-    setResult((previousResult) => previousResult ?? false);
+  function dismiss() {
+    setResult((previousResult) => previousResult ?? !isCancellable);
   }
 
   function reportResult() {
@@ -30,9 +34,9 @@ export function ConfirmDialog({
   }
 
   return (
-    <ThemedModal visible={!hasResult} label={title} onClose={cancel} onClosed={reportResult}>
+    <ThemedModal visible={!hasResult} label={title} onClose={dismiss} onClosed={reportResult}>
       <View className="flex-1 items-center justify-center px-6 py-16">
-        <Backdrop onPress={cancel} />
+        <Backdrop onPress={isCancellable ? dismiss : undefined} />
         <View
           role="alertdialog"
           aria-label={title}
@@ -49,7 +53,7 @@ export function ConfirmDialog({
             variant={destructive ? 'danger' : 'primary'}
             onPress={() => setResult(true)}
           />
-          <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={cancel} />
+          {isCancellable && <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={dismiss} />}
         </View>
       </View>
     </ThemedModal>

@@ -23,7 +23,7 @@ import { forgetToast, ToastHost } from './Toast';
 const ConfirmContext = createContext(null);
 const LayerContext = createContext(null);
 
-/** Return `confirm({ title, message, confirmLabel, cancelLabel, destructive })`, a promise of a boolean. */
+/** Return `confirm(props)`, which shows a `ConfirmDialog` and resolves with a boolean. */
 export function useConfirm() {
   return useContext(ConfirmContext);
 }

@@ -34,17 +34,18 @@ export function useLocationPermission(occurrence) {
     return answer;
   }
 
-  // iOS shows its own prompt only once, so the explanation comes first and can be postponed.
+  // App Review requires that an explanation always leads to the system's prompt.
   const promptOnce = useEffectEvent(async () => {
     if ((await userStorage.getItem(PROMPTED_OCCURRENCE_KEY)) === occurrence.id) return;
     const isAccepted = await confirm({
       title: t('prompt.title'),
       message: t('prompt.message'),
       confirmLabel: t('prompt.confirm'),
-      cancelLabel: t('prompt.cancel'),
+      isCancellable: false,
     });
+    if (!isAccepted) return;
     await userStorage.setItem(PROMPTED_OCCURRENCE_KEY, occurrence.id);
-    if (isAccepted) await requestPermission();
+    await requestPermission();
   });
 
   const needsPrompt = permission === 'undetermined' && !occurrence.isReadOnly && !isPromptFinished;

@@ -7,7 +7,7 @@ import { Icon, ListCard, ListRow, SectionLabel, Spinner } from '../../../compone
 import { useAdapters } from '../../../contexts/adapters';
 import { useSession } from '../../../contexts/session';
 import { PasswordChangeSheet } from '../../auth/components/PasswordChangeSheet';
-import { openPrivacyPolicy, openTerms } from '../../premium/legal-pages';
+import { openPrivacyPolicy, openTerms } from '../../auth/legal-pages';
 import { fetchAccountExport } from '../api';
 import { AccountDeletionSheet } from './AccountDeletionSheet';
 import { DisplayNameSheet } from './DisplayNameSheet';

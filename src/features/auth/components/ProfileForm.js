@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormError } from '../../../components/FormError';
 import { Banner, Button, Card, FormScreen, ScreenHeader } from '../../../components/ui';
 import { Headline } from './Headline';
+import { LegalNotice } from './LegalNotice';
 
 /** The Profile setup screen around the fields in `children`. `form` comes from `useApiForm`. */
 export function ProfileForm({ form, unknownEmail, children }) {
@@ -31,6 +32,7 @@ export function ProfileForm({ form, unknownEmail, children }) {
         {children}
         <FormError control={form.control} />
       </Card>
+      <LegalNotice />
     </FormScreen>
   );
 }

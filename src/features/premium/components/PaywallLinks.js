@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, Touchable } from '../../../components/ui';
-import { openPrivacyPolicy, openTerms } from '../legal-pages';
+import { openPrivacyPolicy, openTerms } from '../../auth/legal-pages';
 
 function FooterLink({ label, ...touchableProps }) {
   return (
