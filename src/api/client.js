@@ -24,7 +24,7 @@ const getAuthorizationHeader = () => `Bearer ${credentials.token}`;
 
 function prepareRequest(config) {
   if (!isDeviceConnected()) throw createOfflineError();
-  if (credentials) config.headers.Authorization = getAuthorizationHeader();
+  if (credentials) config.headers.Authorization ??= getAuthorizationHeader();
   return config;
 }
 

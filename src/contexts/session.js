@@ -1,4 +1,5 @@
 import { useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 
 import { apiClient, setCredentials } from '../api/client';
@@ -8,6 +9,7 @@ import { RSVP_QUEUE_KEY, userStorage } from '../api/user-storage';
 import { showToast } from '../components/ui';
 import { i18n } from '../i18n';
 import { useAdapters } from './adapters';
+import { useSessionRevocation } from './useSessionRevocation';
 
 export const SESSION_TOKEN_KEY = 'sessionToken';
 const REACHABILITY_PROBE_INTERVAL_MS = 5_000;
@@ -38,6 +40,7 @@ export function SessionProvider({ children }) {
       await Promise.allSettled([
         secureStore.removeItem(SESSION_TOKEN_KEY),
         userStorage.clear(retainedStorageKeys),
+        Image.clearDiskCache(),
       ]);
     },
     [queryClient, secureStore],
@@ -79,12 +82,13 @@ export function SessionProvider({ children }) {
     [queryClient],
   );
 
-  // Signing out has to work offline, so a failed clean-up or revocation does not stop it.
+  const revokeSession = useSessionRevocation();
+
+  // Signing out has to work offline, so a failed clean-up does not stop it.
   const signOut = useCallback(async () => {
     await Promise.allSettled([...signOutCleanups].map(async (cleanup) => cleanup()));
-    await Promise.allSettled([apiClient.post('/auth/sign-out')]);
-    await endSession();
-  }, [signOutCleanups, endSession]);
+    await Promise.allSettled([revokeSession(token), endSession()]);
+  }, [signOutCleanups, revokeSession, token, endSession]);
 
   const startSession = useCallback(
     async (session) => {
