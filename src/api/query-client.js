@@ -30,6 +30,7 @@ const isPersistable = (data, { persist = true } = {}) =>
 // The library's default drops a query from storage as soon as one refetch fails.
 const shouldDehydrateQuery = ({ state, meta }) =>
   state.data !== undefined &&
+  state.error?.status !== 404 &&
   isPersistable(state.data, meta) &&
   Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS;
 

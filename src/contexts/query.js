@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { setDeviceConnected } from '../api/connectivity';
+import { subscribeToGroupList } from '../api/group-cache';
 import { createPersistOptions, createQueryClient } from '../api/query-client';
 import { useAdapters } from './adapters';
 
@@ -14,6 +15,7 @@ export function QueryProvider({ children }) {
   const [persistOptions] = useState(createPersistOptions);
 
   useEffect(() => network.subscribe(setDeviceConnected), [network]);
+  useEffect(() => subscribeToGroupList(queryClient), [queryClient]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) =>

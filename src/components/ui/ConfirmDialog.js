@@ -53,7 +53,13 @@ export function ConfirmDialog({
             variant={destructive ? 'danger' : 'primary'}
             onPress={() => setResult(true)}
           />
-          {isCancellable && <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={dismiss} />}
+          {isCancellable && (
+            <Button
+              label={cancelLabel ?? t('actions.cancel')}
+              variant="secondary"
+              onPress={dismiss}
+            />
+          )}
         </View>
       </View>
     </ThemedModal>
