@@ -7,6 +7,8 @@ from urllib.parse import urlsplit
 from pydantic import Field, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from regulars.domain.app_versions import VERSION_PATTERN
+
 MIN_DISTINCT_SECRET_CHARACTERS = 8
 PLACEHOLDER_WORDS = ("secret", "password", "change", "example")
 
@@ -46,6 +48,7 @@ class Settings(BaseSettings):
     android_certificate_fingerprints: list[str] = []
     app_store_url: str | None = None
     play_store_url: str | None = None
+    minimum_app_version: str = Field(default="1.0.0", pattern=rf"^{VERSION_PATTERN}$")
 
     # Shown on the terms and privacy pages.
     operator_name: str | None = None

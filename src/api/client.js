@@ -1,5 +1,6 @@
 import { create, isAxiosError, isCancel } from 'axios';
 
+import { APP_VERSION_HEADERS, setUpdateRequirement } from './app-version';
 import { isDeviceConnected, setServerReachable } from './connectivity';
 import { createApiError, createOfflineError } from './errors';
 import { SERVER_URL } from './server-url';
@@ -7,7 +8,11 @@ import { SERVER_URL } from './server-url';
 const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Resolves with the response body, and rejects with an `ApiError`. */
-export const apiClient = create({ baseURL: `${SERVER_URL}/api/v1`, timeout: REQUEST_TIMEOUT_MS });
+export const apiClient = create({
+  baseURL: `${SERVER_URL}/api/v1`,
+  timeout: REQUEST_TIMEOUT_MS,
+  headers: APP_VERSION_HEADERS,
+});
 
 let credentials = null;
 
@@ -30,6 +35,7 @@ function prepareRequest(config) {
 
 function handleResponse(response) {
   setServerReachable(true);
+  setUpdateRequirement(null);
   return response.data;
 }
 
@@ -37,6 +43,7 @@ function handleError(error) {
   if (!isAxiosError(error) || isCancel(error)) throw error;
   const apiError = createApiError(error);
   setServerReachable(apiError.status !== null);
+  if (apiError.code === 'update_required') setUpdateRequirement(error.response.data);
   // A late response to a request of an earlier session must not end the current one.
   const isCurrentSession =
     credentials && error.config.headers.Authorization === getAuthorizationHeader();

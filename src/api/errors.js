@@ -1,5 +1,8 @@
 import { i18n } from '../i18n';
 
+// Timeout, outdated app and rate limit. A request refused with 426 succeeds after an update.
+const UNDECIDED_STATUSES = [408, 426, 429];
+
 /** A failed request. `message` is text for the user; `status` is null without a response. */
 export class ApiError extends Error {
   constructor({ code, message, fieldErrors, status = null }) {
@@ -12,7 +15,7 @@ export class ApiError extends Error {
 
   /** True when the server did not decide on the request, so that a repeat may succeed. */
   get isTransient() {
-    return this.status === null || this.status >= 500 || [408, 429].includes(this.status);
+    return this.status === null || this.status >= 500 || UNDECIDED_STATUSES.includes(this.status);
   }
 }
 

@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 
+import { APP_VERSION_HEADERS } from './app-version';
 import { SERVER_URL } from './server-url';
 
 const MIN_RECONNECT_DELAY_MS = 1_000;
@@ -9,6 +10,7 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 export function createSocket(authenticationOptions) {
   return io(SERVER_URL, {
     ...authenticationOptions,
+    extraHeaders: { ...authenticationOptions.extraHeaders, ...APP_VERSION_HEADERS },
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,

@@ -20,6 +20,7 @@ from regulars.api import (
     premium,
     series,
 )
+from regulars.api.app_versions import refuse_outdated_app
 from regulars.api.description import configure_description
 from regulars.api.errors import register_error_handlers
 from regulars.api.requests import ApiRequest
@@ -47,6 +48,7 @@ BLUEPRINTS = [
 def register_api(app: APIFlask) -> None:
     app.request_class = ApiRequest
     app.json = PydanticJSONProvider(app)
+    app.before_request(refuse_outdated_app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint, url_prefix=API_PREFIX)
     app.register_blueprint(health.blueprint)

@@ -7,19 +7,21 @@ from typing import Any
 from apiflask import APIFlask
 from pydantic.json_schema import models_json_schema
 
+from regulars.schemas.app_versions import UpdateRequiredResponse
 from regulars.schemas.base import ErrorResponse, Schema
 from regulars.schemas.chat import MessageEvent
 from regulars.schemas.events import GroupEvent, OccurrenceEvent
 from regulars.schemas.location_shares import LocationEvent
 
 REFERENCE_PREFIX = "#/components/schemas/"
-# Models that no route names: the error body and the socket payloads.
+# Models that no route names: the error bodies and the socket payloads.
 EXTRA_MODELS: list[type[Schema]] = [
     ErrorResponse,
     GroupEvent,
     LocationEvent,
     MessageEvent,
     OccurrenceEvent,
+    UpdateRequiredResponse,
 ]
 ERROR_RESPONSE = {
     "description": "A refusal or a failure",

@@ -4,7 +4,8 @@ from flask import current_app, request
 from flask_socketio import ConnectionRefusedError
 from sqlalchemy import exc
 
-from regulars.context import get_adapters
+from regulars.context import get_adapters, get_settings
+from regulars.domain.app_versions import APP_VERSION_HEADER, is_app_outdated
 from regulars.domain.errors import UnauthenticatedError
 from regulars.services.accounts.sessions import authenticate_token, lock_session
 from regulars.services.realtime import register_socket, unregister_socket
@@ -17,6 +18,8 @@ def get_socket_id() -> str:
 
 
 def handle_connect(auth: object = None) -> None:
+    if is_app_outdated(request.headers.get(APP_VERSION_HEADER), get_settings().minimum_app_version):
+        raise ConnectionRefusedError("update_required")
     try:
         session = authenticate_token(get_adapters().read_socket_token(auth))
         # A concurrent sign-out or join waits for this lock, and then finds the socket.

@@ -26,14 +26,14 @@ class ApiClient(FlaskClient):
 class SocketClient:
     """A real WebSocket connection that records its events, and `disconnect` as the last."""
 
-    def __init__(self, server_url, token):
+    def __init__(self, server_url, token, extra_headers=None):
         self.events = Queue()
         self.client = socketio.Client(reconnection=False)
         self.client.on("*", lambda name, payload: self.events.put((name, payload)))
         self.client.on("disconnect", lambda reason: self.events.put(("disconnect", reason)))
         self.client.connect(
             server_url,
-            headers={"Authorization": f"Bearer {token}"},
+            headers={"Authorization": f"Bearer {token}"} | (extra_headers or {}),
             transports=["websocket"],
             wait_timeout=EVENT_TIMEOUT_SECONDS,
         )

@@ -4,18 +4,21 @@ import { useContext, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { useUpdateRequirement } from '../../api/app-version';
 import { OverlayProvider } from '../../components/ui';
 import { QueryProvider } from '../../contexts/query';
 import { RootOverlayContext } from '../../contexts/root-overlay';
 import { SessionProvider, useSession } from '../../contexts/session';
 import { ThemeProvider } from '../../contexts/theme';
 import { useAppFonts } from '../../theme/fonts';
+import { UpdateRequiredScreen } from './UpdateRequiredScreen';
 
 SplashScreen.preventAutoHideAsync();
 
 function RootNavigator() {
   const rootOverlay = useContext(RootOverlayContext);
   const { isRestoring, isSignedIn, user } = useSession();
+  const updateRequirement = useUpdateRequirement();
   const isReady = useAppFonts() && !isRestoring;
 
   useEffect(() => {
@@ -27,13 +30,17 @@ function RootNavigator() {
   return (
     <ThemeProvider preference={user?.theme}>
       <OverlayProvider>
-        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-          {/* This group guards itself, because it has to see the link that it turns away. */}
-          <Stack.Screen name="(app)" />
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-        </Stack>
+        {updateRequirement ? (
+          <UpdateRequiredScreen storeUrls={updateRequirement.storeUrls} />
+        ) : (
+          <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+            {/* This group guards itself, because it has to see the link that it turns away. */}
+            <Stack.Screen name="(app)" />
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+          </Stack>
+        )}
         {rootOverlay}
       </OverlayProvider>
     </ThemeProvider>

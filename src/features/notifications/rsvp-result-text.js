@@ -1,10 +1,14 @@
+import { getUpdateRequirement } from '../../api/app-version';
 import { getErrorMessage } from '../../api/errors';
 import { i18n } from '../../i18n';
 import { formatRosterLabel } from '../occurrences/roster';
 
 const t = i18n.getFixedT(null, 'notifications', 'result');
 
-export const describeDelay = () => ({ title: t('delayed.title'), body: t('delayed.body') });
+export const describeDelay = () => ({
+  title: t('delayed.title'),
+  body: t(getUpdateRequirement() ? 'delayed.outdatedBody' : 'delayed.body'),
+});
 
 export const describeRefusal = (error) => ({ title: t('refused'), body: getErrorMessage(error) });
 

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { notifications } from '../../../src/adapters/notifications';
 import { apiClient } from '../../../src/api/client';
 import { createApp } from '../../../src/create-app';
-import { buildErrorResponse, NETWORK_ERROR } from '../../support';
+import { buildErrorResponse, buildUpdateRequiredResponse, NETWORK_ERROR } from '../../support';
 import { buildListenerResponse, buildTaskBody } from '../../support/fakes/expo-notifications';
 import { FakeServer } from '../../support/fakes/server';
 import { buildPush, buildRedeemResult, RSVP_TOKEN } from './builders';
@@ -106,6 +106,16 @@ test.each([
   await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
 
   expect(getPresentedContents()).toMatchObject([{ title: 'Your answer hasn’t been sent yet' }]);
+});
+
+test('says that an outdated app has to be updated, and keeps the answer', async () => {
+  server.on(REDEEM_ROUTE, buildUpdateRequiredResponse());
+
+  await pressActionWhileKilled('in');
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(getPresentedContents()).toMatchObject([{ body: expect.stringMatching(/^Update/) }]);
+  expect(getRequestBodies()).toHaveLength(2);
 });
 
 test('retries with the same clientMutationId and the age of the tap', async () => {

@@ -3,15 +3,22 @@ import { AxiosError } from 'axios';
 import { matchesPath, validateRequest, validateResponse } from '../openapi';
 
 class ErrorResponse {
-  constructor(status, error) {
+  constructor(status, body) {
     this.status = status;
-    this.body = { error };
+    this.body = body;
   }
 }
 
 /** A handler result: the server refuses the request. */
 export const buildErrorResponse = (status, code, message, fieldErrors = {}) =>
-  new ErrorResponse(status, { code, message, fieldErrors });
+  new ErrorResponse(status, { error: { code, message, fieldErrors } });
+
+/** A handler result: the app is too old for the server. */
+export const buildUpdateRequiredResponse = (storeUrls = { ios: null, android: null }) =>
+  new ErrorResponse(426, {
+    error: { code: 'update_required', message: 'Update Regulars to carry on', fieldErrors: {} },
+    storeUrls,
+  });
 
 /** A handler result: the request gets no response. */
 export const NETWORK_ERROR = Symbol('NETWORK_ERROR');
