@@ -101,18 +101,18 @@ class Mailer:
         self.connection = VerifiedConnection(settings)
         self.connection_error: OSError | None = None
 
-    def connect(self) -> bool:
-        """Open the connection if necessary, and return whether it is usable."""
+    def connect(self) -> None:
+        """Open the connection if necessary. Raise `MailUnavailableError` if it is unusable."""
         if self.connection.host is None and self.connection_error is None:
             try:
                 self.connection.configure_host()
             except OSError as error:
-                self.record_connection_error(error)
-        return self.connection_error is None
+                self.connection_error = error
+        if self.connection_error is not None:
+            raise MailUnavailableError(f"SMTP connection: {self.connection_error!r}")
 
     def send(self, email: Email) -> None:
-        if not self.connect():
-            raise MailUnavailableError(repr(self.connection_error))
+        self.connect()
         message = SafeMessage(
             subject=collapse_whitespace(email.subject),
             sender=self.sender,
@@ -130,12 +130,8 @@ class Mailer:
             raise build_reply_error(error.smtp_code) from error
         except OSError as error:
             # Includes a refused sender: a configuration error must lose no email.
-            self.record_connection_error(error)
-            raise MailUnavailableError(repr(error)) from error
-
-    def record_connection_error(self, error: OSError) -> None:
-        current_app.logger.warning("SMTP connection failed: %r", error)
-        self.connection_error = error
+            self.connection_error = error
+            raise MailUnavailableError(f"SMTP connection: {error!r}") from error
 
     def close(self) -> None:
         self.connection.close()

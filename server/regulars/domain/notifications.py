@@ -1,10 +1,10 @@
-"""Which channels a notification takes, and when."""
+"""Channel selection, digest hours and retry delays."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from regulars.domain.enums import NotificationType, OutboxKind
+from regulars.domain.enums import NotificationType
 
 
 class DeliveryChannel(StrEnum):
@@ -19,27 +19,6 @@ PREMIUM_PUSH_TYPES = frozenset(
 DEFAULT_EMAIL_TYPES = frozenset(
     {NotificationType.RSVP_OPENED, NotificationType.REMINDER, NotificationType.EVENT_STATUS}
 )
-
-TYPE_BY_KIND = {
-    OutboxKind.RSVP_OPENED: NotificationType.RSVP_OPENED,
-    OutboxKind.REMINDER: NotificationType.REMINDER,
-    OutboxKind.MANUAL_REMINDER: NotificationType.REMINDER,
-    OutboxKind.RSVP_CHANGED: NotificationType.SOMEONE_RSVPED,
-    OutboxKind.WAITLIST_PROMOTED: NotificationType.EVENT_STATUS,
-    OutboxKind.STATUS_CHANGED: NotificationType.EVENT_STATUS,
-    OutboxKind.OCCURRENCE_CANCELLED: NotificationType.EVENT_STATUS,
-    OutboxKind.OCCURRENCE_RESTORED: NotificationType.EVENT_STATUS,
-    OutboxKind.OCCURRENCE_EDITED: NotificationType.EVENT_STATUS,
-    OutboxKind.CHAT_MESSAGE: NotificationType.CHAT,
-    OutboxKind.MESSAGE_REPORTED: NotificationType.CHAT,
-}
-STATUS_KINDS = (
-    OutboxKind.STATUS_CHANGED,
-    OutboxKind.OCCURRENCE_CANCELLED,
-    OutboxKind.OCCURRENCE_RESTORED,
-)
-# An admin asked for the first, and must not miss the second.
-GROUP_SWITCH_EXEMPT_KINDS = frozenset({OutboxKind.MANUAL_REMINDER, OutboxKind.MESSAGE_REPORTED})
 
 DIGEST_INTERVAL = timedelta(hours=1)
 INITIAL_RETRY_DELAY = timedelta(seconds=5)

@@ -52,18 +52,20 @@ class RsvpLinkToken(Base):
 
 
 class QueueItem(Base):
-    """The columns by which services/notifications/queue.py hands a row to one worker."""
+    """The columns that services/notifications/queue.py leases, retries and marks a row with."""
 
     __abstract__ = True
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True, sort_order=-1)
     due_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # Why the latest failed attempt failed. For an email, it starts with "SMTP".
+    last_failure: Mapped[str | None]
     processed_at: Mapped[datetime | None]
 
 
 class OutboxEvent(QueueItem):
-    """Something to announce, stored in the transaction that caused it.
+    """A notification to send, stored in the transaction that caused it.
 
     The worker expands it to its recipients, so its cost does not depend on the group's size.
     """
@@ -79,15 +81,13 @@ class OutboxEvent(QueueItem):
     occurrence_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("occurrences.id", ondelete="CASCADE"), index=True
     )
-    # The user whose action this was, who is not notified of it.
+    # The user who caused the event, and is excluded from its recipients.
     actor_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
     payload: Mapped[dict[str, Any]]
     # The id or email address of the user whom the event is about, for account deletion.
     subject: Mapped[str | None] = mapped_column(
         Computed("COALESCE(payload ->> 'user_id', payload ->> 'email')", persisted=True), index=True
     )
-    # True if the event still applied when the worker expanded it.
-    is_announced: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
 
 
@@ -96,14 +96,12 @@ class Delivery(QueueItem):
 
     __tablename__ = "deliveries"
     __table_args__ = (
-        UniqueConstraint("user_id", "channel", "deduplication_key"),
+        UniqueConstraint("user_id", "event_id", "channel"),
         Index(None, "due_at", "id", postgresql_where=text("processed_at IS NULL")),
     )
 
-    # For a digest, the first event of its hour.
     event_id: Mapped[int] = mapped_column(
         BigInteger, ForeignKey("outbox_events.id", ondelete="CASCADE"), index=True
     )
     user_id: Mapped[UserId]
     channel: Mapped[DeliveryChannel]
-    deduplication_key: Mapped[str]

@@ -68,6 +68,8 @@ class Occurrence(OccurrenceTemplate, Base):
     manual_reminder_sent_at: Mapped[datetime | None]
     attendance_saved_at: Mapped[datetime | None]
     status: Mapped[Status] = mapped_column(default=Status.SCHEDULED)
+    # The status that members were last notified of. Null until a change is enqueued.
+    announced_status: Mapped[Status | None]
     note: Mapped[str] = mapped_column(default="")
     cancel_reason: Mapped[str] = mapped_column(default="")
     is_edited_singly: Mapped[bool] = mapped_column(default=False)
@@ -103,6 +105,8 @@ class Rsvp(Base):
     )
     # The most recent client mutation ids, oldest first, to recognise replays.
     mutation_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    # When the server stored the current answer and guests. It selects the hour's digest.
+    changed_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]
 
     @hybrid_property

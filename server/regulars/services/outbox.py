@@ -26,7 +26,7 @@ def enqueue_event(
     db.session.connection().execute(
         INSERT_EVENT,
         {
-            "deduplication_key": f"{kind}:{occurrence_id}:{key}",
+            "deduplication_key": build_deduplication_key(kind, occurrence_id, key),
             "kind": kind,
             "occurrence_id": occurrence_id,
             "actor_id": actor_id,
@@ -35,3 +35,7 @@ def enqueue_event(
             "due_at": get_now() + delay,
         },
     )
+
+
+def build_deduplication_key(kind: OutboxKind, occurrence_id: UUID | None, key: str) -> str:
+    return f"{kind}:{occurrence_id}:{key}"

@@ -1,13 +1,14 @@
-"""A group's members with everything that decides what they are sent, in one query."""
+"""Loads a group's members with their RSVP and channel preferences, in one query."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, select
+from sqlalchemy import and_, bindparam, exists, select
 
 from regulars.context import get_adapters, get_now
 from regulars.domain.enums import Answer, NotificationType, Role
-from regulars.domain.notifications import ChannelRules
+from regulars.domain.notifications import ChannelRules, DeliveryChannel
 from regulars.domain.tier import is_entitlement_active, is_membership_read_only
 from regulars.models import (
     IS_EARLIEST_MEMBERSHIP,
@@ -54,7 +55,7 @@ class Recipient:
     is_email_verified: bool
     is_admin: bool
     is_read_only: bool
-    # None for no reply, and for a notification that is about no occurrence.
+    # None for no reply, and if `occurrence_id` is None.
     answer: Answer | None
     waitlist_position: int | None
     channels: ChannelRules
@@ -71,16 +72,19 @@ class Recipient:
     def accepts_email(self) -> bool:
         return self.is_email_verified and self.channels.is_email_allowed
 
+    def accepts_channel(self, channel: DeliveryChannel) -> bool:
+        return self.channels.is_push_on if channel is DeliveryChannel.PUSH else self.accepts_email
+
 
 def load_recipients(
     group_id: UUID,
     notification_type: NotificationType,
     occurrence_id: UUID | None,
-    *conditions: ColumnElement[bool],
+    user_ids: Collection[UUID] | None = None,
 ) -> list[Recipient]:
-    """`conditions` are on Membership."""
+    """Return the members among `user_ids`, or all members if it is None."""
     rows = db.session.connection().execute(
-        SELECT_RECIPIENTS.where(*conditions) if conditions else SELECT_RECIPIENTS,
+        SELECT_RECIPIENTS if user_ids is None else SELECT_RECIPIENTS.where(User.id.in_(user_ids)),
         {"group_id": group_id, "type": notification_type, "occurrence_id": occurrence_id},
     )
     now = get_now()

@@ -4,6 +4,8 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import delete, select
+
 from regulars.adapters.mail import Email, Mailer
 from regulars.domain.enums import OutboxKind
 from regulars.models import OutboxEvent, User, db
@@ -13,11 +15,16 @@ from regulars.services.accounts.deletion_links import (
 )
 from regulars.services.accounts.email_verification import CODE_LIFETIME, create_verification_code
 from regulars.services.accounts.sign_in_links import LINK_LIFETIME, create_sign_in_url
-from regulars.services.notifications.emails import EmailButton, EmailContent, render_email
+from regulars.services.notifications.emails import (
+    EmailButton,
+    EmailContent,
+    render_email,
+    send_email,
+)
 from regulars.services.notifications.queue import (
-    lease_due_items,
+    is_lease_expiring,
+    lock_due_items,
     retry_on_failure,
-    send_leased_email,
 )
 from regulars.services.transaction import commit
 
@@ -76,15 +83,25 @@ COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
 
 
 def send_next_account_emails(mailer: Mailer) -> bool:
-    """Send a batch, and report whether any was due. A payload is erased once it is sent."""
-    leased_events = lease_due_items(OutboxEvent, BATCH_SIZE, OutboxEvent.kind.in_(COMPOSER_BY_KIND))
-    for event, lease in leased_events:
-        with retry_on_failure([lease]):
+    """Send a batch, and return whether any was due. A sent event is deleted with its address."""
+    events = lock_due_items(
+        OutboxEvent,
+        select(OutboxEvent)
+        .where(OutboxEvent.kind.in_(COMPOSER_BY_KIND))
+        .order_by(OutboxEvent.due_at, OutboxEvent.id)
+        .limit(BATCH_SIZE),
+    )
+    for event in events:
+        if is_lease_expiring(event):
+            break
+        with retry_on_failure([event]):
+            # Raises during an outage, before a retry can replace a code that is still valid.
+            mailer.connect()
             email = COMPOSER_BY_KIND[event.kind](event.payload)
-            if email is None:
-                lease.complete(payload={})
-            # The email's token must be stored before anyone can read the email.
+            # The token must be stored before the recipient can use it.
             commit()
             if email is not None:
-                send_leased_email(lease, mailer, email, payload={})
-    return len(leased_events) > 0
+                send_email(mailer, email)
+            db.session.execute(delete(OutboxEvent).where(OutboxEvent.id == event.id))
+            commit()
+    return len(events) > 0

@@ -1,16 +1,21 @@
-"""Chat: one push a message, an hourly email digest of unread messages, and reports."""
+"""Chat: one push per message, an hourly email digest of unread messages, and reports."""
 
-from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import joinedload
 
-from regulars.domain.enums import MessageKind, Role
-from regulars.domain.notifications import DIGEST_INTERVAL, compute_digest_start
+from regulars.domain.enums import MessageKind, NotificationType, OutboxKind
 from regulars.models import IS_UNREAD, Membership, Message, MessageReport, db
-from regulars.services.notifications.emails import EmailRow
-from regulars.services.notifications.notices import AddressedNotices, Notice, NoticeScope
+from regulars.services.accounts.recipients import Recipient
+from regulars.services.notifications.digests import is_in_digest_hour
+from regulars.services.notifications.notices import (
+    EmailRow,
+    Notice,
+    NoticeContext,
+    Rule,
+    cache_per_context,
+)
 from regulars.services.occurrences.occurrence_cards import format_count
 
 MAX_EXCERPT_LENGTH = 200
@@ -18,94 +23,104 @@ MAX_DIGEST_MESSAGE_COUNT = 5
 ATTACHMENT_LABELS = {MessageKind.PHOTO: "Sent a photo", MessageKind.GIF: "Sent a GIF"}
 
 
-def compose_message_notices(scope: NoticeScope) -> AddressedNotices:
-    message = load_message(scope)
-    if message is None:
-        return []
-    row = build_row(message)
-    notice = Notice(
-        title=scope.group.name,
+def is_message_recipient(context: NoticeContext, member: Recipient) -> bool:
+    return member.user_id in load_message_unread_counts(context)
+
+
+def compose_message(context: NoticeContext, recipient: Recipient) -> Notice:
+    row = build_row(load_message(context))
+    return Notice(
+        title=context.group.name,
         heading="New message",
         body=f"{row.label}: {row.text}",
-        path=build_chat_path(scope),
+        path=build_chat_path(context),
     )
-    is_unread = exists().where(Message.id == message.id, IS_UNREAD).correlate(Membership)
-    return [(recipient, notice) for recipient in scope.load_recipients(is_unread)]
 
 
-def compose_report_notices(scope: NoticeScope) -> AddressedNotices:
-    """The reporter is not named, and an admin is not told of a report on their own message."""
-    message = load_message(scope)
-    if message is None:
-        return []
-    notice = Notice(
-        title=f"A message was reported in {scope.group.name}",
+def is_digest_recipient(context: NoticeContext, member: Recipient) -> bool:
+    return member.user_id in load_digest_unread_counts(context)
+
+
+def compose_digest(context: NoticeContext, recipient: Recipient) -> Notice:
+    latest_messages = db.session.scalars(
+        select(Message)
+        .join(Membership, IS_UNREAD)
+        .where(
+            Membership.group_id == context.group.id,
+            Membership.user_id == recipient.user_id,
+            is_in_digest_hour(Message.created_at, context.event),
+        )
+        .order_by(Message.sequence.desc())
+        .limit(MAX_DIGEST_MESSAGE_COUNT)
+        .options(joinedload(Message.sender))
+    ).all()
+    heading = format_count(load_digest_unread_counts(context)[recipient.user_id], "new message")
+    return Notice(
+        title=f"{heading} in {context.group.name}",
+        heading=heading,
+        body=f"Here’s the latest from {context.group.name}.",
+        path=build_chat_path(context),
+        rows=[build_row(message) for message in reversed(latest_messages)],
+    )
+
+
+def is_report_recipient(context: NoticeContext, member: Recipient) -> bool:
+    """Admins are recipients while the report is open, except the message's sender."""
+    return (
+        member.is_admin
+        and has_open_report(context)
+        and member.user_id != load_message(context).sender_id
+    )
+
+
+def compose_report(context: NoticeContext, recipient: Recipient) -> Notice:
+    """The text omits the reporter's name."""
+    return Notice(
+        title=f"A message was reported in {context.group.name}",
         heading="A message was reported",
         body="Open the chat to delete the message or dismiss the report.",
-        path=build_chat_path(scope),
-        rows=[build_row(message)],
+        path=build_chat_path(context),
+        rows=[build_row(load_message(context))],
     )
-    recipients = scope.load_recipients(
-        Membership.role == Role.ADMIN,
-        Membership.user_id != message.sender_id,
-        exists().where(MessageReport.message_id == message.id, ~MessageReport.is_dismissed),
-    )
-    return [(recipient, notice) for recipient in recipients]
 
 
-def compose_chat_digests(scope: NoticeScope) -> AddressedNotices:
-    recipient_by_id = {recipient.user_id: recipient for recipient in scope.load_recipients()}
-    start = compute_digest_start(scope.event.created_at)
-    unread = (
-        select(
-            Membership.user_id,
-            Message.id.label("message_id"),
-            func.count().over(partition_by=Membership.user_id).label("unread_count"),
-            func.row_number()
-            .over(partition_by=Membership.user_id, order_by=Message.sequence.desc())
-            .label("recency_rank"),
-        )
+@cache_per_context
+def load_message(context: NoticeContext) -> Message:
+    message_id = UUID(context.event.payload["message_id"])
+    return db.session.get_one(Message, message_id, options=[joinedload(Message.sender)])
+
+
+@cache_per_context
+def has_open_report(context: NoticeContext) -> bool:
+    reports = select(MessageReport).filter_by(
+        message_id=context.event.payload["message_id"], is_dismissed=False
+    )
+    return bool(db.session.scalar(select(reports.exists())))
+
+
+@cache_per_context
+def load_message_unread_counts(context: NoticeContext) -> dict[UUID, int]:
+    return load_unread_counts(context, Message.id == context.event.payload["message_id"])
+
+
+@cache_per_context
+def load_digest_unread_counts(context: NoticeContext) -> dict[UUID, int]:
+    return load_unread_counts(context, is_in_digest_hour(Message.created_at, context.event))
+
+
+def load_unread_counts(context: NoticeContext, condition: ColumnElement[bool]) -> dict[UUID, int]:
+    """Count each member's unread messages that match `condition`, omitting counts of 0."""
+    rows = db.session.execute(
+        select(Membership.user_id, func.count())
         .join(Message, IS_UNREAD)
         .where(
-            Membership.group_id == scope.group.id,
-            Membership.user_id.in_(recipient_by_id),
-            Message.created_at >= start,
-            Message.created_at < start + DIGEST_INTERVAL,
+            Membership.group_id == context.group.id,
+            Membership.user_id.in_([member.user_id for member in context.members]),
+            condition,
         )
-        .subquery()
+        .group_by(Membership.user_id)
     )
-    rows_by_reader = defaultdict(list)
-    for user_id, unread_count, message in db.session.execute(
-        select(unread.c.user_id, unread.c.unread_count, Message)
-        .join(Message, Message.id == unread.c.message_id)
-        .where(unread.c.recency_rank <= MAX_DIGEST_MESSAGE_COUNT)
-        .order_by(Message.sequence)
-        .options(joinedload(Message.sender))
-    ):
-        rows_by_reader[user_id, unread_count].append(build_row(message))
-    return [
-        (recipient_by_id[user_id], build_digest(scope, unread_count, rows))
-        for (user_id, unread_count), rows in rows_by_reader.items()
-    ]
-
-
-def build_digest(scope: NoticeScope, unread_count: int, rows: list[EmailRow]) -> Notice:
-    heading = format_count(unread_count, "new message")
-    return Notice(
-        title=f"{heading} in {scope.group.name}",
-        heading=heading,
-        body=f"Here’s the latest from {scope.group.name}.",
-        path=build_chat_path(scope),
-        rows=rows,
-    )
-
-
-def load_message(scope: NoticeScope) -> Message | None:
-    return db.session.scalar(
-        select(Message)
-        .where(Message.id == UUID(scope.event.payload["message_id"]), ~Message.is_deleted)
-        .options(joinedload(Message.sender))
-    )
+    return dict(rows.all())
 
 
 def build_row(message: Message) -> EmailRow:
@@ -114,5 +129,22 @@ def build_row(message: Message) -> EmailRow:
     return EmailRow(message.sender.display_name if message.sender else "A former member", excerpt)
 
 
-def build_chat_path(scope: NoticeScope) -> str:
-    return f"/groups/{scope.group.id}?tab=chat"
+def build_chat_path(context: NoticeContext) -> str:
+    return f"/groups/{context.group.id}?tab=chat"
+
+
+RULES = {
+    OutboxKind.CHAT_MESSAGE: Rule(
+        NotificationType.CHAT, is_message_recipient, compose_message, OutboxKind.CHAT_DIGEST
+    ),
+    OutboxKind.CHAT_DIGEST: Rule(
+        NotificationType.CHAT, is_digest_recipient, compose_digest, is_email_only=True
+    ),
+    OutboxKind.MESSAGE_REPORTED: Rule(
+        NotificationType.CHAT,
+        is_report_recipient,
+        compose_report,
+        is_emailed_by_default=True,
+        ignores_group_switch=True,
+    ),
+}

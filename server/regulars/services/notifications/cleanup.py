@@ -5,7 +5,7 @@ from sqlalchemy import delete, exists
 from regulars.context import get_now
 from regulars.models import Delivery, OutboxEvent, db
 
-# Longer than RSVP can be open, because a stored event is what prevents its duplicate.
+# Exceeds the maximum `rsvp_lead_days`, because `deduplication_key` applies only to stored rows.
 EVENT_RETENTION = timedelta(days=21)
 
 

@@ -1,7 +1,5 @@
 """A session has at most one device token, which is deleted with it."""
 
-from collections import defaultdict
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -13,7 +11,7 @@ from regulars.schemas.notifications import DeviceTokenInput
 
 
 def register_device_token(session: Session, device: DeviceTokenInput) -> None:
-    """A token that another account registered moves here, since the phone changed hands."""
+    """Replace the token of `session`. A token that another account registered is reassigned."""
     delete_device_token(session)
     owner = {"user_id": session.user_id, "session_id": session.id, "platform": device.platform}
     db.session.execute(
@@ -31,8 +29,6 @@ def delete_refused_token(token: PushToken) -> None:
     db.session.execute(delete(DeviceToken).where(DeviceToken.token == token.value))
 
 
-def load_push_tokens(user_ids: Sequence[UUID]) -> defaultdict[UUID, list[PushToken]]:
-    tokens_by_user_id = defaultdict(list)
-    for device in db.session.scalars(select(DeviceToken).where(DeviceToken.user_id.in_(user_ids))):
-        tokens_by_user_id[device.user_id].append(PushToken(device.token, device.platform))
-    return tokens_by_user_id
+def load_push_tokens(user_id: UUID) -> list[PushToken]:
+    devices = db.session.scalars(select(DeviceToken).where(DeviceToken.user_id == user_id))
+    return [PushToken(device.token, device.platform) for device in devices]

@@ -1,11 +1,14 @@
-"""Renders an email's content as plain text and as HTML."""
+"""Renders an email as plain text and HTML, and sends it."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from flask import render_template
+from flask import current_app, render_template
 
-from regulars.adapters.mail import Email
+from regulars.adapters.mail import Email, Mailer, MailRejectedError
+from regulars.context import build_public_url
+from regulars.services.notifications.notices import AddressedNotice, EmailRow
+from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE, build_unsubscribe_url
 from regulars.services.occurrences.occurrence_cards import OccurrenceCard
 
 
@@ -14,12 +17,6 @@ class EmailButton:
     label: str
     url: str
     is_primary: bool = True
-
-
-@dataclass(frozen=True)
-class EmailRow:
-    label: str
-    text: str
 
 
 @dataclass(frozen=True)
@@ -38,6 +35,28 @@ class EmailContent:
     unsubscribe_url: str = ""
 
 
+def render_notice_email(addressed_notice: AddressedNotice) -> Email:
+    context, recipient, notice, rsvp_token = addressed_notice
+    app_button = EmailButton("Open in the app", build_public_url(notice.path))
+    answer_buttons = [
+        EmailButton("Out", build_public_url(f"/rsvp/{rsvp_token}/out"), is_primary=False),
+        EmailButton("I’m in", build_public_url(f"/rsvp/{rsvp_token}/in")),
+    ]
+    content = EmailContent(
+        subject=notice.title,
+        heading=notice.heading,
+        introduction=notice.body,
+        card=notice.card,
+        rows=notice.rows,
+        buttons=answer_buttons if rsvp_token else [app_button],
+        link=app_button if rsvp_token else None,
+        footer=f"You get {LABEL_BY_TYPE[context.type]} by email because you’re in "
+        f"{context.group.name} on Regulars.",
+        unsubscribe_url=build_unsubscribe_url(recipient.user_id, context.type),
+    )
+    return render_email(recipient.email, content)
+
+
 def render_email(recipient: str, content: EmailContent) -> Email:
     unsubscribe_headers = {
         "List-Unsubscribe": f"<{content.unsubscribe_url}>",
@@ -50,3 +69,11 @@ def render_email(recipient: str, content: EmailContent) -> Email:
         html=render_template("email/message.html", content=content),
         headers=unsubscribe_headers if content.unsubscribe_url else {},
     )
+
+
+def send_email(mailer: Mailer, email: Email) -> None:
+    """Log a permanent rejection, and raise `MailUnavailableError` for any other failure."""
+    try:
+        mailer.send(email)
+    except MailRejectedError as error:
+        current_app.logger.warning("Email rejected: %s", error)

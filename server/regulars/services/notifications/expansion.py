@@ -1,108 +1,76 @@
-"""Turns an outbox event into one delivery per recipient and channel."""
+"""Step 1 of the worker: an outbox event becomes one delivery per recipient and channel."""
 
-from collections.abc import Collection
-from datetime import timedelta
-from typing import Any
-from uuid import UUID
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import datetime
 
-from sqlalchemy import Uuid, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 
-from regulars.context import get_now
-from regulars.domain.enums import OutboxKind, Status
-from regulars.domain.notifications import (
-    DIGEST_INTERVAL,
-    STATUS_KINDS,
-    TYPE_BY_KIND,
-    DeliveryChannel,
-    compute_digest_start,
-)
+from regulars.domain.notifications import DeliveryChannel, compute_digest_start
 from regulars.models import Delivery, OutboxEvent, db
-from regulars.services.notifications.composition import compose_notices, is_digest
-from regulars.services.notifications.notices import NoticeScope, load_scope
-from regulars.services.notifications.queue import Lease, lease_due_items, retry_on_failure
-from regulars.services.transaction import commit
+from regulars.services.accounts.recipients import Recipient
+from regulars.services.notifications.digests import enqueue_digest
+from regulars.services.notifications.queue import lock_due_items, mark_processed, retry_on_failure
+from regulars.services.notifications.rules import RULE_BY_KIND, load_context, select_recipients
+from regulars.services.notifications.status_announcements import STATUS_KINDS, claim_announcement
 
-BATCH_SIZE = 10
-# rsvp_expansion.py takes the RSVP changes.
-EXPANDED_KINDS = [kind for kind in TYPE_BY_KIND if kind is not OutboxKind.RSVP_CHANGED]
-# Lets the transactions that were open at the end of a digest's hour commit.
-DIGEST_DELAY = timedelta(seconds=10)
-
-SHARED_COLUMNS = [Delivery.event_id, Delivery.channel, Delivery.deduplication_key, Delivery.due_at]
-INSERT_DELIVERIES = (
-    insert(Delivery)
-    .from_select(
-        [*SHARED_COLUMNS, Delivery.user_id],
-        select(
-            *(bindparam(column.key, type_=column.type) for column in SHARED_COLUMNS),
-            func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
-        ),
-    )
-    .on_conflict_do_nothing()
-)
+BATCH_SIZE = 250
 
 
-def expand_next_events() -> bool:
-    """Expand a batch of events, and report whether any was due."""
-    leased_events = lease_due_items(OutboxEvent, BATCH_SIZE, OutboxEvent.kind.in_(EXPANDED_KINDS))
-    for event, lease in leased_events:
-        with retry_on_failure([lease]):
-            expand_event(event, lease)
-            commit()
-    return len(leased_events) > 0
-
-
-def expand_event(event: OutboxEvent, lease: Lease) -> None:
-    scope = load_scope(event)
-    if scope is None or (event.kind in STATUS_KINDS and not is_new_status(event)):
-        lease.complete()
-        return
-    recipients = [recipient for recipient, _ in compose_notices(scope)]
-    if not lease.complete(is_announced=len(recipients) > 0):
-        return
-    # A report is emailed even to an admin who gets its push, so that it cannot be missed.
-    is_report = event.kind is OutboxKind.MESSAGE_REPORTED
-    push_user_ids = [recipient.user_id for recipient in recipients if recipient.receives_push]
-    email_user_ids = [
-        recipient.user_id
-        for recipient in recipients
-        if recipient.receives_email or (is_report and recipient.accepts_email)
-    ]
-    add_deliveries(build_delivery_values(scope, DeliveryChannel.PUSH), push_user_ids)
-    add_deliveries(build_delivery_values(scope, DeliveryChannel.EMAIL), email_user_ids)
-
-
-def is_new_status(event: OutboxEvent) -> bool:
-    """Return False if a later event replaces this one, or members already know its status."""
-    events = db.session.scalars(
+def expand_next_events(due_by: datetime) -> bool:
+    """Expand a batch of the events that were due at `due_by`, and return whether any was."""
+    events = lock_due_items(
+        OutboxEvent,
         select(OutboxEvent)
-        .where(OutboxEvent.occurrence_id == event.occurrence_id, OutboxEvent.kind.in_(STATUS_KINDS))
-        .order_by(OutboxEvent.id)
-        .execution_options(populate_existing=True)
-    ).all()
-    if any(other.kind is event.kind and other.id > event.id for other in events):
-        return False
-    announced_statuses = [other.payload["status"] for other in events if other.is_announced]
-    known_status = [events[0].payload["previous_status"], *announced_statuses][-1]
-    switched_status = (
-        Status.CONFIRMED if event.kind is OutboxKind.STATUS_CHANGED else Status.CANCELLED
+        .where(OutboxEvent.kind.in_(RULE_BY_KIND), OutboxEvent.due_at <= due_by)
+        .order_by(OutboxEvent.due_at, OutboxEvent.id)
+        .limit(BATCH_SIZE),
     )
-    return bool((event.payload["status"] == switched_status) != (known_status == switched_status))
+    partitions = defaultdict(list)
+    for event in events:
+        subject_id = event.occurrence_id or event.payload.get("group_id")
+        partitions[event.kind, subject_id, compute_digest_start(event.created_at)].append(event)
+    for partition in partitions.values():
+        with retry_on_failure(partition):
+            expand_events(partition)
+            mark_processed(partition)
+    return len(events) > 0
 
 
-def build_delivery_values(scope: NoticeScope, channel: DeliveryChannel) -> dict[str, Any]:
-    """All events of a group, type and hour share one digest, which is due when the hour ends."""
-    event = scope.event
-    key, due_at = str(event.id), get_now()
-    if is_digest(event.kind, channel):
-        start = compute_digest_start(event.created_at)
-        key = f"{scope.type}:{scope.group.id}:{start.isoformat()}"
-        due_at = start + DIGEST_INTERVAL + DIGEST_DELAY
-    return {"event_id": event.id, "channel": channel, "deduplication_key": key, "due_at": due_at}
+def expand_events(events: Sequence[OutboxEvent]) -> None:
+    """`events` have the same kind, subject and hour, so one query loads the members for all."""
+    context = load_context(events[0])
+    if context is None:
+        return
+    rule = RULE_BY_KIND[context.event.kind]
+    if rule.digest_kind is not None:
+        enqueue_digest(rule.digest_kind, context)
+    members = [member for member in context.members if list_channels(context.event, member)]
+    for event in events:
+        recipients = select_recipients(replace(context, event=event), members)
+        if not recipients or (event.kind in STATUS_KINDS and not claim_announcement(event)):
+            continue
+        targets = [(user, channel) for user in recipients for channel in list_channels(event, user)]
+        add_deliveries(event, targets, due_at=context.now)
 
 
-def add_deliveries(values: dict[str, Any], user_ids: Collection[UUID]) -> None:
-    """Skip the users who have this delivery. Sorting keeps two workers from deadlocking."""
-    if user_ids:
-        db.session.connection().execute(INSERT_DELIVERIES, {**values, "user_ids": sorted(user_ids)})
+def list_channels(event: OutboxEvent, member: Recipient) -> list[DeliveryChannel]:
+    rule = RULE_BY_KIND[event.kind]
+    receives_email = member.accepts_email if rule.is_emailed_by_default else member.receives_email
+    is_on_by_channel = {
+        DeliveryChannel.PUSH: member.receives_push and not rule.is_email_only,
+        DeliveryChannel.EMAIL: receives_email and rule.digest_kind is None,
+    }
+    return [channel for channel, is_on in is_on_by_channel.items() if is_on]
+
+
+def add_deliveries(
+    event: OutboxEvent, targets: Sequence[tuple[Recipient, DeliveryChannel]], due_at: datetime
+) -> None:
+    """Insert a delivery of `event` for each of `targets` that has none."""
+    db.session.connection().execute(
+        insert(Delivery).values(event_id=event.id, due_at=due_at).on_conflict_do_nothing(),
+        [{"user_id": recipient.user_id, "channel": channel} for recipient, channel in targets],
+    )

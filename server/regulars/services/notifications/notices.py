@@ -1,70 +1,80 @@
-"""What an event says to one recipient, on either channel."""
+"""A `Rule` maps a `NoticeContext` to recipients, and to a `Notice` for each of them."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from uuid import UUID
+from datetime import datetime
+from functools import cached_property, lru_cache
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement
+from regulars.domain.enums import NotificationType, OutboxKind
+from regulars.models import Group, Occurrence, OutboxEvent
+from regulars.services.accounts.recipients import Recipient
+from regulars.services.occurrences.occurrence_cards import OccurrenceCard, build_occurrence_card
 
-from regulars.domain.enums import NotificationType
-from regulars.domain.notifications import GROUP_SWITCH_EXEMPT_KINDS, TYPE_BY_KIND
-from regulars.models import Group, Membership, Occurrence, OutboxEvent, db
-from regulars.services.accounts.recipients import Recipient, load_recipients
-from regulars.services.notifications.emails import EmailRow
-from regulars.services.notifications.preferences import load_disabled_types
-from regulars.services.occurrences.occurrence_cards import OccurrenceCard
+# For a function of the context that runs a query: all members then share one result.
+cache_per_context = lru_cache(maxsize=1)
 
 
-@dataclass(frozen=True)
-class Notice:
+@dataclass(frozen=True, eq=False)
+class NoticeContext:
+    """An outbox event with the current state of its group and occurrence."""
+
+    event: OutboxEvent
+    type: NotificationType
+    group: Group
+    optional_occurrence: Occurrence | None
+    # The candidates for the recipient rule.
+    members: Sequence[Recipient]
+    now: datetime
+
+    @property
+    def occurrence(self) -> Occurrence:
+        if self.optional_occurrence is None:
+            raise ValueError(f"An event of kind {self.event.kind} requires occurrence_id")
+        return self.optional_occurrence
+
+    @cached_property
+    def card(self) -> OccurrenceCard:
+        return build_occurrence_card(self.group, self.occurrence, self.now)
+
+
+class EmailRow(NamedTuple):
+    label: str
+    text: str
+
+
+class Notice(NamedTuple):
+    """The text for one recipient, on either channel."""
+
     # The push's title and the email's subject.
     title: str
     # The email's heading.
     heading: str
     # The push's body and the email's introduction.
     body: str
-    # The screen that it opens, which is also the path of a landing page.
+    # The app route to open, which is also the path of a landing page.
     path: str
     card: OccurrenceCard | None = None
     rows: Sequence[EmailRow] = ()
-    asks_for_answer: bool = False
+    # Adds the In and Out buttons.
+    requests_rsvp: bool = False
 
 
-@dataclass(frozen=True)
-class NoticeScope:
-    """An event with its current group and occurrence, and the users to consider."""
-
-    event: OutboxEvent
-    group: Group
-    occurrence: Occurrence | None
-    # None for every member.
-    user_ids: Sequence[UUID] | None
-
-    @property
-    def type(self) -> NotificationType:
-        return TYPE_BY_KIND[self.event.kind]
-
-    def load_recipients(self, *conditions: ColumnElement[bool]) -> list[Recipient]:
-        if self.user_ids is not None:
-            conditions += (Membership.user_id.in_(self.user_ids),)
-        return load_recipients(self.group.id, self.type, self.event.occurrence_id, *conditions)
+class Rule(NamedTuple):
+    type: NotificationType
+    # Reads the current state. It runs at expansion, and again before each send.
+    is_recipient: Callable[[NoticeContext, Recipient], bool]
+    compose_notice: Callable[[NoticeContext, Recipient], Notice]
+    # The hourly email that replaces the email of this kind.
+    digest_kind: OutboxKind | None = None
+    is_email_only: bool = False
+    # Emailed unless the user switched the type's email off, even where its default is off.
+    is_emailed_by_default: bool = False
+    ignores_group_switch: bool = False
 
 
-AddressedNotices = list[tuple[Recipient, Notice]]
-
-
-def load_scope(event: OutboxEvent, user_ids: Sequence[UUID] | None = None) -> NoticeScope | None:
-    """Return None if the event's subject is gone, or the group has its type switched off."""
-    occurrence = None
-    if event.occurrence_id is None:
-        group_id = UUID(event.payload["group_id"])
-    else:
-        occurrence = db.session.get(Occurrence, event.occurrence_id, populate_existing=True)
-        if occurrence is None:
-            return None
-        group_id = occurrence.group_id
-    group = db.session.get(Group, group_id, populate_existing=True)
-    is_switched_off = TYPE_BY_KIND[event.kind] in load_disabled_types(group_id)
-    if group is None or (is_switched_off and event.kind not in GROUP_SWITCH_EXEMPT_KINDS):
-        return None
-    return NoticeScope(event, group, occurrence, user_ids)
+class AddressedNotice(NamedTuple):
+    context: NoticeContext
+    recipient: Recipient
+    notice: Notice
+    rsvp_token: str | None

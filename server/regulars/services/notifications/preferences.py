@@ -30,7 +30,7 @@ def build_preference_list(user: User) -> NotificationPreferenceListView:
     )
     stored_by_type = {row.type: (row.push, row.email) for row in rows}
     is_push_available = get_adapters().push_sender is not None
-    has_device_token = user.id in load_push_tokens([user.id])
+    has_device_token = len(load_push_tokens(user.id)) > 0
     items = []
     for notification_type in NotificationType:
         channels = ChannelRules(

@@ -1,123 +1,97 @@
-"""Hands each row of a queue table to one worker.
+"""The steps that every queue table shares: lock the due rows, act, and mark them processed.
 
-A worker leases rows, and commits. It then locks each row, acts, and commits the row as
-processed. The lease of a worker that died expires. The attempt count is a fencing token: a
-worker that outlived its lease finds another count, and does nothing.
+The lock is a lease: `due_at` moves into the future and is committed, so no transaction stays
+open during a send, and the rows of a worker that died become due again.
 """
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from dataclasses import dataclass
 from datetime import timedelta
-from typing import Any, TypeVar
+from typing import TypeVar
 
 from flask import current_app
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import Select, update
 
-from regulars.adapters.mail import Email, Mailer, MailRejectedError, MailUnavailableError
+from regulars.adapters.mail import MailUnavailableError
+from regulars.adapters.push import PushUnavailableError
 from regulars.context import get_now
 from regulars.domain.notifications import compute_retry_delay
 from regulars.models import QueueItem, db
 from regulars.services.transaction import commit, roll_back
 
 LEASE_DURATION = timedelta(minutes=1)
+# A send starts only while this much of the lease remains, so that it ends within the lease.
+SEND_DURATION_ALLOWANCE = timedelta(seconds=40)
 # About three days at the maximum retry delay.
 MAX_ATTEMPTS = 900
 
 ItemT = TypeVar("ItemT", bound=QueueItem)
 
 
-@dataclass(frozen=True)
-class Lease:
-    model: type[QueueItem]
-    item_id: int
-    attempt_count: int
-
-    def update(self, **values: Any) -> bool:
-        """Update and lock the row. Return False if another worker has taken it over."""
-        model = self.model
-        statement = (
-            update(model)
-            .where(
-                model.id == self.item_id,
-                model.attempt_count == self.attempt_count,
-                model.processed_at.is_(None),
-            )
-            .values(**values)
-        )
-        return db.session.connection().execute(statement).rowcount == 1
-
-    def complete(self, **values: Any) -> bool:
-        """Mark the row processed, before acting on it: a crash then rolls the mark back."""
-        return self.update(processed_at=get_now(), **values)
-
-    def schedule_retry(self) -> None:
-        """Undo `complete`, unless the attempts are used up."""
-        roll_back()
-        if self.attempt_count < MAX_ATTEMPTS:
-            self.update(due_at=get_now() + compute_retry_delay(self.attempt_count))
-        else:
-            current_app.logger.error("%s abandoned after %d attempts", self, MAX_ATTEMPTS)
-            self.complete()
-        commit()
-
-
-def lease_due_items(
-    model: type[ItemT], limit: int, *conditions: ColumnElement[bool]
-) -> list[tuple[ItemT, Lease]]:
-    """Lease up to `limit` rows and commit. The rows are detached, so a rollback keeps them."""
+def lock_due_items(model: type[ItemT], statement: Select[ItemT]) -> Sequence[ItemT]:
+    """Lease the due rows that `statement` selects, commit, and return them detached."""
     now = get_now()
     items = db.session.scalars(
-        select(model)
-        .where(model.processed_at.is_(None), model.due_at <= now, *conditions)
-        .order_by(model.due_at, model.id)
-        .limit(limit)
-        .with_for_update(skip_locked=True, key_share=True)
+        statement.where(model.processed_at.is_(None), model.due_at <= now).with_for_update(
+            of=model, skip_locked=True, key_share=True
+        )
     ).all()
     if items:
-        db.session.connection().execute(
+        db.session.execute(
             update(model)
             .where(model.id.in_([item.id for item in items]))
             .values(due_at=now + LEASE_DURATION, attempt_count=model.attempt_count + 1)
         )
     commit()
     db.session.expunge_all()
-    return [(item, Lease(model, item.id, item.attempt_count + 1)) for item in items]
+    return items
 
 
-def complete_items(items: Sequence[ItemT]) -> list[ItemT]:
-    """Mark leased rows of one table processed, and return those that no other worker had."""
-    model = type(items[0])
-    completed_ids = set(
-        db.session.connection().scalars(
+def is_lease_expiring(item: QueueItem) -> bool:
+    return item.due_at - get_now() < SEND_DURATION_ALLOWANCE
+
+
+def mark_processed(items: Sequence[QueueItem]) -> None:
+    """Commit `items`, which are rows of one table, as processed."""
+    if items:
+        model = type(items[0])
+        db.session.connection().execute(
             update(model)
-            .where(model.id.in_([item.id for item in items]), model.processed_at.is_(None))
+            .where(model.id.in_([item.id for item in items]))
             .values(processed_at=get_now())
-            .returning(model.id)
         )
-    )
-    return [item for item in items if item.id in completed_ids]
+    commit()
 
 
 @contextmanager
-def retry_on_failure(leases: Sequence[Lease]) -> Iterator[None]:
-    """Confine an unexpected error to these rows, so that it cannot block the queue."""
+def retry_on_failure(items: Sequence[QueueItem]) -> Iterator[None]:
+    """Reschedule `items` if the block raises, so that a failure cannot block other rows."""
+    item_ids = [item.id for item in items]
     try:
         yield
-    except Exception:
-        current_app.logger.exception("Processing failed for %s", leases)
-        for lease in leases:
-            lease.schedule_retry()
+    except (MailUnavailableError, PushUnavailableError) as error:
+        current_app.logger.warning("Deferred %s %s: %s", items[0].__tablename__, item_ids, error)
+        schedule_retry(items, str(error))
+    except Exception as error:
+        current_app.logger.exception("Failed to process %s %s", items[0].__tablename__, item_ids)
+        schedule_retry(items, type(error).__name__)
 
 
-def send_leased_email(lease: Lease, mailer: Mailer, email: Email, **values: Any) -> None:
-    """Send `email` and commit the row as processed, with `values`, or schedule a retry."""
-    try:
-        if lease.complete(**values):
-            mailer.send(email)
-    except MailRejectedError as error:
-        current_app.logger.warning("Email of %s rejected: %s", lease, error)
-    except MailUnavailableError as error:
-        current_app.logger.warning("Email of %s deferred: %s", lease, error)
-        lease.schedule_retry()
+def schedule_retry(items: Sequence[QueueItem], failure: str) -> None:
+    """Skip the rows whose `attempt_count` shows that another worker has leased them since."""
+    roll_back()
+    for item in items:
+        model = type(item)
+        is_abandoned = item.attempt_count >= MAX_ATTEMPTS
+        if is_abandoned:
+            current_app.logger.error("Abandoned %s %d: %s", model.__tablename__, item.id, failure)
+        db.session.connection().execute(
+            update(model)
+            .filter_by(id=item.id, attempt_count=item.attempt_count, processed_at=None)
+            .values(
+                due_at=get_now() + compute_retry_delay(item.attempt_count),
+                processed_at=get_now() if is_abandoned else None,
+                last_failure=failure,
+            )
+        )
     commit()

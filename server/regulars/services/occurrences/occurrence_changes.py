@@ -72,12 +72,13 @@ def handle_transition(
         kind, delay = OutboxKind.STATUS_CHANGED, STATUS_NOTIFICATION_DELAY
     else:
         return
+    occurrence.announced_status = occurrence.announced_status or previous_status
     enqueue_event(
         kind,
         str(occurrence.version),
         occurrence_id=occurrence.id,
         actor_id=actor_id,
-        payload={"status": status, "previous_status": previous_status},
+        payload={"status": status},
         delay=delay,
     )
 

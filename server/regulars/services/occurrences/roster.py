@@ -55,6 +55,7 @@ def set_answer(
         delete_location_shares(occurrence, member.id)
 
     has_new_party = previous_party != (rsvp.answer, rsvp.guests)
+    rsvp.changed_at = get_now() if has_new_party else rsvp.changed_at
     if has_new_party or previous_annotation != (rsvp.note, rsvp.source, rsvp.answered_by_id):
         entries = [build_roster_entry(member, rsvp), *advance_waitlist(occurrence, actor_id)]
         publish_change(occurrence, actor_id=actor_id, entries=entries)

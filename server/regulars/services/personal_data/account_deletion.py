@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import delete, select, union, update
 
 from regulars.context import get_now
-from regulars.domain.enums import OutboxKind, Role
+from regulars.domain.enums import Role
 from regulars.domain.errors import NotFoundError
 from regulars.models import (
     Group,
@@ -104,12 +104,6 @@ def delete_past_rsvps(user: User) -> None:
 def erase_outbox_references(user: User) -> None:
     """Delete the events about the user. Those that they only caused still reach the others."""
     is_about_user = OutboxEvent.subject.in_([str(user.id), user.email])
-    # An answer's event is emptied instead, because other members' digests may refer to it.
-    db.session.execute(
-        update(OutboxEvent)
-        .where(is_about_user, OutboxEvent.kind == OutboxKind.RSVP_CHANGED)
-        .values(payload={})
-    )
     db.session.execute(delete(OutboxEvent).where(is_about_user))
     db.session.execute(
         update(OutboxEvent).where(OutboxEvent.actor_id == user.id).values(actor_id=None)

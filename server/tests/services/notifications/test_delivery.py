@@ -7,8 +7,9 @@ import pytest
 from regulars.adapters.mail import Mailer
 from regulars.domain.enums import OutboxKind
 from regulars.models import Delivery, OutboxEvent, RsvpLinkToken, db
+from regulars.services.notifications import delivery as delivery_service
 from regulars.services.notifications.delivery import BATCH_SIZE
-from regulars.services.notifications.queue import LEASE_DURATION, lease_due_items
+from regulars.services.notifications.queue import LEASE_DURATION
 from regulars.services.outbox import enqueue_event
 from regulars.tasks.cleanup import delete_expired_data
 from tests.support.clients import put_rsvp
@@ -87,6 +88,12 @@ def test_retry_delay_doubles(member, open_rsvp, clock, run_worker, smtp_server, 
     assert delays == [5, 10, 20, 40]
 
 
+def test_deferred_delivery_records_its_failure(deferred_occurrence, load_rows):
+    [delivery] = load_rows(Delivery)
+
+    assert delivery.last_failure.startswith("SMTP connection: ConnectionRefusedError")
+
+
 def test_outage_creates_no_tokens(deferred_occurrence, load_rows):
     assert load_rows(RsvpLinkToken) == []
 
@@ -105,13 +112,23 @@ def test_two_workers_send_each_notification_once(
     assert Counter(push.token.value for push in push_sender.pushes) == count_once_each(members)
 
 
-def test_worker_that_outlived_its_lease_cannot_complete_the_row(app, deferred_occurrence, clock):
-    with app.app_context():
-        [(_, expired_lease)] = lease_due_items(Delivery, 1)
-        clock.now += LEASE_DURATION
-        [(_, current_lease)] = lease_due_items(Delivery, 1)
+def test_worker_that_outlived_its_lease_sends_no_further_email(
+    create_members, open_rsvp, clock, run_worker, smtp_server, monkeypatch
+):
+    members = create_members(3)
+    open_rsvp()
+    mark_processed = delivery_service.mark_processed
 
-        assert [expired_lease.complete(), current_lease.complete()] == [False, True]
+    def stall_until_another_worker_finishes(items):
+        monkeypatch.undo()
+        mark_processed(items)
+        clock.now += LEASE_DURATION
+        run_simultaneously([run_worker])
+
+    monkeypatch.setattr(delivery_service, "mark_processed", stall_until_another_worker_finishes)
+    run_worker()
+
+    assert count_by_recipient(smtp_server) == count_once_each(members)
 
 
 def test_batch_of_a_dead_worker_is_finished_by_another(

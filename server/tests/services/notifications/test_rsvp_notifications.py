@@ -62,6 +62,30 @@ def test_digest_omits_the_readers_own_answer(
     assert smtp_server.list_subjects() == ["1 new answer in Football"]
 
 
+def test_digest_omits_an_answer_that_the_reader_gave_for_a_member(
+    digest_reader, admin_client, member, open_occurrence, clock, run_worker, smtp_server
+):
+    response = admin_client.put(
+        f"/occurrences/{open_occurrence.id}/rsvps/{member.id}", json={"answer": "in"}
+    )
+
+    clock.advance(minutes=61)
+    run_worker()
+
+    assert (response.status_code, smtp_server.list_messages(digest_reader)) == (200, [])
+
+
+def test_queued_answer_is_in_the_digest_of_the_hour_it_was_stored(
+    digest_reader, member_client, open_occurrence, clock, run_worker, smtp_server
+):
+    put_rsvp(member_client, open_occurrence, answer="in", queueAgeMs=2 * 3600 * 1000)
+
+    clock.advance(minutes=61)
+    run_worker()
+
+    assert smtp_server.list_subjects() == ["1 new answer in Football"]
+
+
 def test_next_hour_has_its_own_digest(
     digest_reader, member_client, open_occurrence, clock, run_worker, smtp_server
 ):

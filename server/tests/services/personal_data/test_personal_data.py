@@ -96,7 +96,6 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
         models.Delivery: {
             "event_id": event.id,
             "channel": DeliveryChannel.EMAIL,
-            "deduplication_key": "key",
             "due_at": now,
         },
         models.DeviceToken: {"token": SECRET, "session_id": session.id, "platform": Platform.IOS},

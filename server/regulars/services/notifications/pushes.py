@@ -1,0 +1,70 @@
+"""Sends a push to each device of a user, with email as the fallback."""
+
+from flask import current_app
+
+from regulars.adapters.push import PushAction, PushPayload, PushRefusedError, PushUnavailableError
+from regulars.context import get_adapters
+from regulars.domain.enums import Answer
+from regulars.domain.notifications import DeliveryChannel
+from regulars.services.notifications.device_tokens import delete_refused_token, load_push_tokens
+from regulars.services.notifications.digests import enqueue_digest
+from regulars.services.notifications.expansion import add_deliveries
+from regulars.services.notifications.notices import AddressedNotice
+from regulars.services.notifications.rules import RULE_BY_KIND
+
+MAX_PUSH_ATTEMPTS = 3
+RSVP_CATEGORY_ID = "rsvp"
+RSVP_ACTIONS = (PushAction(Answer.IN, "I’m in"), PushAction(Answer.OUT, "Out"))
+
+
+def send_push(notice: AddressedNotice, attempt_count: int) -> None:
+    """Raise `PushUnavailableError` if no device accepted the push and a retry may succeed."""
+    sender, payload = get_adapters().push_sender, render_notice_push(notice)
+    is_accepted = is_retryable = False
+    if sender is not None:
+        for token in load_push_tokens(notice.recipient.user_id):
+            try:
+                sender.send(token, payload, RSVP_ACTIONS if notice.rsvp_token else ())
+                is_accepted = True
+            except PushRefusedError:
+                delete_refused_token(token)
+            # An undeclared error counts as PushUnavailableError, so that the fallback applies.
+            except Exception as error:
+                current_app.logger.warning("Push failed: %r", error)
+                is_retryable = True
+    if is_accepted:
+        return
+    if is_retryable and attempt_count < MAX_PUSH_ATTEMPTS:
+        raise PushUnavailableError("No device accepted the push")
+    if notice.recipient.accepts_email:
+        add_fallback_email(notice)
+
+
+def render_notice_push(addressed_notice: AddressedNotice) -> PushPayload:
+    context, recipient, notice, rsvp_token = addressed_notice
+    occurrence_id = context.event.occurrence_id
+    data = {
+        "type": context.type,
+        "userId": recipient.user_id,
+        "groupId": context.group.id,
+        "occurrenceId": occurrence_id,
+        "path": notice.path,
+        "rsvpToken": rsvp_token,
+    }
+    return PushPayload(
+        title=notice.title,
+        body=notice.body,
+        collapse_key=f"{occurrence_id or context.group.id}:{context.type}",
+        category_id=RSVP_CATEGORY_ID if rsvp_token else None,
+        data={name: str(value) for name, value in data.items() if value is not None},
+    )
+
+
+def add_fallback_email(notice: AddressedNotice) -> None:
+    context, targets = notice.context, [(notice.recipient, DeliveryChannel.EMAIL)]
+    digest_kind = RULE_BY_KIND[context.event.kind].digest_kind
+    if digest_kind is None:
+        add_deliveries(context.event, targets, due_at=context.now)
+    else:
+        digest = enqueue_digest(digest_kind, context)
+        add_deliveries(digest, targets, due_at=digest.due_at)
