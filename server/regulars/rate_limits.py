@@ -9,7 +9,6 @@ ADDRESS_LIMIT = "1000 per 10 minutes"
 GUESS_LIMIT = "10 per 15 minutes"
 CHAT_LIMIT = "120 per minute"
 UPLOAD_LIMIT = "60 per 10 minutes"
-EMAIL_REQUEST_LIMIT = "5 per 15 minutes"
 
 # The fallback alone fails the requests that are in flight when Redis goes down.
 limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)

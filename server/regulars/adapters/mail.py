@@ -14,6 +14,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 from flask import current_app
 from flask_mail import Connection, Message, sanitize_address
 
+from regulars.domain.smtp_replies import SmtpReply
 from regulars.settings import Settings
 
 # Folding at the default 78 characters would corrupt the URL in List-Unsubscribe.
@@ -33,7 +34,7 @@ class Email:
 
 
 class MailRejectedError(Exception):
-    """The server refused this email permanently."""
+    """The server reported a permanent fault of the recipient's address."""
 
 
 class MailUnavailableError(Exception):
@@ -101,6 +102,10 @@ class Mailer:
         self.connection = VerifiedConnection(settings)
         self.connection_error: OSError | None = None
 
+    @property
+    def is_available(self) -> bool:
+        return self.connection_error is None
+
     def connect(self) -> None:
         """Open the connection if necessary. Raise `MailUnavailableError` if it is unusable."""
         if self.connection.host is None and self.connection_error is None:
@@ -109,7 +114,7 @@ class Mailer:
             except OSError as error:
                 self.connection_error = error
         if self.connection_error is not None:
-            raise MailUnavailableError(f"SMTP connection: {self.connection_error!r}")
+            raise MailUnavailableError(describe_error(self.connection_error))
 
     def send(self, email: Email) -> None:
         self.connect()
@@ -124,23 +129,30 @@ class Mailer:
         try:
             self.connection.send(message)
         except smtplib.SMTPRecipientsRefused as error:
-            [(reply_code, _)] = error.recipients.values()
-            raise build_reply_error(reply_code) from error
+            [(code, text)] = error.recipients.values()
+            reply = decode_reply(code, text)
+            if reply.is_recipient_rejection:
+                raise MailRejectedError(str(reply)) from error
+            raise MailUnavailableError(str(reply)) from error
         except smtplib.SMTPDataError as error:
-            raise build_reply_error(error.smtp_code) from error
+            raise MailUnavailableError(describe_error(error)) from error
         except OSError as error:
-            # Includes a refused sender: a configuration error must lose no email.
+            # Includes a refused sender, which applies to every email of this connection.
             self.connection_error = error
-            raise MailUnavailableError(f"SMTP connection: {error!r}") from error
+            raise MailUnavailableError(describe_error(error)) from error
 
     def close(self) -> None:
         self.connection.close()
 
 
-def build_reply_error(reply_code: int) -> Exception:
-    """The reply's text is omitted, because it often contains the recipient's address."""
-    error_class = MailRejectedError if reply_code >= 500 else MailUnavailableError
-    return error_class(f"SMTP reply code {reply_code}")
+def decode_reply(code: int, text: bytes | str) -> SmtpReply:
+    return SmtpReply(code, text.decode(errors="replace") if isinstance(text, bytes) else text)
+
+
+def describe_error(error: OSError) -> str:
+    if isinstance(error, smtplib.SMTPResponseException):
+        return str(decode_reply(error.smtp_code, error.smtp_error))
+    return f"SMTP connection: {error!r}"
 
 
 def collapse_whitespace(text: str) -> str:

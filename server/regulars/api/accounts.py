@@ -5,7 +5,6 @@ from regulars.api.rate_limit_keys import get_email_key, get_user_key
 from regulars.models import Session
 from regulars.rate_limits import (
     ADDRESS_LIMIT,
-    EMAIL_REQUEST_LIMIT,
     GUESS_LIMIT,
     is_refusal,
     limiter,
@@ -50,7 +49,6 @@ def sign_in(json_data: SignInInput) -> SessionView:
 @blueprint.input(SignInLinkInput)
 @blueprint.output(EmptySchema, 204)
 @limiter.limit(ADDRESS_LIMIT)
-@limiter.limit(EMAIL_REQUEST_LIMIT, key_func=get_email_key)
 def request_sign_in_link(json_data: SignInLinkInput) -> str:
     sign_in_links.request_sign_in_link(json_data.email)
     return ""
@@ -66,7 +64,6 @@ def redeem_sign_in_link(json_data: LinkRedemptionInput) -> LinkRedemptionView:
 @blueprint.post("/auth/verification-codes")
 @blueprint.auth_required(auth)
 @blueprint.output(EmptySchema, 204)
-@limiter.limit(EMAIL_REQUEST_LIMIT, key_func=get_user_key)
 def request_verification_code() -> str:
     email_verification.request_verification_code(get_user())
     return ""

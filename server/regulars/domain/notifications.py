@@ -19,6 +19,7 @@ PREMIUM_PUSH_TYPES = frozenset(
 DEFAULT_EMAIL_TYPES = frozenset(
     {NotificationType.RSVP_OPENED, NotificationType.REMINDER, NotificationType.EVENT_STATUS}
 )
+URGENT_TYPES = frozenset({NotificationType.EVENT_STATUS})
 
 DIGEST_INTERVAL = timedelta(hours=1)
 INITIAL_RETRY_DELAY = timedelta(seconds=5)

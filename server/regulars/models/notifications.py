@@ -51,6 +51,15 @@ class RsvpLinkToken(Base):
     client_mutation_id: Mapped[str | None]
 
 
+class EmailAllowance(Base):
+    """A token bucket of services/accounts/email_limits.py. It is full again at `expires_at`."""
+
+    __tablename__ = "email_allowances"
+
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
 class QueueItem(Base):
     """The columns that services/notifications/queue.py leases, retries and marks a row with."""
 
@@ -105,3 +114,6 @@ class Delivery(QueueItem):
     )
     user_id: Mapped[UserId]
     channel: Mapped[DeliveryChannel]
+    # These two follow from the event. They are stored so that ordering the queue needs no join.
+    group_id: Mapped[uuid.UUID]
+    is_urgent: Mapped[bool]

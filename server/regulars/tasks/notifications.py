@@ -2,6 +2,7 @@
 
 from contextlib import closing
 from datetime import datetime
+from itertools import product
 from time import monotonic
 
 from celery import shared_task
@@ -30,16 +31,14 @@ def process_outbox() -> bool:
 
 
 def process_batches(mailer: Mailer, started_at: datetime) -> bool:
-    """Take one batch from each queue, so that none waits for another's backlog.
+    """Take one batch from each queue, most urgent first, so that none waits for another's backlog.
 
-    After a connection failure the remaining emails stay due, for the next poll's connection.
     Events that become due after `started_at` accumulate for the next poll, to share its queries.
+    After a connection failure the remaining emails stay due, for the next poll's connection.
     """
-    can_send_email = mailer.connection_error is None
-    had_due_rows = [
-        can_send_email and send_next_account_emails(mailer),
-        expand_next_events(due_by=started_at),
-        send_next_deliveries(DeliveryChannel.PUSH, mailer),
-        can_send_email and send_next_deliveries(DeliveryChannel.EMAIL, mailer),
-    ]
-    return any(had_due_rows)
+    had_due_rows = mailer.is_available and send_next_account_emails(mailer)
+    had_due_rows |= expand_next_events(due_by=started_at)
+    for is_urgent, channel in product((True, False), DeliveryChannel):
+        if channel is DeliveryChannel.PUSH or mailer.is_available:
+            had_due_rows |= send_next_deliveries(channel, mailer, is_urgent=is_urgent)
+    return had_due_rows

@@ -3,11 +3,10 @@
 from flask import Blueprint, render_template, request
 from flask.typing import ResponseReturnValue
 
-from regulars.rate_limits import ADDRESS_LIMIT, EMAIL_REQUEST_LIMIT, limiter
+from regulars.rate_limits import ADDRESS_LIMIT, limiter
 from regulars.schemas.fields import normalize_email
 from regulars.services.accounts import deletion_links
 from regulars.services.personal_data import account_deletion
-from regulars.services.tokens import hash_token
 
 blueprint = Blueprint("account_deletion", __name__, url_prefix="/delete-account")
 
@@ -26,8 +25,7 @@ def request_link() -> ResponseReturnValue:
         email = normalize_email(typed_email)
     except ValueError as error:
         return render_template("web/deletion_request.html", email=typed_email, error=error), 422
-    with limiter.limit(EMAIL_REQUEST_LIMIT, key_func=lambda: hash_token(email)):
-        deletion_links.request_deletion_link(email)
+    deletion_links.request_deletion_link(email)
     return render_template(
         "web/deletion_link_sent.html",
         email=email,

@@ -20,6 +20,7 @@ class SmtpServer:
         self.envelopes = []
         self.connection_count = 0
         self.reply_by_recipient = {}
+        self.reply_by_command = {}
         self.on_message = lambda message: None
 
     def start(self, **options):
@@ -46,13 +47,21 @@ class SmtpServer:
         self.connection_count += 1
         return responses
 
+    async def handle_MAIL(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.mail_from = address
+        return self.reply_by_command.get("MAIL", "250 OK")
+
     async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        if "RCPT" in self.reply_by_command:
+            return self.reply_by_command["RCPT"]
         if address in self.reply_by_recipient:
             return self.reply_by_recipient[address]
         envelope.rcpt_tos.append(address)
         return "250 OK"
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if "DATA" in self.reply_by_command:
+            return self.reply_by_command["DATA"]
         self.envelopes.append(envelope)
         self.on_message(envelope)
         return "250 OK"

@@ -4,6 +4,7 @@ import pytest
 
 from regulars.models import (
     AccountDeletionLink,
+    EmailAllowance,
     RsvpLinkToken,
     Session,
     SignInLink,
@@ -12,7 +13,14 @@ from regulars.models import (
 )
 from regulars.tasks.cleanup import delete_expired_data
 
-EXPIRING_MODELS = [Session, SignInLink, VerificationCode, RsvpLinkToken, AccountDeletionLink]
+EXPIRING_MODELS = [
+    Session,
+    SignInLink,
+    VerificationCode,
+    RsvpLinkToken,
+    AccountDeletionLink,
+    EmailAllowance,
+]
 
 
 @pytest.fixture(autouse=True)
@@ -22,6 +30,7 @@ def expiring_rows(builder, member, open_occurrence, clock):
     builder.save(SignInLink(token_hash="hash", email=member.email, expires_at=expires_at))
     builder.save(VerificationCode(user_id=member.id, code_hash="hash", expires_at=expires_at))
     builder.save(AccountDeletionLink(user_id=member.id, token_hash="hash", expires_at=expires_at))
+    builder.save(EmailAllowance(key_hash="hash", expires_at=expires_at))
     builder.save(
         RsvpLinkToken(
             token_hash="hash",

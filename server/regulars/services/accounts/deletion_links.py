@@ -13,6 +13,7 @@ from regulars.models import (
     db,
 )
 from regulars.services.accounts.accounts import find_user
+from regulars.services.accounts.email_limits import consume_account_email_allowance
 from regulars.services.outbox import enqueue_event
 from regulars.services.tokens import generate_token, hash_token
 
@@ -21,6 +22,7 @@ DELETION_LINK_LIFETIME = timedelta(minutes=30)
 
 def request_deletion_link(email: str) -> None:
     """An address without an account gets no email."""
+    consume_account_email_allowance(OutboxKind.ACCOUNT_DELETION, email)
     user = find_user(email)
     if user is not None:
         enqueue_event(OutboxKind.ACCOUNT_DELETION, str(uuid4()), payload={"user_id": str(user.id)})

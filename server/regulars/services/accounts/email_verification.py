@@ -9,6 +9,7 @@ from regulars.context import get_now
 from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import InvalidFieldError
 from regulars.models import User, VerificationCode, db
+from regulars.services.accounts.email_limits import consume_account_email_allowance
 from regulars.services.outbox import enqueue_event
 from regulars.services.tokens import hash_token
 from regulars.services.transaction import commit
@@ -20,6 +21,7 @@ MAX_ATTEMPTS = 5
 
 def request_verification_code(user: User) -> None:
     if not user.is_email_verified:
+        consume_account_email_allowance(OutboxKind.VERIFICATION_CODE, user.email)
         enqueue_event(OutboxKind.VERIFICATION_CODE, str(uuid4()), payload={"user_id": str(user.id)})
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import delete
 from regulars.context import get_now
 from regulars.models import (
     AccountDeletionLink,
+    EmailAllowance,
     RsvpLinkToken,
     Session,
     SignInLink,
@@ -25,5 +26,5 @@ def delete_expired_rows() -> None:
     now = get_now()
     revoke_sessions(Session.expires_at <= now)
     revoke_sockets(SocketConnection.connected_at <= now - MAX_SOCKET_AGE)
-    for model in (SignInLink, VerificationCode, RsvpLinkToken, AccountDeletionLink):
+    for model in (SignInLink, VerificationCode, RsvpLinkToken, AccountDeletionLink, EmailAllowance):
         db.session.execute(delete(model).where(model.expires_at <= now))

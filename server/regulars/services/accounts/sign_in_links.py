@@ -11,6 +11,7 @@ from regulars.domain.errors import RefusalError
 from regulars.models import RsvpLinkToken, Session, SignInLink, User, VerificationCode, db
 from regulars.schemas.accounts import LinkRedemptionInput, LinkRedemptionView
 from regulars.services.accounts.accounts import create_user, find_user
+from regulars.services.accounts.email_limits import consume_account_email_allowance
 from regulars.services.accounts.sessions import create_session, revoke_sessions
 from regulars.services.accounts.user_views import build_session_view
 from regulars.services.outbox import enqueue_event
@@ -20,6 +21,7 @@ LINK_LIFETIME = timedelta(minutes=15)
 
 
 def request_sign_in_link(email: str) -> None:
+    consume_account_email_allowance(OutboxKind.SIGN_IN_LINK, email)
     enqueue_event(OutboxKind.SIGN_IN_LINK, str(uuid4()), payload={"email": email})
 
 

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from regulars.adapters.mail import Email, Mailer
+from regulars.context import get_now
 from regulars.domain.enums import OutboxKind
 from regulars.models import OutboxEvent, User, db
 from regulars.services.accounts.deletion_links import (
@@ -80,6 +81,12 @@ COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
     OutboxKind.VERIFICATION_CODE: compose_verification_email,
     OutboxKind.ACCOUNT_DELETION: compose_deletion_email,
 }
+# A request that could not be sent within the lifetime of its link or code is dropped.
+LIFETIME_BY_KIND = {
+    OutboxKind.SIGN_IN_LINK: LINK_LIFETIME,
+    OutboxKind.VERIFICATION_CODE: CODE_LIFETIME,
+    OutboxKind.ACCOUNT_DELETION: DELETION_LINK_LIFETIME,
+}
 
 
 def send_next_account_emails(mailer: Mailer) -> bool:
@@ -95,13 +102,23 @@ def send_next_account_emails(mailer: Mailer) -> bool:
         if is_lease_expiring(event):
             break
         with retry_on_failure([event]):
-            # Raises during an outage, before a retry can replace a code that is still valid.
-            mailer.connect()
-            email = COMPOSER_BY_KIND[event.kind](event.payload)
-            # The token must be stored before the recipient can use it.
-            commit()
-            if email is not None:
-                send_email(mailer, email)
+            if not is_expired(event):
+                send_account_email(event, mailer)
             db.session.execute(delete(OutboxEvent).where(OutboxEvent.id == event.id))
             commit()
     return len(events) > 0
+
+
+def is_expired(event: OutboxEvent) -> bool:
+    lifetime = LIFETIME_BY_KIND.get(event.kind)
+    return lifetime is not None and event.created_at + lifetime <= get_now()
+
+
+def send_account_email(event: OutboxEvent, mailer: Mailer) -> None:
+    # Raises during an outage, before a retry can replace a code that is still valid.
+    mailer.connect()
+    email = COMPOSER_BY_KIND[event.kind](event.payload)
+    # The token must be stored before the recipient can use it.
+    commit()
+    if email is not None:
+        send_email(mailer, email)

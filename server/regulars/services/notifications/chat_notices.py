@@ -146,5 +146,6 @@ RULES = {
         compose_report,
         is_emailed_by_default=True,
         ignores_group_switch=True,
+        is_rate_limited=True,
     ),
 }

@@ -4,9 +4,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, func, select
 
 from regulars.adapters.mail import Mailer
+from regulars.context import get_now
 from regulars.domain.notifications import DeliveryChannel
 from regulars.models import Delivery, OutboxEvent, db
 from regulars.services.notifications.emails import render_notice_email, send_email
@@ -23,17 +24,13 @@ from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
 from regulars.services.transaction import commit
 
 BATCH_SIZE = 25
+# More than a batch, because other workers may be locking some of the candidates.
+CANDIDATE_COUNT = 10 * BATCH_SIZE
 
 
-def send_next_deliveries(channel: DeliveryChannel, mailer: Mailer) -> bool:
-    """Send a batch of `channel`, and return whether any delivery was due."""
-    deliveries = lock_due_items(
-        Delivery,
-        select(Delivery)
-        .where(Delivery.channel == channel)
-        .order_by(Delivery.due_at, Delivery.id)
-        .limit(BATCH_SIZE),
-    )
+def send_next_deliveries(channel: DeliveryChannel, mailer: Mailer, *, is_urgent: bool) -> bool:
+    """Send a batch, and return whether any delivery was due."""
+    deliveries = lock_due_items(Delivery, select_fair_batch(channel, is_urgent))
     deliveries_by_event_id = defaultdict(list)
     for delivery in deliveries:
         deliveries_by_event_id[delivery.event_id].append(delivery)
@@ -41,6 +38,21 @@ def send_next_deliveries(channel: DeliveryChannel, mailer: Mailer) -> bool:
         with retry_on_failure(event_deliveries):
             send_deliveries(event_deliveries, channel, mailer)
     return len(deliveries) > 0
+
+
+def select_fair_batch(channel: DeliveryChannel, is_urgent: bool) -> Select[Delivery]:
+    """Select round-robin by group: the first due delivery of each group, then the second."""
+    index_in_group = func.row_number().over(partition_by=Delivery.group_id, order_by=Delivery.id)
+    due = (
+        select(Delivery.id, index_in_group.label("index_in_group"))
+        .filter_by(channel=channel, is_urgent=is_urgent, processed_at=None)
+        .where(Delivery.due_at <= get_now())
+        .order_by(index_in_group, Delivery.id)
+        .limit(CANDIDATE_COUNT)
+        .subquery()
+    )
+    statement = select(Delivery).join(due, due.c.id == Delivery.id)
+    return statement.order_by(due.c.index_in_group, due.c.id).limit(BATCH_SIZE)
 
 
 def send_deliveries(

@@ -8,10 +8,12 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from regulars.domain.notifications import DeliveryChannel, compute_digest_start
+from regulars.domain.notifications import URGENT_TYPES, DeliveryChannel, compute_digest_start
 from regulars.models import Delivery, OutboxEvent, db
+from regulars.services.accounts.email_limits import consume_allowance
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.digests import enqueue_digest
+from regulars.services.notifications.notices import NoticeContext
 from regulars.services.notifications.queue import lock_due_items, mark_processed, retry_on_failure
 from regulars.services.notifications.rules import RULE_BY_KIND, load_context, select_recipients
 from regulars.services.notifications.status_announcements import STATUS_KINDS, claim_announcement
@@ -49,11 +51,15 @@ def expand_events(events: Sequence[OutboxEvent]) -> None:
         enqueue_digest(rule.digest_kind, context)
     members = [member for member in context.members if list_channels(context.event, member)]
     for event in events:
-        recipients = select_recipients(replace(context, event=event), members)
+        context = replace(context, event=event)
+        recipients = select_recipients(context, members)
+        if rule.is_rate_limited:
+            key = f"{event.kind}:{context.group.id}"
+            recipients = [user for user in recipients if consume_allowance(f"{key}:{user.user_id}")]
         if not recipients or (event.kind in STATUS_KINDS and not claim_announcement(event)):
             continue
         targets = [(user, channel) for user in recipients for channel in list_channels(event, user)]
-        add_deliveries(event, targets, due_at=context.now)
+        add_deliveries(context, targets, due_at=context.now)
 
 
 def list_channels(event: OutboxEvent, member: Recipient) -> list[DeliveryChannel]:
@@ -67,10 +73,16 @@ def list_channels(event: OutboxEvent, member: Recipient) -> list[DeliveryChannel
 
 
 def add_deliveries(
-    event: OutboxEvent, targets: Sequence[tuple[Recipient, DeliveryChannel]], due_at: datetime
+    context: NoticeContext, targets: Sequence[tuple[Recipient, DeliveryChannel]], due_at: datetime
 ) -> None:
-    """Insert a delivery of `event` for each of `targets` that has none."""
+    """Insert a delivery of `context.event` for each of `targets` that has none."""
+    statement = insert(Delivery).values(
+        event_id=context.event.id,
+        group_id=context.group.id,
+        is_urgent=context.type in URGENT_TYPES,
+        due_at=due_at,
+    )
     db.session.connection().execute(
-        insert(Delivery).values(event_id=event.id, due_at=due_at).on_conflict_do_nothing(),
+        statement.on_conflict_do_nothing(),
         [{"user_id": recipient.user_id, "channel": channel} for recipient, channel in targets],
     )

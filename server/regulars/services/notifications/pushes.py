@@ -1,5 +1,7 @@
 """Sends a push to each device of a user, with email as the fallback."""
 
+from dataclasses import replace
+
 from flask import current_app
 
 from regulars.adapters.push import PushAction, PushPayload, PushRefusedError, PushUnavailableError
@@ -64,7 +66,7 @@ def add_fallback_email(notice: AddressedNotice) -> None:
     context, targets = notice.context, [(notice.recipient, DeliveryChannel.EMAIL)]
     digest_kind = RULE_BY_KIND[context.event.kind].digest_kind
     if digest_kind is None:
-        add_deliveries(context.event, targets, due_at=context.now)
+        add_deliveries(context, targets, due_at=context.now)
     else:
         digest = enqueue_digest(digest_kind, context)
-        add_deliveries(digest, targets, due_at=digest.due_at)
+        add_deliveries(replace(context, event=digest), targets, due_at=digest.due_at)

@@ -1,6 +1,10 @@
 import re
 
-from regulars.models import OutboxEvent, SignInLink
+import pytest
+
+from regulars.domain.enums import OutboxKind
+from regulars.models import OutboxEvent, SignInLink, db
+from regulars.services.outbox import enqueue_event
 from tests.support.smtp_server import find_path, get_body
 
 
@@ -62,3 +66,28 @@ def test_address_leaves_the_outbox_once_sent(anonymous_client, load_rows, run_wo
     run_worker()
 
     assert load_rows(OutboxEvent) == []
+
+
+@pytest.mark.parametrize(
+    ("kind", "delay_minutes", "expected_count"),
+    [
+        (OutboxKind.SIGN_IN_LINK, 14, 1),
+        (OutboxKind.SIGN_IN_LINK, 15, 0),
+        (OutboxKind.VERIFICATION_CODE, 14, 1),
+        (OutboxKind.VERIFICATION_CODE, 15, 0),
+        (OutboxKind.ACCOUNT_DELETION, 29, 1),
+        (OutboxKind.ACCOUNT_DELETION, 30, 0),
+    ],
+)
+def test_email_is_sent_only_within_the_lifetime_of_its_link(
+    app, builder, clock, run_worker, smtp_server, load_rows, kind, delay_minutes, expected_count
+):
+    user = builder.create_user(is_email_verified=False)
+    with app.app_context():
+        enqueue_event(kind, "key", payload={"email": user.email, "user_id": str(user.id)})
+        db.session.commit()
+
+    clock.advance(minutes=delay_minutes)
+    run_worker()
+
+    assert (len(smtp_server.envelopes), load_rows(OutboxEvent)) == (expected_count, [])

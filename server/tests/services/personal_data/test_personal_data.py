@@ -96,6 +96,8 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
         models.Delivery: {
             "event_id": event.id,
             "channel": DeliveryChannel.EMAIL,
+            "group_id": group.id,
+            "is_urgent": False,
             "due_at": now,
         },
         models.DeviceToken: {"token": SECRET, "session_id": session.id, "platform": Platform.IOS},
