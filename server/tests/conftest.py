@@ -4,7 +4,7 @@ import os
 import secrets
 from contextlib import contextmanager
 from datetime import timedelta
-from threading import Thread
+from threading import Thread, get_ident
 from uuid import uuid4
 
 import pytest
@@ -108,16 +108,17 @@ def run_task(app):
 
 @pytest.fixture
 def record_queries(app):
-    """Return a context manager that yields the list of SQL statements run inside it."""
+    """Return a context manager that yields the SQL statements that this thread runs in it."""
     with app.app_context():
         engine = db.engine
 
     @contextmanager
     def record_statements():
-        statements = []
+        statements, thread_id = [], get_ident()
 
         def append_statement(connection, cursor, statement, *details):
-            statements.append(statement)
+            if get_ident() == thread_id:
+                statements.append(statement)
 
         event.listen(engine, "before_cursor_execute", append_statement)
         try:

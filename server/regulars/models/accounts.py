@@ -70,20 +70,14 @@ class AccountDeletionLink(Base):
 
 
 class SocketConnection(Base):
-    """An open socket. Another process can reach it only by its id.
+    """An open socket. Its worker disconnects it once this row is deleted.
 
-    The row has no foreign keys, because it must outlive its user and session until the socket
-    is disconnected.
+    The row has no foreign keys: a cascade would delete it before `revoke_sockets` reads its id.
     """
 
     __tablename__ = "socket_connections"
-    __table_args__ = (
-        Index("ix_socket_connections_revoked", "socket_id", postgresql_where=text("is_revoked")),
-    )
 
     socket_id: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[uuid.UUID] = mapped_column(index=True)
     session_id: Mapped[uuid.UUID] = mapped_column(index=True)
     connected_at: Mapped[datetime]
-    is_revoked: Mapped[bool] = mapped_column(default=False)
-    disconnect_attempt_count: Mapped[int] = mapped_column(default=0)

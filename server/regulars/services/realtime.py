@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, exists, func, literal, select
 
 from regulars.context import get_now
 from regulars.models import Membership, Session, SocketConnection, db
@@ -15,8 +15,7 @@ from regulars.schemas.events import GroupEvent
 from regulars.services.transaction import run_after_commit
 
 NAMESPACE = "/"
-# A socket that ignores this many attempts belonged to a worker that has exited.
-MAX_DISCONNECT_ATTEMPTS = 20
+MAX_SOCKETS_PER_USER = 10
 
 
 def get_socket_server() -> Any:
@@ -40,7 +39,18 @@ def emit_group_changed(group_id: UUID) -> None:
 
 
 def register_socket(socket_id: str, session: Session) -> None:
-    """Record a new socket, and subscribe it to its user and their groups."""
+    """Record a new socket, and subscribe it to its user and their groups.
+
+    The user must be locked. Past the limit, the oldest socket is revoked: refusing the new one
+    would let the rows of a killed worker lock the user out.
+    """
+    excess_socket_ids = (
+        select(SocketConnection.socket_id)
+        .where(SocketConnection.user_id == session.user_id)
+        .order_by(SocketConnection.connected_at.desc())
+        .offset(MAX_SOCKETS_PER_USER - 1)
+    )
+    revoke_sockets(SocketConnection.socket_id.in_(excess_socket_ids))
     db.session.add(
         SocketConnection(
             socket_id=socket_id,
@@ -59,8 +69,14 @@ def register_socket(socket_id: str, session: Session) -> None:
         get_socket_server().enter_room(socket_id, str(room_id), NAMESPACE)
 
 
-def unregister_socket(socket_id: str) -> None:
-    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == socket_id))
+def unregister_sockets(socket_ids: list[str]) -> None:
+    """A locked row is being revoked, and waiting for it could deadlock."""
+    unlocked_ids = (
+        select(SocketConnection.socket_id)
+        .where(SocketConnection.socket_id == any_(literal(socket_ids, ARRAY(Text))))
+        .with_for_update(skip_locked=True)
+    )
+    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id.in_(unlocked_ids)))
 
 
 def subscribe_user(user_id: UUID, group_id: UUID) -> None:
@@ -75,26 +91,19 @@ def subscribe_user(user_id: UUID, group_id: UUID) -> None:
 
 
 def revoke_sockets(condition: ColumnElement[bool]) -> None:
-    """Disconnect the matching sockets. The app reconnects with the access that remains."""
+    """Disconnect the matching sockets. The app reconnects with the access that remains.
+
+    If the disconnect does not reach a socket's worker, that worker finds the row missing.
+    """
     socket_ids = db.session.scalars(
-        update(SocketConnection)
-        .where(condition)
-        .values(
-            is_revoked=True,
-            disconnect_attempt_count=SocketConnection.disconnect_attempt_count + 1,
-        )
-        .returning(SocketConnection.socket_id)
+        delete(SocketConnection).where(condition).returning(SocketConnection.socket_id)
     )
     for socket_id in socket_ids:
         run_after_commit(partial(get_socket_server().disconnect, socket_id, NAMESPACE))
 
 
-def retry_socket_revocations() -> None:
-    """Repeat the disconnects that no worker has confirmed by deleting the row."""
-    db.session.execute(
-        delete(SocketConnection).where(
-            SocketConnection.is_revoked,
-            SocketConnection.disconnect_attempt_count >= MAX_DISCONNECT_ATTEMPTS,
-        )
-    )
-    revoke_sockets(SocketConnection.is_revoked.expression)
+def list_revoked_socket_ids(socket_ids: list[str]) -> Sequence[str]:
+    """Return those of `socket_ids` that have no row."""
+    socket_id = func.unnest(literal(socket_ids, ARRAY(Text))).column_valued()
+    has_row = exists().where(SocketConnection.socket_id == socket_id)
+    return db.session.scalars(select(socket_id).where(~has_row)).all()

@@ -11,6 +11,7 @@ from regulars.domain.limits import MAX_JSON_BODY_BYTES
 from regulars.settings import Settings
 from regulars.sockets.connections import handle_connect, handle_disconnect
 from regulars.sockets.message_queue import RedisMessageQueue
+from regulars.sockets.monitor import SocketMonitor
 
 
 def register_sockets(app: Flask, settings: Settings) -> None:
@@ -29,7 +30,8 @@ def register_sockets(app: Flask, settings: Settings) -> None:
     )
     socketio.on_event("connect", handle_connect)
     socketio.on_event("disconnect", handle_disconnect)
-    app.wsgi_app = decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+    monitor = app.extensions["socket_monitor"] = SocketMonitor(app)
+    app.wsgi_app = decline_compression(monitor)  # type: ignore[method-assign, assignment]
 
 
 def decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:

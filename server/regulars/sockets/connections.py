@@ -8,8 +8,9 @@ from regulars.context import get_adapters, get_settings
 from regulars.domain.app_versions import APP_VERSION_HEADER, is_app_outdated
 from regulars.domain.errors import UnauthenticatedError
 from regulars.services.accounts.sessions import authenticate_token, lock_session
-from regulars.services.realtime import register_socket, unregister_socket
+from regulars.services.realtime import register_socket
 from regulars.services.transaction import commit
+from regulars.sockets.monitor import get_connection, get_socket_monitor
 
 
 def get_socket_id() -> str:
@@ -20,6 +21,9 @@ def get_socket_id() -> str:
 def handle_connect(auth: object = None) -> None:
     if is_app_outdated(request.headers.get(APP_VERSION_HEADER), get_settings().minimum_app_version):
         raise ConnectionRefusedError("update_required")
+    # A client could otherwise keep any number of connections open by repeating the handshake.
+    if get_connection().socket_id is not None:
+        raise ConnectionRefusedError("connection_ended")
     try:
         session = authenticate_token(get_adapters().read_socket_token(auth))
         # A concurrent sign-out or join waits for this lock, and then finds the socket.
@@ -32,8 +36,9 @@ def handle_connect(auth: object = None) -> None:
     except exc.SQLAlchemyError as error:
         current_app.logger.error("Socket handshake failed: %s", type(error).__name__)
         raise ConnectionRefusedError("unavailable") from error
+    get_connection().record_connect(get_socket_id())
 
 
 def handle_disconnect(reason: str) -> None:
-    unregister_socket(get_socket_id())
-    commit()
+    get_connection().record_disconnect()
+    get_socket_monitor().ended_socket_ids.append(get_socket_id())

@@ -1,7 +1,7 @@
-"""Carries socket events between workers through Redis, and outlasts its outages.
+"""Relays socket events between workers through Redis, and recovers from its outages.
 
-python-socketio's RedisManager makes every request wait for a Redis that hangs, backs off for up
-to a minute, and leaves its sockets unaware of what they missed.
+python-socketio's RedisManager blocks every request while Redis is unresponsive, backs off for up
+to a minute, and does not make clients resynchronize after lost messages.
 """
 
 import logging
@@ -23,7 +23,7 @@ logger = logging.getLogger(__name__)
 
 
 def retry_on_timeout(command: Callable[[], object]) -> None:
-    """One timeout proves nothing: a busy worker can be late to read the reply."""
+    """Retry `command` once, because a busy worker can time out on a reply that has arrived."""
     try:
         command()
     except redis.TimeoutError:
@@ -41,7 +41,7 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
         self.publish_resumes_at = 0.0
 
     def _publish(self, data: dict[str, Any]) -> None:
-        """Drop `data` if Redis is unavailable. After a timeout, drop without trying for a while."""
+        """Drop `data` if Redis is unavailable. After a timeout, drop for PUBLISH_PAUSE_SECONDS."""
         if monotonic() < self.publish_resumes_at:
             return
         try:
@@ -68,7 +68,7 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
         while True:
             message = subscription.get_message(timeout=IDLE_PING_SECONDS)
             if message is None:
-                # Raises if the silence is that of a Redis that hangs.
+                # Raises `TimeoutError` if Redis is unresponsive.
                 retry_on_timeout(self.redis.ping)
             elif message["type"] == "message":
                 yield message["data"]
@@ -79,7 +79,7 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
             self.publish_resumes_at = monotonic() + PUBLISH_PAUSE_SECONDS
 
     def close_local_sockets(self) -> None:
-        """Make each app reconnect, which replaces missed events, joins and removals."""
+        """Make each app reconnect and refetch, since events and room changes were lost."""
         for _, transport_id in list(self.get_participants(NAMESPACE, None)):
             # Closing waits for the client, so a slow one must not block the listener.
             self.server.start_background_task(self.server.eio.disconnect, transport_id)

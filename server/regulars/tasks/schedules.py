@@ -1,4 +1,4 @@
-"""Periodic tasks for occurrences, series and sockets."""
+"""Periodic tasks for occurrences and series."""
 
 from collections.abc import Callable, Sequence
 from uuid import UUID
@@ -6,7 +6,6 @@ from uuid import UUID
 from celery import shared_task
 from flask import current_app
 
-from regulars.services import realtime
 from regulars.services.series import due_work
 from regulars.services.transaction import commit, roll_back
 
@@ -30,9 +29,3 @@ def process_due_occurrences() -> None:
 @shared_task
 def generate_due_occurrences() -> None:
     process_each(due_work.list_due_series_ids(), due_work.extend_due_series)
-
-
-@shared_task
-def retry_socket_revocations() -> None:
-    realtime.retry_socket_revocations()
-    commit()

@@ -1,13 +1,11 @@
 """The server defines no client events, so any packet is ignored or closes its own socket."""
 
-from contextlib import closing
-
 import pytest
 import requests
 import websocket
 
 from regulars.domain.limits import MAX_JSON_BODY_BYTES
-from tests.support.clients import EVENT_TIMEOUT_SECONDS, put_rsvp
+from tests.support.clients import open_websocket, put_rsvp
 
 PACKETS = {
     "empty": "",
@@ -24,16 +22,6 @@ PACKETS = {
     "forged event": '42["rsvp.changed", {"rosterCount": 99}]',
     "oversized": "42" + " " * (2 * MAX_JSON_BODY_BYTES),
 }
-
-
-def open_websocket(server_url, authorization):
-    connection = websocket.create_connection(
-        f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket",
-        header={"Authorization": authorization},
-        timeout=EVENT_TIMEOUT_SECONDS,
-    )
-    assert connection.recv().startswith("0")
-    return closing(connection)
 
 
 @pytest.mark.parametrize("packet", PACKETS.values(), ids=PACKETS)

@@ -1,8 +1,10 @@
 """HTTP and socket clients that act as one user."""
 
+from contextlib import closing
 from queue import Queue
 
 import socketio
+import websocket
 from flask.testing import FlaskClient
 
 from regulars.api import API_PREFIX
@@ -48,6 +50,22 @@ class SocketClient:
     def list_events_before(self, final_name):
         """Return the names of the events that precede the next one with this name."""
         return list(iter(lambda: self.events.get(timeout=EVENT_TIMEOUT_SECONDS)[0], final_name))
+
+
+def open_websocket(server_url, authorization):
+    """Open a connection that sends no packet by itself, not even a pong."""
+    connection = websocket.create_connection(
+        f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket",
+        header={"Authorization": authorization},
+        timeout=EVENT_TIMEOUT_SECONDS,
+    )
+    assert connection.recv().startswith("0")
+    return closing(connection)
+
+
+def read_until_closed(connection):
+    """Return the raw bytes that precede the end of the TCP stream, without answering them."""
+    return b"".join(iter(lambda: connection.sock.recv(4096), b""))
 
 
 def put_rsvp(client, occurrence, **body):

@@ -1,11 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor, wait
 from threading import Barrier
+from time import monotonic, sleep
 
 from sqlalchemy import text
 
 from regulars.models import db
 
 POLL_INTERVAL_SECONDS = 0.02
+WAIT_TIMEOUT_SECONDS = 30
 COUNT_BLOCKED_CONNECTIONS = text(
     "SELECT count(*) FROM pg_stat_activity "
     "WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -22,6 +24,14 @@ def run_simultaneously(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_after_barrier, functions))
+
+
+def wait_until(is_done):
+    deadline = monotonic() + WAIT_TIMEOUT_SECONDS
+    while not is_done():
+        if monotonic() > deadline:
+            raise TimeoutError(f"is_done was still false after {WAIT_TIMEOUT_SECONDS} s")
+        sleep(POLL_INTERVAL_SECONDS)
 
 
 def run_until_blocked(app, function):

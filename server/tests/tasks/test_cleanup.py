@@ -69,4 +69,4 @@ def test_record_of_a_day_old_socket_is_revoked(builder, member, clock, run_task,
 
     run_task(delete_expired_data)
 
-    assert load_rows(SocketConnection)[0].is_revoked
+    assert load_rows(SocketConnection) == []

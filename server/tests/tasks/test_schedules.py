@@ -4,12 +4,11 @@ from functools import partial
 import pytest
 
 from regulars.domain.enums import OutboxKind, Role, Status
-from regulars.models import Group, Occurrence, OutboxEvent, SocketConnection, db
+from regulars.models import Group, Occurrence, OutboxEvent, db
 from regulars.services.occurrences import occurrence_changes
 from regulars.tasks.schedules import (
     generate_due_occurrences,
     process_due_occurrences,
-    retry_socket_revocations,
 )
 from tests.support.builders import build_series_body
 from tests.support.concurrency import run_simultaneously
@@ -110,14 +109,3 @@ def test_failing_series_does_not_block_the_others(
     run_task(generate_due_occurrences)
 
     assert len(load_rows(Occurrence, Occurrence.group_id == valid_group.id)) == 9
-
-
-def test_unconfirmed_socket_revocation_is_retried(app, member_client, connect_socket, run_task):
-    socket = connect_socket(member_client)
-    with app.app_context():
-        db.session.get_one(SocketConnection, socket.client.get_sid()).is_revoked = True
-        db.session.commit()
-
-    run_task(retry_socket_revocations)
-
-    assert socket.wait_for_event("disconnect") == "server disconnect"

@@ -146,11 +146,10 @@ def test_fixture_has_a_row_in_every_classified_table(app, client, user):
     assert list_tables_mentioning(app, user) == set(EXPORT_PATH_BY_TABLE) | UNEXPORTED_TABLES
 
 
-def test_deletion_leaves_only_sockets_awaiting_their_disconnect(app, client, user, load_rows):
+def test_deletion_leaves_no_row_that_mentions_the_user(app, client, user):
     client.delete("/me")
 
-    assert list_tables_mentioning(app, user) == {"socket_connections"}
-    assert [socket.is_revoked for socket in load_rows(models.SocketConnection)] == [True]
+    assert list_tables_mentioning(app, user) == set()
 
 
 def test_export_has_content_from_every_exported_table(client):
