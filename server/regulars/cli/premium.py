@@ -5,8 +5,8 @@ from flask.cli import AppGroup
 from sqlalchemy import exists, select
 
 from regulars.context import get_now
+from regulars.domain.email_addresses import parse_email_address
 from regulars.models import Purchase, User, db
-from regulars.schemas.fields import normalize_email
 from regulars.services.accounts.accounts import find_user
 from regulars.services.groups.memberships import lock_user
 from regulars.services.premium.entitlements import extend_entitlement, revoke_entitlement
@@ -46,7 +46,7 @@ def revoke_premium(email: str) -> None:
 
 def load_locked_user(email: str) -> User:
     try:
-        user = find_user(normalize_email(email.strip()))
+        user = find_user(parse_email_address(email))
     except ValueError as error:
         raise click.ClickException(f"EMAIL is not an email address: {email}") from error
     if user is None:

@@ -25,7 +25,7 @@ class InputSchema(BaseModel):
         allow_inf_nan=False,
     )
 
-    @field_validator("*")
+    @field_validator("*", mode="before")
     @classmethod
     def refuse_nul_character(cls, value: Any) -> Any:
         """PostgreSQL cannot store U+0000 in text."""

@@ -8,7 +8,7 @@ from regulars.domain.emojis import normalize_emoji
 from regulars.domain.enums import MessageKind, Status
 from regulars.domain.limits import MAX_MESSAGE_LENGTH
 from regulars.schemas.base import InputSchema, Schema
-from regulars.schemas.fields import Token
+from regulars.schemas.fields import Text, Token
 from regulars.schemas.local_time import WallClockDateTime
 from regulars.schemas.media import GifView, PhotoView
 
@@ -25,7 +25,7 @@ Counter = Annotated[int, Field(ge=0, lt=2**53)]
 
 class MessageInput(InputSchema):
     client_id: Token = Field(description="Repeating it returns the stored message.")
-    text: Annotated[str, Field(max_length=MAX_MESSAGE_LENGTH)] = ""
+    text: Annotated[Text, Field(max_length=MAX_MESSAGE_LENGTH)] = ""
     photo_id: UUID | None = None
     gif_id: Token | None = None
     reply_to_id: UUID | None = None

@@ -5,23 +5,16 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field, StringConstraints, WithJsonSchema
 
+from regulars.domain.email_addresses import parse_email_address
 from regulars.domain.limits import MAX_PASSWORD_BYTES, MAX_ROSTER_COUNT, MIN_PASSWORD_LENGTH
+from regulars.domain.text import clean_line, clean_text
 
 EARLIEST_YEAR = 2000
 LATEST_YEAR = 2100
 
 get_time_zone_names = cache(available_timezones)
-
-
-def normalize_email(email: str) -> str:
-    try:
-        address = validate_email(email, check_deliverability=False, allow_smtputf8=False)
-    except EmailNotValidError as error:
-        raise ValueError("Enter an email address like name@example.com") from error
-    return address.normalized.lower()
 
 
 def check_password_size(password: str) -> str:
@@ -51,7 +44,11 @@ def truncate_to_minute(local_time: time) -> time:
     return time(local_time.hour, local_time.minute)
 
 
-Email = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
+# All text that one user writes for others has one of these two types.
+Line = Annotated[str, AfterValidator(clean_line)]
+Text = Annotated[str, AfterValidator(clean_text)]
+
+Email = Annotated[str, Field(max_length=254), AfterValidator(parse_email_address)]
 Password = Annotated[
     str,
     StringConstraints(strip_whitespace=False, min_length=1),
@@ -62,7 +59,7 @@ NewPassword = Annotated[
     StringConstraints(strip_whitespace=False, min_length=MIN_PASSWORD_LENGTH),
     AfterValidator(check_password_size),
 ]
-Name = Annotated[str, Field(min_length=1, max_length=60)]
+Name = Annotated[Line, Field(min_length=1, max_length=60)]
 Token = Annotated[str, Field(min_length=1, max_length=128)]
 TimeZone = Annotated[str, AfterValidator(check_time_zone)]
 LocalDate = Annotated[date, AfterValidator(check_year)]

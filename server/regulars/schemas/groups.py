@@ -5,7 +5,7 @@ from pydantic import Field
 
 from regulars.domain.enums import Role
 from regulars.schemas.base import InputSchema, Schema
-from regulars.schemas.fields import Name, Threshold, TimeZone
+from regulars.schemas.fields import Name, Text, Threshold, TimeZone
 from regulars.schemas.occurrences import OccurrenceView
 from regulars.schemas.rsvps import RosterEntry
 from regulars.schemas.series import SeriesView
@@ -13,7 +13,7 @@ from regulars.schemas.series import SeriesView
 
 class GroupInput(InputSchema):
     name: Name
-    description: Annotated[str, Field(max_length=500)] = ""
+    description: Annotated[Text, Field(max_length=500)] = ""
     time_zone: TimeZone
     default_threshold: Threshold = 0
 

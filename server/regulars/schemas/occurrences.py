@@ -6,7 +6,16 @@ from pydantic import Field, ValidationInfo, field_validator
 
 from regulars.domain.enums import Role, Status
 from regulars.schemas.base import InputSchema, PageQuery, Schema
-from regulars.schemas.fields import Capacity, Latitude, LocalDate, LocalTime, Longitude, Threshold
+from regulars.schemas.fields import (
+    Capacity,
+    Latitude,
+    Line,
+    LocalDate,
+    LocalTime,
+    Longitude,
+    Text,
+    Threshold,
+)
 from regulars.schemas.local_time import WallClockDateTime
 from regulars.schemas.rsvps import RosterEntry, RsvpView
 
@@ -14,8 +23,8 @@ from regulars.schemas.rsvps import RosterEntry, RsvpView
 class DetailsInput(InputSchema):
     """The fields that a series and a single occurrence have in common."""
 
-    title: Annotated[str, Field(min_length=1, max_length=80)]
-    venue_name: Annotated[str, Field(min_length=1, max_length=120)]
+    title: Annotated[Line, Field(min_length=1, max_length=80)]
+    venue_name: Annotated[Line, Field(min_length=1, max_length=120)]
     lat: Latitude | None = None
     lng: Longitude | None = Field(default=None, validate_default=True)
     duration_min: Annotated[int, Field(ge=5, le=24 * 60)]
@@ -45,7 +54,7 @@ class LeadTimesInput(InputSchema):
 class OccurrenceInput(DetailsInput):
     local_date: LocalDate
     start_local: LocalTime
-    note: Annotated[str, Field(max_length=500)] = ""
+    note: Annotated[Text, Field(max_length=500)] = ""
 
 
 class OneOffInput(OccurrenceInput, LeadTimesInput):
@@ -53,7 +62,7 @@ class OneOffInput(OccurrenceInput, LeadTimesInput):
 
 
 class CancellationInput(InputSchema):
-    reason: Annotated[str, Field(max_length=200)] = ""
+    reason: Annotated[Text, Field(max_length=200)] = ""
 
 
 class OccurrenceQuery(PageQuery):

@@ -7,6 +7,7 @@ from pydantic import Field
 from regulars.domain.enums import Answer
 from regulars.domain.limits import MAX_GUESTS
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.fields import Text
 
 MAX_MUTATION_IDS = 20
 MAX_QUEUE_AGE_MS = 10 * 365 * 24 * 3600 * 1000
@@ -20,7 +21,7 @@ class RsvpInput(InputSchema):
     guests: Annotated[int, Field(ge=0, le=MAX_GUESTS)] | None = Field(
         default=None, description="If omitted, In keeps the existing guests."
     )
-    note: Annotated[str, Field(max_length=140)] | None = Field(
+    note: Annotated[Text, Field(max_length=140)] | None = Field(
         default=None, description="If omitted, the note is kept unless the answer changes."
     )
     client_mutation_id: MutationId | None = None

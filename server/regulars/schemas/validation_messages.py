@@ -27,7 +27,7 @@ def describe_field_errors(error: ValidationError) -> dict[str, str]:
     """Map each invalid top-level field, in camelCase, to one message."""
     return {
         to_camel(str(details["loc"][0])) if details["loc"] else "body": describe_error(details)
-        for details in error.errors(include_url=False, include_input=False)
+        for details in error.errors(include_url=False)
     }
 
 
@@ -35,4 +35,7 @@ def describe_error(details: ErrorDetails) -> str:
     context = details.get("ctx", {})
     if context.get("min_length") == 1:
         return REQUIRED_MESSAGE
+    # A length that is checked after cleaning has the error type of a list.
+    if details["type"] == "too_long" and isinstance(details["input"], str):
+        return MESSAGE_TEMPLATES["string_too_long"].format(**context)
     return MESSAGE_TEMPLATES.get(details["type"], "This value isn’t valid").format(**context)

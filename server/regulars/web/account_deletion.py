@@ -3,8 +3,8 @@
 from flask import Blueprint, render_template, request
 from flask.typing import ResponseReturnValue
 
+from regulars.domain.email_addresses import parse_email_address
 from regulars.rate_limits import ADDRESS_LIMIT, limiter
-from regulars.schemas.fields import normalize_email
 from regulars.services.accounts import deletion_links
 from regulars.services.personal_data import account_deletion
 
@@ -22,7 +22,7 @@ def request_link() -> ResponseReturnValue:
     """The page is the same whether or not the address has an account."""
     typed_email = request.form.get("email", "").strip()
     try:
-        email = normalize_email(typed_email)
+        email = parse_email_address(typed_email)
     except ValueError as error:
         return render_template("web/deletion_request.html", email=typed_email, error=error), 422
     deletion_links.request_deletion_link(email)

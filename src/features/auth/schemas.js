@@ -9,12 +9,8 @@ const VERIFICATION_CODE_LENGTH = 6;
 
 const getMessage = (key, count) => i18n.t(`auth:validation.${key}`, { count });
 
-// The pattern catches slips only. The server decides, and accepts internationalised addresses.
-const email = z
-  .string()
-  .trim()
-  .min(1, getMessage('emailRequired'))
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, getMessage('emailInvalid'));
+// The server extracts the address from pasted text, and names the cause if it cannot.
+const email = z.string().trim().min(1, getMessage('emailRequired'));
 
 const existingPassword = z.string().min(1, getMessage('passwordRequired'));
 

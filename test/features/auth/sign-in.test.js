@@ -47,6 +47,15 @@ describe('signing in with a password', () => {
     expect(app.server.getRequests('POST /auth/sign-in')[0].body.email).toBe('sam@example.com');
   });
 
+  test('leaves a pasted address for the server to read', async () => {
+    const pastedAddress = 'Sam Okafor <sam@example.com>';
+    const app = await renderSignedOut({ 'POST /auth/sign-in': buildSession() });
+
+    await submitCredentials(pastedAddress);
+
+    expect(app.server.getRequests('POST /auth/sign-in')[0].body.email).toBe(pastedAddress);
+  });
+
   test('names the empty fields', async () => {
     await renderSignedOut();
 

@@ -7,7 +7,7 @@
   <form method="post">
     <label class="field">
       Email
-      <input name="email" type="email" autocomplete="email" value="{{ email }}" required
+      <input name="email" inputmode="email" autocapitalize="none" autocomplete="email" value="{{ email }}" required
         {% if error %}aria-invalid="true" aria-describedby="email-error"{% endif %}>
     </label>
     {% if error %}<p id="email-error" class="field-error" role="alert">{{ error }}</p>{% endif %}
