@@ -1,7 +1,10 @@
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { createContext, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 
 import { useTheme } from '../../theme';
+
+/** Whether the enclosing Modal has reported `onShow`. Null outside a Modal. */
+export const ModalShownContext = createContext(null);
 
 /** A Modal keeps its content mounted until it is dismissed, so unmounting marks the dismissal. */
 function DismissalObserver({ onDismissed }) {
@@ -17,7 +20,11 @@ export function ThemedModal({ visible, label, onClose, onClosed, children }) {
   useLayoutEffect(() => {
     onClosedRef.current = onClosed;
   });
-  const notifyClosed = useCallback(() => onClosedRef.current?.(), []);
+  const [isShown, setIsShown] = useState(false);
+  const handleDismissal = useCallback(() => {
+    setIsShown(false);
+    onClosedRef.current?.();
+  }, []);
 
   return (
     <Modal
@@ -27,6 +34,7 @@ export function ThemedModal({ visible, label, onClose, onClosed, children }) {
       animationType="fade"
       aria-label={label}
       visible={visible}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       {/* The content stays mounted while it fades out, and must not be announced then. */}
@@ -36,9 +44,9 @@ export function ThemedModal({ visible, label, onClose, onClosed, children }) {
         style={variables}
         onAccessibilityEscape={onClose}
       >
-        {children}
+        <ModalShownContext value={isShown}>{children}</ModalShownContext>
       </View>
-      <DismissalObserver onDismissed={notifyClosed} />
+      <DismissalObserver onDismissed={handleDismissal} />
     </Modal>
   );
 }
