@@ -14,6 +14,7 @@ export { Icon, IconCircle } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';
 export { useBottomInset, useContentPadding } from './insets';
+export { LinkedText, openLink } from './LinkedText';
 export { ListCard, ListItem, ListRow } from './List';
 export { ModalFrame, OverlayProvider, useConfirm, useIsModalOpen } from './Overlay';
 export { ProgressBar } from './ProgressBar';

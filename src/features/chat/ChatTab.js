@@ -12,7 +12,7 @@ import { ChatSkeleton } from './components/ChatSkeleton';
 import { Composer, ReadOnlyNotice } from './components/Composer';
 import { MessageActionSheet } from './components/MessageActionSheet';
 import { MessageList } from './components/MessageList';
-import { PhotoViewer } from './components/PhotoViewer';
+import { PictureViewer } from './components/PictureViewer';
 import { ReportsBanner } from './components/ReportsBanner';
 import { hasReacted } from './conversation';
 import { buildRows } from './rows';
@@ -55,7 +55,7 @@ function Conversation({ group, conversation, unreadRange, onRefresh }) {
         Keyboard.dismiss();
         setMenu({ message, isVisible: true });
       },
-      openPhoto(message) {
+      openPicture(message) {
         Keyboard.dismiss();
         setViewer({ message, isVisible: true });
       },
@@ -120,7 +120,7 @@ function Conversation({ group, conversation, unreadRange, onRefresh }) {
         onRetry={retryMessage}
         onDiscard={discardMessage}
       />
-      <PhotoViewer
+      <PictureViewer
         message={viewer.message}
         visible={viewer.isVisible}
         onClose={() => setViewer({ ...viewer, isVisible: false })}

@@ -1,16 +1,5 @@
-import { tokenize } from 'linkifyjs';
-
 import { i18n } from '../../i18n';
 import { formatTime, toWallClock } from '../../lib/dates';
-
-const SAFE_LINK_PATTERN = /^(https?|mailto):/i;
-
-/** Splits `text` into `{ text, href }` parts. Only web and email addresses have an `href`. */
-export const splitLinks = (text) =>
-  tokenize(text).map((token) => {
-    const href = token.isLink ? token.toHref('https') : '';
-    return { text: token.toString(), href: SAFE_LINK_PATTERN.test(href) ? href : null };
-  });
 
 export const getSenderName = ({ sender }) => sender?.displayName ?? i18n.t('chat:formerMember');
 

@@ -26,6 +26,14 @@ export const PHOTO = {
   height: 1200,
 };
 
+export const GIF = {
+  id: 'goal',
+  title: 'Goal',
+  url: 'https://regulars.test/goal.gif',
+  width: 4,
+  height: 3,
+};
+
 export const buildMessage = ({ sequence = 1, ...fields } = {}) =>
   validateSchema('MessageView', {
     id: buildId(1000 + sequence),

@@ -20,6 +20,7 @@ import {
   buildMessagePage,
   buildMessages,
   getBubble,
+  GIF,
   LIST_MESSAGES,
   ME,
   MOVE_READ_MARKER,
@@ -98,6 +99,15 @@ test('a tapped photo opens in the viewer', async () => {
   await settleApp();
 
   expect(screen.getByLabelText('Photo from Ana Ruiz')).toBeOnTheScreen();
+});
+
+test('a tapped GIF opens in the viewer', async () => {
+  await renderChat({ messages: [buildMessage({ kind: 'gif', text: '', gif: GIF })] });
+
+  await userEvent.press(getBubble(/GIF/));
+  await settleApp();
+
+  expect(screen.getByLabelText('GIF from Ana Ruiz: Goal')).toBeOnTheScreen();
 });
 
 test('a screen reader reaches the menu through an action', async () => {

@@ -6,6 +6,7 @@ import {
   buildMessageEvent,
   confirmMessage,
   getBubble,
+  GIF,
   ME,
   openMenu,
   PHOTO,
@@ -16,13 +17,6 @@ import {
 const UPLOAD_PHOTO = 'POST /groups/{id}/photos';
 const SERVER_ERROR = buildErrorResponse(500, 'server_error', 'Something went wrong.');
 const NO_RESPONSE = () => new Promise(() => {});
-const GIF = {
-  id: 'goal',
-  title: 'Goal',
-  url: 'https://regulars.test/goal.gif',
-  width: 4,
-  height: 3,
-};
 
 const listSentBodies = (app) => app.server.getRequests(SEND_MESSAGE).map(({ body }) => body);
 

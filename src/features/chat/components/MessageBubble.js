@@ -1,42 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { Icon, showToast, Text } from '../../../components/ui';
-import { i18n } from '../../../i18n';
+import { Icon, LinkedText, openLink, Text } from '../../../components/ui';
 import { joinClassNames } from '../../../lib/class-names';
-import { describeMessage, formatMessageTime, getSenderName, splitLinks } from '../message-text';
+import { splitLinks } from '../../../lib/links';
+import { describeMessage, formatMessageTime, getSenderName } from '../message-text';
 import { computePictureSize, MessagePicture } from './MessagePicture';
 import { Quote } from './Quote';
 
 const LONG_PRESS_DELAY_MS = 300;
-const OWN_TONES = { text: 'onInverse', secondary: 'onInverseSecondary', link: 'highlight' };
-const OTHER_TONES = { text: 'primary', secondary: 'secondary', link: 'accent' };
-
-const openLink = (href) =>
-  Linking.openURL(href).catch(() => showToast(i18n.t('chat:linkFailed'), { tone: 'error' }));
-
-function LinkedText({ parts, tones, onLongPress }) {
-  return (
-    <Text tone={tones.text}>
-      {parts.map(({ text, href }, index) =>
-        href ? (
-          <Text
-            key={index}
-            role="link"
-            tone={tones.link}
-            className="underline"
-            onPress={() => openLink(href)}
-            onLongPress={onLongPress}
-          >
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-  );
-}
+const OWN_TONES = { text: 'onInverse', secondary: 'onInverseSecondary' };
+const OTHER_TONES = { text: 'primary', secondary: 'secondary' };
 
 function Timestamp({ message, tone }) {
   const isSending = message.unsent && !message.unsent.errorMessage;
@@ -71,11 +45,10 @@ export function MessageBubble({ row, actions }) {
   const pictureSize = (photo ?? gif) && computePictureSize(photo ?? gif, windowWidth);
   const hasName = !isOwn && isFirstOfRun;
   const hasHeader = hasName || Boolean(replyTo);
-  const parts = splitLinks(text);
   const openMenu = isDeleted ? undefined : () => actions.openMenu(message);
 
   // A screen reader treats the bubble as one element, so its menu and links are actions.
-  const linkActions = parts
+  const linkActions = splitLinks(text)
     .filter(({ href }) => href)
     .map(({ href, text: link }) => ({ name: href, label: t('openLink', { link }) }));
   const menuAction = { name: 'longpress', label: t('menu.open') };
@@ -90,7 +63,7 @@ export function MessageBubble({ row, actions }) {
       onAccessibilityAction={runAccessibilityAction}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={openMenu}
-      onPress={photo ? () => actions.openPhoto(message) : undefined}
+      onPress={pictureSize ? () => actions.openPicture(message) : undefined}
       className={joinClassNames(
         'max-w-[80%] shrink overflow-hidden rounded-t-message active:opacity-90',
         isOwn ? 'rounded-bl-message bg-surfaceInverse' : 'rounded-br-message bg-surface',
@@ -139,7 +112,9 @@ export function MessageBubble({ row, actions }) {
             <DeletedNotice tone={tones.secondary} />
           ) : (
             <View className="max-w-full">
-              <LinkedText parts={parts} tones={tones} onLongPress={openMenu} />
+              <LinkedText tone={tones.text} onLinkLongPress={openMenu}>
+                {text}
+              </LinkedText>
             </View>
           )}
           <Timestamp message={message} tone={tones.secondary} />

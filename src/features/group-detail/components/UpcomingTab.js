@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { NextPageFooter } from '../../../components/NextPageFooter';
 import {
   Card,
+  LinkedText,
   ListItem,
   SectionLabel,
-  Text,
   useContentPadding,
   useRefreshControl,
 } from '../../../components/ui';
@@ -34,7 +34,7 @@ function GroupDescription({ description }) {
     <View className="mt-3 gap-3">
       <SectionLabel>{t('upcoming.about')}</SectionLabel>
       <Card>
-        <Text selectable>{description}</Text>
+        <LinkedText selectable>{description}</LinkedText>
       </Card>
     </View>
   );

@@ -5,6 +5,7 @@ import {
   Avatar,
   Card,
   Icon,
+  LinkedText,
   ListCard,
   ListRow,
   selectTitleVariant,
@@ -35,7 +36,7 @@ export function InvitationDetails({ invitation }) {
             >
               {groupName}
             </Text>
-            {description ? <Text tone="onInverseSecondary">{description}</Text> : null}
+            {description ? <LinkedText tone="onInverseSecondary">{description}</LinkedText> : null}
           </View>
           <View className="flex-row items-center gap-2">
             <Icon name="users" size={16} tone="onInverse" />

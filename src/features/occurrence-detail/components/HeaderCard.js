@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, DateTile, Icon, selectTitleVariant, Text, Touchable } from '../../../components/ui';
+import {
+  Card,
+  DateTile,
+  Icon,
+  LinkedText,
+  selectTitleVariant,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { formatMonth, getDayOfMonth } from '../../../lib/dates';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 import { formatSchedule } from '../../occurrences/occurrence-text';
@@ -50,9 +58,9 @@ export function HeaderCard({ occurrence, onVenuePress }) {
       </View>
       {note ? (
         <View className="mt-3 border-t border-textOnInverse/15 pt-3">
-          <Text selectable tone="onInverse">
+          <LinkedText selectable tone="onInverse">
             {note}
-          </Text>
+          </LinkedText>
         </View>
       ) : null}
     </Card>

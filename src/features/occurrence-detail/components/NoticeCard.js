@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Card, IconCircle, Text } from '../../../components/ui';
+import { Card, IconCircle, LinkedText, Text } from '../../../components/ui';
 
 /** A state of the occurrence that needs attention. `children` are its buttons. */
 export function NoticeCard({ icon, iconTone, title, message, children }) {
@@ -10,7 +10,7 @@ export function NoticeCard({ icon, iconTone, title, message, children }) {
         <IconCircle name={icon} tone={iconTone} size={40} />
         <View className="flex-1">
           <Text variant="subheading">{title}</Text>
-          {message ? <Text tone="secondary">{message}</Text> : null}
+          {message ? <LinkedText tone="secondary">{message}</LinkedText> : null}
         </View>
       </View>
       {children}

@@ -2,13 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Badge, ListRow } from '../../../components/ui';
+import { Avatar, Badge, LinkedText, ListRow } from '../../../components/ui';
 import { joinParts } from '../../occurrences/occurrence-text';
 
 /** Memoized on `entry`, which keeps its identity until that member's RSVP changes. */
 export const RosterRow = memo(function RosterRow({ entry, isOwn, onPress }) {
   const { t } = useTranslation('occurrences');
   const { userId, displayName, avatarUrl, guests, note, waitlistPosition } = entry;
+  const subtitle = joinParts([note, entry.isAnsweredByAdmin && t('roster.answeredByAdmin')]);
   const badges = [
     guests > 0 && { tone: 'soft', label: t('roster.guests', { count: guests }) },
     waitlistPosition !== null && { label: t('roster.position', { position: waitlistPosition }) },
@@ -18,7 +19,13 @@ export const RosterRow = memo(function RosterRow({ entry, isOwn, onPress }) {
   return (
     <ListRow
       title={isOwn ? t('roster.ownName', { name: displayName }) : displayName}
-      subtitle={joinParts([note, entry.isAnsweredByAdmin && t('roster.answeredByAdmin')])}
+      subtitle={
+        subtitle && (
+          <LinkedText variant="caption" tone="secondary">
+            {subtitle}
+          </LinkedText>
+        )
+      }
       leading={<Avatar id={userId} name={displayName} imageUrl={avatarUrl} />}
       badges={
         badges.length > 0 && (

@@ -11,11 +11,13 @@ import { formatDay, toWallClock } from '../../../lib/dates';
 import { formatMessageTime, getSenderName } from '../message-text';
 import { buildImageSource } from './MessagePicture';
 
-function ZoomablePhoto({ message, onClose }) {
+function ZoomablePicture({ message, onClose }) {
   const { t } = useTranslation('chat');
   const { top } = useSafeAreaInsets();
-  const { photo } = message;
-  const size = fitContainer(photo.width / photo.height, useWindowDimensions());
+  const { photo, gif } = message;
+  const { width, height } = photo ?? gif;
+  const name = getSenderName(message);
+  const size = fitContainer(width / height, useWindowDimensions());
 
   return (
     <View className="flex-1 bg-scrim">
@@ -24,13 +26,15 @@ function ZoomablePhoto({ message, onClose }) {
       <GestureHandlerRootView>
         <ResumableZoom extendGestures onSwipe={(direction) => direction === 'down' && onClose()}>
           <Image
-            source={buildImageSource(photo.url)}
-            placeholder={buildImageSource(photo.thumbnailUrl)}
+            source={photo ? buildImageSource(photo.url) : { uri: gif.url }}
+            placeholder={photo ? buildImageSource(photo.thumbnailUrl) : undefined}
             placeholderContentFit="contain"
             contentFit="contain"
             allowDownscaling={false}
             accessible
-            accessibilityLabel={t('photoBy', { name: getSenderName(message) })}
+            accessibilityLabel={
+              photo ? t('photoBy', { name }) : t('gifBy', { name, title: gif.title })
+            }
             style={size}
           />
         </ResumableZoom>
@@ -41,7 +45,7 @@ function ZoomablePhoto({ message, onClose }) {
       >
         <View className="flex-1">
           <Text role="heading" variant="subheading" tone="onInverse" numberOfLines={1}>
-            {getSenderName(message)}
+            {name}
           </Text>
           <Text variant="caption" tone="onInverseSecondary">
             {formatDay(toWallClock(message.createdAt))} · {formatMessageTime(message)}
@@ -58,11 +62,15 @@ function ZoomablePhoto({ message, onClose }) {
   );
 }
 
-export function PhotoViewer({ message, visible, onClose }) {
+export function PictureViewer({ message, visible, onClose }) {
   const { t } = useTranslation('chat');
   return (
-    <ModalFrame visible={visible} label={t('kinds.photo')} onClose={onClose}>
-      {message && <ZoomablePhoto message={message} onClose={onClose} />}
+    <ModalFrame
+      visible={visible}
+      label={t(message?.gif ? 'kinds.gif' : 'kinds.photo')}
+      onClose={onClose}
+    >
+      {message && <ZoomablePicture message={message} onClose={onClose} />}
     </ModalFrame>
   );
 }
