@@ -18,6 +18,7 @@ from regulars.models import Delivery, Occurrence, OutboxEvent, User, db
 from regulars.services.accounts.accounts import find_user
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.occurrences import derive_times
+from regulars.services.places.loading import load_places
 from regulars.services.realtime import emit_group_changed
 from regulars.services.transaction import commit
 
@@ -38,10 +39,12 @@ def cli(context: click.Context) -> None:
 @cli.command("prepare")
 @click.pass_obj
 def prepare_datastores(settings: DevSettings) -> None:
-    """Create the database if it is missing, and migrate it."""
+    """Create the database if it is missing, migrate it, and load the places."""
     datastores.create_database_if_missing(settings)
     settings.mailbox_directory.parent.mkdir(parents=True, exist_ok=True)
     upgrade()
+    load_places()
+    commit()
 
 
 @cli.command("seed")

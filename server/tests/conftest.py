@@ -23,7 +23,7 @@ from regulars.settings import Settings
 from tests.support.builders import PASSWORD, Builder, build_series_body
 from tests.support.chat import send_message
 from tests.support.clients import ApiClient, SocketClient
-from tests.support.database import create_temporary_database
+from tests.support.database import APPLICATION_TABLES, create_temporary_database
 from tests.support.fake_clock import FakeClock
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -69,10 +69,10 @@ def adapters(clock):
 
 @pytest.fixture
 def app(migrated_app, settings, adapters):
-    """The application, with empty tables and rate limits."""
+    """The application, with empty rate limits, and empty tables apart from the places."""
     migrated_app.extensions.update(settings=settings, adapters=adapters)
     with migrated_app.app_context():
-        for table in reversed(db.metadata.sorted_tables):
+        for table in reversed(APPLICATION_TABLES):
             db.session.execute(text(f'DELETE FROM "{table.name}"'))
         db.session.commit()
         limiter.reset()

@@ -38,6 +38,7 @@ from regulars.models.occurrences import (
     Rsvp,
     Series,
 )
+from regulars.models.places import Place
 from regulars.models.purchases import Purchase
 
 __all__ = [
@@ -63,6 +64,7 @@ __all__ = [
     "Occurrence",
     "OutboxEvent",
     "Photo",
+    "Place",
     "Purchase",
     "QueueItem",
     "Reaction",

@@ -3,10 +3,16 @@ from typing import Annotated
 from pydantic import Field
 
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.fields import Latitude, Longitude
 
 
 class PlaceQuery(InputSchema):
     query: Annotated[str, Field(max_length=120)] = ""
+
+
+class PositionQuery(InputSchema):
+    lat: Latitude
+    lng: Longitude
 
 
 class CoordinatesView(Schema):
@@ -25,11 +31,16 @@ class TownView(CoordinatesView):
     region: str
 
 
+class PositionView(Schema):
+    nearest_town: TownView | None = Field(description="Null if none is within about 55 km.")
+
+
 class PlaceSearchView(Schema):
     venues: list[VenueView] = Field(description="The group's earlier venues, latest first.")
-    towns: list[TownView] = Field(description="From GeoNames, the group's region first.")
+    towns: list[TownView] = Field(description="From GeoNames, the best match first.")
     map_center: CoordinatesView | None = Field(
-        description="The group's latest pin, or else the largest town of its time zone."
+        description="The town that the query names, or else the group's latest pin, or else the "
+        "largest town of its time zone. In another country only if the query names its region."
     )
 
 

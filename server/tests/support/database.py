@@ -6,6 +6,11 @@ from contextlib import contextmanager
 
 from sqlalchemy import NullPool, create_engine, make_url, text
 
+from regulars.models import Place, db
+
+# The place table holds read-only reference data.
+APPLICATION_TABLES = [table for table in db.metadata.sorted_tables if table is not Place.__table__]
+
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:5432/regulars")).set(
     drivername="postgresql+psycopg"
 )

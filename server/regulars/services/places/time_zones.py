@@ -12,8 +12,8 @@ from regulars.domain.local_time import compute_utc_offset_min
 from regulars.domain.search_text import normalize_search_text
 from regulars.schemas.fields import get_time_zone_names
 from regulars.schemas.places import TimeZoneListView, TimeZoneView
+from regulars.services.places.regions import LOCALE, get_country_name
 
-LOCALE = "en"
 UNKNOWN_COUNTRY_CODE = "ZZ"
 
 
@@ -61,7 +61,7 @@ def build_zone_labels(time_zone: str) -> ZoneLabels:
     locale = Locale(LOCALE)
     canonical_zone = get_canonical_zone(time_zone)
     city = get_timezone_location(time_zone, LOCALE, return_city=True)
-    country = locale.territories.get(get_country_code(canonical_zone), "")
+    country = get_country_name(get_country_code(canonical_zone))
     meta_zone = locale.meta_zones.get(get_global("meta_zones").get(canonical_zone), {})
     generic_name = meta_zone.get("long", {}).get("generic", "")
     names = f"{city} {country} {generic_name} {time_zone}".lower()

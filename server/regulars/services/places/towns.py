@@ -1,75 +1,53 @@
-"""Search in the bundled list of towns: those of GeoNames with 15,000 inhabitants or more."""
+"""Look-ups of towns by position and by time zone, and the labels of a town."""
 
-import subprocess
-import sys
-from collections.abc import Iterator
-from functools import cache
-from io import BytesIO
-from pathlib import Path
-from typing import NamedTuple
+from math import cos, hypot, radians
 
-from regulars.domain.search_text import normalize_search_text
-from regulars.services.places.time_zones import get_canonical_zone, get_country_code
+from sqlalchemy import func, select
 
-SERVER_DIRECTORY = Path(__file__).parents[3]
-EXPORT_COMMAND = [sys.executable, "-m", "regulars.services.places.town_export"]
-MIN_TERM_LENGTH = 2
-MAX_TERM_COUNT = 3
+from regulars.models import Place, db
+from regulars.schemas.places import CoordinatesView, TownView
+from regulars.services.places.regions import get_country_name, get_county_name, get_region_name
+from regulars.services.places.time_zones import get_canonical_zone
+
+# About 55 km. Distances in this package are in degrees of latitude.
+NEARBY_DISTANCE = 0.5
 
 
-class Town(NamedTuple):
-    search_key: str
-    name: str
-    region: str
-    country_code: str
-    time_zone: str
-    lat: float
-    lng: float
+def compute_distance(town: Place, point: CoordinatesView) -> float:
+    return hypot(town.lat - point.lat, (town.lng - point.lng) * cos(radians(point.lat)))
 
 
-@cache
-def load_town_table() -> bytes:
-    """Return one unparsed line per town, largest first.
-
-    A child process reads the source file. In a web worker, parsing it would block every socket
-    and keep about 60 MB allocated.
-    """
-    export = subprocess.run(EXPORT_COMMAND, cwd=SERVER_DIRECTORY, capture_output=True, check=True)
-    return export.stdout
-
-
-def iterate_town_lines() -> Iterator[bytes]:
-    return BytesIO(load_town_table())
-
-
-def parse_town(line: bytes) -> Town:
-    search_key, name, region, country_code, time_zone, lat, lng = line.decode().split("\t")
-    return Town(search_key, name, region, country_code, time_zone, float(lat), float(lng))
+def find_nearest_town(point: CoordinatesView) -> Place | None:
+    """Return None if no town is within `NEARBY_DISTANCE`."""
+    lng_scale = cos(radians(point.lat))
+    lng_distance = NEARBY_DISTANCE / lng_scale
+    return db.session.scalar(
+        select(Place)
+        .where(
+            Place.lat.between(point.lat - NEARBY_DISTANCE, point.lat + NEARBY_DISTANCE),
+            Place.lng.between(point.lng - lng_distance, point.lng + lng_distance),
+        )
+        .order_by(
+            func.pow(Place.lat - point.lat, 2) + func.pow((Place.lng - point.lng) * lng_scale, 2)
+        )
+        .limit(1)
+    )
 
 
-def search_towns(query: str, time_zone: str, limit: int) -> list[Town]:
-    """Return the towns with a word that starts with a comma-separated part of `query`."""
-    terms = map(normalize_search_text, query.split(",")[:MAX_TERM_COUNT])
-    prefixes = [f" {term}" for term in terms if len(term) >= MIN_TERM_LENGTH]
-    zone = get_canonical_zone(time_zone)
-    country_code = get_country_code(zone)
-
-    def compute_rank(town: Town) -> tuple[bool, ...]:
-        names = town.search_key.split("|")
-        is_close_match = any(names[0].startswith(prefix) or prefix in names for prefix in prefixes)
-        return (town.country_code != country_code, not is_close_match, town.time_zone != zone)
-
-    towns = dict.fromkeys(town for prefix in prefixes for town in find_towns(prefix))
-    return sorted(towns, key=compute_rank)[:limit]
+def find_largest_town(time_zone: str) -> Place | None:
+    return db.session.scalar(
+        select(Place)
+        .where(Place.time_zone == get_canonical_zone(time_zone))
+        .order_by(Place.population.desc())
+        .limit(1)
+    )
 
 
-def find_towns(prefix: str) -> list[Town]:
-    encoded_prefix = prefix.encode()
-    candidates = (parse_town(line) for line in iterate_town_lines() if encoded_prefix in line)
-    return [town for town in candidates if prefix in town.search_key]
-
-
-@cache
-def find_largest_town(time_zone: str) -> Town | None:
-    column = f"\t{get_canonical_zone(time_zone)}\t".encode()
-    return next((parse_town(line) for line in iterate_town_lines() if column in line), None)
+def build_town_view(town: Place) -> TownView:
+    area_names = [
+        get_county_name(town.geonames_id),
+        get_region_name(town.country_code, town.region_code),
+        get_country_name(town.country_code),
+    ]
+    region = ", ".join(name for name in area_names if name not in ("", town.name))
+    return TownView(name=town.name, region=region, lat=town.lat, lng=town.lng)

@@ -14,6 +14,7 @@ from regulars.domain.notifications import DeliveryChannel
 from regulars.models import db
 from tests.support.chat import put_reaction, send_message, send_photo
 from tests.support.clients import put_rsvp
+from tests.support.database import APPLICATION_TABLES
 
 # A table that is added here also needs a line on the privacy page.
 EXPORT_PATH_BY_TABLE = {
@@ -60,7 +61,7 @@ def list_tables_mentioning(app, user):
     with app.app_context():
         return {
             table.name
-            for table in db.metadata.sorted_tables
+            for table in APPLICATION_TABLES
             for row in db.session.execute(select(table))
             if any(identifier in str(value) for value in row for identifier in identifiers)
         }

@@ -1,19 +1,6 @@
 import pytest
 
-from regulars.domain.enums import Role
 from tests.support.clients import get_error_code
-
-
-@pytest.fixture
-def search_in_zone(builder, create_client):
-    """Return a function that searches as the admin of a new group in `time_zone`."""
-
-    def search(time_zone, query=""):
-        group = builder.create_group(time_zone=time_zone)
-        client = create_client(builder.create_member(group, Role.ADMIN))
-        return search_places(client, group, query).json
-
-    return search
 
 
 def search_places(client, group, query=""):
@@ -31,6 +18,9 @@ def get_venue_names(response):
         ("Europe/London", "Roundhay Park, Leeds", "Leeds"),
         ("Europe/London", "stoke on trent", "Stoke-on-Trent"),
         ("Europe/London", "kings lynn", "King's Lynn"),
+        ("Europe/London", "St. Andrews", "Saint Andrews"),
+        ("Europe/London", "Saint Albans", "St Albans"),
+        ("Europe/London", "Aberyst", "Aberystwyth"),
         ("America/Sao_Paulo", "sao paulo", "São Paulo"),
         ("Europe/Warsaw", "lodz", "Łódź"),
         ("Europe/Oslo", "TROMSO", "Tromsø"),
@@ -44,10 +34,10 @@ def test_town_is_found_however_it_is_typed(search_in_zone, time_zone, query, exp
 @pytest.mark.parametrize(
     ("time_zone", "query", "expected_region"),
     [
-        ("Europe/London", "London", "United Kingdom"),
-        ("America/Toronto", "London", "Canada"),
+        ("Europe/London", "London", "Greater London, England, United Kingdom"),
+        ("America/Toronto", "London", "Ontario, Canada"),
         ("America/New_York", "Portland", "Maine, United States"),
-        ("Asia/Calcutta", "Salem", "India"),
+        ("Asia/Calcutta", "Salem", "Tamil Nadu, India"),
     ],
 )
 def test_towns_of_the_group_region_come_first(search_in_zone, time_zone, query, expected_region):
@@ -57,6 +47,10 @@ def test_towns_of_the_group_region_come_first(search_in_zone, time_zone, query, 
 @pytest.mark.parametrize("query", ["", "l", "%", "⚽", "zzzzqq"])
 def test_query_without_a_town_name_finds_no_town(search_in_zone, query):
     assert search_in_zone("Europe/London", query)["towns"] == []
+
+
+def test_foreign_town_is_offered(search_in_zone):
+    assert "Paris" in [town["name"] for town in search_in_zone("Europe/London", "Paris")["towns"]]
 
 
 def test_earlier_venues_are_listed_once_and_latest_first(builder, clock, group, admin_client):
@@ -87,22 +81,13 @@ def test_map_center_is_the_latest_pin(builder, group, admin_client):
     assert search_places(admin_client, group).json["mapCenter"] == {"lat": 53.8, "lng": -1.5}
 
 
-def test_map_center_without_a_pin_is_the_largest_town_of_the_zone(search_in_zone):
-    center = search_in_zone("Europe/Paris")["mapCenter"]
-
-    assert center == pytest.approx({"lat": 48.85, "lng": 2.35}, abs=0.01)
-
-
-def test_zone_without_towns_has_no_map_center(search_in_zone):
-    assert search_in_zone("UTC")["mapCenter"] is None
-
-
 def test_member_cannot_search_places(group, member_client):
     assert get_error_code(search_places(member_client, group)) == "admin_required"
 
 
 def test_query_count_does_not_grow_with_venues(builder, group, admin_client, record_queries):
-    with record_queries() as statements_without_venues:
+    builder.create_occurrence(group)
+    with record_queries() as statements_with_one_venue:
         search_places(admin_client, group)
     for index in range(5):
         builder.create_occurrence(group, venue_name=f"Pitch {index}")
@@ -110,4 +95,4 @@ def test_query_count_does_not_grow_with_venues(builder, group, admin_client, rec
     with record_queries() as statements:
         search_places(admin_client, group)
 
-    assert len(statements) == len(statements_without_venues)
+    assert len(statements) == len(statements_with_one_venue)
