@@ -1,10 +1,20 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo } from 'react';
-import { Appearance, useColorScheme, View } from 'react-native';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { Appearance, View } from 'react-native';
 
 import { ThemeContext, themes } from '../theme';
+
+function subscribeToAppearance(listener) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+// Reads the scheme on every render. react-native-web's `useColorScheme` relies on the change event
+// alone, which Chromium drops if a render queries the new scheme before the event is dispatched.
+const useSystemScheme = () =>
+  useSyncExternalStore(subscribeToAppearance, Appearance.getColorScheme);
 
 function buildNavigationTheme({ scheme, colors }) {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -13,7 +23,7 @@ function buildNavigationTheme({ scheme, colors }) {
 
 /** @param {{ preference?: 'system' | 'light' | 'dark', children: React.ReactNode }} props */
 export function ThemeProvider({ preference = 'system', children }) {
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemScheme();
   const theme = themes[preference === 'system' ? systemScheme : preference] ?? themes.light;
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
 
