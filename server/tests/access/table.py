@@ -47,6 +47,7 @@ class Route(NamedTuple):
     outcomes: Outcomes
     body: object = None
     occurrence: str = "imminent"
+    query: dict | None = None
 
 
 FILE = object()
@@ -92,6 +93,7 @@ API_ROUTES = {
     "PATCH /me/notification-preferences/{notification_type}": Route(PREMIUM, {"push": True}),
     "GET /agenda": Route(USERS),
     "GET /gifs": Route(USERS),
+    "GET /places/nearest": Route(USERS, query={"lat": 53.8, "lng": -1.5}),
     "GET /time-zones": Route(USERS),
     "GET /invitations/{invite_code}": Route(USERS),
     "GET /groups": Route(USERS),

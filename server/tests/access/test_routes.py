@@ -46,6 +46,7 @@ def test_api_route_admits_only_its_actors(
     response = create_actor_client(actor).open(
         path.format_map(path_values),
         method=method,
+        query_string=route.query,
         **build_request_options(route.body, path_values),
     )
 
