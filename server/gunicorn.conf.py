@@ -4,15 +4,10 @@
 ignore each other's events.
 """
 
-import ctypes
 import gc
 import os
-import platform
 import resource
 from typing import Any
-
-M_MMAP_THRESHOLD = -3
-MMAP_THRESHOLD_BYTES = 1024 * 1024
 
 MAX_DEFAULT_WORKER_COUNT = 8
 # The sum of all workers' pools. It doubles during a reload, and must then leave room for Celery
@@ -52,6 +47,3 @@ def post_fork(arbiter: object, worker: Any) -> None:
 def post_worker_init(worker: object) -> None:
     # Exempts the imported modules from garbage collection, whose full passes stall every socket.
     gc.freeze()
-    # Without a fixed threshold, glibc keeps the memory of decoded photos after they are freed.
-    if platform.libc_ver()[0] == "glibc":
-        ctypes.CDLL(None).mallopt(M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES)

@@ -12,7 +12,7 @@ from regulars.services.accounts import avatars
 from regulars.services.accounts.user_views import build_user_view
 from regulars.services.authorization import Permission, authorize_group
 from regulars.services.chat import gifs, photos
-from regulars.services.media.storage import read_upload
+from regulars.services.media.storage import open_upload
 
 blueprint = APIBlueprint("media", __name__)
 
@@ -24,7 +24,7 @@ blueprint = APIBlueprint("media", __name__)
 @blueprint.output(PhotoView, 201)
 def upload_photo(group_id: UUID, files_data: UploadInput) -> PhotoView:
     access = authorize_group(get_user(), group_id, Permission.WRITE)
-    return photos.build_photo_view(photos.create_photo(access, read_upload(files_data.file)))
+    return photos.build_photo_view(photos.create_photo(access, open_upload(files_data.file)))
 
 
 @blueprint.put("/me/avatar")
@@ -33,7 +33,7 @@ def upload_photo(group_id: UUID, files_data: UploadInput) -> PhotoView:
 @blueprint.input(UploadInput, location="files")
 @blueprint.output(UserView)
 def set_avatar(files_data: UploadInput) -> UserView:
-    avatars.set_avatar(get_user(), read_upload(files_data.file))
+    avatars.set_avatar(get_user(), open_upload(files_data.file))
     return build_user_view(get_session())
 
 

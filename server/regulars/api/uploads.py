@@ -2,9 +2,11 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
+from regulars.api.authentication import get_user
 from regulars.api.rate_limit_keys import get_user_key
 from regulars.domain.limits import MAX_PHOTO_BYTES
 from regulars.rate_limits import UPLOAD_LIMIT, limiter
+from regulars.services.media.upload_slot import acquire_upload_slot
 from regulars.services.transaction import release_connection
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -15,9 +17,10 @@ def accept_upload(route: Callable[..., Any]) -> Callable[..., Any]:
 
     @wraps(route)
     def prepare_request(*args: Any, **kwargs: Any) -> Any:
-        # Parsing and decoding an upload are slow, and need no connection.
+        # Waiting for the slot, parsing and decoding are slow, and need no connection.
         release_connection()
-        return route(*args, **kwargs)
+        with acquire_upload_slot(get_user().id):
+            return route(*args, **kwargs)
 
     # `buffer_request_body` reads this attribute, which `wraps` copies to the outer decorators.
     vars(prepare_request)["max_content_length"] = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES

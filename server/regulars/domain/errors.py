@@ -32,6 +32,10 @@ class TooLargeError(RefusalError):
     status_code = 413
 
 
+class BusyError(RefusalError):
+    status_code = 503
+
+
 class InvalidFieldError(RefusalError):
     status_code = 422
 

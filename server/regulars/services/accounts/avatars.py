@@ -1,3 +1,4 @@
+from typing import IO
 from uuid import uuid4
 
 from regulars.context import get_now
@@ -10,15 +11,15 @@ from regulars.services.media.storage import (
     delete_media_after_commit,
     get_media_store,
 )
-from regulars.services.thread_pool import run_in_thread
+from regulars.services.media.subprocesses import run_in_subprocess
 
 
-def set_avatar(user: User, upload: bytes) -> None:
+def set_avatar(user: User, upload: IO[bytes]) -> None:
     """Each avatar gets a new random key, so its URL can be cached and cannot be guessed."""
     if not user.has_premium(get_now()):
         raise ForbiddenError("premium_required", "A profile photo is part of Premium")
     avatar_key = str(uuid4())
-    content = run_in_thread(process_avatar, upload)
+    content = run_in_subprocess(process_avatar, upload)
     get_media_store().save(build_avatar_store_key(avatar_key), content)
     replace_avatar_key(user, avatar_key)
 

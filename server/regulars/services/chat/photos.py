@@ -1,5 +1,6 @@
 """Chat photos."""
 
+from typing import IO
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, delete
@@ -15,13 +16,13 @@ from regulars.services.media.storage import (
     delete_media_after_commit,
     get_media_store,
 )
-from regulars.services.thread_pool import run_in_thread
+from regulars.services.media.subprocesses import run_in_subprocess
 from regulars.services.transaction import release_connection
 
 
-def create_photo(access: GroupAccess, upload: bytes) -> Photo:
+def create_photo(access: GroupAccess, upload: IO[bytes]) -> Photo:
     release_connection()
-    return store_photo(run_in_thread(process_photo, upload), access.group.id, access.user.id)
+    return store_photo(run_in_subprocess(process_photo, upload), access.group.id, access.user.id)
 
 
 def store_photo(processed: ProcessedPhoto, group_id: UUID, uploader_id: UUID) -> Photo:

@@ -3,6 +3,8 @@
 import hmac
 from collections.abc import Iterable
 from functools import partial
+from io import SEEK_END
+from typing import IO
 from uuid import UUID
 
 from werkzeug.datastructures import FileStorage
@@ -46,13 +48,12 @@ def sign_key(key: str, expires: int) -> str:
     return hash_token(f"media:{key}:{expires}")
 
 
-def read_upload(file: FileStorage) -> bytes:
-    content = file.stream.read(MAX_PHOTO_BYTES + 1)
-    if len(content) > MAX_PHOTO_BYTES:
+def open_upload(file: FileStorage) -> IO[bytes]:
+    if file.stream.seek(0, SEEK_END) > MAX_PHOTO_BYTES:
         raise TooLargeError(
             "too_large", f"This photo is too large: the limit is {MAX_PHOTO_BYTES // 2**20} MB"
         )
-    return content
+    return file.stream
 
 
 def load_media(key: str) -> bytes:
