@@ -1,6 +1,5 @@
 """Storage for uploaded pictures. A key is a relative path such as `photos/ID.webp`."""
 
-from datetime import datetime
 from pathlib import Path
 from typing import Protocol
 
@@ -14,9 +13,7 @@ class MediaStore(Protocol):
         """Return None if nothing is stored under `key`."""
 
     def delete(self, key: str) -> None:
-        """Do nothing if nothing is stored under `key`."""
-
-    def list_keys(self, saved_before: datetime) -> list[str]: ...
+        """Do nothing if nothing is stored under `key`, and raise OSError on a failure."""
 
 
 class FileMediaStore:
@@ -38,13 +35,6 @@ class FileMediaStore:
 
     def delete(self, key: str) -> None:
         self.resolve_path(key).unlink(missing_ok=True)
-
-    def list_keys(self, saved_before: datetime) -> list[str]:
-        return [
-            path.relative_to(self.directory).as_posix()
-            for path in self.directory.glob("*/*.webp")
-            if path.stat().st_mtime < saved_before.timestamp()
-        ]
 
     def resolve_path(self, key: str) -> Path:
         path = safe_join(str(self.directory), key)

@@ -20,6 +20,7 @@ from regulars.models.chat import (
     Reaction,
 )
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
+from regulars.models.media import MediaDeletion
 from regulars.models.notifications import (
     Delivery,
     DeviceToken,
@@ -57,6 +58,7 @@ __all__ = [
     "Group",
     "JoinAnnouncement",
     "LocationShare",
+    "MediaDeletion",
     "Membership",
     "Message",
     "MessageReport",

@@ -41,6 +41,8 @@ class Photo(Base):
     uploader_id: Mapped[UserId] = mapped_column(index=True)
     width: Mapped[int]
     height: Mapped[int]
+    # The size of the picture and its thumbnail, which counts toward the uploader's quota.
+    byte_count: Mapped[int]
     created_at: Mapped[datetime]
 
 

@@ -1,18 +1,19 @@
 class FakeMediaStore:
-    """Keeps its files in memory, dated by `clock`."""
+    """Keeps its files in memory."""
 
-    def __init__(self, clock):
-        self.clock = clock
+    def __init__(self):
         self.files = {}
+        self.on_save = lambda: None
+        self.can_delete = True
 
     def save(self, key, content):
-        self.files[key] = (content, self.clock.get_now())
+        self.files[key] = content
+        self.on_save()
 
     def load(self, key):
-        return self.files[key][0] if key in self.files else None
+        return self.files.get(key)
 
     def delete(self, key):
+        if not self.can_delete:
+            raise PermissionError("can_delete is False")
         self.files.pop(key, None)
-
-    def list_keys(self, saved_before):
-        return [key for key, (_, saved_at) in self.files.items() if saved_at < saved_before]

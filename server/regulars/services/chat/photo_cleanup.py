@@ -1,38 +1,22 @@
-"""Deletion of pictures that nothing refers to any more."""
+"""Deletion of photos that no message will show."""
 
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists
 
 from regulars.context import get_now
-from regulars.models import Message, Photo, User, db
+from regulars.models import Message, Photo
 from regulars.services.chat.photos import delete_photos
-from regulars.services.media.storage import (
-    build_avatar_store_key,
-    build_photo_keys,
-    delete_media_after_commit,
-    get_media_store,
-)
 
-# A younger file may belong to an open transaction, and a younger photo to a message in transit.
-ORPHAN_MIN_AGE = timedelta(days=1)
+# A younger photo may belong to a message that the app is still sending.
+UNSENT_PHOTO_LIFETIME = timedelta(days=1)
 
 
 def delete_group_media(group_id: UUID) -> None:
     delete_photos(Photo.group_id == group_id)
 
 
-def delete_orphaned_media() -> None:
-    """Delete photos that were never sent, and files that have no row."""
-    cutoff = get_now() - ORPHAN_MIN_AGE
-    delete_photos((Photo.created_at < cutoff) & ~exists().where(Message.photo_id == Photo.id))
-
-    orphaned_keys = set(get_media_store().list_keys(saved_before=cutoff))
-    for photo_id in db.session.scalars(select(Photo.id)):
-        orphaned_keys.difference_update(build_photo_keys(photo_id))
-    for avatar_key in db.session.scalars(
-        select(User.avatar_key).where(User.avatar_key.is_not(None))
-    ):
-        orphaned_keys.discard(build_avatar_store_key(str(avatar_key)))
-    delete_media_after_commit(orphaned_keys)
+def delete_unsent_photos() -> None:
+    is_expired = Photo.created_at < get_now() - UNSENT_PHOTO_LIFETIME
+    delete_photos(is_expired & ~exists().where(Message.photo_id == Photo.id))

@@ -3,26 +3,39 @@
 from typing import IO
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, delete, func, select
 
 from regulars.context import get_now
-from regulars.models import Photo, db
+from regulars.domain.errors import RefusalError
+from regulars.domain.limits import PHOTO_QUOTA_BYTES
+from regulars.models import Photo, User, db
 from regulars.schemas.media import PhotoView
 from regulars.services.authorization import GroupAccess
+from regulars.services.chat.channels import lock_channel
+from regulars.services.media.files import delete_media_after_commit, save_media
 from regulars.services.media.images import ProcessedPhoto, process_photo
-from regulars.services.media.storage import (
-    build_photo_keys,
-    build_signed_url,
-    delete_media_after_commit,
-    get_media_store,
-)
+from regulars.services.media.storage import build_photo_keys, build_signed_url
 from regulars.services.media.subprocesses import run_in_subprocess
 from regulars.services.transaction import release_connection
 
 
 def create_photo(access: GroupAccess, upload: IO[bytes]) -> Photo:
+    check_photo_quota(access.user.id)
     release_connection()
     return store_photo(run_in_subprocess(process_photo, upload), access.group.id, access.user.id)
+
+
+def check_photo_quota(user_id: UUID) -> None:
+    """The upload that crosses the quota is still accepted: its stored size is not known yet."""
+    stored_bytes = db.session.scalar(
+        select(func.sum(Photo.byte_count)).where(Photo.uploader_id == user_id)
+    )
+    if (stored_bytes or 0) >= PHOTO_QUOTA_BYTES:
+        raise RefusalError(
+            "photo_quota_reached",
+            f"Your photos have used up your {PHOTO_QUOTA_BYTES // 2**20} MB of storage. "
+            "Delete some that you sent to make room.",
+        )
 
 
 def store_photo(processed: ProcessedPhoto, group_id: UUID, uploader_id: UUID) -> Photo:
@@ -32,11 +45,15 @@ def store_photo(processed: ProcessedPhoto, group_id: UUID, uploader_id: UUID) ->
         uploader_id=uploader_id,
         width=processed.width,
         height=processed.height,
+        byte_count=len(processed.content) + len(processed.thumbnail_content),
         created_at=get_now(),
     )
     key, thumbnail_key = build_photo_keys(photo.id)
-    get_media_store().save(key, processed.content)
-    get_media_store().save(thumbnail_key, processed.thumbnail_content)
+    save_media({key: processed.content, thumbnail_key: processed.thumbnail_content})
+    # The deletions of an account and of a group take these locks before they list their photos.
+    # Without them, a cascade could delete this row and leave its files.
+    db.session.execute(select(User.id).filter_by(id=uploader_id).with_for_update(key_share=True))
+    lock_channel(group_id)
     db.session.add(photo)
     return photo
 

@@ -1,8 +1,6 @@
 """Keys, signed URLs and storage of uploaded pictures."""
 
 import hmac
-from collections.abc import Iterable
-from functools import partial
 from io import SEEK_END
 from typing import IO
 from uuid import UUID
@@ -14,7 +12,6 @@ from regulars.context import build_public_url, get_adapters, get_now, get_settin
 from regulars.domain.errors import ForbiddenError, NotFoundError, TooLargeError
 from regulars.domain.limits import MAX_PHOTO_BYTES
 from regulars.services.tokens import hash_token
-from regulars.services.transaction import run_after_commit
 
 # A URL stays the same for one period, so that image caches hit, and is valid for one more.
 URL_PERIOD_SECONDS = 24 * 60 * 60
@@ -61,8 +58,3 @@ def load_media(key: str) -> bytes:
     if content is None:
         raise NotFoundError
     return content
-
-
-def delete_media_after_commit(keys: Iterable[str]) -> None:
-    for key in keys:
-        run_after_commit(partial(get_media_store().delete, key))

@@ -5,8 +5,8 @@ from tests.support.fake_media_store import FakeMediaStore
 
 
 @pytest.fixture
-def media_store(clock):
-    return FakeMediaStore(clock)
+def media_store():
+    return FakeMediaStore()
 
 
 @pytest.fixture
