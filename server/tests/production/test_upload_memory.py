@@ -22,9 +22,10 @@ MAX_SIZE = (8000, 8000)
 
 
 def build_heic():
-    """Phones store a photo as a grid of tiles."""
+    """Phones store a photo as a grid of tiles. The padding stands in for its detail."""
     register_heif_opener()
-    return build_image_file("HEIF", PHONE_SIZE, tile_size=512, enc_params={"preset": "ultrafast"})
+    options = {"tile_size": 512, "enc_params": {"preset": "ultrafast"}}
+    return build_image_file("HEIF", PHONE_SIZE, **options).ljust(MAX_PHOTO_BYTES, b"\0")
 
 
 def build_animated_png():

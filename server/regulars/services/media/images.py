@@ -21,8 +21,8 @@ from regulars.domain.limits import (
 )
 from regulars.services.media.frames import compute_scaled_size, decode_frame, decode_heif
 
-# Each decoding thread would hold a tile and a stack, which count toward the memory limit.
-register_heif_opener(decode_threads=1)
+# A decoding thread's stack and heap would count toward the memory limit.
+register_heif_opener(decode_threads=0)
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF", "GIF"]
 FORMAT_NAMES = "JPEG, PNG, WebP, HEIC or GIF"

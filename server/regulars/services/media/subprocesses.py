@@ -19,7 +19,7 @@ from regulars.services.media.images import build_decoding_error
 
 SERVER_DIRECTORY = Path(__file__).parents[3]
 # Fits a HEIC file of 48 megapixels, and keeps the child and its web worker under 450 MB.
-MEMORY_LIMIT_BYTES = 265_000_000
+MEMORY_LIMIT_BYTES = 270_000_000
 CPU_LIMIT_SECONDS = 30
 # A codec that crashes, or that exceeds a limit, ends with one of these.
 CRASH_SIGNALS = {signal.SIGABRT, signal.SIGBUS, signal.SIGKILL, signal.SIGSEGV}
