@@ -6,8 +6,8 @@ import sqlalchemy as sa
 from alembic import op
 from flask import current_app
 
-revision = "0007"
-down_revision = "0006"
+revision = "0008"
+down_revision = "0007"
 
 ESTIMATED_PIXELS_PER_BYTE = 6
 
