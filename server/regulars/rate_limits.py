@@ -6,7 +6,9 @@ from flask_limiter.util import get_remote_address
 
 # High enough for 300 people behind one router to sign up, mistype and retry.
 ADDRESS_LIMIT = "1000 per 10 minutes"
-GUESS_LIMIT = "10 per 15 minutes"
+FAILED_ATTEMPT_LIMIT = "10 per 15 minutes"
+# For all networks together. One network alone cannot reach it, because of FAILED_ATTEMPT_LIMIT.
+FAILED_SIGN_IN_LIMIT = "100 per hour"
 CHAT_LIMIT = "120 per minute"
 UPLOAD_LIMIT = "60 per 10 minutes"
 

@@ -1,11 +1,16 @@
 from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_session, get_user
-from regulars.api.rate_limit_keys import get_email_key, get_user_key
+from regulars.api.rate_limit_keys import (
+    get_password_and_network_key,
+    get_password_key,
+    get_session_key,
+)
 from regulars.models import Session
 from regulars.rate_limits import (
     ADDRESS_LIMIT,
-    GUESS_LIMIT,
+    FAILED_ATTEMPT_LIMIT,
+    FAILED_SIGN_IN_LIMIT,
     is_refusal,
     limiter,
 )
@@ -40,7 +45,8 @@ def register_user(json_data: RegistrationInput) -> SessionView:
 @blueprint.input(SignInInput)
 @blueprint.output(SessionView)
 @limiter.limit(ADDRESS_LIMIT, deduct_when=is_refusal)
-@limiter.limit(GUESS_LIMIT, key_func=get_email_key, deduct_when=is_refusal)
+@limiter.limit(FAILED_ATTEMPT_LIMIT, key_func=get_password_and_network_key, deduct_when=is_refusal)
+@limiter.limit(FAILED_SIGN_IN_LIMIT, key_func=get_password_key, deduct_when=is_refusal)
 def sign_in(json_data: SignInInput) -> SessionView:
     return build_session_view(accounts.sign_in_with_password(json_data))
 
@@ -106,7 +112,7 @@ def update_profile(json_data: ProfileInput) -> UserView:
 @blueprint.auth_required(auth)
 @blueprint.input(PasswordChangeInput)
 @blueprint.output(UserView)
-@limiter.limit(GUESS_LIMIT, key_func=get_user_key, deduct_when=is_refusal)
+@limiter.limit(FAILED_ATTEMPT_LIMIT, key_func=get_session_key, deduct_when=is_refusal)
 def change_password(json_data: PasswordChangeInput) -> UserView:
     accounts.change_password(get_session(), json_data)
     return build_user_view(get_session())

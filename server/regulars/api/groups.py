@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
-from regulars.rate_limits import GUESS_LIMIT, limiter
+from regulars.rate_limits import FAILED_ATTEMPT_LIMIT, limiter
 from regulars.schemas.groups import (
     GroupDetailView,
     GroupInput,
@@ -18,8 +18,8 @@ from regulars.services.groups.group_views import build_group_detail, build_group
 
 blueprint = APIBlueprint("groups", __name__)
 
-limit_invite_guesses = limiter.shared_limit(
-    GUESS_LIMIT,
+limit_unknown_invite_codes = limiter.shared_limit(
+    FAILED_ATTEMPT_LIMIT,
     scope="invite_code",
     key_func=get_user_key,
     deduct_when=lambda response: response.status_code == 422,
@@ -46,7 +46,7 @@ def create_group(json_data: GroupInput) -> GroupDetailView:
 @blueprint.auth_required(auth)
 @blueprint.input(JoinInput)
 @blueprint.output(GroupDetailView)
-@limit_invite_guesses
+@limit_unknown_invite_codes
 def join_group(json_data: JoinInput) -> GroupDetailView:
     group = invitations.join_group(get_user(), json_data.invite_code)
     return build_group_detail(authorize_group(get_user(), group.id, Permission.READ))
@@ -55,7 +55,7 @@ def join_group(json_data: JoinInput) -> GroupDetailView:
 @blueprint.get("/invitations/<invite_code>")
 @blueprint.auth_required(auth)
 @blueprint.output(InvitationView)
-@limit_invite_guesses
+@limit_unknown_invite_codes
 def preview_invitation(invite_code: str) -> InvitationView:
     return invitations.preview_invitation(get_user(), invite_code)
 
