@@ -23,6 +23,7 @@ from regulars.settings import Settings
 from tests.support.builders import PASSWORD, Builder, build_series_body
 from tests.support.chat import send_message
 from tests.support.clients import ApiClient, SocketClient
+from tests.support.concurrency import run_until_blocked
 from tests.support.database import APPLICATION_TABLES, create_temporary_database
 from tests.support.fake_clock import FakeClock
 
@@ -228,3 +229,22 @@ def create_path_values(builder, group, admin_client, create_client):
         )
 
     return create_rows
+
+
+@pytest.fixture
+def insert_request(app, monkeypatch):
+    """Return a function that makes `send_request` run just before a function of a module."""
+    futures = []
+
+    def patch_function(module, function_name, send_request):
+        function = getattr(module, function_name)
+
+        def call_after_request(*args):
+            monkeypatch.setattr(module, function_name, function)
+            futures.append(run_until_blocked(app, send_request))
+            return function(*args)
+
+        monkeypatch.setattr(module, function_name, call_after_request)
+        return futures
+
+    return patch_function

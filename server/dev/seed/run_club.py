@@ -18,6 +18,7 @@ from dev.seed.builders import (
 from regulars.context import get_now
 from regulars.domain.enums import Answer, Frequency
 from regulars.models import Group, LocationShare, User, db
+from regulars.services.accounts.sessions import create_session
 from regulars.services.occurrences.occurrences import add_occurrence
 
 MEMBER_COUNT = 300
@@ -91,12 +92,15 @@ def add_live_occurrence(group: Group, attendees: list[User]) -> None:
     db.session.flush()
     add_rsvps(occurrence, attendees, Answer.IN)
     db.session.add_all(
-        LocationShare(
-            occurrence_id=occurrence.id,
-            user_id=user.id,
-            lat=occurrence.lat + lat_offset,
-            lng=occurrence.lng + lng_offset,
-            updated_at=now,
-        )
-        for user, (lat_offset, lng_offset) in zip(attendees, SHARE_OFFSETS, strict=False)
+        [
+            LocationShare(
+                occurrence_id=occurrence.id,
+                user_id=user.id,
+                session_id=create_session(user).id,
+                lat=occurrence.lat + lat_offset,
+                lng=occurrence.lng + lng_offset,
+                updated_at=now,
+            )
+            for user, (lat_offset, lng_offset) in zip(attendees, SHARE_OFFSETS, strict=False)
+        ]
     )

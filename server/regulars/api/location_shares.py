@@ -2,7 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
 
-from regulars.api.authentication import auth, get_user
+from regulars.api.authentication import auth, get_session, get_user
 from regulars.api.rate_limit_keys import get_user_key
 from regulars.rate_limits import limiter
 from regulars.schemas.location_shares import (
@@ -35,7 +35,7 @@ def list_location_shares(occurrence_id: UUID) -> tuple[LocationShareListView, di
 @limiter.limit(START_LIMIT, key_func=get_user_key)
 def start_location_share(occurrence_id: UUID, json_data: LocationInput) -> LocationShareView:
     access = authorize_occurrence(get_user(), occurrence_id, Permission.WRITE, lock=True)
-    return location_shares.start_location_share(access, json_data)
+    return location_shares.start_location_share(access, get_session().id, json_data)
 
 
 @blueprint.put("/occurrences/<uuid:occurrence_id>/location-share")
@@ -44,7 +44,7 @@ def start_location_share(occurrence_id: UUID, json_data: LocationInput) -> Locat
 @blueprint.output(LocationShareView)
 def update_location_share(occurrence_id: UUID, json_data: LocationInput) -> LocationShareView:
     access = authorize_occurrence(get_user(), occurrence_id, Permission.WRITE, lock=True)
-    return location_shares.update_location_share(access, json_data)
+    return location_shares.update_location_share(access, get_session().id, json_data)
 
 
 @blueprint.delete("/occurrences/<uuid:occurrence_id>/location-share")

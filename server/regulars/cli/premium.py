@@ -8,7 +8,7 @@ from regulars.context import get_now
 from regulars.domain.email_addresses import parse_email_address
 from regulars.models import Purchase, User, db
 from regulars.services.accounts.accounts import find_user
-from regulars.services.groups.memberships import lock_user
+from regulars.services.accounts.sessions import lock_user
 from regulars.services.premium.entitlements import extend_entitlement, revoke_entitlement
 from regulars.services.transaction import commit
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from regulars.domain.enums import Answer, Frequency, MonthlyMode, RsvpSource, Status
 from regulars.domain.limits import MAX_GUESTS
 from regulars.domain.roster import compute_party_size
-from regulars.models.base import Base, GroupId, OccurrenceId, UserId, UuidKey
+from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId, UuidKey
 
 
 class OccurrenceTemplate:
@@ -137,6 +137,8 @@ class LocationShare(Base):
 
     occurrence_id: Mapped[OccurrenceId] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    # The session that sent the position.
+    session_id: Mapped[SessionId] = mapped_column(index=True)
     lat: Mapped[float]
     lng: Mapped[float]
     updated_at: Mapped[datetime]

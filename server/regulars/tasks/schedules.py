@@ -1,4 +1,4 @@
-"""Periodic tasks for occurrences and series."""
+"""Periodic tasks for occurrences, series and location shares."""
 
 from collections.abc import Callable, Sequence
 from uuid import UUID
@@ -6,6 +6,7 @@ from uuid import UUID
 from celery import shared_task
 from flask import current_app
 
+from regulars.services.occurrences import location_shares
 from regulars.services.series import due_work
 from regulars.services.transaction import commit, roll_back
 
@@ -29,3 +30,9 @@ def process_due_occurrences() -> None:
 @shared_task
 def generate_due_occurrences() -> None:
     process_each(due_work.list_due_series_ids(), due_work.extend_due_series)
+
+
+@shared_task
+def delete_stale_location_shares() -> None:
+    location_shares.delete_stale_shares()
+    commit()

@@ -1,11 +1,11 @@
 """Registration, password sign-in and the profile."""
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from regulars.context import get_now
 from regulars.domain.errors import InvalidFieldError, NotFoundError, UnauthenticatedError
-from regulars.models import Membership, Session, User, db
+from regulars.models import AccountDeletionLink, Membership, Session, SignInLink, User, db
 from regulars.schemas.accounts import (
     PasswordChangeInput,
     ProfileInput,
@@ -68,7 +68,7 @@ def sign_in_with_password(credentials: SignInInput) -> Session:
 
 
 def change_password(session: Session, change: PasswordChangeInput) -> None:
-    """Set the password, and end the user's other sessions."""
+    """Set the password, and end the user's other sessions and unused links."""
     user = session.user
     if not (session.can_reset_password or is_password_correct(user, change.current_password or "")):
         raise InvalidFieldError("currentPassword", "That password isn’t right", "wrong_password")
@@ -78,6 +78,13 @@ def change_password(session: Session, change: PasswordChangeInput) -> None:
     user.password_hash = password_hash
     session.can_reset_password = False
     revoke_sessions((Session.user_id == user.id) & (Session.id != session.id))
+    revoke_emailed_links(user)
+
+
+def revoke_emailed_links(user: User) -> None:
+    """Delete the links that sign in to the account or delete it. The caller has locked `user`."""
+    db.session.execute(delete(SignInLink).where(SignInLink.email == user.email))
+    db.session.execute(delete(AccountDeletionLink).where(AccountDeletionLink.user_id == user.id))
 
 
 def update_profile(user: User, profile: ProfileInput) -> None:

@@ -10,6 +10,7 @@ from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import InvalidFieldError
 from regulars.models import User, VerificationCode, db
 from regulars.services.accounts.email_limits import consume_account_email_allowance
+from regulars.services.accounts.sessions import lock_user
 from regulars.services.outbox import enqueue_event
 from regulars.services.tokens import hash_token
 from regulars.services.transaction import commit
@@ -40,6 +41,7 @@ def create_verification_code(user: User) -> str:
 
 
 def verify_email(user: User, typed_code: str) -> None:
+    lock_user(user)
     if user.is_email_verified:
         return
     stored_code = db.session.get(VerificationCode, user.id, with_for_update=True)

@@ -9,7 +9,8 @@ from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from regulars.context import get_now, get_settings
 from regulars.domain.errors import UnauthenticatedError
-from regulars.models import Session, SocketConnection, User, db
+from regulars.models import LocationShare, Session, SocketConnection, User, db
+from regulars.services.accounts.location_share_deletion import delete_matching_shares
 from regulars.services.realtime import revoke_sockets
 
 SESSION_LIFETIME = timedelta(days=365)
@@ -42,11 +43,16 @@ def authenticate_token(token: str | None) -> Session:
     return session
 
 
+def lock_user(user: User) -> None:
+    """Lock and reload `user`. Raise UnauthenticatedError if the account was deleted meanwhile."""
+    statement = select(User).where(User.id == user.id).with_for_update(key_share=True)
+    if db.session.scalar(statement.execution_options(populate_existing=True)) is None:
+        raise build_unauthenticated_error()
+
+
 def lock_session(session: Session) -> None:
     """Lock the user and then the session, and refuse a session that has ended meanwhile."""
-    db.session.execute(
-        select(User.id).where(User.id == session.user_id).with_for_update(key_share=True)
-    )
+    lock_user(session.user)
     session_id = db.session.scalar(
         select(Session.id).where(Session.id == session.id).with_for_update(key_share=True)
     )
@@ -55,8 +61,11 @@ def lock_session(session: Session) -> None:
 
 
 def revoke_sessions(condition: ColumnElement[bool]) -> None:
-    """End the matching sessions, with their sockets and device tokens."""
-    session_ids = db.session.scalars(delete(Session).where(condition).returning(Session.id)).all()
+    """End the matching sessions, with their location shares, sockets and device tokens."""
+    # The lock waits for a share that is being started, so that its deletion is announced.
+    session_ids = db.session.scalars(select(Session.id).where(condition).with_for_update()).all()
+    delete_matching_shares(LocationShare.session_id.in_(session_ids))
+    db.session.execute(delete(Session).where(Session.id.in_(session_ids)))
     revoke_sockets(SocketConnection.session_id.in_(session_ids))
 
 

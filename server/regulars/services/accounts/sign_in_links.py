@@ -10,7 +10,7 @@ from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import RefusalError
 from regulars.models import RsvpLinkToken, Session, SignInLink, User, VerificationCode, db
 from regulars.schemas.accounts import LinkRedemptionInput, LinkRedemptionView
-from regulars.services.accounts.accounts import create_user, find_user
+from regulars.services.accounts.accounts import create_user
 from regulars.services.accounts.email_limits import consume_account_email_allowance
 from regulars.services.accounts.sessions import create_session, revoke_sessions
 from regulars.services.accounts.user_views import build_session_view
@@ -36,14 +36,16 @@ def create_sign_in_url(email: str) -> str:
 
 def redeem_sign_in_link(redemption: LinkRedemptionInput) -> LinkRedemptionView:
     """Sign in. For an unknown address, the link stays valid until a display name is given."""
-    link = db.session.scalar(
-        select(SignInLink)
-        .where(SignInLink.token_hash == hash_token(redemption.token))
-        .with_for_update()
+    link_statement = select(SignInLink).filter_by(token_hash=hash_token(redemption.token))
+    # Whatever revokes a link locks the user first, so the same order avoids a deadlock.
+    user = db.session.scalar(
+        select(User)
+        .where(User.email == link_statement.with_only_columns(SignInLink.email).scalar_subquery())
+        .with_for_update(key_share=True)
     )
+    link = db.session.scalar(link_statement.with_for_update())
     if link is None or link.expires_at <= get_now():
         raise RefusalError("link_expired", "This sign-in link has expired or was already used")
-    user = find_user(link.email)
     if user is None:
         if redemption.display_name is None:
             return LinkRedemptionView(email=link.email, session=None)

@@ -6,8 +6,9 @@ from regulars.context import get_now
 from regulars.domain.enums import Role
 from regulars.models import Group, Series, User, db
 from regulars.schemas.groups import GroupInput
+from regulars.services.accounts.sessions import lock_user
 from regulars.services.authorization import GroupAccess
-from regulars.services.groups.memberships import add_membership, check_group_limit, lock_user
+from regulars.services.groups.memberships import add_membership, check_group_limit
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import emit_group_changed
 from regulars.services.series.generation import regenerate_series

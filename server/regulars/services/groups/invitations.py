@@ -8,12 +8,12 @@ from regulars.domain.invite_codes import parse_invite_code
 from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
 from regulars.models import Group, Membership, Removal, User, db
 from regulars.schemas.groups import InvitationView
+from regulars.services.accounts.sessions import lock_user
 from regulars.services.chat.join_messages import announce_join
 from regulars.services.groups.memberships import (
     add_membership,
     check_group_limit,
     count_members,
-    lock_user,
 )
 
 

@@ -31,10 +31,6 @@ MAX_ANNOUNCED_JOINS = 10
 JOIN_WINDOW = timedelta(minutes=2)
 
 
-def lock_user(user: User) -> None:
-    db.session.refresh(user, with_for_update={"key_share": True})
-
-
 def count_members(group_id: UUID) -> int:
     statement = select(func.count()).where(Membership.group_id == group_id)
     return db.session.execute(statement).scalar_one()

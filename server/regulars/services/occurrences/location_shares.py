@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from regulars.context import get_now
 from regulars.domain.errors import RefusalError
@@ -15,11 +15,13 @@ from regulars.schemas.location_shares import (
     LocationShareListView,
     LocationShareView,
 )
+from regulars.services.accounts.location_share_deletion import delete_matching_shares
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.authorization import OccurrenceAccess
 from regulars.services.realtime import emit_event
 
 MIN_UPDATE_INTERVAL = timedelta(seconds=30)
+MAX_SHARE_AGE = timedelta(minutes=15)
 
 
 class TooFrequentError(RefusalError):
@@ -27,21 +29,26 @@ class TooFrequentError(RefusalError):
 
 
 def list_location_shares(occurrence: Occurrence) -> LocationShareListView:
-    """The list is empty outside the window, even before the completion job deletes the rows."""
+    """Stale shares and those outside the window are omitted even before a task deletes them."""
     if not is_in_location_window(occurrence, get_now()):
         return LocationShareListView(items=[], next_cursor=None)
     rows = db.session.execute(
         select(LocationShare, User)
         .join(User, User.id == LocationShare.user_id)
-        .where(LocationShare.occurrence_id == occurrence.id)
+        .where(
+            LocationShare.occurrence_id == occurrence.id,
+            LocationShare.updated_at > get_now() - MAX_SHARE_AGE,
+        )
         .order_by(User.display_name, User.id)
     )
     items = [build_share_view(share, user) for share, user in rows]
     return LocationShareListView(items=items, next_cursor=None)
 
 
-def start_location_share(access: OccurrenceAccess, location: LocationInput) -> LocationShareView:
-    """Repeating the call is harmless: within the update interval it changes nothing."""
+def start_location_share(
+    access: OccurrenceAccess, session_id: UUID, location: LocationInput
+) -> LocationShareView:
+    """A repeated call within MIN_UPDATE_INTERVAL changes nothing."""
     check_location_window(access.occurrence)
     share = find_own_share(access)
     if share is None:
@@ -49,38 +56,42 @@ def start_location_share(access: OccurrenceAccess, location: LocationInput) -> L
         db.session.add(share)
     elif not is_update_due(share):
         return build_share_view(share, access.user)
-    return store_location(access, share, location)
+    return store_location(access, session_id, share, location)
 
 
-def update_location_share(access: OccurrenceAccess, location: LocationInput) -> LocationShareView:
+def update_location_share(
+    access: OccurrenceAccess, session_id: UUID, location: LocationInput
+) -> LocationShareView:
     """An update never creates a share, so that a late one cannot undo a deletion."""
     check_location_window(access.occurrence)
     share = find_own_share(access)
-    if share is None:
+    if share is None or share.updated_at <= get_now() - MAX_SHARE_AGE:
         raise RefusalError("location_share_ended", "You’re no longer sharing your location")
     if not is_update_due(share):
         raise TooFrequentError(
             "rate_limited",
             f"A location can be updated once every {MIN_UPDATE_INTERVAL.seconds} seconds",
         )
-    return store_location(access, share, location)
+    return store_location(access, session_id, share, location)
 
 
 def delete_location_shares(occurrence: Occurrence, user_id: UUID | None = None) -> None:
     """Delete one user's share of the occurrence, or all its shares."""
-    statement = delete(LocationShare).where(LocationShare.occurrence_id == occurrence.id)
+    conditions = [LocationShare.occurrence_id == occurrence.id]
     if user_id is not None:
-        statement = statement.where(LocationShare.user_id == user_id)
-    user_ids = list(db.session.scalars(statement.returning(LocationShare.user_id)))
-    if user_ids:
-        event = LocationEvent(occurrence_id=occurrence.id, shares=[], removed_user_ids=user_ids)
-        emit_event(occurrence.group_id, "location.changed", event)
+        conditions.append(LocationShare.user_id == user_id)
+    delete_matching_shares(*conditions)
+
+
+def delete_stale_shares() -> None:
+    delete_matching_shares(LocationShare.updated_at <= get_now() - MAX_SHARE_AGE)
 
 
 def store_location(
-    access: OccurrenceAccess, share: LocationShare, location: LocationInput
+    access: OccurrenceAccess, session_id: UUID, share: LocationShare, location: LocationInput
 ) -> LocationShareView:
     share.lat, share.lng, share.updated_at = location.lat, location.lng, get_now()
+    share.session_id = session_id
     view = build_share_view(share, access.user)
     event = LocationEvent(occurrence_id=access.occurrence.id, shares=[view], removed_user_ids=[])
     emit_event(access.group.id, "location.changed", event)

@@ -6,7 +6,6 @@ from sqlalchemy import delete, select, union, update
 
 from regulars.context import get_now
 from regulars.domain.enums import Role
-from regulars.domain.errors import NotFoundError
 from regulars.models import (
     Group,
     Membership,
@@ -14,15 +13,16 @@ from regulars.models import (
     OutboxEvent,
     Rsvp,
     Session,
-    SignInLink,
     User,
     db,
 )
-from regulars.services.accounts.sessions import revoke_sessions
+from regulars.services.accounts.accounts import revoke_emailed_links
+from regulars.services.accounts.sessions import lock_user, revoke_sessions
+from regulars.services.chat.channels import lock_channel
 from regulars.services.groups.group_deletion import delete_group
 from regulars.services.groups.memberships import end_membership
 from regulars.services.occurrences.roster import delete_rsvp
-from regulars.services.personal_data.chat_data import erase_user_chat_data
+from regulars.services.personal_data.chat_data import erase_user_chat_data, list_chat_group_ids
 from regulars.services.realtime import emit_group_changed
 
 
@@ -32,24 +32,22 @@ def delete_account(user: User) -> None:
     for group in groups:
         membership = db.session.get(Membership, (group.id, user.id))
         if membership is not None:
-            vacate_group(group, membership)
+            end_membership_or_delete_group(group, membership)
     delete_past_rsvps(user)
     erase_user_chat_data(user)
     erase_outbox_references(user)
     revoke_sessions(Session.user_id == user.id)
-    db.session.execute(delete(SignInLink).where(SignInLink.email == user.email))
+    revoke_emailed_links(user)
     db.session.execute(delete(User).where(User.id == user.id))
 
 
 def lock_affected_rows(user: User) -> Sequence[Group]:
-    """Lock the user, then all groups, then all occurrences, and return the groups.
+    """Lock the user, then all groups, occurrences and channels, and return the groups.
 
-    Taking every lock first and by id keeps two deletions with common groups from deadlocking.
+    Taking every lock first and by id keeps two deletions with common groups from deadlocking,
+    and makes the user's concurrent writes wait until they find the account deleted.
     """
-    lock_statement = select(User).where(User.id == user.id).with_for_update(key_share=True)
-    if db.session.scalar(lock_statement.execution_options(populate_existing=True)) is None:
-        raise NotFoundError(message="This account was already deleted")
-
+    lock_user(user)
     is_answered = Occurrence.id.in_(select(Rsvp.occurrence_id).where(Rsvp.user_id == user.id))
     group_ids = union(
         select(Membership.group_id).where(Membership.user_id == user.id),
@@ -70,10 +68,12 @@ def lock_affected_rows(user: User) -> Sequence[Group]:
         .order_by(Occurrence.id)
         .with_for_update(key_share=True)
     )
+    for group_id in sorted({group.id for group in groups} | list_chat_group_ids(user)):
+        lock_channel(group_id)
     return groups
 
 
-def vacate_group(group: Group, membership: Membership) -> None:
+def end_membership_or_delete_group(group: Group, membership: Membership) -> None:
     """End `membership`, leaving the group with an admin, or deleting it if nobody remains."""
     # An admin if another exists, and otherwise the longest-standing member.
     successor = db.session.scalar(

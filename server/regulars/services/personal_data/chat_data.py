@@ -1,6 +1,8 @@
 """Export and erasure of everything that a user has put into chats."""
 
-from sqlalchemy import delete, select, union, update
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select, union, update
 from sqlalchemy.orm import joinedload
 
 from regulars.models import (
@@ -59,24 +61,34 @@ def export_user_chat_data(user: User) -> ChatExport:
     )
 
 
-def erase_user_chat_data(user: User) -> None:
-    """Leave anonymous deleted messages, so that other members' apps drop their copies too."""
-    is_sent = Message.sender_id == user.id
-    names_user = Message.id.in_(
+def build_reference_condition(user: User) -> ColumnElement[bool]:
+    """Return a condition for the messages that have a reaction of `user` or announce their join."""
+    return Message.id.in_(
         union(
             select(Reaction.message_id).filter_by(user_id=user.id),
             select(JoinAnnouncement.message_id).filter_by(user_id=user.id),
         )
     )
-    group_ids = db.session.scalars(
-        union(select(Message.group_id).where(is_sent), select(Message.group_id).where(names_user))
+
+
+def list_chat_group_ids(user: User) -> set[UUID]:
+    """Return the groups whose chat has data of `user`, also those that they have left."""
+    statement = union(
+        select(Message.group_id).where(Message.sender_id == user.id),
+        select(Message.group_id).where(build_reference_condition(user)),
     )
-    for group_id in sorted(group_ids):
+    return set(db.session.scalars(statement))
+
+
+def erase_user_chat_data(user: User) -> None:
+    """Leave anonymous deleted messages, so that other members' apps drop their copies too."""
+    is_sent = Message.sender_id == user.id
+    for group_id in sorted(list_chat_group_ids(user)):
         channel = lock_channel(group_id)
         erase_messages(channel, is_sent)
         db.session.execute(
             update(Message)
-            .where(Message.group_id == group_id, names_user)
+            .where(Message.group_id == group_id, build_reference_condition(user))
             .values(version=channel.version)
         )
         emit_group_changed(group_id)

@@ -10,7 +10,7 @@ from regulars.context import get_adapters, get_now
 from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.domain.tier import compute_verification_due_at, select_later_expiry
 from regulars.models import Purchase, User, db
-from regulars.services.groups.memberships import lock_user
+from regulars.services.accounts.sessions import lock_user
 
 VERIFICATION_RETRY_DELAY = timedelta(hours=1)
 

@@ -10,26 +10,6 @@ from regulars.services.accounts import accounts
 from regulars.sockets import connections
 from tests.support.builders import PASSWORD
 from tests.support.clients import put_rsvp
-from tests.support.concurrency import run_until_blocked
-
-
-@pytest.fixture
-def insert_request(app, monkeypatch):
-    """Return a function that makes `send_request` run just before a function of a module."""
-    futures = []
-
-    def patch_function(module, function_name, send_request):
-        function = getattr(module, function_name)
-
-        def call_after_request(*args):
-            monkeypatch.setattr(module, function_name, function)
-            futures.append(run_until_blocked(app, send_request))
-            return function(*args)
-
-        monkeypatch.setattr(module, function_name, call_after_request)
-        return futures
-
-    return patch_function
 
 
 def test_session_that_ends_during_the_hash_cannot_set_the_password(

@@ -74,6 +74,13 @@ def test_password_is_reset_without_the_old_one_after_a_link(anonymous_client, us
     assert response.status_code == 200
 
 
+def test_password_change_ends_unused_links(create_client, user, token):
+    body = {"currentPassword": PASSWORD, "newPassword": "a new password"}
+    create_client(user).put("/me/password", json=body)
+
+    assert get_error_code(redeem_link(create_client(), token)) == "link_expired"
+
+
 def test_link_keeps_the_sessions_of_a_verified_account(create_client, user, token):
     earlier_client = create_client(user)
 

@@ -105,6 +105,7 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
         models.JoinAnnouncement: {"message_id": message["id"], "version": 1},
         models.LocationShare: {
             "occurrence_id": occurrence.id,
+            "session_id": session.id,
             "lat": 51.5,
             "lng": -0.1,
             "updated_at": now,
