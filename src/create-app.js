@@ -3,6 +3,8 @@ import { ExpoRoot } from 'expo-router';
 import { AdaptersContext } from './contexts/adapters';
 import { RootOverlayContext } from './contexts/root-overlay';
 import { PushHandler, PushHandlerContext } from './features/notifications/push-handler';
+import { RsvpQueue } from './features/occurrences/rsvp-queue';
+import { RsvpQueueContext } from './features/occurrences/rsvp-queue-context';
 
 /**
  * Returns the root component of an app that reaches the device only through `adapters`.
@@ -11,7 +13,8 @@ import { PushHandler, PushHandlerContext } from './features/notifications/push-h
  * Call it at the top level of the entry module: it defines the task for notification actions.
  */
 export function createApp(adapters, { overlay, routeContext = require.context('../app') } = {}) {
-  const pushHandler = new PushHandler(adapters.notifications);
+  const rsvpQueue = new RsvpQueue();
+  const pushHandler = new PushHandler(adapters.notifications, rsvpQueue);
   pushHandler.start();
 
   return function App({ location }) {
@@ -19,7 +22,9 @@ export function createApp(adapters, { overlay, routeContext = require.context('.
       <AdaptersContext value={adapters}>
         <RootOverlayContext value={overlay}>
           <PushHandlerContext value={pushHandler}>
-            <ExpoRoot context={routeContext} location={location} />
+            <RsvpQueueContext value={rsvpQueue}>
+              <ExpoRoot context={routeContext} location={location} />
+            </RsvpQueueContext>
           </PushHandlerContext>
         </RootOverlayContext>
       </AdaptersContext>

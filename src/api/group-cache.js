@@ -6,7 +6,7 @@ import { queryKeys } from './query-keys';
 import { userStorage } from './user-storage';
 
 const createOccurrenceFilter = (groupId) => ({
-  queryKey: queryKeys.occurrences,
+  queryKey: queryKeys.everyOccurrence,
   predicate: ({ state }) => state.data?.groupId === groupId,
 });
 
@@ -21,6 +21,14 @@ export const invalidateGroup = (queryClient, groupId) =>
   Promise.all([
     queryClient.invalidateQueries({ queryKey: queryKeys.group(groupId) }),
     queryClient.invalidateQueries(createOccurrenceFilter(groupId)),
+    invalidateOverviews(queryClient),
+  ]);
+
+/** Refetches what `invalidateGroup` does, for every group. */
+export const invalidateAllGroups = (queryClient) =>
+  Promise.all([
+    queryClient.invalidateQueries({ queryKey: queryKeys.everyGroup }),
+    queryClient.invalidateQueries({ queryKey: queryKeys.everyOccurrence }),
     invalidateOverviews(queryClient),
   ]);
 

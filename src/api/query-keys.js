@@ -6,8 +6,10 @@ export const queryKeys = {
   currentUser: ['currentUser'],
   groups: ['groups'],
   agenda: ['agenda'],
+  notificationPreferences: ['notificationPreferences'],
+  everyGroup: ['group'],
   group: (groupId) => ['group', groupId],
   groupOccurrences: (groupId, params) => ['group', groupId, 'occurrences', params],
-  occurrences: ['occurrence'],
+  everyOccurrence: ['occurrence'],
   occurrence: (occurrenceId) => ['occurrence', occurrenceId],
 };

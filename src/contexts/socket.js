@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 
 import { useIsOffline } from '../api/connectivity';
+import { invalidateAllGroups } from '../api/group-cache';
 import { queryKeys } from '../api/query-keys';
 import { createSocket, maintainConnection } from '../api/socket';
 import { useAdapters } from './adapters';
@@ -24,7 +25,7 @@ export function SocketProvider({ children }) {
     if (isOffline) return undefined;
     return maintainConnection(socket, {
       // Events sent while the socket was not connected are lost.
-      onConnect: () => queryClient.invalidateQueries(),
+      onConnect: () => invalidateAllGroups(queryClient),
       // This request reveals the cause: a revoked session, or an unreachable server.
       onFailure: () => queryClient.invalidateQueries({ queryKey: queryKeys.currentUser }),
     });

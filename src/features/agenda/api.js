@@ -1,5 +1,11 @@
 import { queryKeys } from '../../api/query-keys';
-import { useLivePages } from '../occurrences/api';
+import { mapOccurrencePages, useOccurrencePages } from '../occurrences/api';
+
+export const agendaShape = {
+  matchesKey: (queryKey) => queryKey[0] === 'agenda',
+  mapOccurrences: mapOccurrencePages,
+};
 
 /** An infinite query of `OccurrencePage`, across the user's groups. */
-export const useAgenda = (options) => useLivePages(queryKeys.agenda, '/agenda', {}, options);
+export const useAgenda = () =>
+  useOccurrencePages({ queryKey: queryKeys.agenda, shape: agendaShape, path: '/agenda' });

@@ -1,6 +1,7 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
+import { invalidateAllGroups } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
 import { showErrorToast } from '../../components/show-error-toast';
 import { useSession } from '../../contexts/session';
@@ -124,7 +125,7 @@ export function useSetBlocked() {
     onSuccess(blockList) {
       queryClient.setQueryData(BLOCKS_KEY, blockList);
       // A block changes the messages and the unread count of every group.
-      queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== BLOCKS_KEY[0] });
+      invalidateAllGroups(queryClient);
     },
     onError: showErrorToast,
   });

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
+import { useVersionGapCheck } from '../../api/useVersionGapCheck';
 import { useSocketEvent } from '../../contexts/socket';
 import { fetchMessagePage, getConversationKey, updateConversation } from './api';
 import {
@@ -13,33 +14,24 @@ import {
   trimToNewestPage,
 } from './conversation';
 
-const GAP_TIMEOUT_MS = 1_500;
 // Android stores at most 2 MB in the value that holds the whole query cache.
 const MAX_PERSISTED_MESSAGE_COUNT = 2 * PAGE_SIZE;
 
 /** Applies the group's chat events, and refetches if a version before one of them stays missing. */
 function useConversationEvents(groupId) {
   const queryClient = useQueryClient();
-  const gapCheckRef = useRef({ timer: null, expectedVersion: 0 });
-
-  useEffect(() => {
-    const gapCheck = gapCheckRef.current;
-    return () => clearTimeout(gapCheck.timer);
-  }, []);
+  const scheduleGapCheck = useVersionGapCheck();
+  const expectedVersionRef = useRef(0);
 
   function applyEvent(event, version, update) {
     if (event.groupId !== groupId) return;
     updateConversation(queryClient, groupId, update);
 
-    const gapCheck = gapCheckRef.current;
-    gapCheck.expectedVersion = Math.max(gapCheck.expectedVersion, version);
-    gapCheck.timer ??= setTimeout(() => {
-      gapCheck.timer = null;
-      queryClient.invalidateQueries({
-        queryKey: getConversationKey(groupId),
-        predicate: ({ state }) => (state.data?.version ?? 0) < gapCheck.expectedVersion,
-      });
-    }, GAP_TIMEOUT_MS);
+    expectedVersionRef.current = Math.max(expectedVersionRef.current, version);
+    scheduleGapCheck({
+      queryKey: getConversationKey(groupId),
+      predicate: ({ state }) => (state.data?.version ?? 0) < expectedVersionRef.current,
+    });
   }
 
   useSocketEvent('message', (event) =>

@@ -3,7 +3,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { apiClient } from '../../api/client';
 import { invalidateGroup } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
-import { useLivePages, useLiveQuery } from '../occurrences/api';
+import { useOccurrencePages, useOccurrenceSelector } from '../occurrences/api';
+import { groupListShape, groupOccurrencesShape, groupShape } from './query-shapes';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 /**
@@ -12,23 +13,36 @@ import { useLivePages, useLiveQuery } from '../occurrences/api';
  */
 
 /** @returns {QueryOf<'GroupListView'>} */
-export const useGroups = (options) => useLiveQuery(queryKeys.groups, '/groups', options);
+export const useGroups = (options) =>
+  useQuery({
+    queryKey: queryKeys.groups,
+    queryFn: () => apiClient.get('/groups'),
+    select: useOccurrenceSelector(groupListShape),
+    ...options,
+  });
 
 /** @returns {QueryOf<'GroupDetailView'>} */
 export const useGroup = (groupId, options) =>
-  useLiveQuery(queryKeys.group(groupId), `/groups/${encodeURIComponent(groupId)}`, options);
+  useQuery({
+    queryKey: queryKeys.group(groupId),
+    queryFn: () => apiClient.get(`/groups/${encodeURIComponent(groupId)}`),
+    select: useOccurrenceSelector(groupShape),
+    ...options,
+  });
 
 /**
  * An infinite query of `OccurrencePage`.
  * @param {{ period?: 'upcoming' | 'past', cursor?: string }} params `cursor` sets the first page.
  */
 export function useGroupOccurrences(groupId, { period = 'upcoming', cursor = null } = {}, options) {
-  return useLivePages(
-    queryKeys.groupOccurrences(groupId, { period, cursor }),
-    `/groups/${encodeURIComponent(groupId)}/occurrences`,
-    { period },
-    { initialPageParam: cursor, ...options },
-  );
+  return useOccurrencePages({
+    queryKey: queryKeys.groupOccurrences(groupId, { period, cursor }),
+    shape: groupOccurrencesShape,
+    path: `/groups/${encodeURIComponent(groupId)}/occurrences`,
+    params: { period },
+    initialPageParam: cursor,
+    ...options,
+  });
 }
 
 /** @type {(body: Schemas['GroupInput']) => Promise<Schemas['GroupDetailView']>} */

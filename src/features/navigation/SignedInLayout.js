@@ -1,20 +1,42 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, Stack, useIsFocused, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
+import { agendaShape } from '../agenda/api';
 import { useLiveUnreadCounts } from '../chat/unread-counts';
+import { groupListShape, groupOccurrencesShape, groupShape } from '../groups/query-shapes';
 import { LocationSenderProvider } from '../location/location-sender';
 import { PushNotifications } from '../notifications/PushNotifications';
-import { RsvpQueueProvider } from '../occurrences/rsvp-queue-context';
+import { occurrenceShape } from '../occurrences/api';
+import { OccurrenceCache, OccurrenceCacheContext } from '../occurrences/cache';
+import { useRsvpQueueSync } from '../occurrences/rsvp-queue-context';
 import { useLiveUpdates } from '../occurrences/useLiveUpdates';
 import { useEntitlementSync } from '../premium/useEntitlementSync';
 import { savePendingLink, usePendingLink } from './pending-link';
 import { UserLoadingScreen } from './UserLoadingScreen';
 
-/** Mounted once per signed-in user: the place for hooks that work across screens. */
+/** Every kind of query that holds occurrences. */
+const QUERY_SHAPES = [
+  occurrenceShape,
+  groupListShape,
+  groupShape,
+  groupOccurrencesShape,
+  agendaShape,
+];
+
+function OccurrenceCacheProvider({ children }) {
+  const queryClient = useQueryClient();
+  const { user } = useSession();
+  const [cache] = useState(() => new OccurrenceCache(queryClient, QUERY_SHAPES, user.id));
+  return <OccurrenceCacheContext value={cache}>{children}</OccurrenceCacheContext>;
+}
+
+/** Mounted once per signed-in user. It calls the hooks that work across screens. */
 function SignedInNavigator() {
   useLiveUpdates();
+  useRsvpQueueSync();
   useLiveUnreadCounts();
   useEntitlementSync();
   usePendingLink(useIsFocused());
@@ -46,12 +68,12 @@ export function SignedInLayout() {
 
   return (
     <SocketProvider key={user.id}>
-      <RsvpQueueProvider>
+      <OccurrenceCacheProvider>
         <LocationSenderProvider>
           <SignedInNavigator />
           <PushNotifications />
         </LocationSenderProvider>
-      </RsvpQueueProvider>
+      </OccurrenceCacheProvider>
     </SocketProvider>
   );
 }

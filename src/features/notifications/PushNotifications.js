@@ -1,8 +1,6 @@
-import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { invalidateGroup } from '../../api/group-cache';
 import { useSession } from '../../contexts/session';
 import { PermissionPrompt } from './components/PermissionPrompt';
 import { usePushHandler } from './push-handler';
@@ -22,32 +20,14 @@ function useTapNavigation() {
       if (data?.userId === userId) router.navigate(data.path);
     }
     openPendingTap();
-    return pushHandler.subscribe('tap', openPendingTap);
+    return pushHandler.subscribeToTaps(openPendingTap);
   }, [pushHandler, userId, isFocused]);
-}
-
-/** Retries the answers given on notifications, and refetches what they changed. */
-function usePushRsvpSync() {
-  const pushHandler = usePushHandler();
-  const queryClient = useQueryClient();
-
-  useEffect(() => {
-    const flushQueue = (isPossible) => isPossible && pushHandler.queue.flush();
-    const unsubscribeFunctions = [
-      pushHandler.subscribe('rsvpDecided', ({ groupId }) => invalidateGroup(queryClient, groupId)),
-      onlineManager.subscribe(flushQueue),
-      focusManager.subscribe(flushQueue),
-    ];
-    pushHandler.queue.flush();
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  }, [pushHandler, queryClient]);
 }
 
 /** The part of push that needs a signed-in user. Mounted once, beside the navigator. */
 export function PushNotifications() {
   useDeviceTokenSync();
   useTapNavigation();
-  usePushRsvpSync();
 
   return <PermissionPrompt />;
 }

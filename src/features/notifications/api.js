@@ -4,7 +4,7 @@ import { queryKeys } from '../../api/query-keys';
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 export const preferencesQueryOptions = {
-  queryKey: ['notificationPreferences'],
+  queryKey: queryKeys.notificationPreferences,
   /** @returns {Promise<Schemas['NotificationPreferenceListView']>} */
   queryFn: () => apiClient.get('/me/notification-preferences'),
 };
@@ -27,6 +27,3 @@ export const updateGroupSetting = (groupId, { type, ...body }) =>
 export const registerDeviceToken = (body) => apiClient.put('/me/device-token', body);
 
 export const deleteDeviceToken = () => apiClient.delete('/me/device-token');
-
-/** Needs no session. @type {(body: Schemas['RsvpLinkInput']) => Promise<Schemas['RsvpLinkResultView']>} */
-export const redeemRsvpToken = (body) => apiClient.post('/rsvp-links/redeem', body);

@@ -1,44 +1,35 @@
 import { createContext, useContext } from 'react';
 
-import { userStorage } from '../../api/user-storage';
 import { isConversationOpen } from '../chat/open-conversation';
-import { redeemRsvpToken } from './api';
-import { PushRsvpQueue } from './push-rsvp-queue';
-import { describeAcceptance, describeDelay, describeRefusal } from './rsvp-result-text';
+import { describeResult } from './rsvp-result-text';
 
 const logFailure = (error) => console.warn('Notification handling failed', error);
 
 const shouldPresent = ({ type, groupId }) => !(type === 'chat' && isConversationOpen(groupId));
 
 /**
- * Acts on the user's responses to notifications. It lives outside React, because an action can
+ * Acts on the user's responses to notifications. It is outside React, because an action can
  * start the app in the background, where nothing is rendered.
  */
 export class PushHandler {
   /** The data of the last tapped notification, until the signed-in app opens its screen. */
   pendingTap = null;
-  listeners = { tap: new Set(), rsvpDecided: new Set() };
+  tapListeners = new Set();
 
-  constructor(notifications) {
-    this.notifications = notifications;
-    this.queue = new PushRsvpQueue({
-      storage: userStorage,
-      redeemRsvpToken,
-      onAccepted: (entry, result) => this.reportDecision(entry, describeAcceptance(entry, result)),
-      onRefused: (entry, error) => this.reportDecision(entry, describeRefusal(error)),
-      onDelayed: (entry) => this.presentResult(entry, describeDelay()),
-    });
+  constructor(notifications, rsvpQueue) {
+    Object.assign(this, { notifications, rsvpQueue });
   }
 
   start() {
     const onResponse = (response) => this.handleResponse(response).catch(logFailure);
+    this.rsvpQueue.subscribeToResults((entry, result) => this.presentResult(entry, result));
     this.notifications.start({ onResponse, shouldPresent }).catch(logFailure);
   }
 
-  /** Calls `listener(data)` for each `tap` or `rsvpDecided`. Returns the unsubscribe function. */
-  subscribe(eventName, listener) {
-    this.listeners[eventName].add(listener);
-    return () => this.listeners[eventName].delete(listener);
+  /** Returns the unsubscribe function. */
+  subscribeToTaps(listener) {
+    this.tapListeners.add(listener);
+    return () => this.tapListeners.delete(listener);
   }
 
   takePendingTap() {
@@ -51,23 +42,21 @@ export class PushHandler {
   async handleResponse({ notificationId, answer, data }) {
     if (answer === null) {
       this.pendingTap = data;
-      this.listeners.tap.forEach((listener) => listener(data));
+      this.tapListeners.forEach((listener) => listener());
       return;
     }
-    await this.queue.enqueue(answer, data);
+    await this.rsvpQueue.storePushAnswer(answer, data);
     // Android keeps a notification after one of its actions.
-    await Promise.all([this.notifications.dismiss(notificationId), this.queue.flush()]);
-  }
-
-  async reportDecision(entry, text) {
-    this.listeners.rsvpDecided.forEach((listener) => listener(entry.data));
-    if (text) await this.presentResult(entry, text);
+    await Promise.all([this.notifications.dismiss(notificationId), this.rsvpQueue.flush()]);
   }
 
   /** One id per occurrence, so that the final result replaces the notice of a delay. */
-  presentResult({ data: { occurrenceId, userId, path } }, text) {
+  async presentResult(entry, result) {
+    const text = entry.push && describeResult(entry, result);
+    if (!text) return;
+    const { occurrenceId, userId, path } = entry.push;
     const id = `rsvpResult.${occurrenceId}`;
-    return this.notifications.present({ id, ...text, data: { userId, path } }).catch(logFailure);
+    await this.notifications.present({ id, ...text, data: { userId, path } }).catch(logFailure);
   }
 }
 

@@ -5,15 +5,12 @@ import { formatRosterLabel } from '../occurrences/roster';
 
 const t = i18n.getFixedT(null, 'notifications', 'result');
 
-export const describeDelay = () => ({
+const describeDelay = () => ({
   title: t('delayed.title'),
   body: t(getUpdateRequirement() ? 'delayed.outdatedBody' : 'delayed.body'),
 });
 
-export const describeRefusal = (error) => ({ title: t('refused'), body: getErrorMessage(error) });
-
-/** Returns null when the user has no reason to doubt that the answer counts as given. */
-export function describeAcceptance(entry, result) {
+function describeAcceptance(entry, result) {
   const { title, answer, waitlistPosition } = result;
   if (waitlistPosition !== null) {
     return {
@@ -26,4 +23,11 @@ export function describeAcceptance(entry, result) {
     title: t(`sent.${answer}`),
     body: t('sent.body', { title, roster: formatRosterLabel(result) }),
   };
+}
+
+/** Returns the text of a local notification, or null if the answer was saved as given, at once. */
+export function describeResult(entry, { response, error }) {
+  if (response) return describeAcceptance(entry, response);
+  if (!error.isTransient) return { title: t('refused'), body: getErrorMessage(error) };
+  return entry.isDelayed ? null : describeDelay();
 }

@@ -1,10 +1,12 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
+import { queryKeys } from '../../api/query-keys';
 import { userStorage } from '../../api/user-storage';
+import { useSyncEffect } from '../../api/useSyncEffect';
 import { useAdapters } from '../../contexts/adapters';
 import { useSignOutCleanup } from '../../contexts/session';
-import { deleteDeviceToken, preferencesQueryOptions, registerDeviceToken } from './api';
+import { deleteDeviceToken, registerDeviceToken } from './api';
 import { useNotificationPermission } from './permission';
 
 const STORAGE_KEY = 'registeredDeviceToken';
@@ -28,32 +30,34 @@ async function removeToken() {
 }
 
 /**
- * Keeps this device's token on the server while notifications are permitted. The query runs at
- * start, on foreground and on reconnect. After a failure the server sends email until the next run.
+ * Keeps this device's token on the server while notifications are permitted. After a failure the
+ * server sends email until the next run of `useSyncEffect`.
  */
 export function useDeviceTokenSync() {
   const { notifications } = useAdapters();
   const queryClient = useQueryClient();
   const permission = useNotificationPermission();
 
-  const { refetch } = useQuery({
-    queryKey: ['deviceToken', permission],
-    enabled: permission !== undefined,
-    meta: { persist: false },
-    async queryFn() {
+  const { mutate } = useMutation({
+    scope: { id: 'deviceToken' },
+    async mutationFn() {
       // On foreground this runs before `permission` has been read again.
       const isGranted = (await notifications.getPermission()) === 'granted';
-      const hasChanged = isGranted ? await registerToken(notifications) : await removeToken();
+      return isGranted ? registerToken(notifications) : removeToken();
+    },
+    onSuccess(hasChanged) {
       // The effective email preferences depend on whether a push can be delivered.
-      if (hasChanged) queryClient.invalidateQueries({ queryKey: preferencesQueryOptions.queryKey });
-      return isGranted;
+      if (hasChanged)
+        queryClient.invalidateQueries({ queryKey: queryKeys.notificationPreferences });
     },
   });
+  const syncToken = useCallback(() => permission && mutate(), [permission, mutate]);
+  useSyncEffect(syncToken);
 
   useEffect(() => {
     if (permission !== 'granted') return undefined;
-    return notifications.subscribeToDeviceToken(() => refetch());
-  }, [permission, notifications, refetch]);
+    return notifications.subscribeToDeviceToken(syncToken);
+  }, [permission, notifications, syncToken]);
 
   // The server deletes the token with the session, but an offline sign-out does not reach it.
   const clearDevice = useCallback(() => {

@@ -1,14 +1,26 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
-import { useApplyOccurrence } from './api';
+import { queryKeys } from '../../api/query-keys';
+import { useSession } from '../../contexts/session';
+import { useOccurrenceCache } from './cache';
+import { createChangeFromResponse } from './change-log';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @param {(variables: any) => Promise<Schemas['OccurrenceDetailView']>} mutationFn */
 function useOccurrenceMutation(mutationFn, options) {
-  const applyOccurrence = useApplyOccurrence();
-  return useMutation({ mutationFn, onSuccess: applyOccurrence, ...options });
+  const queryClient = useQueryClient();
+  const cache = useOccurrenceCache();
+  const { user } = useSession();
+  return useMutation({
+    mutationFn,
+    onSuccess(occurrence) {
+      queryClient.setQueryData(queryKeys.occurrence(occurrence.id), occurrence);
+      cache.publishChange(createChangeFromResponse(occurrence, user));
+    },
+    ...options,
+  });
 }
 
 /** The mutation's variable is the `reason` of `Schemas['CancellationInput']`. */

@@ -1,25 +1,67 @@
-import { applyChange } from './changes';
+import { createContext, useContext } from 'react';
 
-/** For each request in flight, the changes published since it started. */
-const changeLogs = new Set();
+import { ChangeLog } from './change-log';
 
-/** Awaits `sendRequest()`, then applies the changes that may have overtaken its response. */
-export async function fetchWithChanges(sendRequest) {
-  const changeLog = [];
-  changeLogs.add(changeLog);
-  try {
-    const data = await sendRequest();
-    return changeLog.reduce(applyChange, data);
-  } finally {
-    changeLogs.delete(changeLog);
+/**
+ * Says where the occurrences are in the data of one kind of query.
+ * @typedef {object} QueryShape
+ * @property {(queryKey: unknown[]) => boolean} matchesKey
+ * @property {(data: any, transform: (occurrence) => object) => any} mapOccurrences
+ * @property {(data: any, transform: (occurrence, rows) => object[]) => any} [mapRosterRows]
+ *   For roster rows that are outside their occurrence.
+ */
+
+/** Keeps every cached copy of an occurrence current. */
+export class OccurrenceCache {
+  /** @param {QueryShape[]} shapes */
+  constructor(queryClient, shapes, userId) {
+    Object.assign(this, { queryClient, shapes, changeLog: new ChangeLog(userId) });
   }
+
+  /** A change can overtake a response, so it is replayed after each fetch. Returns `stop()`. */
+  start() {
+    return this.queryClient.getQueryCache().subscribe(({ action, query }) => {
+      if (action?.type === 'success' && !action.manual) this.updateQuery(query);
+    });
+  }
+
+  publishChange(change) {
+    this.changeLog.add(change);
+    this.getQueries().forEach((query) => this.updateQuery(query));
+  }
+
+  /** Returns the cached copies of an occurrence. */
+  findCopies(occurrenceId) {
+    return this.getQueries()
+      .flatMap((query) => this.listOccurrences(query))
+      .filter(({ id }) => id === occurrenceId);
+  }
+
+  /** After `updateQuery`, this is true only of a query with a version gap. */
+  isOutdated = (query) => this.listOccurrences(query).some(this.changeLog.isOutdated);
+
+  updateQuery(query) {
+    if (!this.isOutdated(query)) return;
+    const { mapOccurrences, mapRosterRows = (data) => data } = this.findShape(query);
+    const { applyToOccurrence, applyToRows } = this.changeLog;
+    this.queryClient.setQueryData(query.queryKey, (data) =>
+      mapOccurrences(mapRosterRows(data, applyToRows), applyToOccurrence),
+    );
+  }
+
+  listOccurrences(query) {
+    const { data } = query.state;
+    const occurrences = [];
+    if (data) this.findShape(query)?.mapOccurrences(data, (item) => occurrences.push(item));
+    return occurrences;
+  }
+
+  getQueries = () => this.queryClient.getQueryCache().getAll();
+
+  findShape = ({ queryKey }) => this.shapes.find((shape) => shape.matchesKey(queryKey));
 }
 
-/** Applies `change` to every cached copy of its occurrence. */
-export function publishChange(queryClient, change) {
-  changeLogs.forEach((changeLog) => changeLog.push(change));
-  for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
-    const nextData = applyChange(state.data, change);
-    if (nextData !== state.data) queryClient.setQueryData(queryKey, nextData);
-  }
-}
+export const OccurrenceCacheContext = createContext(null);
+
+/** @returns {OccurrenceCache} */
+export const useOccurrenceCache = () => useContext(OccurrenceCacheContext);

@@ -1,7 +1,6 @@
-import { mapOccurrences } from './map-occurrences';
 import { isAttending } from './roster';
 
-const countPeople = (rsvp) => (isAttending(rsvp) ? 1 + rsvp.guests : 0);
+const computeRosterSize = (rsvp) => (isAttending(rsvp) ? 1 + rsvp.guests : 0);
 
 /** Predicts the stored RSVP. The server keeps omitted fields while the answer is the same. */
 function predictRsvp({ myRsvp, remainingCapacity, waitlistCount }, { rsvp, queuedAt }) {
@@ -21,11 +20,11 @@ function predictRsvp({ myRsvp, remainingCapacity, waitlistCount }, { rsvp, queue
 }
 
 /** The status is not predicted: only the server says that an occurrence is confirmed. */
-function overlayEntry(occurrence, entry, userId) {
+function overlayEntry(occurrence, entry) {
   const { rosterCount, remainingCapacity, roster } = occurrence;
   const myRsvp = predictRsvp(occurrence, entry);
   const addedCount = Math.min(
-    countPeople(myRsvp) - countPeople(occurrence.myRsvp),
+    computeRosterSize(myRsvp) - computeRosterSize(occurrence.myRsvp),
     remainingCapacity ?? Infinity,
   );
   return {
@@ -34,18 +33,16 @@ function overlayEntry(occurrence, entry, userId) {
     rosterCount: rosterCount + addedCount,
     remainingCapacity: remainingCapacity === null ? null : remainingCapacity - addedCount,
     ...(roster && {
-      roster: roster.map((row) => (row.userId === userId ? { ...row, ...myRsvp } : row)),
+      roster: roster.map((row) => (row.userId === entry.userId ? { ...row, ...myRsvp } : row)),
     }),
   };
 }
 
 /**
- * Returns `data` as it should look with the queue's `entries` delivered. The cache keeps the
- * server's data, so removing a refused entry is all it takes to restore the previous answer.
+ * Returns `occurrence` as expected after delivery of the queue's `entries`. The cache keeps the
+ * server's data, so removing a refused entry restores the previous answer.
  */
-export function overlayPendingRsvps(data, entries, userId) {
-  return mapOccurrences(data, (occurrence) => {
-    const entry = entries.find(({ occurrenceId }) => occurrenceId === occurrence.id);
-    return entry ? overlayEntry(occurrence, entry, userId) : occurrence;
-  });
-}
+export const overlayPendingRsvps = (occurrence, entries) =>
+  entries
+    .filter(({ occurrenceId }) => occurrenceId === occurrence.id)
+    .reduce(overlayEntry, occurrence);

@@ -1,58 +1,58 @@
-import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 
-import { apiClient } from '../../api/client';
 import { getErrorMessage } from '../../api/errors';
-import { queryKeys } from '../../api/query-keys';
-import { userStorage } from '../../api/user-storage';
+import { invalidateAllGroups, invalidateGroup } from '../../api/group-cache';
+import { useSyncEffect } from '../../api/useSyncEffect';
 import { showToast } from '../../components/ui';
 import { useSession } from '../../contexts/session';
 import { i18n } from '../../i18n';
-import { publishChange } from './cache';
-import { createChangeFromResponse } from './changes';
-import { RsvpQueue } from './rsvp-queue';
+import { useOccurrenceCache } from './cache';
+import { createChangeFromResponse } from './change-log';
 
-const RsvpQueueContext = createContext(null);
+export const RsvpQueueContext = createContext(null);
 
-/**
- * @param {string} occurrenceId
- * @param {import('../../api/schema').components['schemas']['RsvpInput']} body
- * @returns {Promise<import('../../api/schema').components['schemas']['OccurrenceView']>}
- */
-const sendRsvp = (occurrenceId, body) => apiClient.put(`/occurrences/${occurrenceId}/rsvp`, body);
+/** @returns {import('./rsvp-queue').RsvpQueue} */
+export const useRsvpQueue = () => useContext(RsvpQueueContext);
 
-function createRsvpQueue(queryClient, userId) {
-  return new RsvpQueue({
-    userId,
-    storage: userStorage,
-    sendRsvp,
-    onAccepted(occurrence) {
-      const user = queryClient.getQueryData(queryKeys.currentUser);
-      if (user) publishChange(queryClient, createChangeFromResponse(occurrence, user));
-    },
-    onRefused(error) {
-      showToast(i18n.t('app:rsvpRefused', { reason: getErrorMessage(error) }), { tone: 'error' });
-      // A refusal means that the screen offered an answer from outdated data.
-      queryClient.invalidateQueries();
-    },
-  });
+/** Returns the signed-in user's queue entries. */
+export function usePendingEntries() {
+  const queue = useRsvpQueue();
+  const userId = useSession().user.id;
+  const { entries } = useSyncExternalStore(queue.subscribe, queue.getState);
+  return useMemo(() => entries.filter((entry) => entry.userId === userId), [entries, userId]);
 }
 
-/** Runs the signed-in user's RSVP queue. */
-export function RsvpQueueProvider({ children }) {
+/** Sends the signed-in user's queued RSVPs, and applies the results to the cache. */
+export function useRsvpQueueSync() {
+  const queue = useRsvpQueue();
   const queryClient = useQueryClient();
+  const cache = useOccurrenceCache();
   const { user } = useSession();
-  const [queue] = useState(() => createRsvpQueue(queryClient, user.id));
 
   useEffect(() => {
-    queue.start();
-    return () => queue.stop();
-  }, [queue]);
+    queue.startSession(user.id);
+    return () => queue.stopSession();
+  }, [queue, user.id]);
 
-  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && queue.flush()), [queue]);
-  useEffect(() => focusManager.subscribe((isFocused) => isFocused && queue.flush()), [queue]);
+  useEffect(
+    () =>
+      queue.subscribeToResults(({ userId, push }, { response, error }) => {
+        if (userId !== user.id || error?.isTransient) return;
+        if (push) {
+          invalidateGroup(queryClient, push.groupId);
+        } else if (response) {
+          cache.publishChange(createChangeFromResponse(response, user));
+        } else {
+          showToast(i18n.t('app:rsvpRefused', { reason: getErrorMessage(error) }), {
+            tone: 'error',
+          });
+          // A refusal means that the screen offered an answer from outdated data.
+          invalidateAllGroups(queryClient);
+        }
+      }),
+    [cache, queryClient, queue, user],
+  );
 
-  return <RsvpQueueContext value={queue}>{children}</RsvpQueueContext>;
+  useSyncEffect(queue.flush);
 }
-
-export const useRsvpQueue = () => useContext(RsvpQueueContext);

@@ -1,165 +1,172 @@
+import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 
-import { RSVP_QUEUE_KEY } from '../../api/user-storage';
+import { apiClient } from '../../api/client';
+import { RSVP_QUEUE_KEY, userStorage } from '../../api/user-storage';
+import { createPushFields, EMPTY_STATE, loadState, saveState } from './rsvp-queue-storage';
 
-const STORAGE_FORMAT_VERSION = 1;
 const MAX_REPLACED_MUTATION_IDS = 20;
+const MAX_KNOWN_TOKENS = 50;
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/**
- * @typedef {object} QueueEntry
- * @property {string} clientMutationId
- * @property {string[]} replacedMutationIds Earlier taps, which the server may have received.
- * @property {string} occurrenceId
- * @property {{ answer: 'in' | 'out', guests?: number, note?: string }} rsvp
- * @property {number} queuedAt Epoch milliseconds on the device's clock.
- */
+const createEntry = (fields) => ({
+  clientMutationId: randomUUID(),
+  queuedAt: Date.now(),
+  ...fields,
+});
 
-/** @returns {QueueEntry} */
-function createEntry(occurrenceId, rsvp, replacedEntry) {
-  const isSameAnswer = replacedEntry?.rsvp.answer === rsvp.answer;
-  const replacedMutationIds = replacedEntry
-    ? [...replacedEntry.replacedMutationIds, replacedEntry.clientMutationId]
-    : [];
-  return {
-    clientMutationId: randomUUID(),
-    replacedMutationIds: replacedMutationIds.slice(-MAX_REPLACED_MUTATION_IDS),
-    occurrenceId,
-    rsvp: isSameAnswer ? { ...replacedEntry.rsvp, ...rsvp } : rsvp,
-    queuedAt: Date.now(),
-  };
+/** The server keeps omitted fields while the answer is the same. */
+const mergeRsvps = (earlier, later) =>
+  earlier.answer === later.answer ? { ...earlier, ...later } : later;
+
+/** Resolves with an `OccurrenceView`, or with an `RsvpLinkResultView` for an entry with `push`. */
+function sendRequest({
+  occurrenceId,
+  rsvp,
+  clientMutationId,
+  replacedMutationIds,
+  queuedAt,
+  push,
+}) {
+  const body = { ...rsvp, clientMutationId, queueAgeMs: Math.max(0, Date.now() - queuedAt) };
+  return push
+    ? apiClient.post('/rsvp-links/redeem', { ...body, token: push.rsvpToken })
+    : apiClient.put(`/occurrences/${occurrenceId}/rsvp`, { ...body, replacedMutationIds });
 }
 
 /**
- * The user's undelivered RSVPs, at most one per occurrence, sent one at a time in order.
- * An entry is stored before it is sent and removed only after the server has decided on it.
- * The queue has its own storage key, because the query cache may expire or be discarded.
+ * The undelivered RSVPs from the app and from notifications. An entry is stored before it is sent,
+ * and removed only after the server has accepted or refused it. The queue is outside React, and an
+ * entry with `push` needs no session, because a notification action can start the app unrendered.
  */
 export class RsvpQueue {
-  /** @type {QueueEntry[]} */
-  entries = [];
-  listeners = new Set();
-  isRunning = false;
-  isSending = false;
+  state = EMPTY_STATE;
+  userId = null;
+  stateListeners = new Set();
+  resultListeners = new Set();
+  storageMutex = new Mutex();
+  sendMutex = new Mutex();
   retryDelayMs = MIN_RETRY_DELAY_MS;
   retryTimer = undefined;
-  /** Settles when the stored entries are loaded and every change so far is written. */
-  storageTask = Promise.resolve();
 
-  constructor({ userId, storage, sendRsvp, onAccepted, onRefused }) {
-    Object.assign(this, { userId, storage, sendRsvp, onAccepted, onRefused });
+  constructor(storage = userStorage) {
+    this.storage = storage;
+    this.loadTask = this.runStorageTask(async () => this.setState(await loadState(storage)));
+    storage.subscribeToClear((retainedKeys) => {
+      if (!retainedKeys.includes(RSVP_QUEUE_KEY)) this.updateState(() => EMPTY_STATE);
+    });
   }
 
-  getEntries = () => this.entries;
+  getState = () => this.state;
 
   subscribe = (listener) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    this.stateListeners.add(listener);
+    return () => this.stateListeners.delete(listener);
   };
 
-  start() {
-    this.isRunning = true;
-    this.scheduleStorageTask(() => this.loadEntries());
-    this.flush();
+  /** Awaits `listener(entry, { response?, error? })` after each attempt. Returns `unsubscribe()`. */
+  subscribeToResults(listener) {
+    this.resultListeners.add(listener);
+    return () => this.resultListeners.delete(listener);
   }
 
-  stop() {
-    this.isRunning = false;
-    clearTimeout(this.retryTimer);
+  /** Sets the signed-in user, and deletes the entries that need the session of another one. */
+  startSession(userId) {
+    this.userId = userId;
+    this.updateEntries((entries) =>
+      entries.filter((entry) => entry.push || entry.userId === userId),
+    );
   }
 
-  enqueue(occurrenceId, rsvp) {
-    const replacedEntry = this.entries.find((entry) => entry.occurrenceId === occurrenceId);
-    const otherEntries = this.entries.filter((entry) => entry !== replacedEntry);
-    this.setEntries([...otherEntries, createEntry(occurrenceId, rsvp, replacedEntry)]);
-    this.flush();
+  stopSession() {
+    this.userId = null;
   }
 
-  /** Sends entries until the queue is empty or one has to be retried. */
-  async flush() {
-    if (this.isSending) return;
-    this.isSending = true;
-    clearTimeout(this.retryTimer);
-    await this.waitForStorage();
-    while (this.isRunning && this.entries.length > 0) {
-      const isDecided = await this.sendEntry(this.entries[0]);
-      if (!isDecided) {
-        this.scheduleRetry();
-        break;
+  /** Replaces the signed-in user's entries for `occurrenceId`, and sends the new one. */
+  async enqueue(occurrenceId, rsvp) {
+    const { userId } = this;
+    await this.updateEntries((entries) => {
+      const replacedEntries = entries.filter(
+        (entry) => entry.occurrenceId === occurrenceId && entry.userId === userId,
+      );
+      const newEntry = createEntry({
+        userId,
+        occurrenceId,
+        rsvp: [...replacedEntries.map((entry) => entry.rsvp), rsvp].reduce(mergeRsvps),
+        replacedMutationIds: replacedEntries
+          .flatMap((entry) => [...entry.replacedMutationIds, entry.clientMutationId])
+          .slice(-MAX_REPLACED_MUTATION_IDS),
+      });
+      return [...entries.filter((entry) => !replacedEntries.includes(entry)), newEntry];
+    });
+    await this.flush();
+  }
+
+  /** Stores an answer. A token is accepted once, because the system can report one tap twice. */
+  storePushAnswer(answer, push) {
+    return this.updateState(({ entries, knownTokens }) =>
+      knownTokens.includes(push.rsvpToken)
+        ? {}
+        : {
+            entries: [...entries, createEntry(createPushFields(answer, push))],
+            knownTokens: [...knownTokens, push.rsvpToken].slice(-MAX_KNOWN_TOKENS),
+          },
+    );
+  }
+
+  /** Attempts each entry once, in order, and schedules a retry if one is left. */
+  flush = () =>
+    this.sendMutex.runExclusive(async () => {
+      clearTimeout(this.retryTimer);
+      await this.loadTask;
+      for (const entry of this.state.entries) {
+        await this.storageMutex.waitForUnlock();
+        if (this.canSend(entry)) await this.sendEntry(entry);
       }
-      this.retryDelayMs = MIN_RETRY_DELAY_MS;
-      await this.waitForStorage();
-    }
-    this.isSending = false;
-  }
+      if (this.state.entries.some(this.canSend)) {
+        this.retryTimer = setTimeout(this.flush, this.retryDelayMs);
+        this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      } else {
+        this.retryDelayMs = MIN_RETRY_DELAY_MS;
+      }
+    });
 
-  /** Returns whether the server accepted or refused `entry`. */
+  canSend = (entry) =>
+    this.state.entries.includes(entry) && (entry.push || entry.userId === this.userId);
+
   async sendEntry(entry) {
-    const { occurrenceId, rsvp, queuedAt, ...mutationIds } = entry;
-    const queueAgeMs = Math.max(0, Date.now() - queuedAt);
-    let occurrence;
-    try {
-      occurrence = await this.sendRsvp(occurrenceId, { ...rsvp, ...mutationIds, queueAgeMs });
-    } catch (error) {
-      // A 401 ends the session. The entry stays stored until its user signs in again.
-      if (error.isTransient || error.status === 401 || !this.isRunning) return false;
-      this.removeEntry(entry);
-      this.onRefused(error);
-      return true;
-    }
-    if (!this.isRunning) return false;
-    this.onAccepted(occurrence);
-    this.removeEntry(entry);
-    return true;
+    const result = await sendRequest(entry).then(
+      (response) => ({ response }),
+      (error) => ({ error }),
+    );
+    // A 401 ends the session. The entry stays stored until its user signs in again.
+    if (result.error?.status === 401) return;
+    // Listeners run first, so that the cache has the accepted answer when its overlay is removed.
+    const listenerTasks = [...this.resultListeners].map((listener) => listener(entry, result));
+    const nextEntries = result.error?.isTransient ? [{ ...entry, isDelayed: true }] : [];
+    await this.updateEntries((entries) =>
+      entries.flatMap((other) => (other === entry ? nextEntries : other)),
+    );
+    await Promise.all(listenerTasks);
   }
 
-  removeEntry({ clientMutationId }) {
-    this.setEntries(this.entries.filter((entry) => entry.clientMutationId !== clientMutationId));
+  updateEntries = (update) => this.updateState(({ entries }) => ({ entries: update(entries) }));
+
+  async updateState(getChanges) {
+    await this.loadTask;
+    this.setState({ ...this.state, ...getChanges(this.state) });
+    await this.runStorageTask(() => saveState(this.storage, this.state));
   }
 
-  scheduleRetry() {
-    if (!this.isRunning) return;
-    this.retryTimer = setTimeout(() => this.flush(), this.retryDelayMs);
-    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-  }
-
-  setEntries(entries) {
-    this.entries = entries;
-    this.listeners.forEach((listener) => listener());
-    this.scheduleStorageTask(() => this.saveEntries());
+  setState(state) {
+    this.state = state;
+    this.stateListeners.forEach((listener) => listener());
   }
 
   // A storage failure costs durability only: the entries in memory are still sent.
-  scheduleStorageTask(task) {
-    this.storageTask = this.storageTask
-      .then(task)
+  runStorageTask = (task) =>
+    this.storageMutex
+      .runExclusive(task)
       .catch((error) => console.warn('RSVP queue storage failed', error));
-  }
-
-  async waitForStorage() {
-    let awaitedTask;
-    while (awaitedTask !== this.storageTask) {
-      awaitedTask = this.storageTask;
-      await awaitedTask;
-    }
-  }
-
-  async loadEntries() {
-    const stored = JSON.parse(await this.storage.getItem(RSVP_QUEUE_KEY));
-    if (stored === null) return;
-    if (stored.version !== STORAGE_FORMAT_VERSION || stored.userId !== this.userId) {
-      await this.storage.removeItem(RSVP_QUEUE_KEY);
-      return;
-    }
-    const isReplaced = ({ occurrenceId }) =>
-      this.entries.some((entry) => entry.occurrenceId === occurrenceId);
-    this.setEntries([...stored.entries.filter((entry) => !isReplaced(entry)), ...this.entries]);
-  }
-
-  async saveEntries() {
-    if (!this.isRunning) return;
-    const stored = { version: STORAGE_FORMAT_VERSION, userId: this.userId, entries: this.entries };
-    await this.storage.setItem(RSVP_QUEUE_KEY, JSON.stringify(stored));
-  }
 }

@@ -1,55 +1,50 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import throttle from 'lodash/throttle';
+import { useEffect, useState } from 'react';
 
-import { dropGroup } from '../../api/group-cache';
-import { useSession } from '../../contexts/session';
+import { dropGroup, invalidateGroup } from '../../api/group-cache';
+import { useVersionGapCheck } from '../../api/useVersionGapCheck';
 import { useSocketEvent } from '../../contexts/socket';
-import { publishChange } from './cache';
-import { createChangeFromEvent, hasVersionGap } from './changes';
-import { collectOccurrences } from './map-occurrences';
-import { useThrottledGroupRefetch } from './useThrottledGroupRefetch';
+import { useOccurrenceCache } from './cache';
+import { createChangeFromEvent } from './change-log';
 
-const GAP_TIMEOUT_MS = 1_500;
+const REFETCH_THROTTLE_MS = 1_000;
 
-/** Returns a function that has queries refetched, once, if their version gaps stay open. */
-function useGapCheck(queryClient) {
-  const timerRef = useRef(null);
-  useEffect(() => () => clearTimeout(timerRef.current), []);
+/** Returns `refetchGroup(groupId)`, which is throttled for each group. */
+function useThrottledGroupRefetch() {
+  const queryClient = useQueryClient();
+  const [refetchByGroupId] = useState(() => new Map());
 
-  return function scheduleGapCheck() {
-    timerRef.current ??= setTimeout(() => {
-      timerRef.current = null;
-      queryClient.invalidateQueries({ predicate: ({ state }) => hasVersionGap(state.data) });
-    }, GAP_TIMEOUT_MS);
+  useEffect(() => () => refetchByGroupId.forEach(({ cancel }) => cancel()), [refetchByGroupId]);
+
+  return function refetchGroup(groupId) {
+    if (!refetchByGroupId.has(groupId)) {
+      refetchByGroupId.set(groupId, throttle(invalidateGroup, REFETCH_THROTTLE_MS));
+    }
+    refetchByGroupId.get(groupId)(queryClient, groupId);
   };
-}
-
-/** Whether the event opens or closes its occurrence, which changes the lists that contain it. */
-function changesAvailability(queryClient, { occurrenceId, isAcceptingRsvps }) {
-  const cachedData = queryClient.getQueriesData({}).map(([, data]) => data);
-  const wasAcceptingRsvps = collectOccurrences(cachedData).some(
-    ({ id, canRsvp }) => id === occurrenceId && canRsvp,
-  );
-  return !(wasAcceptingRsvps && isAcceptingRsvps);
 }
 
 /** Keeps cached groups and occurrences current with the server's socket events. */
 export function useLiveUpdates() {
   const queryClient = useQueryClient();
-  const { user } = useSession();
-  const scheduleGapCheck = useGapCheck(queryClient);
+  const cache = useOccurrenceCache();
+  const scheduleGapCheck = useVersionGapCheck();
   const refetchGroup = useThrottledGroupRefetch();
 
+  useEffect(() => cache.start(), [cache]);
+
   function applyEvent(event) {
-    publishChange(queryClient, createChangeFromEvent(event, user.id));
-    scheduleGapCheck();
+    cache.publishChange(createChangeFromEvent(event));
+    scheduleGapCheck({ predicate: cache.isOutdated });
   }
 
   useSocketEvent('rsvp.changed', applyEvent);
   useSocketEvent('occurrence.status', (event) => {
-    const shouldRefetch = changesAvailability(queryClient, event);
+    const wasAcceptingRsvps = cache.findCopies(event.occurrenceId).some(({ canRsvp }) => canRsvp);
     applyEvent(event);
-    if (shouldRefetch) refetchGroup(event.groupId);
+    // An occurrence that opens or closes enters or leaves lists.
+    if (!wasAcceptingRsvps || !event.isAcceptingRsvps) refetchGroup(event.groupId);
   });
   useSocketEvent('group.changed', ({ groupId }) => refetchGroup(groupId));
   useSocketEvent('membership.ended', ({ groupId }) => dropGroup(queryClient, groupId));

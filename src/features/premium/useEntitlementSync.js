@@ -1,14 +1,16 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { invalidateAllGroups } from '../../api/group-cache';
+import { queryKeys } from '../../api/query-keys';
+import { useSyncEffect } from '../../api/useSyncEffect';
 import { useAdapters } from '../../contexts/adapters';
 import { useSession } from '../../contexts/session';
 import { redeemReceipt } from './api';
 
 /**
- * Keeps the server's entitlement in step with the store's, and the cache in step with both.
- * The query runs at start, on foreground and on reconnect, which picks up renewals and any
- * purchase whose receipt did not reach the server. A failure waits for the next run.
+ * Sends the store's receipt to the server, which picks up renewals and any purchase whose receipt
+ * was not delivered. A failure waits for the next run of `useSyncEffect`.
  */
 export function useEntitlementSync() {
   const { billing } = useAdapters();
@@ -16,22 +18,22 @@ export function useEntitlementSync() {
   const queryClient = useQueryClient();
   const previousPremiumRef = useRef(user.premium);
 
-  useQuery({
-    queryKey: ['entitlement'],
-    meta: { persist: false },
-    async queryFn() {
+  const { mutate: syncEntitlement } = useMutation({
+    scope: { id: 'entitlement' },
+    async mutationFn() {
       const entitlement = await billing.getEntitlement();
-      if (entitlement === null) return null;
+      if (entitlement === null) return;
       await redeemReceipt({ receipt: entitlement.receipt });
       await refreshUser();
-      return entitlement.planId;
     },
   });
+  useSyncEffect(syncEntitlement);
 
   // Premium decides which groups are read-only and which notifications are available.
   useEffect(() => {
     if (previousPremiumRef.current === user.premium) return;
     previousPremiumRef.current = user.premium;
-    queryClient.invalidateQueries();
+    invalidateAllGroups(queryClient);
+    queryClient.invalidateQueries({ queryKey: queryKeys.notificationPreferences });
   }, [user.premium, queryClient]);
 }

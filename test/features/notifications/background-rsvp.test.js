@@ -16,7 +16,8 @@ jest.mock('expo-notifications', () =>
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const REDEEM_ROUTE = 'POST /rsvp-links/redeem';
-const RETRY_DELAY_MS = 30_000;
+const FIRST_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 let server;
 
@@ -78,7 +79,7 @@ test('says why an answer was refused, and does not retry it', async () => {
   server.on(REDEEM_ROUTE, buildErrorResponse(409, 'event_closed', 'This event is closed'));
 
   await pressActionWhileKilled('in');
-  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
   expect(getPresentedContents()).toMatchObject([
     { title: 'Your answer wasn’t saved', body: 'This event is closed' },
@@ -103,7 +104,7 @@ test.each([
   server.on(REDEEM_ROUTE, result);
 
   await pressActionWhileKilled('in');
-  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
   expect(getPresentedContents()).toMatchObject([{ title: 'Your answer hasn’t been sent yet' }]);
 });
@@ -112,7 +113,7 @@ test('says that an outdated app has to be updated, and keeps the answer', async 
   server.on(REDEEM_ROUTE, buildUpdateRequiredResponse());
 
   await pressActionWhileKilled('in');
-  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
 
   expect(getPresentedContents()).toMatchObject([{ body: expect.stringMatching(/^Update/) }]);
   expect(getRequestBodies()).toHaveLength(2);
@@ -122,10 +123,10 @@ test('retries with the same clientMutationId and the age of the tap', async () =
   server.on(REDEEM_ROUTE, NETWORK_ERROR);
 
   await pressActionWhileKilled('in');
-  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
   const [firstBody, secondBody] = getRequestBodies();
-  expect(secondBody).toEqual({ ...firstBody, queueAgeMs: RETRY_DELAY_MS });
+  expect(secondBody).toEqual({ ...firstBody, queueAgeMs: FIRST_RETRY_DELAY_MS });
 });
 
 test('replaces the notice of a delay once the answer is sent', async () => {
@@ -133,7 +134,7 @@ test('replaces the notice of a delay once the answer is sent', async () => {
   await pressActionWhileKilled('in');
   server.on(REDEEM_ROUTE, buildRedeemResult());
 
-  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
   const [[delayNotice], [resultNotice]] = Notifications.scheduleNotificationAsync.mock.calls;
   expect(resultNotice).toMatchObject({

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { ListRow } from '../../../src/components/ui';
 import { advanceTime, buildOccurrenceEvent, pressButton } from '../../support';
 import {
   buildMemberEntry,
@@ -9,22 +8,20 @@ import {
   renderOccurrenceScreen,
 } from '../occurrences/render-occurrence';
 
-// Records each render of a row, and renders it unchanged.
-jest.mock('../../../src/components/ui/List', () => {
-  const actual = jest.requireActual('../../../src/components/ui/List');
-  return { ...actual, ListRow: jest.fn() };
-});
-
 const MEMBER_COUNT = 300;
 const CACHE_WRITE_DELAY_MS = 1_500;
 
 const buildRoster = (fields) =>
   Array.from({ length: MEMBER_COUNT }, (_, index) => buildMemberEntry(index, fields));
-const getRenderedTitles = () => ListRow.mock.calls.map(([props]) => props.title);
 
-beforeEach(() => {
-  ListRow.mockImplementation(jest.requireActual('../../../src/components/ui/List').ListRow);
-});
+/** Maps each mounted row's name to the props of its title, which every render replaces. */
+const getTitleProps = () =>
+  new Map(screen.getAllByText(/^Member \d+$/).map(({ props }) => [props.children, props]));
+
+const listRenderedTitles = (previousProps) =>
+  [...getTitleProps()]
+    .filter(([name, props]) => props !== previousProps.get(name))
+    .map(([name]) => name);
 
 async function renderExpandedRoster() {
   const roster = buildRoster({ answer: 'in' });
@@ -52,23 +49,23 @@ test('mounts only the rows near the viewport', async () => {
 
 test('re-renders one row of 300 when a member adds a guest', async () => {
   const app = await renderExpandedRoster();
-  ListRow.mockClear();
+  const previousProps = getTitleProps();
   const entries = [buildMemberEntry(5, { answer: 'in', guests: 1 })];
 
   await app.emitSocketEvent('rsvp.changed', buildOccurrenceEvent({ rosterCount: 301, entries }));
 
-  expect(getRenderedTitles()).toEqual(['Member 5']);
+  expect(listRenderedTitles(previousProps)).toEqual(['Member 5']);
 });
 
 test('renders at most the row that moves into view when a member leaves the list', async () => {
   const app = await renderExpandedRoster();
-  ListRow.mockClear();
+  const previousProps = getTitleProps();
   const entries = [buildMemberEntry(5, { answer: 'out' })];
 
   await app.emitSocketEvent('rsvp.changed', buildOccurrenceEvent({ rosterCount: 299, entries }));
 
   expect(screen.queryByText('Member 5')).not.toBeOnTheScreen();
-  expect(getRenderedTitles().length).toBeLessThanOrEqual(1);
+  expect(listRenderedTitles(previousProps).length).toBeLessThanOrEqual(1);
 });
 
 test('applies a burst of 300 RSVPs without a request', async () => {

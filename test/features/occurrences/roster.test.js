@@ -44,7 +44,7 @@ test.each([
   ['Out from the waitlist', { myRsvp: buildRsvp({ waitlistPosition: 1 }) }, { answer: 'out' }, 5],
 ])('predicts the roster count for a pending %s', (_, overrides, rsvp, expectedCount) => {
   const occurrence = buildOccurrence({ rosterCount: 5, ...overrides });
-  const entries = [{ occurrenceId: OCCURRENCE_ID, rsvp, queuedAt: 0 }];
+  const entries = [{ userId: USER_ID, occurrenceId: OCCURRENCE_ID, rsvp, queuedAt: 0 }];
 
-  expect(overlayPendingRsvps(occurrence, entries, USER_ID).rosterCount).toBe(expectedCount);
+  expect(overlayPendingRsvps(occurrence, entries).rosterCount).toBe(expectedCount);
 });

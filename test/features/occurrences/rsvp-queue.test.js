@@ -1,3 +1,4 @@
+import { apiClient } from '../../../src/api/client';
 import { ApiError } from '../../../src/api/errors';
 import { userStorage } from '../../../src/api/user-storage';
 import { RsvpQueue } from '../../../src/features/occurrences/rsvp-queue';
@@ -10,28 +11,24 @@ const neverRespond = () => new Promise(() => {});
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
 function startQueue(sendRsvp = async () => ({}), storage = userStorage) {
-  const queue = new RsvpQueue({
-    userId: 'user',
-    storage,
-    sendRsvp: jest.fn(sendRsvp),
-    onAccepted: jest.fn(),
-    onRefused: jest.fn(),
-  });
-  queue.start();
+  jest.spyOn(apiClient, 'put').mockReset().mockImplementation(sendRsvp);
+  const queue = new RsvpQueue(storage);
+  queue.startSession('user');
+  queue.flush();
   return queue;
 }
 
-const getSentBodies = (queue) => queue.sendRsvp.mock.calls.map(([, body]) => body);
+const getSentBodies = () => apiClient.put.mock.calls.map(([, body]) => body);
 
 async function interruptRequest(occurrenceId, rsvp) {
   const queue = startQueue(neverRespond);
   queue.enqueue(occurrenceId, rsvp);
   await advanceTime(0);
-  queue.stop();
-  return getSentBodies(queue)[0];
+  queue.stopSession();
+  return getSentBodies()[0];
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers().clearAllTimers());
 
 test('does not send an RSVP before it is stored', async () => {
   const queue = startQueue(undefined, { ...userStorage, setItem: neverRespond });
@@ -39,36 +36,36 @@ test('does not send an RSVP before it is stored', async () => {
   queue.enqueue('a', OUT);
   await advanceTime(0);
 
-  expect(queue.sendRsvp).not.toHaveBeenCalled();
+  expect(apiClient.put).not.toHaveBeenCalled();
 });
 
 test('repeats an interrupted request after a restart with the same clientMutationId', async () => {
   const { clientMutationId } = await interruptRequest('a', OUT);
 
-  const queue = startQueue();
+  startQueue();
   await advanceTime(0);
 
-  expect(getSentBodies(queue)).toEqual([expect.objectContaining({ ...OUT, clientMutationId })]);
+  expect(getSentBodies()).toEqual([expect.objectContaining({ ...OUT, clientMutationId })]);
 });
 
 test('reports the time since the tap as queueAgeMs', async () => {
   await interruptRequest('a', OUT);
   await advanceTime(90_000);
 
-  const queue = startQueue();
+  startQueue();
   await advanceTime(0);
 
-  expect(getSentBodies(queue)[0].queueAgeMs).toBe(90_000);
+  expect(getSentBodies()[0].queueAgeMs).toBe(90_000);
 });
 
 test('reports a queueAgeMs of zero when the clock was set back', async () => {
   await interruptRequest('a', OUT);
   jest.setSystemTime(Date.now() - 60_000);
 
-  const queue = startQueue();
+  startQueue();
   await advanceTime(0);
 
-  expect(getSentBodies(queue)[0].queueAgeMs).toBe(0);
+  expect(getSentBodies()[0].queueAgeMs).toBe(0);
 });
 
 test('prefers a new RSVP to a stored one that is still loading', async () => {
@@ -78,21 +75,21 @@ test('prefers a new RSVP to a stored one that is still loading', async () => {
   queue.enqueue('a', IN);
   await advanceTime(0);
 
-  expect(getSentBodies(queue)).toEqual([expect.objectContaining(IN)]);
+  expect(getSentBodies()).toEqual([expect.objectContaining(IN)]);
 });
 
 test('does not send an accepted RSVP again after a restart', async () => {
   startQueue().enqueue('a', IN);
   await advanceTime(0);
 
-  const queue = startQueue();
+  startQueue();
   await advanceTime(0);
 
-  expect(queue.sendRsvp).not.toHaveBeenCalled();
+  expect(apiClient.put).not.toHaveBeenCalled();
 });
 
 test.each([
-  ['an unknown format version', { version: 2, userId: 'user' }],
+  ['an unknown format version', { version: 3, userId: 'user' }],
   ['another user', { version: 1, userId: 'other' }],
 ])('ignores stored entries of %s', async (_, header) => {
   await userStorage.setItem('rsvpQueue', JSON.stringify({ ...header, entries: [{}] }));
@@ -100,7 +97,7 @@ test.each([
   const queue = startQueue(neverRespond);
   await advanceTime(0);
 
-  expect(queue.getEntries()).toEqual([]);
+  expect(queue.getState().entries).toEqual([]);
 });
 
 test('sends an RSVP that replaced one in flight afterwards, naming the replaced one', async () => {
@@ -111,7 +108,7 @@ test('sends an RSVP that replaced one in flight afterwards, naming the replaced 
   queue.enqueue('a', OUT);
   await advanceTime(700);
 
-  const [firstBody, secondBody] = getSentBodies(queue);
+  const [firstBody, secondBody] = getSentBodies();
   expect(secondBody).toMatchObject({ ...OUT, replacedMutationIds: [firstBody.clientMutationId] });
 });
 
@@ -121,17 +118,34 @@ test.each([null, 429, 500, 503])('retries with backoff after status %s', async (
   queue.enqueue('a', IN);
   await advanceTime(1_000 + 2_000 + 4_000);
 
-  expect(queue.sendRsvp).toHaveBeenCalledTimes(4);
+  expect(apiClient.put).toHaveBeenCalledTimes(4);
 });
 
 test('drops a refused RSVP and goes on to the next', async () => {
   const queue = startQueue();
-  queue.sendRsvp.mockRejectedValueOnce(buildError(409));
+  apiClient.put.mockRejectedValueOnce(buildError(409));
 
   queue.enqueue('a', IN);
   queue.enqueue('b', IN);
   await advanceTime(60_000);
 
-  expect(queue.sendRsvp.mock.calls.map(([occurrenceId]) => occurrenceId)).toEqual(['a', 'b']);
-  expect(queue.getEntries()).toEqual([]);
+  expect(apiClient.put.mock.calls.map(([path]) => path)).toEqual([
+    '/occurrences/a/rsvp',
+    '/occurrences/b/rsvp',
+  ]);
+  expect(queue.getState().entries).toEqual([]);
+});
+
+test('does not store its entries again after the storage was cleared', async () => {
+  const queue = startQueue(neverRespond);
+  queue.enqueue('a', IN);
+  await advanceTime(0);
+
+  await userStorage.clear();
+  queue.enqueue('b', IN);
+  await advanceTime(0);
+
+  expect(JSON.parse(await userStorage.getItem('rsvpQueue')).entries).toMatchObject([
+    { occurrenceId: 'b' },
+  ]);
 });

@@ -5,8 +5,17 @@ import { Text } from '../../../src/components/ui';
 import { useGroup } from '../../../src/features/groups/api';
 import { ReadOnlyBanner } from '../../../src/features/premium/components/ReadOnlyBanner';
 import { computeYearlySavingPercent } from '../../../src/features/premium/plans';
-import { buildGroupDetail, GROUP_ID, pressButton, renderInApp, settleApp } from '../../support';
+import {
+  buildErrorResponse,
+  buildGroupDetail,
+  buildUser,
+  GROUP_ID,
+  pressButton,
+  renderInApp,
+  settleApp,
+} from '../../support';
 import { createMemoryBilling } from '../../support/fakes/billing';
+import { renderOccurrenceScreen, RSVP_ROUTE } from '../occurrences/render-occurrence';
 import { createUpgradeHandlers, LAPSED_USER } from './fixtures';
 
 function GroupState() {
@@ -51,6 +60,18 @@ test('picks up a renewal from the store on foreground', async () => {
   await settleApp();
 
   expect(await screen.findByText('Writable')).toBeOnTheScreen();
+});
+
+test('does not send the receipt again after a refused RSVP', async () => {
+  const billing = createMemoryBilling();
+  await billing.purchase('monthly');
+  const refusal = buildErrorResponse(409, 'event_closed', 'This event is closed');
+  const handlers = { 'POST /me/receipts': buildUser(), [RSVP_ROUTE]: refusal };
+  const app = await renderOccurrenceScreen({}, { adapters: { billing }, handlers });
+
+  await pressButton('Out');
+
+  expect(app.server.getRequests('POST /me/receipts')).toHaveLength(1);
 });
 
 test('sends no receipt without an entitlement', async () => {

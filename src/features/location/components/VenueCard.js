@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +8,20 @@ import { buildRegion, hasPin } from '../geometry';
 import { useLocationWindow } from '../useLocationWindow';
 import { buildVenueMarker, MapFrame } from './MapFrame';
 
-/** During the location window the map is LocationSection's, which asks for permission first. */
+/** Memoized on scalars, so that a live RSVP does not re-render the native map. */
+const VenueMap = memo(function VenueMap(venue) {
+  const { t } = useTranslation('location');
+  return (
+    <MapFrame
+      label={t('venue.map', { name: venue.venueName })}
+      region={buildRegion(venue)}
+      markers={[buildVenueMarker(venue)]}
+      className="h-40"
+    />
+  );
+});
+
+/** During the location window, `LocationSection` requests permission and renders the map. */
 export function VenueCard({ occurrence }) {
   const { t } = useTranslation('location');
   const { map } = useAdapters();
@@ -22,12 +36,7 @@ export function VenueCard({ occurrence }) {
   return (
     <View className="overflow-hidden rounded-card bg-surface">
       {hasPin(occurrence) && map.isAvailable() && !isInWindow && (
-        <MapFrame
-          label={t('venue.map', { name })}
-          region={buildRegion(occurrence)}
-          markers={[buildVenueMarker(occurrence)]}
-          className="h-40"
-        />
+        <VenueMap venueName={name} lat={lat} lng={lng} />
       )}
       <ListRow
         title={name}

@@ -15,13 +15,13 @@ import {
 import { useSession } from '../../../contexts/session';
 import { canManageGroup } from '../../groups/permissions';
 import { LocationSection } from '../../location/components/LocationSection';
+import { VenueCard } from '../../location/components/VenueCard';
 import { useCanRsvp } from '../../occurrences/timing';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
 import { useRosterLists } from '../useRosterLists';
 import { HeaderCard } from './HeaderCard';
 import { ManualReminderRow } from './ManualReminderRow';
 import { MemberAnswerSheet } from './MemberAnswerSheet';
-import { MemoizedVenueCard } from './MemoizedVenueCard';
 import { RosterRow } from './RosterRow';
 import { RosterTabs } from './RosterTabs';
 import { RsvpCard } from './RsvpCard';
@@ -62,7 +62,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
     [canManageRsvps, openMemberSheet, rowCount, user.id],
   );
 
-  // The answer leads until the start; from then on the map does.
+  // `rsvpCard` precedes `LocationSection` while `canRsvp` is true.
   const rsvpCard = <RsvpCard occurrence={occurrence} attendees={lists.in} />;
   const header = (
     <View className="gap-3 pb-3">
@@ -111,7 +111,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
           onPress={rosterLists.toggleExpanded}
         />
       )}
-      <MemoizedVenueCard occurrence={occurrence} />
+      <VenueCard occurrence={occurrence} />
     </View>
   );
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, useConfirm } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
-import { usePushHandler } from '../../notifications/push-handler';
 import { useRsvpQueue } from '../../occurrences/rsvp-queue-context';
 
 export function SignOutButton() {
@@ -11,12 +10,10 @@ export function SignOutButton() {
   const { signOut } = useSession();
   const confirm = useConfirm();
   const rsvpQueue = useRsvpQueue();
-  const pushHandler = usePushHandler();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut() {
-    const unsentEntries = [...rsvpQueue.getEntries(), ...(await pushHandler.queue.getEntries())];
-    const count = unsentEntries.length;
+    const count = rsvpQueue.getState().entries.length;
     const isConfirmed = await confirm({
       title: t('title'),
       message: count > 0 ? t('unsentAnswers', { count }) : t('message'),
