@@ -11,7 +11,7 @@ function updateState(changes) {
   onlineManager.setOnline(state.isDeviceConnected && state.isServerReachable);
 }
 
-/** A change of network also discards what was known about the server. */
+/** A network change also resets `isServerReachable`. */
 export function setDeviceConnected(isDeviceConnected) {
   updateState({ isDeviceConnected, isServerReachable: true });
 }
@@ -25,5 +25,5 @@ export const isDeviceConnected = () => state.isDeviceConnected;
 const subscribe = (listener) => onlineManager.subscribe(listener);
 const isOffline = () => !onlineManager.isOnline();
 
-/** True without a network, and from a request that got no response until one that does. */
+/** True without a network, and after a request without a response, until the next response. */
 export const useIsOffline = () => useSyncExternalStore(subscribe, isOffline);

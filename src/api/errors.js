@@ -1,7 +1,7 @@
 import { i18n } from '../i18n';
 
 // Timeout, outdated app and rate limit. A request refused with 426 succeeds after an update.
-const UNDECIDED_STATUSES = [408, 426, 429];
+const TRANSIENT_STATUSES = [408, 426, 429];
 
 /** A failed request. `message` is text for the user; `status` is null without a response. */
 export class ApiError extends Error {
@@ -13,9 +13,9 @@ export class ApiError extends Error {
     this.status = status;
   }
 
-  /** True when the server did not decide on the request, so that a repeat may succeed. */
+  /** True when the request was neither accepted nor refused, so that a retry may succeed. */
   get isTransient() {
-    return this.status === null || this.status >= 500 || UNDECIDED_STATUSES.includes(this.status);
+    return this.status === null || this.status >= 500 || TRANSIENT_STATUSES.includes(this.status);
   }
 }
 

@@ -5,7 +5,7 @@ import { queryKeys } from './query-keys';
 // Android stores a value over 2 MB but cannot read it back. A code unit takes up to 3 bytes.
 const MAX_SERIALIZED_LENGTH = 650_000;
 
-/** The app cannot start offline without the user, so that query is the last to be left out. */
+/** An offline start needs the `currentUser` query, so it has the highest priority. */
 const getPriority = (query) =>
   query.queryHash === hashKey(queryKeys.currentUser)
     ? Number.MAX_SAFE_INTEGER

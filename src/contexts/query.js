@@ -8,7 +8,7 @@ import { subscribeToGroupList } from '../api/group-cache';
 import { createPersistOptions, createQueryClient } from '../api/query-client';
 import { useAdapters } from './adapters';
 
-/** Provides the persisted query cache, and tells it about the network and the foreground. */
+/** Provides the persisted query cache, and updates its online and focus state. */
 export function QueryProvider({ children }) {
   const { network } = useAdapters();
   const [queryClient] = useState(createQueryClient);

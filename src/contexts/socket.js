@@ -26,7 +26,7 @@ export function SocketProvider({ children }) {
     return maintainConnection(socket, {
       // Events sent while the socket was not connected are lost.
       onConnect: () => invalidateAllGroups(queryClient),
-      // This request reveals the cause: a revoked session, or an unreachable server.
+      // `GET /me` distinguishes a revoked session from an unreachable server.
       onFailure: () => queryClient.invalidateQueries({ queryKey: queryKeys.currentUser }),
     });
   }, [socket, isOffline, queryClient]);

@@ -22,7 +22,7 @@ import { UpcomingTab } from './components/UpcomingTab';
 const MEMBER_TABS = ['upcoming', 'chat', 'members'];
 const ADMIN_TABS = [...MEMBER_TABS, 'analytics'];
 
-/** `group` is undefined while nothing is known about it. */
+/** `group` is undefined until it is cached or loaded. */
 function GroupHeader({ group, actions }) {
   const { t } = useTranslation('groups');
   return (

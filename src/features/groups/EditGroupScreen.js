@@ -43,7 +43,7 @@ export function EditGroupScreen() {
     <GroupForm
       header={header}
       group={group}
-      // The cached group may be outdated, so untouched fields follow each refetch.
+      // The cached group may be outdated, so each refetch resets the fields that are not dirty.
       values={{ name, description, timeZone, defaultThreshold }}
       resetOptions={{ keepDirtyValues: true }}
       submitLabel={t('common:actions.save')}

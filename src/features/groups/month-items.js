@@ -13,7 +13,7 @@ function splitByMonth(occurrences) {
   return [...months];
 }
 
-/** Returns list items: a label for each month, then its rows. Other years are named. */
+/** Returns list items: a label for each month, then its rows. Another year is in the label. */
 export function buildMonthItems(occurrences, today) {
   return splitByMonth(occurrences).flatMap(([yearMonth, monthOccurrences]) => {
     const formatLabel = getYear(yearMonth) === getYear(today) ? formatMonth : formatMonthYear;

@@ -34,7 +34,7 @@ function RootNavigator() {
           <UpdateRequiredScreen storeUrls={updateRequirement.storeUrls} />
         ) : (
           <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-            {/* This group guards itself, because it has to see the link that it turns away. */}
+            {/* `SignedInLayout` guards this group, because it saves the rejected `href`. */}
             <Stack.Screen name="(app)" />
             <Stack.Protected guard={!isSignedIn}>
               <Stack.Screen name="(auth)" />

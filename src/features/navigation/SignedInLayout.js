@@ -44,11 +44,11 @@ function SignedInNavigator() {
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
-/** Sends a signed-out user to Sign in, and remembers the link that they came for. */
+/** Redirects a signed-out user to Sign in, and saves the requested `href`. */
 function useSignInRedirect(isSignedIn) {
   const href = useUnstableGlobalHref();
   const isFocused = useIsFocused();
-  // After a sign-out, `href` is merely the screen that was open.
+  // After a sign-out, `href` is the previous screen rather than a deep link.
   const shouldSaveLinkRef = useRef(!isSignedIn);
 
   useEffect(() => {

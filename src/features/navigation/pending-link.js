@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-// The link is stored because the system may end the app while its user fetches a sign-in email.
+// The link is stored because the system may terminate the app during a sign-in by email.
 const STORAGE_KEY = 'pendingLink';
 
-/** Remembers an `href` that was opened while signed out. */
+/** Stores an `href` that was opened while signed out. */
 export const savePendingLink = (href) => AsyncStorage.setItem(STORAGE_KEY, href);
 
 async function openPendingLink() {
@@ -15,7 +15,7 @@ async function openPendingLink() {
   router.navigate(href);
 }
 
-/** Opens the remembered link, once, as soon as `isEnabled` is true. */
+/** Opens the stored link, once, as soon as `isEnabled` is true. */
 export function usePendingLink(isEnabled) {
   useEffect(() => {
     if (isEnabled) openPendingLink();

@@ -13,7 +13,7 @@ import { OccurrenceActions } from './components/OccurrenceActions';
 import { OccurrenceContent } from './components/OccurrenceContent';
 import { OccurrenceSkeleton } from './components/OccurrenceSkeleton';
 
-/** Asks the server for the new state when RSVP opens, and at the start and the end. */
+/** Refetches the occurrence at `rsvpOpensAt`, `startsAt` and `endsAt`. */
 function useRefetchOnPhaseChange({ data, refetch }) {
   const clockPhase = useClockPhase(data ?? {});
   const phase = data ? clockPhase : null;

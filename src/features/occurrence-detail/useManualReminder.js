@@ -13,13 +13,13 @@ export function useManualReminder({ id, roster, nextManualReminderAt }) {
   const { user } = useSession();
   const confirm = useConfirm();
   const mutation = useSendManualReminder(id, { onError: showErrorToast });
-  const isTooSoon = !useHasPassed(nextManualReminderAt) && nextManualReminderAt !== null;
+  const isRateLimited = !useHasPassed(nextManualReminderAt) && nextManualReminderAt !== null;
   const count = roster.filter(({ answer, userId }) => answer === null && userId !== user.id).length;
 
-  const isAvailable = !isTooSoon && count > 0 && !mutation.isPending;
+  const isAvailable = !isRateLimited && count > 0 && !mutation.isPending;
 
   function formatHint() {
-    if (!isTooSoon) return t('reminder.recipients', { count });
+    if (!isRateLimited) return t('reminder.recipients', { count });
     const allowedAt = toWallClock(nextManualReminderAt);
     return t('reminder.nextAllowed', { day: formatDay(allowedAt), time: formatTime(allowedAt) });
   }
@@ -37,7 +37,7 @@ export function useManualReminder({ id, roster, nextManualReminderAt }) {
   }
 
   return {
-    icon: isTooSoon ? 'clock' : 'bell',
+    icon: isRateLimited ? 'clock' : 'bell',
     label: t('reminder.send'),
     hint: formatHint(),
     isAvailable,

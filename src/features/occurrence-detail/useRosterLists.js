@@ -12,9 +12,9 @@ function moveUserToFront(entries, userId) {
 }
 
 /**
- * The state of the roster's tabs. A long list starts collapsed, so that what follows it stays
- * within reach, and can be searched. The search carries over to the other tabs. The user's row
- * comes first, except in the waitlist, whose order has a meaning.
+ * The state of the roster's tabs. A long list starts collapsed, so that the venue card needs no long
+ * scroll, and is searchable. `searchText` applies to every tab. The user's row is first, except in
+ * the waitlist, which is ordered by `waitlistPosition`.
  */
 export function useRosterLists(roster) {
   const { user } = useSession();

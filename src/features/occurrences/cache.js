@@ -18,7 +18,7 @@ export class OccurrenceCache {
     Object.assign(this, { queryClient, shapes, changeLog: new ChangeLog(userId) });
   }
 
-  /** A change can overtake a response, so it is replayed after each fetch. Returns `stop()`. */
+  /** A response can be older than a change, so the log is replayed after each fetch. */
   start() {
     return this.queryClient.getQueryCache().subscribe(({ action, query }) => {
       if (action?.type === 'success' && !action.manual) this.updateQuery(query);

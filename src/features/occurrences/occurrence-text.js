@@ -57,7 +57,7 @@ export function formatRosterSummary(occurrence) {
   return summary || t('summary.attending', { count: rosterCount });
 }
 
-/** The text for a group chat: what, when, where, the count and the link. */
+/** Returns the title, schedule, venue, roster label and `shareUrl`, one a line. */
 export function formatShareMessage(occurrence) {
   const stateLine =
     occurrence.status === 'cancelled'

@@ -19,7 +19,7 @@ function predictRsvp({ myRsvp, remainingCapacity, waitlistCount }, { rsvp, queue
   };
 }
 
-/** The status is not predicted: only the server says that an occurrence is confirmed. */
+/** The status is not predicted: only the server confirms an occurrence. */
 function overlayEntry(occurrence, entry) {
   const { rosterCount, remainingCapacity, roster } = occurrence;
   const myRsvp = predictRsvp(occurrence, entry);

@@ -11,7 +11,7 @@ export const isAttending = (rsvp) => rsvp?.answer === 'in' && !isWaitlisted(rsvp
 export const formatRosterLabel = ({ rosterCount, threshold }) =>
   threshold > 0 ? `${rosterCount}/${threshold}` : String(rosterCount);
 
-/** Returns how many more people would confirm the occurrence. */
+/** Returns the amount by which `rosterCount` is below `threshold`. */
 export const computeShortfall = ({ rosterCount, threshold }) =>
   Math.max(0, threshold - rosterCount);
 

@@ -7,7 +7,7 @@ export const getListName = ({ answer, waitlistPosition }) =>
 /** Returns the most guests that the server accepts from the member whose current RSVP is `rsvp`. */
 export function computeMaxGuests({ capacity, remainingCapacity }, rsvp) {
   if (capacity === null) return MAX_GUESTS;
-  // A party that is not on the roster may wait for room, so it only has to fit the capacity.
+  // An RSVP that is not on the roster can be waitlisted, so only `capacity` limits its guests.
   const fittingGuests = isAttending(rsvp) ? rsvp.guests + remainingCapacity : capacity - 1;
   return Math.min(MAX_GUESTS, Math.max(rsvp.guests, fittingGuests));
 }

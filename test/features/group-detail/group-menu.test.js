@@ -61,7 +61,7 @@ test.each([
   expect(app.getPathname()).toBe(`${GROUP_PATH}${subpath}`);
 });
 
-test('series with the same title are told apart by their schedule', async () => {
+test('series with the same title are distinguished by their schedule', async () => {
   const thursdaySeries = buildSeries({ id: buildId(2), anchorDate: '2027-01-14' });
   const app = await openMenu({ role: 'admin', series: [buildSeries(), thursdaySeries] });
   await chooseAction('Series');

@@ -152,7 +152,7 @@ describe('paging', () => {
   });
 });
 
-test('says so when the membership ends while the screen is open', async () => {
+test('shows a notice when the membership ends while the screen is open', async () => {
   const app = await renderGroup();
   app.server.on('GET /groups/{id}', buildErrorResponse(404, 'not_found', 'Not found'));
 

@@ -137,7 +137,7 @@ describe('the answer request', () => {
     expect(screen.getByRole('button', { name: 'I’m in' })).toBeOnTheScreen();
   });
 
-  test('moves on when the user returns to the screen', async () => {
+  test('shows the next occurrence when the screen regains focus', async () => {
     const app = await renderRequests();
     await pressButton('Out');
 

@@ -158,7 +158,7 @@ describe('Edit group', () => {
     expect(getSavedValues(app).timeZone).toBe('Asia/Tokyo');
   });
 
-  test('says what a new time zone does to the series', async () => {
+  test('describes the effect of a new time zone on the series', async () => {
     await renderEditForm();
 
     await selectTokyo();

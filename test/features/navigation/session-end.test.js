@@ -21,7 +21,7 @@ import { signIn } from './support';
 
 const UNAUTHENTICATED = buildErrorResponse(401, 'unauthenticated', 'Sign in again');
 
-describe('an RSVP that finds the session ended', () => {
+describe('an RSVP that gets status 401', () => {
   async function answerWithEndedSession() {
     const app = await renderOccurrenceScreen({}, { handlers: { [RSVP_ROUTE]: UNAUTHENTICATED } });
     await pressButton('Out');

@@ -69,7 +69,7 @@ describe('starting', () => {
     );
   });
 
-  test('shows a way out of an unknown link', async () => {
+  test('links to Groups from an unknown route', async () => {
     const app = await renderApp({ route: '/no/such/page' });
 
     await pressButton('Go to your groups');
@@ -120,7 +120,7 @@ describe('signing out', () => {
     expect(paths.slice(-2)).toEqual(['/agenda', '/auth/sign-out']);
   });
 
-  test('leaves nothing of the user on the device', async () => {
+  test('deletes the stored data of the user', async () => {
     const app = await renderInApp(<SignOutButton />);
 
     await pressButton(/Sign out/);

@@ -133,7 +133,7 @@ describe('manual reminder', () => {
     expect(screen.getByText('Remind 2 people?')).toBeOnTheScreen();
   });
 
-  test('says when the next one is allowed after sending', async () => {
+  test('shows nextManualReminderAt after sending', async () => {
     const response = buildResponse({ nextManualReminderAt: '2027-01-11T06:00:00Z' });
     await renderAsAdmin({}, { [REMINDER_ROUTE]: response });
     await pressTab('No reply 3');

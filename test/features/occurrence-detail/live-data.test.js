@@ -85,7 +85,7 @@ describe('answering', () => {
     expectAnswer('You’re out', { isPending: false });
   });
 
-  test('restores the previous answer and says why after a refusal', async () => {
+  test('restores the previous answer and shows the reason of a refusal', async () => {
     await renderScreen({
       [RSVP_ROUTE]: buildErrorResponse(409, 'event_closed', 'This event is closed'),
     });
@@ -108,7 +108,7 @@ describe('live updates', () => {
     expect(app.server.getRequests(DETAIL_ROUTE)).toHaveLength(1);
   });
 
-  test('keeps an event that overtook a slow response', async () => {
+  test('keeps an event that arrived before a slow response', async () => {
     const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 500, buildDetail()));
     const app = await renderScreen({ [DETAIL_ROUTE]: respondSlowly });
 
@@ -204,7 +204,7 @@ describe('an unreachable server', () => {
     expect(screen.getByText('3/10')).toBeOnTheScreen();
   });
 
-  test('removes the banner by itself once the server is back', async () => {
+  test('removes the banner when the server is reachable again', async () => {
     const app = await renderUnreachable();
     app.server.on('GET /me', buildUser());
     app.server.on('GET /groups', buildGroupList());

@@ -22,7 +22,7 @@ test('finds a member past the collapsed rows', async () => {
   expect(screen.getByText('Member 287')).toBeOnTheScreen();
 });
 
-test('says when nobody matches', async () => {
+test('shows an empty state when no member matches', async () => {
   await openNoReplyList(300);
 
   await fillField('Search this list', 'Zoe');

@@ -121,7 +121,7 @@ test.each([null, 429, 500, 503])('retries with backoff after status %s', async (
   expect(apiClient.put).toHaveBeenCalledTimes(4);
 });
 
-test('drops a refused RSVP and goes on to the next', async () => {
+test('removes a refused RSVP and sends the next entry', async () => {
   const queue = startQueue();
   apiClient.put.mockRejectedValueOnce(buildError(409));
 

@@ -13,7 +13,7 @@ import { useIsLive } from '../../occurrences/timing';
 
 const ANSWER_TONES = { in: 'accent', waitlist: 'soft', out: 'neutral' };
 
-/** The user's answer where that matters, and otherwise the status. */
+/** Renders a reply prompt, the user's answer, or the status if neither applies. */
 function AnswerBadge({ occurrence }) {
   const { t } = useTranslation('agenda');
   const { id, status, myRsvp } = occurrence;

@@ -11,7 +11,7 @@ import { formatRosterSummary, formatStartTime, joinParts } from '../../occurrenc
 import { openOccurrence } from '../../occurrences/routes';
 import { useIsLive } from '../../occurrences/timing';
 
-/** A group's next occurrence. `attendees` are a few of its In roster entries. */
+/** A group's next occurrence. `attendees` is a subset of its In roster entries. */
 export function NextUpCard({ occurrence, attendees = [] }) {
   const { t } = useTranslation('occurrences');
   const isLive = useIsLive(occurrence);

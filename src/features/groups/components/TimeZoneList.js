@@ -41,7 +41,7 @@ export function TimeZoneList({ initialZone, selectedZone, onSelect }) {
       <QueryContent query={query} skeleton={<SkeletonList rowCount={6} leading="none" />}>
         {() => (
           <FlashList
-            // A new search starts at the top of its results.
+            // A change of the search text resets the scroll offset.
             key={searchText}
             data={timeZones}
             keyExtractor={({ id }) => id}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Card, IconCircle, LinkedText, Text } from '../../../components/ui';
 
-/** A state of the occurrence that needs attention. `children` are its buttons. */
+/** A card for a status notice. `children` are its buttons. */
 export function NoticeCard({ icon, iconTone, title, message, children }) {
   return (
     <Card className="gap-3">

@@ -44,7 +44,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
   const canRsvp = useCanRsvp(occurrence);
   const canManageRsvps = canRsvp && canManageGroup(occurrence);
 
-  // The entry outlives the sheet's visibility, so that its name stays during the dismissal.
+  // `entry` is kept when `visible` turns false, because the sheet renders it while closing.
   const [memberSheet, setMemberSheet] = useState({ entry: null, visible: false });
   const openMemberSheet = useCallback((entry) => setMemberSheet({ entry, visible: true }), []);
 

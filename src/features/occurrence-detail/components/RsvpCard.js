@@ -12,7 +12,7 @@ import { useCanRsvp } from '../../occurrences/timing';
 import { GuestStepper } from './GuestStepper';
 import { RsvpNoteButton } from './RsvpNoteButton';
 
-/** The count, and everything that the user can say about their own attendance. */
+/** The roster count, and the controls for the user's answer, guests and note. */
 export function RsvpCard({ occurrence, attendees }) {
   const submitRsvp = useSubmitRsvp();
   const canRsvp = useCanRsvp(occurrence);

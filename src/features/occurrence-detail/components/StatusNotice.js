@@ -6,7 +6,7 @@ import { openAttendance } from '../../occurrences/routes';
 import { useUndoCancellation } from '../useUndoCancellation';
 import { NoticeCard } from './NoticeCard';
 
-/** Why the occurrence was cancelled, or an admin's next step once it has ended. */
+/** Renders the cancellation reason, or Mark attendance for an admin after completion. */
 export function StatusNotice({ occurrence }) {
   const { t } = useTranslation('occurrences');
   const undoAction = useUndoCancellation(occurrence);

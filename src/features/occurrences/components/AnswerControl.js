@@ -16,7 +16,7 @@ const MIN_BUTTON_WIDTH = 110;
 // A `px-` class sets each edge, and on a phone an edge takes precedence over `paddingHorizontal`.
 const BUTTON_STYLE = { flexGrow: 1, paddingLeft: 4, paddingRight: 4 };
 
-function ChosenIcon({ rsvp }) {
+function SelectedIcon({ rsvp }) {
   if (rsvp.isPending) return <Icon name="clock" size={18} tone="onSelected" />;
   if (isAttending(rsvp)) return <IconCircle name="check" size={26} tone="accent" />;
   return <Icon name={rsvp.answer === 'out' ? 'x' : 'list'} size={18} tone="onSelected" />;
@@ -25,21 +25,21 @@ function ChosenIcon({ rsvp }) {
 function AnswerButton({ answer, rsvp, onAnswer, ...buttonProps }) {
   const { t } = useTranslation('occurrences');
   const { fontScale } = useWindowDimensions();
-  const isChosen = rsvp?.answer === answer;
-  const chosenProps = isChosen && {
+  const isSelected = rsvp?.answer === answer;
+  const selectedProps = isSelected && {
     variant: 'selected',
     label: t(`answer.chosen.${getListName(rsvp)}`, { position: rsvp.waitlistPosition }),
-    leading: <ChosenIcon rsvp={rsvp} />,
+    leading: <SelectedIcon rsvp={rsvp} />,
     accessibilityHint: rsvp.isPending ? t('roster.pending') : undefined,
   };
   return (
     <Button
-      accessibilityState={{ selected: isChosen }}
+      accessibilityState={{ selected: isSelected }}
       // The two buttons share a row, and stack when large text would not fit.
       style={{ ...BUTTON_STYLE, flexBasis: MIN_BUTTON_WIDTH * fontScale }}
-      onPress={() => !isChosen && onAnswer(answer)}
+      onPress={() => !isSelected && onAnswer(answer)}
       {...buttonProps}
-      {...chosenProps}
+      {...selectedProps}
     />
   );
 }
@@ -75,7 +75,7 @@ function UnavailableNotice({ occurrence, isOnAccent }) {
 function AnswerCaption({ rsvp, canRsvp }) {
   const { t } = useTranslation('occurrences');
   const isOffline = useIsOffline();
-  // Online, an RSVP is pending for an instant, and a caption would make the layout jump.
+  // Online, `isPending` lasts for one request, and a caption would cause a layout shift.
   const messageKey = [
     rsvp.isPending && isOffline && 'answer.pending',
     canRsvp && getListName(rsvp) === 'waitlist' && 'answer.waitlistHint',
