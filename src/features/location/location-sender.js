@@ -1,87 +1,104 @@
+/**
+ * The shares that this phone maintains, by occurrence id: `{ groupId, endsAt, startedAtMs }`, with
+ * `isStopping` from a switch-off until the server has deleted the share. They survive a restart.
+ */
 import { focusManager } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
-import { ApiError } from '../../api/errors';
-import { useAdapters } from '../../contexts/adapters';
-import { useSession, useSignOutCleanup } from '../../contexts/session';
+import { userStorage } from '../../api/user-storage';
+import { useSession } from '../../contexts/session';
 import { useSocketEvent } from '../../contexts/socket';
-import { stopShare, updateShare } from './api';
+import { ShareDeleter } from './ShareDeleter';
+import { ShareUpdater } from './ShareUpdater';
 
-// Counted from the previous response, so that the server never sees two updates closer than this.
-const UPDATE_INTERVAL_MS = 30_000;
+const STORAGE_KEY = 'locationShares';
 
 const LocationSenderContext = createContext(null);
 
-/** Updates the user's share until `endsAt`, while the app is in the foreground. */
-function ShareUpdater({ occurrenceId, endsAt, onEnded }) {
-  const { location } = useAdapters();
-  const { user } = useSession();
+const subscribeToFocus = (listener) => focusManager.subscribe(listener);
 
-  useSocketEvent('location.changed', (event) => {
-    if (event.occurrenceId === occurrenceId && event.removedUserIds.includes(user.id)) {
-      onEnded(occurrenceId);
+/** Returns `[shares, setShares]`. `shares` is null until the storage has been read. */
+function useStoredShares() {
+  const [shares, setShares] = useState(null);
+
+  useEffect(() => {
+    userStorage.getItem(STORAGE_KEY).then((json) => setShares(JSON.parse(json ?? '{}')));
+  }, []);
+
+  useEffect(() => {
+    if (shares) userStorage.setItem(STORAGE_KEY, JSON.stringify(shares));
+  }, [shares]);
+
+  return [shares, setShares];
+}
+
+function createActions(setShares) {
+  return {
+    /** An existing entry keeps its `isStopping`, so that this cannot undo a switch-off. */
+    startSending: ({ id, groupId, endsAt }) =>
+      setShares((shares) => ({
+        ...shares,
+        [id]: { groupId, startedAtMs: Date.now(), ...shares[id], endsAt },
+      })),
+    stopSharing: (id) =>
+      setShares((shares) => ({ ...shares, [id]: { ...shares[id], isStopping: true } })),
+    removeShare: (id) => setShares(({ [id]: removedShare, ...shares }) => shares),
+  };
+}
+
+/** Keeps the user's shares current on every screen, while the app is in the foreground. */
+export function LocationSenderProvider({ children }) {
+  const { user } = useSession();
+  const [shares, setShares] = useStoredShares();
+  const actions = useMemo(() => createActions(setShares), [setShares]);
+  const sender = useMemo(() => shares && { shares, ...actions }, [shares, actions]);
+  const isForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+
+  useSocketEvent('location.changed', ({ occurrenceId, removedUserIds }) => {
+    const share = shares?.[occurrenceId];
+    if (share && !share.isStopping && removedUserIds.includes(user.id)) {
+      actions.removeShare(occurrenceId);
     }
   });
 
-  useEffect(() => {
-    let isMounted = true;
-    let timer = setTimeout(runUpdate, UPDATE_INTERVAL_MS);
-
-    /** Resolves to false when the server refuses further updates. */
-    async function sendPosition() {
-      try {
-        const position = await location.getPosition();
-        if (isMounted) await updateShare(occurrenceId, position);
-        return true;
-      } catch (error) {
-        return !(error instanceof ApiError) || error.isTransient;
-      }
+  function renderWorker([id, { groupId, endsAt, startedAtMs, isStopping }]) {
+    if (isStopping) {
+      return (
+        <ShareDeleter
+          key={id}
+          occurrenceId={id}
+          groupId={groupId}
+          onDeleted={actions.removeShare}
+        />
+      );
     }
-
-    async function runUpdate() {
-      const shouldContinue =
-        Date.now() < Date.parse(endsAt) && (!focusManager.isFocused() || (await sendPosition()));
-      if (!isMounted) return;
-      if (shouldContinue) {
-        timer = setTimeout(runUpdate, UPDATE_INTERVAL_MS);
-      } else {
-        onEnded(occurrenceId);
-      }
-    }
-
-    return () => {
-      isMounted = false;
-      clearTimeout(timer);
-    };
-  }, [location, occurrenceId, endsAt, onEnded]);
-
-  return null;
-}
-
-/** Keeps the user's shares current on every screen, so that they can chat while sharing. */
-export function LocationSenderProvider({ children }) {
-  const [shares, setShares] = useState([]);
-  const sender = useMemo(() => {
-    const excludeShare = (list, occurrenceId) =>
-      list.filter((share) => share.occurrenceId !== occurrenceId);
-    return {
-      startSending: (occurrenceId, endsAt) =>
-        setShares((list) => [...excludeShare(list, occurrenceId), { occurrenceId, endsAt }]),
-      stopSending: (occurrenceId) => setShares((list) => excludeShare(list, occurrenceId)),
-    };
-  }, []);
-
-  useSignOutCleanup(() => Promise.allSettled(shares.map((share) => stopShare(share.occurrenceId))));
+    return (
+      isForeground && (
+        <ShareUpdater
+          key={id}
+          occurrenceId={id}
+          endsAt={endsAt}
+          startedAtMs={startedAtMs}
+          onEnded={actions.stopSharing}
+        />
+      )
+    );
+  }
 
   return (
     <LocationSenderContext value={sender}>
       {children}
-      {shares.map((share) => (
-        <ShareUpdater key={share.occurrenceId} {...share} onEnded={sender.stopSending} />
-      ))}
+      {Object.entries(shares ?? {}).map(renderWorker)}
     </LocationSenderContext>
   );
 }
 
-/** Returns `{ startSending(occurrenceId, endsAt), stopSending(occurrenceId) }`. */
+/** Returns `{ shares, startSending(occurrence), stopSharing(occurrenceId) }`, or null at launch. */
 export const useLocationSender = () => useContext(LocationSenderContext);

@@ -8,6 +8,7 @@ const UNITS = {
   us: { small: 'feet', smallMeters: 0.3048, large: 'miles', largeMeters: 1609.344 },
 };
 const MAX_SMALL_UNIT_COUNT = 990;
+const STALE_AGE_MINUTES = 2;
 
 /** "40 m" or "1.2 km"; "130 ft" or "0.7 mi" on a phone set to US units. */
 export function formatDistance(distanceMeters) {
@@ -29,3 +30,7 @@ export function formatAge(updatedAt, now) {
   const minutes = differenceInMinutes(now, updatedAt);
   return minutes < 1 ? i18n.t('location:age.now') : i18n.t('location:age.minutes', { minutes });
 }
+
+/** True when the share has missed several updates, so that its position needs its age beside it. */
+export const isStale = (share, now) =>
+  differenceInMinutes(now, share.updatedAt) >= STALE_AGE_MINUTES;

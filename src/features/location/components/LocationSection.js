@@ -17,6 +17,7 @@ import { useAdapters } from '../../../contexts/adapters';
 import { useSession } from '../../../contexts/session';
 import { useLocationShares } from '../api';
 import { computeDistanceMeters, hasPin } from '../geometry';
+import { useLocationSender } from '../location-sender';
 import { useLocationPermission } from '../useLocationPermission';
 import { useLocationWindow } from '../useLocationWindow';
 import { SharerMap } from './SharerMap';
@@ -39,10 +40,11 @@ function LiveLocations({ occurrence }) {
   const { isSettled, ...permissionProps } = useLocationPermission(occurrence);
   const query = useLocationShares(occurrence);
   useRefetchWhileVisible(query);
+  const isSenderReady = useLocationSender() !== null;
   const [isExpanded, setIsExpanded] = useState(false);
   const [mapSheet, setMapSheet] = useState({ isOpen: false, center: null });
 
-  if (!isSettled || query.isPending) return <SkeletonList rowCount={2} />;
+  if (!isSettled || !isSenderReady || query.isPending) return <SkeletonList rowCount={2} />;
 
   const shares = query.data?.items ?? [];
   const ownShare = shares.find((share) => share.userId === user.id);
@@ -68,11 +70,7 @@ function LiveLocations({ occurrence }) {
       )}
       <ListCard>
         {query.data && (
-          <ShareToggleRow
-            occurrence={occurrence}
-            isSharing={Boolean(ownShare)}
-            {...permissionProps}
-          />
+          <ShareToggleRow occurrence={occurrence} ownShare={ownShare} {...permissionProps} />
         )}
         {visibleRows.map((row) => (
           <SharerRow

@@ -5,40 +5,36 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../../api/errors';
 import { Button, ListRow, showToast, Switch } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
-import { useSession } from '../../../contexts/session';
 import { formatTime } from '../../../lib/dates';
-import { applyOwnShareChange, startShare, stopShare } from '../api';
+import { applyOwnShareChange, startShare } from '../api';
 import { useLocationSender } from '../location-sender';
+import { formatAge, isStale } from '../share-text';
+import { useCurrentTime } from '../useCurrentTime';
 
-/** `isSharing` says that the server has the user's share, which may predate this app launch. */
-export function ShareToggleRow({ occurrence, isSharing, permission, requestPermission }) {
+/** `ownShare` is the user's share on the server, which another phone may have started. */
+export function ShareToggleRow({ occurrence, ownShare, permission, requestPermission }) {
   const { t } = useTranslation('location');
   const { location } = useAdapters();
-  const { user } = useSession();
   const queryClient = useQueryClient();
-  const { startSending, stopSending } = useLocationSender();
-  const { id, endsAt, isReadOnly } = occurrence;
+  const now = useCurrentTime();
+  const { shares, startSending, stopSharing } = useLocationSender();
+  const { id, groupId, endsAt, isReadOnly } = occurrence;
+  const hasOwnShare = Boolean(ownShare);
+  const isStopping = Boolean(shares[id]?.isStopping);
+  const isSharing = hasOwnShare && !isStopping;
   const isDenied = permission === 'denied';
 
   useEffect(() => {
-    if (isSharing && permission === 'granted') startSending(id, endsAt);
-  }, [isSharing, permission, id, endsAt, startSending]);
+    if (hasOwnShare) startSending({ id, groupId, endsAt });
+  }, [hasOwnShare, id, groupId, endsAt, startSending]);
 
-  async function startSharing() {
-    if (permission !== 'granted' && (await requestPermission()) !== 'granted') return;
-    const share = await startShare(id, await location.getPosition());
-    startSending(id, endsAt);
-    await applyOwnShareChange(queryClient, occurrence, { shares: [share] });
-  }
-
-  async function stopSharing() {
-    stopSending(id);
-    await stopShare(id);
-    await applyOwnShareChange(queryClient, occurrence, { removedUserIds: [user.id] });
-  }
-
-  const toggle = useMutation({
-    mutationFn: (shouldShare) => (shouldShare ? startSharing() : stopSharing()),
+  const start = useMutation({
+    async mutationFn() {
+      if (permission !== 'granted' && (await requestPermission()) !== 'granted') return;
+      const share = await startShare(id, await location.getPosition());
+      startSending(occurrence);
+      await applyOwnShareChange(queryClient, occurrence, { shares: [share] });
+    },
     onError: (error) =>
       showToast(error instanceof ApiError ? error.message : t('toggle.noPosition'), {
         tone: 'error',
@@ -46,9 +42,13 @@ export function ShareToggleRow({ occurrence, isSharing, permission, requestPermi
   });
 
   function getSubtitle() {
+    if (isStopping) return t('toggle.stopping');
     if (isReadOnly) return t('toggle.readOnly');
     if (isDenied) return t('toggle.denied');
-    if (toggle.isPending && toggle.variables) return t('toggle.locating');
+    if (start.isPending) return t('toggle.locating');
+    if (isSharing && isStale(ownShare, now)) {
+      return t('toggle.stale', { age: formatAge(ownShare.updatedAt, now) });
+    }
     return t('toggle.hint', { time: formatTime(occurrence.localEndsAt) });
   }
 
@@ -61,9 +61,9 @@ export function ShareToggleRow({ occurrence, isSharing, permission, requestPermi
         trailing={
           <Switch
             label={t('toggle.label')}
-            value={toggle.isPending ? toggle.variables : isSharing}
-            onChange={toggle.mutate}
-            loading={toggle.isPending}
+            value={start.isPending || isSharing}
+            onChange={(shouldShare) => (shouldShare ? start.mutate() : stopSharing(id))}
+            loading={start.isPending || isStopping}
             // An existing share can always be switched off.
             disabled={(isDenied || isReadOnly) && !isSharing}
           />
