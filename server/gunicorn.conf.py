@@ -1,13 +1,23 @@
 """gunicorn reads this file from its working directory.
 
 `preload_app` must stay off: workers forked from one Socket.IO server share its host id, and
-ignore each other's events.
+ignore each other's events. This file must not import `regulars`, or a reload would keep its code.
 """
 
 import gc
+import math
 import os
 import resource
+import socket
+from contextlib import suppress
+from time import monotonic
 from typing import Any
+
+import gevent
+from gunicorn.workers.ggevent import GeventWorker
+
+M_MMAP_THRESHOLD = -3
+MMAP_THRESHOLD_BYTES = 1024 * 1024
 
 MAX_DEFAULT_WORKER_COUNT = 8
 # The sum of all workers' pools. It doubles during a reload, and must then leave room for Celery
@@ -17,6 +27,46 @@ MAX_DEFAULT_POOL_SIZE = 10
 MAX_CLIENT_CONNECTIONS = 10_000
 # For database and Redis connections, media files and buffered bodies.
 RESERVED_FILE_COUNT = 240
+RELOAD_TIMEOUT_SECONDS = 30
+DRAIN_INTERVAL_SECONDS = 0.25
+# A connection with a shorter idle time is likely to send another request.
+DRAIN_IDLE_SECONDS = 1
+
+
+class DrainingWorker(GeventWorker):
+    """Closes sockets and idle connections when it stops, where gunicorn would wait for them."""
+
+    def run(self) -> None:
+        self.idle_since_by_client: dict[Any, float] = {}
+        monitor = self.wsgi.extensions["socket_monitor"]
+        gevent.spawn(self.drain_connections, monitor)
+        super().run()
+        # Deletes the rows of the closed sockets.
+        monitor.check_connections()
+
+    def handle(self, listener: Any, client: Any, addr: Any) -> None:
+        self.idle_since_by_client[client] = monotonic()
+        try:
+            super().handle(listener, client, addr)
+        finally:
+            del self.idle_since_by_client[client]
+
+    def handle_request(self, listener_name: Any, req: Any, sock: Any, addr: Any) -> None:
+        self.idle_since_by_client[sock] = math.inf
+        super().handle_request(listener_name, req, sock, addr)
+        self.idle_since_by_client[sock] = monotonic()
+
+    def drain_connections(self, monitor: Any) -> None:
+        while self.alive:
+            gevent.sleep(DRAIN_INTERVAL_SECONDS)
+        while True:
+            monitor.close_all_connections()
+            for client, idle_since in self.idle_since_by_client.items():
+                if monotonic() - idle_since >= DRAIN_IDLE_SECONDS:
+                    # A request that has already arrived is still read and answered.
+                    with suppress(OSError):
+                        client.shutdown(socket.SHUT_RD)
+            gevent.sleep(DRAIN_INTERVAL_SECONDS)
 
 
 def raise_open_file_limit(required_count: int) -> int:
@@ -28,7 +78,7 @@ def raise_open_file_limit(required_count: int) -> int:
     return required_count
 
 
-worker_class = "gevent"
+worker_class = DrainingWorker
 workers = int(os.environ.get("WEB_CONCURRENCY", min(os.cpu_count() or 1, MAX_DEFAULT_WORKER_COUNT)))
 # Every open socket holds one connection and one file descriptor.
 worker_connections = (
@@ -37,11 +87,15 @@ worker_connections = (
 # Longer than a proxy's usual idle timeout of 60 s. With the default of 2 s, a worker can close a
 # connection just as a request is sent on it.
 keepalive = 75
+# After SIGTERM, the master kills the workers that have not exited by then.
+graceful_timeout = 4
 
 
 def post_fork(arbiter: object, worker: Any) -> None:
     pool_size = min(DATABASE_CONNECTION_BUDGET // worker.cfg.workers, MAX_DEFAULT_POOL_SIZE)
     os.environ.setdefault("DATABASE_POOL_SIZE", str(max(pool_size, 1)))
+    # The master enforces no timeout during a reload, so requests in progress get a longer one.
+    worker.cfg.set("graceful_timeout", RELOAD_TIMEOUT_SECONDS)
 
 
 def post_worker_init(worker: object) -> None:
