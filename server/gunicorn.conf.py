@@ -16,9 +16,6 @@ from typing import Any
 import gevent
 from gunicorn.workers.ggevent import GeventWorker
 
-M_MMAP_THRESHOLD = -3
-MMAP_THRESHOLD_BYTES = 1024 * 1024
-
 MAX_DEFAULT_WORKER_COUNT = 8
 # The sum of all workers' pools. It doubles during a reload, and must then leave room for Celery
 # within PostgreSQL's default max_connections of 100.

@@ -3,11 +3,13 @@
 from flask import Flask
 from flask_migrate.cli import db as db_commands
 
-from regulars.cli import places, premium, reports
+from regulars.cli import places, premium, reports, status
 
 COMMANDS = [
     premium.commands,
     reports.commands,
+    status.print_status,
+    status.send_test_email,
 ]
 
 

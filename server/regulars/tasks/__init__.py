@@ -8,13 +8,14 @@ from celery import Celery, Task
 from flask import Flask
 
 from regulars.settings import Settings
-from regulars.tasks import cleanup, notifications, purchases, schedules
+from regulars.tasks import cleanup, notifications, purchases, schedules, status
 
 GENERATION_POLL_SECONDS = 60
 PURCHASE_POLL_SECONDS = 60
 LOCATION_POLL_SECONDS = 60
 CLEANUP_INTERVAL_SECONDS = 3600
 OUTBOX_POLL_SECONDS = 1
+HEARTBEAT_INTERVAL_SECONDS = 10
 # Each process holds a database connection.
 MAX_DEFAULT_CONCURRENCY = 8
 # Without these options, Celery accepts any certificate from a rediss:// broker.
@@ -34,6 +35,7 @@ def register_tasks(app: Flask, settings: Settings) -> None:
         (schedules.delete_stale_location_shares, LOCATION_POLL_SECONDS),
         (purchases.verify_due_purchases, PURCHASE_POLL_SECONDS),
         (cleanup.delete_expired_data, CLEANUP_INTERVAL_SECONDS),
+        (status.record_heartbeat, HEARTBEAT_INTERVAL_SECONDS),
     ]
     celery = Celery(app.name, task_cls=AppContextTask, broker=settings.redis_url)
     celery.conf.update(

@@ -154,6 +154,7 @@ API_ROUTES = {
 OUTCOME_BY_SESSIONLESS_ROUTE = {
     "GET /health": OK,
     "GET /ready": OK,
+    "GET /status": 503,
     "GET /terms": OK,
     "GET /privacy": OK,
     "GET /assets/{filename}": 404,

@@ -31,7 +31,8 @@ def build_request_options(body, path_values):
 def get_outcome(response):
     if response.status_code < 300:
         return OK
-    return response.json["error"]["code"] if response.is_json else response.status_code
+    error = (response.json or {}).get("error")
+    return error["code"] if error else response.status_code
 
 
 @pytest.mark.parametrize("actor", Outcomes._fields)

@@ -11,6 +11,7 @@ import socketio
 
 from dev.settings import DevSettings
 from tests.support.builders import PASSWORD
+from tests.support.concurrency import wait_until
 from tests.support.deployment import TIMEOUT_SECONDS, register_user, send_request
 
 
@@ -36,6 +37,13 @@ def test_worker_and_beat_deliver_mail(deployment, mail_server):
     register_user(deployment, "pat@example.com")
 
     assert envelopes.get(timeout=TIMEOUT_SECONDS).rcpt_tos == ["pat@example.com"]
+
+
+def test_status_passes_once_celery_has_run(deployment):
+    def is_status_ok():
+        return send_request(deployment, "GET", "/status").status_code == 200
+
+    wait_until(is_status_ok, interval_seconds=1)
 
 
 def test_dev_route_is_absent(deployment):
