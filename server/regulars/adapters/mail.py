@@ -93,8 +93,8 @@ class VerifiedConnection(Connection):
 class Mailer:
     """Sends over one connection, opened on first use. Close it at the end of a task.
 
-    Once the connection has failed, every send fails at once, so that an outage costs a task
-    one timeout and not one per email.
+    Once the connection has failed, every send raises immediately, so that a task waits for
+    at most one timeout during an outage.
     """
 
     def __init__(self, settings: Settings) -> None:

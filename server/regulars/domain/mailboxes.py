@@ -3,7 +3,7 @@
 GMAIL_DOMAINS = ("gmail.com", "googlemail.com")
 
 
-def get_mailbox(email: str) -> str:
+def compute_mailbox(email: str) -> str:
     """Return the lower-case `email` without its `+tag`, and without the dots that Gmail ignores."""
     local_part, _, domain = email.rpartition("@")
     name = local_part.partition("+")[0]

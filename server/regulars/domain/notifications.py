@@ -55,7 +55,7 @@ class ChannelRules:
 
 
 def is_late_change(starts_at: datetime, reminder_lead_hours: int, changed_at: datetime) -> bool:
-    """A change is late from reminder time on, or in the last day if there is no reminder."""
+    """Return whether `changed_at` is within `reminder_lead_hours` (24 if 0) of `starts_at`."""
     return changed_at >= starts_at - timedelta(hours=reminder_lead_hours or 24)
 
 

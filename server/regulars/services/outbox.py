@@ -1,4 +1,4 @@
-"""The writing side of the transactional outbox."""
+"""The producer of the transactional outbox. services/notifications/ consumes its events."""
 
 from datetime import timedelta
 from typing import Any

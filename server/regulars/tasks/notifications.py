@@ -14,13 +14,13 @@ from regulars.services.notifications.account_emails import send_next_account_ema
 from regulars.services.notifications.delivery import send_next_deliveries
 from regulars.services.notifications.expansion import expand_next_events
 
-# A backlog is left to the following polls, so that other tasks get a worker in between.
+# Later polls process the remaining rows, so that other tasks are not starved.
 TIME_BUDGET_SECONDS = 2
 
 
 @shared_task
 def process_outbox() -> bool:
-    """Send what is due. Return whether the time budget ended before the work did."""
+    """Process the due rows. Return True if `TIME_BUDGET_SECONDS` elapsed first."""
     started_at = get_now()
     deadline = monotonic() + TIME_BUDGET_SECONDS
     with closing(Mailer(get_settings())) as mailer:

@@ -12,7 +12,7 @@ from sqlalchemy.dialects.postgresql import insert
 from regulars.context import get_now
 from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import RefusalError
-from regulars.domain.mailboxes import get_mailbox
+from regulars.domain.mailboxes import compute_mailbox
 from regulars.models import EmailAllowance, User, db
 from regulars.services.tokens import hash_token
 
@@ -35,11 +35,11 @@ class EmailLimitError(RefusalError):
 def consume_account_email_allowance(kind: OutboxKind, email: str) -> None:
     """Raise `EmailLimitError` if no email of `kind` may be sent to `email` now.
 
-    All kinds and spellings of a mailbox share one bucket, with two exceptions that nobody can
-    multiply: a verified address, and sign-in links to the plain spelling. Whoever empties such a
-    bucket has sent the owner a link that works.
+    All kinds and spellings of a mailbox share one bucket, except a verified address and sign-in
+    links to the canonical spelling. Those have a bucket per kind, and each request that consumes
+    from it sends the owner a valid link, so other users cannot lock the owner out.
     """
-    mailbox = get_mailbox(email)
+    mailbox = compute_mailbox(email)
     is_verified = db.session.scalar(select(User.is_email_verified).where(User.email == email))
     has_own_bucket = is_verified or (kind is OutboxKind.SIGN_IN_LINK and email == mailbox)
     if not consume_allowance(f"{kind}:{email}" if has_own_bucket else mailbox):

@@ -1,1 +1,1 @@
-"""The reading side of the outbox: from an event to the pushes and emails that announce it."""
+"""The outbox's consumer: expansion.py creates deliveries, and delivery.py sends them."""

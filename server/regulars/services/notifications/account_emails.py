@@ -1,4 +1,4 @@
-"""Emails about the account. They ignore preferences, and go before any notification."""
+"""Emails to one address. They ignore preferences, and are sent without a delivery row."""
 
 from collections.abc import Callable
 from typing import Any

@@ -1,7 +1,7 @@
 """The steps that every queue table shares: lock the due rows, act, and mark them processed.
 
 The lock is a lease: `due_at` moves into the future and is committed, so no transaction stays
-open during a send, and the rows of a worker that died become due again.
+open during a send, and the rows of a terminated worker become due again.
 """
 
 from collections.abc import Iterator, Sequence

@@ -17,8 +17,8 @@ STATUS_KINDS = {
 def claim_announcement(event: OutboxEvent) -> bool:
     """Store the status of `event` as announced, and drop the unsent deliveries that it replaces.
 
-    Return False, and change nothing, if a later event of its kind is pending or the members
-    already have this information.
+    Return False, and change nothing, if a later event of its kind is pending or
+    `announced_status` already agrees with it.
     """
     same_kind_ids = select(OutboxEvent.id).filter_by(
         occurrence_id=event.occurrence_id, kind=event.kind

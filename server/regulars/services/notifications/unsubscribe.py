@@ -1,4 +1,4 @@
-"""Unsubscribe links. They are signed and not stored, so they work in an email of any age."""
+"""Unsubscribe links. The token is signed, is not stored, and does not expire."""
 
 from uuid import UUID
 

@@ -43,7 +43,7 @@ def run_worker(run_task, smtp_server):
 
 @pytest.fixture
 def register_device(create_client):
-    """Return a function that signs a user in on a new phone, and returns its client."""
+    """Return a function that creates a session with a device token, and returns its client."""
 
     def register_user_device(user, token="device-token"):
         client = create_client(user)
@@ -55,7 +55,7 @@ def register_device(create_client):
 
 @pytest.fixture
 def open_rsvp(builder, group, clock, run_task):
-    """Return a function that creates an occurrence, and lets the clock open it."""
+    """Return a function that creates an occurrence and advances the clock to `rsvp_opens_at`."""
 
     def open_new_occurrence(**fields):
         occurrence = builder.create_occurrence(
@@ -69,7 +69,7 @@ def open_rsvp(builder, group, clock, run_task):
 
 
 @pytest.fixture
-def reach_reminder_time(clock, run_task):
+def advance_to_reminder_time(clock, run_task):
     def enqueue_reminder(occurrence):
         clock.now = occurrence.reminder_due_at
         run_task(process_due_occurrences)

@@ -30,7 +30,9 @@ def test_confirming_the_link_deletes_the_account(browser, request_link, member, 
     assert load_rows(User) == []
 
 
-def test_opening_the_link_only_asks(browser, request_link, member, load_rows):
+def test_get_request_shows_the_confirmation_and_deletes_nothing(
+    browser, request_link, member, load_rows
+):
     response = browser.get(request_link(member.email))
 
     assert member.email in response.text

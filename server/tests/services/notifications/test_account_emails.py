@@ -60,7 +60,7 @@ def test_outage_delays_the_email(anonymous_client, clock, run_worker, smtp_serve
     assert smtp_server.list_subjects() == ["Your sign-in link for Regulars"]
 
 
-def test_address_leaves_the_outbox_once_sent(anonymous_client, load_rows, run_worker):
+def test_sent_event_is_deleted_with_its_address(anonymous_client, load_rows, run_worker):
     request_sign_in_link(anonymous_client)
 
     run_worker()

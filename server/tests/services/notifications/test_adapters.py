@@ -54,7 +54,7 @@ def test_trusted_certificate_is_accepted(smtp_server, certificate_path, send_ema
     assert smtp_server.list_subjects() == ["Subject"]
 
 
-def test_silent_server_times_out(send_email):
+def test_unresponsive_server_times_out(send_email):
     with (
         socket.create_server(("127.0.0.1", 0)) as listener,
         pytest.raises(MailUnavailableError, match="timed out"),

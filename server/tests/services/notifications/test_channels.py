@@ -1,4 +1,4 @@
-"""Which channel a notification takes."""
+"""Channel selection, and the fallback from push to email."""
 
 from dataclasses import replace
 
@@ -87,7 +87,7 @@ def test_unverified_address_gets_no_group_email(builder, group, open_rsvp, run_w
     assert smtp_server.list_messages() == []
 
 
-def test_group_switch_silences_a_type(
+def test_type_disabled_for_the_group_is_not_sent(
     member, group, admin_client, open_rsvp, run_worker, smtp_server
 ):
     admin_client.put(
@@ -124,7 +124,7 @@ def test_refused_push_adds_no_second_email(
 
 @pytest.fixture
 def list_subjects_after_answer(member_client, open_occurrence, clock, run_worker, smtp_server):
-    """Another member answers, which by default is a push and no email."""
+    """Return a function that records another member's RSVP, which by default is only pushed."""
 
     def answer_and_list_subjects():
         put_rsvp(member_client, open_occurrence, answer="in")
@@ -161,7 +161,7 @@ def test_push_without_a_sender_becomes_an_email(
     assert list_subjects_after_answer() == ["1 new answer in Football"]
 
 
-def test_push_that_keeps_failing_becomes_an_email(
+def test_push_becomes_an_email_after_the_last_attempt(
     premium_member, register_device, push_sender, list_subjects_after_answer
 ):
     register_device(premium_member)

@@ -22,12 +22,12 @@ def send_message(group, member_client, clock, run_worker):
 
 @pytest.fixture
 def list_digests(admin, clock, run_worker, smtp_server):
-    def list_digests_after_an_hour():
+    def list_digests_after_one_hour():
         clock.advance(hours=1)
         run_worker()
         return smtp_server.list_messages(admin)
 
-    return list_digests_after_an_hour
+    return list_digests_after_one_hour
 
 
 def mark_read(client, group, message):

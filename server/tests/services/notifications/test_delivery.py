@@ -17,7 +17,7 @@ from tests.support.concurrency import run_simultaneously
 
 
 class WorkerExit(BaseException):
-    """Passes every handler, like the end of the process."""
+    """Bypasses `except Exception`, to simulate process termination."""
 
 
 @pytest.fixture
@@ -27,7 +27,7 @@ def create_members(builder, group):
 
 @pytest.fixture
 def deferred_occurrence(member, open_rsvp, clock, run_worker, smtp_server):
-    """An occurrence whose invitation met an SMTP outage, and is due again."""
+    """An occurrence whose invitation was deferred by an SMTP outage, and is due again."""
     occurrence = open_rsvp()
     smtp_server.stop()
     run_worker()
@@ -40,7 +40,7 @@ def count_by_recipient(smtp_server):
     return Counter(envelope.rcpt_tos[0] for envelope in smtp_server.envelopes)
 
 
-def count_once_each(users):
+def build_expected_counts(users):
     return {user.email: 1 for user in users}
 
 
@@ -57,7 +57,7 @@ def test_outage_delays_emails_and_loses_none(
 
     run_worker()
 
-    assert count_by_recipient(smtp_server) == count_once_each(members)
+    assert count_by_recipient(smtp_server) == build_expected_counts(members)
 
 
 def test_connection_failure_defers_only_one_batch(
@@ -108,8 +108,10 @@ def test_two_workers_send_each_notification_once(
 
     run_simultaneously([run_worker, run_worker])
 
-    assert count_by_recipient(smtp_server) == count_once_each(members)
-    assert Counter(push.token.value for push in push_sender.pushes) == count_once_each(members)
+    assert count_by_recipient(smtp_server) == build_expected_counts(members)
+    assert Counter(push.token.value for push in push_sender.pushes) == build_expected_counts(
+        members
+    )
 
 
 def test_worker_that_outlived_its_lease_sends_no_further_email(
@@ -128,10 +130,10 @@ def test_worker_that_outlived_its_lease_sends_no_further_email(
     monkeypatch.setattr(delivery_service, "mark_processed", stall_until_another_worker_finishes)
     run_worker()
 
-    assert count_by_recipient(smtp_server) == count_once_each(members)
+    assert count_by_recipient(smtp_server) == build_expected_counts(members)
 
 
-def test_batch_of_a_dead_worker_is_finished_by_another(
+def test_batch_of_a_terminated_worker_is_finished_by_another(
     create_members, open_rsvp, clock, run_worker, smtp_server, monkeypatch
 ):
     members = create_members(5)
@@ -150,7 +152,7 @@ def test_batch_of_a_dead_worker_is_finished_by_another(
     clock.now += LEASE_DURATION
     run_worker()
 
-    assert count_by_recipient(smtp_server) == count_once_each(members)
+    assert count_by_recipient(smtp_server) == build_expected_counts(members)
 
 
 @pytest.mark.parametrize(
@@ -163,7 +165,7 @@ def test_only_a_temporary_refusal_is_retried(
     smtp_server.reply_by_recipient[refused_member.email] = reply
     open_rsvp()
     run_worker()
-    assert count_by_recipient(smtp_server) == count_once_each(other_members)
+    assert count_by_recipient(smtp_server) == build_expected_counts(other_members)
     smtp_server.reply_by_recipient.clear()
 
     clock.advance(minutes=10)
@@ -180,7 +182,7 @@ def test_failing_event_blocks_no_other(app, member, open_rsvp, run_worker, smtp_
 
     run_worker()
 
-    assert count_by_recipient(smtp_server) == count_once_each([member])
+    assert count_by_recipient(smtp_server) == build_expected_counts([member])
 
 
 def test_emails_share_a_connection(create_members, open_rsvp, run_worker, smtp_server):
@@ -192,7 +194,7 @@ def test_emails_share_a_connection(create_members, open_rsvp, run_worker, smtp_s
     assert smtp_server.connection_count == 1
 
 
-def test_account_email_overtakes_a_backlog(
+def test_account_email_is_sent_in_the_next_batch(
     create_members, anonymous_client, open_rsvp, run_worker, smtp_server
 ):
     create_members(3 * BATCH_SIZE)

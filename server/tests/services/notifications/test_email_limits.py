@@ -2,7 +2,7 @@
 
 import pytest
 
-from regulars.domain.mailboxes import get_mailbox
+from regulars.domain.mailboxes import compute_mailbox
 from regulars.models import User
 from regulars.services.accounts.email_limits import BURST_SIZE, REFILL_INTERVAL
 from tests.support.builders import PASSWORD
@@ -30,7 +30,7 @@ def request_link(client, email=EMAIL):
     ],
 )
 def test_spellings_map_to_their_mailbox(email, expected_mailbox):
-    assert get_mailbox(email) == expected_mailbox
+    assert compute_mailbox(email) == expected_mailbox
 
 
 def test_limit_survives_account_deletion(create_client, run_worker, smtp_server):

@@ -47,7 +47,7 @@ def test_known_code_is_not_limited(group, browser):
     assert {browser.get(f"/join/{group.invite_code}").status_code for _ in range(70)} == {200}
 
 
-def test_event_page_is_the_same_for_an_unknown_id(open_occurrence, browser):
+def test_occurrence_page_is_the_same_for_an_unknown_id(open_occurrence, browser):
     existing_page, unknown_page = (
         browser.get(f"/events/{occurrence_id}").text.replace(str(occurrence_id), "ID")
         for occurrence_id in (open_occurrence.id, uuid4())
@@ -103,7 +103,7 @@ def test_not_found_is_a_page_outside_the_api(browser, path, expected_mimetype):
 
 
 @pytest.mark.parametrize("path", ["/sign-in-link/token", "/rsvp/token/in", "/missing"])
-def test_page_keeps_its_url_private(browser, path):
+def test_page_headers_prevent_url_leaks(browser, path):
     headers = browser.get(path).headers
 
     assert headers["Referrer-Policy"] == "no-referrer"

@@ -124,7 +124,7 @@ def test_restoration_follows_a_cancellation_announced_earlier(group, list_subjec
     assert list_subjects_after_upgrade() == ["Back on: Chess, Tue 12 Jan"]
 
 
-def test_unannounced_cancellation_and_restoration_are_silent(group, list_subjects_after_upgrade):
+def test_pending_cancellation_and_restoration_send_nothing(group, list_subjects_after_upgrade):
     occurrence = insert_occurrence(group)
     insert_status_event(occurrence, "occurrence_cancelled", "open", "cancelled")
     insert_status_event(occurrence, "occurrence_restored", "cancelled", "open")

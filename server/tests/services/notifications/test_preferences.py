@@ -80,7 +80,7 @@ def test_new_token_replaces_the_sessions_previous_one(member, register_device, l
     assert [device.token for device in load_rows(DeviceToken)] == ["new"]
 
 
-def test_token_moves_to_the_account_that_registered_it_last(
+def test_token_is_reassigned_to_the_account_that_registered_it_last(
     admin, member, register_device, load_rows
 ):
     register_device(admin)
@@ -93,7 +93,9 @@ def test_token_moves_to_the_account_that_registered_it_last(
 @pytest.mark.parametrize(
     ("method", "path"), [("DELETE", "/me/device-token"), ("POST", "/auth/sign-out")]
 )
-def test_only_this_phones_token_is_deleted(member, register_device, load_rows, method, path):
+def test_only_the_current_sessions_token_is_deleted(
+    member, register_device, load_rows, method, path
+):
     register_device(member, "tablet")
 
     register_device(member, "phone").open(path, method=method)

@@ -7,10 +7,10 @@ from tests.support.smtp_server import find_path, get_body
 REQUEST_SUBJECT = "Can you make it? Five-a-side, Tue 12 Jan"
 
 
-def test_reminder_asks_a_member_with_no_reply(
-    member, open_occurrence, reach_reminder_time, run_worker, smtp_server
+def test_reminder_requests_an_rsvp_from_a_member_with_no_reply(
+    member, open_occurrence, advance_to_reminder_time, run_worker, smtp_server
 ):
-    reach_reminder_time(open_occurrence)
+    advance_to_reminder_time(open_occurrence)
 
     run_worker()
 
@@ -19,11 +19,11 @@ def test_reminder_asks_a_member_with_no_reply(
     assert find_path(message, r"/rsvp/\S+/in") is not None
 
 
-def test_reminder_tells_a_member_who_is_in(
-    builder, member, open_occurrence, reach_reminder_time, run_worker, smtp_server
+def test_reminder_has_no_rsvp_links_for_a_member_who_is_in(
+    builder, member, open_occurrence, advance_to_reminder_time, run_worker, smtp_server
 ):
     builder.create_rsvp(open_occurrence, member)
-    reach_reminder_time(open_occurrence)
+    advance_to_reminder_time(open_occurrence)
 
     run_worker()
 
@@ -33,10 +33,10 @@ def test_reminder_tells_a_member_who_is_in(
 
 
 def test_reminder_skips_a_member_who_is_out(
-    builder, member, open_occurrence, reach_reminder_time, run_worker, smtp_server
+    builder, member, open_occurrence, advance_to_reminder_time, run_worker, smtp_server
 ):
     builder.create_rsvp(open_occurrence, member, Answer.OUT)
-    reach_reminder_time(open_occurrence)
+    advance_to_reminder_time(open_occurrence)
 
     run_worker()
 
@@ -44,12 +44,12 @@ def test_reminder_skips_a_member_who_is_out(
 
 
 def test_reminder_names_a_waitlist_position(
-    builder, group, admin, member, member_client, reach_reminder_time, run_worker, smtp_server
+    builder, group, admin, member, member_client, advance_to_reminder_time, run_worker, smtp_server
 ):
     occurrence = builder.create_occurrence(group, capacity=1)
     builder.create_rsvp(occurrence, admin)
     put_rsvp(member_client, occurrence, answer="in")
-    reach_reminder_time(occurrence)
+    advance_to_reminder_time(occurrence)
 
     run_worker()
 
@@ -58,19 +58,19 @@ def test_reminder_names_a_waitlist_position(
 
 
 def test_reminder_task_run_twice_sends_once(
-    member, open_occurrence, reach_reminder_time, run_worker, smtp_server
+    member, open_occurrence, advance_to_reminder_time, run_worker, smtp_server
 ):
     for _ in range(2):
-        reach_reminder_time(open_occurrence)
+        advance_to_reminder_time(open_occurrence)
         run_worker()
 
     assert smtp_server.list_subjects() == [REQUEST_SUBJECT]
 
 
 def test_cancellation_drops_a_due_reminder(
-    member, admin_client, open_occurrence, reach_reminder_time, run_worker, smtp_server
+    member, admin_client, open_occurrence, advance_to_reminder_time, run_worker, smtp_server
 ):
-    reach_reminder_time(open_occurrence)
+    advance_to_reminder_time(open_occurrence)
     admin_client.post(f"/occurrences/{open_occurrence.id}/cancel")
 
     run_worker()
@@ -78,7 +78,7 @@ def test_cancellation_drops_a_due_reminder(
     assert smtp_server.list_subjects() == ["Cancelled: Five-a-side, Tue 12 Jan"]
 
 
-def test_reminder_goes_at_once_if_an_earlier_start_skips_its_time(
+def test_reminder_is_sent_immediately_if_an_earlier_start_skips_its_time(
     member, admin_client, open_occurrence, run_task, run_worker, smtp_server
 ):
     body = build_occurrence_body(localDate="2027-01-11", startLocal="09:00")
@@ -91,9 +91,15 @@ def test_reminder_goes_at_once_if_an_earlier_start_skips_its_time(
 
 
 def test_sent_reminder_is_not_repeated_for_an_earlier_start(
-    member, admin_client, open_occurrence, reach_reminder_time, run_task, run_worker, smtp_server
+    member,
+    admin_client,
+    open_occurrence,
+    advance_to_reminder_time,
+    run_task,
+    run_worker,
+    smtp_server,
 ):
-    reach_reminder_time(open_occurrence)
+    advance_to_reminder_time(open_occurrence)
     run_worker()
     body = build_occurrence_body(startLocal="11:00")
     admin_client.put(f"/occurrences/{open_occurrence.id}", json=body)
@@ -104,12 +110,12 @@ def test_sent_reminder_is_not_repeated_for_an_earlier_start(
     assert smtp_server.list_subjects(member) == [REQUEST_SUBJECT]
 
 
-def test_admin_is_warned_at_reminder_time_when_short(
-    builder, group, admin, reach_reminder_time, run_worker, smtp_server
+def test_admin_is_warned_of_a_shortfall_at_reminder_time(
+    builder, group, admin, advance_to_reminder_time, run_worker, smtp_server
 ):
     occurrence = builder.create_occurrence(group, threshold=4)
     builder.create_rsvp(occurrence, admin, Answer.OUT)
-    reach_reminder_time(occurrence)
+    advance_to_reminder_time(occurrence)
 
     run_worker()
 
@@ -118,7 +124,7 @@ def test_admin_is_warned_at_reminder_time_when_short(
     assert "You need 4 more" in get_body(message)
 
 
-def test_manual_reminder_goes_to_those_with_no_reply(
+def test_manual_reminder_is_sent_to_members_with_no_reply(
     builder, group, member, admin_client, open_occurrence, run_worker, smtp_server
 ):
     builder.create_rsvp(open_occurrence, builder.create_member(group))
@@ -143,10 +149,10 @@ def test_manual_reminder_ignores_the_group_switch(
 
 
 def test_read_only_member_gets_no_rsvp_requests(
-    builder, group, open_rsvp, reach_reminder_time, run_worker, smtp_server
+    builder, group, open_rsvp, advance_to_reminder_time, run_worker, smtp_server
 ):
     builder.create_lapsed_member(group)
-    reach_reminder_time(open_rsvp())
+    advance_to_reminder_time(open_rsvp())
 
     run_worker()
 

@@ -72,7 +72,7 @@ def test_pushed_token_records_the_answer(
 
 
 @pytest.mark.parametrize("method", ["GET", "HEAD"])
-def test_scanner_records_nothing_and_leaves_the_link_valid(browser, token, list_answers, method):
+def test_safe_method_records_nothing_and_keeps_the_link_valid(browser, token, list_answers, method):
     pages = [browser.open(f"/rsvp/{token}/in", method=method) for _ in range(2)]
 
     assert list_answers() == []
@@ -113,7 +113,7 @@ def test_link_follows_a_postponed_start(admin_client, open_occurrence, clock, re
     assert redeem_token().status_code == 200
 
 
-def test_only_one_of_racing_requests_answers(app, token):
+def test_only_one_concurrent_request_records_an_answer(app, token):
     paths = [f"/rsvp/{token}/{answer}" for answer in ["in", "out"] * 4]
 
     responses = run_simultaneously([partial(app.test_client().post, path) for path in paths])
@@ -121,7 +121,7 @@ def test_only_one_of_racing_requests_answers(app, token):
     assert sorted(response.status_code for response in responses) == [200] + [410] * 7
 
 
-def test_double_tap_shows_the_result_again(browser, token):
+def test_repeated_submission_shows_the_result_again(browser, token):
     mutation_id = re.search(r'value="(.+)"', browser.get(f"/rsvp/{token}/in").text)[1]
     browser.post(f"/rsvp/{token}/in", data={"clientMutationId": mutation_id})
 
@@ -196,13 +196,13 @@ def test_replay_succeeds_without_overwriting_a_newer_answer(
     assert redeem_token(clientMutationId="tap").json["answer"] == "out"
 
 
-def test_second_tap_is_refused(redeem_token):
+def test_second_redemption_is_refused(redeem_token):
     redeem_token(clientMutationId="first")
 
     assert get_error_code(redeem_token(clientMutationId="second")) == "link_expired"
 
 
-def test_queued_tap_older_than_the_stored_answer_is_refused(
+def test_queued_redemption_older_than_the_stored_answer_is_refused(
     member_client, open_occurrence, redeem_token
 ):
     put_rsvp(member_client, open_occurrence, answer="out")

@@ -8,7 +8,7 @@ from tests.support.smtp_server import get_body
 
 
 @pytest.fixture
-def digest_reader(admin, admin_client):
+def digest_recipient(admin, admin_client):
     admin_client.patch("/me/notification-preferences/someone_rsvped", json={"email": True})
     return admin
 
@@ -37,7 +37,7 @@ def test_answer_stores_nothing_for_members_who_receive_nothing(
 
 
 def test_answers_of_one_hour_share_a_digest(
-    builder, group, digest_reader, create_client, open_occurrence, clock, run_worker, smtp_server
+    builder, group, digest_recipient, create_client, open_occurrence, clock, run_worker, smtp_server
 ):
     for name, answer in [("Ana", "in"), ("Leo", "out"), ("Mia", "in")]:
         client = create_client(builder.create_member(group, display_name=name))
@@ -50,8 +50,8 @@ def test_answers_of_one_hour_share_a_digest(
     assert "In: Ana, Mia\nOut: Leo" in get_body(message).replace("\r", "")
 
 
-def test_digest_omits_the_readers_own_answer(
-    digest_reader, admin_client, member_client, open_occurrence, clock, run_worker, smtp_server
+def test_digest_omits_the_recipients_own_answer(
+    digest_recipient, admin_client, member_client, open_occurrence, clock, run_worker, smtp_server
 ):
     put_rsvp(member_client, open_occurrence, answer="in")
     put_rsvp(admin_client, open_occurrence, answer="in")
@@ -62,8 +62,8 @@ def test_digest_omits_the_readers_own_answer(
     assert smtp_server.list_subjects() == ["1 new answer in Football"]
 
 
-def test_digest_omits_an_answer_that_the_reader_gave_for_a_member(
-    digest_reader, admin_client, member, open_occurrence, clock, run_worker, smtp_server
+def test_digest_omits_an_answer_that_the_recipient_gave_for_a_member(
+    digest_recipient, admin_client, member, open_occurrence, clock, run_worker, smtp_server
 ):
     response = admin_client.put(
         f"/occurrences/{open_occurrence.id}/rsvps/{member.id}", json={"answer": "in"}
@@ -72,11 +72,11 @@ def test_digest_omits_an_answer_that_the_reader_gave_for_a_member(
     clock.advance(minutes=61)
     run_worker()
 
-    assert (response.status_code, smtp_server.list_messages(digest_reader)) == (200, [])
+    assert (response.status_code, smtp_server.list_messages(digest_recipient)) == (200, [])
 
 
 def test_queued_answer_is_in_the_digest_of_the_hour_it_was_stored(
-    digest_reader, member_client, open_occurrence, clock, run_worker, smtp_server
+    digest_recipient, member_client, open_occurrence, clock, run_worker, smtp_server
 ):
     put_rsvp(member_client, open_occurrence, answer="in", queueAgeMs=2 * 3600 * 1000)
 
@@ -87,7 +87,7 @@ def test_queued_answer_is_in_the_digest_of_the_hour_it_was_stored(
 
 
 def test_next_hour_has_its_own_digest(
-    digest_reader, member_client, open_occurrence, clock, run_worker, smtp_server
+    digest_recipient, member_client, open_occurrence, clock, run_worker, smtp_server
 ):
     for answer in ("in", "out"):
         put_rsvp(member_client, open_occurrence, answer=answer)
@@ -98,7 +98,7 @@ def test_next_hour_has_its_own_digest(
 
 
 def test_digest_survives_the_account_deletion_of_its_first_answer(
-    builder, group, digest_reader, create_client, open_occurrence, clock, run_worker, smtp_server
+    builder, group, digest_recipient, create_client, open_occurrence, clock, run_worker, smtp_server
 ):
     clients = [create_client(builder.create_member(group)) for _ in range(2)]
     for client in clients:
@@ -113,7 +113,7 @@ def test_digest_survives_the_account_deletion_of_its_first_answer(
 
 
 def test_answer_of_a_deleted_account_is_not_announced(
-    digest_reader, member_client, open_occurrence, run_worker, load_rows
+    digest_recipient, member_client, open_occurrence, run_worker, load_rows
 ):
     put_rsvp(member_client, open_occurrence, answer="in")
     member_client.delete("/me")
@@ -140,7 +140,7 @@ def test_answers_of_one_poll_are_each_pushed_to_the_other_member(
 
 
 def test_query_count_of_a_poll_does_not_grow_with_the_answers(
-    builder, group, digest_reader, create_client, open_occurrence, run_worker, record_queries
+    builder, group, digest_recipient, create_client, open_occurrence, run_worker, record_queries
 ):
     def count_queries(answer_count):
         for _ in range(answer_count):

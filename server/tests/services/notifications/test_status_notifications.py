@@ -13,7 +13,7 @@ def occurrence(builder, group):
 
 @pytest.fixture
 def list_headings(admin, clock, run_worker, smtp_server):
-    """Return a function that lets the delay pass, and lists what a user has received."""
+    """Return a function that runs the worker after the delay, and lists a user's headings."""
 
     def list_user_headings(user=admin):
         clock.advance(minutes=2)
@@ -77,7 +77,9 @@ def test_only_the_net_change_is_announced(
     assert list_headings() == expected_headings
 
 
-def test_brief_drop_does_not_repeat_a_confirmation(member_client, occurrence, list_headings):
+def test_reverted_status_change_does_not_repeat_a_confirmation(
+    member_client, occurrence, list_headings
+):
     put_rsvp(member_client, occurrence, answer="in")
     list_headings()
 
@@ -102,7 +104,7 @@ def test_admin_is_warned_only_of_a_late_out(
     assert list_headings() == [expected_heading]
 
 
-def test_cancellation_goes_at_once_with_its_reason(
+def test_cancellation_is_sent_immediately_with_its_reason(
     member, admin_client, occurrence, run_worker, smtp_server
 ):
     admin_client.post(f"/occurrences/{occurrence.id}/cancel", json={"reason": "Pitch is frozen"})
@@ -124,7 +126,7 @@ def test_restoration_follows_an_announced_cancellation(
     assert list_headings(member) == ["Cancelled", "Back on"]
 
 
-def test_cancellation_undone_before_sending_is_silent(
+def test_cancellation_undone_before_sending_is_not_announced(
     member, admin_client, occurrence, list_headings
 ):
     admin_client.post(f"/occurrences/{occurrence.id}/cancel")
@@ -133,7 +135,7 @@ def test_cancellation_undone_before_sending_is_silent(
     assert list_headings(member) == []
 
 
-def test_edit_is_announced_to_those_who_are_in(
+def test_edit_is_announced_to_members_who_are_in(
     builder, group, member, admin_client, occurrence, run_worker, smtp_server
 ):
     builder.create_member(group)
@@ -163,7 +165,7 @@ def test_promotion_is_announced_to_the_promoted_member(
     assert message["Subject"] == "You got a spot: Five-a-side, Tue 12 Jan"
 
 
-def test_promotion_by_dropping_ones_own_guests_is_not_announced(
+def test_promotion_by_removing_own_guests_is_not_announced(
     builder, group, admin, member, member_client, list_headings
 ):
     occurrence = builder.create_occurrence(group, capacity=2)
