@@ -10,6 +10,8 @@ FAILED_ATTEMPT_LIMIT = "10 per 15 minutes"
 # For all networks together. One network alone cannot reach it, because of FAILED_ATTEMPT_LIMIT.
 FAILED_SIGN_IN_LIMIT = "100 per hour"
 CHAT_LIMIT = "120 per minute"
+# A reported photo is retained outside its uploader's control, so this also bounds that storage.
+REPORT_LIMIT = "50 per day"
 UPLOAD_LIMIT = "60 per 10 minutes"
 
 # The fallback alone fails the requests that are in flight when Redis goes down.

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
-from pydantic import Field, field_validator
+from pydantic import EmailStr, Field, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from regulars.domain.app_versions import VERSION_PATTERN
@@ -74,6 +74,8 @@ class ProductionSettings(Settings):
     # No default is safe: too low a count gives all clients the proxy's address and rate limits,
     # and too high a count lets a client choose its address.
     trusted_proxy_count: int = Field(ge=0)
+    # Members are told that the operator reviews their reports.
+    operator_email: EmailStr
 
     @field_validator("secret_key")
     @classmethod

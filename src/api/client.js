@@ -6,6 +6,7 @@ import { createApiError, createOfflineError } from './errors';
 import { SERVER_URL } from './server-url';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const SESSION_END_CODES = ['unauthenticated', 'account_suspended'];
 
 /** Resolves with the response body, and rejects with an `ApiError`. */
 export const apiClient = create({
@@ -19,7 +20,7 @@ let credentials = null;
 /**
  * Sets the session of all later requests. `onRejected` runs when the server no longer accepts it,
  * and `onLapsed` when the server refuses a write because Premium has lapsed.
- * @param {{ token: string, onRejected: () => void, onLapsed: () => void } | null} nextCredentials
+ * @param {{ token: string, onRejected: (error: Error) => void, onLapsed: () => void } | null} nextCredentials
  */
 export function setCredentials(nextCredentials) {
   credentials = nextCredentials;
@@ -47,7 +48,9 @@ function handleError(error) {
   // A late response to a request of an earlier session must not end the current one.
   const isCurrentSession =
     credentials && error.config.headers.Authorization === getAuthorizationHeader();
-  if (apiError.code === 'unauthenticated' && isCurrentSession) credentials.onRejected();
+  if (SESSION_END_CODES.includes(apiError.code) && isCurrentSession) {
+    credentials.onRejected(apiError);
+  }
   if (apiError.code === 'read_only' && isCurrentSession) credentials.onLapsed();
   throw apiError;
 }

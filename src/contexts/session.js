@@ -49,9 +49,9 @@ export function SessionProvider({ children }) {
   const activateToken = useCallback(
     (nextToken) => {
       // The user did not choose to sign out, so their unsent answers wait for the next sign-in.
-      function onRejected() {
+      function onRejected(error) {
         endSession({ retainedStorageKeys: [RSVP_QUEUE_KEY] });
-        showToast(i18n.t('app:sessionEnded'));
+        showToast(error.code === 'account_suspended' ? error.message : i18n.t('app:sessionEnded'));
       }
       // A changed `user.premium` refetches the groups, whose screens then offer the renewal.
       const onLapsed = () => queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });

@@ -165,6 +165,7 @@ const buildGroupFields = ({ role = 'member' } = {}) => ({
   defaultThreshold: 10,
   memberCount: 24,
   unreadCount: 0,
+  reportedMessageCount: 0,
   role,
   isReadOnly: false,
   inviteCode: role === 'admin' ? 'K7MQ4TXD' : null,

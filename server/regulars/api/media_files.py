@@ -7,9 +7,11 @@ from flask import Response, send_from_directory
 
 from regulars.adapters.gif_search import BUNDLED_GIF_DIRECTORY, BUNDLED_GIF_URL_PREFIX
 from regulars.schemas.media import SignatureQuery
+from regulars.services.chat.photos import check_photo_exists
 from regulars.services.media.storage import (
     URL_PERIOD_SECONDS,
     build_avatar_store_key,
+    build_photo_keys,
     check_signature,
     load_media,
 )
@@ -27,6 +29,16 @@ PICTURE_HEADERS = {
 def get_photo(directory: str, photo_id: UUID, query_data: SignatureQuery) -> Response:
     key = f"{directory}/{photo_id}.webp"
     check_signature(key, query_data.expires, query_data.signature)
+    # The files of a deleted photo still exist while a report retains them.
+    check_photo_exists(photo_id)
+    return build_picture_response(key)
+
+
+@blueprint.get("/media/reported/<uuid:photo_id>.webp")
+@blueprint.input(SignatureQuery, location="query")
+def get_reported_photo(photo_id: UUID, query_data: SignatureQuery) -> Response:
+    check_signature(f"reported/{photo_id}.webp", query_data.expires, query_data.signature)
+    key, _thumbnail_key = build_photo_keys(photo_id)
     return build_picture_response(key)
 
 

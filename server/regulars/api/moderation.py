@@ -5,6 +5,8 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
+from regulars.api.rate_limit_keys import get_user_key
+from regulars.rate_limits import REPORT_LIMIT, limiter
 from regulars.schemas.chat import BlockListView, ReportListView
 from regulars.services.authorization import Permission, authorize_group, authorize_message
 from regulars.services.chat import blocks, message_reports
@@ -15,6 +17,7 @@ blueprint = APIBlueprint("moderation", __name__)
 @blueprint.post("/messages/<uuid:message_id>/reports")
 @blueprint.auth_required(auth)
 @blueprint.output(EmptySchema, 204)
+@limiter.limit(REPORT_LIMIT, key_func=get_user_key)
 def report_message(message_id: UUID) -> str:
     message_reports.report_message(authorize_message(get_user(), message_id, Permission.READ))
     return ""
@@ -25,7 +28,7 @@ def report_message(message_id: UUID) -> str:
 @blueprint.output(EmptySchema, 204)
 def dismiss_reports(message_id: UUID) -> str:
     access = authorize_message(get_user(), message_id, Permission.ADMIN_WRITE)
-    message_reports.dismiss_reports(access.message.id)
+    message_reports.dismiss_reports(access)
     return ""
 
 
@@ -34,7 +37,7 @@ def dismiss_reports(message_id: UUID) -> str:
 @blueprint.output(ReportListView)
 def list_reports(group_id: UUID) -> ReportListView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
-    return message_reports.build_report_list(access.group)
+    return message_reports.build_report_list(access)
 
 
 @blueprint.get("/me/blocks")

@@ -3,9 +3,10 @@
 from flask import Flask
 from flask_migrate.cli import db as db_commands
 
-from regulars.cli import places, premium, reports, status
+from regulars.cli import accounts, places, premium, reports, status
 
 COMMANDS = [
+    accounts.commands,
     premium.commands,
     reports.commands,
     status.print_status,

@@ -93,3 +93,4 @@ class OutboxKind(StrEnum):
     CHAT_MESSAGE = "chat_message"
     CHAT_DIGEST = "chat_digest"
     MESSAGE_REPORTED = "message_reported"
+    OPERATOR_REVIEW = "operator_review"

@@ -15,12 +15,12 @@ from regulars.models.chat import (
     Channel,
     JoinAnnouncement,
     Message,
-    MessageReport,
     Photo,
     Reaction,
 )
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
 from regulars.models.media import MediaDeletion
+from regulars.models.moderation import MessageReport, ReportedMessage, SuspendedAddress
 from regulars.models.notifications import (
     Delivery,
     DeviceToken,
@@ -71,12 +71,14 @@ __all__ = [
     "QueueItem",
     "Reaction",
     "Removal",
+    "ReportedMessage",
     "Rsvp",
     "RsvpLinkToken",
     "Series",
     "Session",
     "SignInLink",
     "SocketConnection",
+    "SuspendedAddress",
     "User",
     "VerificationCode",
     "db",

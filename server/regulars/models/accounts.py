@@ -2,7 +2,7 @@ import secrets
 import uuid
 from datetime import datetime
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from regulars.domain.enums import Theme
@@ -19,6 +19,7 @@ class User(Base):
     display_name: Mapped[str]
     password_hash: Mapped[str | None]
     is_email_verified: Mapped[bool] = mapped_column(default=False)
+    is_suspended: Mapped[bool] = mapped_column(default=False, server_default=false())
     avatar_key: Mapped[str | None]
     theme: Mapped[Theme] = mapped_column(default=Theme.SYSTEM)
     premium: Mapped[bool] = mapped_column(default=False)

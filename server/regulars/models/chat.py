@@ -108,16 +108,6 @@ class JoinAnnouncement(Base):
     version: Mapped[int] = mapped_column(BigInteger)
 
 
-class MessageReport(Base):
-    __tablename__ = "message_reports"
-
-    message_id: Mapped[MessageId] = mapped_column(primary_key=True)
-    reporter_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
-    # Set by a group admin. The operator still sees the report, since it may concern that admin.
-    is_dismissed: Mapped[bool] = mapped_column(default=False)
-    created_at: Mapped[datetime]
-
-
 class Block(Base):
     __tablename__ = "blocks"
 

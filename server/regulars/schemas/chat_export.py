@@ -3,6 +3,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from regulars.schemas.base import Schema
 
 
@@ -28,6 +30,9 @@ class ExportedReport(Schema):
 
 class ChatExport(Schema):
     messages: list[ExportedMessage]
+    retained_messages: list[ExportedMessage] = Field(
+        description="Deleted messages of which a copy is kept for review."
+    )
     reactions: list[ExportedReaction]
     reports: list[ExportedReport]
     blocked_names: list[str]

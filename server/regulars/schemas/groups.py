@@ -39,6 +39,7 @@ class GroupView(Schema):
     default_threshold: int
     member_count: int
     unread_count: int = Field(description="Chat messages; counted up to 100.")
+    reported_message_count: int = Field(description="Those that await this admin's review.")
     role: Role
     is_read_only: bool
     invite_code: str | None = Field(description="For admins.")

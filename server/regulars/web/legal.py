@@ -1,14 +1,19 @@
 from flask import Blueprint, render_template
 
 from regulars.context import get_settings
+from regulars.domain.limits import REPORT_RETENTION_DAYS
 
 blueprint = Blueprint("legal", __name__)
 
 
 @blueprint.context_processor
-def get_operator_context() -> dict[str, str | None]:
+def get_legal_context() -> dict[str, object]:
     settings = get_settings()
-    return {"operator_name": settings.operator_name, "operator_email": settings.operator_email}
+    return {
+        "operator_name": settings.operator_name,
+        "operator_email": settings.operator_email,
+        "report_retention_days": REPORT_RETENTION_DAYS,
+    }
 
 
 @blueprint.get("/terms")

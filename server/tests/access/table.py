@@ -175,5 +175,6 @@ OUTCOME_BY_SESSIONLESS_ROUTE = {
     "POST /delete-account/{token}": 410,
     "GET /media/avatars/{avatar_key}": NOT_FOUND,
     "GET /media/{directory}/{photo_id}.webp": "link_expired",
+    "GET /media/reported/{photo_id}.webp": "link_expired",
     "GET /media/gifs/{gif_id}.gif": OK,
 }

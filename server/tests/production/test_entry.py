@@ -104,6 +104,8 @@ def test_no_adapter_is_a_fake(release):
         ("MEDIA_DIRECTORY", None),
         ("MEDIA_DIRECTORY", "var/media"),
         ("TRUSTED_PROXY_COUNT", None),
+        ("OPERATOR_EMAIL", None),
+        ("OPERATOR_EMAIL", ""),
     ],
 )
 def test_unsafe_setting_is_refused(release, name, value):

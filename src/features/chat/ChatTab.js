@@ -13,7 +13,6 @@ import { Composer, ReadOnlyNotice } from './components/Composer';
 import { MessageActionSheet } from './components/MessageActionSheet';
 import { MessageList } from './components/MessageList';
 import { PictureViewer } from './components/PictureViewer';
-import { ReportsBanner } from './components/ReportsBanner';
 import { hasReacted } from './conversation';
 import { buildRows } from './rows';
 import { useConversation } from './useConversation';
@@ -79,7 +78,6 @@ function Conversation({ group, conversation, unreadRange, onRefresh }) {
 
   return (
     <>
-      <ReportsBanner group={group} count={conversation.reportedMessageCount} />
       {rows.length > 0 ? (
         <MessageList
           // The list opens at the unread marker, which may be known only after the cached rows.

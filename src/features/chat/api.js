@@ -69,10 +69,11 @@ export function useSetReaction(groupId) {
   });
 }
 
+/** Refetches the reports, and their count in the group and in the group list. */
 const refreshReports = (queryClient, groupId) =>
   Promise.all(
-    [getReportsKey(groupId), getConversationKey(groupId)].map((queryKey) =>
-      queryClient.invalidateQueries({ queryKey }),
+    [getReportsKey(groupId), queryKeys.group(groupId), queryKeys.groups].map((queryKey) =>
+      queryClient.invalidateQueries({ queryKey, exact: true }),
     ),
   );
 

@@ -54,7 +54,6 @@ export function applyNewestPage(conversation, page) {
       version: page.version,
       lastReadSequence: page.lastReadSequence,
       blockedUserIds: page.blockedUserIds,
-      reportedMessageCount: page.reportedMessageCount,
     },
     [...page.items, ...(page.changes ?? [])],
   );

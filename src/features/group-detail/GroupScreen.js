@@ -8,7 +8,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { ChipGroup, IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { AnalyticsTab } from '../attendance/AnalyticsTab';
-import { ChatTab } from '../chat';
+import { ChatTab, ReportsBanner } from '../chat';
 import { useGroup, useGroups } from '../groups/api';
 import { GroupNotFoundState } from '../groups/components/GroupNotFoundState';
 import { isAdmin } from '../groups/permissions';
@@ -68,6 +68,7 @@ function GroupContent({ group, query }) {
         />
         <OfflineBanner query={query} />
         {group.isReadOnly && <ReadOnlyBanner />}
+        {isAdmin(group) && <ReportsBanner group={group} />}
       </View>
       {tab === 'upcoming' && (
         <UpcomingTab group={group} onRefresh={query.refetch} onInvite={openInviteSheet} />

@@ -126,23 +126,6 @@ test('a report is acknowledged', async () => {
   expect(screen.getByText('Thanks. The message has been reported.')).toBeOnTheScreen();
 });
 
-test('an admin keeps a reported message, which clears the banner', async () => {
-  const app = await renderChat({
-    group: { role: 'admin' },
-    page: { reportedMessageCount: 1 },
-    handlers: {
-      'GET /groups/{id}/reports': buildPage([{ message: buildMessage(), reportCount: 2 }]),
-      'DELETE /messages/{id}/reports': null,
-    },
-  });
-  await pressButton('Review');
-  app.server.on(LIST_MESSAGES, buildMessagePage([buildMessage()]));
-
-  await pressButton('Keep it');
-
-  expect(screen.queryByText('1 message was reported')).not.toBeOnTheScreen();
-});
-
 test('blocking hides the messages of the sender', async () => {
   const app = await renderChat({ handlers: { 'PUT /me/blocks/{id}': buildPage([ANA]) } });
   await openMenu(/Message 1/);

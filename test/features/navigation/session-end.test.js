@@ -99,3 +99,17 @@ test('a group that is saved after sign-out does not reach the next user', async 
 
   expect(await AsyncStorage.getItem('user:queryCache')).not.toContain('Private club');
 });
+
+test('a suspended user is signed out with the server’s message', async () => {
+  const suspension = buildErrorResponse(
+    401,
+    'account_suspended',
+    'This account has been suspended.',
+  );
+  const app = await renderOccurrenceScreen({}, { handlers: { [RSVP_ROUTE]: suspension } });
+
+  await pressButton('Out');
+
+  expect(app.getPathname()).toBe('/sign-in');
+  expect(screen.getByText('This account has been suspended.')).toBeOnTheScreen();
+});

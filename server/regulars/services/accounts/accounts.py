@@ -15,6 +15,7 @@ from regulars.schemas.accounts import (
 from regulars.services.accounts.email_verification import request_verification_code
 from regulars.services.accounts.passwords import hash_password, is_password_correct
 from regulars.services.accounts.sessions import create_session, lock_session, revoke_sessions
+from regulars.services.accounts.suspensions import check_address_not_suspended
 from regulars.services.realtime import emit_group_changed
 
 
@@ -38,6 +39,7 @@ def create_user(email: str, display_name: str, password_hash: str | None) -> Use
         raise InvalidFieldError(
             "email", "This email already has an account. Sign in instead.", "email_taken"
         )
+    check_address_not_suspended(email)
     return user
 
 

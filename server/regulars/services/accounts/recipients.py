@@ -44,7 +44,7 @@ SELECT_RECIPIENTS = (
         NotificationPref,
         and_(NotificationPref.user_id == User.id, NotificationPref.type == bindparam("type")),
     )
-    .where(Membership.group_id == bindparam("group_id"))
+    .where(Membership.group_id == bindparam("group_id"), ~User.is_suspended)
 )
 
 

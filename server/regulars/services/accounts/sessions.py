@@ -11,6 +11,7 @@ from regulars.context import get_now, get_settings
 from regulars.domain.errors import UnauthenticatedError
 from regulars.models import LocationShare, Session, SocketConnection, User, db
 from regulars.services.accounts.location_share_deletion import delete_matching_shares
+from regulars.services.accounts.suspensions import check_not_suspended
 from regulars.services.realtime import revoke_sockets
 
 SESSION_LIFETIME = timedelta(days=365)
@@ -22,6 +23,7 @@ SELECT_SESSION = select(Session).where(
 
 
 def create_session(user: User, *, can_reset_password: bool = False) -> Session:
+    check_not_suspended(user)
     session = Session(
         user=user, can_reset_password=can_reset_password, expires_at=get_now() + SESSION_LIFETIME
     )
@@ -36,8 +38,12 @@ def encode_session_token(session: Session) -> str:
 
 
 def authenticate_token(token: str | None) -> Session:
-    session_id = decode_session_id(token or "")
+    user_id, session_id = decode_session_token(token or "")
     session = db.session.scalar(SELECT_SESSION, {"session_id": session_id, "now": get_now()})
+    # A suspension deletes the sessions, and the error must still name it as the cause.
+    user = session.user if session else db.session.get(User, user_id)
+    if user is not None:
+        check_not_suspended(user)
     if session is None:
         raise build_unauthenticated_error()
     return session
@@ -69,13 +75,14 @@ def revoke_sessions(condition: ColumnElement[bool]) -> None:
     revoke_sockets(SocketConnection.session_id.in_(session_ids))
 
 
-def decode_session_id(token: str) -> UUID:
+def decode_session_token(token: str) -> tuple[UUID, UUID]:
+    """Return the user id and the session id."""
     key = load_signing_key(get_settings().secret_key)
     try:
-        claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"require": ["sub", "sid"]})
     except jwt.InvalidTokenError as error:
         raise build_unauthenticated_error() from error
-    return UUID(claims["sid"])
+    return UUID(claims["sub"]), UUID(claims["sid"])
 
 
 @cache

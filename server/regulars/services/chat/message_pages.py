@@ -52,7 +52,7 @@ def build_message_page(access: GroupAccess, query: MessageQuery) -> MessagePageV
         version=version or 0,
         last_read_sequence=last_read_sequence or 0,
         blocked_user_ids=blocked_user_ids,
-        reported_message_count=count_reported_messages(group.id) if access.is_admin else 0,
+        reported_message_count=count_reported_messages(access),
     )
 
 

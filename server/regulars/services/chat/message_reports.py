@@ -1,97 +1,142 @@
-"""Reports of messages. Admins see how many there are, and never who made them."""
+"""Reporting a message, and the review by the group's admins.
 
-from uuid import UUID
+An admin sees the number of reports, never the reporters, and no report of their own messages.
+"""
 
-from sqlalchemy import delete, func, select, update
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, Select, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from regulars.context import get_now
-from regulars.domain.enums import OutboxKind
-from regulars.domain.errors import RefusalError
-from regulars.models import Group, Message, MessageReport, db
+from regulars.domain.enums import OutboxKind, Role
+from regulars.domain.errors import ForbiddenError, RefusalError
+from regulars.models import Membership, Message, MessageReport, ReportedMessage, db
 from regulars.schemas.chat import ReportedMessageView, ReportListView
-from regulars.services.authorization import MessageAccess
+from regulars.schemas.events import GroupEvent
+from regulars.services.authorization import GroupAccess, MessageAccess
 from regulars.services.chat.channels import lock_message
 from regulars.services.chat.message_views import SELECT_MESSAGES, build_message_views
 from regulars.services.chat.reactions import check_not_deleted
+from regulars.services.chat.reported_messages import retain_message
 from regulars.services.outbox import enqueue_event
+from regulars.services.realtime import emit_event
 
-# Further reported messages appear as the admins deal with these.
+# Further reported messages are listed after these have been reviewed.
 MAX_LISTED_REPORTS = 50
-
-OPEN_REPORT_COUNTS = (
-    select(MessageReport.message_id, func.count().label("report_count"))
-    .where(~MessageReport.is_dismissed)
-    .group_by(MessageReport.message_id)
-    .subquery()
-)
 
 
 def report_message(access: MessageAccess) -> None:
+    """Repeating the request changes nothing."""
     message, reporter = access.message, access.user
     lock_message(message)
     check_not_deleted(message)
     if message.sender_id == reporter.id:
         raise RefusalError("cannot_report_self", "You can delete your own message instead")
+    if db.session.scalar(
+        select(MessageReport.id).filter_by(message_id=message.id, reporter_id=reporter.id)
+    ):
+        return
+
+    enqueue_operator_email()
+    retain_message(message, access.group)
     db.session.execute(
-        insert(MessageReport)
-        .values(message_id=message.id, reporter_id=reporter.id, created_at=get_now())
-        .on_conflict_do_nothing()
+        insert(MessageReport).values(
+            message_id=message.id, reporter_id=reporter.id, created_at=get_now()
+        )
     )
-    # The key is the message, so the admins are notified of its first report only.
+    # The key is the message id, so the admins are notified of its first report only.
     enqueue_event(
         OutboxKind.MESSAGE_REPORTED,
         str(message.id),
         actor_id=reporter.id,
         payload={"group_id": str(message.group_id), "message_id": str(message.id)},
     )
+    emit_reports_changed(message)
 
 
-def dismiss_reports(message_id: UUID) -> None:
-    """Hide the reports from the group's admins. The operator still sees them."""
+def enqueue_operator_email() -> None:
+    """Send at once, unless this hour has a report already: those share one email at its end."""
+    now = get_now()
+    hour_start = now.replace(minute=0, second=0, microsecond=0)
+    has_earlier_report = db.session.scalar(
+        select(exists().where(MessageReport.created_at >= hour_start))
+    )
+    if has_earlier_report:
+        delay = hour_start + timedelta(hours=1) - now
+        enqueue_event(OutboxKind.OPERATOR_REVIEW, hour_start.isoformat(), delay=delay)
+    else:
+        enqueue_event(OutboxKind.OPERATOR_REVIEW, str(uuid4()))
+
+
+def dismiss_reports(access: MessageAccess) -> None:
+    """Hide the message's reports from the group's admins. They stay open for the operator."""
+    message = access.message
+    # Refused whether or not there is a report, so that the response does not reveal one.
+    if message.sender_id == access.user.id:
+        raise ForbiddenError("own_message", "You can’t review reports of your own message")
     db.session.execute(
-        update(MessageReport).filter_by(message_id=message_id).values(is_dismissed=True)
+        update(MessageReport).filter_by(message_id=message.id).values(is_dismissed=True)
+    )
+    emit_reports_changed(message)
+
+
+def emit_reports_changed(message: Message) -> None:
+    """Send `group.changed` to the admins who may review `message`."""
+    admin_ids = db.session.scalars(
+        select(Membership.user_id)
+        .filter_by(group_id=message.group_id, role=Role.ADMIN)
+        .where(Membership.user_id != message.sender_id)
+    )
+    for admin_id in admin_ids:
+        emit_event(admin_id, "group.changed", GroupEvent(group_id=message.group_id))
+
+
+def select_open_reports(admin_id: UUID, condition: ColumnElement[bool]) -> Select[UUID, UUID, int]:
+    """Select `group_id`, `message_id` and `report_count` of the messages that await review."""
+    return (
+        select(Message.group_id, Message.id.label("message_id"), func.count().label("report_count"))
+        .select_from(ReportedMessage)
+        .join(MessageReport)
+        .join(Message, Message.id == ReportedMessage.message_id)
+        .where(condition, ReportedMessage.sender_id != admin_id)
+        .where(~MessageReport.is_dismissed, ~Message.is_deleted)
+        .group_by(Message.id)
     )
 
 
-def delete_reports(message_id: UUID) -> None:
-    db.session.execute(delete(MessageReport).filter_by(message_id=message_id))
+def count_reported_messages_by_group(accesses: Collection[GroupAccess]) -> dict[UUID, int]:
+    """`accesses` are those of one user. A group without messages to review has no key."""
+    admin_accesses = [access for access in accesses if access.is_admin]
+    if not admin_accesses:
+        return {}
+    open_reports = select_open_reports(
+        admin_accesses[0].user.id,
+        ReportedMessage.group_id.in_([access.group.id for access in admin_accesses]),
+    ).subquery()
+    statement = select(open_reports.c.group_id, func.count()).group_by(open_reports.c.group_id)
+    return dict(db.session.execute(statement).all())
 
 
-def count_reported_messages(group_id: UUID) -> int:
-    statement = (
-        select(func.count())
-        .select_from(OPEN_REPORT_COUNTS)
-        .join(Message, Message.id == OPEN_REPORT_COUNTS.c.message_id)
-        .where(Message.group_id == group_id)
-    )
-    return db.session.execute(statement).scalar_one()
+def count_reported_messages(access: GroupAccess) -> int:
+    return count_reported_messages_by_group([access]).get(access.group.id, 0)
 
 
-def build_report_list(group: Group) -> ReportListView:
+def build_report_list(access: GroupAccess) -> ReportListView:
+    open_reports = select_open_reports(
+        access.user.id, ReportedMessage.group_id == access.group.id
+    ).subquery()
     rows = db.session.execute(
-        SELECT_MESSAGES.add_columns(OPEN_REPORT_COUNTS.c.report_count)
-        .join(OPEN_REPORT_COUNTS, Message.id == OPEN_REPORT_COUNTS.c.message_id)
-        .where(Message.group_id == group.id)
+        SELECT_MESSAGES.add_columns(open_reports.c.report_count)
+        .join(open_reports, Message.id == open_reports.c.message_id)
         .order_by(Message.sequence)
         .limit(MAX_LISTED_REPORTS)
     ).all()
-    views = build_message_views([message for message, _ in rows], group)
+    views = build_message_views([message for message, _ in rows], access.group)
     items = [
         ReportedMessageView(message=view, report_count=row.report_count)
         for view, row in zip(views, rows, strict=True)
     ]
     return ReportListView(items=items, next_cursor=None)
-
-
-def list_all_reported_messages() -> list[tuple[Group, Message, int, bool]]:
-    """Return group, message, report count and whether an admin dismissed them, oldest first."""
-    rows = db.session.execute(
-        select(Group, Message, func.count(), func.bool_and(MessageReport.is_dismissed))
-        .select_from(MessageReport)
-        .join(Message)
-        .join(Group, Group.id == Message.group_id)
-        .group_by(Group.id, Message.id)
-        .order_by(func.min(MessageReport.created_at))
-    )
-    return [(group, message, count, is_dismissed) for group, message, count, is_dismissed in rows]

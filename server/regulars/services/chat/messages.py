@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, delete, exists, select, update
 from regulars.context import get_adapters
 from regulars.domain.enums import MessageKind, OutboxKind
 from regulars.domain.errors import ForbiddenError, InvalidFieldError
-from regulars.models import Channel, Message, MessageReport, Photo, Reaction, db
+from regulars.models import Channel, Message, Photo, Reaction, db
 from regulars.schemas.chat import MessageInput, MessageView
 from regulars.schemas.media import GifView
 from regulars.services.authorization import GroupAccess, MessageAccess
@@ -103,11 +103,10 @@ def erase_message(message: Message) -> MessageView:
 
 
 def erase_messages(channel: Channel, condition: ColumnElement[bool]) -> None:
-    """Remove the content, photos, reactions and reports of the matching messages, as one change."""
+    """Remove the content, photos and reactions of the matching messages, as one change."""
     condition &= Message.group_id == channel.group_id
     message_ids = select(Message.id).where(condition)
     db.session.execute(delete(Reaction).where(Reaction.message_id.in_(message_ids)))
-    db.session.execute(delete(MessageReport).where(MessageReport.message_id.in_(message_ids)))
     delete_photos(Photo.id.in_(select(Message.photo_id).where(condition)))
     channel.version += 1
     db.session.execute(

@@ -6,9 +6,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, delete, func, select
 
 from regulars.context import get_now
-from regulars.domain.errors import RefusalError
+from regulars.domain.errors import NotFoundError, RefusalError
 from regulars.domain.limits import PHOTO_QUOTA_BYTES
-from regulars.models import Photo, User, db
+from regulars.models import Photo, ReportedMessage, User, db
 from regulars.schemas.media import PhotoView
 from regulars.services.authorization import GroupAccess
 from regulars.services.chat.channels import lock_channel
@@ -59,9 +59,18 @@ def store_photo(processed: ProcessedPhoto, group_id: UUID, uploader_id: UUID) ->
 
 
 def delete_photos(condition: ColumnElement[bool]) -> None:
-    """Delete the matching rows now, and their files after the commit."""
-    for photo_id in db.session.scalars(delete(Photo).where(condition).returning(Photo.id)):
+    """Delete the matching rows now, and after the commit the files that no report retains."""
+    photo_ids = db.session.scalars(delete(Photo).where(condition).returning(Photo.id)).all()
+    reported_photo_ids = db.session.scalars(
+        select(ReportedMessage.photo_id).where(ReportedMessage.photo_id.in_(photo_ids))
+    )
+    for photo_id in set(photo_ids).difference(reported_photo_ids):
         delete_media_after_commit(build_photo_keys(photo_id))
+
+
+def check_photo_exists(photo_id: UUID) -> None:
+    if db.session.get(Photo, photo_id) is None:
+        raise NotFoundError
 
 
 def build_photo_view(photo: Photo) -> PhotoView:

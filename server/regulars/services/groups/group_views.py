@@ -9,6 +9,10 @@ from regulars.models import Membership, Series, User, db
 from regulars.schemas.groups import GroupCardView, GroupDetailView, GroupListView, GroupView
 from regulars.schemas.series import SeriesView
 from regulars.services.authorization import GroupAccess, list_group_accesses
+from regulars.services.chat.message_reports import (
+    count_reported_messages,
+    count_reported_messages_by_group,
+)
 from regulars.services.chat.read_markers import count_unread, count_unread_by_group
 from regulars.services.groups.memberships import count_members
 from regulars.services.occurrences.occurrence_views import (
@@ -19,7 +23,9 @@ from regulars.services.occurrences.occurrence_views import (
 from regulars.services.occurrences.roster_views import list_first_attendees
 
 
-def build_group_view(access: GroupAccess, member_count: int, unread_count: int) -> GroupView:
+def build_group_view(
+    access: GroupAccess, member_count: int, unread_count: int, reported_message_count: int
+) -> GroupView:
     group = access.group
     return GroupView(
         id=group.id,
@@ -29,6 +35,7 @@ def build_group_view(access: GroupAccess, member_count: int, unread_count: int) 
         default_threshold=group.default_threshold,
         member_count=member_count,
         unread_count=unread_count,
+        reported_message_count=reported_message_count,
         role=access.role,
         is_read_only=access.is_read_only,
         invite_code=group.invite_code if access.is_admin else None,
@@ -45,6 +52,7 @@ def build_group_list(user: User) -> GroupListView:
     )
     member_counts = dict(count_rows.all())
     unread_counts = count_unread_by_group(user.id)
+    reported_message_counts = count_reported_messages_by_group(accesses)
     next_occurrences = get_next_occurrences(accesses)
     return GroupListView(
         items=[
@@ -54,6 +62,7 @@ def build_group_list(user: User) -> GroupListView:
                         access,
                         member_counts.get(access.group.id, 0),
                         unread_counts.get(access.group.id, 0),
+                        reported_message_counts.get(access.group.id, 0),
                     )
                 ),
                 next_occurrence=next_occurrences.get(access.group.id),
@@ -75,8 +84,11 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
     active_series = db.session.scalars(
         select(Series).where(Series.group_id == group_id, Series.active).order_by(Series.created_at)
     )
+    group_view = build_group_view(
+        access, count_members(group_id), count_unread(access), count_reported_messages(access)
+    )
     return GroupDetailView(
-        **dict(build_group_view(access, count_members(group_id), count_unread(access))),
+        **dict(group_view),
         occurrences=page.items,
         next_cursor=page.next_cursor,
         next_occurrence_attendees=list_first_attendees(next_occurrence.id)

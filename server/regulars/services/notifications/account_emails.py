@@ -22,6 +22,7 @@ from regulars.services.notifications.emails import (
     render_email,
     send_email,
 )
+from regulars.services.notifications.operator_emails import compose_open_reports_email
 from regulars.services.notifications.queue import (
     is_lease_expiring,
     lock_due_items,
@@ -80,6 +81,7 @@ COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
     OutboxKind.SIGN_IN_LINK: compose_sign_in_email,
     OutboxKind.VERIFICATION_CODE: compose_verification_email,
     OutboxKind.ACCOUNT_DELETION: compose_deletion_email,
+    OutboxKind.OPERATOR_REVIEW: compose_open_reports_email,
 }
 # A request that could not be sent within the lifetime of its link or code is dropped.
 LIFETIME_BY_KIND = {

@@ -78,7 +78,7 @@ def compose_report(context: NoticeContext, recipient: Recipient) -> Notice:
     return Notice(
         title=f"A message was reported in {context.group.name}",
         heading="A message was reported",
-        body="Open the chat to delete the message or dismiss the report.",
+        body="Open the group to delete the message or dismiss the report.",
         path=build_chat_path(context),
         rows=[build_row(load_message(context))],
     )
@@ -95,7 +95,9 @@ def has_open_report(context: NoticeContext) -> bool:
     reports = select(MessageReport).filter_by(
         message_id=context.event.payload["message_id"], is_dismissed=False
     )
-    return bool(db.session.scalar(select(reports.exists())))
+    return (
+        bool(db.session.scalar(select(reports.exists()))) and not load_message(context).is_deleted
+    )
 
 
 @cache_per_context

@@ -11,6 +11,7 @@ from regulars.domain.status import compute_status
 from regulars.models import Occurrence, Rsvp, RsvpLinkToken, User, db
 from regulars.schemas.notifications import RsvpLinkInput, RsvpLinkResultView
 from regulars.schemas.rsvps import RsvpInput
+from regulars.services.accounts.suspensions import check_not_suspended
 from regulars.services.authorization import OccurrenceAccess, Permission, authorize_occurrence
 from regulars.services.occurrences.rsvps import check_accepting_rsvps, record_own_rsvp
 from regulars.services.tokens import generate_token, hash_token
@@ -92,6 +93,7 @@ def check_unused(link: RsvpLinkToken) -> None:
 
 def authorize_link(link: RsvpLinkToken, *, lock: bool) -> OccurrenceAccess:
     user = db.session.get_one(User, link.user_id)
+    check_not_suspended(user)
     try:
         return authorize_occurrence(user, link.occurrence_id, Permission.WRITE, lock=lock)
     except NotFoundError as error:

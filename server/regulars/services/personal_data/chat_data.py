@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, union, update
+from sqlalchemy import ColumnElement, delete, exists, select, union, update
 from sqlalchemy.orm import joinedload
 
 from regulars.models import (
@@ -12,6 +12,7 @@ from regulars.models import (
     MessageReport,
     Photo,
     Reaction,
+    ReportedMessage,
     User,
     db,
 )
@@ -26,6 +27,7 @@ from regulars.services.chat.blocks import list_blocked_users
 from regulars.services.chat.channels import lock_channel
 from regulars.services.chat.messages import erase_messages
 from regulars.services.chat.photos import build_photo_view, delete_photos
+from regulars.services.chat.reported_messages import build_reported_photo_url
 from regulars.services.realtime import emit_group_changed
 
 
@@ -54,11 +56,35 @@ def export_user_chat_data(user: User) -> ChatExport:
             )
             for message, group_name in message_rows
         ],
+        retained_messages=list_retained_messages(user),
         reactions=[ExportedReaction.model_validate(reaction) for reaction in reactions],
         reports=[ExportedReport.model_validate(report) for report in reports],
         blocked_names=[blocked.display_name for blocked in list_blocked_users(user)],
         joined_group_names=joined_group_names,
     )
+
+
+def list_retained_messages(user: User) -> list[ExportedMessage]:
+    """A copy of an undeleted message adds no content, and would only reveal the report."""
+    is_original_stored = exists().where(
+        Message.id == ReportedMessage.message_id, ~Message.is_deleted
+    )
+    copies = db.session.scalars(
+        select(ReportedMessage)
+        .where(ReportedMessage.sender_id == user.id, ~is_original_stored)
+        .order_by(ReportedMessage.sent_at)
+    )
+    return [
+        ExportedMessage(
+            id=reported.message_id,
+            group_name=reported.group_name,
+            text=reported.text,
+            photo_url=build_reported_photo_url(reported),
+            gif_title=reported.gif_title,
+            created_at=reported.sent_at,
+        )
+        for reported in copies
+    ]
 
 
 def build_reference_condition(user: User) -> ColumnElement[bool]:

@@ -47,7 +47,7 @@ def render_feed(calendar_token: str) -> bytes:
     if user is None:
         raise NotFoundError
     calendar = build_empty_calendar()
-    if user.has_premium(get_now()):
+    if user.has_premium(get_now()) and not user.is_suspended:
         for occurrence, group_name in list_feed_occurrences(user):
             calendar.add_component(build_event(occurrence, group_name))
     return bytes(calendar.to_ical())

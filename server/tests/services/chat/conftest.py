@@ -19,3 +19,8 @@ def adapters(clock, media_store):
 def download(app):
     """Return a function that fetches a URL without a session, as an image view does."""
     return app.test_client().get
+
+
+@pytest.fixture
+def run_reports_command(app):
+    return lambda *arguments: app.test_cli_runner().invoke(args=["reports", *arguments])

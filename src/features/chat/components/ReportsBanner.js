@@ -91,8 +91,9 @@ function ReportList({ group }) {
   );
 }
 
-/** Tells an admin of reported messages, and opens the sheet that reviews them. */
-export function ReportsBanner({ group, count }) {
+/** Shows an admin the number of reported messages, and opens the sheet that lists them. */
+export function ReportsBanner({ group }) {
+  const count = group.reportedMessageCount;
   const { t } = useTranslation('chat');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -102,7 +103,6 @@ export function ReportsBanner({ group, count }) {
           icon="flag"
           message={t('reports.banner', { count })}
           actionLabel={t('reports.review')}
-          className="mx-4 mb-1"
           onAction={() => setIsSheetVisible(true)}
         />
       )}

@@ -12,9 +12,9 @@ import { formatStartTime, joinParts } from '../../occurrences/occurrence-text';
 // The server stops counting at 100.
 const MAX_EXACT_UNREAD_COUNT = 99;
 
-function GroupBadges({ unreadCount, isReadOnly }) {
+function GroupBadges({ group: { unreadCount, reportedMessageCount, isReadOnly } }) {
   const { t } = useTranslation('groups', { keyPrefix: 'list' });
-  if (unreadCount === 0 && !isReadOnly) return null;
+  if (unreadCount === 0 && !reportedMessageCount && !isReadOnly) return null;
   const unreadLabel =
     unreadCount > MAX_EXACT_UNREAD_COUNT
       ? t('unreadOverflow', { count: MAX_EXACT_UNREAD_COUNT })
@@ -23,6 +23,9 @@ function GroupBadges({ unreadCount, isReadOnly }) {
   return (
     <View className="mt-1.5 flex-row flex-wrap gap-1">
       {unreadCount > 0 && <Badge tone="soft" icon="message-circle" label={unreadLabel} />}
+      {reportedMessageCount > 0 && (
+        <Badge tone="warning" icon="flag" label={t('reported', { count: reportedMessageCount })} />
+      )}
       {isReadOnly && <Badge tone="warning" icon="lock" label={t('readOnly')} />}
     </View>
   );
@@ -39,7 +42,7 @@ function OccurrenceState({ occurrence }) {
 
 export function GroupRow({ group }) {
   const { t } = useTranslation('groups');
-  const { id, name, nextOccurrence, unreadCount, isReadOnly } = group;
+  const { id, name, nextOccurrence } = group;
   const subtitle = nextOccurrence
     ? joinParts([formatDay(nextOccurrence.localStartsAt), formatStartTime(nextOccurrence)])
     : t('list.noOccurrence');
@@ -52,7 +55,7 @@ export function GroupRow({ group }) {
       trailing={nextOccurrence && <OccurrenceState occurrence={nextOccurrence} />}
       onPress={() => openGroup(id)}
     >
-      <GroupBadges unreadCount={unreadCount} isReadOnly={isReadOnly} />
+      <GroupBadges group={group} />
     </ListRow>
   );
 }

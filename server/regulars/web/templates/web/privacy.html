@@ -9,6 +9,7 @@
     <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, and the events that admins set up.</li>
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
     <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
+    <li><strong>Reports:</strong> a copy of each reported message, with its photo, its group’s name and its sender’s name and email address. We keep it for {{ report_retention_days }} days after the last report, even if the message, the account or the group is deleted. If we suspend an account, we keep a hash of its email address until we lift the suspension.</li>
     <li><strong>Location:</strong> only your latest position, and only while you share it with the app open, from 30 minutes before an event until its end. It is deleted when you stop sharing, answer Out or sign out, after 15 minutes without an update, and when the event ends or is cancelled.</li>
     <li><strong>Notifications:</strong> your preferences, your device’s push token and platform, a record of the last three weeks’ notifications, and hashes of the codes and links we send you.</li>
     <li><strong>Premium:</strong> your plan, the store’s purchase number and receipt, with which we check for renewals and refunds, when Premium ends, and your calendar link. We never see your payment details.</li>
@@ -21,7 +22,7 @@
     <li>Members of your groups see your name, photo, role, answers, messages and any location you share. They never see your email address.</li>
     <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages.</li>
     <li>Anyone who has your calendar link can see your groups’ events. You can replace the link in Settings.</li>
-    <li>We read messages that are reported to us.</li>
+    <li>We read messages that are reported to us. Nobody in the group sees who reported one.</li>
     <li>Notifications pass through our email provider and your phone’s push service. Maps come from Apple or Google, and your app store handles payments.</li>
   </ul>
 
@@ -29,6 +30,6 @@
   <ul>
     <li><strong>Get a copy:</strong> Settings → Export my data.</li>
     <li><strong>Correct it:</strong> change your name, photo and notifications in Settings.</li>
-    <li><strong>Delete it:</strong> we keep your data until you delete your account, in Settings or <a href="{{ url_for('web.account_deletion.show_request_form') }}">on this site</a>. It is then erased at once. Groups and events that you set up stay with their other members, without your name.</li>
+    <li><strong>Delete it:</strong> we keep your data until you delete your account, in Settings or <a href="{{ url_for('web.account_deletion.show_request_form') }}">on this site</a>. It is then erased at once, apart from what we keep under Reports above. Reports that you made stay, without your name. Groups and events that you set up stay with their other members, without your name.</li>
   </ul>
 {% endblock %}

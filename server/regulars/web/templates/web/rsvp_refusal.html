@@ -4,6 +4,8 @@
 {% block content %}
   {% if error.code == "link_expired" %}
     {{ introduction("clock", error.message, "An email’s buttons work once, until the event starts. You can see or change your answer in the app.") }}
+  {% elif error.code == "account_suspended" %}
+    {{ introduction("alert", "Your answer wasn’t saved", error.message) }}
   {% else %}
     {{ introduction("alert", error.message, "Nothing was changed. The app has the latest on this event.") }}
   {% endif %}

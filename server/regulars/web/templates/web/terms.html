@@ -10,7 +10,7 @@
   <p>Members organise their own events; we don’t run or check them. A group’s admins can remove members and messages, record attendance, answer on a member’s behalf and delete the group.</p>
 
   <h2>What you post</h2>
-  <p>Your messages and photos stay yours. You allow us to store them and show them to your group. Abusive, hateful, sexually explicit or unlawful content isn’t tolerated, and neither is harassment or spam. Press and hold a message to report it or block its sender. We may remove content and close accounts that break these rules.</p>
+  <p>Your messages and photos stay yours. You allow us to store them and show them to your group. Abusive, hateful, sexually explicit or unlawful content isn’t tolerated, and neither is harassment or spam. Press and hold a message to report it or block its sender. We may remove content and suspend accounts that break these rules.</p>
 
   <h2>Premium</h2>
   <ul>
