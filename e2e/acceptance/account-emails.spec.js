@@ -30,6 +30,7 @@ test('an emailed link signs an existing user in', async ({ api, mailbox, openApp
   const linkPath = await requestSignInLink(await openApp(null), mailbox, user.email);
 
   const page = await openApp(null, linkPath);
+  await pressButton(page, 'Not now');
 
   await expect(page.getByRole('heading', { name: 'Welcome, Ana' })).toBeVisible();
 });
@@ -40,6 +41,7 @@ test('an emailed link creates an account for an unknown address', async ({ mailb
 
   await page.getByRole('textbox', { name: 'Your name' }).fill('Tom Berger');
   await pressButton(page, 'Create account');
+  await pressButton(page, 'Not now');
 
   await expect(page.getByRole('heading', { name: 'Welcome, Tom' })).toBeVisible();
   await expect(page.getByText('Confirm your email')).toBeHidden();

@@ -1,6 +1,8 @@
+from functools import partial
+
 from apiflask import APIBlueprint, EmptySchema
 
-from regulars.api.authentication import auth, get_session, get_user
+from regulars.api.authentication import auth, find_session, get_session, get_user
 from regulars.api.rate_limit_keys import (
     get_password_and_network_key,
     get_password_key,
@@ -32,6 +34,12 @@ from regulars.services.accounts.user_views import build_session_view, build_user
 
 blueprint = APIBlueprint("accounts", __name__)
 
+limit_wrong_passwords = partial(
+    limiter.limit,
+    deduct_when=is_refusal,
+    error_message="Too many wrong passwords were tried. Get a sign-in link, or try again later.",
+)
+
 
 @blueprint.post("/auth/register")
 @blueprint.input(RegistrationInput)
@@ -45,8 +53,8 @@ def register_user(json_data: RegistrationInput) -> SessionView:
 @blueprint.input(SignInInput)
 @blueprint.output(SessionView)
 @limiter.limit(ADDRESS_LIMIT, deduct_when=is_refusal)
-@limiter.limit(FAILED_ATTEMPT_LIMIT, key_func=get_password_and_network_key, deduct_when=is_refusal)
-@limiter.limit(FAILED_SIGN_IN_LIMIT, key_func=get_password_key, deduct_when=is_refusal)
+@limit_wrong_passwords(FAILED_ATTEMPT_LIMIT, key_func=get_password_and_network_key)
+@limit_wrong_passwords(FAILED_SIGN_IN_LIMIT, key_func=get_password_key)
 def sign_in(json_data: SignInInput) -> SessionView:
     return build_session_view(accounts.sign_in_with_password(json_data))
 
@@ -64,7 +72,7 @@ def request_sign_in_link(json_data: SignInLinkInput) -> str:
 @blueprint.input(LinkRedemptionInput)
 @blueprint.output(LinkRedemptionView)
 def redeem_sign_in_link(json_data: LinkRedemptionInput) -> LinkRedemptionView:
-    return sign_in_links.redeem_sign_in_link(json_data)
+    return sign_in_links.redeem_sign_in_link(json_data, find_session())
 
 
 @blueprint.post("/auth/verification-codes")

@@ -1,7 +1,9 @@
 from typing import cast
 
 from apiflask import HTTPTokenAuth
+from flask import request
 
+from regulars.domain.errors import UnauthenticatedError
 from regulars.models import Session, User
 from regulars.services.accounts.sessions import authenticate_token
 
@@ -15,3 +17,11 @@ def get_session() -> Session:
 
 def get_user() -> User:
     return get_session().user
+
+
+def find_session() -> Session | None:
+    """Return the session of a route without `auth_required`, or None if it has no valid one."""
+    try:
+        return authenticate_token(request.authorization.token if request.authorization else None)
+    except UnauthenticatedError:
+        return None

@@ -2,6 +2,7 @@
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify, request
+from flask_limiter import RateLimitExceeded
 from psycopg.errors import ForeignKeyViolation
 from pydantic import ValidationError
 from sqlalchemy import exc
@@ -25,6 +26,7 @@ HTTP_ERRORS = {
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(handle_http_error)
     app.register_error_handler(RefusalError, handle_refusal)
+    app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(exc.OperationalError, handle_database_outage)
     app.register_error_handler(exc.TimeoutError, handle_database_outage)
     app.register_error_handler(exc.IntegrityError, handle_concurrent_deletion)
@@ -35,6 +37,12 @@ def register_error_handlers(app: APIFlask) -> None:
 
 def handle_refusal(error: RefusalError) -> Response:
     return build_error_response(error.status_code, error.code, error.message, error.field_errors)
+
+
+def handle_rate_limit(error: RateLimitExceeded) -> Response:
+    code, default_message = HTTP_ERRORS[429]
+    message = error.description if error.limit.error_message else None
+    return build_error_response(429, code, message or default_message, {})
 
 
 def handle_database_outage(error: exc.SQLAlchemyError) -> Response:

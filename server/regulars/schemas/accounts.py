@@ -27,6 +27,9 @@ class SignInLinkInput(InputSchema):
 class LinkRedemptionInput(InputSchema):
     token: Token
     display_name: Name | None = Field(None, description="Creates the account if there is none.")
+    keep_account: bool = Field(
+        False, description="Leaves the link unused if the bearer token is another account's."
+    )
 
 
 class VerificationInput(InputSchema):
@@ -63,5 +66,10 @@ class SessionView(Schema):
 class LinkRedemptionView(Schema):
     email: str
     session: SessionView | None = Field(
-        description="Null if the address has no account. Redeem again with a displayName."
+        description="Null if isOtherAccount, or if the address has no account. Redeem again "
+        "without keepAccount, or with a displayName."
+    )
+    is_other_account: bool
+    was_password_removed: bool = Field(
+        description="The account was unverified, so someone else may have chosen its password."
     )

@@ -62,6 +62,11 @@ export function showToast(message, { tone = 'info' } = {}) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast() {
+  latestToast = null;
+  ToastMessage.hide();
+}
+
 /** A toast clears the tab bar or the pinned button, and is at the top while the keyboard is open. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();

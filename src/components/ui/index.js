@@ -30,7 +30,7 @@ export { Switch } from './Switch';
 export { TabBar } from './TabBar';
 export { selectTitleVariant, Text } from './Text';
 export { FormTextField, TextField } from './TextField';
-export { showToast } from './Toast';
+export { hideToast, showToast } from './Toast';
 export { Touchable } from './Touchable';
 export { useDiscardGuard, useGuardedClose } from './useDiscardGuard';
 export { useRefreshControl } from './useRefreshControl';

@@ -1,17 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
 import { useApiForm } from '../../api/useApiForm';
-import { BrandMark, Button, EmptyState, Screen, Spinner, Text } from '../../components/ui';
+import {
+  BrandMark,
+  Button,
+  EmptyState,
+  hideToast,
+  Screen,
+  Spinner,
+  Text,
+} from '../../components/ui';
 import { useSession } from '../../contexts/session';
 import { redeemSignInLink } from './api';
 import { DisplayNameField } from './components/DisplayNameField';
+import { PasswordOffer } from './components/PasswordOffer';
 import { ProfileForm } from './components/ProfileForm';
 import { linkRegistrationSchema } from './schemas';
+
+const openHome = () => router.dismissTo('/');
 
 function LinkProgress() {
   const { t } = useTranslation('auth');
@@ -61,39 +72,61 @@ function LinkProfileSetup({ email, onSubmit }) {
   );
 }
 
-export function SignInLinkScreen() {
-  const { token } = useLocalSearchParams();
-  const { startSession } = useSession();
+function AccountSwitchPrompt({ email, onSwitch }) {
+  const { t } = useTranslation('auth', { keyPrefix: 'accountSwitch' });
+  const { user } = useSession();
 
-  async function redeemLink(input) {
-    const redemption = await redeemSignInLink(input);
-    if (redemption.session) {
-      await startSession(redemption.session);
-      router.dismissTo('/');
+  return (
+    <EmptyState
+      icon="users"
+      title={t('title')}
+      message={t(user ? 'message' : 'shortMessage', { email, currentEmail: user?.email })}
+    >
+      <Button label={t('confirm')} onPress={onSwitch} />
+      <Button variant="secondary" label={t('cancel')} onPress={openHome} />
+    </EmptyState>
+  );
+}
+
+function LinkRedemption({ token }) {
+  const { startSession } = useSession();
+  const [redemption, setRedemption] = useState(null);
+
+  async function redeemLink(fields) {
+    const result = await redeemSignInLink({ token, ...fields });
+    if (result.session) {
+      await startSession(result.session);
+      // The end of a stored session can have been reported while the link was redeemed.
+      hideToast();
     }
-    return redemption;
+    setRedemption(result);
   }
 
-  const { mutate, data, error } = useMutation({ mutationFn: redeemLink });
+  const { mutate, variables, error, isPending } = useMutation({ mutationFn: redeemLink });
 
   useEffect(() => {
-    mutate({ token });
-  }, [mutate, token]);
+    mutate({ keepAccount: true });
+  }, [mutate]);
 
-  if (data && !data.session) {
-    return (
-      <LinkProfileSetup
-        email={data.email}
-        onSubmit={(values) => redeemLink({ token, ...values })}
-      />
-    );
+  if (redemption?.session) return <PasswordOffer redemption={redemption} onDone={openHome} />;
+  if (redemption && !redemption.isOtherAccount) {
+    return <LinkProfileSetup email={redemption.email} onSubmit={redeemLink} />;
+  }
+
+  function renderStatus() {
+    if (error) return <LinkFailure error={error} onRetry={() => mutate(variables)} />;
+    if (isPending || !redemption) return <LinkProgress />;
+    return <AccountSwitchPrompt email={redemption.email} onSwitch={() => mutate({})} />;
   }
 
   return (
     <Screen>
-      <View className="flex-1 justify-center p-4">
-        {error ? <LinkFailure error={error} onRetry={() => mutate({ token })} /> : <LinkProgress />}
-      </View>
+      <View className="flex-1 justify-center p-4">{renderStatus()}</View>
     </Screen>
   );
+}
+
+export function SignInLinkScreen() {
+  const { token } = useLocalSearchParams();
+  return <LinkRedemption key={token} token={token} />;
 }

@@ -12,12 +12,11 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../components/ui';
-import { useInvitation } from './api';
+import { isUnknownCode, useInvitation } from './api';
 import { InvitationActions } from './components/InvitationActions';
 import { InvitationDetails } from './components/InvitationDetails';
 
-const UNKNOWN_CODE = 'unknown_invite_code';
-const REFUSAL_CODES = [UNKNOWN_CODE, 'removed_from_group', 'limit_reached'];
+const REFUSAL_CODES = ['removed_from_group', 'limit_reached'];
 
 function InvitationSkeleton() {
   return (
@@ -30,7 +29,7 @@ function InvitationSkeleton() {
 
 function RefusedInvitation({ error }) {
   const { t } = useTranslation('invitations', { keyPrefix: 'invitation' });
-  const message = error.code === UNKNOWN_CODE ? t('unknownMessage') : getErrorMessage(error);
+  const message = isUnknownCode(error) ? t('unknownMessage') : getErrorMessage(error);
   return (
     <EmptyState icon="link" title={t('unknownTitle')} message={message}>
       <Button label={t('enterCode')} onPress={() => router.replace('/join')} />
@@ -42,7 +41,7 @@ export function InvitationScreen() {
   const { t } = useTranslation('invitations');
   const { inviteCode } = useLocalSearchParams();
   const query = useInvitation(inviteCode);
-  const isRefused = REFUSAL_CODES.includes(query.error?.code);
+  const isRefused = isUnknownCode(query.error) || REFUSAL_CODES.includes(query.error?.code);
   const invitation = isRefused ? undefined : query.data;
 
   return (
@@ -53,7 +52,7 @@ export function InvitationScreen() {
           <InvitationActions key={inviteCode} inviteCode={inviteCode} invitation={invitation} />
         )
       }
-      onRefresh={query.refetch}
+      onRefresh={isUnknownCode(query.error) ? undefined : query.refetch}
     >
       <OfflineBanner />
       {isRefused ? (

@@ -7,6 +7,8 @@ import { apiClient } from '../../api/client';
 /** @type {(body: Schemas['JoinInput']) => Promise<Schemas['GroupDetailView']>} */
 export const joinGroup = (body) => apiClient.post('/groups/join', body);
 
+export const isUnknownCode = (error) => error?.code === 'unknown_invite_code';
+
 /**
  * Not cached, because the code may be replaced and the user may have joined or left.
  * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['InvitationView']>}
@@ -15,6 +17,8 @@ export function useInvitation(inviteCode) {
   return useQuery({
     queryKey: ['invitation', inviteCode],
     queryFn: () => apiClient.get(`/invitations/${encodeURIComponent(inviteCode)}`),
+    // Each request with an unknown code counts toward the user's limit of wrong codes.
+    enabled: (query) => !isUnknownCode(query.state.error),
     gcTime: 0,
     meta: { persist: false },
   });

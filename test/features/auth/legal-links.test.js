@@ -2,8 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { renderApp } from '../../support';
-
-const UNKNOWN_ADDRESS = { email: 'new@example.com', session: null };
+import { buildRedemption, REDEEM_ROUTE } from './builders';
 
 describe.each(['/profile-setup', '/sign-in-link/abc'])('account creation at %s', (route) => {
   test.each([
@@ -11,7 +10,7 @@ describe.each(['/profile-setup', '/sign-in-link/abc'])('account creation at %s',
     ['Privacy policy', '/privacy'],
   ])('links to the %s', async (name, expectedPath) => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
-    const handlers = { 'POST /auth/sign-in-links/redeem': UNKNOWN_ADDRESS };
+    const handlers = { [REDEEM_ROUTE]: buildRedemption({ session: null }) };
     await renderApp({ route, user: null, handlers });
 
     await userEvent.press(screen.getByRole('link', { name }));

@@ -11,49 +11,113 @@ import {
   renderApp,
   SESSION_TOKEN,
 } from '../../support';
+import { buildRedemption, REDEEM_ROUTE } from './builders';
 
-const REDEEM_ROUTE = 'POST /auth/sign-in-links/redeem';
-const EMAIL = 'sam@example.com';
-
-const openLink = (result, user = null) =>
-  renderApp({ route: '/sign-in-link/abc', user, handlers: { [REDEEM_ROUTE]: result } });
+const openLink = (result, { user = null, handlers } = {}) =>
+  renderApp({
+    route: '/sign-in-link/abc',
+    user,
+    handlers: { [REDEEM_ROUTE]: result, ...handlers },
+  });
 
 test('signs in with one redemption of the token', async () => {
-  const app = await openLink({ email: EMAIL, session: buildSession() });
+  const app = await openLink(buildRedemption());
+
+  await pressButton('Not now');
 
   expect(app.getPathname()).toBe('/');
   expect(app.server.getRequests(REDEEM_ROUTE)).toMatchObject([{ body: { token: 'abc' } }]);
 });
 
 test('asks an unknown address for a name only', async () => {
-  const app = await openLink(({ body }) => ({
-    email: EMAIL,
-    session: body.displayName ? buildSession() : null,
-  }));
+  await openLink(({ body }) => buildRedemption(body.displayName ? {} : { session: null }));
 
   await fillField('Your name', 'Sam Okafor');
   await pressButton('Create account');
 
-  expect(app.getPathname()).toBe('/');
+  expect(screen.getByText('You’re signed in')).toBeOnTheScreen();
 });
 
-test('replaces the session of another user', async () => {
-  const session = buildSession({ token: 'new-token' });
+test('offers to set a password', async () => {
+  const app = await openLink(buildRedemption(), { handlers: { 'PUT /me/password': buildUser() } });
 
-  const app = await openLink({ email: EMAIL, session }, buildUser({ id: buildId(2) }));
+  await fillField('New password', 'a new password');
+  await pressButton('Save password');
 
-  expect(app.getSocket().options.extraHeaders.Authorization).toBe('Bearer new-token');
-  expect(app.getPathname()).toBe('/');
+  const [{ body }] = app.server.getRequests('PUT /me/password');
+  expect(body).toEqual({ newPassword: 'a new password' });
 });
 
-test('revokes the session that it replaces', async () => {
-  const session = buildSession({ token: 'new-token' });
+test.each([
+  [true, 1],
+  [false, 0],
+])('with wasPasswordRemoved %s shows %i notices', async (wasPasswordRemoved, expectedCount) => {
+  await openLink(buildRedemption({ wasPasswordRemoved }));
 
-  const app = await openLink({ email: EMAIL, session }, buildUser({ id: buildId(2) }));
+  expect(screen.queryAllByText(/we removed the old password/)).toHaveLength(expectedCount);
+});
 
-  expect(app.server.getRequests('POST /auth/sign-out')).toMatchObject([
-    { headers: { Authorization: `Bearer ${SESSION_TOKEN}` } },
-  ]);
+test('does not report the end of the stored session', async () => {
+  const respondToCurrentUser = ({ headers }) =>
+    headers.Authorization === `Bearer ${SESSION_TOKEN}`
+      ? buildErrorResponse(401, 'unauthenticated', 'Sign in again')
+      : buildUser();
+
+  await openLink(buildRedemption({ session: buildSession({ token: 'new-token' }) }), {
+    user: buildUser(),
+    handlers: { 'GET /me': respondToCurrentUser },
+  });
+
+  expect(screen.getByText('You’re signed in')).toBeOnTheScreen();
+  expect(screen.queryByText(/You’ve been signed out/)).toBeNull();
+});
+
+describe('a link of another account', () => {
+  const respondToRedemption = ({ body }) =>
+    buildRedemption(
+      body.keepAccount
+        ? { session: null, isOtherAccount: true }
+        : { session: buildSession({ token: 'new-token' }) },
+    );
+  const openOtherLink = () =>
+    openLink(respondToRedemption, {
+      user: buildUser({ id: buildId(2), email: 'ana@example.com' }),
+    });
+  const getSocketAuthorization = (app) => app.getSocket().options.extraHeaders.Authorization;
+
+  test('names both accounts before it switches', async () => {
+    await openOtherLink();
+
+    expect(screen.getByText(/for sam@example.com.*signs ana@example.com out/)).toBeOnTheScreen();
+  });
+
+  test('keeps the session when the switch is declined', async () => {
+    const app = await openOtherLink();
+
+    await pressButton('Stay signed in');
+
+    expect(getSocketAuthorization(app)).toBe(`Bearer ${SESSION_TOKEN}`);
+  });
+
+  test('replaces the session when the switch is confirmed', async () => {
+    const app = await openOtherLink();
+
+    await pressButton('Switch accounts');
+    await pressButton('Not now');
+
+    expect(getSocketAuthorization(app)).toBe('Bearer new-token');
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('revokes the session that it replaces', async () => {
+    const app = await openOtherLink();
+
+    await pressButton('Switch accounts');
+
+    expect(app.server.getRequests('POST /auth/sign-out')).toMatchObject([
+      { headers: { Authorization: `Bearer ${SESSION_TOKEN}` } },
+    ]);
+  });
 });
 
 test('leads back to Sign in from an expired link', async () => {
@@ -67,9 +131,9 @@ test('leads back to Sign in from an expired link', async () => {
 
 test('offers Retry after a network error', async () => {
   const app = await openLink(NETWORK_ERROR);
-  app.server.on(REDEEM_ROUTE, { email: EMAIL, session: buildSession() });
+  app.server.on(REDEEM_ROUTE, buildRedemption());
 
   await pressButton('Retry');
 
-  expect(app.getPathname()).toBe('/');
+  expect(screen.getByText('You’re signed in')).toBeOnTheScreen();
 });

@@ -169,3 +169,12 @@ describe('an invitation', () => {
     expect(app.server.getRequests(JOIN_ROUTE)).toHaveLength(1);
   });
 });
+
+test('requests an unknown code only once', async () => {
+  const app = await renderRoute('/join/ZZZZ2222', { invitation: UNKNOWN_CODE });
+
+  await app.setOnline(false);
+  await app.setOnline(true);
+
+  expect(app.server.getRequests('GET /invitations/{code}')).toHaveLength(1);
+});

@@ -16,6 +16,7 @@ import {
   SESSION_TOKEN,
 } from '../../support';
 import { createFakeSecureStore } from '../../support/fakes/secure-store';
+import { buildRedemption, REDEEM_ROUTE } from '../auth/builders';
 import { signIn } from './support';
 
 const UNAUTHENTICATED = buildErrorResponse(401, 'unauthenticated', 'Sign in again');
@@ -100,10 +101,10 @@ describe('a link opened while signed out', () => {
 
   test('survives a restart by a sign-in link', async () => {
     const app = await renderInApp(<SignOutButton />, options);
-    const redemption = { email: 'sam@example.com', session: buildSession() };
-    app.server.on('POST /auth/sign-in-links/redeem', redemption);
+    app.server.on(REDEEM_ROUTE, buildRedemption());
 
     await app.restart({ route: '/sign-in-link/abc' });
+    await pressButton('Not now');
     await advanceTime(100);
 
     expect(app.getPathname()).toBe('/subject');

@@ -22,11 +22,9 @@ SELECT_SESSION = select(Session).where(
 )
 
 
-def create_session(user: User, *, can_reset_password: bool = False) -> Session:
+def create_session(user: User) -> Session:
     check_not_suspended(user)
-    session = Session(
-        user=user, can_reset_password=can_reset_password, expires_at=get_now() + SESSION_LIFETIME
-    )
+    session = Session(user=user, expires_at=get_now() + SESSION_LIFETIME)
     db.session.add(session)
     db.session.flush()
     return session

@@ -34,32 +34,52 @@ def create_sign_in_url(email: str) -> str:
     return build_public_url(f"/sign-in-link/{token}")
 
 
-def redeem_sign_in_link(redemption: LinkRedemptionInput) -> LinkRedemptionView:
-    """Sign in. For an unknown address, the link stays valid until a display name is given."""
-    link_statement = select(SignInLink).filter_by(token_hash=hash_token(redemption.token))
-    # Whatever revokes a link locks the user first, so the same order avoids a deadlock.
-    user = db.session.scalar(
-        select(User)
-        .where(User.email == link_statement.with_only_columns(SignInLink.email).scalar_subquery())
-        .with_for_update(key_share=True)
+def redeem_sign_in_link(
+    redemption: LinkRedemptionInput, current_session: Session | None
+) -> LinkRedemptionView:
+    """Sign in. The link stays valid if the result has no session."""
+    link, user = lock_link(redemption.token)
+    view = LinkRedemptionView(
+        email=link.email, session=None, is_other_account=False, was_password_removed=False
     )
-    link = db.session.scalar(link_statement.with_for_update())
-    if link is None or link.expires_at <= get_now():
-        raise RefusalError("link_expired", "This sign-in link has expired or was already used")
+    own_session = current_session if current_session and current_session.user is user else None
+    if current_session and not own_session and redemption.keep_account:
+        view.is_other_account = True
+        return view
     if user is None:
         if redemption.display_name is None:
-            return LinkRedemptionView(email=link.email, session=None)
+            return view
         user = create_user(link.email, redemption.display_name, password_hash=None)
     db.session.delete(link)
-    if not user.is_email_verified:
+    # A session of the account proves that the mailbox's owner registered it.
+    if not user.is_email_verified and not own_session:
+        view.was_password_removed = user.password_hash is not None
         revoke_credentials(user)
-        user.is_email_verified = True
-    session = create_session(user, can_reset_password=True)
-    return LinkRedemptionView(email=user.email, session=build_session_view(session))
+    user.is_email_verified = True
+    session = own_session or create_session(user)
+    session.can_reset_password = True
+    view.session = build_session_view(session)
+    return view
+
+
+def lock_link(token: str) -> tuple[SignInLink, User | None]:
+    """Lock the link's user, if any, and then the link: the order in which links are revoked."""
+    has_token = SignInLink.token_hash == hash_token(token)
+    email = select(SignInLink.email).where(has_token).scalar_subquery()
+    user = db.session.scalar(
+        select(User)
+        .where(User.email == email)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    link = db.session.scalar(select(SignInLink).where(has_token).with_for_update())
+    if link is None or link.expires_at <= get_now():
+        raise RefusalError("link_expired", "This sign-in link has expired or was already used")
+    return link, user
 
 
 def revoke_credentials(user: User) -> None:
-    """Lock out whoever registered this address without owning it."""
+    """End the access of whoever registered `user.email` without owning it."""
     user.password_hash = None
     user.calendar_token = generate_token()
     revoke_sessions(Session.user_id == user.id)

@@ -55,7 +55,9 @@ def test_token_is_not_stored(token, load_rows):
 
 
 def test_link_for_an_unknown_address_asks_for_a_profile(anonymous_client, token):
-    assert redeem_link(anonymous_client, token).json == {"email": EMAIL, "session": None}
+    redemption = redeem_link(anonymous_client, token).json
+
+    assert (redemption["email"], redemption["session"]) == (EMAIL, None)
 
 
 def test_link_with_a_display_name_creates_a_verified_account(anonymous_client, token):
@@ -128,3 +130,54 @@ def test_link_requests_are_limited_per_account(anonymous_client):
     ]
 
     assert [response.status_code for response in responses] == [204] * 5 + [429]
+
+
+@pytest.mark.parametrize("is_email_verified", [True, False])
+def test_removal_of_the_password_is_reported(builder, anonymous_client, token, is_email_verified):
+    builder.create_user(email=EMAIL, password=PASSWORD, is_email_verified=is_email_verified)
+
+    response = redeem_link(anonymous_client, token)
+
+    assert response.json["wasPasswordRemoved"] is not is_email_verified
+
+
+def test_link_opened_in_a_session_of_the_account_keeps_the_password(
+    create_client, unverified_user, token, load_rows
+):
+    redeem_link(create_client(unverified_user), token)
+
+    assert load_rows(User)[0].password_hash == unverified_user.password_hash
+
+
+def test_link_opened_in_a_session_of_the_account_continues_it(
+    create_client, unverified_user, token
+):
+    client = create_client(unverified_user)
+
+    redeem_link(client, token, keepAccount=True)
+
+    profile = client.get("/me").json
+    assert (profile["isEmailVerified"], profile["requiresCurrentPassword"]) == (True, False)
+
+
+def test_link_opened_in_a_session_of_another_account_removes_the_password(
+    member_client, unverified_user, token
+):
+    assert redeem_link(member_client, token).json["wasPasswordRemoved"] is True
+
+
+def test_keep_account_leaves_the_link_of_another_account_unused(
+    member_client, user, token, load_rows
+):
+    redemption = redeem_link(member_client, token, keepAccount=True).json
+
+    assert (redemption["isOtherAccount"], redemption["session"]) == (True, None)
+    assert len(load_rows(SignInLink)) == 1
+
+
+def test_ended_session_does_not_prevent_the_sign_in(member_client, user, token):
+    member_client.post("/auth/sign-out")
+
+    response = redeem_link(member_client, token, keepAccount=True)
+
+    assert response.json["session"]["user"]["id"] == str(user.id)
