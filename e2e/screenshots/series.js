@@ -1,5 +1,5 @@
 import { expect, LOGINS, test } from '../support/fixtures.js';
-import { fillDetails, pickDateTime } from '../support/series-editor.js';
+import { fillDetails, pickDateTime, shiftDate } from '../support/series-editor.js';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
@@ -65,20 +65,68 @@ test('venue sheet of a new group', async ({ api, openApp, capture }) => {
 });
 
 test('edit series', async ({ api, openApp, capture }) => {
-  const { admin, series, occurrence } = await api.createOpenOccurrence({ threshold: 10 });
-  await api.putRsvp(admin, occurrence);
+  const { admin, series } = await api.createOpenOccurrence({ threshold: 10 });
   const page = await openApp(admin, `/series/${series.id}`);
-  await expect(page.getByText(/stays as it is/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Review changes' })).toBeVisible();
   await capture('series-edit');
 
   await pressButton(page, 'End this series');
   await capture('series-end');
+});
 
-  await pressButton(page, 'Keep it');
+/** Opens the editor of a series with two answered dates, one moved alone and one cancelled. */
+async function openAnsweredSeries(api, openApp) {
+  const { admin, members, group, series } = await api.createOpenOccurrence({
+    memberCount: 5,
+    isVerified: true,
+    rsvpLeadDays: 14,
+  });
+  const [first, second, third, fourth] = await api.listOccurrences(admin, group);
+  await Promise.all(members.map((member) => api.putRsvp(member, first)));
+  await api.putRsvp(members[0], second);
+  await api.put(admin, `/occurrences/${third.id}`, {
+    ...third,
+    title: 'Cup final',
+    localDate: shiftDate(series.anchorDate, 18),
+    startLocal: '14:00',
+  });
+  await api.post(admin, `/occurrences/${fourth.id}/cancel`, {});
+  return { series, page: await openApp(admin, `/series/${series.id}`) };
+}
+
+test('review of a move', async ({ api, openApp, capture }) => {
+  const { page, series } = await openAnsweredSeries(api, openApp);
+  await pickDateTime(page, 'First date', shiftDate(series.anchorDate, 2));
   await pickDateTime(page, 'Start time', '20:00');
-  await pressButton(page, 'Save changes');
-  await expect(page.getByText('Update this date too?')).toBeVisible();
-  await capture('series-apply-to-retained');
+  await pressButton(page, 'Review changes');
+  await expect(page.getByText('Cup final stays')).toBeVisible();
+  await capture('series-review', { includeNarrow: true });
+
+  await pressButton(page, 'Switch all');
+  await expect(page.getByText('5 people are told')).toBeVisible();
+  await capture('series-review-switched');
+
+  await pressButton(page, 'Change the date to start from');
+  await capture('series-review-from');
+
+  await page.route('**/api/v1/series/*/preview', (route) => route.abort());
+  await page.getByRole('radio').nth(1).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('series-review-error');
+});
+
+test('review of an end date', async ({ api, openApp, capture }) => {
+  const { page, series } = await openAnsweredSeries(api, openApp);
+  await pressButton(page, 'Limit spots or set an end date');
+  await page.getByRole('switch', { name: 'End date' }).click();
+  await pickDateTime(page, 'Last date', shiftDate(series.anchorDate, 1));
+  await pressButton(page, 'Review changes');
+  await page
+    .getByRole('switch', { name: /^Cancel/ })
+    .first()
+    .click();
+  await expect(page.getByText('5 people are told')).toBeVisible();
+  await capture('series-review-cancel');
 });
 
 test('one-off', async ({ api, openApp, capture }) => {

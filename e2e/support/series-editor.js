@@ -1,3 +1,9 @@
+import { addDays, format, parseISO } from 'date-fns';
+
+/** Returns the date `dayCount` days after `date`, both as YYYY-MM-DD. */
+export const shiftDate = (date, dayCount) =>
+  format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+
 /** Sets the date or time field with this `label` through its picker. */
 export async function pickDateTime(page, label, value) {
   await page.getByRole('button', { name: label }).click();

@@ -51,7 +51,7 @@ def seed_book_club(accounts: Accounts) -> Group:
     add_rsvps(latest, members[:-1], Answer.IN)
 
     upcoming.note = "This month: Middlemarch, books one to four."
-    upcoming.is_edited_singly = True
+    upcoming.overridden_fields = ["note"]
     add_rsvps(upcoming, members[:4], Answer.IN)
     add_rsvp(upcoming, members[4], Answer.IN, guests=1, note="My sister is visiting")
     add_rsvp(upcoming, members[5], Answer.OUT)

@@ -16,7 +16,7 @@ from regulars.domain.recurrence import build_rule
 from regulars.models import Attendance, Group, Membership, Occurrence, Series, User, db
 from regulars.services.occurrences.occurrences import add_occurrence
 from regulars.services.occurrences.roster import add_empty_rsvp, set_party
-from regulars.services.series.generation import build_schedule, extend_series, get_template_values
+from regulars.services.series.generation import build_schedule, extend_series
 
 TIME_ZONE = "Europe/London"
 
@@ -88,7 +88,7 @@ def add_series(group: Group, **fields: Any) -> tuple[list[Occurrence], list[Occu
     rule = build_rule(build_schedule(series, TIME_ZONE))
     past = [
         add_occurrence(
-            **get_template_values(series),
+            **series.get_template_values(),
             group_id=group.id,
             series_id=series.id,
             recurrence_date=local_start.date(),

@@ -4,13 +4,15 @@ from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
 from regulars.schemas.series import (
+    ScheduleInput,
     SeriesDetailView,
+    SeriesEditInput,
     SeriesInput,
-    SeriesPreviewInput,
+    SeriesPlanView,
     SeriesPreviewView,
 )
 from regulars.services.authorization import Permission, authorize_group, authorize_series
-from regulars.services.series import series
+from regulars.services.series import editing, review, series
 
 blueprint = APIBlueprint("series", __name__)
 
@@ -26,13 +28,11 @@ def create_series(group_id: UUID, json_data: SeriesInput) -> SeriesDetailView:
 
 @blueprint.post("/groups/<uuid:group_id>/series/preview")
 @blueprint.auth_required(auth)
-@blueprint.input(SeriesPreviewInput)
+@blueprint.input(ScheduleInput)
 @blueprint.output(SeriesPreviewView)
-def preview_series(group_id: UUID, json_data: SeriesPreviewInput) -> SeriesPreviewView:
+def preview_series(group_id: UUID, json_data: ScheduleInput) -> SeriesPreviewView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
-    if json_data.series_id is not None:
-        access = authorize_series(get_user(), json_data.series_id, Permission.ADMIN_READ)
-    return series.preview_series(access, json_data)
+    return series.preview_schedule(access, json_data)
 
 
 @blueprint.get("/series/<uuid:series_id>")
@@ -45,21 +45,21 @@ def get_series(series_id: UUID) -> SeriesDetailView:
 
 @blueprint.put("/series/<uuid:series_id>")
 @blueprint.auth_required(auth)
-@blueprint.input(SeriesInput)
+@blueprint.input(SeriesEditInput)
 @blueprint.output(SeriesDetailView)
-def edit_series(series_id: UUID, json_data: SeriesInput) -> SeriesDetailView:
+def edit_series(series_id: UUID, json_data: SeriesEditInput) -> SeriesDetailView:
     access = authorize_series(get_user(), series_id, Permission.ADMIN_WRITE, lock=True)
-    series.edit_series(access, json_data)
+    editing.edit_series(access, json_data)
     return series.build_series_detail(access, access.series)
 
 
-@blueprint.post("/series/<uuid:series_id>/apply-to-retained")
+@blueprint.post("/series/<uuid:series_id>/preview")
 @blueprint.auth_required(auth)
-@blueprint.output(SeriesDetailView)
-def apply_to_retained(series_id: UUID) -> SeriesDetailView:
-    access = authorize_series(get_user(), series_id, Permission.ADMIN_WRITE, lock=True)
-    series.apply_to_retained(access)
-    return series.build_series_detail(access, access.series)
+@blueprint.input(SeriesEditInput)
+@blueprint.output(SeriesPlanView)
+def preview_series_edit(series_id: UUID, json_data: SeriesEditInput) -> SeriesPlanView:
+    access = authorize_series(get_user(), series_id, Permission.ADMIN_READ)
+    return review.review_series_edit(access, json_data)
 
 
 @blueprint.post("/series/<uuid:series_id>/end")

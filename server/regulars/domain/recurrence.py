@@ -1,5 +1,6 @@
 """The dates on which a series occurs."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 
@@ -20,6 +21,12 @@ class Schedule:
     time_zone: str
     monthly_mode: MonthlyMode = MonthlyMode.DAY_OF_MONTH
     end_date: date | None = None
+
+    @property
+    def pattern(self) -> tuple[date, Frequency, MonthlyMode | None]:
+        """The fields that decide on which days the series occurs, apart from `end_date`."""
+        is_monthly = self.frequency is Frequency.MONTHLY
+        return self.anchor_date, self.frequency, self.monthly_mode if is_monthly else None
 
 
 def generate_starts(schedule: Schedule, now: datetime) -> dict[date, datetime]:
@@ -42,12 +49,12 @@ def generate_starts(schedule: Schedule, now: datetime) -> dict[date, datetime]:
     return {recurrence_date: start for recurrence_date, start in starts.items() if start > now}
 
 
-def compute_period(recurrence_date: date, frequency: Frequency) -> tuple[int, int]:
-    """Return the (year, month) or (year, ISO week) that an occurrence occupies."""
-    if frequency is Frequency.MONTHLY:
-        return recurrence_date.year, recurrence_date.month
-    iso_date = recurrence_date.isocalendar()
-    return iso_date.year, iso_date.week
+def iterate_dates(schedule: Schedule, min_date: date) -> Iterator[date]:
+    """Yield the recurrence dates from `min_date` on. Without an end date there is no last one."""
+    for local_start in build_rule(schedule).xafter(datetime.combine(min_date, time.min), inc=True):
+        if local_start.date() > (schedule.end_date or date.max):
+            return
+        yield local_start.date()
 
 
 def build_rule(schedule: Schedule) -> rrule:

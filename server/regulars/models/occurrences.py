@@ -1,5 +1,6 @@
 import uuid
 from datetime import date, datetime, time
+from typing import Any
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -25,6 +26,9 @@ class OccurrenceTemplate:
     threshold: Mapped[int]
     capacity: Mapped[int | None]
 
+    def get_template_values(self) -> dict[str, Any]:
+        return {name: getattr(self, name) for name in TEMPLATE_FIELDS}
+
 
 TEMPLATE_FIELDS = tuple(OccurrenceTemplate.__annotations__)
 
@@ -40,6 +44,8 @@ class Series(OccurrenceTemplate, Base):
     monthly_mode: Mapped[MonthlyMode] = mapped_column(default=MonthlyMode.DAY_OF_MONTH)
     end_date: Mapped[date | None]
     active: Mapped[bool] = mapped_column(default=True)
+    # Generation adds only later dates, so that it never refills one that an edit has left empty.
+    generated_through: Mapped[date | None]
     # Null when no further occurrence can be generated.
     generation_due_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
@@ -57,8 +63,9 @@ class Occurrence(OccurrenceTemplate, Base):
 
     id: Mapped[UuidKey]
     group_id: Mapped[GroupId]
-    # Both are null for a one-off. recurrence_date never changes, even if the start does.
     series_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("series.id", ondelete="CASCADE"))
+    # The date of the series' schedule that this occurrence stands for, even if it starts on
+    # another day. Null for a one-off, and for an occurrence that an edit left without a partner.
     recurrence_date: Mapped[date | None]
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
@@ -72,7 +79,10 @@ class Occurrence(OccurrenceTemplate, Base):
     announced_status: Mapped[Status | None]
     note: Mapped[str] = mapped_column(default="")
     cancel_reason: Mapped[str] = mapped_column(default="")
-    is_edited_singly: Mapped[bool] = mapped_column(default=False)
+    # The columns that were edited on this occurrence alone.
+    overridden_fields: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), default=list, server_default="{}"
+    )
     # Totals of the RSVP rows, maintained under the row lock.
     roster_count: Mapped[int] = mapped_column(default=0)
     waitlist_count: Mapped[int] = mapped_column(default=0)

@@ -1,13 +1,17 @@
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
 from regulars.domain.enums import Frequency, MonthlyMode
+from regulars.domain.series_plan import PlanAction, StayReason
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.fields import LocalDate, LocalTime
 from regulars.schemas.local_time import WallClockDateTime, WallClockTime
 from regulars.schemas.occurrences import DetailsInput, LeadTimesInput
+
+MAX_UPDATED_OCCURRENCE_IDS = 200
 
 
 class ScheduleInput(InputSchema):
@@ -29,8 +33,20 @@ class SeriesInput(DetailsInput, LeadTimesInput, ScheduleInput):
     pass
 
 
-class SeriesPreviewInput(ScheduleInput):
-    series_id: UUID | None = Field(default=None, description="The series being edited, if any.")
+class SeriesEditInput(SeriesInput):
+    from_occurrence_id: UUID | None = Field(
+        default=None,
+        description="The first occurrence that the edit applies to. By default it is the one "
+        "nearest the new first date, or the next one if the days do not change.",
+    )
+    updated_occurrence_ids: list[UUID] = Field(
+        default_factory=list,
+        max_length=MAX_UPDATED_OCCURRENCE_IDS,
+        description="The occurrences whose `offer` is accepted. Any other id is ignored.",
+    )
+    plan_digest: Annotated[str, Field(max_length=64)] | None = Field(
+        default=None, description="If set, saving is refused unless the plan is the reviewed one."
+    )
 
 
 class StartView(Schema):
@@ -41,7 +57,30 @@ class StartView(Schema):
 class SeriesPreviewView(Schema):
     items: list[StartView]
     next_cursor: None
-    retained: list[StartView] = Field(description="Future dates that saving leaves unchanged.")
+
+
+class OccurrencePlanView(Schema):
+    id: UUID
+    title: str
+    start: StartView
+    new_start: StartView | None = Field(description="Set if `action` or `offer` moves the date.")
+    action: PlanAction = Field(description="What saving does.")
+    offer: PlanAction | None = Field(
+        description="What naming the occurrence in `updatedOccurrenceIds` asks for."
+    )
+    stay_reason: StayReason | None
+    changed_fields: list[str] = Field(description="The fields that `action` or `offer` changes.")
+    rsvp_count: int
+    is_cancelled: bool
+    has_overrides: bool
+
+
+class SeriesPlanView(Schema):
+    from_occurrence_id: UUID | None = Field(description="Null without an upcoming occurrence.")
+    occurrences: list[OccurrencePlanView] = Field(description="All upcoming ones, by start.")
+    new_starts: list[StartView] = Field(description="The occurrences that saving creates.")
+    notified_count: int
+    plan_digest: str
 
 
 class SeriesView(Schema):
@@ -67,6 +106,3 @@ class SeriesView(Schema):
 class SeriesDetailView(SeriesView):
     group_name: str
     time_zone: str
-    differing: list[StartView] = Field(
-        description="Retained dates that differ from the series, which apply-to-retained changes."
-    )

@@ -129,7 +129,7 @@ API_ROUTES = {
     "DELETE /messages/{message_id}/reports": Route(ADMIN_WRITERS),
     "GET /series/{series_id}": Route(ADMIN_READERS),
     "PUT /series/{series_id}": Route(ADMIN_WRITERS, build_series_body()),
-    "POST /series/{series_id}/apply-to-retained": Route(ADMIN_WRITERS),
+    "POST /series/{series_id}/preview": Route(ADMIN_READERS, build_series_body()),
     "POST /series/{series_id}/end": Route(ADMIN_WRITERS),
     "GET /occurrences/{occurrence_id}": Route(READERS),
     "PUT /occurrences/{occurrence_id}": Route(ADMIN_WRITERS, build_occurrence_body()),

@@ -14,7 +14,7 @@ from tests.released.conftest import DATA_DIRECTORY
 # What 8acf17b responded to GET requests for the same data.
 RELEASED_RESPONSES = json.loads((DATA_DIRECTORY / "responses.json").read_text())
 # Response fields that were removed or changed on purpose. CHANGELOG.md names each of them.
-CHANGED_FIELDS = set()
+CHANGED_FIELDS = {"differing"}
 
 
 def select_released_fields(value, released_value):

@@ -30,15 +30,18 @@ export function useGuardedClose(isDirty, onClose) {
 
 /**
  * Ask before the route is left while `isDirty`, by button, swipe or Android back.
- * Return `allowLeave`, to call before navigating away after a save.
+ * Return `allowLeave`, to call before navigating away after a save. While `onBack` is given, going
+ * back calls it instead, for a route that has several steps.
  */
-export function useDiscardGuard(isDirty) {
+export function useDiscardGuard(isDirty, onBack) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowedRef = useRef(false);
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeaveAllowedRef.current || (await confirmDiscard())) {
+  usePreventRemove(isDirty || Boolean(onBack), async ({ data }) => {
+    if (onBack && !isLeaveAllowedRef.current) {
+      onBack();
+    } else if (isLeaveAllowedRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

@@ -1,15 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '../../components/show-error-toast';
 import { Button, useConfirm } from '../../components/ui';
 import { useGroup } from '../groups/api';
-import { applyToRetained, endSeries, updateSeries, useSeries } from './api';
+import { buildPlanQuery, endSeries, useSeries } from './api';
 import { EditorLoader, EditorScreen } from './components/EditorScreen';
+import { ReviewStep } from './components/ReviewStep';
 import { SeriesFields } from './components/SeriesFields';
 import { buildSeriesValues } from './form-values';
-import { formatAllDates } from './schedule-text';
 import { seriesSchema } from './schemas';
 import { useEditorForm } from './useEditorForm';
 
@@ -19,25 +20,22 @@ function EditSeriesForm({ series }) {
   // Reads the cache only; without a cached group, the server's refusal says the same.
   const isReadOnly = useGroup(series.groupId, { enabled: false }).data?.isReadOnly;
 
-  async function save(values) {
-    const { differing } = await updateSeries(series.id, values);
-    if (differing.length === 0) return;
-    const count = differing.length;
-    const shouldApply = await confirm({
-      title: t('retained.title', { count }),
-      message: t('retained.message', { count, dates: formatAllDates(differing) }),
-      confirmLabel: t('retained.confirm', { count }),
-      cancelLabel: t('retained.cancel', { count }),
-    });
-    if (shouldApply) await applyToRetained(series.id);
+  const queryClient = useQueryClient();
+  const [reviewedValues, setReviewedValues] = useState(null);
+  const closeReview = () => setReviewedValues(null);
+
+  // The plan is fetched first, so that a value that the server refuses is shown on its field.
+  async function openReview(values) {
+    await queryClient.fetchQuery(buildPlanQuery(series.id, values));
+    setReviewedValues(values);
   }
 
   const form = useEditorForm({
     groupId: series.groupId,
     schema: seriesSchema,
     defaultValues: buildSeriesValues(series),
-    save,
-    savedMessage: t('editSeries.saved'),
+    onSubmit: openReview,
+    onBack: reviewedValues && closeReview,
     // The screen underneath may show an occurrence that the change has deleted.
     leave: () => router.dismissTo(`/groups/${series.groupId}`),
   });
@@ -59,20 +57,26 @@ function EditSeriesForm({ series }) {
     if (isConfirmed) ending.mutate();
   }
 
+  if (reviewedValues) {
+    return (
+      <ReviewStep
+        series={series}
+        values={reviewedValues}
+        onBack={closeReview}
+        onSaved={() => form.finish(t('editSeries.saved'))}
+      />
+    );
+  }
+
   return (
     <EditorScreen
       form={form}
       overline={series.groupName}
       title={t('editSeries.title')}
-      saveLabel={t('editSeries.save')}
+      saveLabel={t('editSeries.review')}
       isReadOnly={isReadOnly}
     >
-      <SeriesFields
-        form={form}
-        groupId={series.groupId}
-        seriesId={series.id}
-        timeZone={series.timeZone}
-      />
+      <SeriesFields form={form} groupId={series.groupId} timeZone={series.timeZone} />
       <Button
         variant="danger"
         label={t('end.open')}

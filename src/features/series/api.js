@@ -10,6 +10,7 @@ import { apiClient } from '../../api/client';
 
 // An editor must start from current data, so nothing here outlives its screen.
 const UNCACHED = { gcTime: 0, meta: { persist: false } };
+const PLAN_GC_TIME_MS = 5000;
 
 /** @returns {QueryOf<'SeriesDetailView'>} */
 export const useSeries = (seriesId) =>
@@ -20,7 +21,7 @@ export const useSeries = (seriesId) =>
   });
 
 /**
- * @param {Schemas['SeriesPreviewInput']} schedule
+ * @param {Schemas['ScheduleInput']} schedule
  * @returns {QueryOf<'SeriesPreviewView'>}
  */
 export const useSeriesPreview = (groupId, schedule) =>
@@ -29,6 +30,25 @@ export const useSeriesPreview = (groupId, schedule) =>
     queryFn: () => apiClient.post(`/groups/${groupId}/series/preview`, schedule),
     placeholderData: keepPreviousData,
     ...UNCACHED,
+  });
+
+/** @param {Schemas['SeriesEditInput']} edit */
+export const buildPlanQuery = (seriesId, edit) => ({
+  queryKey: ['seriesPlan', seriesId, edit],
+  queryFn: () => apiClient.post(`/series/${seriesId}/preview`, edit),
+  ...UNCACHED,
+  gcTime: PLAN_GC_TIME_MS,
+});
+
+/**
+ * The form fetches the first plan before the review mounts.
+ * @returns {QueryOf<'SeriesPlanView'>}
+ */
+export const useSeriesPlan = (seriesId, edit) =>
+  useQuery({
+    ...buildPlanQuery(seriesId, edit),
+    placeholderData: keepPreviousData,
+    refetchOnMount: false,
   });
 
 /** @returns {QueryOf<'PlaceSearchView'>} */
@@ -45,12 +65,8 @@ export const usePlaceSearch = (groupId, query) =>
 export const createSeries = (groupId, series) =>
   apiClient.post(`/groups/${groupId}/series`, series);
 
-/** @type {(id: string, series: Schemas['SeriesInput']) => Promise<Schemas['SeriesDetailView']>} */
-export const updateSeries = (seriesId, series) => apiClient.put(`/series/${seriesId}`, series);
-
-/** @returns {Promise<Schemas['SeriesDetailView']>} */
-export const applyToRetained = (seriesId) =>
-  apiClient.post(`/series/${seriesId}/apply-to-retained`);
+/** @type {(id: string, edit: Schemas['SeriesEditInput']) => Promise<Schemas['SeriesDetailView']>} */
+export const updateSeries = (seriesId, edit) => apiClient.put(`/series/${seriesId}`, edit);
 
 export const endSeries = (seriesId) => apiClient.post(`/series/${seriesId}/end`);
 

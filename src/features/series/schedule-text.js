@@ -43,10 +43,3 @@ export const formatFirstDates = (starts) =>
     .slice(0, MAX_LISTED_DATE_COUNT)
     .map((start) => formatShortDate(start.localStartsAt))
     .join(', ');
-
-/** The same, followed by "and 3 more" when dates are left out. */
-export function formatAllDates(starts) {
-  const dates = formatFirstDates(starts);
-  const count = starts.length - MAX_LISTED_DATE_COUNT;
-  return count > 0 ? i18n.t('series:preview.andMore', { dates, count }) : dates;
-}

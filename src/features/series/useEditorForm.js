@@ -7,11 +7,22 @@ import { showToast, useDiscardGuard } from '../../components/ui';
 /**
  * Returns a form that asks before its input is discarded. Its `finish(message)` refreshes the
  * group, shows the message and calls `leave`; a submit runs it once `save(values)` has resolved.
+ *
+ * An editor with a second step passes `onSubmit` instead of `save`, and `onBack` during that step.
  */
-export function useEditorForm({ groupId, schema, defaultValues, save, savedMessage, leave }) {
+export function useEditorForm({
+  groupId,
+  schema,
+  defaultValues,
+  save,
+  savedMessage,
+  leave,
+  onSubmit,
+  onBack,
+}) {
   const queryClient = useQueryClient();
-  const form = useApiForm({ schema, defaultValues, onSubmit: saveAndFinish });
-  const allowLeave = useDiscardGuard(form.formState.isDirty);
+  const form = useApiForm({ schema, defaultValues, onSubmit: onSubmit ?? saveAndFinish });
+  const allowLeave = useDiscardGuard(form.formState.isDirty, onBack);
 
   function finish(message) {
     invalidateGroup(queryClient, groupId);

@@ -7,6 +7,7 @@ import {
   GROUP_ID,
   pressButton,
   renderApp,
+  SERIES_ID,
   settleApp,
 } from '../../support';
 import { validateSchema } from '../../support/openapi';
@@ -19,9 +20,34 @@ export const buildStart = (date) => ({
 export const buildPreview = (overrides) => ({
   items: [buildStart('2027-01-12'), buildStart('2027-01-19')],
   nextCursor: null,
-  retained: [],
   ...overrides,
 });
+
+/** An unanswered Tuesday that the edit leaves alone. `day` is its day of January. */
+export const buildOccurrencePlan = (day, overrides) => ({
+  id: `00000000-0000-4000-8000-0000000000${day}`,
+  title: 'Five-a-side',
+  start: buildStart(`2027-01-${day}`),
+  newStart: null,
+  action: 'keep',
+  offer: null,
+  stayReason: null,
+  changedFields: [],
+  rsvpCount: 0,
+  isCancelled: false,
+  hasOverrides: false,
+  ...overrides,
+});
+
+export const buildPlan = (occurrences = [buildOccurrencePlan(12)], overrides = {}) =>
+  validateSchema('SeriesPlanView', {
+    fromOccurrenceId: occurrences[0]?.id ?? null,
+    occurrences,
+    newStarts: [],
+    notifiedCount: 0,
+    planDigest: 'digest',
+    ...overrides,
+  });
 
 export const buildPlaces = (overrides) => ({
   venues: [],
@@ -35,7 +61,6 @@ export const buildSeriesDetail = (overrides) =>
     ...buildSeries(),
     groupName: 'Tuesday Football',
     timeZone: 'Europe/London',
-    differing: [],
     ...overrides,
   });
 
@@ -51,6 +76,18 @@ export const renderEditor = ({ handlers, ...options } = {}) =>
       ...handlers,
     },
     ...options,
+  });
+
+export const renderSeries = (handlers) =>
+  renderEditor({
+    route: `/series/${SERIES_ID}`,
+    handlers: {
+      'GET /series/{id}': buildSeriesDetail(),
+      'PUT /series/{id}': buildSeriesDetail(),
+      'POST /series/{id}/preview': buildPlan(),
+      'POST /series/{id}/end': null,
+      ...handlers,
+    },
   });
 
 export async function searchVenue(query) {

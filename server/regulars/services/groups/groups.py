@@ -11,7 +11,7 @@ from regulars.services.authorization import GroupAccess
 from regulars.services.groups.memberships import add_membership, check_group_limit
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import emit_group_changed
-from regulars.services.series.generation import regenerate_series
+from regulars.services.series.editing import change_time_zone
 
 
 def create_group(user: User, group_input: GroupInput) -> Group:
@@ -27,12 +27,12 @@ def create_group(user: User, group_input: GroupInput) -> Group:
 def edit_group(access: GroupAccess, group_input: GroupInput) -> None:
     """A new time zone counts as an edit of every active series."""
     group = access.group
-    has_new_time_zone = group_input.time_zone != group.time_zone
+    previous_zone = group.time_zone
     for name, value in group_input:
         setattr(group, name, value)
-    if has_new_time_zone:
+    if group.time_zone != previous_zone:
         lock_upcoming_occurrences(group.id)
         active_series = select(Series).where(Series.group_id == group.id, Series.active)
         for series in db.session.scalars(active_series).all():
-            regenerate_series(series, group.time_zone, access.user.id)
+            change_time_zone(series, previous_zone, group.time_zone, access.user.id)
     emit_group_changed(group.id)

@@ -12,13 +12,14 @@ from regulars.domain.enums import OutboxKind, Status
 from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.domain.limits import MAX_UPCOMING_ONE_OFFS_PER_GROUP
 from regulars.domain.local_time import convert_to_instant, convert_to_local
+from regulars.domain.overrides import compute_overridden_fields
 from regulars.domain.status import (
     FINAL_STATUSES,
     compute_reminder_due_at,
     compute_status,
     is_in_location_window,
 )
-from regulars.models import Membership, Occurrence, Rsvp, RsvpLinkToken, db
+from regulars.models import Membership, Occurrence, Rsvp, RsvpLinkToken, Series, db
 from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.occurrences.location_shares import delete_location_shares
@@ -27,7 +28,7 @@ from regulars.services.occurrences.roster import advance_waitlist, delete_rsvp
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
 
-# A change to one of these is announced to those who are in.
+# A change to one of these is announced to the members who answered In.
 ANNOUNCED_FIELDS = {"starts_at", "duration_min", "venue_name", "lat", "lng", "threshold", "note"}
 
 
@@ -41,9 +42,12 @@ def add_occurrence(**values: Any) -> Occurrence:
 
 
 def revise_occurrence(
-    occurrence: Occurrence, values: Mapping[str, Any], actor_id: UUID, *, is_retained: bool
+    occurrence: Occurrence, values: Mapping[str, Any], actor_id: UUID, *, stays_open: bool
 ) -> None:
-    """Apply `values` to a locked occurrence."""
+    """Apply `values` to a locked occurrence. Every edit of one ends here.
+
+    With `stays_open`, an open occurrence keeps accepting RSVPs however far it is postponed.
+    """
     changed_fields = find_changed_fields(occurrence, values)
     if not changed_fields:
         return
@@ -55,7 +59,7 @@ def revise_occurrence(
         delete_former_member_rsvps(occurrence)
     for name in changed_fields:
         setattr(occurrence, name, values[name])
-    revise_times(occurrence, changed_fields, now, is_retained=is_retained)
+    revise_times(occurrence, changed_fields, now, stays_open=stays_open)
     if "starts_at" in changed_fields:
         db.session.execute(
             update(RsvpLinkToken)
@@ -65,7 +69,8 @@ def revise_occurrence(
 
     mark_revised(occurrence, now)
     publish_change(occurrence, actor_id=actor_id, entries=advance_waitlist(occurrence, actor_id))
-    if changed_fields & ANNOUNCED_FIELDS and occurrence.roster_count > 0:
+    is_cancelled = occurrence.status is Status.CANCELLED
+    if changed_fields & ANNOUNCED_FIELDS and occurrence.roster_count > 0 and not is_cancelled:
         enqueue_event(
             OutboxKind.OCCURRENCE_EDITED,
             str(occurrence.version),
@@ -76,14 +81,14 @@ def revise_occurrence(
 
 
 def revise_times(
-    occurrence: Occurrence, changed_fields: set[str], now: datetime, *, is_retained: bool
+    occurrence: Occurrence, changed_fields: set[str], now: datetime, *, stays_open: bool
 ) -> None:
-    """Derive the times again. A retained occurrence stays open, and no reminder is skipped."""
+    """Derive the times again, without skipping a reminder that is still to be sent."""
     previous_opens_at = occurrence.rsvp_opens_at
     previous_reminder_due_at = occurrence.reminder_due_at
     was_open = previous_opens_at <= now
     derive_times(occurrence, now)
-    if is_retained and was_open:
+    if stays_open and was_open:
         occurrence.rsvp_opens_at = min(previous_opens_at, occurrence.rsvp_opens_at)
     if not changed_fields & {"starts_at", "rsvp_lead_days", "reminder_lead_hours"}:
         occurrence.reminder_due_at = previous_reminder_due_at
@@ -141,9 +146,32 @@ def edit_occurrence(access: OccurrenceAccess, edit: OccurrenceInput) -> None:
     if (edit.local_date, edit.start_local) != (local_start.date(), local_start.time()):
         values["starts_at"] = compute_future_start(edit, access.group.time_zone)
     if find_changed_fields(occurrence, values):
-        occurrence.is_edited_singly = True
-        revise_occurrence(occurrence, values, access.user.id, is_retained=True)
+        update_overridden_fields(occurrence, values, access.group.time_zone)
+        revise_occurrence(occurrence, values, access.user.id, stays_open=True)
         emit_group_changed(access.group.id)
+
+
+def update_overridden_fields(
+    occurrence: Occurrence, values: Mapping[str, Any], time_zone: str
+) -> None:
+    """Record which of `values`, about to be applied, differ from the occurrence's series."""
+    if occurrence.series_id is None:
+        return
+    series = db.session.get_one(Series, occurrence.series_id)
+    series_start = occurrence.recurrence_date and convert_to_instant(
+        occurrence.recurrence_date, series.start_local, time_zone
+    )
+    occurrence.overridden_fields = compute_overridden_fields(
+        occurrence.overridden_fields,
+        previous_values={name: getattr(occurrence, name) for name in values},
+        values=values,
+        series_values=series.get_template_values() | {"starts_at": series_start, "note": ""},
+    )
+
+
+def remove_occurrence(occurrence: Occurrence, actor_id: UUID) -> None:
+    """Delete a locked occurrence without RSVPs, which its series no longer has."""
+    db.session.delete(occurrence)
 
 
 def cancel_occurrence(occurrence: Occurrence, reason: str, actor_id: UUID) -> None:

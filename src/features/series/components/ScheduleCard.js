@@ -1,16 +1,11 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, ChipGroup, Text } from '../../../components/ui';
+import { Card, ChipGroup, Text } from '../../../components/ui';
 import { formatZoneName } from '../../../lib/dates';
 import { useSeriesPreview } from '../api';
 import { pickSchedule } from '../form-values';
-import {
-  formatAllDates,
-  formatFirstDates,
-  listMonthlyOptions,
-  resolveMonthlyMode,
-} from '../schedule-text';
+import { formatFirstDates, listMonthlyOptions, resolveMonthlyMode } from '../schedule-text';
 import { StartFields } from './StartFields';
 
 const FREQUENCIES = ['weekly', 'biweekly', 'monthly'];
@@ -18,7 +13,6 @@ const FREQUENCIES = ['weekly', 'biweekly', 'monthly'];
 function SchedulePreview({ groupId, schedule, timeZone }) {
   const { t } = useTranslation('series');
   const { data: preview, error } = useSeriesPreview(groupId, schedule);
-  const retained = preview?.retained ?? [];
 
   function getSummary() {
     if (error) return Object.values(error.fieldErrors ?? {})[0] ?? t('preview.failed');
@@ -31,25 +25,13 @@ function SchedulePreview({ groupId, schedule, timeZone }) {
   }
 
   return (
-    <>
-      <Text variant="caption" tone="secondary" aria-live="polite">
-        {getSummary()}
-      </Text>
-      {retained.length > 0 && (
-        <Banner
-          tone="info"
-          message={t('preview.retained', {
-            dates: formatAllDates(retained),
-            count: retained.length,
-          })}
-        />
-      )}
-    </>
+    <Text variant="caption" tone="secondary" aria-live="polite">
+      {getSummary()}
+    </Text>
   );
 }
 
-/** `seriesId` is that of the series being edited, or null. */
-export function ScheduleCard({ control, groupId, seriesId, timeZone }) {
+export function ScheduleCard({ control, groupId, timeZone, hasPreview }) {
   const { t } = useTranslation('series');
   const { field: frequencyField } = useController({ control, name: 'frequency' });
   const { field: monthlyModeField } = useController({ control, name: 'monthlyMode' });
@@ -75,7 +57,7 @@ export function ScheduleCard({ control, groupId, seriesId, timeZone }) {
           className="border-t border-surfaceMuted pt-2.5"
         />
       )}
-      <SchedulePreview groupId={groupId} schedule={{ ...schedule, seriesId }} timeZone={timeZone} />
+      {hasPreview && <SchedulePreview groupId={groupId} schedule={schedule} timeZone={timeZone} />}
     </Card>
   );
 }

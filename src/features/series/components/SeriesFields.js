@@ -6,7 +6,7 @@ import { DetailsCard } from './DetailsCard';
 import { CapacityRow, EndDateRow, NumberRow, ReminderRow } from './RuleRows';
 import { ScheduleCard } from './ScheduleCard';
 
-export function SeriesFields({ form, groupId, seriesId = null, timeZone }) {
+export function SeriesFields({ form, groupId, timeZone, hasPreview = false }) {
   const { t } = useTranslation('series');
   const { control } = form;
   const [areOptionsShown, setAreOptionsShown] = useState(() =>
@@ -16,7 +16,12 @@ export function SeriesFields({ form, groupId, seriesId = null, timeZone }) {
   return (
     <>
       <DetailsCard control={control} groupId={groupId} />
-      <ScheduleCard control={control} groupId={groupId} seriesId={seriesId} timeZone={timeZone} />
+      <ScheduleCard
+        control={control}
+        groupId={groupId}
+        timeZone={timeZone}
+        hasPreview={hasPreview}
+      />
       <ListCard>
         <NumberRow control={control} name="threshold" />
         <NumberRow control={control} name="rsvpLeadDays" />

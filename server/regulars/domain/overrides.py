@@ -1,0 +1,24 @@
+"""The fields that an occurrence has of its own, which an edit of its series does not change."""
+
+from collections.abc import Collection, Mapping
+from typing import Any
+
+VENUE_FIELDS = {"venue_name", "lat", "lng"}
+
+
+def find_differing_fields(values: Mapping[str, Any], reference: Mapping[str, Any]) -> set[str]:
+    """Return the names in `values` that differ in `reference`. A venue differs as a whole."""
+    names = {name for name, value in values.items() if reference[name] != value}
+    return names | VENUE_FIELDS if names & VENUE_FIELDS else names
+
+
+def compute_overridden_fields(
+    overridden_fields: Collection[str],
+    previous_values: Mapping[str, Any],
+    values: Mapping[str, Any],
+    series_values: Mapping[str, Any],
+) -> list[str]:
+    """A field becomes an override by a change, unless that gives it the series' value."""
+    changed_fields = find_differing_fields(values, previous_values)
+    own_fields = changed_fields & find_differing_fields(values, series_values)
+    return sorted(set(overridden_fields) - changed_fields | own_fields)
