@@ -50,7 +50,7 @@ class RelayedPush(Schema):
 
 
 def relay_push(push: RecordedPush) -> None:
-    """Emit `dev.push` to the recipient's sockets, since the fake lives in the Celery process."""
+    """Emit `dev.push` to the recipient's sockets, since the fake runs in the Celery process."""
     relayed = RelayedPush(token=push.token.value, payload=push.payload, actions=push.actions)
     get_socket_server().emit(
         "dev.push", relayed.model_dump(mode="json"), to=push.payload.data["userId"]

@@ -1,4 +1,4 @@
-"""Access to what `create_app` was given, from inside a request, socket event or task."""
+"""The `settings` and `adapters` of `create_app`, for use in a request, socket event or task."""
 
 from datetime import datetime
 from typing import cast

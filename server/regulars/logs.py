@@ -70,7 +70,7 @@ def start_request_timer() -> None:
 
 
 def log_request(response: Response) -> Response:
-    """The route's pattern stands in for the path, which can contain a token."""
+    """Log the route's pattern instead of the path, which can contain a token."""
     request_logger.info(
         "request",
         extra={

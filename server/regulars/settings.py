@@ -42,7 +42,7 @@ class Settings(BaseSettings):
     mail_default_sender: str = Field(default_factory=build_default_sender)
     mail_timeout_seconds: float = 10
 
-    # The app's identity, for links that open it, and where to get it.
+    # The app's identifiers, for universal links and app links, and its store URLs.
     application_id: str = "app.regulars"
     apple_team_id: str | None = None
     android_certificate_fingerprints: list[str] = []

@@ -37,8 +37,8 @@ def add_reactions(message: Message, emoji: str, names: list[str]) -> None:
 
 
 def seed_chat(group: Group, accounts: Accounts) -> None:
-    add_yesterday(group)
-    last_read = add_today(group, accounts.admin)
+    add_older_messages(group)
+    last_read = add_recent_messages(group, accounts.admin)
     add_message(group, "Priya Nair", 12, "Two more and we have ten. Anyone got a friend?")
     gif = load_gif("whos-in")
     add_message(group, "Priya Nair", 11, "", kind=MessageKind.GIF, gif=gif)
@@ -49,7 +49,7 @@ def seed_chat(group: Group, accounts: Accounts) -> None:
     )
 
 
-def add_yesterday(group: Group) -> None:
+def add_older_messages(group: Group) -> None:
     cancelled = db.session.scalars(
         select(Occurrence).filter_by(group_id=group.id, status=Status.CANCELLED)
     ).one()
@@ -69,7 +69,7 @@ def add_yesterday(group: Group) -> None:
     add_message(group, "Mia Lund", DAY_MINUTES + 8, "I’ll drop it round at the weekend")
 
 
-def add_today(group: Group, admin: User) -> Message:
+def add_recent_messages(group: Group, admin: User) -> Message:
     """Return the last message added."""
     notice = add_message(
         group, "Ana Ruiz", 48, "We’re on pitch 2 this week, the gate is by the café."

@@ -114,7 +114,7 @@ def add_past_game(
     attended_by_user = {user: mark == "A" for user, mark in marks.items() if mark != "-"}
     *players, last_player = attended_by_user
     add_rsvps(occurrence, players, Answer.IN)
-    # Guests make up the numbers in a week that would be short.
+    # Guests cover the shortfall in a week whose members alone are below the threshold.
     guests = max(0, occurrence.threshold - len(attended_by_user))
     add_rsvp(occurrence, last_player, Answer.IN, guests=guests)
     add_rsvps(occurrence, [user for user, mark in marks.items() if mark == "-"], Answer.OUT)

@@ -1,4 +1,4 @@
-"""A drawing of a floodlit pitch, which stands in for a member's photo."""
+"""A drawing of a floodlit pitch, used as the sample chat photo."""
 
 from io import BytesIO
 
@@ -12,10 +12,10 @@ FLOODLIGHT_XS = (420, 1980)
 Point = tuple[float, float]
 
 
-def project(across: float, depth: float) -> Point:
-    """Map a point of the pitch to the picture: `across` is -1 to 1, `depth` 0 (near) to 1."""
+def project_point(offset: float, depth: float) -> Point:
+    """Return pixel coordinates. `offset` is -1 (left) to 1, and `depth` is 0 (near) to 1."""
     scale = 1 / (1 + 2.2 * depth)
-    return SIZE[0] / 2 + across * 2300 * scale, 480 + 1180 * scale
+    return SIZE[0] / 2 + offset * 2300 * scale, 480 + 1180 * scale
 
 
 def draw_sky() -> Image.Image:
@@ -36,15 +36,20 @@ def draw_pitch(draw: ImageDraw.ImageDraw) -> None:
     stripe_count = 10
     for index in range(stripe_count):
         near, far = index / stripe_count, (index + 1) / stripe_count
-        corners = [project(-1, near), project(1, near), project(1, far), project(-1, far)]
+        corners = [
+            project_point(-1, near),
+            project_point(1, near),
+            project_point(1, far),
+            project_point(-1, far),
+        ]
         draw.polygon(corners, "#4C9A45" if index % 2 else "#428C3E")
     for half_width, near in [(0.95, 0), (0.4, 0.6), (0.95, 0.2)]:
         corners = [(-half_width, near), (half_width, near), (half_width, 0.95), (-half_width, 0.95)]
-        draw.polygon([project(*corner) for corner in corners], outline=LINE_COLOR, width=7)
+        draw.polygon([project_point(*corner) for corner in corners], outline=LINE_COLOR, width=7)
 
 
 def draw_goal(draw: ImageDraw.ImageDraw) -> None:
-    (left, bottom), (right, _) = project(-0.26, 0.95), project(0.26, 0.95)
+    (left, bottom), (right, _) = project_point(-0.26, 0.95), project_point(0.26, 0.95)
     top = bottom - 150
     for x in range(round(left), round(right), 22):
         draw.line((x, top, x, bottom), "#8FA394", 2)
@@ -54,7 +59,7 @@ def draw_goal(draw: ImageDraw.ImageDraw) -> None:
 
 
 def draw_ball(draw: ImageDraw.ImageDraw) -> None:
-    x, y = project(0.17, 0.12)
+    x, y = project_point(0.17, 0.12)
     draw.ellipse((x - 110, y + 55, x + 110, y + 105), "#2F6B31")
     draw.circle((x, y), 90, "#FAFAF2")
     draw.regular_polygon((x, y, 34), 5, fill="#1D2418")

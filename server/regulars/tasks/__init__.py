@@ -1,4 +1,4 @@
-"""Celery. Beat only triggers polls of PostgreSQL, so Redis holds nothing that cannot be lost."""
+"""Celery. Beat only triggers polls of PostgreSQL, so Redis holds no durable state."""
 
 import os
 import ssl

@@ -23,7 +23,7 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
-# The description cannot express their rules, so generated values would all end in 422.
+# The description cannot express their rules, so generated values would all get a 422.
 VALID_VALUE_BY_FIELD = {
     "email": "pat@example.com",
     "timeZone": "Europe/London",
@@ -57,7 +57,7 @@ def test_response_conforms_to_the_description(
     state = API_ROUTES[case.operation.label.replace(API_PREFIX, "")].occurrence
     if state not in path_values_by_state:
         path_values_by_state[state] = create_path_values(state)
-    # Generated ids would all end in 404.
+    # Generated ids would all get a 404.
     case.path_parameters = {
         parameter.name: str(path_values_by_state[state][parameter.name])
         for parameter in case.operation.path_parameters

@@ -1,4 +1,4 @@
-"""Refusals that name their limit. Those of photos are in tests/chat/test_photos.py."""
+"""Refusals that name their limit. Those of photos are in tests/services/chat/test_photos.py."""
 
 from io import BytesIO
 

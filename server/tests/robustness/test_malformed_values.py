@@ -1,4 +1,4 @@
-"""Each test spoils one part of a valid request, so that the value gets as far as it can."""
+"""Each test replaces one part of a valid request, so that the other parts pass validation."""
 
 import json
 import re

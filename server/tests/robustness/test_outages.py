@@ -72,7 +72,7 @@ def test_redis_failure_during_a_sign_in_does_not_fail_it(anonymous_client, monke
     assert get_error_code(response) == "unknown_user"
 
 
-def test_redis_that_hangs_delays_only_the_first_publication():
+def test_unresponsive_redis_delays_only_the_first_publication():
     with socket.create_server(("127.0.0.1", 0)) as silent_server:
         queue = RedisMessageQueue(f"redis://127.0.0.1:{silent_server.getsockname()[1]}", "sockets")
         queue.redis = Mock(wraps=queue.redis)

@@ -1,0 +1,97 @@
+"""A GET request runs in autocommit mode, so nothing would roll back a write that it made."""
+
+import pytest
+
+from regulars.api import API_PREFIX
+from regulars.domain.enums import NotificationType, Role
+from regulars.models import Occurrence, User, db
+from regulars.services.accounts.deletion_links import create_deletion_url
+from regulars.services.notifications.unsubscribe import build_unsubscribe_url
+from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
+from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE
+from tests.support.chat import post_photo, put_avatar
+
+# A route that refuses the placeholder values is requested with a valid URL from `issue_url`.
+# No URL makes these routes succeed, so the access table gives their expected status.
+ROUTES_WITHOUT_URL = {
+    "GET /status",
+    "GET /.well-known/apple-app-site-association",
+    "GET /.well-known/assetlinks.json",
+}
+
+
+def list_get_routes(route_names):
+    return [name for name in route_names if name.startswith("GET ")]
+
+
+@pytest.fixture
+def premium_admin(builder, group):
+    return builder.create_member(group, Role.ADMIN, premium=True)
+
+
+@pytest.fixture
+def client(create_client, premium_admin):
+    return create_client(premium_admin)
+
+
+@pytest.fixture
+def issue_url(app, client, premium_admin, group, open_occurrence):
+    """Return a function that issues a valid URL for a route name."""
+
+    def create_rsvp_url():
+        occurrence = db.session.get_one(Occurrence, open_occurrence.id)
+        return f"/rsvp/{create_rsvp_tokens(occurrence, [premium_admin.id])[premium_admin.id]}/in"
+
+    create_url_by_route = {
+        "GET /assets/{filename}": lambda: "/assets/styles.css",
+        "GET /calendar/{calendar_token}.ics": lambda: client.get("/me/calendar-feed").json["url"],
+        "GET /rsvp/{token}/{answer}": create_rsvp_url,
+        "GET /unsubscribe/{token}": lambda: build_unsubscribe_url(
+            premium_admin.id, NotificationType.REMINDER
+        ),
+        "GET /delete-account/{token}": lambda: create_deletion_url(
+            db.session.get_one(User, premium_admin.id)
+        ),
+        "GET /media/avatars/{avatar_key}": lambda: put_avatar(client).json["avatarUrl"],
+        "GET /media/{directory}/{photo_id}.webp": lambda: post_photo(client, group).json["url"],
+    }
+
+    def create_and_commit_url(route_name):
+        with app.app_context():
+            url = create_url_by_route[route_name]()
+            db.session.commit()
+        return url
+
+    return create_and_commit_url
+
+
+@pytest.fixture
+def request_url(app, client, record_queries):
+    """Return a function that returns a GET's status code and its statements other than SELECT."""
+
+    def send_get_request(url, query=None):
+        with record_queries() as statements:
+            response = app.test_client().get(
+                url, query_string=query, headers={"Authorization": f"Bearer {client.token}"}
+            )
+        return response.status_code, [sql for sql in statements if not sql.startswith("SELECT")]
+
+    return send_get_request
+
+
+@pytest.mark.parametrize("route_name", list_get_routes(API_ROUTES))
+def test_api_route_only_reads(create_path_values, request_url, route_name):
+    route = API_ROUTES[route_name]
+    path = route_name.removeprefix("GET ").format_map(create_path_values(route.occurrence))
+
+    assert request_url(API_PREFIX + path, route.query) == (200, [])
+
+
+@pytest.mark.parametrize("route_name", list_get_routes(OUTCOME_BY_SESSIONLESS_ROUTE))
+def test_sessionless_route_only_reads(create_path_values, issue_url, request_url, route_name):
+    outcome = OUTCOME_BY_SESSIONLESS_ROUTE[route_name]
+    url = route_name.removeprefix("GET ").format_map(create_path_values())
+    if outcome != OK and route_name not in ROUTES_WITHOUT_URL:
+        url = issue_url(route_name)
+
+    assert request_url(url) == (outcome if route_name in ROUTES_WITHOUT_URL else 200, [])
