@@ -30,6 +30,15 @@ DRAIN_INTERVAL_SECONDS = 0.25
 DRAIN_IDLE_SECONDS = 1
 
 
+def stop_reading(client: Any) -> None:
+    """End the client's stream after the bytes that have arrived, so that a request is answered.
+
+    On `client` itself, gevent would also abort the pending read with an error.
+    """
+    with suppress(OSError), client.dup() as duplicate:
+        duplicate.shutdown(socket.SHUT_RD)
+
+
 class DrainingWorker(GeventWorker):
     """Closes sockets and idle connections when it stops, where gunicorn would wait for them."""
 
@@ -60,9 +69,7 @@ class DrainingWorker(GeventWorker):
             monitor.close_all_connections()
             for client, idle_since in self.idle_since_by_client.items():
                 if monotonic() - idle_since >= DRAIN_IDLE_SECONDS:
-                    # A request that has already arrived is still read and answered.
-                    with suppress(OSError):
-                        client.shutdown(socket.SHUT_RD)
+                    stop_reading(client)
             gevent.sleep(DRAIN_INTERVAL_SECONDS)
 
 

@@ -1,5 +1,6 @@
 """`npm run faults` measures how long a stop takes, and reloads under load."""
 
+import json
 import signal
 from contextlib import closing
 from http.client import HTTPConnection
@@ -26,8 +27,9 @@ def test_worker_with_open_connections_exits_without_being_killed(web):
         web.process.wait(TIMEOUT_SECONDS)
 
     assert viewer.wait_for_event("disconnect")
-    assert "Worker exiting" in web.log_path.read_text()
-    assert "graceful timeout" not in web.log_path.read_text()
+    records = [json.loads(line) for line in web.log_path.read_text().splitlines()]
+    assert records[-1]["message"].startswith("Worker exiting")
+    assert {record["levelname"] for record in records} == {"INFO"}
 
 
 def test_request_in_progress_survives_a_reload(web):
