@@ -6,6 +6,7 @@ from regulars.api import API_PREFIX
 from regulars.domain.enums import NotificationType, Role
 from regulars.models import Occurrence, User, db
 from regulars.services.accounts.deletion_links import create_deletion_url
+from regulars.services.media.storage import build_signed_url
 from regulars.services.notifications.unsubscribe import build_unsubscribe_url
 from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
 from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE
@@ -54,6 +55,9 @@ def issue_url(app, client, premium_admin, group, open_occurrence):
         ),
         "GET /media/avatars/{avatar_key}": lambda: put_avatar(client).json["avatarUrl"],
         "GET /media/{directory}/{photo_id}.webp": lambda: post_photo(client, group).json["url"],
+        "GET /media/reported/{photo_id}.webp": lambda: build_signed_url(
+            f"reported/{post_photo(client, group).json['id']}.webp"
+        ),
     }
 
     def create_and_commit_url(route_name):
