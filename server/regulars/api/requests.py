@@ -3,10 +3,13 @@ from tempfile import SpooledTemporaryFile
 from typing import IO, Any, cast
 
 from flask import Request, current_app, request
+from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.wsgi import LimitedStream
 
 # A larger body is buffered in a temporary file.
 MAX_BUFFER_MEMORY_BYTES = 64 * 1024
+# The body limit of the proxy.
+MAX_DISCARDED_BYTES = 11 * 1024 * 1024
 
 
 class ApiRequest(Request):
@@ -21,6 +24,13 @@ class ApiRequest(Request):
         copyfileobj(source, self.body_buffer)
         self.body_buffer.seek(0)
         self.stream = self.body_buffer
+
+    def discard_body(self) -> None:
+        """A proxy that is still sending the body would report a refusal as a 502."""
+        if self.content_length is not None and self.content_length <= MAX_DISCARDED_BYTES:
+            source = LimitedStream(self.environ["wsgi.input"], self.content_length)
+            while source.read(MAX_BUFFER_MEMORY_BYTES):
+                pass
 
     def close(self) -> None:
         super().close()
@@ -39,4 +49,9 @@ def buffer_request_body() -> None:
     """
     route = current_app.view_functions.get(request.endpoint or "")
     request.max_content_length = getattr(route, "max_content_length", None)
-    cast(ApiRequest, request).buffer_body()
+    api_request = cast(ApiRequest, request)
+    try:
+        api_request.buffer_body()
+    except RequestEntityTooLarge:
+        api_request.discard_body()
+        raise

@@ -3,10 +3,10 @@
 from contextlib import closing
 
 import click
-from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from flask import current_app
 from flask.cli import with_appcontext
+from sqlalchemy import text
 
 from regulars.adapters.mail import Email, Mailer, MailRejectedError, MailUnavailableError
 from regulars.context import get_settings
@@ -32,10 +32,10 @@ def print_status() -> None:
 @with_appcontext
 def send_test_email(recipient: str) -> None:
     """Send an email to RECIPIENT now, without the outbox."""
-    text = f"The Regulars server at {get_settings().public_url} can send email."
+    body = f"The Regulars server at {get_settings().public_url} can send email."
     with closing(Mailer(get_settings())) as mailer:
         try:
-            mailer.send(Email(recipient, "Regulars test email", text, html=f"<p>{text}</p>"))
+            mailer.send(Email(recipient, "Regulars test email", body, html=f"<p>{body}</p>"))
         except (MailRejectedError, MailUnavailableError) as error:
             cause = mailer.connection_error or error.__cause__
             raise click.ClickException(describe_smtp_error(cause)) from error
@@ -43,7 +43,7 @@ def send_test_email(recipient: str) -> None:
 
 
 def check_migrations() -> None:
-    revision = MigrationContext.configure(db.session.connection()).get_current_revision()
+    revision = db.session.scalar(text("SELECT version_num FROM alembic_version"))
     head = ScriptDirectory(current_app.extensions["migrate"].directory).get_current_head()
     if revision != head:
         raise CheckError(f"The database is at revision {revision}, and this release needs {head}")

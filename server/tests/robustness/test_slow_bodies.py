@@ -74,3 +74,11 @@ def test_truncated_body_is_refused(member_client):
     )
 
     assert response.status_code == 400
+
+
+def test_oversized_body_is_read_before_it_is_refused(member_client):
+    body = BytesIO(bytes(2 * MAX_JSON_BODY_BYTES))
+
+    response = member_client.patch("/me", input_stream=body, content_type="application/json")
+
+    assert (response.status_code, body.read()) == (413, b"")
