@@ -1,5 +1,6 @@
 import {
   attachPhoto,
+  buildTransparentPng,
   getBubble,
   getChatPath,
   openMenu,
@@ -117,6 +118,16 @@ test('photo upload', async ({ chatPage: page, capture }) => {
   await sendText(page, 'The pitch tonight');
   await expect(page.getByRole('progressbar', { name: 'Uploading photo' })).toBeVisible();
   await capture('chat-photo-uploading');
+});
+
+test('transparent picture', async ({ chatPage: page, capture }) => {
+  const file = await buildTransparentPng(page);
+  await attachPhoto(page, file);
+  await sendText(page, 'Our badge');
+  await expect(getBubble(page, /Our badge/).locator('img[src*="/media/"]')).toBeVisible();
+  await attachPhoto(page, file);
+  await expect(page.getByText('Photo ready to send')).toBeVisible();
+  await capture('chat-photo-transparent');
 });
 
 test('failed message while offline', async ({ chatPage: page, capture }) => {

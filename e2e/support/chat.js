@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
@@ -17,11 +18,26 @@ export async function sendText(page, text) {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
-export async function attachPhoto(page) {
+/** Returns a PNG file of a black ring on a transparent ground, for a file chooser. */
+export async function buildTransparentPng(page) {
+  const bytes = await page.evaluate(() => {
+    const canvas = new OffscreenCanvas(400, 400);
+    const context = canvas.getContext('2d');
+    context.lineWidth = 50;
+    context.arc(200, 200, 120, 0, 2 * Math.PI);
+    context.stroke();
+    return canvas
+      .convertToBlob()
+      .then(async (blob) => [...new Uint8Array(await blob.arrayBuffer())]);
+  });
+  return { name: 'logo.png', mimeType: 'image/png', buffer: Buffer.from(bytes) };
+}
+
+export async function attachPhoto(page, file = PICTURE_PATH) {
   await page.getByRole('button', { name: 'Add a photo' }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(PICTURE_PATH);
+  await (await fileChooser).setFiles(file);
 }
 
 export async function openMenu(page, name) {

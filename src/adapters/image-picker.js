@@ -2,7 +2,11 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 const MAX_SIDE_LENGTH = 2048;
-const JPEG_QUALITY = 0.85;
+const QUALITY = 0.85;
+// JPEG would turn their transparent pixels black.
+const TYPES_WITH_TRANSPARENCY = ['image/png', 'image/webp', 'image/gif', 'image/avif'];
+const JPEG_OUTPUT = { format: SaveFormat.JPEG, name: 'photo.jpg', type: 'image/jpeg' };
+const WEBP_OUTPUT = { format: SaveFormat.WEBP, name: 'photo.webp', type: 'image/webp' };
 
 function cropToSquare(context, { width, height }, squareSize) {
   const side = Math.min(width, height);
@@ -18,7 +22,7 @@ function limitSize(context, { width, height }) {
 }
 
 /** Encoding anew also converts HEIC and drops metadata such as the GPS position. */
-async function convertToJpeg(uri, squareSize) {
+async function convertImage(uri, format, squareSize) {
   const context = ImageManipulator.manipulate(uri);
   // The picker may report 0 for a size, or the size before the EXIF rotation.
   const original = await context.renderAsync();
@@ -28,7 +32,7 @@ async function convertToJpeg(uri, squareSize) {
     limitSize(context, original);
   }
   const converted = await context.renderAsync();
-  return converted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return converted.saveAsync({ format, compress: QUALITY });
 }
 
 /** Resolves with null if the user denies a permission. */
@@ -59,8 +63,10 @@ export const imagePicker = {
     if (result === null) return { status: 'denied' };
     if (result.canceled) return { status: 'cancelled' };
 
-    const { uri, width, height } = await convertToJpeg(result.assets[0].uri, squareSize);
-    const file = { uri, name: 'photo.jpg', type: 'image/jpeg' };
+    const [asset] = result.assets;
+    const output = TYPES_WITH_TRANSPARENCY.includes(asset.mimeType) ? WEBP_OUTPUT : JPEG_OUTPUT;
+    const { uri, width, height } = await convertImage(asset.uri, output.format, squareSize);
+    const file = { uri, name: output.name, type: output.type };
     return { status: 'picked', image: { uri, width, height, file } };
   },
 };

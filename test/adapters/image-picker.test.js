@@ -10,11 +10,11 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 
-/** Makes the library return a HEIC photo of `size`, and returns its manipulation context. */
-function arrangePhoto(size) {
+/** Makes the library return a picture of `size`, and returns its manipulation context. */
+function arrangePhoto(size, mimeType = 'image/heic') {
   const saveAsync = async ({ format }) => ({ uri: `file:///saved.${format}`, ...size });
   const context = {
     crop: jest.fn(),
@@ -24,7 +24,7 @@ function arrangePhoto(size) {
   ImageManipulator.manipulate.mockReturnValue(context);
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
-    assets: [{ uri: 'file:///original.heic', width: 0, height: 0 }],
+    assets: [{ uri: 'file:///original', mimeType, width: 0, height: 0 }],
   });
   return context;
 }
@@ -38,6 +38,21 @@ test('returns a JPEG in the form that FormData uploads', async () => {
 
   expect(image.file).toEqual({ uri: 'file:///saved.jpeg', name: 'photo.jpg', type: 'image/jpeg' });
 });
+
+test.each([undefined, 512])(
+  'keeps the transparency of a PNG with squareSize %s',
+  async (squareSize) => {
+    arrangePhoto({ width: 400, height: 300 }, 'image/png');
+
+    const { image } = await imagePicker.pickImage({ source: 'library', squareSize });
+
+    expect(image.file).toEqual({
+      uri: 'file:///saved.webp',
+      name: 'photo.webp',
+      type: 'image/webp',
+    });
+  },
+);
 
 test('crops the centre to a square of squareSize', async () => {
   const context = arrangePhoto({ width: 4000, height: 3000 });

@@ -15,6 +15,20 @@ def build_image_file(image_format="JPEG", size=(400, 300), mode="RGB", color="gr
     return output.getvalue()
 
 
+def build_transparent_artwork(color, **options):
+    """Return a PNG with a square of `color` in the middle of a transparent black ground."""
+    image, output = Image.new("RGBA", (64, 64)), BytesIO()
+    image.paste(color, (16, 16, 48, 48))
+    image.save(output, "PNG", **options)
+    return output.getvalue()
+
+
+def get_artwork_luminances(picture):
+    """Return the luminance of the middle of `picture`, and of its corner."""
+    middle = (picture.width // 2, picture.height // 2)
+    return [picture.convert("L").getpixel(point) for point in (middle, (0, 0))]
+
+
 def post_photo(client, group, content=None, file_name="a.jpg"):
     file = (BytesIO(build_image_file() if content is None else content), file_name)
     return client.post(f"/groups/{group.id}/photos", data={"file": file})

@@ -9,7 +9,7 @@ from collections.abc import Callable
 from contextlib import suppress
 from io import BytesIO
 
-from PIL import ExifTags, Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps, ImageStat
 from pillow_heif import open_heif
 
 Size = tuple[int, int]
@@ -19,6 +19,8 @@ RowReader = Callable[[int, int], Image.Image]
 STRIP_PIXEL_COUNT = 200_000
 # The radius of the bicubic filter, in output rows.
 FILTER_RADIUS = 2
+# Artwork above this mean luminance, of 255, is hard to see on white.
+MAX_LUMINANCE_ON_WHITE = 210
 
 
 def decode_frame(image: Image.Image, max_side: int) -> Image.Image:
@@ -94,3 +96,21 @@ def convert_to_srgb(frame: Image.Image, color_profile: bytes | None) -> None:
                 frame, BytesIO(color_profile), ImageCms.createProfile("sRGB"), inPlace=True
             )
         frame.info.clear()
+
+
+def select_background(frame: Image.Image) -> str:
+    """Return the colour on which the visible pixels of `frame` stand out."""
+    if frame.mode != "RGBA":
+        return "white"
+    statistics = ImageStat.Stat(frame.convert("L"), mask=frame.getchannel("A"))
+    is_light = statistics.count[0] > 0 and statistics.mean[0] > MAX_LUMINANCE_ON_WHITE
+    return "black" if is_light else "white"
+
+
+def flatten_frame(frame: Image.Image, background: str) -> Image.Image:
+    """Transparent artwork would vanish in one of the app's themes, or in its black viewer."""
+    if frame.mode != "RGBA":
+        return frame
+    flattened = Image.new("RGB", frame.size, background)
+    flattened.paste(frame, mask=frame)
+    return flattened

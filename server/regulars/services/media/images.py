@@ -19,7 +19,13 @@ from regulars.domain.limits import (
     MAX_PHOTO_MEGAPIXELS,
     MAX_PHOTO_SIDE_PIXELS,
 )
-from regulars.services.media.frames import compute_scaled_size, decode_frame, decode_heif
+from regulars.services.media.frames import (
+    compute_scaled_size,
+    decode_frame,
+    decode_heif,
+    flatten_frame,
+    select_background,
+)
 
 # A decoding thread's stack and heap would count toward the memory limit.
 register_heif_opener(decode_threads=0)
@@ -112,8 +118,10 @@ def build_animation_limit_error() -> InvalidFieldError:
 
 def decode_still_image(image: Image.Image, upload: bytes) -> Image.Image:
     if image.format == "HEIF":
-        return decode_heif(upload, PHOTO_MAX_SIDE)
-    return decode_frame(image, PHOTO_MAX_SIDE)
+        frame = decode_heif(upload, PHOTO_MAX_SIDE)
+    else:
+        frame = decode_frame(image, PHOTO_MAX_SIDE)
+    return flatten_frame(frame, select_background(frame))
 
 
 def process_animation(image: Image.Image) -> ProcessedPhoto:
@@ -127,6 +135,10 @@ def process_animation(image: Image.Image) -> ProcessedPhoto:
             raise build_animation_limit_error()
         frames.append(decode_frame(frame, ANIMATION_MAX_SIDE))
         durations.append(round(frame.info.get("duration") or DEFAULT_FRAME_DURATION_MS))
+    background = select_background(frames[len(frames) // 2])
+    # Replaced one by one, so that the frames are never in memory twice.
+    for index, frame in enumerate(frames):
+        frames[index] = flatten_frame(frame, background)
     content = encode_webp(frames[0], save_all=True, append_images=frames[1:], duration=durations)
     if len(content) > MAX_PHOTO_BYTES:
         raise build_animation_limit_error()

@@ -4,7 +4,12 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from tests.support.chat import put_avatar, send_message
+from tests.support.chat import (
+    build_transparent_artwork,
+    get_artwork_luminances,
+    put_avatar,
+    send_message,
+)
 from tests.support.clients import get_error_code
 
 
@@ -18,6 +23,13 @@ def test_avatar_is_cropped_to_a_512_square(premium_client, download):
     url = put_avatar(premium_client).json["avatarUrl"]
 
     assert Image.open(BytesIO(download(url).data)).size == (512, 512)
+
+
+def test_transparent_avatar_gets_a_background(premium_client, download):
+    url = put_avatar(premium_client, build_transparent_artwork("black")).json["avatarUrl"]
+
+    avatar = Image.open(BytesIO(download(url).data))
+    assert get_artwork_luminances(avatar) == pytest.approx([0, 255], abs=3)
 
 
 def test_free_user_cannot_set_an_avatar(member_client):

@@ -5,7 +5,14 @@ import pytest
 from PIL import ExifTags, Image, ImageCms
 
 from regulars.domain.limits import MAX_ANIMATION_FRAMES, MAX_PHOTO_BYTES
-from tests.support.chat import build_image_file, get_page, post_photo, send_photo
+from tests.support.chat import (
+    build_image_file,
+    build_transparent_artwork,
+    get_artwork_luminances,
+    get_page,
+    post_photo,
+    send_photo,
+)
 
 
 @pytest.fixture
@@ -69,10 +76,23 @@ def test_large_photo_is_scaled_in_proportion(upload_and_open, url_field, expecte
     assert upload_and_open(build_image_file(size=(4000, 3000)), url_field).size == expected_size
 
 
-def test_transparency_is_kept(upload_and_open):
-    picture = upload_and_open(build_image_file("PNG", mode="RGBA", color=(0, 0, 0, 0)))
+@pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])
+@pytest.mark.parametrize(
+    ("color", "expected_luminances"), [("black", [0, 255]), ("white", [255, 0])]
+)
+def test_transparent_artwork_gets_a_contrasting_background(
+    upload_and_open, url_field, color, expected_luminances
+):
+    picture = upload_and_open(build_transparent_artwork(color), url_field)
 
-    assert picture.getpixel((0, 0))[3] == 0
+    assert get_artwork_luminances(picture) == pytest.approx(expected_luminances, abs=3)
+
+
+def test_transparent_animation_gets_a_background(upload_and_open):
+    second_frame = Image.new("RGBA", (64, 64), "red")
+    content = build_transparent_artwork("black", save_all=True, append_images=[second_frame])
+
+    assert get_artwork_luminances(upload_and_open(content)) == pytest.approx([0, 255], abs=3)
 
 
 def test_16_bit_grey_keeps_its_brightness(upload_and_open):

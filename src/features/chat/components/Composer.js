@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '../../../api/connectivity';
 import inputLimits from '../../../api/inputLimits.json';
@@ -18,6 +18,7 @@ import { usePickImage } from '../../account/usePickImage';
 import { getSenderName } from '../message-text';
 import { EMPTY_DRAFT } from '../useDraft';
 import { GifSheet } from './GifSheet';
+import { TransparencyBackdrop } from './MessagePicture';
 import { Quote } from './Quote';
 
 const MAX_LENGTH = inputLimits.MessageInput.text.maxLength;
@@ -73,7 +74,14 @@ function DraftAttachments({ draft: { replyTo, image }, onChange }) {
           onRemove={() => onChange({ image: null })}
         >
           <View className="flex-row items-center gap-3">
-            <Image source={{ uri: image.uri }} accessibilityLabel="" style={PREVIEW_STYLE} />
+            <View className="overflow-hidden" style={PREVIEW_STYLE}>
+              <TransparencyBackdrop />
+              <Image
+                source={{ uri: image.uri }}
+                accessibilityLabel=""
+                style={StyleSheet.absoluteFill}
+              />
+            </View>
             <Text variant="caption" tone="secondary" className="flex-1">
               {t('composer.photoAttached')}
             </Text>

@@ -24,6 +24,9 @@ export function computePictureSize({ width, height }, windowWidth) {
 /** The signature in a photo's URL changes daily, which must not discard the cached file. */
 export const buildImageSource = (url) => ({ uri: url, cacheKey: url.split('?')[0] });
 
+/** A mid grey, on which a local file's black and white artwork both show. Served ones are opaque. */
+export const TransparencyBackdrop = () => <View className="absolute inset-0 bg-border" />;
+
 function UploadProgress({ progress }) {
   const { t } = useTranslation('chat');
   const percent = Math.round(progress * 100);
@@ -48,7 +51,11 @@ export function MessagePicture({ message, height, contentFit = 'cover', children
 
   return (
     <View className="items-center justify-center bg-placeholder" style={{ height }}>
-      <Icon name="image" size={24} tone="secondary" />
+      {photo && unsent ? (
+        <TransparencyBackdrop />
+      ) : (
+        <Icon name="image" size={24} tone="secondary" />
+      )}
       <Image
         source={photo ? buildImageSource(photo.thumbnailUrl) : { uri: gif.url }}
         // Unchanged by the confirmation, so the local picture stays until the served one loads.
