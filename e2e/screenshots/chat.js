@@ -123,6 +123,7 @@ test('photo upload', async ({ chatPage: page, capture }) => {
 test('transparent picture', async ({ chatPage: page, capture }) => {
   const file = await buildTransparentPng(page);
   await attachPhoto(page, file);
+  await expect(page.getByText('Photo ready to send')).toBeVisible();
   await sendText(page, 'Our badge');
   await expect(getBubble(page, /Our badge/).locator('img[src*="/media/"]')).toBeVisible();
   await attachPhoto(page, file);

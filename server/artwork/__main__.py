@@ -44,7 +44,6 @@ def write_catalog() -> None:
         {
             "id": animation.id,
             "title": animation.title,
-            "tags": animation.tags.split(),
             "width": WIDTH,
             "height": HEIGHT,
         }

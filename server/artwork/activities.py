@@ -140,3 +140,63 @@ def draw_toast(canvas: Canvas, phase: float) -> None:
             mug.draw_circle(x, -38, 14, WHITE)
             mug.draw_line([(x * 0.8, -10), (x * 0.8, 30)], 4, ORANGE)
     canvas.transform(y=-60, scale=closeness**8).draw_star(20, WHITE, tips=4, depth=0.3)
+
+
+def draw_swimmer(canvas: Canvas, phase: float) -> None:
+    shoulder = canvas.transform(-4, 8 + 2 * compute_wave(2 * phase))
+    for offset, color in [(0, ORANGE), (0.5, YELLOW)]:
+        arm = shoulder.transform(degrees=360 * (phase + offset) - 80)
+        arm.draw_line([(0, 0), (30, -12), (56, 2)], 14, color)
+    shoulder.draw_line([(0, 0), (-70, 22)], 26, YELLOW)
+    shoulder.draw_circle(44, -8, 22, YELLOW)
+    shoulder.draw_polygon(compute_arc(44, -8, 23, 160, 345), RED)
+    shoulder.draw_circle(54, -3, 4, INK)
+    surface = [(x, 22 + 5 * compute_wave(x / 50 + phase)) for x in range(-160, 161, 2)]
+    canvas.draw_polygon([*surface, (160, 76), (-160, 76)], BLUE)
+
+
+def draw_mountains(canvas: Canvas, phase: float) -> None:
+    canvas.draw_circle(66, -30 + 6 * compute_wave(phase), 20, YELLOW)
+    canvas.draw_polygon([(0, 64), (54, -8), (108, 64)], LIME)
+    canvas.draw_polygon([(-104, 64), (-24, -42), (56, 64)], GREEN)
+    canvas.draw_polygon(
+        [(-48, -10), (-24, -42), (0, -10), (-14, -16), (-24, -4), (-36, -16)], WHITE
+    )
+    canvas.draw_line([(-24, -42), (-24, -74)], 3)
+    canvas.draw_polygon([(-24, -75), (4, -66 + 4 * compute_wave(2 * phase)), (-24, -56)], RED)
+
+
+def draw_microphone(canvas: Canvas, phase: float) -> None:
+    microphone = canvas.transform(degrees=14 * compute_wave(phase))
+    microphone.draw_line([(0, 0), (0, 58)], 20)
+    microphone.draw_circle(0, -28, 30, WHITE)
+    microphone.draw_box(0, -2, 46, 12, RED, 4)
+    for radius in (48 + 16 * (2 * phase % 1), 64 + 16 * (2 * phase % 1)):
+        for start in (-25, 155):
+            canvas.draw_line(compute_arc(0, -26, radius, start, start + 50), 5, WHITE)
+
+
+def draw_volleyball(canvas: Canvas, phase: float) -> None:
+    ball = compute_bounce(canvas, phase)
+    ball.draw_circle(0, 0, 40, WHITE)
+    for degrees in (0, 120, 240):
+        panel = ball.transform(degrees=degrees)
+        panel.draw_line(compute_arc(38, 0, 38, 120, 180), 5, BLUE)
+        panel.draw_line(compute_arc(38, 0, 21, 110, 200), 5, YELLOW)
+
+
+def draw_rugby_ball(canvas: Canvas, phase: float) -> None:
+    ball = compute_bounce(canvas, phase)
+    ball.draw_polygon([(x, 0.6 * y) for x, y in compute_arc(0, 0, 48)], ORANGE)
+    ball.draw_line([(-20, 0), (20, 0)], 4, WHITE)
+    for x in (-12, 0, 12):
+        ball.draw_line([(x, -7), (x, 7)], 4, WHITE)
+
+
+def draw_putt(canvas: Canvas, phase: float) -> None:
+    canvas.draw_box(0, 50, 220, 40, GREEN, 20)
+    canvas.draw_box(50, 48, 36, 14, INK, 7)
+    canvas.draw_line([(56, 46), (56, -66)], 5, WHITE)
+    canvas.draw_polygon([(56, -68), (104, -48 + 5 * compute_wave(2 * phase)), (56, -28)], RED)
+    progress = min(1, 1.25 * phase)
+    canvas.draw_circle(-90 + 136 * progress, 42, 11 * min(1, 5 * (1 - phase)), WHITE)

@@ -22,10 +22,13 @@ def draw_sparkles(canvas: Canvas, phase: float) -> None:
         sparkle.draw_star(17, WHITE, tips=4, depth=0.3)
 
 
-def draw_heart(canvas: Canvas, phase: float) -> None:
-    heart = canvas.transform(scale=1 + 0.16 * max(0, compute_wave(2 * phase)))
+def draw_heart_shape(canvas: Canvas, color: str = RED) -> None:
     lobes = [*compute_arc(-26, -16, 30, 135, 330), *compute_arc(26, -16, 30, 210, 405)]
-    heart.draw_polygon([*lobes, (0, 54)], RED)
+    canvas.draw_polygon([*lobes, (0, 54)], color)
+
+
+def draw_heart(canvas: Canvas, phase: float) -> None:
+    draw_heart_shape(canvas.transform(scale=1 + 0.16 * max(0, compute_wave(2 * phase))))
     draw_sparkles(canvas, phase)
 
 

@@ -3,7 +3,8 @@ from urllib.parse import urlsplit
 from regulars.context import build_public_url, get_adapters
 from regulars.schemas.media import GifListView, GifView
 
-GIF_RESULT_LIMIT = 60
+# The app's "Show all GIFs" is a blank query, so this must cover the bundled set.
+GIF_RESULT_LIMIT = 120
 
 
 def search_gifs(query: str) -> GifListView:

@@ -67,13 +67,6 @@ def test_unknown_id_has_no_gif(gif_search):
     assert gif_search.get_gif("missing") is None
 
 
-def test_bundled_gif_is_found_by_the_start_of_a_tag():
-    gif_search = BundledGifSearch()
-    (gif,) = gif_search.search_gifs("", 1)
-
-    assert gif in gif_search.search_gifs(max(gif.tags, key=len)[:-1], 100)
-
-
 def test_bundled_set_serves_40_small_animations_of_the_stated_size(download):
     gifs = BundledGifSearch().search_gifs("", 1000)
 
