@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures.js';
 import { pressButton } from '../support/interactions.js';
+import { requestSignInPath } from '../support/sign-in-links.js';
 
 async function fillCredentials(page, email) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -34,6 +35,32 @@ test('sign-in link expired', async ({ openApp, capture }) => {
   const page = await openApp(null, '/sign-in-link/expired');
   await expect(page.getByText('This link no longer works')).toBeVisible();
   await capture('sign-in-link-expired');
+});
+
+test('sign-in link of another account', async ({ api, mailbox, openApp, capture }) => {
+  const path = await requestSignInPath(api, mailbox, (await api.createUser()).email);
+  const page = await openApp(await api.createUser(), path);
+  await expect(page.getByText('Switch accounts?')).toBeVisible();
+  await capture('sign-in-link-switch');
+
+  await pressButton(page, 'Switch accounts');
+  await expect(page.getByText('Set a password?')).toBeVisible();
+  await capture('sign-in-link-password', { includeNarrow: true });
+});
+
+test('email verification after joining', async ({ api, openApp, capture }) => {
+  const { members, group } = await api.createOpenOccurrence({ memberCount: 1 });
+  const page = await openApp(members[0], `/groups/${group.id}`);
+  const card = page.getByRole('button', { name: /Confirm your email/ });
+  await expect(card).toBeVisible();
+  await capture('group-unverified');
+
+  await card.click();
+  await capture('email-verification', { includeNarrow: true });
+
+  await pressButton(page, 'Wrong address?');
+  await expect(page.getByRole('button', { name: 'Send the code' })).toBeVisible();
+  await capture('email-change');
 });
 
 test('profile setup', async ({ openApp, capture }) => {

@@ -47,6 +47,17 @@ test('location sharing', async ({ api, openApp, capture }) => {
   await capture('location-map');
 });
 
+test('location switched off while offline', async ({ api, openApp, capture }) => {
+  const { admin, path } = await createLiveOccurrence(api);
+  const page = await openApp(admin, path, GRANTED);
+  const toggle = page.getByRole('switch', { name: 'Share my location' });
+  await toggle.click();
+  await expect(page.getByText(/away/).first()).toBeVisible();
+  await page.context().setOffline(true);
+  await toggle.click();
+  await capture('location-stopping');
+});
+
 test('venue card', async ({ api, openApp, capture }) => {
   const { admin, occurrence } = await api.createOpenOccurrence();
   const page = await openApp(admin, `/events/${occurrence.id}`);

@@ -82,3 +82,19 @@ test('members loading and failed', async ({ api, openApp, capture }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('members-error');
 });
+
+test('new members and the last admin', async ({ api, openApp, capture }) => {
+  const { admin, group } = await api.createOpenOccurrence({ memberCount: 5 });
+  const page = await openApp(admin, `/groups/${group.id}?tab=chat`);
+  await expect(page.getByText(/3 others joined/)).toBeVisible();
+  await capture('chat-new-members');
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await expect(page.getByRole('button', { name: /Leave group/ })).toBeDisabled();
+  await capture('group-menu-last-admin');
+
+  await page.getByRole('button', { name: 'Edit group' }).click();
+  await page.getByRole('button', { name: /Increase/ }).click();
+  await page.getByText(/Existing ones keep/).scrollIntoViewIfNeeded();
+  await capture('group-edit-threshold');
+});

@@ -192,6 +192,7 @@ export const buildGroupDetail = (overrides) =>
     ...buildGroupFields(overrides),
     occurrences: [],
     nextCursor: null,
+    isLastAdmin: false,
     nextOccurrenceAttendees: [],
     series: [],
     ...overrides,

@@ -7,6 +7,7 @@ from regulars.api.rate_limit_keys import (
     get_password_and_network_key,
     get_password_key,
     get_session_key,
+    get_user_key,
 )
 from regulars.models import Session
 from regulars.rate_limits import (
@@ -17,6 +18,8 @@ from regulars.rate_limits import (
     limiter,
 )
 from regulars.schemas.accounts import (
+    EmailChangeInput,
+    EmailChangeRequestInput,
     LinkRedemptionInput,
     LinkRedemptionView,
     PasswordChangeInput,
@@ -28,9 +31,12 @@ from regulars.schemas.accounts import (
     UserView,
     VerificationInput,
 )
-from regulars.services.accounts import accounts, email_verification, sign_in_links
+from regulars.services.accounts import accounts, email_changes, email_verification, sign_in_links
 from regulars.services.accounts.sessions import revoke_sessions
 from regulars.services.accounts.user_views import build_session_view, build_user_view
+
+# Counts every request, since each either tests the password or emails a new address.
+EMAIL_CHANGE_LIMIT = "10 per hour"
 
 blueprint = APIBlueprint("accounts", __name__)
 
@@ -123,4 +129,23 @@ def update_profile(json_data: ProfileInput) -> UserView:
 @limiter.limit(FAILED_ATTEMPT_LIMIT, key_func=get_session_key, deduct_when=is_refusal)
 def change_password(json_data: PasswordChangeInput) -> UserView:
     accounts.change_password(get_session(), json_data)
+    return build_user_view(get_session())
+
+
+@blueprint.post("/me/email-codes")
+@blueprint.auth_required(auth)
+@blueprint.input(EmailChangeRequestInput)
+@blueprint.output(EmptySchema, 204)
+@limiter.limit(EMAIL_CHANGE_LIMIT, key_func=get_user_key)
+def request_email_change(json_data: EmailChangeRequestInput) -> str:
+    email_changes.request_email_change(get_session(), json_data)
+    return ""
+
+
+@blueprint.put("/me/email")
+@blueprint.auth_required(auth)
+@blueprint.input(EmailChangeInput)
+@blueprint.output(UserView)
+def change_email(json_data: EmailChangeInput) -> UserView:
+    email_changes.change_email(get_session(), json_data)
     return build_user_view(get_session())

@@ -79,7 +79,10 @@ class OutboxKind(StrEnum):
 
     SIGN_IN_LINK = "sign_in_link"
     VERIFICATION_CODE = "verification_code"
+    EMAIL_CHANGE_CODE = "email_change_code"
+    EMAIL_CHANGED = "email_changed"
     ACCOUNT_DELETION = "account_deletion"
+    ADMIN_ROLE_GRANTED = "admin_role_granted"
     RSVP_OPENED = "rsvp_opened"
     REMINDER = "reminder"
     MANUAL_REMINDER = "manual_reminder"

@@ -57,6 +57,8 @@ class VerificationCode(Base):
     __tablename__ = "verification_codes"
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    # The address that the code was sent to: the user's own, or the one that is to replace it.
+    email: Mapped[str]
     code_hash: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]

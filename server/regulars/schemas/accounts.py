@@ -36,6 +36,15 @@ class VerificationInput(InputSchema):
     verification_code: Annotated[str, Field(min_length=1, max_length=32)]
 
 
+class EmailChangeRequestInput(InputSchema):
+    email: Email
+    current_password: Password | None = None
+
+
+class EmailChangeInput(VerificationInput):
+    email: Email
+
+
 class PasswordChangeInput(InputSchema):
     current_password: Password | None = None
     new_password: NewPassword

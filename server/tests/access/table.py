@@ -78,6 +78,10 @@ API_ROUTES = {
     "PATCH /me": Route(USERS, {"theme": "dark"}),
     "DELETE /me": Route(USERS),
     "PUT /me/password": Route(expect_for_users("wrong_password"), {"newPassword": PASSWORD}),
+    "POST /me/email-codes": Route(expect_for_users("wrong_password"), {"email": "new@example.com"}),
+    "PUT /me/email": Route(
+        expect_for_users("code_expired"), {"email": "new@example.com", "verificationCode": "123456"}
+    ),
     "GET /me/export": Route(USERS),
     "PUT /me/avatar": Route(PREMIUM, FILE),
     "DELETE /me/avatar": Route(USERS),

@@ -28,7 +28,11 @@ def expiring_rows(builder, member, open_occurrence, clock):
     expires_at = clock.now + timedelta(minutes=15)
     builder.save(Session(user_id=member.id, expires_at=expires_at))
     builder.save(SignInLink(token_hash="hash", email=member.email, expires_at=expires_at))
-    builder.save(VerificationCode(user_id=member.id, code_hash="hash", expires_at=expires_at))
+    builder.save(
+        VerificationCode(
+            user_id=member.id, email=member.email, code_hash="hash", expires_at=expires_at
+        )
+    )
     builder.save(AccountDeletionLink(user_id=member.id, token_hash="hash", expires_at=expires_at))
     builder.save(EmailAllowance(key_hash="hash", expires_at=expires_at))
     builder.save(

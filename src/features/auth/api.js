@@ -21,3 +21,9 @@ export const resendVerificationCode = () => apiClient.post('/auth/verification-c
 
 /** @type {(body: Schemas['PasswordChangeInput']) => Promise<Schemas['UserView']>} */
 export const changePassword = (body) => apiClient.put('/me/password', body);
+
+/** @type {(body: Schemas['EmailChangeRequestInput']) => Promise<void>} */
+export const requestEmailChange = (body) => apiClient.post('/me/email-codes', body);
+
+/** @type {(body: Schemas['EmailChangeInput']) => Promise<Schemas['UserView']>} */
+export const changeEmail = (body) => apiClient.put('/me/email', body);

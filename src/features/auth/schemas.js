@@ -44,3 +44,7 @@ export const verificationSchema = z.object({
 export const passwordChangeSchema = z.object({ currentPassword: existingPassword, newPassword });
 
 export const passwordResetSchema = z.object({ newPassword });
+
+export const emailChangeSchema = z.object({ email, currentPassword: existingPassword });
+
+export const passwordlessEmailChangeSchema = z.object({ email });

@@ -15,9 +15,11 @@ export function useMemberActions(group, memberList, member, onRemove) {
   if (!member) return [];
 
   const { userId, displayName: name } = member;
-  const isLastAdmin = memberList.items.filter(({ role }) => role === 'admin').length === 1;
+  const hasOtherAdmins = memberList.items.filter(({ role }) => role === 'admin').length > 1;
   const readOnlyReason = group.isReadOnly ? t('readOnlyHint') : null;
-  const lastAdminReason = isLastAdmin ? t('lastAdminHint') : null;
+  const lastAdminReason = group.isLastAdmin
+    ? t(hasOtherAdmins ? 'lastManagingAdminHint' : 'lastAdminHint')
+    : null;
 
   async function confirmRoleChange(key, role) {
     const isConfirmed = await confirm({

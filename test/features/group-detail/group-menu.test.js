@@ -80,3 +80,11 @@ test('leaving returns to Groups', async () => {
   expect(app.server.getRequests('POST /groups/{id}/leave')).toHaveLength(1);
   expect(app.getPathname()).toBe('/');
 });
+
+test('the last admin is told to promote someone instead of being offered Leave', async () => {
+  await openMenu({ role: 'admin', isLastAdmin: true });
+
+  expect(
+    screen.getByRole('button', { name: /Leave group.*make someone else an admin/ }),
+  ).toBeDisabled();
+});

@@ -189,3 +189,11 @@ describe('Edit group', () => {
     expect(screen.getByText('Only admins can edit the group')).toBeOnTheScreen();
   });
 });
+
+test('a changed default threshold says that existing series keep theirs', async () => {
+  await renderGroup(ADMIN_FIELDS, { subpath: '/edit' });
+
+  await pressButton(/Increase/);
+
+  expect(screen.getByText(/Existing ones keep their own number/)).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildErrorResponse,
   buildGroupDetail,
+  buildUser,
   fillField,
   GROUP_ID,
   pressButton,
@@ -30,7 +31,7 @@ const renderRoute = (route, { joinResult, invitation, ...options } = {}) =>
   renderApp({
     route,
     handlers: {
-      ...createUpgradeHandlers(),
+      ...createUpgradeHandlers(options.user ?? undefined),
       [JOIN_ROUTE]: joinResult ?? buildGroupDetail(),
       'GET /invitations/{code}': invitation ?? buildInvitation(),
       'GET /groups/{id}': buildGroupDetail(),
@@ -177,4 +178,12 @@ test('requests an unknown code only once', async () => {
   await app.setOnline(true);
 
   expect(app.server.getRequests('GET /invitations/{code}')).toHaveLength(1);
+});
+
+test('asks an unverified user to confirm their email in the group they joined', async () => {
+  await renderRoute('/join/ABCD2345', { user: buildUser({ isEmailVerified: false }) });
+
+  await pressButton('Join group');
+
+  expect(screen.getByRole('button', { name: /Confirm your email/ })).toBeOnTheScreen();
 });

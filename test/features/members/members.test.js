@@ -143,7 +143,7 @@ describe('actions', () => {
   });
 
   test('keeps the last admin from stepping down or leaving', async () => {
-    await renderMembers();
+    await renderMembers({ group: { isLastAdmin: true } });
 
     await pressButton(/Sam Okafor \(you\)/);
 

@@ -69,11 +69,16 @@ def sign_in_with_password(credentials: SignInInput) -> Session:
     return create_session(unchanged_user)
 
 
+def check_current_password(session: Session, password: str | None) -> None:
+    """A session that started from a sign-in link needs none until it sets a password."""
+    if not (session.can_reset_password or is_password_correct(session.user, password or "")):
+        raise InvalidFieldError("currentPassword", "That password isn’t right", "wrong_password")
+
+
 def change_password(session: Session, change: PasswordChangeInput) -> None:
     """Set the password, and end the user's other sessions and unused links."""
     user = session.user
-    if not (session.can_reset_password or is_password_correct(user, change.current_password or "")):
-        raise InvalidFieldError("currentPassword", "That password isn’t right", "wrong_password")
+    check_current_password(session, change.current_password)
     password_hash = hash_password(change.new_password)
     # A session that was revoked during the slow hashes must not set the password.
     lock_session(session)

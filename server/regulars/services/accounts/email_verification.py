@@ -26,12 +26,13 @@ def request_verification_code(user: User) -> None:
         enqueue_event(OutboxKind.VERIFICATION_CODE, str(uuid4()), payload={"user_id": str(user.id)})
 
 
-def create_verification_code(user: User) -> str:
-    """Replace the user's code. Called at send time, so that the outbox never holds one."""
+def create_verification_code(user: User, email: str) -> str:
+    """Replace the user's code with one for `email`. Called at send time, so the outbox has none."""
     code = str(secrets.randbelow(10**CODE_DIGITS)).zfill(CODE_DIGITS)
     db.session.merge(
         VerificationCode(
             user_id=user.id,
+            email=email,
             code_hash=hash_token(code),
             attempt_count=0,
             expires_at=get_now() + CODE_LIFETIME,
@@ -42,11 +43,17 @@ def create_verification_code(user: User) -> str:
 
 def verify_email(user: User, typed_code: str) -> None:
     lock_user(user)
-    if user.is_email_verified:
-        return
+    if not user.is_email_verified:
+        consume_verification_code(user, user.email, typed_code)
+        user.is_email_verified = True
+
+
+def consume_verification_code(user: User, email: str, typed_code: str) -> None:
+    """Delete the code, or refuse unless `typed_code` was sent to `email`. `user` is locked."""
     stored_code = db.session.get(VerificationCode, user.id, with_for_update=True)
     if (
         stored_code is None
+        or stored_code.email != email
         or stored_code.expires_at <= get_now()
         or stored_code.attempt_count >= MAX_ATTEMPTS
     ):
@@ -59,5 +66,4 @@ def verify_email(user: User, typed_code: str) -> None:
         # The refusal would otherwise roll the attempt back.
         commit()
         raise InvalidFieldError("verificationCode", "That code isn’t right", "wrong_code")
-    user.is_email_verified = True
     db.session.delete(stored_code)

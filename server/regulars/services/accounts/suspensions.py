@@ -19,6 +19,10 @@ def check_not_suspended(user: User) -> None:
         raise AccountSuspendedError
 
 
+def is_address_suspended(email: str) -> bool:
+    return db.session.get(SuspendedAddress, hash_token(email)) is not None
+
+
 def check_address_not_suspended(email: str) -> None:
-    if db.session.get(SuspendedAddress, hash_token(email)) is not None:
+    if is_address_suspended(email):
         raise AccountSuspendedError

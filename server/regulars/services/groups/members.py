@@ -2,26 +2,26 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
-
 from regulars.domain.enums import Role
 from regulars.domain.errors import RefusalError
 from regulars.domain.invite_codes import generate_invite_code
 from regulars.models import Group, Membership, Removal, db
 from regulars.services.authorization import GroupAccess, Permission, check_permission, load_member
 from regulars.services.groups.memberships import count_members, end_membership
+from regulars.services.groups.succession import find_successor, grant_admin_role
 from regulars.services.realtime import emit_group_changed
 
 
 def is_last_admin(access: GroupAccess) -> bool:
-    statement = select(func.count()).where(
-        Membership.group_id == access.group.id, Membership.role == Role.ADMIN
-    )
-    return access.is_admin and db.session.execute(statement).scalar_one() == 1
+    """An admin who cannot manage the group does not count while some other member could."""
+    if not access.is_admin:
+        return False
+    successor = find_successor(access.group.id, access.user.id)
+    return successor is None or successor.role is not Role.ADMIN
 
 
 def can_promote(access: GroupAccess) -> bool:
-    """The last admin of a read-only group may promote, so that the group can go on."""
+    """The last admin of a read-only group may promote, so that the group gets a writable admin."""
     return access.is_admin and (not access.is_read_only or is_last_admin(access))
 
 
@@ -31,7 +31,10 @@ def change_role(access: GroupAccess, user_id: UUID, role: Role) -> None:
     _, membership = load_member(access, user_id)
     if membership.role is role:
         return
-    if role is Role.MEMBER:
+    if role is Role.ADMIN:
+        grant_admin_role(membership, is_automatic=False)
+        return
+    if user_id == access.user.id:
         check_not_last_admin(access)
     membership.role = role
     emit_group_changed(access.group.id)
@@ -68,4 +71,6 @@ def check_not_last_admin(access: GroupAccess) -> None:
         return
     if count_members(access.group.id) == 1:
         raise RefusalError("last_admin", "You’re the only member. Delete the group instead.")
-    raise RefusalError("last_admin", "You’re the only admin. Make someone else an admin first.")
+    raise RefusalError(
+        "last_admin", "No other admin can manage this group. Make someone else an admin first."
+    )

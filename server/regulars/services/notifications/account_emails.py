@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from regulars.adapters.mail import Email, Mailer
-from regulars.context import get_now
+from regulars.context import get_now, get_settings
 from regulars.domain.enums import OutboxKind
 from regulars.models import OutboxEvent, User, db
 from regulars.services.accounts.deletion_links import (
@@ -28,6 +28,7 @@ from regulars.services.notifications.queue import (
     lock_due_items,
     retry_on_failure,
 )
+from regulars.services.notifications.role_emails import compose_admin_role_email
 from regulars.services.transaction import commit
 
 BATCH_SIZE = 25
@@ -37,7 +38,7 @@ def compose_verification_email(payload: dict[str, Any]) -> Email | None:
     user = db.session.get(User, UUID(payload["user_id"]))
     if user is None or user.is_email_verified:
         return None
-    code = create_verification_code(user)
+    code = create_verification_code(user, user.email)
     content = EmailContent(
         subject=f"{code} is your Regulars verification code",
         heading="Confirm your email",
@@ -47,6 +48,37 @@ def compose_verification_email(payload: dict[str, Any]) -> Email | None:
         footer="If you didn’t sign up for Regulars, ignore this email and don’t share the code.",
     )
     return render_email(user.email, content)
+
+
+def compose_email_change_code(payload: dict[str, Any]) -> Email | None:
+    user = db.session.get(User, UUID(payload["user_id"]))
+    if user is None:
+        return None
+    code = create_verification_code(user, payload["email"])
+    content = EmailContent(
+        subject=f"{code} is your code to change your Regulars email",
+        heading="Confirm your new email",
+        introduction="Type this code into the app to use this address for your account. "
+        f"It works for {CODE_LIFETIME.seconds // 60} minutes.",
+        code=code,
+        footer="If you didn’t ask for this, ignore this email and don’t share the code.",
+    )
+    return render_email(payload["email"], content)
+
+
+def compose_email_change_notice(payload: dict[str, Any]) -> Email | None:
+    """`payload["email"]` is the previous address."""
+    user = db.session.get(User, UUID(payload["user_id"]))
+    if user is None or user.email == payload["email"]:
+        return None
+    operator_email = get_settings().operator_email
+    content = EmailContent(
+        subject="Your Regulars email was changed",
+        heading="Your email was changed",
+        introduction=f"Your account now uses {user.email}. This address no longer signs in to it.",
+        footer=f"If this wasn’t you, write to {operator_email}." if operator_email else "",
+    )
+    return render_email(payload["email"], content)
 
 
 def compose_sign_in_email(payload: dict[str, Any]) -> Email:
@@ -80,13 +112,17 @@ def compose_deletion_email(payload: dict[str, Any]) -> Email | None:
 COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
     OutboxKind.SIGN_IN_LINK: compose_sign_in_email,
     OutboxKind.VERIFICATION_CODE: compose_verification_email,
+    OutboxKind.EMAIL_CHANGE_CODE: compose_email_change_code,
+    OutboxKind.EMAIL_CHANGED: compose_email_change_notice,
     OutboxKind.ACCOUNT_DELETION: compose_deletion_email,
+    OutboxKind.ADMIN_ROLE_GRANTED: compose_admin_role_email,
     OutboxKind.OPERATOR_REVIEW: compose_open_reports_email,
 }
 # A request that could not be sent within the lifetime of its link or code is dropped.
 LIFETIME_BY_KIND = {
     OutboxKind.SIGN_IN_LINK: LINK_LIFETIME,
     OutboxKind.VERIFICATION_CODE: CODE_LIFETIME,
+    OutboxKind.EMAIL_CHANGE_CODE: CODE_LIFETIME,
     OutboxKind.ACCOUNT_DELETION: DELETION_LINK_LIFETIME,
 }
 

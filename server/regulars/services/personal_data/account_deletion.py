@@ -21,6 +21,7 @@ from regulars.services.accounts.sessions import lock_user, revoke_sessions
 from regulars.services.chat.channels import lock_channel
 from regulars.services.groups.group_deletion import delete_group
 from regulars.services.groups.memberships import end_membership
+from regulars.services.groups.succession import find_successor, grant_admin_role
 from regulars.services.occurrences.roster import delete_rsvp
 from regulars.services.personal_data.chat_data import erase_user_chat_data, list_chat_group_ids
 from regulars.services.realtime import emit_group_changed
@@ -75,18 +76,12 @@ def lock_affected_rows(user: User) -> Sequence[Group]:
 
 def end_membership_or_delete_group(group: Group, membership: Membership) -> None:
     """End `membership`, leaving the group with an admin, or deleting it if nobody remains."""
-    # An admin if another exists, and otherwise the longest-standing member.
-    successor = db.session.scalar(
-        select(Membership)
-        .where(Membership.group_id == group.id, Membership.user_id != membership.user_id)
-        .order_by(Membership.role != Role.ADMIN, Membership.joined_at, Membership.join_sequence)
-        .limit(1)
-    )
+    successor = find_successor(group.id, membership.user_id)
     if successor is None:
         delete_group(group)
         return
     if membership.role is Role.ADMIN:
-        successor.role = Role.ADMIN
+        grant_admin_role(successor, is_automatic=True)
     end_membership(membership, membership.user_id)
 
 

@@ -7,7 +7,7 @@ from regulars.domain.enums import Role
 from regulars.models import Group, Membership, Session, SuspendedAddress, User, db
 from regulars.services.accounts.accounts import find_user
 from regulars.services.accounts.sessions import lock_user, revoke_sessions
-from regulars.services.realtime import emit_group_changed
+from regulars.services.groups.succession import find_successor, grant_admin_role
 from regulars.services.tokens import hash_token
 
 
@@ -49,13 +49,6 @@ def promote_successors(user: User) -> None:
         .with_for_update(key_share=True, of=Group)
     ).all()
     for group_id in group_ids:
-        successor = db.session.scalar(
-            select(Membership)
-            .join(User)
-            .where(Membership.group_id == group_id, ~User.is_suspended)
-            .order_by(Membership.role != Role.ADMIN, Membership.joined_at, Membership.join_sequence)
-            .limit(1)
-        )
-        if successor is not None:
-            successor.role = Role.ADMIN
-            emit_group_changed(group_id)
+        successor = find_successor(group_id, user.id)
+        if successor is not None and not db.session.get_one(User, successor.user_id).is_suspended:
+            grant_admin_role(successor, is_automatic=True)

@@ -18,7 +18,7 @@ def client(create_client, user):
 @pytest.fixture
 def code(app, user):
     with app.app_context():
-        created_code = create_verification_code(user)
+        created_code = create_verification_code(user, user.email)
         db.session.commit()
     return created_code
 

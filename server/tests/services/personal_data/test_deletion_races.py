@@ -77,7 +77,7 @@ def test_first_message_is_refused(group, admin, client, send_during_deletion, lo
 
 def test_verification_does_not_deadlock(app, user, client, send_during_deletion):
     with app.app_context():
-        body = {"verificationCode": create_verification_code(user)}
+        body = {"verificationCode": create_verification_code(user, user.email)}
         db.session.commit()
 
     response = send_during_deletion(partial(client.post, "/auth/verify-email", json=body))

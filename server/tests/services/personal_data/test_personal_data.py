@@ -132,7 +132,7 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
             "session_id": uuid.uuid4(),
             "connected_at": now,
         },
-        models.VerificationCode: {"code_hash": SECRET, "expires_at": now},
+        models.VerificationCode: {"email": user.email, "code_hash": SECRET, "expires_at": now},
     }
     for model, fields in fields_by_model.items():
         builder.save(model(user_id=user.id, **fields))

@@ -6,6 +6,7 @@ import { showErrorToast } from '../../../components/show-error-toast';
 import { Icon, ListCard, ListRow, SectionLabel, Spinner } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
 import { useSession } from '../../../contexts/session';
+import { EmailChangeSheet } from '../../auth/components/EmailChangeSheet';
 import { PasswordChangeSheet } from '../../auth/components/PasswordChangeSheet';
 import { openPrivacyPolicy, openTerms } from '../../auth/legal-pages';
 import { fetchAccountExport } from '../api';
@@ -59,6 +60,12 @@ export function AccountSection() {
           subtitle={user.displayName}
           onPress={() => setVisibleSheet('name')}
         />
+        <ListRow
+          icon="mail"
+          title={t('email')}
+          subtitle={user.email}
+          onPress={() => setVisibleSheet('email')}
+        />
         <ListRow icon="key" title={t('password')} onPress={() => setVisibleSheet('password')} />
         <ExportRow />
         <LinkRow icon="file-text" title={t('terms')} onPress={openTerms} />
@@ -71,6 +78,7 @@ export function AccountSection() {
         />
       </ListCard>
       <DisplayNameSheet visible={visibleSheet === 'name'} onClose={closeSheet} />
+      <EmailChangeSheet visible={visibleSheet === 'email'} onClose={closeSheet} />
       <PasswordChangeSheet visible={visibleSheet === 'password'} onClose={closeSheet} />
       <AccountDeletionSheet visible={visibleSheet === 'deletion'} onClose={closeSheet} />
     </>

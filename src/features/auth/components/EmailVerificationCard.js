@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
+import { EmailChangeSheet } from './EmailChangeSheet';
 import { EmailVerificationSheet } from './EmailVerificationSheet';
 
 /** Asks for the emailed code. Shows nothing once the user's address is verified. */
 export function EmailVerificationCard({ className }) {
   const { t } = useTranslation('auth');
   const { user } = useSession();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const closeSheet = () => setVisibleSheet(null);
 
   return (
     <>
@@ -19,11 +21,16 @@ export function EmailVerificationCard({ className }) {
             icon="mail"
             title={t('verification.cardTitle')}
             subtitle={t('verification.cardMessage', { email: user.email })}
-            onPress={() => setIsSheetVisible(true)}
+            onPress={() => setVisibleSheet('verification')}
           />
         </ListCard>
       )}
-      <EmailVerificationSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <EmailVerificationSheet
+        visible={visibleSheet === 'verification'}
+        onClose={closeSheet}
+        onChangeEmail={() => setVisibleSheet('change')}
+      />
+      <EmailChangeSheet visible={visibleSheet === 'change'} onClose={closeSheet} />
     </>
   );
 }

@@ -1,17 +1,18 @@
-import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '../../../api/useApiForm';
-import { FormError } from '../../../components/FormError';
-import { showErrorToast } from '../../../components/show-error-toast';
-import { Button, FormTextField, Sheet, showToast, Text } from '../../../components/ui';
+import { Button, Sheet, showToast } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { resendVerificationCode, verifyEmail } from '../api';
 import { verificationSchema } from '../schemas';
+import { VerificationCodeFields } from './VerificationCodeFields';
 
-export function EmailVerificationSheet({ visible, onClose }) {
+/** `onChangeEmail` runs after the dismissal, so it may present another sheet on iOS. */
+export function EmailVerificationSheet({ visible, onClose, onChangeEmail }) {
   const { t } = useTranslation('auth');
   const { user, setUser } = useSession();
+  const isChangeRequestedRef = useRef(false);
 
   const form = useApiForm({
     schema: verificationSchema,
@@ -23,19 +24,21 @@ export function EmailVerificationSheet({ visible, onClose }) {
     },
   });
 
-  const resend = useMutation({
-    mutationFn: resendVerificationCode,
-    onSuccess() {
-      form.reset();
-      showToast(t('verification.resent'), { tone: 'success' });
-    },
-    onError: showErrorToast,
-  });
+  function requestChange() {
+    isChangeRequestedRef.current = true;
+    onClose();
+  }
+
+  function handleClosed() {
+    if (isChangeRequestedRef.current) onChangeEmail();
+    isChangeRequestedRef.current = false;
+  }
 
   return (
     <Sheet
       visible={visible}
       onClose={onClose}
+      onClosed={handleClosed}
       title={t('verification.cardTitle')}
       footer={
         <Button
@@ -45,23 +48,11 @@ export function EmailVerificationSheet({ visible, onClose }) {
         />
       }
     >
-      <Text tone="secondary">{t('verification.sheetMessage', { email: user.email })}</Text>
-      <FormTextField
-        control={form.control}
-        name="verificationCode"
-        label={t('fields.verificationCode')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
-      <FormError control={form.control} />
-      <Button
-        variant="link"
-        size="small"
-        label={t('verification.resend')}
-        loading={resend.isPending}
-        onPress={() => resend.mutate()}
+      <VerificationCodeFields
+        form={form}
+        email={user.email}
+        resendCode={resendVerificationCode}
+        onChangeEmail={requestChange}
       />
     </Sheet>
   );

@@ -39,7 +39,14 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
     isAdmin(group) && createLink(t('allOccurrences'), 'list', `${groupPath}/events`),
     canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),
     // The only member is the last admin, who cannot leave, and so may delete a read-only group.
-    !isOnlyMember && { label: t('leave'), icon: 'log-out', destructive: true, onPress: leaveGroup },
+    !isOnlyMember && {
+      label: t('leave'),
+      icon: 'log-out',
+      destructive: true,
+      disabled: group.isLastAdmin,
+      hint: group.isLastAdmin ? t('lastAdminHint') : null,
+      onPress: leaveGroup,
+    },
     (canManage || isOnlyMember) && {
       label: t('delete'),
       icon: 'trash-2',

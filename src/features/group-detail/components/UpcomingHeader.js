@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, EmptyState, ListCard, ListRow } from '../../../components/ui';
+import { EmailVerificationCard } from '../../auth/components/EmailVerificationCard';
 import { canManageGroup } from '../../groups/permissions';
 import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
 import { NextUpCard } from './NextUpCard';
@@ -34,6 +35,7 @@ export function UpcomingHeader({ group, nextOccurrence, onInvite }) {
 
   return (
     <View className="gap-3">
+      <EmailVerificationCard />
       {nextOccurrence && (
         <NextUpCard
           key={nextOccurrence.id}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormError } from '../../../components/FormError';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import {
+  Banner,
   Button,
   Card,
   FormScreen,
@@ -21,6 +22,7 @@ export function GroupForm({ header, group, submitLabel, ...formOptions }) {
   const { t } = useTranslation('groups', { keyPrefix: 'form' });
   const form = useGroupForm({ schema: groupSchema, ...formOptions });
   const { control } = form;
+  const hasOccurrences = group?.series.length > 0 || group?.occurrences.length > 0;
 
   return (
     <FormScreen
@@ -76,6 +78,9 @@ export function GroupForm({ header, group, submitLabel, ...formOptions }) {
           )}
         />
       </ListCard>
+      {hasOccurrences && form.formState.dirtyFields.defaultThreshold && (
+        <Banner tone="info" icon="info" message={t('thresholdChange')} />
+      )}
     </FormScreen>
   );
 }

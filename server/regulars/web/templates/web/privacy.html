@@ -5,7 +5,7 @@
 
   <h2>What we store</h2>
   <ul>
-    <li><strong>Account:</strong> your email address and whether it is confirmed, your name, a hash of your password, your theme, your profile photo if you add one, when you signed up, and your signed-in sessions and their open connections.</li>
+    <li><strong>Account:</strong> your email address and whether it is confirmed, a new address until you confirm it, your name, a hash of your password, your theme, your profile photo if you add one, when you signed up, and your signed-in sessions and their open connections.</li>
     <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, and the events that admins set up.</li>
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
     <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
@@ -29,7 +29,7 @@
   <h2>Your choices</h2>
   <ul>
     <li><strong>Get a copy:</strong> Settings → Export my data.</li>
-    <li><strong>Correct it:</strong> change your name, photo and notifications in Settings.</li>
+    <li><strong>Correct it:</strong> change your name, email address, photo and notifications in Settings.</li>
     <li><strong>Delete it:</strong> we keep your data until you delete your account, in Settings or <a href="{{ url_for('web.account_deletion.show_request_form') }}">on this site</a>. It is then erased at once, apart from what we keep under Reports above. Reports that you made stay, without your name. Groups and events that you set up stay with their other members, without your name.</li>
   </ul>
 {% endblock %}
