@@ -64,10 +64,15 @@ def pair_dates(
     else:
         end_date = (schedule.end_date != previous.end_date and schedule.end_date) or date.max
         date_by_id = {item.id: item.recurrence_date for item in later if item.sort_date <= end_date}
-        new_dates = select_missing_dates(window_dates, ordered, generated_through)
+        new_dates = [day for day in window_dates if day > (generated_through or date.min)]
+        is_later = schedule.start_local > previous.start_local
+        if is_later and today == schedule.anchor_date and today in window_dates:
+            # The first date was not generated if its previous start had passed at creation.
+            new_dates = sorted({today, *new_dates})
         generated_through = min(max([generated_through or date.min, *window_dates]), end_date)
 
-    unpaired_dates = [day for day in new_dates if day not in date_by_id.values()]
+    paired_dates = {*date_by_id.values(), *(item.recurrence_date for item in earlier)}
+    unpaired_dates = [day for day in new_dates if day not in paired_dates]
     for item in later:
         if date_by_id.get(item.id) is None and item.local_date in unpaired_dates:
             date_by_id[item.id] = item.local_date
@@ -79,23 +84,6 @@ def pair_dates(
         unpaired_dates=unpaired_dates,
         generated_through=generated_through,
     )
-
-
-def select_missing_dates(
-    dates: Iterable[date], occurrences: Sequence[OccurrenceDate], generated_through: date | None
-) -> list[date]:
-    """Return the `dates` that were never generated.
-
-    Besides those after `generated_through`, that is a first date whose start had passed when the
-    series was created, and which a later start time brings into the future.
-    """
-    recurrence_dates = {item.recurrence_date for item in occurrences if item.recurrence_date}
-    first_date = min((item.sort_date for item in occurrences), default=date.max)
-    return [
-        day
-        for day in dates
-        if not first_date <= day <= (generated_through or date.min) and day not in recurrence_dates
-    ]
 
 
 def find_from_index(

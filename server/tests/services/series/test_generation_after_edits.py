@@ -44,3 +44,11 @@ def test_new_time_zone_adds_no_date(series, advance_days):
     advance_days(1)
 
     assert series.list_starts()[:3] == ["01-13 08:00", "01-19 19:00", "01-28 19:00"]
+
+
+def test_skipped_day_is_not_generated_once_the_earlier_dates_are_past(series, advance_days):
+    series.save_edit(anchorDate="2027-01-15", fromOccurrenceId=series.get_id("02-02"))
+
+    advance_days(19)
+
+    assert series.list_dates()[0] == "02-05"
