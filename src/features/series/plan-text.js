@@ -60,22 +60,23 @@ function describeStayReason({ stayReason, changedFields }) {
 }
 
 /** The label of the switch that accepts `item.offer`. */
-export const describeOffer = (item) =>
-  translate(item.offer === 'cancel' ? 'cancel' : 'offer', getChangeValues(item));
+export function describeOffer(item) {
+  const values = getChangeValues(item);
+  if (item.offer === 'cancel') return translate('cancel', values);
+  return translate(item.stayReason === 'date_occupied' ? 'offerBlocked' : 'offer', values);
+}
 
 /** Returns the `{ start, tone, title, subtitle }` of the row of an occurrence with an offer. */
 export function describeOfferRow(item, isAccepted) {
   const { start, offer, rsvpCount: count } = item;
   const values = getChangeValues(item);
-  const answers = translate('answers', { count });
+  const answers = joinParts([
+    item.hasOverrides && item.title,
+    count > 0 && translate('answers', { count }),
+  ]);
   if (!isAccepted) {
-    const hint = translate(offer === 'cancel' ? 'offSchedule' : 'canUpdate', values);
-    return {
-      start,
-      tone: 'muted',
-      title: translate('stays'),
-      subtitle: joinParts([answers, hint]),
-    };
+    const title = translate(offer === 'cancel' ? 'askCancel' : 'askUpdate', values);
+    return { start, tone: 'muted', title, subtitle: joinParts([translate('stays'), answers]) };
   }
   if (offer === 'cancel') {
     return { start, tone: 'danger', title: translate('cancel', values), subtitle: answers };

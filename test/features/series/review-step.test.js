@@ -83,6 +83,20 @@ test('switches all answered dates in one press, without cancelling any', async (
   expect((await saveChanges(app)).updatedOccurrenceIds).toEqual(ANSWERED.map(({ id }) => id));
 });
 
+test('says why a switched date cannot move', async () => {
+  const blocked = {
+    ...ANSWERED[0],
+    newStart: null,
+    changedFields: [],
+    stayReason: 'date_occupied',
+  };
+  await renderReview(({ body }) => buildPlan([body.updatedOccurrenceIds ? blocked : ANSWERED[0]]));
+
+  await pressControl('switch', /^Move/);
+
+  expect(screen.getByText(/Its new day already has an event/)).toBeOnTheScreen();
+});
+
 test('offers to cancel an answered date without a partner', async () => {
   const app = await renderReview(buildPlan([UNPAIRED]));
 
