@@ -52,7 +52,16 @@ test('venue sheet', async ({ api, openApp, capture }) => {
 
   await page.getByRole('searchbox').fill('Roundhay Park, Leeds');
   await pressButton(page, /^Leeds/);
+  await expect(page.getByText('Near Leeds')).toBeVisible();
   await capture('venue-pin', { includeNarrow: true });
+
+  await pressButton(page, 'Search for another venue');
+  await page.getByRole('searchbox').fill('https://maps.app.goo.gl/Xy12');
+  await capture('venue-short-link');
+
+  await page.getByRole('searchbox').fill('54.6013° N, 3.1367° W');
+  await expect(page.getByText('Near Keswick')).toBeVisible();
+  await capture('venue-coordinates');
 });
 
 test('venue sheet of a new group', async ({ api, openApp, capture }) => {

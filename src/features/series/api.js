@@ -51,16 +51,6 @@ export const useSeriesPlan = (seriesId, edit) =>
     refetchOnMount: false,
   });
 
-/** @returns {QueryOf<'PlaceSearchView'>} */
-export const usePlaceSearch = (groupId, query) =>
-  useQuery({
-    queryKey: ['places', groupId, query],
-    queryFn: ({ signal }) =>
-      apiClient.get(`/groups/${groupId}/places`, { params: { query }, signal }),
-    placeholderData: keepPreviousData,
-    ...UNCACHED,
-  });
-
 /** @type {(id: string, series: Schemas['SeriesInput']) => Promise<Schemas['SeriesDetailView']>} */
 export const createSeries = (groupId, series) =>
   apiClient.post(`/groups/${groupId}/series`, series);

@@ -71,6 +71,7 @@ export const renderEditor = ({ handlers, ...options } = {}) =>
     handlers: {
       'GET /groups/{id}': buildGroupDetail({ role: 'admin' }),
       'GET /groups/{id}/places': buildPlaces(),
+      'GET /places/nearest': { nearestTown: null },
       'POST /groups/{id}/series': buildSeriesDetail(),
       'POST /groups/{id}/series/preview': buildPreview(),
       ...handlers,
@@ -92,7 +93,7 @@ export const renderSeries = (handlers) =>
 
 export async function searchVenue(query) {
   await pressButton(/^Venue,/);
-  await fillField('Venue name or town', query);
+  await fillField('Name and town, or a map link', query);
   await settleApp();
 }
 

@@ -1,14 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildErrorResponse, fillField, pressButton } from '../../support';
+import { buildErrorResponse, fillField, pressButton, settleApp } from '../../support';
 import { createFakeMap } from '../../support/fakes/map';
 import { buildPlaces, renderEditor, searchVenue } from './support';
 
 const LEEDS = { name: 'Leeds', region: 'United Kingdom', lat: 53.8, lng: -1.55 };
+const ILKLEY = { name: 'Ilkley', region: 'United Kingdom', lat: 53.92, lng: -1.82 };
+const PLACES_IN_LEEDS = buildPlaces({ mapCenter: { lat: LEEDS.lat, lng: LEEDS.lng } });
 const SPORTS_HALL = { name: 'Sports hall', lat: 51.4, lng: -0.2 };
 
 const renderWithPlaces = (places, adapters) =>
   renderEditor({ handlers: { 'GET /groups/{id}/places': places }, adapters });
+
+async function moveMap(center) {
+  await fireEvent(screen.getByTestId('map'), 'centerChange', center);
+  await settleApp();
+}
 
 async function saveVenue(app) {
   await fillField('Title', 'Five-a-side');
@@ -40,7 +47,7 @@ test('saves the confirmed pin instead of the town centre', async () => {
   await searchVenue('Roundhay Park, Leeds');
   await pressButton(/^Leeds/);
 
-  await fireEvent(screen.getByTestId('map'), 'centerChange', { lat: 53.84, lng: -1.5 });
+  await moveMap({ lat: 53.84, lng: -1.5 });
   await pressButton('Confirm pin');
 
   expect(await saveVenue(app)).toEqual({ name: 'Roundhay Park, Leeds', lat: 53.84, lng: -1.5 });
@@ -54,6 +61,84 @@ test('saves no pin for a town unless it is confirmed', async () => {
   await pressButton('Use without a pin');
 
   expect(await saveVenue(app)).toEqual({ name: 'Leeds', lat: null, lng: null });
+});
+
+test('keeps a typed name that has the town without a comma', async () => {
+  await renderWithPlaces(buildPlaces({ towns: [LEEDS] }));
+  await searchVenue('Chemic Tavern Leeds');
+
+  await pressButton(/^Leeds/);
+
+  expect(screen.getByLabelText('Venue name')).toHaveDisplayValue('Chemic Tavern Leeds');
+});
+
+describe('a map that starts at a town', () => {
+  async function openMap(handlers) {
+    await renderEditor({ handlers: { 'GET /groups/{id}/places': PLACES_IN_LEEDS, ...handlers } });
+    await searchVenue('Chemic Tavern');
+    await pressButton(/^Pin it on the map/);
+  }
+
+  test('offers no pin before a drag', async () => {
+    await openMap();
+
+    expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeDisabled();
+  });
+
+  test('does not take the center that it reports after layout for a drag', async () => {
+    await openMap();
+
+    await moveMap({ lat: LEEDS.lat + 0.00001, lng: LEEDS.lng });
+
+    expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeDisabled();
+  });
+
+  test('names the town that it shows after a drag', async () => {
+    const findTown = ({ params }) => ({ nearestTown: params.lat === ILKLEY.lat ? ILKLEY : LEEDS });
+    await openMap({ 'GET /places/nearest': findTown });
+
+    await moveMap({ lat: ILKLEY.lat, lng: ILKLEY.lng });
+
+    expect(screen.getByText('Near Ilkley')).toBeOnTheScreen();
+  });
+
+  test('waits for the results of the current query', async () => {
+    let resolveResponse;
+    const response = new Promise((resolve) => (resolveResponse = resolve));
+    const findPlaces = ({ params }) => (params.query ? response : buildPlaces());
+    await openMap({ 'GET /groups/{id}/places': findPlaces });
+
+    resolveResponse(PLACES_IN_LEEDS);
+    await settleApp();
+
+    expect(screen.getByTestId('map').props.region).toMatchObject(PLACES_IN_LEEDS.mapCenter);
+  });
+});
+
+describe('a pasted map link', () => {
+  const LINK = 'https://maps.apple.com/place?coordinate=53.81,-1.55&name=Chemic%20Tavern';
+
+  test.each([true, false])(
+    'sets the name and the pin when isAvailable is %s',
+    async (isAvailable) => {
+      const app = await renderWithPlaces(buildPlaces(), { map: createFakeMap({ isAvailable }) });
+      await searchVenue(LINK);
+
+      await pressButton(/53.81000, -1.55000/);
+      await pressButton('Confirm pin');
+
+      expect(await saveVenue(app)).toEqual({ name: 'Chemic Tavern', lat: 53.81, lng: -1.55 });
+    },
+  );
+
+  test('says what to paste instead of a short link', async () => {
+    await renderWithPlaces(buildPlaces());
+
+    await searchVenue('https://maps.app.goo.gl/Xy12');
+
+    expect(screen.getByText(/paste the full address/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Use “/)).not.toBeOnTheScreen();
+  });
 });
 
 test('accepts a typed name when the search fails', async () => {

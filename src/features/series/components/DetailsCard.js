@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { Card, FormTextField, PickerField, Sheet, useGuardedClose } from '../../../components/ui';
 import { hasPin } from '../../location/geometry';
-import { VenuePicker } from './VenuePicker';
+import { VenuePicker } from '../venue/VenuePicker';
 
 function VenueField({ control, groupId }) {
   const { t } = useTranslation('series');
