@@ -107,6 +107,9 @@ test('edit group', async ({ api, openApp, capture }) => {
   await page.getByRole('button', { name: /^Time zone/ }).click();
   await expect(page.getByRole('radio', { name: /^London/ })).toBeVisible();
   await capture('group-time-zones');
+  await page.getByLabel('Search city or country').fill('Manchester');
+  await waitForText(page, 'For Manchester, United Kingdom');
+  await capture('group-time-zone-search');
   await page.getByLabel('Search city or country').fill('new york');
   await page.getByRole('radio', { name: /^New York/ }).click();
   await waitForText(page, 'Series keep their start time');

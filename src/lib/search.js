@@ -9,7 +9,7 @@ export function normalizeForSearch(text) {
   return Array.from(unaccented, (character) => REPLACEMENTS[character] ?? character).join('');
 }
 
-export const splitSearchWords = (searchText) =>
+const splitSearchWords = (searchText) =>
   normalizeForSearch(searchText)
     .split(/[\s,]+/)
     .filter(Boolean);

@@ -13,7 +13,7 @@ from regulars.schemas.places import (
     TimeZoneQuery,
 )
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.places import places, time_zones
+from regulars.services.places import places, time_zone_search, time_zones
 
 blueprint = APIBlueprint("places", __name__)
 
@@ -40,4 +40,6 @@ def describe_position(query_data: PositionQuery) -> PositionView:
 @blueprint.input(TimeZoneQuery, location="query")
 @blueprint.output(TimeZoneListView)
 def list_time_zones(query_data: TimeZoneQuery) -> TimeZoneListView:
+    if query_data.query:
+        return time_zone_search.search_time_zones(query_data.query, query_data.include)
     return time_zones.list_time_zones(query_data.include)

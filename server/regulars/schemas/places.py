@@ -5,9 +5,11 @@ from pydantic import Field
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.fields import Latitude, Longitude
 
+SearchText = Annotated[str, Field(max_length=120)]
+
 
 class PlaceQuery(InputSchema):
-    query: Annotated[str, Field(max_length=120)] = ""
+    query: SearchText = ""
 
 
 class PositionQuery(InputSchema):
@@ -48,6 +50,9 @@ class TimeZoneQuery(InputSchema):
     include: str = Field(
         default="", description="A zone to list even if it is an alias, such as Asia/Calcutta."
     )
+    query: SearchText = Field(
+        default="", description="A town, region, country, zone name, abbreviation or UTC offset."
+    )
 
 
 class TimeZoneView(Schema):
@@ -56,6 +61,9 @@ class TimeZoneView(Schema):
     country: str
     utc_offset_min: int
     search_text: str = Field(description="The zone's names in lower case, also without accents.")
+    matched_place: str | None = Field(
+        default=None, description="The town or region by which `query` found the zone."
+    )
 
 
 class TimeZoneListView(Schema):

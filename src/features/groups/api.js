@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
 import { invalidateGroup } from '../../api/group-cache';
@@ -64,14 +64,17 @@ export function useGroupMutation(mutationFn) {
 }
 
 /**
- * The list contains `includedZone` even if that is a legacy name, such as Asia/Calcutta.
+ * The zones that match `query`, or all of them if it is empty. The list uses `includedZone` even
+ * if that is a legacy name, such as Asia/Calcutta.
  * @returns {QueryOf<'TimeZoneListView'>}
  */
-export function useTimeZones(includedZone) {
+export function useTimeZones(includedZone, query) {
+  const params = { include: includedZone || undefined, query };
   return useQuery({
-    queryKey: ['timeZones', includedZone],
-    queryFn: () => apiClient.get('/time-zones', { params: { include: includedZone || undefined } }),
-    staleTime: Infinity,
+    queryKey: ['timeZones', params],
+    queryFn: ({ signal }) => apiClient.get('/time-zones', { params, signal }),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
     meta: { persist: false },
   });
 }

@@ -1,20 +1,9 @@
 import { minutesInHour } from 'date-fns/constants';
 
-import { filterByWords, normalizeForSearch, splitSearchWords } from '../../lib/search';
-
-/** Returns the zones that match every word of `searchText`, or all with the selected one first. */
-export function filterTimeZones(timeZones, searchText, selectedId) {
-  const [firstWord] = splitSearchWords(searchText);
-  if (firstWord === undefined) {
-    return [
-      ...timeZones.filter(({ id }) => id === selectedId),
-      ...timeZones.filter(({ id }) => id !== selectedId),
-    ];
-  }
-  const matches = filterByWords(timeZones, searchText, (zone) => zone.searchText);
-  const isCityMatch = ({ city }) => normalizeForSearch(city).startsWith(firstWord);
-  return [...matches.filter(isCityMatch), ...matches.filter((zone) => !isCityMatch(zone))];
-}
+export const moveSelectedZoneFirst = (timeZones, selectedId) => [
+  ...timeZones.filter(({ id }) => id === selectedId),
+  ...timeZones.filter(({ id }) => id !== selectedId),
+];
 
 /** "GMT", "GMT−5" or "GMT+5:30" */
 export function formatUtcOffset(utcOffsetMin) {

@@ -60,7 +60,11 @@ def build_rows(city: City) -> Iterator[tuple[object, ...]]:
 def list_alternate_names(city: City) -> list[str]:
     if city["population"] < MIN_POPULATION_FOR_ALTERNATE_NAMES:
         return []
-    # Alternates in lower case are transliterations, and those in upper case airport codes.
+    initials = "".join(word[0] for word in city["name"].split())
+    # Alternates in lower case are transliterations. Those in upper case are airport codes, unless
+    # they are the initials, as NYC is.
     return [
-        name for name in city["alternatenames"] if name and not (name.islower() or name.isupper())
+        name
+        for name in city["alternatenames"]
+        if name == initials or (name and not name.islower() and not name.isupper())
     ]

@@ -57,7 +57,7 @@ def build_county_search_names(name: str) -> frozenset[str]:
 @cache
 def build_region_search_names(country_code: str, region_code: str) -> frozenset[str]:
     """Include `region_code` if it is an abbreviation, such as OR for Oregon."""
-    abbreviation = region_code if region_code.isalpha() else ""
+    abbreviation = region_code if region_code.isalpha() and len(region_code) > 1 else ""
     return normalize_names([get_region_name(country_code, region_code), abbreviation])
 
 

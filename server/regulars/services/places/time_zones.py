@@ -33,6 +33,13 @@ def get_country_code(time_zone: str) -> str | None:
     return None if country_code == UNKNOWN_COUNTRY_CODE else str(country_code)
 
 
+@cache
+def get_meta_zone_names(time_zone: str, width: str) -> dict[str, str]:
+    """Return names by variant: "Pacific Time" for the `width` "long", and "PT" for "short"."""
+    meta_zone = Locale(LOCALE).meta_zones.get(get_global("meta_zones").get(time_zone), {})
+    return dict(meta_zone.get(width, {}))
+
+
 def list_time_zones(included_zone: str) -> TimeZoneListView:
     """List the zones of all countries, and UTC. `included_zone` replaces its canonical name."""
     zones = {
@@ -58,11 +65,9 @@ def list_time_zones(included_zone: str) -> TimeZoneListView:
 
 @cache
 def build_zone_labels(time_zone: str) -> ZoneLabels:
-    locale = Locale(LOCALE)
     canonical_zone = get_canonical_zone(time_zone)
     city = get_timezone_location(time_zone, LOCALE, return_city=True)
     country = get_country_name(get_country_code(canonical_zone))
-    meta_zone = locale.meta_zones.get(get_global("meta_zones").get(canonical_zone), {})
-    generic_name = meta_zone.get("long", {}).get("generic", "")
+    generic_name = get_meta_zone_names(canonical_zone, "long").get("generic", "")
     names = f"{city} {country} {generic_name} {time_zone}".lower()
     return ZoneLabels(city, country, f"{names} {normalize_search_text(names)}")

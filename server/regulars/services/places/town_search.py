@@ -19,6 +19,8 @@ from regulars.services.places.towns import NEARBY_DISTANCE, compute_distance
 
 MAX_INEXACT_MATCH_COUNT = 8
 MIN_SIMILARITY = 0.4
+# A large city has so many alternate names that a shorter prefix would match most cities.
+MIN_ALTERNATE_PREFIX_LENGTH = 4
 # Alternates include former names: Richmond, Virginia, is also listed as Manchester.
 ALTERNATE_NAME_DIVISOR = 10
 
@@ -146,8 +148,11 @@ def count_named_areas(town: Place, text: str) -> int:
 
 
 def match_prefix(phrase: Phrase, origin: SearchOrigin) -> list[TownMatch]:
+    starts_with_prefix = Place.search_name.startswith(phrase.text, autoescape=True)
+    if len(phrase.text) < MIN_ALTERNATE_PREFIX_LENGTH:
+        starts_with_prefix &= ~Place.is_alternate
     has_word_with_prefix = or_(
-        Place.search_name.startswith(phrase.text, autoescape=True),
+        starts_with_prefix,
         Place.search_name.contains(f" {phrase.text}", autoescape=True) & ~Place.is_alternate,
     )
     towns = list_largest_towns(has_word_with_prefix, origin)

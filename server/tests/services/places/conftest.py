@@ -1,6 +1,7 @@
 import pytest
 
 from regulars.domain.enums import Role
+from regulars.services.places.time_zone_search import load_area_populations
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -8,6 +9,7 @@ def load_place_table(migrated_app):
     """The table stays empty in a test process until the first test of this directory."""
     result = migrated_app.test_cli_runner().invoke(args=["db", "upgrade"])
     assert result.exit_code == 0, result.output
+    load_area_populations.cache_clear()
 
 
 @pytest.fixture

@@ -49,6 +49,10 @@ def test_query_without_a_town_name_finds_no_town(search_in_zone, query):
     assert search_in_zone("Europe/London", query)["towns"] == []
 
 
+def test_short_prefix_does_not_match_a_name_in_another_language(search_in_zone):
+    assert "Leeds" not in [town["name"] for town in search_in_zone("Europe/London", "Ri")["towns"]]
+
+
 def test_foreign_town_is_offered(search_in_zone):
     assert "Paris" in [town["name"] for town in search_in_zone("Europe/London", "Paris")["towns"]]
 

@@ -37,3 +37,54 @@ def test_unknown_included_zone_is_ignored(member_client):
     assert list_zones_by_id(member_client, include="Mars/Olympus") == list_zones_by_id(
         member_client
     )
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_id"),
+    [
+        ("UK", "Europe/London"),
+        ("USA", "America/New_York"),
+        ("India", "Asia/Kolkata"),
+        ("England", "Europe/London"),
+        ("Manchester", "Europe/London"),
+        ("San Francisco", "America/Los_Angeles"),
+        ("Mumbai", "Asia/Kolkata"),
+        ("GMT", "Europe/London"),
+        ("UTC", "UTC"),
+        ("PST", "America/Los_Angeles"),
+        ("CET", "Europe/Berlin"),
+        ("Central Time", "America/Chicago"),
+        ("New Mexico", "America/Denver"),
+        ("Portland, Maine", "America/New_York"),
+        ("U.K.", "Europe/London"),
+        ("NYC", "America/New_York"),
+        ("Korea", "Asia/Seoul"),
+        ("Japa", "Asia/Tokyo"),
+        ("America/Sao_Paulo", "America/Sao_Paulo"),
+        ("GMT+5:45", "Asia/Kathmandu"),
+        ("UTC−3", "America/Sao_Paulo"),
+    ],
+)
+def test_search_finds_the_expected_zone_first(member_client, query, expected_id):
+    assert next(iter(list_zones_by_id(member_client, query=query))) == expected_id
+
+
+def test_search_matches_no_text_inside_a_word(member_client):
+    assert "Pacific/Chuuk" not in list_zones_by_id(member_client, query="UK")
+
+
+def test_search_names_the_town_that_it_matched(member_client):
+    zone = list_zones_by_id(member_client, query="Manchester")["Europe/London"]
+
+    assert zone["matchedPlace"] == "Manchester, United Kingdom"
+
+
+def test_search_returns_the_included_alias(member_client):
+    zones = list_zones_by_id(member_client, query="Mumbai", include="Asia/Calcutta")
+
+    assert next(iter(zones)) == "Asia/Calcutta"
+
+
+@pytest.mark.parametrize("query", ["zzzzqq", "%", "GMT+99"])
+def test_search_without_a_match_is_empty(member_client, query):
+    assert list_zones_by_id(member_client, query=query) == {}

@@ -13,15 +13,21 @@ import {
 } from '../../../components/ui';
 import { joinParts } from '../../occurrences/occurrence-text';
 import { useTimeZones } from '../api';
-import { filterTimeZones, formatUtcOffset } from '../time-zones';
+import { formatUtcOffset, moveSelectedZoneFirst } from '../time-zones';
+
+const MAX_SEARCH_LENGTH = 120;
 
 function TimeZoneRow({ timeZone, isSelected, onSelect }) {
+  const { t } = useTranslation('groups', { keyPrefix: 'timeZones' });
+  const { country, matchedPlace } = timeZone;
+  const area = matchedPlace ? t('matchedPlace', { place: matchedPlace }) : country;
+
   return (
     <ListRow
       role="radio"
       aria-checked={isSelected}
       title={timeZone.city}
-      subtitle={joinParts([timeZone.country, formatUtcOffset(timeZone.utcOffsetMin)])}
+      subtitle={joinParts([area, formatUtcOffset(timeZone.utcOffsetMin)])}
       trailing={isSelected && <Icon name="check" tone="accent" />}
       showChevron={false}
       onPress={() => onSelect(timeZone.id)}
@@ -31,18 +37,25 @@ function TimeZoneRow({ timeZone, isSelected, onSelect }) {
 
 export function TimeZoneList({ initialZone, selectedZone, onSelect }) {
   const { t } = useTranslation('groups', { keyPrefix: 'timeZones' });
-  const query = useTimeZones(initialZone);
   const [searchText, setSearchText] = useState('');
-  const timeZones = filterTimeZones(query.data?.items ?? [], searchText, selectedZone);
+  const term = searchText.trim();
+  const query = useTimeZones(initialZone, term);
+  const items = query.data?.items ?? [];
+  const timeZones = term ? items : moveSelectedZoneFirst(items, selectedZone);
 
   return (
     <>
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('search')}
+        maxLength={MAX_SEARCH_LENGTH}
+      />
       <QueryContent query={query} skeleton={<SkeletonList rowCount={6} leading="none" />}>
         {() => (
           <FlashList
-            // A change of the search text resets the scroll offset.
-            key={searchText}
+            // New results reset the scroll offset.
+            key={query.dataUpdatedAt}
             data={timeZones}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
