@@ -25,10 +25,10 @@ def render_frame(animation: Animation, phase: float) -> Image.Image:
 def write_gif(animation: Animation) -> None:
     frames = [render_frame(animation, index / FRAME_COUNT) for index in range(FRAME_COUNT)]
     # One palette for all frames keeps still areas identical, so they are stored once.
-    filmstrip = Image.new("RGB", (WIDTH, HEIGHT * FRAME_COUNT))
+    stacked_frames = Image.new("RGB", (WIDTH, HEIGHT * FRAME_COUNT))
     for index, frame in enumerate(frames):
-        filmstrip.paste(frame, (0, HEIGHT * index))
-    palette = filmstrip.quantize(PALETTE_SIZE, Image.Quantize.FASTOCTREE)
+        stacked_frames.paste(frame, (0, HEIGHT * index))
+    palette = stacked_frames.quantize(PALETTE_SIZE, Image.Quantize.FASTOCTREE)
     first, *others = [frame.quantize(palette=palette, dither=Image.Dither.NONE) for frame in frames]
     first.save(
         OUTPUT_DIRECTORY / f"{animation.id}.gif",

@@ -17,13 +17,14 @@ from artwork.canvas import (
 )
 
 
-def compute_bounce(canvas: Canvas, phase: float) -> Canvas:
+def draw_bounce(canvas: Canvas, phase: float) -> Canvas:
+    """Draw the floor, and return the canvas of the ball at `phase`."""
     canvas.draw_line([(-50, 66), (50, 66)], 5, WHITE)
     return canvas.transform(y=22 - 56 * abs(compute_wave(phase / 2)), degrees=360 * phase)
 
 
 def draw_football(canvas: Canvas, phase: float) -> None:
-    ball = compute_bounce(canvas, phase)
+    ball = draw_bounce(canvas, phase)
     ball.draw_circle(0, 0, 40, WHITE)
     ball.draw_polygon([compute_polar_point(15, 72 * index) for index in range(5)], INK)
     for index in range(5):
@@ -33,7 +34,7 @@ def draw_football(canvas: Canvas, phase: float) -> None:
 
 
 def draw_basketball(canvas: Canvas, phase: float) -> None:
-    ball = compute_bounce(canvas, phase)
+    ball = draw_bounce(canvas, phase)
     ball.draw_circle(0, 0, 40, ORANGE)
     for degrees in (0, 180):
         half = ball.transform(degrees=degrees)
@@ -139,7 +140,7 @@ def draw_toast(canvas: Canvas, phase: float) -> None:
         for x in (-17, 0, 17):
             mug.draw_circle(x, -38, 14, WHITE)
             mug.draw_line([(x * 0.8, -10), (x * 0.8, 30)], 4, ORANGE)
-    canvas.transform(y=-60, scale=closeness**8).draw_star(20, WHITE, tips=4, depth=0.3)
+    canvas.transform(y=-60, scale=closeness**8).draw_star(20, WHITE, tip_count=4, inner_ratio=0.3)
 
 
 def draw_swimmer(canvas: Canvas, phase: float) -> None:
@@ -177,7 +178,7 @@ def draw_microphone(canvas: Canvas, phase: float) -> None:
 
 
 def draw_volleyball(canvas: Canvas, phase: float) -> None:
-    ball = compute_bounce(canvas, phase)
+    ball = draw_bounce(canvas, phase)
     ball.draw_circle(0, 0, 40, WHITE)
     for degrees in (0, 120, 240):
         panel = ball.transform(degrees=degrees)
@@ -186,7 +187,7 @@ def draw_volleyball(canvas: Canvas, phase: float) -> None:
 
 
 def draw_rugby_ball(canvas: Canvas, phase: float) -> None:
-    ball = compute_bounce(canvas, phase)
+    ball = draw_bounce(canvas, phase)
     ball.draw_polygon([(x, 0.6 * y) for x, y in compute_arc(0, 0, 48)], ORANGE)
     ball.draw_line([(-20, 0), (20, 0)], 4, WHITE)
     for x in (-12, 0, 12):

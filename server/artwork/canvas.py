@@ -79,11 +79,15 @@ class Canvas:
         arcs = [compute_arc(x + cx, y + cy, radius, start, start + 90) for cx, cy, start in corners]
         self.draw_polygon([point for arc in arcs for point in arc], color)
 
-    def draw_star(self, radius: float, color: str, tips: int = 5, depth: float = 0.5) -> None:
+    def draw_star(
+        self, radius: float, color: str, tip_count: int = 5, inner_ratio: float = 0.5
+    ) -> None:
         self.draw_polygon(
             [
-                compute_polar_point(radius * (depth if index % 2 else 1), index * 180 / tips - 90)
-                for index in range(tips * 2)
+                compute_polar_point(
+                    radius * (inner_ratio if index % 2 else 1), index * 180 / tip_count - 90
+                )
+                for index in range(tip_count * 2)
             ],
             color,
         )

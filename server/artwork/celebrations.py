@@ -19,7 +19,7 @@ PARTY_COLORS = [LIME, PINK, BLUE, YELLOW, ORANGE]
 def draw_sparkles(canvas: Canvas, phase: float) -> None:
     for index, (x, y) in enumerate([(-88, -40), (84, -48), (-72, 36), (92, 24)]):
         sparkle = canvas.transform(x, y, scale=max(0, compute_wave(phase + index / 4)))
-        sparkle.draw_star(17, WHITE, tips=4, depth=0.3)
+        sparkle.draw_star(17, WHITE, tip_count=4, inner_ratio=0.3)
 
 
 def draw_heart_shape(canvas: Canvas, color: str = RED) -> None:

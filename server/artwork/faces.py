@@ -1,4 +1,4 @@
-"""Faces. Like every motif, each draws one frame of a loop, at a `phase` from 0 to 1."""
+"""Faces. Each function draws one frame of a loop, at a `phase` from 0 to 1."""
 
 from artwork.canvas import BLUE, INK, RED, WHITE, YELLOW, Canvas, compute_arc, compute_wave
 

@@ -85,7 +85,7 @@ def draw_speech_bubble(canvas: Canvas, phase: float) -> None:
 
 
 def draw_plus_one(canvas: Canvas, phase: float) -> None:
-    canvas.transform(degrees=30 * phase).draw_star(70, LIME, tips=12, depth=0.82)
+    canvas.transform(degrees=30 * phase).draw_star(70, LIME, tip_count=12, inner_ratio=0.82)
     canvas.transform(scale=1 + 0.12 * compute_wave(phase)).draw_text("+1", 52)
 
 

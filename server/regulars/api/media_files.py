@@ -1,4 +1,4 @@
-"""The pictures themselves. An image view sends no session, so the URL is the credential."""
+"""Serves the image files. An image view sends no session, so the URL is the credential."""
 
 from uuid import UUID
 

@@ -22,7 +22,7 @@ MAX_SIZE = (8000, 8000)
 
 
 def build_heic():
-    """Phones store a photo as a grid of tiles. The padding stands in for its detail."""
+    """Phones store a photo as a grid of tiles. The padding gives the file the maximum size."""
     register_heif_opener()
     options = {"tile_size": 512, "enc_params": {"preset": "ultrafast"}}
     return build_image_file("HEIF", PHONE_SIZE, **options).ljust(MAX_PHOTO_BYTES, b"\0")
@@ -91,7 +91,6 @@ def measure_resident_bytes(web):
 def test_large_picture_is_accepted_within_the_memory_limit(upload_concurrently, name):
     [response], peak_bytes = upload_concurrently([ACCEPTED_FILE_BUILDERS[name]()])
 
-    print(name, peak_bytes)
     assert response.status_code == 201
     assert peak_bytes < MAX_RESIDENT_BYTES
 
@@ -100,7 +99,6 @@ def test_large_picture_is_accepted_within_the_memory_limit(upload_concurrently, 
 def test_picture_that_needs_more_memory_is_refused(upload_concurrently, name):
     [response], peak_bytes = upload_concurrently([OVERSIZED_FILE_BUILDERS[name]()])
 
-    print(name, peak_bytes, response.text[:80])
     assert "too large to open" in response.json()["error"]["message"]
     assert peak_bytes < MAX_RESIDENT_BYTES
 
@@ -111,6 +109,5 @@ def test_simultaneous_uploads_stay_within_the_memory_limit(upload_concurrently):
 
     responses, peak_bytes = upload_concurrently([large_picture] * 3 + [large_file] * 20)
 
-    print(peak_bytes, [r.status_code for r in responses])
     assert {response.status_code for response in responses} <= {201, 503}
     assert peak_bytes < MAX_RESIDENT_BYTES

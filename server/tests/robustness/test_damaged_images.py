@@ -1,4 +1,4 @@
-"""Damaged files are processed in a child process with a memory cap and a CPU time cap."""
+"""Damaged files are processed in a child process with memory and CPU time limits."""
 
 import multiprocessing
 import resource
@@ -13,14 +13,14 @@ from regulars.domain.errors import InvalidFieldError
 from regulars.services.media.images import process_photo
 from tests.support.chat import build_image_file
 
-MEMORY_CAP_BYTES = 1024**3
-CPU_CAP_SECONDS = 60
+MEMORY_LIMIT_BYTES = 1024**3
+CPU_LIMIT_SECONDS = 60
 VARIANT_COUNT = 300
 
 
-def apply_resource_caps():
-    resource.setrlimit(resource.RLIMIT_DATA, (MEMORY_CAP_BYTES, MEMORY_CAP_BYTES))
-    resource.setrlimit(resource.RLIMIT_CPU, (CPU_CAP_SECONDS, CPU_CAP_SECONDS))
+def apply_resource_limits():
+    resource.setrlimit(resource.RLIMIT_DATA, (MEMORY_LIMIT_BYTES, MEMORY_LIMIT_BYTES))
+    resource.setrlimit(resource.RLIMIT_CPU, (CPU_LIMIT_SECONDS, CPU_LIMIT_SECONDS))
 
 
 def get_outcome(upload):
@@ -31,9 +31,9 @@ def get_outcome(upload):
 
 
 @pytest.fixture(scope="module")
-def capped_executor():
+def limited_executor():
     context = multiprocessing.get_context("spawn")
-    with ProcessPoolExecutor(1, context, initializer=apply_resource_caps) as executor:
+    with ProcessPoolExecutor(1, context, initializer=apply_resource_limits) as executor:
         yield executor
 
 
@@ -54,18 +54,18 @@ def damage_file(content, random):
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF", "GIF"])
-def test_damaged_file_is_accepted_or_refused(capped_executor, image_format):
+def test_damaged_file_is_accepted_or_refused(limited_executor, image_format):
     content, random = build_sample_file(image_format), Random(0)
     uploads = [damage_file(content, random) for _ in range(VARIANT_COUNT)]
     uploads += [content[:length] for length in range(0, len(content), 7)]
 
-    assert set(capped_executor.map(get_outcome, uploads)) == {"accepted", "refused"}
+    assert set(limited_executor.map(get_outcome, uploads)) == {"accepted", "refused"}
 
 
-def test_picture_of_one_pixel_column_is_refused(capped_executor):
+def test_picture_of_one_pixel_column_is_refused(limited_executor):
     upload = build_image_file("PNG", (1, 64_000_000), "1", 0)
 
-    assert capped_executor.submit(get_outcome, upload).result() == "refused"
+    assert limited_executor.submit(get_outcome, upload).result() == "refused"
 
 
 @pytest.mark.parametrize("size", [(2000, 1), (1, 60_000)])
@@ -73,9 +73,9 @@ def test_narrow_picture_is_accepted(size):
     assert get_outcome(build_image_file("PNG", size)) == "accepted"
 
 
-def test_compressed_metadata_bomb_is_refused(capped_executor):
+def test_compressed_metadata_bomb_is_refused(limited_executor):
     metadata = PngImagePlugin.PngInfo()
     metadata.add_text("Comment", "x" * 50_000_000, zip=True)
     upload = build_image_file("PNG", pnginfo=metadata)
 
-    assert capped_executor.submit(get_outcome, upload).result() == "refused"
+    assert limited_executor.submit(get_outcome, upload).result() == "refused"

@@ -20,12 +20,12 @@ def acquire_upload_slot(user_id: UUID) -> Iterator[None]:
     """Only one upload of each user waits for the slot, so one user's batch delays others little."""
     deadline = monotonic() + SLOT_TIMEOUT_SECONDS
     user_semaphore = semaphore_by_user_id.setdefault(user_id, Semaphore())
-    with acquire_before(user_semaphore, deadline), acquire_before(worker_semaphore, deadline):
+    with acquire_semaphore(user_semaphore, deadline), acquire_semaphore(worker_semaphore, deadline):
         yield
 
 
 @contextmanager
-def acquire_before(semaphore: Semaphore, deadline: float) -> Iterator[None]:
+def acquire_semaphore(semaphore: Semaphore, deadline: float) -> Iterator[None]:
     if not semaphore.acquire(timeout=deadline - monotonic()):
         raise BusyError("busy", "Lots of photos are arriving right now. Try again in a minute.")
     try:

@@ -67,7 +67,7 @@ def test_messages_show_the_avatar(group, premium_client):
     assert send_message(premium_client, group)["sender"]["avatarUrl"] == url
 
 
-def test_groups_are_told_of_a_new_avatar(group, premium_client, member_client, connect_socket):
+def test_new_avatar_emits_group_changed(group, premium_client, member_client, connect_socket):
     socket = connect_socket(member_client)
 
     put_avatar(premium_client)

@@ -56,7 +56,7 @@ def test_erasure_leaves_an_anonymous_deleted_message(
     assert (message["isDeleted"], message["sender"], message["text"]) == (True, None, "")
 
 
-def test_erasure_withdraws_reactions_as_a_change(
+def test_erasure_deletes_reactions_and_increments_the_version(
     group, member, admin_client, member_client, erase_user
 ):
     reaction = put_reaction(member_client, send_message(admin_client, group), "👍").json
@@ -68,7 +68,7 @@ def test_erasure_withdraws_reactions_as_a_change(
     assert message["version"] > reaction["version"]
 
 
-def test_export_holds_only_the_messages_of_the_user(
+def test_export_contains_only_the_messages_of_the_user(
     app, group, member, admin_client, member_client, download
 ):
     send_message(admin_client, group)

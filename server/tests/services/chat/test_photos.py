@@ -47,7 +47,7 @@ def test_format_is_read_from_the_content_of_a_file_named_jpg(upload_and_open, im
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "HEIF"])
-def test_orientation_6_is_turned_upright(upload_and_open, image_format):
+def test_orientation_6_is_applied(upload_and_open, image_format):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
 
@@ -57,7 +57,7 @@ def test_orientation_6_is_turned_upright(upload_and_open, image_format):
 
 
 @pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])
-def test_geotagged_photo_loses_all_metadata(upload_and_open, url_field):
+def test_geotagged_photo_is_served_without_metadata(upload_and_open, url_field):
     exif = Image.Exif()
     exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (51, 28, 45)
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
@@ -109,7 +109,16 @@ def test_animation_stays_animated(upload_and_open):
     "content",
     [b"", b"<svg xmlns='http://www.w3.org/2000/svg'/>", build_image_file("TIFF")]
     + [build_image_file(name)[:-120] for name in ("JPEG", "PNG", "WEBP", "HEIF", "GIF")],
-    ids=["empty", "SVG", "TIFF", "cut JPEG", "cut PNG", "cut WebP", "cut HEIC", "cut GIF"],
+    ids=[
+        "empty",
+        "SVG",
+        "TIFF",
+        "truncated JPEG",
+        "truncated PNG",
+        "truncated WebP",
+        "truncated HEIC",
+        "truncated GIF",
+    ],
 )
 def test_unreadable_file_is_refused_with_the_accepted_formats(group, member_client, content):
     response = post_photo(member_client, group, content)

@@ -8,11 +8,11 @@ from tests.support.clients import get_error_code
 
 
 @pytest.fixture(autouse=True)
-def short_timeout(monkeypatch):
+def shorten_timeout(monkeypatch):
     monkeypatch.setattr(upload_slot, "SLOT_TIMEOUT_SECONDS", 0.01)
 
 
-def test_upload_is_refused_as_busy_when_the_slot_stays_taken(group, member_client):
+def test_upload_is_refused_as_busy_when_the_slot_timeout_expires(group, member_client):
     with upload_slot.acquire_upload_slot(uuid4()):
         response = post_photo(member_client, group)
 
