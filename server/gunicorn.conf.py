@@ -6,11 +6,12 @@ ignore each other's events. This file must not import `regulars`, or a reload wo
 
 import gc
 import math
+import mmap
 import os
 import resource
 import socket
 from contextlib import suppress
-from time import monotonic
+from time import monotonic, sleep
 from typing import Any
 
 import gevent
@@ -25,7 +26,7 @@ MAX_CLIENT_CONNECTIONS = 10_000
 # For database and Redis connections, media files and buffered bodies.
 RESERVED_FILE_COUNT = 240
 RELOAD_TIMEOUT_SECONDS = 30
-DRAIN_INTERVAL_SECONDS = 0.25
+POLL_INTERVAL_SECONDS = 0.25
 # A connection with a shorter idle time is likely to send another request.
 DRAIN_IDLE_SECONDS = 1
 
@@ -46,6 +47,8 @@ class DrainingWorker(GeventWorker):
         self.idle_since_by_client: dict[Any, float] = {}
         monitor = self.wsgi.extensions["socket_monitor"]
         gevent.spawn(self.drain_connections, monitor)
+        self.log.info("Worker ready (pid: %s)", self.pid)
+        self.ready_flag[0] = True
         super().run()
         # Deletes the rows of the closed sockets.
         monitor.check_connections()
@@ -64,13 +67,13 @@ class DrainingWorker(GeventWorker):
 
     def drain_connections(self, monitor: Any) -> None:
         while self.alive:
-            gevent.sleep(DRAIN_INTERVAL_SECONDS)
+            gevent.sleep(POLL_INTERVAL_SECONDS)
         while True:
             monitor.close_all_connections()
             for client, idle_since in self.idle_since_by_client.items():
                 if monotonic() - idle_since >= DRAIN_IDLE_SECONDS:
                     stop_reading(client)
-            gevent.sleep(DRAIN_INTERVAL_SECONDS)
+            gevent.sleep(POLL_INTERVAL_SECONDS)
 
 
 def raise_open_file_limit(required_count: int) -> int:
@@ -93,6 +96,17 @@ worker_connections = (
 keepalive = 75
 # After SIGTERM, the master kills the workers that have not exited by then.
 graceful_timeout = 4
+
+
+def pre_fork(arbiter: Any, worker: Any) -> None:
+    """Delay a reload's last fork until a new worker is ready, since the old ones then stop."""
+    # One byte of memory that the worker shares with the master.
+    worker.ready_flag = mmap.mmap(-1, 1)
+    new_workers = list(arbiter.WORKERS.values())[arbiter.num_workers :]
+    if new_workers and len(new_workers) == arbiter.num_workers - 1:
+        deadline = monotonic() + RELOAD_TIMEOUT_SECONDS
+        while not any(other.ready_flag[0] for other in new_workers) and monotonic() < deadline:
+            sleep(POLL_INTERVAL_SECONDS)
 
 
 def post_fork(arbiter: object, worker: Any) -> None:

@@ -3,11 +3,13 @@
 import json
 import signal
 from contextlib import closing
+from dataclasses import replace
 from http.client import HTTPConnection
 
 import pytest
 
 from tests.support.clients import SocketClient
+from tests.support.concurrency import wait_until
 from tests.support.deployment import TIMEOUT_SECONDS, register_user, send_request
 
 
@@ -46,3 +48,19 @@ def test_request_in_progress_survives_a_reload(web):
         connection.send(body)
 
         assert b"unknown_user" in connection.getresponse().read()
+
+
+def count_ready_workers(web):
+    return web.log_path.read_text().count("Worker ready")
+
+
+def test_old_workers_serve_until_a_new_one_is_ready(release):
+    environment = release.environment | {"WEB_CONCURRENCY": "2"}
+    with replace(release, environment=environment).start_web() as web:
+        wait_until(lambda: count_ready_workers(web) == 2)
+        viewer = SocketClient(web.url, register_user(web, "overlap@example.com")["token"])
+
+        web.process.send_signal(signal.SIGHUP)
+
+        viewer.wait_for_event("disconnect", TIMEOUT_SECONDS)
+        assert count_ready_workers(web) > 2

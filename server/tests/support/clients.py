@@ -40,10 +40,10 @@ class SocketClient:
             wait_timeout=EVENT_TIMEOUT_SECONDS,
         )
 
-    def wait_for_event(self, expected_name):
+    def wait_for_event(self, expected_name, timeout_seconds=EVENT_TIMEOUT_SECONDS):
         """Return the payload of the next event with this name, discarding others."""
         while True:
-            name, payload = self.events.get(timeout=EVENT_TIMEOUT_SECONDS)
+            name, payload = self.events.get(timeout=timeout_seconds)
             if name == expected_name:
                 return payload
 
