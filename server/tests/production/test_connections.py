@@ -7,7 +7,7 @@ import socket
 from contextlib import contextmanager, suppress
 from socketserver import ThreadingTCPServer
 from threading import Thread
-from types import SimpleNamespace
+from unittest.mock import Mock
 
 import psutil
 import pytest
@@ -30,7 +30,7 @@ def test_default_pools_fit_max_connections_during_a_reload(
     monkeypatch.setattr(os, "environ", {})
     config = runpy.run_path(str(release.directory / "gunicorn.conf.py"))
 
-    config["post_fork"](None, SimpleNamespace(cfg=SimpleNamespace(workers=config["workers"])))
+    config["post_fork"](None, Mock(cfg=Mock(workers=config["workers"])))
 
     web_count = config["workers"] * int(os.environ["DATABASE_POOL_SIZE"])
     celery_count = create_app(settings, adapters).extensions["celery"].conf.worker_concurrency
