@@ -111,7 +111,7 @@ def send_manual_reminder(occurrence_id: UUID) -> OccurrenceDetailView:
 @blueprint.input(RsvpInput)
 @blueprint.output(OccurrenceView)
 def record_own_rsvp(occurrence_id: UUID, json_data: RsvpInput) -> OccurrenceView:
-    access = authorize_occurrence(get_user(), occurrence_id, Permission.WRITE, lock=True)
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.READ, lock=True)
     rsvp = rsvps.record_own_rsvp(access, json_data)
     return build_occurrence_view(access, access.occurrence, rsvp, get_now())
 

@@ -30,7 +30,9 @@ COOKIE_LIFETIME = timedelta(days=365)
 
 @blueprint.get("/<token>/<any(in,out):answer>")
 def show_answer_form(token: str, answer: str) -> str:
-    access = preview_rsvp_link(token)
+    access = preview_rsvp_link(token, Answer(answer))
+    has_spot = access.rsvp is not None and access.rsvp.roster_size > 0
+    forfeits_spot = answer == Answer.OUT and has_spot and access.occurrence.waitlist_count > 0
     return render_template(
         "web/rsvp_form.html",
         answer=answer,
@@ -38,7 +40,9 @@ def show_answer_form(token: str, answer: str) -> str:
         display_name=access.user.display_name,
         # Makes a double tap on the button a replay, which shows the result again.
         client_mutation_id=uuid4(),
-        submits_itself=has_user_cookie(access.user.id),
+        has_spot=has_spot,
+        forfeits_spot=forfeits_spot,
+        submits_itself=has_user_cookie(access.user.id) and not forfeits_spot,
     )
 
 

@@ -38,23 +38,28 @@ class EmailContent:
 def render_notice_email(addressed_notice: AddressedNotice) -> Email:
     context, recipient, notice, rsvp_token = addressed_notice
     app_button = EmailButton("Open in the app", build_public_url(notice.path))
-    answer_buttons = [
-        EmailButton("Out", build_public_url(f"/rsvp/{rsvp_token}/out"), is_primary=False),
-        EmailButton("I’m in", build_public_url(f"/rsvp/{rsvp_token}/in")),
-    ]
     content = EmailContent(
         subject=notice.title,
         heading=notice.heading,
         introduction=notice.body,
         card=notice.card,
         rows=notice.rows,
-        buttons=answer_buttons if rsvp_token else [app_button],
+        buttons=build_answer_buttons(addressed_notice) if rsvp_token else [app_button],
         link=app_button if rsvp_token else None,
         footer=f"You get {LABEL_BY_TYPE[context.type]} by email because you’re in "
         f"{context.group.name} on Regulars.",
         unsubscribe_url=build_unsubscribe_url(recipient.user_id, context.type),
     )
     return render_email(recipient.email, content)
+
+
+def build_answer_buttons(addressed_notice: AddressedNotice) -> list[EmailButton]:
+    url = build_public_url(f"/rsvp/{addressed_notice.rsvp_token}")
+    out_button = EmailButton("Out", f"{url}/out", is_primary=False)
+    if addressed_notice.recipient.is_read_only:
+        return [out_button]
+    in_label = "Join the waitlist" if addressed_notice.context.card.is_full else "I’m in"
+    return [out_button, EmailButton(in_label, f"{url}/in")]
 
 
 def render_email(recipient: str, content: EmailContent) -> Email:

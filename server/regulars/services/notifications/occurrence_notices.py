@@ -50,7 +50,9 @@ def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
     position = recipient.waitlist_position
     state = "in" if position is None else f"number {position} on the waitlist"
     body = f"You’re {state} for {format_time_and_venue(context)}."
-    return build_notice(context, recipient, "Coming up", body)
+    notice = build_notice(context, recipient, "Coming up", body)
+    # A read-only member's email has only the Out button.
+    return notice._replace(requests_rsvp=recipient.is_read_only)
 
 
 def is_status_current(context: NoticeContext, member: Recipient) -> bool:

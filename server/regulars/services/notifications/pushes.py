@@ -52,6 +52,7 @@ def render_notice_push(addressed_notice: AddressedNotice) -> PushPayload:
         "occurrenceId": occurrence_id,
         "path": notice.path,
         "rsvpToken": rsvp_token,
+        "occurrenceName": rsvp_token and f"{context.card.title}, {context.card.date_label}",
     }
     return PushPayload(
         title=notice.title,

@@ -24,6 +24,7 @@ class OccurrenceCard:
     status: Status
     roster_label: str
     roster_hint: str
+    is_full: bool
     # None without a threshold.
     progress_percent: int | None
 
@@ -47,6 +48,7 @@ def build_occurrence_card(group: Group, occurrence: Occurrence, now: datetime) -
         status=status,
         roster_label=format_roster_label(roster_count, threshold),
         roster_hint=describe_roster(occurrence, status),
+        is_full=compute_remaining_capacity(occurrence.capacity, roster_count) == 0,
         progress_percent=min(100, 100 * roster_count // threshold) if threshold > 0 else None,
     )
 

@@ -14,8 +14,9 @@ from regulars.context import get_now
 from regulars.domain.enums import Answer, OutboxKind, RsvpSource
 from regulars.domain.roster import check_guests_fit, compute_party_size, has_capacity
 from regulars.domain.status import is_accepting_rsvps, is_in_location_window
-from regulars.models import Occurrence, Rsvp, User, db
+from regulars.models import IS_EARLIEST_MEMBERSHIP, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import MAX_MUTATION_IDS, RosterEntry
+from regulars.services.authorization import is_read_only
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.roster_views import build_roster_entry
@@ -109,27 +110,51 @@ def delete_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None = None
 
 
 def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> list[RosterEntry]:
-    """Promote the waitlist entries that fit, renumber the rest, and return those that changed."""
+    """Promote the waitlist entries that fit, renumber the rest, and return those that changed.
+
+    A member for whom the group is read-only keeps their position, but is not promoted.
+    """
     if occurrence.waitlist_count == 0:
         return []
     rows = db.session.execute(
-        select(Rsvp, User)
+        select(Rsvp, User, IS_EARLIEST_MEMBERSHIP)
         .join(User, User.id == Rsvp.user_id)
+        .outerjoin(
+            Membership,
+            (Membership.user_id == User.id) & (Membership.group_id == occurrence.group_id),
+        )
         .where(Rsvp.occurrence_id == occurrence.id, Rsvp.waitlist_position.is_not(None))
         .order_by(Rsvp.waitlist_position)
     ).all()
     can_promote = is_accepting_rsvps(occurrence, get_now())
     changed_entries = []
     occurrence.waitlist_count = 0
-    for rsvp, user in rows:
+    for rsvp, user, is_earliest_membership in rows:
         previous_position = rsvp.waitlist_position
-        if can_promote and fits_roster(occurrence, rsvp):
+        can_answer = not is_read_only(user, is_earliest_membership)
+        if can_promote and can_answer and fits_roster(occurrence, rsvp):
             promote_waitlist_entry(occurrence, rsvp, actor_id)
         else:
             append_to_waitlist(occurrence, rsvp)
         if rsvp.waitlist_position != previous_position:
             changed_entries.append(build_roster_entry(user, rsvp))
     return changed_entries
+
+
+def advance_member_waitlists(member: User) -> None:
+    """Lock the occurrences that `member` is waitlisted for, and advance their waitlists."""
+    occurrences = db.session.scalars(
+        select(Occurrence)
+        .join(Rsvp, Rsvp.occurrence_id == Occurrence.id)
+        .where(Rsvp.user_id == member.id, Rsvp.waitlist_position.is_not(None))
+        .where(Occurrence.starts_at > get_now())
+        .order_by(Occurrence.id)
+        .with_for_update(key_share=True, of=Occurrence)
+        .execution_options(populate_existing=True)
+    )
+    for occurrence in occurrences.all():
+        if entries := advance_waitlist(occurrence):
+            publish_change(occurrence, entries=entries)
 
 
 def promote_waitlist_entry(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None) -> None:

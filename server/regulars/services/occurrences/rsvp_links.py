@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import insert
 
 from regulars.context import get_now
+from regulars.domain.enums import Answer
 from regulars.domain.errors import NotFoundError, RefusalError
 from regulars.domain.status import compute_status
 from regulars.models import Occurrence, Rsvp, RsvpLinkToken, User, db
@@ -13,7 +14,11 @@ from regulars.schemas.notifications import RsvpLinkInput, RsvpLinkResultView
 from regulars.schemas.rsvps import RsvpInput
 from regulars.services.accounts.suspensions import check_not_suspended
 from regulars.services.authorization import OccurrenceAccess, Permission, authorize_occurrence
-from regulars.services.occurrences.rsvps import check_accepting_rsvps, record_own_rsvp
+from regulars.services.occurrences.rsvps import (
+    check_accepting_rsvps,
+    check_answer_permission,
+    record_own_rsvp,
+)
 from regulars.services.tokens import generate_token, hash_token
 
 
@@ -40,11 +45,12 @@ def create_rsvp_tokens(occurrence: Occurrence, user_ids: Sequence[UUID]) -> dict
     return token_by_user_id
 
 
-def preview_rsvp_link(token: str) -> OccurrenceAccess:
+def preview_rsvp_link(token: str, answer: Answer) -> OccurrenceAccess:
     """Return the access that `token` grants, or raise the refusal that redeeming it would raise."""
     link = load_link(token)
     check_unused(link)
     access = authorize_link(link, lock=False)
+    check_answer_permission(access, answer)
     check_accepting_rsvps(access, get_now())
     return access
 
@@ -95,6 +101,6 @@ def authorize_link(link: RsvpLinkToken, *, lock: bool) -> OccurrenceAccess:
     user = db.session.get_one(User, link.user_id)
     check_not_suspended(user)
     try:
-        return authorize_occurrence(user, link.occurrence_id, Permission.WRITE, lock=lock)
+        return authorize_occurrence(user, link.occurrence_id, Permission.READ, lock=lock)
     except NotFoundError as error:
         raise LinkExpiredError from error

@@ -4,19 +4,33 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from regulars.context import get_now
-from regulars.domain.enums import RsvpSource, Status
+from regulars.domain.enums import Answer, RsvpSource, Status
 from regulars.domain.errors import RefusalError
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.status import compute_status, is_accepting_rsvps
 from regulars.models import Rsvp, User, db
 from regulars.schemas.rsvps import RsvpInput
-from regulars.services.authorization import OccurrenceAccess, load_member
+from regulars.services.authorization import (
+    OccurrenceAccess,
+    Permission,
+    check_permission,
+    load_member,
+)
 from regulars.services.occurrences.roster import set_answer
 
 
 def record_own_rsvp(access: OccurrenceAccess, rsvp_input: RsvpInput) -> Rsvp:
     """`access` holds the lock on the occurrence."""
+    check_answer_permission(access, rsvp_input.answer)
+    if access.is_read_only:
+        rsvp_input = rsvp_input.model_copy(update={"note": None})
     return record_rsvp(access, access.user, access.rsvp, rsvp_input)
+
+
+def check_answer_permission(access: OccurrenceAccess, answer: Answer) -> None:
+    """In a read-only group, the only permitted answer is Out on an existing RSVP."""
+    if answer is Answer.IN or access.rsvp is None:
+        check_permission(access, Permission.WRITE)
 
 
 def record_member_rsvp(access: OccurrenceAccess, user_id: UUID, rsvp_input: RsvpInput) -> Rsvp:
@@ -54,10 +68,13 @@ def check_accepting_rsvps(access: OccurrenceAccess, now: datetime) -> None:
     occurrence = access.occurrence
     if is_accepting_rsvps(occurrence, now):
         return
-    if compute_status(occurrence, now) is Status.SCHEDULED:
+    status = compute_status(occurrence, now)
+    if status is Status.SCHEDULED:
         opens = convert_to_local(occurrence.rsvp_opens_at, access.group.time_zone)
         raise RefusalError("rsvp_not_open", f"RSVP opens on {opens:%a} {opens.day} {opens:%b}")
-    raise RefusalError("event_closed", "This event is closed")
+    is_cancelled = status is Status.CANCELLED
+    field_errors = {"answer": "This event is closed: it was cancelled"} if is_cancelled else {}
+    raise RefusalError("event_closed", "This event is closed", field_errors)
 
 
 def check_not_superseded(rsvp: Rsvp, rsvp_input: RsvpInput, answered_at: datetime) -> None:

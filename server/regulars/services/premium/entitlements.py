@@ -11,6 +11,7 @@ from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.domain.tier import compute_verification_due_at, select_later_expiry
 from regulars.models import Purchase, User, db
 from regulars.services.accounts.sessions import lock_user
+from regulars.services.occurrences.roster import advance_member_waitlists
 
 VERIFICATION_RETRY_DELAY = timedelta(hours=1)
 
@@ -107,10 +108,13 @@ def delete_refunded_purchase(user: User, purchase: Purchase) -> None:
 
 def extend_entitlement(user: User, expires_at: datetime | None) -> None:
     """`expires_at` is None for lifetime. The caller holds the lock on `user`."""
+    had_premium = user.has_premium(get_now())
     user.premium_until = (
         select_later_expiry(user.premium_until, expires_at) if user.premium else expires_at
     )
     user.premium = True
+    if not had_premium:
+        advance_member_waitlists(user)
 
 
 def revoke_entitlement(user: User) -> None:

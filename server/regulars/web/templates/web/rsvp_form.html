@@ -5,11 +5,26 @@
   {% if submits_itself %}<script defer src="{{ url_for('web.static', filename='submit-answer.js') }}"></script>{% endif %}
 {% endblock %}
 {% block content %}
-  {{ introduction(none, "Count you in?" if answer == "in" else "Can’t make it?", "You’re answering as " ~ display_name ~ ".") }}
+  {% set identity = "You’re answering as " ~ display_name ~ "." %}
+  {% if forfeits_spot %}
+    {% set label = "Give up my spot" %}
+    {{ introduction(none, "Give up your spot?", "Others are waiting for it, so you may not get it back. " ~ identity) }}
+  {% elif answer == "out" %}
+    {% set label = "I’m out" %}
+    {{ introduction(none, "Can’t make it?", identity) }}
+  {% elif card.is_full and not has_spot %}
+    {% set label = "Join the waitlist" %}
+    {{ introduction(none, "This event is full", "We’ll tell you if you get a spot. " ~ identity) }}
+  {% else %}
+    {% set label = "I’m in" %}
+    {{ introduction(none, "Count you in?", identity) }}
+  {% endif %}
   {{ occurrence_card(card) }}
   <form method="post">
     <input type="hidden" name="clientMutationId" value="{{ client_mutation_id }}">
-    <button class="button primary large">{{ "I’m in" if answer == "in" else "I’m out" }}</button>
+    <button class="button primary large">{{ label }}</button>
   </form>
-  <p class="caption centered">Next time, the button in the email is all it takes in this browser.</p>
+  {% if not forfeits_spot %}
+    <p class="caption centered">Next time, the button in the email is all it takes in this browser.</p>
+  {% endif %}
 {% endblock %}
