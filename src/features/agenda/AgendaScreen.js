@@ -31,7 +31,11 @@ export function AgendaScreen() {
   const { t } = useTranslation('agenda');
   const [filterName, setFilterName] = useState('all');
   const query = useAgenda();
-  const occurrences = useMemo(() => getPageItems(query.data), [query.data]);
+  // Offline, a cached occurrence may have completed.
+  const occurrences = useMemo(
+    () => getPageItems(query.data).filter(({ status }) => status !== 'completed'),
+    [query.data],
+  );
   useRefetchWhileVisible(query);
   useLoadAnswerablePages(query, occurrences);
 

@@ -19,7 +19,9 @@ export function useUpcomingOccurrences(group) {
     // The two queries are refetched separately, so a row can briefly be in both.
     const firstPageIds = new Set(group.occurrences.map(({ id }) => id));
     const laterOccurrences = getPageItems(laterPages).filter(({ id }) => !firstPageIds.has(id));
-    return [...group.occurrences, ...laterOccurrences];
+    return [...group.occurrences, ...laterOccurrences].filter(
+      ({ status }) => status !== 'completed',
+    );
   }, [group.occurrences, laterPages]);
 
   function loadNextPage() {

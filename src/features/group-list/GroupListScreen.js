@@ -19,10 +19,11 @@ import { AnswerRequestSection } from './components/AnswerRequestSection';
 import { BrandRow } from './components/BrandRow';
 import { Greeting } from './components/Greeting';
 import { GroupRow } from './components/GroupRow';
+import { listOpenOccurrences } from './open-occurrences';
 
 function GroupListContent({ groupList }) {
   const { t } = useTranslation('groups');
-  const { items, openOccurrences, canAddGroup } = groupList;
+  const { items, canAddGroup } = groupList;
 
   if (items.length === 0) {
     return (
@@ -42,7 +43,10 @@ function GroupListContent({ groupList }) {
 
   return (
     <>
-      <AnswerRequestSection occurrences={openOccurrences} showGroupName={items.length > 1} />
+      <AnswerRequestSection
+        occurrences={listOpenOccurrences(groupList)}
+        showGroupName={items.length > 1}
+      />
       <EmailVerificationCard />
       <SectionLabel>{t('list.title')}</SectionLabel>
       <ListCard>

@@ -11,6 +11,7 @@ import { LocationSenderProvider } from '../location/location-sender';
 import { PushNotifications } from '../notifications/PushNotifications';
 import { occurrenceShape } from '../occurrences/api';
 import { OccurrenceCache, OccurrenceCacheContext } from '../occurrences/cache';
+import { RsvpNotice } from '../occurrences/components/RsvpNotice';
 import { useRsvpQueueSync } from '../occurrences/rsvp-queue-context';
 import { useLiveUpdates } from '../occurrences/useLiveUpdates';
 import { useEntitlementSync } from '../premium/useEntitlementSync';
@@ -72,6 +73,7 @@ export function SignedInLayout() {
         <LocationSenderProvider>
           <SignedInNavigator />
           <PushNotifications />
+          <RsvpNotice />
         </LocationSenderProvider>
       </OccurrenceCacheProvider>
     </SocketProvider>

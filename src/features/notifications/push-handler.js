@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import { isConversationOpen } from '../chat/open-conversation';
-import { describeResult } from './rsvp-result-text';
+import { describePushResult } from '../occurrences/rsvp-result-text';
 
 const logFailure = (error) => console.warn('Notification handling failed', error);
 
@@ -52,7 +52,7 @@ export class PushHandler {
 
   /** One id per occurrence, so that the final result replaces the notice of a delay. */
   async presentResult(entry, result) {
-    const text = entry.push && describeResult(entry, result);
+    const text = entry.push && describePushResult(entry, result);
     if (!text) return;
     const { occurrenceId, userId, path } = entry.push;
     const id = `rsvpResult.${occurrenceId}`;

@@ -12,6 +12,8 @@ import { useClockPhase } from '../occurrences/timing';
 import { OccurrenceActions } from './components/OccurrenceActions';
 import { OccurrenceContent } from './components/OccurrenceContent';
 import { OccurrenceSkeleton } from './components/OccurrenceSkeleton';
+import { RosterFallback } from './components/RosterFallback';
+import { useListedOccurrence } from './useListedOccurrence';
 
 /** Refetches the occurrence at `rsvpOpensAt`, `startsAt` and `endsAt`. */
 function useRefetchOnPhaseChange({ data, refetch }) {
@@ -28,7 +30,8 @@ function useRefetchOnPhaseChange({ data, refetch }) {
 export function OccurrenceScreen() {
   const { t } = useTranslation('occurrences');
   const { occurrenceId } = useLocalSearchParams();
-  const query = useOccurrence(occurrenceId);
+  const detailQuery = useOccurrence(occurrenceId);
+  const query = { ...detailQuery, ...useListedOccurrence(occurrenceId, detailQuery) };
   useRefetchWhileVisible(query);
   useRefetchOnPhaseChange(query);
 
@@ -45,7 +48,12 @@ export function OccurrenceScreen() {
         notFound={<NotFoundState title={t('notFound.title')} message={t('notFound.message')} />}
       >
         {(occurrence) => (
-          <OccurrenceContent key={occurrenceId} occurrence={occurrence} onRefresh={query.refetch} />
+          <OccurrenceContent
+            key={occurrenceId}
+            occurrence={occurrence}
+            rosterFallback={<RosterFallback query={query} />}
+            onRefresh={query.refetch}
+          />
         )}
       </QueryContent>
     </Screen>

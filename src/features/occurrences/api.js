@@ -2,19 +2,31 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { apiClient } from '../../api/client';
+import { useIsOffline } from '../../api/connectivity';
 import { queryKeys } from '../../api/query-keys';
-import { useAdapters } from '../../contexts/adapters';
+import { useCurrentMinute } from '../../lib/useCurrentMinute';
 import { overlayPendingRsvps } from './pending-rsvps';
-import { usePendingEntries, useRsvpQueue } from './rsvp-queue-context';
+import { usePendingEntries } from './rsvp-queue-context';
+import { advanceStatus } from './timing';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
-/** Returns the `select` option that overlays the queued RSVPs on the data of a `QueryShape`. */
+/**
+ * Returns the `select` option for a `QueryShape`, which overlays the queued RSVPs. The status
+ * follows the device's clock only offline, so that a wrong clock blocks no answer online.
+ */
 export function useOccurrenceSelector({ mapOccurrences }) {
   const entries = usePendingEntries();
+  const offlineNow = useCurrentMinute(useIsOffline());
   return useCallback(
-    (data) => mapOccurrences(data, (occurrence) => overlayPendingRsvps(occurrence, entries)),
-    [entries, mapOccurrences],
+    (data) =>
+      mapOccurrences(data, (occurrence) =>
+        overlayPendingRsvps(
+          offlineNow ? advanceStatus(occurrence, offlineNow) : occurrence,
+          entries,
+        ),
+      ),
+    [entries, mapOccurrences, offlineNow],
   );
 }
 
@@ -47,13 +59,3 @@ export const useOccurrencePages = ({ shape, path, params, ...options }) =>
     select: useOccurrenceSelector(shape),
     ...options,
   });
-
-/** Returns `submitRsvp(occurrenceId, { answer, guests?, note? })`, which also works offline. */
-export function useSubmitRsvp() {
-  const queue = useRsvpQueue();
-  const { haptics } = useAdapters();
-  return function submitRsvp(occurrenceId, rsvp) {
-    queue.enqueue(occurrenceId, rsvp);
-    haptics.playImpact();
-  };
-}

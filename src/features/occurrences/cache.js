@@ -30,11 +30,13 @@ export class OccurrenceCache {
     this.getQueries().forEach((query) => this.updateQuery(query));
   }
 
-  /** Returns the cached copies of an occurrence. */
+  /** Returns each cached copy of an occurrence, with the `dataUpdatedAt` of its query. */
   findCopies(occurrenceId) {
-    return this.getQueries()
-      .flatMap((query) => this.listOccurrences(query))
-      .filter(({ id }) => id === occurrenceId);
+    return this.getQueries().flatMap((query) =>
+      this.listOccurrences(query)
+        .filter(({ id }) => id === occurrenceId)
+        .map((occurrence) => ({ occurrence, dataUpdatedAt: query.state.dataUpdatedAt })),
+    );
   }
 
   /** After `updateQuery`, this is true only of a query with a version gap. */

@@ -1,9 +1,10 @@
-import { isAttending } from './roster';
-
-const computeRosterSize = (rsvp) => (isAttending(rsvp) ? 1 + rsvp.guests : 0);
+import { computeRosterSize } from './roster';
 
 /** Predicts the stored RSVP. The server keeps omitted fields while the answer is the same. */
-function predictRsvp({ myRsvp, remainingCapacity, waitlistCount }, { rsvp, queuedAt }) {
+export function predictRsvp(
+  { myRsvp, remainingCapacity, waitlistCount },
+  { rsvp, queuedAt, isDelayed },
+) {
   const keptRsvp = myRsvp?.answer === rsvp.answer ? myRsvp : null;
   const guests = rsvp.answer === 'in' ? (rsvp.guests ?? keptRsvp?.guests ?? 0) : 0;
   const joinsWaitlist =
@@ -16,6 +17,7 @@ function predictRsvp({ myRsvp, remainingCapacity, waitlistCount }, { rsvp, queue
     isAnsweredByAdmin: false,
     updatedAt: keptRsvp?.updatedAt ?? new Date(queuedAt).toISOString(),
     isPending: true,
+    isDelayed,
   };
 }
 

@@ -7,6 +7,9 @@ const isWaitlisted = (rsvp) => rsvp.waitlistPosition !== null;
 /** Whether an RSVP or roster row counts toward the roster. */
 export const isAttending = (rsvp) => rsvp?.answer === 'in' && !isWaitlisted(rsvp);
 
+/** Returns what an RSVP or roster row adds to `rosterCount`. */
+export const computeRosterSize = (rsvp) => (isAttending(rsvp) ? 1 + rsvp.guests : 0);
+
 /** Returns "count/threshold", or "count" without a threshold. */
 export const formatRosterLabel = ({ rosterCount, threshold }) =>
   threshold > 0 ? `${rosterCount}/${threshold}` : String(rosterCount);

@@ -1,12 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 
-import { getErrorMessage } from '../../api/errors';
 import { invalidateAllGroups, invalidateGroup } from '../../api/group-cache';
 import { useSyncEffect } from '../../api/useSyncEffect';
-import { showToast } from '../../components/ui';
 import { useSession } from '../../contexts/session';
-import { i18n } from '../../i18n';
 import { useOccurrenceCache } from './cache';
 import { createChangeFromResponse } from './change-log';
 
@@ -44,9 +41,6 @@ export function useRsvpQueueSync() {
         } else if (response) {
           cache.publishChange(createChangeFromResponse(response, user));
         } else {
-          showToast(i18n.t('app:rsvpRefused', { reason: getErrorMessage(error) }), {
-            tone: 'error',
-          });
           // A refusal means that the screen offered an answer from outdated data.
           invalidateAllGroups(queryClient);
         }

@@ -13,19 +13,24 @@ const VERSION_1_PUSH_KEY = 'pushRsvpQueue';
  * @property {string[]} replacedMutationIds Earlier taps, which the server may have received.
  * @property {number} queuedAt Epoch milliseconds on the device's clock.
  * @property {boolean} [isDelayed] True once an attempt has failed.
+ * @property {string} [occurrenceName] The title and date, for a notice.
+ * @property {boolean} [isWaitlistExpected] Whether the app showed a waitlist position at the tap.
  * @property {Record<string, string>} [push] The data of the notification that was answered.
  *
  * @typedef {object} QueueState
  * @property {QueueEntry[]} entries
  * @property {string[]} knownTokens The `rsvpToken` of each recently answered notification.
+ * @property {{ userId: string, occurrenceId: string, title: string, body: string }[]} notices
+ *   Unexpected results of in-app answers, until the user dismisses them.
  */
 
 /** @type {QueueState} */
-export const EMPTY_STATE = { entries: [], knownTokens: [] };
+export const EMPTY_STATE = { entries: [], knownTokens: [], notices: [] };
 
 export const createPushFields = (answer, push) => ({
   userId: push.userId,
   occurrenceId: push.occurrenceId,
+  occurrenceName: push.occurrenceName,
   rsvp: { answer },
   replacedMutationIds: [],
   push,
@@ -38,6 +43,7 @@ function convertVersion1(appState, pushState) {
     ...createPushFields(answer, data),
   }));
   return {
+    ...EMPTY_STATE,
     entries: [appEntries ?? [], pushEntries ?? []].flat().sort((a, b) => a.queuedAt - b.queuedAt),
     knownTokens: pushState?.knownTokens ?? [],
   };
@@ -46,7 +52,7 @@ function convertVersion1(appState, pushState) {
 /** @returns {Promise<QueueState>} */
 export async function loadState(storage) {
   const { version, ...state } = JSON.parse(await storage.getItem(RSVP_QUEUE_KEY)) ?? {};
-  if (version === FORMAT_VERSION) return state;
+  if (version === FORMAT_VERSION) return { ...EMPTY_STATE, ...state };
   const pushState = JSON.parse(await storage.getItem(VERSION_1_PUSH_KEY));
   return convertVersion1(version === 1 ? state : null, pushState);
 }

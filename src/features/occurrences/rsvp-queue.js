@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { apiClient } from '../../api/client';
 import { RSVP_QUEUE_KEY, userStorage } from '../../api/user-storage';
 import { createPushFields, EMPTY_STATE, loadState, saveState } from './rsvp-queue-storage';
+import { describeUnexpectedResult, isGuestRefusal } from './rsvp-result-text';
 
 const MAX_REPLACED_MUTATION_IDS = 20;
 const MAX_KNOWN_TOKENS = 50;
@@ -16,9 +17,18 @@ const createEntry = (fields) => ({
   ...fields,
 });
 
-/** The server keeps omitted fields while the answer is the same. */
-const mergeRsvps = (earlier, later) =>
-  earlier.answer === later.answer ? { ...earlier, ...later } : later;
+/** The server keeps omitted fields while the answer is the same, and resets them otherwise. */
+const mergeRsvps = (earlier, later) => ({
+  ...(earlier.answer === later.answer ? earlier : { guests: 0, note: '' }),
+  ...later,
+});
+
+/** Returns what remains to be sent of `entry` after an attempt that ended with `error`. */
+function getRemainingEntries(entry, error) {
+  if (error?.isTransient) return [{ ...entry, isDelayed: true }];
+  const { guests, ...otherFields } = entry.rsvp;
+  return isGuestRefusal(entry, error) ? [{ ...entry, rsvp: otherFields }] : [];
+}
 
 /** Resolves with an `OccurrenceView`, or with an `RsvpLinkResultView` for an entry with `push`. */
 function sendRequest({
@@ -71,12 +81,13 @@ export class RsvpQueue {
     return () => this.resultListeners.delete(listener);
   }
 
-  /** Sets the signed-in user, and deletes the entries that need the session of another one. */
+  /** Sets the signed-in user, and deletes another user's notices and in-app entries. */
   startSession(userId) {
     this.userId = userId;
-    this.updateEntries((entries) =>
-      entries.filter((entry) => entry.push || entry.userId === userId),
-    );
+    this.updateState(({ entries, notices }) => ({
+      entries: entries.filter((entry) => entry.push || entry.userId === userId),
+      notices: notices.filter((notice) => notice.userId === userId),
+    }));
   }
 
   stopSession() {
@@ -84,13 +95,15 @@ export class RsvpQueue {
   }
 
   /** Replaces the signed-in user's entries for `occurrenceId`, and sends the new one. */
-  async enqueue(occurrenceId, rsvp) {
+  async enqueue(occurrenceId, rsvp, noticeFields) {
     const { userId } = this;
-    await this.updateEntries((entries) => {
+    await this.updateState(({ entries }) => {
       const replacedEntries = entries.filter(
         (entry) => entry.occurrenceId === occurrenceId && entry.userId === userId,
       );
       const newEntry = createEntry({
+        ...noticeFields,
+        isDelayed: replacedEntries.some((entry) => entry.isDelayed),
         userId,
         occurrenceId,
         rsvp: [...replacedEntries.map((entry) => entry.rsvp), rsvp].reduce(mergeRsvps),
@@ -98,7 +111,9 @@ export class RsvpQueue {
           .flatMap((entry) => [...entry.replacedMutationIds, entry.clientMutationId])
           .slice(-MAX_REPLACED_MUTATION_IDS),
       });
-      return [...entries.filter((entry) => !replacedEntries.includes(entry)), newEntry];
+      return {
+        entries: [...entries.filter((entry) => !replacedEntries.includes(entry)), newEntry],
+      };
     });
     await this.flush();
   }
@@ -127,8 +142,6 @@ export class RsvpQueue {
       if (this.state.entries.some(this.canSend)) {
         this.retryTimer = setTimeout(this.flush, this.retryDelayMs);
         this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      } else {
-        this.retryDelayMs = MIN_RETRY_DELAY_MS;
       }
     });
 
@@ -142,16 +155,25 @@ export class RsvpQueue {
     );
     // A 401 ends the session. The entry stays stored until its user signs in again.
     if (result.error?.status === 401) return;
+    if (!result.error?.isTransient) this.retryDelayMs = MIN_RETRY_DELAY_MS;
     // Listeners run first, so that the cache has the accepted answer when its overlay is removed.
     const listenerTasks = [...this.resultListeners].map((listener) => listener(entry, result));
-    const nextEntries = result.error?.isTransient ? [{ ...entry, isDelayed: true }] : [];
-    await this.updateEntries((entries) =>
-      entries.flatMap((other) => (other === entry ? nextEntries : other)),
-    );
+    const { userId, occurrenceId, push } = entry;
+    const text = !push && describeUnexpectedResult(entry, result);
+    // An entry that was replaced or cleared during the request gets no notice.
+    await this.updateState(({ entries, notices }) => ({
+      entries: entries.flatMap((other) =>
+        other === entry ? getRemainingEntries(entry, result.error) : other,
+      ),
+      notices:
+        text && entries.includes(entry) ? [...notices, { userId, occurrenceId, ...text }] : notices,
+    }));
     await Promise.all(listenerTasks);
   }
 
-  updateEntries = (update) => this.updateState(({ entries }) => ({ entries: update(entries) }));
+  dismissNotice(notice) {
+    this.updateState(({ notices }) => ({ notices: notices.filter((other) => other !== notice) }));
+  }
 
   async updateState(getChanges) {
     await this.loadTask;

@@ -1,4 +1,3 @@
-import { useIsOffline } from '../../api/connectivity';
 import { useHasPassed } from '../../lib/useHasPassed';
 
 export const hasFinalStatus = ({ status }) => status === 'cancelled' || status === 'completed';
@@ -17,13 +16,16 @@ export function useIsLive(occurrence) {
   return useClockPhase(occurrence) === 'live' && !hasFinalStatus(occurrence);
 }
 
-/**
- * The server decides whenever it is reachable, so that a wrong device clock blocks no answer.
- * Offline, the cached `canRsvp` may be days old, and the device's clock is the better estimate.
- */
-export function useCanRsvp(occurrence) {
-  const isOffline = useIsOffline();
-  const phase = useClockPhase(occurrence);
-  if (!isOffline) return occurrence.canRsvp;
-  return phase === 'rsvp' && !hasFinalStatus(occurrence) && !occurrence.isReadOnly;
+/** Returns `occurrence` with the `status` and `canRsvp` that it has reached by `now`. */
+export function advanceStatus(occurrence, now) {
+  const { rsvpOpensAt, startsAt, endsAt, isReadOnly } = occurrence;
+  const hasPassed = (instant) => now >= Date.parse(instant);
+  const isScheduled = occurrence.status === 'scheduled';
+  if (hasFinalStatus(occurrence) || (isScheduled && !hasPassed(rsvpOpensAt))) return occurrence;
+  if (hasPassed(endsAt)) return { ...occurrence, status: 'completed', canRsvp: false };
+  return {
+    ...occurrence,
+    status: isScheduled ? 'open' : occurrence.status,
+    canRsvp: !isReadOnly && !hasPassed(startsAt),
+  };
 }

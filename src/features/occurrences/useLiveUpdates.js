@@ -41,7 +41,9 @@ export function useLiveUpdates() {
 
   useSocketEvent('rsvp.changed', applyEvent);
   useSocketEvent('occurrence.status', (event) => {
-    const wasAcceptingRsvps = cache.findCopies(event.occurrenceId).some(({ canRsvp }) => canRsvp);
+    const wasAcceptingRsvps = cache
+      .findCopies(event.occurrenceId)
+      .some(({ occurrence }) => occurrence.canRsvp);
     applyEvent(event);
     // An occurrence that opens or closes enters or leaves lists.
     if (!wasAcceptingRsvps || !event.isAcceptingRsvps) refetchGroup(event.groupId);

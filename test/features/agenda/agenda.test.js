@@ -13,7 +13,7 @@ import {
   pressButton,
   renderApp,
 } from '../../support';
-import { pressTab } from '../occurrences/render-occurrence';
+import { neverRespond, pressTab, RSVP_ROUTE } from '../occurrences/render-occurrence';
 
 const FOOTBALL = buildOccurrence({ rosterCount: 8 });
 const BOOK_CLUB = buildOccurrence({
@@ -60,7 +60,7 @@ test.each([
 });
 
 test.each([
-  ['Reply', {}],
+  ['Open', {}],
   ['In', { myRsvp: buildRsvp() }],
   ['Out', { myRsvp: buildRsvp({ answer: 'out' }) }],
   ['Waitlist', { myRsvp: buildRsvp({ waitlistPosition: 1 }) }],
@@ -80,6 +80,25 @@ test('updates the count and the status live', async () => {
 
   expect(screen.getByText('Tuesday Football · 10/10')).toBeOnTheScreen();
   expect(screen.getByText('It’s on')).toBeOnTheScreen();
+});
+
+test('answers in a row', async () => {
+  const app = await renderAgenda([FOOTBALL]);
+  app.server.on(RSVP_ROUTE, neverRespond);
+
+  await pressButton('I’m in');
+
+  expect(app.server.getRequests(RSVP_ROUTE)).toMatchObject([{ body: { answer: 'in' } }]);
+});
+
+test('keeps an answered row in the Needs answer filter', async () => {
+  const app = await renderAgenda([FOOTBALL]);
+  app.server.on(RSVP_ROUTE, neverRespond);
+  await pressTab('Needs answer 1');
+
+  await pressButton('Out');
+
+  expect(screen.getByRole('button', { name: 'You’re out' })).toBeSelected();
 });
 
 test('opens an occurrence', async () => {

@@ -25,13 +25,13 @@ let server;
 const loadEntryModule = () => createApp({ notifications }, { routeContext: null });
 
 /** Android runs the background task. iOS launches the app with the response stored. */
-async function pressActionWhileKilled(answer) {
+async function pressActionWhileKilled(answer, push = buildPush()) {
   if (Platform.OS === 'android') {
     loadEntryModule();
     const [, runTask] = TaskManager.defineTask.mock.lastCall;
-    runTask(buildTaskBody(answer, buildPush()));
+    runTask(buildTaskBody(answer, push));
   } else {
-    const response = buildListenerResponse(answer, buildPush());
+    const response = buildListenerResponse(answer, push);
     Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
     loadEntryModule();
   }
@@ -87,13 +87,24 @@ test('says why an answer was refused, and does not retry it', async () => {
   expect(getRequestBodies()).toHaveLength(1);
 });
 
+test('names the occurrence and its cancellation in a refusal', async () => {
+  const fieldErrors = { answer: 'It was cancelled' };
+  server.on(REDEEM_ROUTE, buildErrorResponse(409, 'event_closed', 'Closed', fieldErrors));
+
+  await pressActionWhileKilled('in', buildPush({ occurrenceName: 'Five-a-side, Tue 12 Jan' }));
+
+  expect(getPresentedContents()).toMatchObject([
+    { body: 'Five-a-side, Tue 12 Jan · It was cancelled' },
+  ]);
+});
+
 test('says that an answer landed on the waitlist', async () => {
   server.on(REDEEM_ROUTE, buildRedeemResult({ waitlistPosition: 2 }));
 
   await pressActionWhileKilled('in');
 
   expect(getPresentedContents()).toMatchObject([
-    { title: 'You’re on the waitlist', body: 'Five-a-side is full. You’re #2 in line.' },
+    { title: 'You’re on the waitlist', body: 'Five-a-side was full. You joined the line at #2.' },
   ]);
 });
 

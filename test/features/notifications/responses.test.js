@@ -1,11 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  buildErrorResponse,
   buildGroupDetail,
   buildId,
   buildOccurrenceDetail,
   buildRsvp,
   buildSession,
+  buildUser,
   fillField,
   GROUP_ID,
   OCCURRENCE_ID,
@@ -14,6 +16,7 @@ import {
   settleApp,
 } from '../../support';
 import { createMemoryNotifications } from '../../support/fakes/notifications';
+import { signIn } from '../navigation/support';
 import { buildPush, buildRedeemResult } from './builders';
 
 const EVENT_PATH = `/events/${OCCURRENCE_ID}`;
@@ -107,6 +110,22 @@ describe('an action', () => {
     await app.setOnline(true);
 
     expect(app.server.getRequests(REDEEM_ROUTE)).toMatchObject([{ body: { answer: 'out' } }]);
+  });
+
+  test('is sent at the next start after the server ended the session', async () => {
+    const app = await renderApp({
+      handlers: { ...handlers, [REDEEM_ROUTE]: () => new Promise(() => {}) },
+    });
+    await respondToPush(app, 'in');
+    app.server.on('GET /me', buildErrorResponse(401, 'unauthenticated', 'Sign in again'));
+    await app.disconnectSocket();
+    app.server.on('GET /me', buildUser());
+    app.server.on('POST /auth/sign-in', buildSession());
+
+    await app.restart();
+    await signIn();
+
+    expect(app.server.getRequests(REDEEM_ROUTE)).toHaveLength(2);
   });
 
   test('is replayed at the next start if the app ended during the request', async () => {

@@ -101,7 +101,7 @@ test.each([
 });
 
 test('sends an RSVP that replaced one in flight afterwards, naming the replaced one', async () => {
-  const queue = startQueue(() => new Promise((resolve) => setTimeout(resolve, 800)));
+  const queue = startQueue(() => new Promise((resolve) => setTimeout(resolve, 800, {})));
   queue.enqueue('a', IN);
   await advanceTime(100);
 

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import isEqual from 'lodash/isEqual';
+import union from 'lodash/union';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +17,7 @@ import {
   useRefreshControl,
 } from '../../../components/ui';
 import { formatMonthYear } from '../../../lib/dates';
+import { needsAnswer } from '../../occurrences/roster';
 import { buildAgendaItems, FILTERS } from '../agenda-items';
 import { AgendaRow } from './AgendaRow';
 import { DayHeading } from './DayHeading';
@@ -24,7 +27,20 @@ const EMPTY_ICONS = { all: 'calendar', needsAnswer: 'check', attending: 'calenda
 const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
 
-function renderItem({ item, index }) {
+/**
+ * Returns the ids of the `occurrences` that have needed an answer since the screen got the focus.
+ * Their rows and buttons stay after a tap, so that a second tap cannot answer another occurrence.
+ */
+function usePinnedIds(occurrences) {
+  const isFocused = useIsFocused();
+  const [pinnedIds, setPinnedIds] = useState([]);
+  const unansweredIds = occurrences.filter(needsAnswer).map(({ id }) => id);
+  const nextIds = isFocused ? union(pinnedIds, unansweredIds) : unansweredIds;
+  if (!isEqual(nextIds, pinnedIds)) setPinnedIds(nextIds);
+  return pinnedIds;
+}
+
+function renderItem({ item, index, extraData: pinnedIds }) {
   if (item.type === 'month') {
     return (
       <View className={index > 0 ? 'pt-4' : undefined}>
@@ -35,7 +51,7 @@ function renderItem({ item, index }) {
   if (item.type === 'day') return <DayHeading date={item.date} utcOffsetMin={item.utcOffsetMin} />;
   return (
     <ListItem index={item.index} count={item.count}>
-      <AgendaRow occurrence={item.occurrence} />
+      <AgendaRow occurrence={item.occurrence} isPinned={pinnedIds.includes(item.key)} />
     </ListItem>
   );
 }
@@ -61,15 +77,18 @@ function EmptyAgenda({ filterName, onClearFilter }) {
 export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
   const contentPadding = useContentPadding({ hasTabBar: true });
   const refreshControl = useRefreshControl(query.refetch);
-  const items = useMemo(
-    () => buildAgendaItems(occurrences.filter(FILTERS[filterName])),
-    [filterName, occurrences],
-  );
+  const pinnedIds = usePinnedIds(occurrences);
+  const items = useMemo(() => {
+    const isPinned = ({ id }) => pinnedIds.includes(id);
+    const matchesFilter = filterName === 'needsAnswer' ? isPinned : FILTERS[filterName];
+    return buildAgendaItems(occurrences.filter(matchesFilter));
+  }, [filterName, occurrences, pinnedIds]);
   const paging = getPagingState(query);
 
   return (
     <FlashList
       data={items}
+      extraData={pinnedIds}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}

@@ -4,21 +4,22 @@ import { View } from 'react-native';
 
 import { Badge, ListRow, Text } from '../../../components/ui';
 import { formatTime, formatZoneLabel } from '../../../lib/dates';
+import { AnswerControl } from '../../occurrences/components/AnswerControl';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 import { joinParts } from '../../occurrences/occurrence-text';
-import { formatRosterLabel, needsAnswer } from '../../occurrences/roster';
+import { formatRosterLabel } from '../../occurrences/roster';
 import { openOccurrence } from '../../occurrences/routes';
 import { getListName } from '../../occurrences/rsvp-rules';
 import { useIsLive } from '../../occurrences/timing';
 
 const ANSWER_TONES = { in: 'accent', waitlist: 'soft', out: 'neutral' };
 
-/** Renders a reply prompt, the user's answer, or the status if neither applies. */
-function AnswerBadge({ occurrence }) {
+/** Renders the user's answer, or the status if there is none or the row's buttons show it. */
+function AnswerBadge({ occurrence, hasButtons }) {
   const { t } = useTranslation('agenda');
   const { id, status, myRsvp } = occurrence;
-  if (needsAnswer(occurrence)) return <Badge tone="warning" label={t('badges.reply')} />;
-  if (!myRsvp || status === 'cancelled') return <StatusChip key={id} status={status} />;
+  if (hasButtons || !myRsvp || status === 'cancelled')
+    return <StatusChip key={id} status={status} />;
 
   const listName = getListName(myRsvp);
   const label = t(`badges.${listName}`);
@@ -29,33 +30,45 @@ function AnswerBadge({ occurrence }) {
   );
 }
 
-export const AgendaRow = memo(function AgendaRow({ occurrence }) {
+export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
   const { t } = useTranslation('occurrences');
   const isLive = useIsLive(occurrence);
   const { id, title, groupName, status, localStartsAt, localEndsAt } = occurrence;
+  const hasButtons = isPinned && occurrence.canRsvp;
 
   return (
-    <ListRow
-      title={title}
-      subtitle={joinParts([groupName, formatRosterLabel(occurrence), formatZoneLabel(occurrence)])}
-      leading={
-        <View className="min-w-12 py-1">
-          <Text variant="subheading" tabular maxFontSizeMultiplier={1.3}>
-            {formatTime(localStartsAt)}
+    <>
+      <ListRow
+        title={title}
+        subtitle={joinParts([
+          groupName,
+          formatRosterLabel(occurrence),
+          formatZoneLabel(occurrence),
+        ])}
+        leading={
+          <View className="min-w-12 py-1">
+            <Text variant="subheading" tabular maxFontSizeMultiplier={1.3}>
+              {formatTime(localStartsAt)}
+            </Text>
+            <Text variant="caption" tone="secondary" tabular maxFontSizeMultiplier={1.3}>
+              {formatTime(localEndsAt)}
+            </Text>
+          </View>
+        }
+        badges={<AnswerBadge occurrence={occurrence} hasButtons={hasButtons} />}
+        onPress={() => openOccurrence(id)}
+      >
+        {(isLive || status === 'confirmed') && (
+          <Text variant="caption" weight="bold" tone="success">
+            {t(isLive ? 'live' : 'summary.confirmed')}
           </Text>
-          <Text variant="caption" tone="secondary" tabular maxFontSizeMultiplier={1.3}>
-            {formatTime(localEndsAt)}
-          </Text>
+        )}
+      </ListRow>
+      {hasButtons && (
+        <View className="pb-4">
+          <AnswerControl occurrence={occurrence} size="small" />
         </View>
-      }
-      badges={<AnswerBadge occurrence={occurrence} />}
-      onPress={() => openOccurrence(id)}
-    >
-      {(isLive || status === 'confirmed') && (
-        <Text variant="caption" weight="bold" tone="success">
-          {t(isLive ? 'live' : 'summary.confirmed')}
-        </Text>
       )}
-    </ListRow>
+    </>
   );
 });

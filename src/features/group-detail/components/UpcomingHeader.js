@@ -32,6 +32,8 @@ function EmptyUpcoming({ group }) {
 
 export function UpcomingHeader({ group, nextOccurrence, onInvite }) {
   const { t } = useTranslation('groups');
+  // Offline, the occurrence that `nextOccurrenceAttendees` belongs to may have completed.
+  const hasOutdatedAttendees = group.occurrences.some(({ status }) => status === 'completed');
 
   return (
     <View className="gap-3">
@@ -40,7 +42,7 @@ export function UpcomingHeader({ group, nextOccurrence, onInvite }) {
         <NextUpCard
           key={nextOccurrence.id}
           occurrence={nextOccurrence}
-          attendees={group.nextOccurrenceAttendees}
+          attendees={hasOutdatedAttendees ? [] : group.nextOccurrenceAttendees}
         />
       )}
       {group.occurrences.length === 0 && <EmptyUpcoming group={group} />}

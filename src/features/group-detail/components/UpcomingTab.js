@@ -15,6 +15,7 @@ import {
 import { buildMonthItems } from '../../groups/month-items';
 import { useLocalTime } from '../../groups/useLocalTime';
 import { OccurrenceRow } from '../../occurrences/components/OccurrenceRow';
+import { hasFinalStatus } from '../../occurrences/timing';
 import { useUpcomingOccurrences } from '../useUpcomingOccurrences';
 import { UpcomingHeader } from './UpcomingHeader';
 
@@ -45,7 +46,7 @@ export function UpcomingTab({ group, onRefresh, onInvite }) {
   const refreshControl = useRefreshControl(onRefresh);
   const localTime = useLocalTime();
   const { occurrences, ...paging } = useUpcomingOccurrences(group);
-  const nextOccurrence = group.occurrences.find(({ status }) => status !== 'cancelled');
+  const nextOccurrence = group.occurrences.find((occurrence) => !hasFinalStatus(occurrence));
   const items = useMemo(
     () =>
       buildMonthItems(

@@ -6,6 +6,7 @@ import { useSession } from '../../../contexts/session';
 import { formatLongDay } from '../../../lib/dates';
 import { useLocalTime } from '../../groups/useLocalTime';
 import { needsAnswer } from '../../occurrences/roster';
+import { listOpenOccurrences } from '../open-occurrences';
 
 function getDayPeriod(wallClock) {
   const [, timeOfDay] = wallClock.split('T');
@@ -30,7 +31,7 @@ export function Greeting({ groupList }) {
         <Text role="heading" variant="display">
           {t(groupCount === 0 ? 'welcome' : getDayPeriod(localTime), { name: firstName })}
         </Text>
-        {groupCount > 0 && <UnansweredCount occurrences={groupList.openOccurrences} />}
+        {groupCount > 0 && <UnansweredCount occurrences={listOpenOccurrences(groupList)} />}
       </View>
     </View>
   );

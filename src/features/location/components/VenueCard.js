@@ -26,7 +26,9 @@ export function VenueCard({ occurrence }) {
   const { t } = useTranslation('location');
   const { map } = useAdapters();
   const isInWindow = useLocationWindow(occurrence);
-  const { venueName: name, lat, lng } = occurrence;
+  const { venueName: name, lat, lng, locationOpensAt } = occurrence;
+  // An occurrence from a list has no `locationOpensAt`, so it may be in the window too.
+  const isOutsideWindow = locationOpensAt !== undefined && !isInWindow;
 
   const openDirections = () =>
     map
@@ -35,7 +37,7 @@ export function VenueCard({ occurrence }) {
 
   return (
     <View className="overflow-hidden rounded-card bg-surface">
-      {hasPin(occurrence) && map.isAvailable() && !isInWindow && (
+      {hasPin(occurrence) && map.isAvailable() && isOutsideWindow && (
         <VenueMap venueName={name} lat={lat} lng={lng} />
       )}
       <ListRow

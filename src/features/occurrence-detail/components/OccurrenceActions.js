@@ -8,7 +8,7 @@ import { useAdapters } from '../../../contexts/adapters';
 import { canManageGroup } from '../../groups/permissions';
 import { formatShareMessage } from '../../occurrences/occurrence-text';
 import { openAttendance } from '../../occurrences/routes';
-import { hasFinalStatus, useCanRsvp } from '../../occurrences/timing';
+import { hasFinalStatus } from '../../occurrences/timing';
 import { useManualReminder } from '../useManualReminder';
 import { useUndoCancellation } from '../useUndoCancellation';
 import { CancellationSheet } from './CancellationSheet';
@@ -17,10 +17,9 @@ function AdminMenu({ occurrence, groupAction }) {
   const { t } = useTranslation('occurrences');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isCancelling, setIsCancelling] = useState(false);
-  const canRsvp = useCanRsvp(occurrence);
   const reminderAction = useManualReminder(occurrence);
   const undoAction = useUndoCancellation(occurrence);
-  const { id, seriesId, status } = occurrence;
+  const { id, seriesId, status, canRsvp } = occurrence;
   const isEditable = !hasFinalStatus(occurrence);
   const isCompleted = status === 'completed';
 
@@ -95,7 +94,9 @@ export function OccurrenceActions({ occurrence }) {
 
   return (
     <>
-      <IconButton icon="share" label={t('share')} onPress={shareOccurrence} />
+      {occurrence.shareUrl && (
+        <IconButton icon="share" label={t('share')} onPress={shareOccurrence} />
+      )}
       {canManageGroup(occurrence) ? (
         <AdminMenu occurrence={occurrence} groupAction={groupAction} />
       ) : (

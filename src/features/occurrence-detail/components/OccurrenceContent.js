@@ -16,7 +16,6 @@ import { useSession } from '../../../contexts/session';
 import { canManageGroup } from '../../groups/permissions';
 import { LocationSection } from '../../location/components/LocationSection';
 import { VenueCard } from '../../location/components/VenueCard';
-import { useCanRsvp } from '../../occurrences/timing';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
 import { useRosterLists } from '../useRosterLists';
 import { HeaderCard } from './HeaderCard';
@@ -30,18 +29,23 @@ import { StatusNotice } from './StatusNotice';
 // Anchoring on a row would scroll the answer buttons away when a row is inserted above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+const NO_ENTRIES = [];
+
 const getEntryKey = (entry) => entry.userId;
 
-/** The Event screen's one scrolling list: the cards, then the roster's rows, then the venue. */
-export function OccurrenceContent({ occurrence, onRefresh }) {
+/**
+ * The Event screen's one scrolling list: the cards, then the roster's rows, then the venue.
+ * `rosterFallback` replaces the rows of an `occurrence` from a list, which has no `roster`.
+ */
+export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
   const { t } = useTranslation('occurrences');
   const { user } = useSession();
   const listRef = useRef(null);
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
-  const rosterLists = useRosterLists(occurrence.roster);
+  const { canRsvp, roster } = occurrence;
+  const rosterLists = useRosterLists(roster ?? NO_ENTRIES);
   const { lists, listName, visibleEntries, isExpanded, isSearching, searchText } = rosterLists;
-  const canRsvp = useCanRsvp(occurrence);
   const canManageRsvps = canRsvp && canManageGroup(occurrence);
 
   // `entry` is kept when `visible` turns false, because the sheet renders it while closing.
@@ -72,7 +76,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
       {canRsvp && rsvpCard}
       <LocationSection occurrence={occurrence} />
       {!canRsvp && rsvpCard}
-      <RosterTabs rosterLists={rosterLists} />
+      {roster && <RosterTabs rosterLists={rosterLists} />}
       {rosterLists.isSearchable && (
         <SearchField
           placeholder={t('roster.search')}
@@ -123,7 +127,7 @@ export function OccurrenceContent({ occurrence, onRefresh }) {
         keyExtractor={getEntryKey}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyList}
+        ListEmptyComponent={roster ? emptyList : rosterFallback}
         ListFooterComponent={footer}
         contentContainerStyle={contentPadding}
         refreshControl={refreshControl}

@@ -1,23 +1,21 @@
 import { View } from 'react-native';
 
 import { Card, Text } from '../../../components/ui';
-import { useSubmitRsvp } from '../../occurrences/api';
 import { AnswerControl } from '../../occurrences/components/AnswerControl';
 import { AttendeeStack } from '../../occurrences/components/AttendeeStack';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { RosterProgress } from '../../occurrences/components/RosterProgress';
 import { formatRosterSummary } from '../../occurrences/occurrence-text';
 import { computeMaxGuests } from '../../occurrences/rsvp-rules';
-import { useCanRsvp } from '../../occurrences/timing';
+import { useSubmitRsvp } from '../../occurrences/useSubmitRsvp';
 import { GuestStepper } from './GuestStepper';
 import { RsvpNoteButton } from './RsvpNoteButton';
 
 /** The roster count, and the controls for the user's answer, guests and note. */
 export function RsvpCard({ occurrence, attendees }) {
-  const submitRsvp = useSubmitRsvp();
-  const canRsvp = useCanRsvp(occurrence);
-  const { id, myRsvp } = occurrence;
-  const updateRsvp = (fields) => submitRsvp(id, { answer: myRsvp.answer, ...fields });
+  const submitRsvp = useSubmitRsvp(occurrence);
+  const { canRsvp, myRsvp } = occurrence;
+  const updateRsvp = (fields) => submitRsvp({ answer: myRsvp.answer, ...fields });
 
   return (
     <Card className="gap-3">

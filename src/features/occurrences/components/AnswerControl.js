@@ -5,12 +5,12 @@ import { useIsOffline } from '../../../api/connectivity';
 import { Button, Icon, IconCircle, Text } from '../../../components/ui';
 import { joinClassNames } from '../../../lib/class-names';
 import { formatDay, formatTime } from '../../../lib/dates';
-import { useSubmitRsvp } from '../api';
 import { joinParts } from '../occurrence-text';
 import { isAttending } from '../roster';
 import { getListName } from '../rsvp-rules';
-import { hasFinalStatus, useCanRsvp } from '../timing';
+import { hasFinalStatus, useClockPhase } from '../timing';
 import { useConfirmationHaptic } from '../useConfirmationHaptic';
+import { useSubmitRsvp } from '../useSubmitRsvp';
 
 const MIN_BUTTON_WIDTH = 110;
 // A `px-` class sets each edge, and on a phone an edge takes precedence over `paddingHorizontal`.
@@ -72,19 +72,22 @@ function UnavailableNotice({ occurrence, isOnAccent }) {
   );
 }
 
-function AnswerCaption({ rsvp, canRsvp }) {
+function AnswerCaption({ rsvp, canRsvp, canWithdraw }) {
   const { t } = useTranslation('occurrences');
   const isOffline = useIsOffline();
+  const isWaitlisted = getListName(rsvp) === 'waitlist';
   // Online, `isPending` lasts for one request, and a caption would cause a layout shift.
   const messageKey = [
     rsvp.isPending && isOffline && 'answer.pending',
-    canRsvp && getListName(rsvp) === 'waitlist' && 'answer.waitlistHint',
+    rsvp.isDelayed && 'answer.delayed',
+    isWaitlisted && canRsvp && 'answer.waitlistHint',
+    isWaitlisted && canWithdraw && 'answer.waitlistSkipped',
     rsvp.isAnsweredByAdmin && 'answer.answeredByAdmin',
   ].find(Boolean);
   if (!messageKey) return null;
   return (
     <Text variant="caption" tone="secondary" aria-live="polite" className="text-center">
-      {t(messageKey)}
+      {t(messageKey, { count: 1 + rsvp.guests })}
     </Text>
   );
 }
@@ -92,13 +95,15 @@ function AnswerCaption({ rsvp, canRsvp }) {
 /** The user's In and Out buttons, or the reason why there are none. */
 export function AnswerControl({ occurrence, size = 'medium', isOnAccent = false }) {
   const { t } = useTranslation('occurrences');
-  const submitRsvp = useSubmitRsvp();
-  const canRsvp = useCanRsvp(occurrence);
+  const submitRsvp = useSubmitRsvp(occurrence);
+  const phase = useClockPhase(occurrence);
   useConfirmationHaptic(occurrence);
 
-  const { id, myRsvp, remainingCapacity } = occurrence;
+  const { canRsvp, isReadOnly, myRsvp, remainingCapacity } = occurrence;
+  const canWithdraw =
+    isReadOnly && myRsvp?.answer === 'in' && phase === 'rsvp' && !hasFinalStatus(occurrence);
   const mutedVariant = isOnAccent ? 'surface' : 'secondary';
-  const sharedProps = { size, rsvp: myRsvp, onAnswer: (answer) => submitRsvp(id, { answer }) };
+  const sharedProps = { size, rsvp: myRsvp, onAnswer: (answer) => submitRsvp({ answer }) };
 
   return (
     <View className="gap-3">
@@ -120,7 +125,15 @@ export function AnswerControl({ occurrence, size = 'medium', isOnAccent = false 
       ) : (
         <UnavailableNotice occurrence={occurrence} isOnAccent={isOnAccent} />
       )}
-      {myRsvp && <AnswerCaption rsvp={myRsvp} canRsvp={canRsvp} />}
+      {canWithdraw && (
+        <Button
+          size={size}
+          variant={mutedVariant}
+          label={t(`answer.withdraw.${getListName(myRsvp)}`)}
+          onPress={() => submitRsvp({ answer: 'out' })}
+        />
+      )}
+      {myRsvp && <AnswerCaption rsvp={myRsvp} canRsvp={canRsvp} canWithdraw={canWithdraw} />}
     </View>
   );
 }
