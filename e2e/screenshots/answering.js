@@ -24,16 +24,20 @@ test('event from a list, offline and then refused', async ({ api, openApp, captu
   await capture('event-answer-refused', { includeNarrow: true });
 });
 
-test('giving up a spot while the server is unavailable', async ({ api, openApp, capture }) => {
-  const { attendee, occurrence } = await createFullOccurrence(api);
-  const page = await openApp(attendee, `/events/${occurrence.id}`);
-  await getButton(page, 'Out').click();
-  await capture('event-give-up-dialog');
+test.describe(() => {
+  test.use({ expectedConsoleError: /503/ });
 
-  await page.route('**/rsvp', (route) => route.fulfill({ status: 503, json: UNAVAILABLE }));
-  await getButton(page, 'Give it up').click();
-  await expect(page.getByText(/^Not saved yet/).filter({ visible: true })).toBeVisible();
-  await capture('event-answer-delayed');
+  test('giving up a spot while the server is unavailable', async ({ api, openApp, capture }) => {
+    const { attendee, occurrence } = await createFullOccurrence(api);
+    const page = await openApp(attendee, `/events/${occurrence.id}`);
+    await getButton(page, 'Out').click();
+    await capture('event-give-up-dialog');
+
+    await page.route('**/rsvp', (route) => route.fulfill({ status: 503, json: UNAVAILABLE }));
+    await getButton(page, 'Give it up').click();
+    await expect(page.getByText(/^Not saved yet/).filter({ visible: true })).toBeVisible();
+    await capture('event-answer-delayed');
+  });
 });
 
 test('a waitlisted party', async ({ api, openApp, capture }) => {

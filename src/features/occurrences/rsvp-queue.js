@@ -154,7 +154,7 @@ export class RsvpQueue {
       (error) => ({ error }),
     );
     // A 401 ends the session. The entry stays stored until its user signs in again.
-    if (result.error?.status === 401) return;
+    if (result.error?.status === 401 && !entry.push) return;
     if (!result.error?.isTransient) this.retryDelayMs = MIN_RETRY_DELAY_MS;
     // Listeners run first, so that the cache has the accepted answer when its overlay is removed.
     const listenerTasks = [...this.resultListeners].map((listener) => listener(entry, result));

@@ -6,6 +6,7 @@ import { formatDay } from '../../lib/dates';
 import { predictRsvp } from './pending-rsvps';
 import { computeRosterSize } from './roster';
 import { useRsvpQueue } from './rsvp-queue-context';
+import { getListName } from './rsvp-rules';
 
 /**
  * Returns `submitRsvp({ answer, guests?, note? })`, which also works offline. It asks for
@@ -20,7 +21,7 @@ export function useSubmitRsvp(occurrence) {
 
   const confirmForfeit = ({ answer }) =>
     confirm({
-      title: t(`forfeit.title.${answer}`),
+      title: t(answer === 'in' ? 'forfeit.title.guest' : `forfeit.title.${getListName(myRsvp)}`),
       message: t(isReadOnly ? 'forfeit.readOnly' : 'forfeit.waitlist', { count: waitlistCount }),
       confirmLabel: t('forfeit.confirm'),
       cancelLabel: t('forfeit.cancel'),

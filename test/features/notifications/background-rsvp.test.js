@@ -87,6 +87,15 @@ test('says why an answer was refused, and does not retry it', async () => {
   expect(getRequestBodies()).toHaveLength(1);
 });
 
+test('does not retry an answer of a suspended account', async () => {
+  server.on(REDEEM_ROUTE, buildErrorResponse(401, 'account_suspended', 'Suspended'));
+
+  await pressActionWhileKilled('in');
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+  expect(getRequestBodies()).toHaveLength(1);
+});
+
 test('names the occurrence and its cancellation in a refusal', async () => {
   const fieldErrors = { answer: 'It was cancelled' };
   server.on(REDEEM_ROUTE, buildErrorResponse(409, 'event_closed', 'Closed', fieldErrors));

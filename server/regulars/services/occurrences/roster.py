@@ -112,7 +112,7 @@ def delete_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None = None
 def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> list[RosterEntry]:
     """Promote the waitlist entries that fit, renumber the rest, and return those that changed.
 
-    A member for whom the group is read-only keeps their position, but is not promoted.
+    A read-only or suspended member keeps their position, but is not promoted.
     """
     if occurrence.waitlist_count == 0:
         return []
@@ -131,7 +131,7 @@ def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> li
     occurrence.waitlist_count = 0
     for rsvp, user, is_earliest_membership in rows:
         previous_position = rsvp.waitlist_position
-        can_answer = not is_read_only(user, is_earliest_membership)
+        can_answer = not (user.is_suspended or is_read_only(user, is_earliest_membership))
         if can_promote and can_answer and fits_roster(occurrence, rsvp):
             promote_waitlist_entry(occurrence, rsvp, actor_id)
         else:

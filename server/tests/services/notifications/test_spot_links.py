@@ -32,11 +32,11 @@ def test_read_only_member_answers_out_by_push(
 
 
 def test_reminder_of_a_read_only_member_has_only_an_out_link(
-    builder, group, open_rsvp, reach_reminder_time, run_worker, smtp_server, browser
+    builder, group, open_rsvp, advance_to_reminder_time, run_worker, smtp_server, browser
 ):
     occurrence = open_rsvp()
     builder.create_rsvp(occurrence, builder.create_lapsed_member(group))
-    reach_reminder_time(occurrence)
+    advance_to_reminder_time(occurrence)
     run_worker()
     [message] = smtp_server.list_messages()
     path = find_path(message, r"/rsvp/\S+/out")

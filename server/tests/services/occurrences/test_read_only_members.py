@@ -88,3 +88,15 @@ def test_renewal_promotes_them_to_a_free_spot(
         db.session.commit()
 
     assert get_rsvp(create_client(member), occurrence)["waitlistPosition"] is None
+
+
+def test_waitlist_skips_a_suspended_member(app, occurrence, member, member_client, admin_client):
+    put_rsvp(admin_client, occurrence, answer="in")
+    put_rsvp(member_client, occurrence, answer="in")
+    with app.app_context():
+        db.session.get_one(User, member.id).is_suspended = True
+        db.session.commit()
+
+    response = put_rsvp(admin_client, occurrence, answer="out")
+
+    assert (response.json["rosterCount"], response.json["waitlistCount"]) == (0, 1)

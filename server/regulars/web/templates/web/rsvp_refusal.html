@@ -7,7 +7,7 @@
   {% elif error.code == "account_suspended" %}
     {{ introduction("alert", "Your answer wasn’t saved", error.message) }}
   {% else %}
-    {{ introduction("alert", error.message, "Nothing was changed. The app has the latest on this event.") }}
+    {{ introduction("alert", error.field_errors.get("answer", error.message), "Nothing was changed. The app has the latest on this event.") }}
   {% endif %}
   {{ app_button("") }}
 {% endblock %}
