@@ -81,10 +81,12 @@ test('leaving returns to Groups', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
-test('the last admin is told to promote someone instead of being offered Leave', async () => {
-  await openMenu({ role: 'admin', isLastAdmin: true });
+test('Leave opens Members for the last admin, who has to promote someone first', async () => {
+  const app = await renderGroup({ role: 'admin', isLastAdmin: true });
+  await pressButton('More options');
 
-  expect(
-    screen.getByRole('button', { name: /Leave group.*make someone else an admin/ }),
-  ).toBeDisabled();
+  await chooseAction(/Leave group.*make someone else an admin/);
+
+  expect(app.getSearchParams().tab).toBe('members');
+  expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
 });

@@ -8,8 +8,8 @@ export function LegalNotice() {
   const { t } = useTranslation('auth', { keyPrefix: 'legal' });
 
   return (
-    <View className="pt-1">
-      <Text variant="caption" tone="secondary" className="px-4 text-center">
+    <View className="-mb-2">
+      <Text variant="caption" tone="secondary" className="text-center">
         {t('notice')}
       </Text>
       <View className="flex-row flex-wrap justify-center">

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FormError } from '../../../components/FormError';
 import { Banner, Button, Card, FormScreen, ScreenHeader } from '../../../components/ui';
@@ -8,16 +9,20 @@ import { LegalNotice } from './LegalNotice';
 /** The Profile setup screen around the fields in `children`. `form` comes from `useApiForm`. */
 export function ProfileForm({ form, unknownEmail, children }) {
   const { t } = useTranslation('auth');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
     <FormScreen
       header={<ScreenHeader />}
       footer={
-        <Button
-          label={t('profileSetup.submit')}
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
+        <>
+          {!isKeyboardVisible && <LegalNotice />}
+          <Button
+            label={t('profileSetup.submit')}
+            loading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <Headline title={t('profileSetup.title')} subtitle={t('profileSetup.subtitle')} />
@@ -32,7 +37,6 @@ export function ProfileForm({ form, unknownEmail, children }) {
         {children}
         <FormError control={form.control} />
       </Card>
-      <LegalNotice />
     </FormScreen>
   );
 }

@@ -31,6 +31,14 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
     hint: describeSchedule(series),
   }));
 
+  const leaveAction = {
+    label: t('leave'),
+    icon: 'log-out',
+    ...(group.isLastAdmin
+      ? { hint: t('lastAdminHint'), onPress: () => router.setParams({ tab: 'members' }) }
+      : { destructive: true, onPress: leaveGroup }),
+  };
+
   const actions = [
     isAdmin(group) && { label: t('invite'), icon: 'user-plus', onPress: onInvite },
     canManage && createLink(t('edit'), 'edit-2', `${groupPath}/edit`),
@@ -39,14 +47,7 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
     isAdmin(group) && createLink(t('allOccurrences'), 'list', `${groupPath}/events`),
     canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),
     // The only member is the last admin, who cannot leave, and so may delete a read-only group.
-    !isOnlyMember && {
-      label: t('leave'),
-      icon: 'log-out',
-      destructive: true,
-      disabled: group.isLastAdmin,
-      hint: group.isLastAdmin ? t('lastAdminHint') : null,
-      onPress: leaveGroup,
-    },
+    !isOnlyMember && leaveAction,
     (canManage || isOnlyMember) && {
       label: t('delete'),
       icon: 'trash-2',
