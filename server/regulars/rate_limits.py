@@ -4,8 +4,8 @@ from flask import Response
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
-# High enough for 300 people behind one router to sign up, mistype and retry.
-ADDRESS_LIMIT = "1000 per 10 minutes"
+# Allows 300 clients that share one IP address to register, with retries.
+IP_ADDRESS_LIMIT = "1000 per 10 minutes"
 FAILED_ATTEMPT_LIMIT = "10 per 15 minutes"
 # For all networks together. One network alone cannot reach it, because of FAILED_ATTEMPT_LIMIT.
 FAILED_SIGN_IN_LIMIT = "100 per hour"
@@ -14,7 +14,7 @@ CHAT_LIMIT = "120 per minute"
 REPORT_LIMIT = "50 per day"
 UPLOAD_LIMIT = "60 per 10 minutes"
 
-# The fallback alone fails the requests that are in flight when Redis goes down.
+# Without swallow_errors, the requests in flight when Redis fails would return 500.
 limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 
 

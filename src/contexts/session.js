@@ -48,7 +48,7 @@ export function SessionProvider({ children }) {
 
   const activateToken = useCallback(
     (nextToken) => {
-      // The user did not choose to sign out, so their unsent answers wait for the next sign-in.
+      // The user did not choose to sign out, so the RSVP queue is kept for the next sign-in.
       function onRejected(error) {
         endSession({ retainedStorageKeys: [RSVP_QUEUE_KEY] });
         showToast(error.code === 'account_suspended' ? error.message : i18n.t('app:sessionEnded'));
@@ -69,11 +69,11 @@ export function SessionProvider({ children }) {
   const userQuery = useQuery({
     ...currentUserQueryOptions,
     enabled: Boolean(token),
-    // Any response ends the offline state, so this query doubles as the probe.
+    // Any response ends the offline state, so this query is also the reachability probe.
     refetchInterval: isOffline && REACHABILITY_PROBE_INTERVAL_MS,
   });
 
-  // A response that outlasts its session must not restore that user or replace the next one.
+  // A response that arrives after sign-out must not restore that user or replace the next one.
   const setUser = useCallback(
     (user) =>
       queryClient.setQueryData(queryKeys.currentUser, (cachedUser) =>
@@ -137,7 +137,7 @@ export function SessionProvider({ children }) {
     ],
   );
 
-  // A failed read says nothing about the session: offer Retry instead of signing the user out.
+  // The token may still exist after `restoreError`, so the error boundary offers Retry.
   if (restoreError) throw restoreError;
 
   return <SessionContext value={session}>{children}</SessionContext>;

@@ -11,9 +11,9 @@ from regulars.api.rate_limit_keys import (
 )
 from regulars.models import Session
 from regulars.rate_limits import (
-    ADDRESS_LIMIT,
     FAILED_ATTEMPT_LIMIT,
     FAILED_SIGN_IN_LIMIT,
+    IP_ADDRESS_LIMIT,
     is_refusal,
     limiter,
 )
@@ -50,7 +50,7 @@ limit_wrong_passwords = partial(
 @blueprint.post("/auth/register")
 @blueprint.input(RegistrationInput)
 @blueprint.output(SessionView, 201)
-@limiter.limit(ADDRESS_LIMIT)
+@limiter.limit(IP_ADDRESS_LIMIT)
 def register_user(json_data: RegistrationInput) -> SessionView:
     return build_session_view(accounts.register_user(json_data))
 
@@ -58,7 +58,7 @@ def register_user(json_data: RegistrationInput) -> SessionView:
 @blueprint.post("/auth/sign-in")
 @blueprint.input(SignInInput)
 @blueprint.output(SessionView)
-@limiter.limit(ADDRESS_LIMIT, deduct_when=is_refusal)
+@limiter.limit(IP_ADDRESS_LIMIT, deduct_when=is_refusal)
 @limit_wrong_passwords(FAILED_ATTEMPT_LIMIT, key_func=get_password_and_network_key)
 @limit_wrong_passwords(FAILED_SIGN_IN_LIMIT, key_func=get_password_key)
 def sign_in(json_data: SignInInput) -> SessionView:
@@ -68,7 +68,7 @@ def sign_in(json_data: SignInInput) -> SessionView:
 @blueprint.post("/auth/sign-in-links")
 @blueprint.input(SignInLinkInput)
 @blueprint.output(EmptySchema, 204)
-@limiter.limit(ADDRESS_LIMIT)
+@limiter.limit(IP_ADDRESS_LIMIT)
 def request_sign_in_link(json_data: SignInLinkInput) -> str:
     sign_in_links.request_sign_in_link(json_data.email)
     return ""

@@ -4,7 +4,7 @@ from flask import Blueprint, render_template, request
 from flask.typing import ResponseReturnValue
 
 from regulars.domain.email_addresses import parse_email_address
-from regulars.rate_limits import ADDRESS_LIMIT, limiter
+from regulars.rate_limits import IP_ADDRESS_LIMIT, limiter
 from regulars.services.accounts import deletion_links
 from regulars.services.personal_data import account_deletion
 
@@ -17,7 +17,7 @@ def show_request_form() -> str:
 
 
 @blueprint.post("")
-@limiter.limit(ADDRESS_LIMIT)
+@limiter.limit(IP_ADDRESS_LIMIT)
 def request_link() -> ResponseReturnValue:
     """The page is the same whether or not the address has an account."""
     typed_email = request.form.get("email", "").strip()

@@ -57,7 +57,7 @@ function LinkFailure({ error, onRetry }) {
   );
 }
 
-/** The link has proved the address, so a new account needs only a name. */
+/** The link verifies `email`, so the registration needs only `displayName`. */
 function LinkProfileSetup({ email, onSubmit }) {
   const form = useApiForm({
     schema: linkRegistrationSchema,

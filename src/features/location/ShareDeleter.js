@@ -7,7 +7,7 @@ import { applyOwnShareChange, stopShare } from './api';
 
 const RETRY_INTERVAL_MS = 10_000;
 
-/** Repeats the deletion of the user's share until the server has decided on it. */
+/** Repeats the deletion of the user's share until it succeeds or fails permanently. */
 export function ShareDeleter({ occurrenceId, groupId, onDeleted }) {
   const queryClient = useQueryClient();
   const userId = useSession().user.id;

@@ -39,14 +39,14 @@ function applyShareChange(queryClient, occurrence, change) {
   );
 }
 
-/** Applies the user's own change, which a response that is under way must not undo. */
+/** Cancels any request in flight, whose response would overwrite `change`, and applies it. */
 export async function applyOwnShareChange(queryClient, occurrence, change) {
   await queryClient.cancelQueries({ queryKey: getSharesKey(occurrence) });
   applyShareChange(queryClient, occurrence, change);
 }
 
 /**
- * The live shares. They are never written to storage, and leave memory with the screen.
+ * The live shares. The query is not persisted, and is garbage-collected on unmount.
  * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['LocationShareListView']>}
  */
 export function useLocationShares(occurrence) {

@@ -2,7 +2,7 @@ const EARTH_RADIUS_METERS = 6_371_000;
 const METERS_PER_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
 const MIN_SPAN_METERS = 400;
 const MARGIN_FACTOR = 1.3;
-// Someone who is still at home must not shrink the venue to a dot.
+// `fitRegion` ignores points beyond this distance, which would zoom the map out too far.
 const NEARBY_METERS = 2000;
 
 const toRadians = (degrees) => (degrees * Math.PI) / 180;
@@ -25,7 +25,7 @@ export function buildRegion({ lat, lng }, spanMeters = MIN_SPAN_METERS) {
   return { lat, lng, latSpan, lngSpan: latSpan / Math.cos(toRadians(lat)) };
 }
 
-/** Returns the region around `center` that shows the nearby ones of `points`. */
+/** Returns the region around `center` that contains the `points` within NEARBY_METERS. */
 export function fitRegion(center, points) {
   const distances = points
     .map((point) => computeDistanceMeters(center, point))

@@ -31,6 +31,6 @@ export function formatAge(updatedAt, now) {
   return minutes < 1 ? i18n.t('location:age.now') : i18n.t('location:age.minutes', { minutes });
 }
 
-/** True when the share has missed several updates, so that its position needs its age beside it. */
+/** Returns whether `share` was last updated STALE_AGE_MINUTES or more before `now`. */
 export const isStale = (share, now) =>
   differenceInMinutes(now, share.updatedAt) >= STALE_AGE_MINUTES;

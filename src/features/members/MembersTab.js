@@ -27,7 +27,7 @@ function MemberList({ group, memberList, onRefresh }) {
   const { t } = useTranslation('members');
   const [searchText, setSearchText] = useState('');
   const [isInviteVisible, setIsInviteVisible] = useState(false);
-  // The member outlives the sheet's visibility, so that its content stays while it slides out.
+  // `selectedMember` is not cleared on close, so the sheet keeps its content while it animates.
   const [selectedMember, setSelectedMember] = useState(null);
   const [areActionsVisible, setAreActionsVisible] = useState(false);
   const members = useMemo(

@@ -8,8 +8,8 @@ import { showToast, useConfirm } from '../../components/ui';
 import { deleteGroup, leaveGroup } from './api';
 
 /**
- * Returns a function that asks first, sends a request that ends the user's membership of `group`,
- * and returns to Groups. `keyPrefix` selects the texts.
+ * Returns a function that shows a confirmation, ends the user's membership of `group` through
+ * `sendRequest`, and navigates to Groups. `keyPrefix` selects the texts.
  */
 function useGroupExit(group, keyPrefix, sendRequest) {
   const { t } = useTranslation('members', { keyPrefix });

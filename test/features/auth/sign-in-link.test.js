@@ -120,7 +120,7 @@ describe('a link of another account', () => {
   });
 });
 
-test('leads back to Sign in from an expired link', async () => {
+test('navigates to Sign in from an expired link', async () => {
   const app = await openLink(buildErrorResponse(410, 'link_expired', 'Expired'));
   expect(screen.getByText('This link no longer works')).toBeOnTheScreen();
 

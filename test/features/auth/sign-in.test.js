@@ -99,7 +99,7 @@ describe('signing in with a password', () => {
 });
 
 describe('asking for a link', () => {
-  test('says where the link was sent', async () => {
+  test('shows the address that the link was sent to', async () => {
     await renderSignedOut({ 'POST /auth/sign-in-links': null });
 
     await fillField('Email', 'sam@example.com');
@@ -119,7 +119,7 @@ describe('asking for a link', () => {
 });
 
 describe('Profile setup', () => {
-  test('shows the unknown address that led to it', async () => {
+  test('shows the unknown address from Sign in', async () => {
     await renderSignedOut({ 'POST /auth/sign-in': UNKNOWN_USER });
 
     await submitCredentials('sma@example.com');

@@ -84,7 +84,7 @@ describe('Join by code', () => {
     expect(app.getPathname()).toBe('/paywall');
   });
 
-  test('says that it needs a connection', async () => {
+  test('shows an error when offline', async () => {
     await submitCode('K7MQ4TXD', { isOnline: false });
 
     expect(screen.getByText(/Connect to the internet/)).toBeOnTheScreen();
@@ -110,7 +110,7 @@ describe('an invitation', () => {
     expect(app.getPathname()).toBe(GROUP_PATH);
   });
 
-  test('leads a member to the group', async () => {
+  test('opens the group for a member', async () => {
     const app = await renderInvitation({
       invitation: buildInvitation({ joinedGroupId: GROUP_ID }),
     });
@@ -120,7 +120,7 @@ describe('an invitation', () => {
     expect(app.getPathname()).toBe(GROUP_PATH);
   });
 
-  test('with an unknown code leads to Join by code', async () => {
+  test('with an unknown code links to Join by code', async () => {
     const app = await renderInvitation({ invitation: UNKNOWN_CODE });
 
     await pressButton('Enter a code');

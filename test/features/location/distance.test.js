@@ -12,7 +12,7 @@ test('computes the great-circle distance', () => {
   expect(Math.round(computeDistanceMeters(LONDON, PARIS) / 1000)).toBe(344);
 });
 
-test('leaves a distant sharer out of the map region', () => {
+test('excludes a distant sharer from the map region', () => {
   expect(fitRegion(LONDON, [PARIS])).toEqual(fitRegion(LONDON, []));
 });
 

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, buildErrorResponse, buildPage, settleApp } from '../../support';
-import { buildOwnShare, pressToggle, queryToggle, renderEvent } from './support';
+import { buildOwnShare, pressToggle, queryToggle, renderOccurrence } from './support';
 
 const UPDATE_ROUTE = 'PUT /occurrences/{id}/location-share';
 const DELETE_ROUTE = 'DELETE /occurrences/{id}/location-share';
@@ -11,7 +11,7 @@ const UNAVAILABLE = buildErrorResponse(503, 'unavailable', 'Briefly unavailable'
 const countRequests = (app, route) => app.server.getRequests(route).length;
 
 async function renderSharing(handlers) {
-  const app = await renderEvent({ handlers });
+  const app = await renderOccurrence({ handlers });
   await pressToggle();
   app.server.on('GET /occurrences/{id}/location-shares', buildPage([buildOwnShare()]));
   return app;

@@ -3,17 +3,17 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, settleApp } from '../../support';
 import { createFakeLocation } from '../../support/fakes/location';
-import { pressToggle, queryToggle, renderEvent } from './support';
+import { pressToggle, queryToggle, renderOccurrence } from './support';
 
 const PROMPT_TITLE = 'Find each other at the venue';
 const IN_31_MINUTES = '2027-01-10T18:31:00Z';
 
 const renderWithPermission = (locationOptions, occurrence) =>
-  renderEvent({ occurrence, adapters: { location: createFakeLocation(locationOptions) } });
+  renderOccurrence({ occurrence, adapters: { location: createFakeLocation(locationOptions) } });
 
 const queryMaps = () => screen.queryAllByTestId('map', { includeHiddenElements: true });
 
-test('explains the permission on the first open of a live event, before any map', async () => {
+test('explains the permission on the first open of a live occurrence, before any map', async () => {
   await renderWithPermission({ permission: 'undetermined' });
 
   expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
@@ -49,8 +49,8 @@ test('does not ask before the window', async () => {
   expect(queryToggle()).not.toBeOnTheScreen();
 });
 
-test('appears by itself when the window opens', async () => {
-  await renderEvent({ occurrence: { startsAt: IN_31_MINUTES } });
+test('renders the toggle when the window opens', async () => {
+  await renderOccurrence({ occurrence: { startsAt: IN_31_MINUTES } });
 
   await advanceTime(60_000);
   await settleApp();
@@ -58,7 +58,7 @@ test('appears by itself when the window opens', async () => {
   expect(queryToggle()).toBeOnTheScreen();
 });
 
-test('does not ask for a cancelled event', async () => {
+test('does not prompt for a cancelled occurrence', async () => {
   await renderWithPermission({ permission: 'undetermined' }, { status: 'cancelled' });
 
   expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();

@@ -18,7 +18,7 @@ import {
   buildShare,
   pressToggle,
   queryToggle,
-  renderEvent,
+  renderOccurrence,
 } from './support';
 
 jest.mock('expo-localization', () => ({
@@ -33,7 +33,7 @@ const countUpdates = (app) => app.server.getRequests(UPDATE_ROUTE).length;
 const SignOutButton = () => <Button label="Sign out" onPress={useSession().signOut} />;
 
 async function renderSharing(options) {
-  const app = await renderEvent(options);
+  const app = await renderOccurrence(options);
   await pressToggle();
   return app;
 }
@@ -42,7 +42,7 @@ afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 describe('sending', () => {
   test('reads no position until the toggle is on', async () => {
-    const app = await renderEvent();
+    const app = await renderOccurrence();
 
     await advanceTime(60_000);
 
@@ -69,14 +69,14 @@ describe('sending', () => {
   });
 
   test('resumes a share that the server still has', async () => {
-    const app = await renderEvent({ shares: [buildOwnShare()] });
+    const app = await renderOccurrence({ shares: [buildOwnShare()] });
 
     await advanceTime(31_000);
 
     expect(countUpdates(app)).toBe(1);
   });
 
-  test('goes on after leaving the Event screen', async () => {
+  test('continues after leaving the Event screen', async () => {
     const app = await renderSharing();
     await app.goBack();
 
@@ -94,7 +94,7 @@ describe('sending', () => {
     expect(countUpdates(app)).toBe(0);
   });
 
-  test('sends nothing after the event has ended', async () => {
+  test('sends nothing after the occurrence has ended', async () => {
     const app = await renderSharing({ occurrence: { endsAt: '2027-01-10T18:00:20Z' } });
 
     await advanceTime(61_000);
@@ -144,8 +144,8 @@ describe('sending', () => {
     expect(countUpdates(app)).toBe(0);
   });
 
-  test('says so when the phone finds no position', async () => {
-    const app = await renderEvent();
+  test('shows an error when getPosition fails', async () => {
+    const app = await renderOccurrence();
     app.adapters.location.getPosition.mockRejectedValue(new Error('Location services are off'));
 
     await pressToggle();
@@ -157,19 +157,19 @@ describe('sending', () => {
 
 describe('sharers', () => {
   test('shows the distance from the venue and the age', async () => {
-    await renderEvent({ shares: [buildShare({ updatedAt: '2027-01-10T17:57:00Z' })] });
+    await renderOccurrence({ shares: [buildShare({ updatedAt: '2027-01-10T17:57:00Z' })] });
 
     expect(screen.getByText('110 m from the venue · 3 min ago')).toBeOnTheScreen();
   });
 
   test('measures from the user while they share', async () => {
-    await renderEvent({ shares: [buildShare(), buildOwnShare({ lat: 51.5005 })] });
+    await renderOccurrence({ shares: [buildShare(), buildOwnShare({ lat: 51.5005 })] });
 
     expect(screen.getByText('60 m away · just now')).toBeOnTheScreen();
   });
 
   test('adds a live share to the map', async () => {
-    const app = await renderEvent();
+    const app = await renderOccurrence();
 
     await app.emitSocketEvent('location.changed', buildLocationEvent({ shares: [buildShare()] }));
 
@@ -178,13 +178,13 @@ describe('sharers', () => {
   });
 
   test('puts the age of a stale share on its marker', async () => {
-    await renderEvent({ shares: [buildShare({ updatedAt: '2027-01-10T17:55:00Z' })] });
+    await renderOccurrence({ shares: [buildShare({ updatedAt: '2027-01-10T17:55:00Z' })] });
 
     expect(screen.getByTestId('map').props.markers.at(-1).title).toBe('Ana Ruiz · 5 min ago');
   });
 
   test('ignores a position that arrives out of order', async () => {
-    const app = await renderEvent({ shares: [buildShare()] });
+    const app = await renderOccurrence({ shares: [buildShare()] });
     const olderShare = buildShare({ lat: 51.6, updatedAt: '2027-01-10T17:59:00Z' });
 
     await app.emitSocketEvent('location.changed', buildLocationEvent({ shares: [olderShare] }));
@@ -193,7 +193,7 @@ describe('sharers', () => {
   });
 
   test('keeps shares out of the persisted cache', async () => {
-    await renderEvent({ shares: [buildShare({ lat: 51.54321 })] });
+    await renderOccurrence({ shares: [buildShare({ lat: 51.54321 })] });
 
     await advanceTime(2000);
 
@@ -205,7 +205,7 @@ describe('sharers', () => {
   test('loads the list again after a failure', async () => {
     const listRoute = 'GET /occurrences/{id}/location-shares';
     const refusal = buildErrorResponse(429, 'rate_limited', 'Too many requests');
-    const app = await renderEvent({ handlers: { [listRoute]: refusal } });
+    const app = await renderOccurrence({ handlers: { [listRoute]: refusal } });
     app.server.on(listRoute, buildPage([buildShare()]));
 
     await pressButton(/Locations didn’t load/);

@@ -38,7 +38,7 @@ export const buildLocationEvent = (overrides) =>
   });
 
 /** Opens the Event screen of an occurrence with a pin, which by default starts now. */
-export const renderEvent = ({ occurrence, shares = [], handlers, ...options } = {}) =>
+export const renderOccurrence = ({ occurrence, shares = [], handlers, ...options } = {}) =>
   renderApp({
     route: OCCURRENCE_ROUTE,
     handlers: {

@@ -50,7 +50,7 @@ async function readStorage() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
-test('drops a group that was lost while the app was closed', async () => {
+test('drops a group whose membership ended while the app was closed', async () => {
   const app = await renderWithStoredGroup();
   endMembership(app);
 
@@ -59,7 +59,7 @@ test('drops a group that was lost while the app was closed', async () => {
   expect(await readStorage()).not.toContain(GROUP_ID);
 });
 
-test('drops a group that was lost while the app was offline', async () => {
+test('drops a group whose membership ended while the app was offline', async () => {
   const app = await renderWithStoredGroup();
   await app.setOnline(false);
   endMembership(app);

@@ -67,7 +67,7 @@ describe('list', () => {
     expect(screen.queryByText('Leo Kim')).toBeNull();
   });
 
-  test('says when no name matches', async () => {
+  test('shows an empty state when no name matches', async () => {
     await renderMembers();
 
     await fillField('Search members', 'xyz');
@@ -103,7 +103,7 @@ describe('actions', () => {
     ]);
   });
 
-  test('takes a removed member off the list', async () => {
+  test('removes the member from the list', async () => {
     const app = await renderMembers({ handlers: { [REMOVAL_ROUTE]: null } });
     await chooseMemberAction(/Leo Kim/, 'Remove from group');
     app.server.on(LIST_ROUTE, buildListWith([]));
@@ -133,7 +133,7 @@ describe('actions', () => {
     expect(app.server.getRequests(REMOVAL_ROUTE)[0].params).toEqual({ keepInviteCode: true });
   });
 
-  test('removes nobody when the question is cancelled', async () => {
+  test('sends no removal when the confirmation is cancelled', async () => {
     const app = await renderMembers();
     await chooseMemberAction(/Leo Kim/, 'Remove from group');
 
@@ -142,7 +142,7 @@ describe('actions', () => {
     expect(app.server.getRequests(REMOVAL_ROUTE)).toEqual([]);
   });
 
-  test('keeps the last admin from stepping down or leaving', async () => {
+  test('disables Step down and Leave for the last admin', async () => {
     await renderMembers({ group: { isLastAdmin: true } });
 
     await pressButton(/Sam Okafor \(you\)/);
@@ -186,7 +186,7 @@ describe('leaving', () => {
   });
 });
 
-test('deletes the group after asking, and returns to Groups', async () => {
+test('deletes the group after a confirmation, and returns to Groups', async () => {
   const app = await renderMembers({ handlers: { 'DELETE /groups/{id}': null } });
   await pressButton('More options');
   await pressButton(/Delete group/);

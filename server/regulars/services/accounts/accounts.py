@@ -70,7 +70,7 @@ def sign_in_with_password(credentials: SignInInput) -> Session:
 
 
 def check_current_password(session: Session, password: str | None) -> None:
-    """A session that started from a sign-in link needs none until it sets a password."""
+    """Raise unless `password` is correct or `session.can_reset_password` is true."""
     if not (session.can_reset_password or is_password_correct(session.user, password or "")):
         raise InvalidFieldError("currentPassword", "That password isn’t right", "wrong_password")
 

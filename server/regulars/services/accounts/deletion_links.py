@@ -21,7 +21,7 @@ DELETION_LINK_LIFETIME = timedelta(minutes=30)
 
 
 def request_deletion_link(email: str) -> None:
-    """An address without an account gets no email."""
+    """Enqueue the email, unless no user has the address `email`."""
     consume_account_email_allowance(OutboxKind.ACCOUNT_DELETION, email)
     user = find_user(email)
     if user is not None:

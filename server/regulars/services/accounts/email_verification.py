@@ -15,9 +15,9 @@ from regulars.services.outbox import enqueue_event
 from regulars.services.tokens import hash_token
 from regulars.services.transaction import commit
 
-CODE_DIGITS = 6
+CODE_DIGIT_COUNT = 6
 CODE_LIFETIME = timedelta(minutes=15)
-MAX_ATTEMPTS = 5
+MAX_ATTEMPT_COUNT = 5
 
 
 def request_verification_code(user: User) -> None:
@@ -28,7 +28,7 @@ def request_verification_code(user: User) -> None:
 
 def create_verification_code(user: User, email: str) -> str:
     """Replace the user's code with one for `email`. Called at send time, so the outbox has none."""
-    code = str(secrets.randbelow(10**CODE_DIGITS)).zfill(CODE_DIGITS)
+    code = str(secrets.randbelow(10**CODE_DIGIT_COUNT)).zfill(CODE_DIGIT_COUNT)
     db.session.merge(
         VerificationCode(
             user_id=user.id,
@@ -55,7 +55,7 @@ def consume_verification_code(user: User, email: str, typed_code: str) -> None:
         stored_code is None
         or stored_code.email != email
         or stored_code.expires_at <= get_now()
-        or stored_code.attempt_count >= MAX_ATTEMPTS
+        or stored_code.attempt_count >= MAX_ATTEMPT_COUNT
     ):
         raise InvalidFieldError(
             "verificationCode", "This code has expired. Send a new one.", "code_expired"
@@ -63,7 +63,7 @@ def consume_verification_code(user: User, email: str, typed_code: str) -> None:
     digits = "".join(str(int(character)) for character in typed_code if character.isdecimal())
     if not hmac.compare_digest(stored_code.code_hash, hash_token(digits)):
         stored_code.attempt_count += 1
-        # The refusal would otherwise roll the attempt back.
+        # The exception would otherwise roll back the increment of attempt_count.
         commit()
         raise InvalidFieldError("verificationCode", "That code isn’t right", "wrong_code")
     db.session.delete(stored_code)

@@ -18,7 +18,7 @@ from regulars.models import (
 from regulars.services.accounts.sessions import revoke_sessions
 from regulars.services.realtime import revoke_sockets
 
-# Removes the records of a killed worker. A socket that is still open just reconnects.
+# Removes the SocketConnection rows of a killed worker. An open socket reconnects.
 MAX_SOCKET_AGE = timedelta(days=1)
 
 

@@ -1,4 +1,4 @@
-"""Deleting a group with everything that belongs to it."""
+"""Deleting a group with its rows and media."""
 
 from functools import partial
 
@@ -14,7 +14,7 @@ from regulars.services.transaction import run_after_commit
 
 
 def check_can_delete_group(access: GroupAccess) -> None:
-    """The only member of a read-only group may delete it, having no other way to leave."""
+    """The only member may delete a read-only group, because the last admin cannot leave."""
     is_only_member = count_members(access.group.id) == 1
     check_permission(access, Permission.ADMIN_READ if is_only_member else Permission.ADMIN_WRITE)
 

@@ -1,4 +1,4 @@
-"""Groups as one user sees them."""
+"""Builds the group views for one user's access."""
 
 from sqlalchemy import func, select
 

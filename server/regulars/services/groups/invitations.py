@@ -30,7 +30,7 @@ def find_invited_group(invite_text: str, *, lock: bool = False) -> Group:
 
 
 def preview_invitation(user: User, invite_text: str) -> InvitationView:
-    """Raise the refusals that buying Premium would not lift, before the user gets that far."""
+    """Raise the errors of `join_group`, except the tier limit, which a purchase removes."""
     group = find_invited_group(invite_text)
     has_joined = is_member(user, group)
     if not has_joined:
@@ -44,7 +44,7 @@ def preview_invitation(user: User, invite_text: str) -> InvitationView:
 
 
 def join_group(user: User, invite_text: str) -> Group:
-    """Joining a group that the user is already in changes nothing."""
+    """Idempotent: an existing membership is left unchanged."""
     lock_user(user)
     group = find_invited_group(invite_text, lock=True)
     if is_member(user, group):

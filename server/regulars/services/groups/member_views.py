@@ -1,4 +1,4 @@
-"""The members of a group, as one user sees them."""
+"""Builds the member list for one user's access."""
 
 from uuid import UUID
 

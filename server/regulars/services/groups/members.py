@@ -13,7 +13,7 @@ from regulars.services.realtime import emit_group_changed
 
 
 def is_last_admin(access: GroupAccess) -> bool:
-    """An admin who cannot manage the group does not count while some other member could."""
+    """A suspended or read-only admin is ignored if another member has write access."""
     if not access.is_admin:
         return False
     successor = find_successor(access.group.id, access.user.id)

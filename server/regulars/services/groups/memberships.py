@@ -25,9 +25,9 @@ from regulars.services.realtime import (
     subscribe_user,
 )
 
-# An announcement makes every open app refetch the group. Past this rate, the apps learn of new
-# members from their periodic refetch instead.
-MAX_ANNOUNCED_JOINS = 10
+# `group.changed` makes every open app refetch the group, so only this many joins within
+# JOIN_WINDOW emit it. The periodic refetch shows the others.
+MAX_JOIN_REFETCH_COUNT = 10
 JOIN_WINDOW = timedelta(minutes=2)
 
 
@@ -46,7 +46,7 @@ def check_group_limit(user: User) -> None:
 
 
 def add_membership(user: User, group: Group, role: Role) -> None:
-    """Attendance outlives a membership, so a returning member gets their flaky flag back."""
+    """`flaky` is recomputed from the Attendance rows of any earlier membership."""
     db.session.add(
         Membership(
             group_id=group.id,
@@ -58,7 +58,7 @@ def add_membership(user: User, group: Group, role: Role) -> None:
         )
     )
     subscribe_user(user.id, group.id)
-    if count_recent_joins(group.id) <= MAX_ANNOUNCED_JOINS:
+    if count_recent_joins(group.id) <= MAX_JOIN_REFETCH_COUNT:
         emit_group_changed(group.id)
 
 

@@ -62,7 +62,7 @@ def start_location_share(
 def update_location_share(
     access: OccurrenceAccess, session_id: UUID, location: LocationInput
 ) -> LocationShareView:
-    """An update never creates a share, so that a late one cannot undo a deletion."""
+    """Never inserts a share, so that a delayed request cannot undo a deletion."""
     check_location_window(access.occurrence)
     share = find_own_share(access)
     if share is None or share.updated_at <= get_now() - MAX_SHARE_AGE:

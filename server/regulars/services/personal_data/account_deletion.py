@@ -28,7 +28,7 @@ from regulars.services.realtime import emit_group_changed
 
 
 def delete_account(user: User) -> None:
-    """Foreign keys cascade to whatever needs no more than the removal of its rows."""
+    """Tables that are not handled here are cleared by ON DELETE CASCADE."""
     groups = lock_affected_rows(user)
     for group in groups:
         membership = db.session.get(Membership, (group.id, user.id))
@@ -75,7 +75,7 @@ def lock_affected_rows(user: User) -> Sequence[Group]:
 
 
 def end_membership_or_delete_group(group: Group, membership: Membership) -> None:
-    """End `membership`, leaving the group with an admin, or deleting it if nobody remains."""
+    """End `membership` and promote a successor, or delete `group` if it has no other member."""
     successor = find_successor(group.id, membership.user_id)
     if successor is None:
         delete_group(group)
@@ -86,7 +86,7 @@ def end_membership_or_delete_group(group: Group, membership: Membership) -> None
 
 
 def delete_past_rsvps(user: User) -> None:
-    """Delete the RSVPs that ending a membership keeps."""
+    """Delete the RSVPs of started occurrences, which `end_membership` retains."""
     rows = db.session.execute(
         select(Rsvp, Occurrence).join(Occurrence).where(Rsvp.user_id == user.id)
     ).all()
@@ -97,7 +97,7 @@ def delete_past_rsvps(user: User) -> None:
 
 
 def erase_outbox_references(user: User) -> None:
-    """Delete the events about the user. Those that they only caused still reach the others."""
+    """Delete the events whose `subject` is the user, and clear `actor_id` in the others."""
     is_about_user = OutboxEvent.subject.in_([str(user.id), user.email])
     db.session.execute(delete(OutboxEvent).where(is_about_user))
     db.session.execute(

@@ -1,4 +1,4 @@
-"""Export my data. A column is exported only if the AccountExport schema names it."""
+"""The account export. A column is exported only if the AccountExport schema names it."""
 
 from collections.abc import Sequence
 from typing import Any

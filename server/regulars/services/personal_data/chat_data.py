@@ -1,4 +1,4 @@
-"""Export and erasure of everything that a user has put into chats."""
+"""Export and erasure of a user's chat data."""
 
 from uuid import UUID
 
@@ -107,7 +107,7 @@ def list_chat_group_ids(user: User) -> set[UUID]:
 
 
 def erase_user_chat_data(user: User) -> None:
-    """Leave anonymous deleted messages, so that other members' apps drop their copies too."""
+    """Keep the messages as anonymous tombstones, so that clients delete their cached copies."""
     is_sent = Message.sender_id == user.id
     for group_id in sorted(list_chat_group_ids(user)):
         channel = lock_channel(group_id)

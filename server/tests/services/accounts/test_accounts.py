@@ -24,7 +24,7 @@ def test_registration_returns_a_working_session(anonymous_client):
     assert anonymous_client.get("/me").json["displayName"] == "Pat"
 
 
-def test_email_spellings_are_one_account(anonymous_client, user):
+def test_registration_normalizes_the_email(anonymous_client, user):
     assert get_error_code(register(anonymous_client, email="Pat@Example.com ")) == "email_taken"
 
 
@@ -59,12 +59,12 @@ def test_unknown_email_is_reported_as_such(anonymous_client):
     assert get_error_code(sign_in(anonymous_client)) == "unknown_user"
 
 
-def test_300_people_sign_up_and_join_from_one_address(create_client, group):
+def test_300_users_register_and_join_from_one_ip_address(create_client, group):
     status_codes = set()
     for number in range(300):
         client = create_client()
-        sign_in(client, f"runner{number}@example.com")
-        client.token = register(client, email=f"runner{number}@example.com").json["token"]
+        sign_in(client, f"new{number}@example.com")
+        client.token = register(client, email=f"new{number}@example.com").json["token"]
         response = client.post("/groups/join", json={"inviteCode": group.invite_code})
         status_codes.add(response.status_code)
 

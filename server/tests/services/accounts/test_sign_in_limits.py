@@ -79,13 +79,13 @@ def test_failures_from_all_networks_are_limited_together(sign_in, fail_sign_ins)
     assert get_error_code(sign_in("192.0.2.101")) == "rate_limited"
 
 
-def test_limit_points_to_the_sign_in_link(sign_in, fail_sign_ins):
+def test_rate_limit_message_names_the_sign_in_link(sign_in, fail_sign_ins):
     fail_sign_ins([OWNER_IP_ADDRESS] * 10)
 
     assert "sign-in link" in sign_in(OWNER_IP_ADDRESS).json["error"]["message"]
 
 
-def test_password_reset_lifts_both_limits(sign_in, fail_sign_ins, reset_password):
+def test_password_reset_clears_both_counters(sign_in, fail_sign_ins, reset_password):
     fail_sign_ins([OWNER_IP_ADDRESS] * 10 + [f"192.0.2.{number}" for number in range(90)])
 
     reset_password()

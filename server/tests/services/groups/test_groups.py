@@ -45,13 +45,13 @@ def test_member_does_not_receive_the_invite_code(member_client, group):
     assert group.invite_code not in member_client.get(f"/groups/{group.id}").text
 
 
-def test_code_joins_as_typed(builder, new_client):
+def test_join_normalizes_the_invite_code(builder, new_client):
     group = builder.create_group(invite_code="K7MQ4TXD")
 
     assert join_group(new_client, " k7mq-4txd ").json["id"] == str(group.id)
 
 
-def test_joining_again_changes_nothing(admin_client, group):
+def test_join_is_idempotent(admin_client, group):
     assert join_group(admin_client, group.invite_code).json["role"] == "admin"
 
 
@@ -59,7 +59,7 @@ def test_invitation_names_the_group(new_client, group):
     assert new_client.get(f"/invitations/{group.invite_code}").json["groupName"] == group.name
 
 
-def test_invitation_tells_a_removed_member(admin_client, member, member_client, group):
+def test_invitation_is_refused_for_a_removed_member(admin_client, member, member_client, group):
     admin_client.delete(f"/groups/{group.id}/members/{member.id}?keepInviteCode=true")
 
     response = member_client.get(f"/invitations/{group.invite_code}")
@@ -67,13 +67,13 @@ def test_invitation_tells_a_removed_member(admin_client, member, member_client, 
     assert get_error_code(response) == "removed_from_group"
 
 
-def test_invitation_says_that_the_group_is_full(new_client, group, member, monkeypatch):
+def test_invitation_to_a_full_group_is_refused(new_client, group, member, monkeypatch):
     monkeypatch.setattr(invitations, "MAX_MEMBERS_PER_GROUP", 1)
 
     assert get_error_code(new_client.get(f"/invitations/{group.invite_code}")) == "limit_reached"
 
 
-def test_invitation_to_a_full_group_still_leads_its_member_there(member_client, group, monkeypatch):
+def test_invitation_to_a_full_group_returns_its_id_to_a_member(member_client, group, monkeypatch):
     monkeypatch.setattr(invitations, "MAX_MEMBERS_PER_GROUP", 1)
 
     response = member_client.get(f"/invitations/{group.invite_code}")
@@ -81,14 +81,14 @@ def test_invitation_to_a_full_group_still_leads_its_member_there(member_client, 
     assert response.json["joinedGroupId"] == str(group.id)
 
 
-def test_invite_code_guesses_are_limited(new_client, group):
+def test_unknown_invite_codes_are_rate_limited(new_client, group):
     for _ in range(10):
         join_group(new_client, "22222222")
 
     assert get_error_code(join_group(new_client, group.invite_code)) == "rate_limited"
 
 
-def test_full_group_refuses_to_be_joined(new_client, group, member, monkeypatch):
+def test_join_of_a_full_group_is_refused(new_client, group, member, monkeypatch):
     monkeypatch.setattr(invitations, "MAX_MEMBERS_PER_GROUP", 1)
 
     assert get_error_code(join_group(new_client, group.invite_code)) == "limit_reached"

@@ -45,7 +45,7 @@ def test_removal_deletes_the_link_tokens(
     assert load_rows(RsvpLinkToken) == []
 
 
-def test_removal_withdraws_future_rsvps(builder, group, admin_client, member_client, remove_member):
+def test_removal_deletes_future_rsvps(builder, group, admin_client, member_client, remove_member):
     occurrence = builder.create_occurrence(group, threshold=2)
     put_rsvp(member_client, occurrence, answer="in", guests=1)
 
@@ -107,7 +107,7 @@ def test_member_who_left_can_rejoin_with_the_same_code(group, admin, member_clie
     assert response.status_code == 200
 
 
-def test_status_change_from_a_removal_is_the_action_of_the_admin(
+def test_status_change_from_a_removal_has_the_admin_as_actor(
     builder, group, admin, member, remove_member, load_rows
 ):
     builder.create_rsvp(builder.create_occurrence(group, threshold=1), member)

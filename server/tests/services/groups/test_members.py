@@ -100,7 +100,7 @@ def test_role_change_is_announced(group, admin_client, member, member_client, co
     assert socket.wait_for_event("group.changed") == {"groupId": str(group.id)}
 
 
-def test_admin_who_steps_down_gets_the_list_of_a_member(builder, group, admin, admin_client):
+def test_self_demotion_returns_the_list_without_admin_fields(builder, group, admin, admin_client):
     builder.create_member(group, Role.ADMIN)
 
     response = patch_role(admin_client, group, admin, "member")
@@ -108,7 +108,7 @@ def test_admin_who_steps_down_gets_the_list_of_a_member(builder, group, admin, a
     assert [member["flaky"] for member in response.json["items"]] == [None, None]
 
 
-def test_last_admin_cannot_step_down(group, admin, admin_client, member):
+def test_last_admin_cannot_demote_themselves(group, admin, admin_client, member):
     assert get_error_code(patch_role(admin_client, group, admin, "member")) == "last_admin"
 
 
@@ -122,7 +122,7 @@ def test_last_admin_cannot_remove_themselves(group, admin, admin_client, member)
     assert get_error_code(response) == "last_admin"
 
 
-def test_only_member_is_told_to_delete_the_group(group, admin_client):
+def test_only_member_gets_an_error_that_suggests_deletion(group, admin_client):
     response = admin_client.post(f"/groups/{group.id}/leave")
 
     assert "Delete the group" in response.json["error"]["message"]

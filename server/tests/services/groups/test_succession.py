@@ -27,7 +27,7 @@ def test_successor_is_not_read_only(builder, group, admin_client, is_admin, laps
 
 
 @pytest.mark.parametrize("fields", [{"is_suspended": True}, {"is_email_verified": False}])
-def test_successor_can_be_reached(builder, group, admin_client, is_admin, fields):
+def test_successor_is_verified_and_not_suspended(builder, group, admin_client, is_admin, fields):
     builder.create_member(group, **fields)
     later_member = builder.create_member(group)
 

@@ -4,7 +4,7 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from websocket import create_connection
 
-from regulars.services.groups.memberships import MAX_ANNOUNCED_JOINS
+from regulars.services.groups.memberships import MAX_JOIN_REFETCH_COUNT
 from tests.support.clients import put_rsvp
 
 
@@ -57,18 +57,20 @@ def test_handshake_without_a_valid_bearer_header_is_refused(anonymous_client, co
         connect_socket(anonymous_client)
 
 
-def test_joins_past_the_announced_rate_cause_no_refetch(
+def test_joins_over_the_limit_emit_no_group_changed(
     builder, group, admin_client, open_occurrence, clock, create_client, connect_socket
 ):
     clock.advance(hours=1)
     socket = connect_socket(admin_client)
 
-    for _ in range(MAX_ANNOUNCED_JOINS + 2):
+    for _ in range(MAX_JOIN_REFETCH_COUNT + 2):
         client = create_client(builder.create_user())
         client.post("/groups/join", json={"inviteCode": group.invite_code})
     put_rsvp(admin_client, open_occurrence, answer="in")
 
-    assert socket.list_events_before("rsvp.changed").count("group.changed") == MAX_ANNOUNCED_JOINS
+    assert (
+        socket.list_events_before("rsvp.changed").count("group.changed") == MAX_JOIN_REFETCH_COUNT
+    )
 
 
 def test_socket_compression_is_declined(server_url):

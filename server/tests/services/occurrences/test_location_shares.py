@@ -73,7 +73,7 @@ def test_updates_are_30_seconds_apart(
     assert update_share(member_client, occurrence).status_code == expected_status
 
 
-def test_repeated_start_does_not_move_the_share_early(occurrence, member_client):
+def test_repeated_start_within_the_interval_keeps_the_position(occurrence, member_client):
     start_share(member_client, occurrence)
 
     assert start_share(member_client, occurrence, NEXT_POSITION).json["lat"] == POSITION["lat"]
@@ -103,7 +103,7 @@ def test_non_member_gets_404(builder, create_client, occurrence, send_request):
 @pytest.mark.parametrize(
     ("send_request", "expected_status"), [(start_share, 403), (list_shares, 200), (stop_share, 204)]
 )
-def test_read_only_member_can_look_and_stop_but_not_share(
+def test_read_only_member_can_list_and_stop_but_not_start_shares(
     builder, group, create_client, occurrence, send_request, expected_status
 ):
     client = create_client(builder.create_lapsed_member(group))
@@ -111,7 +111,7 @@ def test_read_only_member_can_look_and_stop_but_not_share(
     assert send_request(client, occurrence).status_code == expected_status
 
 
-def test_share_reaches_the_room(occurrence, member_client, admin_client, connect_socket):
+def test_start_emits_location_changed(occurrence, member_client, admin_client, connect_socket):
     socket = connect_socket(admin_client)
 
     response = start_share(member_client, occurrence)
@@ -119,7 +119,9 @@ def test_share_reaches_the_room(occurrence, member_client, admin_client, connect
     assert socket.wait_for_event("location.changed")["shares"] == [response.json]
 
 
-def test_stop_reaches_the_room(occurrence, member, member_client, admin_client, connect_socket):
+def test_stop_emits_location_changed(
+    occurrence, member, member_client, admin_client, connect_socket
+):
     socket = connect_socket(admin_client)
     start_share(member_client, occurrence)
     socket.wait_for_event("location.changed")
@@ -145,7 +147,7 @@ def test_shares_are_hidden_at_the_end_before_the_job_runs(occurrence, member_cli
     assert list_shares(member_client, occurrence).json["items"] == []
 
 
-def test_shares_stay_out_of_http_caches(occurrence, member_client):
+def test_share_list_is_not_cacheable(occurrence, member_client):
     assert list_shares(member_client, occurrence).headers["Cache-Control"] == "no-store"
 
 

@@ -45,7 +45,7 @@ def test_address_can_register_again(member, member_client, anonymous_client):
     assert anonymous_client.post("/auth/register", json=body).status_code == 201
 
 
-def test_upcoming_occurrence_loses_the_party_and_its_confirmation(
+def test_roster_count_and_status_of_an_upcoming_occurrence_are_updated(
     builder, group, admin_client, member_client
 ):
     occurrence = builder.create_occurrence(group, threshold=2)
@@ -57,7 +57,7 @@ def test_upcoming_occurrence_loses_the_party_and_its_confirmation(
     assert (view["rosterCount"], view["status"]) == (0, "open")
 
 
-def test_freed_spot_goes_to_the_waitlist(builder, group, admin_client, member_client):
+def test_deletion_promotes_a_waitlist_entry(builder, group, admin_client, member_client):
     occurrence = builder.create_occurrence(group, capacity=1)
     put_rsvp(member_client, occurrence, answer="in")
     put_rsvp(admin_client, occurrence, answer="in")
@@ -126,7 +126,7 @@ def test_nobody_is_promoted_while_another_admin_remains(
     assert list_admin_ids(load_rows) == [other_admin.id]
 
 
-def test_group_with_nobody_left_is_deleted(admin_client, group, open_occurrence, load_rows):
+def test_group_without_other_members_is_deleted(admin_client, group, open_occurrence, load_rows):
     put_rsvp(admin_client, open_occurrence, answer="in")
     send_photo(admin_client, group)
 
@@ -135,7 +135,7 @@ def test_group_with_nobody_left_is_deleted(admin_client, group, open_occurrence,
     assert load_rows(Group) == []
 
 
-def test_messages_disappear_for_other_members(group, admin_client, member_client):
+def test_messages_are_erased_for_other_members(group, admin_client, member_client):
     send_message(member_client, group, text="My address is 1 High Street")
 
     delete_account(member_client)

@@ -8,7 +8,7 @@ import { changePassword } from '../api';
 import { passwordChangeSchema, passwordResetSchema } from '../schemas';
 import { PasswordField } from './PasswordField';
 
-/** Asks for the current password only if the server does: a sign-in by link waives it. */
+/** Renders the current password field only if `user.requiresCurrentPassword` is true. */
 export function PasswordChangeSheet({ visible, onClose }) {
   const { t } = useTranslation('auth');
   const { user, setUser } = useSession();

@@ -14,7 +14,7 @@ export const buildVenueMarker = ({ venueName, lat, lng }) => ({
   element: <VenuePin />,
 });
 
-/** A map of the size that `className` gives it. A static one leaves touches to its parent. */
+/** `className` sets the size. Unless `isInteractive`, touches pass through to the parent. */
 export function MapFrame({ label, className, children, ...mapProps }) {
   const { MapView } = useAdapters().map;
   return (

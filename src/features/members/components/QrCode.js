@@ -7,10 +7,10 @@ import { themes } from '../../../theme';
 
 const SIZE = 216;
 const QUIET_ZONE_MODULE_COUNT = 4;
-// Scanners expect dark modules on a light ground, so the QR code ignores the dark theme.
+// Scanners expect dark modules on a light background, so the QR code ignores the dark theme.
 const COLORS = themes.light.colors;
 
-/** Returns an SVG path with a unit square for each dark module, and the side that contains it. */
+/** Returns an SVG path with a unit square for each dark module, and the code's side length. */
 function buildPath(value) {
   const modules = toQR(value);
   const rowLength = Math.sqrt(modules.length);
