@@ -1,5 +1,6 @@
 import { runServerCommand } from '../support/commands.js';
-import { test as base, expect } from '../support/fixtures.js';
+import { waitForDelayedMessage } from '../support/emails.js';
+import { test as base } from '../support/fixtures.js';
 
 const test = base.extend({
   captureEmail: async ({ mailbox, openApp, capture }, use) => {
@@ -11,20 +12,8 @@ const test = base.extend({
     });
   },
 
-  /** A digest's row exists only once the worker has expanded its event, hence the polling. */
   skipDelaysUntil: async ({ mailbox }, use) =>
-    use((user, subjectPattern) =>
-      expect
-        .poll(
-          async () => {
-            await runServerCommand('skip-delays');
-            const messages = await mailbox.listMessages(user.email);
-            return messages.some(({ subject }) => subjectPattern.test(subject));
-          },
-          { timeout: 60_000 },
-        )
-        .toBe(true),
-    ),
+    use((user, subjectPattern) => waitForDelayedMessage(mailbox, user, subjectPattern)),
 });
 
 test('account emails', async ({ api, captureEmail }) => {
@@ -68,7 +57,7 @@ test('status emails', async ({ api, captureEmail, skipDelaysUntil }) => {
   await captureEmail('unconfirmed', admin, /^No longer confirmed/);
 });
 
-test('changes to one date', async ({ api, captureEmail }) => {
+test('changes to one date', async ({ api, captureEmail, skipDelaysUntil }) => {
   const { admin, members, occurrence } = await api.createOpenOccurrence({
     memberCount: 1,
     isVerified: true,
@@ -86,13 +75,33 @@ test('changes to one date', async ({ api, captureEmail }) => {
     startLocal: '20:00',
     note: 'The main gate is shut, so use the side entrance.',
   });
-  await captureEmail('edited', members[0], /^Changed/);
+  await skipDelaysUntil(members[0], /^Moved/);
+  await captureEmail('moved', members[0], /^Moved/);
 
   await api.post(admin, `${path}/cancel`, { reason: 'The pitch is frozen.' });
+  await skipDelaysUntil(members[0], /^Cancelled/);
   await captureEmail('cancelled', members[0], /^Cancelled/);
 
   await api.post(admin, `${path}/restore`);
+  await skipDelaysUntil(members[0], /^Back on/);
   await captureEmail('restored', members[0], /^Back on/);
+});
+
+test('changes to a group', async ({ api, captureEmail, skipDelaysUntil }) => {
+  const { admin, members, group, series, occurrence } = await api.createOpenOccurrence({
+    memberCount: 1,
+    isVerified: true,
+    rsvpLeadDays: 14,
+  });
+  await api.put(admin, `/series/${series.id}`, { ...series, startLocal: '20:00' });
+  await skipDelaysUntil(members[0], /^Moved/);
+  await captureEmail('series-moved', members[0], /^Moved/);
+
+  await api.put(admin, `/occurrences/${occurrence.id}/rsvps/${members[0].id}`, { answer: 'in' });
+  await captureEmail('admin-answer', members[0], /answered for you/);
+
+  await api.delete(admin, `/groups/${group.id}`);
+  await captureEmail('group-deleted', members[0], /^Cancelled: all events/);
 });
 
 test('digests and reports', async ({ api, captureEmail, skipDelaysUntil }) => {

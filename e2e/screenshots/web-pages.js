@@ -40,9 +40,13 @@ test('RSVP pages', async ({ api, mailbox, openApp, captureWebPage }) => {
   await page.getByRole('button').click();
   await captureWebPage(page, 'rsvp-out', 'You’re out');
 
+  await api.moveOccurrence(admin, occurrence);
+  await page.goto(findAnswerUrl(messages[3], 'in'));
+  await captureWebPage(page, 'rsvp-changed', 'This event has changed');
+
   await api.post(admin, `/occurrences/${occurrence.id}/cancel`);
   await page.goto(findAnswerUrl(messages[3], 'in'));
-  await captureWebPage(page, 'rsvp-closed', 'This event is closed');
+  await captureWebPage(page, 'rsvp-cancelled', 'This event was cancelled');
 });
 
 test('unsubscribe pages', async ({ api, mailbox, openApp, captureWebPage }) => {

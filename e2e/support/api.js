@@ -127,6 +127,15 @@ export class Api {
     return { admin, members, group, series, occurrence };
   }
 
+  /** Moves `occurrence` to 07:00 on the following day. */
+  moveOccurrence(admin, occurrence) {
+    return this.put(admin, `/occurrences/${occurrence.id}`, {
+      ...occurrence,
+      localDate: formatInTimeZone(addDays(occurrence.startsAt, 1), TIME_ZONE, 'yyyy-MM-dd'),
+      startLocal: '07:00',
+    });
+  }
+
   putRsvp(user, occurrence, fields = {}) {
     const body = { answer: 'in', guests: 0, ...fields };
     return this.put(user, `/occurrences/${occurrence.id}/rsvp`, body);

@@ -96,7 +96,7 @@ def set_user_premium(email: str, state: str) -> None:
 
 @cli.command("skip-delays")
 def skip_notification_delays() -> None:
-    """Make the waiting status notifications and digests due now."""
+    """Make the waiting announcements and digests due now."""
     for model in (OutboxEvent, Delivery):
         db.session.execute(update(model).where(model.attempt_count == 0).values(due_at=get_now()))
     commit()

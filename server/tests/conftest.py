@@ -131,6 +131,17 @@ def record_queries(app):
 
 
 @pytest.fixture
+def call_service(app):
+    def call_and_commit(function, *arguments):
+        with app.app_context():
+            result = function(*arguments)
+            db.session.commit()
+        return result
+
+    return call_and_commit
+
+
+@pytest.fixture
 def create_client(app):
     """Return a function that creates an API client, signed in if it is given a user."""
 

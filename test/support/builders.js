@@ -168,6 +168,7 @@ const buildGroupFields = ({ role = 'member' } = {}) => ({
   reportedMessageCount: 0,
   role,
   isReadOnly: false,
+  isMuted: false,
   inviteCode: role === 'admin' ? 'K7MQ4TXD' : null,
   inviteUrl: role === 'admin' ? 'https://regulars.test/join/K7MQ4TXD' : null,
 });
@@ -176,6 +177,7 @@ export const buildGroupCard = (overrides) =>
   validateSchema('GroupCardView', {
     ...buildGroupFields(overrides),
     nextOccurrence: null,
+    unseenChanges: [],
     ...overrides,
   });
 

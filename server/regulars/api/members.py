@@ -63,5 +63,5 @@ def regenerate_invite_code(group_id: UUID) -> GroupDetailView:
 def delete_group(group_id: UUID) -> str:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_READ, lock=True)
     group_deletion.check_can_delete_group(access)
-    group_deletion.delete_group(access.group)
+    group_deletion.delete_group(access.group, access.user.id)
     return ""

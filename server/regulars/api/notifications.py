@@ -8,12 +8,15 @@ from regulars.schemas.notifications import (
     DeviceTokenInput,
     GroupNotificationSettingInput,
     GroupNotificationSettingListView,
+    MuteInput,
     NotificationPreferenceInput,
     NotificationPreferenceListView,
     RsvpLinkInput,
     RsvpLinkResultView,
 )
+from regulars.schemas.unseen_changes import SeenRevisionsInput
 from regulars.services.authorization import Permission, authorize_group
+from regulars.services.groups import unseen_changes
 from regulars.services.notifications import device_tokens, preferences
 from regulars.services.occurrences import rsvp_links
 
@@ -58,6 +61,26 @@ def update_group_setting(
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
     preferences.update_group_setting(access, NotificationType(notification_type), json_data)
     return preferences.build_group_setting_list(access)
+
+
+@blueprint.put("/groups/<uuid:group_id>/mute")
+@blueprint.auth_required(auth)
+@blueprint.input(MuteInput)
+@blueprint.output(EmptySchema, 204)
+def set_group_muted(group_id: UUID, json_data: MuteInput) -> str:
+    access = authorize_group(get_user(), group_id, Permission.READ)
+    preferences.set_group_muted(access, is_muted=json_data.is_muted)
+    return ""
+
+
+@blueprint.post("/groups/<uuid:group_id>/seen-revisions")
+@blueprint.auth_required(auth)
+@blueprint.input(SeenRevisionsInput)
+@blueprint.output(EmptySchema, 204)
+def mark_revisions_seen(group_id: UUID, json_data: SeenRevisionsInput) -> str:
+    access = authorize_group(get_user(), group_id, Permission.READ)
+    unseen_changes.mark_revisions_seen(access, json_data.revision_ids)
+    return ""
 
 
 @blueprint.put("/me/device-token")

@@ -12,6 +12,7 @@ from regulars.schemas.series import (
     SeriesPreviewView,
 )
 from regulars.services.authorization import Permission, authorize_group, authorize_series
+from regulars.services.notifications.forecast import count_notified_members
 from regulars.services.series import editing, review, series
 
 blueprint = APIBlueprint("series", __name__)
@@ -58,8 +59,8 @@ def edit_series(series_id: UUID, json_data: SeriesEditInput) -> SeriesDetailView
 @blueprint.input(SeriesEditInput)
 @blueprint.output(SeriesPlanView)
 def preview_series_edit(series_id: UUID, json_data: SeriesEditInput) -> SeriesPlanView:
-    access = authorize_series(get_user(), series_id, Permission.ADMIN_READ)
-    return review.review_series_edit(access, json_data)
+    access = authorize_series(get_user(), series_id, Permission.ADMIN_READ, lock=True)
+    return review.review_series_edit(access, json_data, count_notified_members(access, json_data))
 
 
 @blueprint.post("/series/<uuid:series_id>/end")

@@ -8,6 +8,8 @@ from regulars.domain.enums import Status
 ANSWERABLE_STATUSES = (Status.OPEN, Status.CONFIRMED)
 FINAL_STATUSES = (Status.CANCELLED, Status.COMPLETED)
 LOCATION_LEAD_TIME = timedelta(minutes=30)
+# An edit schedules a second reminder only if it is due at least this long after the first.
+MIN_REMINDER_INTERVAL = timedelta(hours=12)
 
 
 class OccurrenceState(Protocol):

@@ -41,6 +41,7 @@ from regulars.models.occurrences import (
 )
 from regulars.models.places import Place
 from regulars.models.purchases import Purchase
+from regulars.models.revisions import OccurrenceRevision, SeenRevision
 
 __all__ = [
     "IS_EARLIEST_MEMBERSHIP",
@@ -64,6 +65,7 @@ __all__ = [
     "MessageReport",
     "NotificationPref",
     "Occurrence",
+    "OccurrenceRevision",
     "OutboxEvent",
     "Photo",
     "Place",
@@ -74,6 +76,7 @@ __all__ = [
     "ReportedMessage",
     "Rsvp",
     "RsvpLinkToken",
+    "SeenRevision",
     "Series",
     "Session",
     "SignInLink",

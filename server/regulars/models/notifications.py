@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import NotificationType, OutboxKind, Platform
 from regulars.domain.notifications import DeliveryChannel
-from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId
+from regulars.models.base import Base, GroupId, SessionId, UserId
 
 
 class NotificationPref(Base):
@@ -43,7 +43,12 @@ class RsvpLinkToken(Base):
     __tablename__ = "rsvp_link_tokens"
 
     token_hash: Mapped[str] = mapped_column(primary_key=True)
-    occurrence_id: Mapped[OccurrenceId] = mapped_column(index=True)
+    # Null once the occurrence is deleted, which the link's page reports as a cancellation.
+    occurrence_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("occurrences.id", ondelete="SET NULL"), index=True
+    )
+    # The `TimeAndVenue` that the notification showed.
+    time_and_venue: Mapped[dict[str, Any]]
     user_id: Mapped[UserId] = mapped_column(index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
     is_used: Mapped[bool] = mapped_column(default=False)

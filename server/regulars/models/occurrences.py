@@ -5,11 +5,13 @@ from typing import Any
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from regulars.domain.enums import Answer, Frequency, MonthlyMode, RsvpSource, Status
 from regulars.domain.limits import MAX_GUESTS
+from regulars.domain.revisions import TimeAndVenue
 from regulars.domain.roster import compute_party_size
+from regulars.models.accounts import User
 from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId, UuidKey
 
 
@@ -72,10 +74,11 @@ class Occurrence(OccurrenceTemplate, Base):
     rsvp_opens_at: Mapped[datetime]
     # Null when there is no reminder, or once it is in the outbox.
     reminder_due_at: Mapped[datetime | None]
+    reminder_sent_at: Mapped[datetime | None]
     manual_reminder_sent_at: Mapped[datetime | None]
     attendance_saved_at: Mapped[datetime | None]
     status: Mapped[Status] = mapped_column(default=Status.SCHEDULED)
-    # The status that members were last notified of. Null until a change is enqueued.
+    # Whether members were last told that it is confirmed. Null until a change is enqueued.
     announced_status: Mapped[Status | None]
     note: Mapped[str] = mapped_column(default="")
     cancel_reason: Mapped[str] = mapped_column(default="")
@@ -91,6 +94,12 @@ class Occurrence(OccurrenceTemplate, Base):
     # Incremented, at revised_at, by edits, cancellation and restoration only.
     revision: Mapped[int] = mapped_column(default=0)
     revised_at: Mapped[datetime]
+
+    @property
+    def time_and_venue(self) -> TimeAndVenue:
+        return TimeAndVenue(
+            starts_at=self.starts_at, ends_at=self.ends_at, venue_name=self.venue_name
+        )
 
     @property
     def has_unmarked_roster(self) -> bool:
@@ -119,6 +128,8 @@ class Rsvp(Base):
     changed_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]
 
+    answered_by: Mapped[User | None] = relationship(foreign_keys=[answered_by_id], viewonly=True)
+
     @hybrid_property
     def is_on_roster(self) -> bool:
         # `is None` and `and` have no SQL form; this expression serves Python and SQL.
@@ -127,6 +138,11 @@ class Rsvp(Base):
     @hybrid_property
     def is_answered_by_admin(self) -> bool:
         return self.source == RsvpSource.ADMIN
+
+    @property
+    def admin_name(self) -> str | None:
+        admin = self.answered_by if self.is_answered_by_admin else None
+        return admin.display_name if admin else None
 
     @property
     def roster_size(self) -> int:

@@ -33,6 +33,7 @@ class ExportedMembership(Schema):
     role: Role
     joined_at: datetime
     flaky: bool
+    is_muted: bool
     last_read_sequence: int
 
 
@@ -94,5 +95,6 @@ class AccountExport(Schema):
     chat: ChatExport
     notification_preferences: list[ExportedPreference]
     notifications: list[ExportedNotification]
+    seen_changes: list[ExportedOccurrenceRecord]
     sessions: list[ExportedSession]
     devices: list[ExportedDevice]

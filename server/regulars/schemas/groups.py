@@ -9,6 +9,7 @@ from regulars.schemas.fields import Name, Text, Threshold, TimeZone
 from regulars.schemas.occurrences import OccurrenceView
 from regulars.schemas.rsvps import RosterEntry
 from regulars.schemas.series import SeriesView
+from regulars.schemas.unseen_changes import UnseenChangeView
 
 
 class GroupInput(InputSchema):
@@ -42,12 +43,16 @@ class GroupView(Schema):
     reported_message_count: int = Field(description="Those that await this admin's review.")
     role: Role
     is_read_only: bool
+    is_muted: bool
     invite_code: str | None = Field(description="For admins.")
     invite_url: str | None = Field(description="For admins.")
 
 
 class GroupCardView(GroupView):
     next_occurrence: OccurrenceView | None
+    unseen_changes: list[UnseenChangeView] = Field(
+        description="Cancellations, restorations and moves, up to the next occurrence."
+    )
 
 
 class GroupListView(Schema):

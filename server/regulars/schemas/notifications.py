@@ -44,6 +44,10 @@ class GroupNotificationSettingListView(Schema):
     items: list[GroupNotificationSettingView]
 
 
+class MuteInput(InputSchema):
+    is_muted: bool
+
+
 class DeviceTokenInput(InputSchema):
     token: Annotated[str, Field(pattern=r"^[!-~]{1,1024}$")]
     platform: Platform

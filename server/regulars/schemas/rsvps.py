@@ -14,6 +14,9 @@ MAX_QUEUE_AGE_MS = 10 * 365 * 24 * 3600 * 1000
 
 MutationId = Annotated[str, Field(pattern=r"^[!-~]{1,64}$")]
 QueueAgeMs = Annotated[int, Field(ge=0, le=MAX_QUEUE_AGE_MS, description="The time since the tap.")]
+AdminName = Annotated[
+    str | None, Field(description="The admin who answered, unless their account is deleted.")
+]
 
 
 class RsvpInput(InputSchema):
@@ -40,6 +43,7 @@ class RsvpView(Schema):
     note: str
     waitlist_position: int | None
     is_answered_by_admin: bool
+    admin_name: AdminName = None
     updated_at: datetime
 
 
@@ -54,4 +58,5 @@ class RosterEntry(Schema):
     note: str
     waitlist_position: int | None
     is_answered_by_admin: bool
+    admin_name: AdminName = None
     updated_at: datetime | None

@@ -79,7 +79,7 @@ class SeriesPlanView(Schema):
     from_occurrence_id: UUID | None = Field(description="Null without an upcoming occurrence.")
     occurrences: list[OccurrencePlanView] = Field(description="All upcoming ones, by start.")
     new_starts: list[StartView] = Field(description="The occurrences that saving creates.")
-    notified_count: int
+    notified_count: int = Field(description="The other members whom saving sends a message.")
     plan_digest: str
 
 

@@ -12,12 +12,15 @@ from itsdangerous import Signer
 from pydantic import ValidationError
 
 from regulars.context import get_now, get_settings
+from regulars.domain.date_labels import format_move_labels
 from regulars.domain.enums import Answer
 from regulars.domain.errors import RefusalError
 from regulars.schemas.notifications import RsvpLinkInput
+from regulars.services.authorization import OccurrenceAccess
 from regulars.services.occurrences.occurrence_cards import build_occurrence_card
 from regulars.services.occurrences.rsvp_links import (
     LinkExpiredError,
+    OccurrenceChangedError,
     preview_rsvp_link,
     redeem_rsvp_link,
 )
@@ -31,8 +34,9 @@ COOKIE_LIFETIME = timedelta(days=365)
 @blueprint.get("/<token>/<any(in,out):answer>")
 def show_answer_form(token: str, answer: str) -> str:
     access = preview_rsvp_link(token, Answer(answer))
-    has_spot = access.rsvp is not None and access.rsvp.roster_size > 0
-    forfeits_spot = answer == Answer.OUT and has_spot and access.occurrence.waitlist_count > 0
+    forfeits_spot = (
+        answer == Answer.OUT and has_spot(access) and access.occurrence.waitlist_count > 0
+    )
     return render_template(
         "web/rsvp_form.html",
         answer=answer,
@@ -40,7 +44,7 @@ def show_answer_form(token: str, answer: str) -> str:
         display_name=access.user.display_name,
         # Makes a double tap on the button a replay, which shows the result again.
         client_mutation_id=uuid4(),
-        has_spot=has_spot,
+        has_spot=has_spot(access),
         forfeits_spot=forfeits_spot,
         submits_itself=has_user_cookie(access.user.id) and not forfeits_spot,
     )
@@ -56,7 +60,7 @@ def record_answer(token: str, answer: str) -> Response:
         )
     except ValidationError as error:
         raise LinkExpiredError from error
-    access, rsvp = redeem_rsvp_link(link_input)
+    access, rsvp = redeem_rsvp_link(link_input, request.form.get("confirmedDigest"))
     page = render_template(
         "web/rsvp_result.html",
         rsvp=rsvp,
@@ -75,9 +79,32 @@ def record_answer(token: str, answer: str) -> Response:
     return response
 
 
+@blueprint.errorhandler(OccurrenceChangedError)
+def show_change(error: OccurrenceChangedError) -> tuple[str, int]:
+    """Ask again. This page never submits itself."""
+    access = error.access
+    current, time_zone = access.occurrence.time_and_venue, access.group.time_zone
+    previous_label, current_label = format_move_labels(error.previous, current, time_zone)
+    page = render_template(
+        "web/rsvp_changed.html",
+        card=build_occurrence_card(access.group, access.occurrence, get_now()),
+        previous_label=previous_label,
+        current_label=current_label,
+        display_name=access.user.display_name,
+        client_mutation_id=uuid4(),
+        has_spot=has_spot(access),
+        digest=current.compute_digest(),
+    )
+    return page, 200 if request.method == "GET" else error.status_code
+
+
 @blueprint.errorhandler(RefusalError)
 def show_refusal(error: RefusalError) -> tuple[str, int]:
     return render_template("web/rsvp_refusal.html", error=error), error.status_code
+
+
+def has_spot(access: OccurrenceAccess) -> bool:
+    return access.rsvp is not None and access.rsvp.is_on_roster
 
 
 def create_signer() -> Signer:

@@ -117,6 +117,8 @@ API_ROUTES = {
     "PUT /groups/{group_id}/notification-settings/{notification_type}": Route(
         ADMIN_WRITERS, {"isEnabled": False}
     ),
+    "PUT /groups/{group_id}/mute": Route(READERS, {"isMuted": True}),
+    "POST /groups/{group_id}/seen-revisions": Route(READERS, {"revisionIds": [1]}),
     "GET /groups/{group_id}/places": Route(ADMIN_READERS),
     "GET /groups/{group_id}/occurrences": Route(READERS),
     "POST /groups/{group_id}/occurrences": Route(ADMIN_WRITERS, ONE_OFF),

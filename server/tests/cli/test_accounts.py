@@ -1,7 +1,6 @@
 import pytest
 
 from regulars.domain.enums import NotificationType, Role
-from regulars.models import db
 from regulars.services.accounts.deletion_links import create_deletion_url
 from regulars.services.accounts.recipients import load_recipients
 from regulars.services.accounts.sign_in_links import create_sign_in_url
@@ -22,17 +21,6 @@ def user(builder, group):
 @pytest.fixture
 def run_command(app):
     return lambda name, email=EMAIL: app.test_cli_runner().invoke(args=["accounts", name, email])
-
-
-@pytest.fixture
-def call_service(app):
-    def call_and_commit(function, *arguments):
-        with app.app_context():
-            result = function(*arguments)
-            db.session.commit()
-        return result
-
-    return call_and_commit
 
 
 def test_session_is_refused_with_the_operators_address(

@@ -38,6 +38,7 @@ def expiring_rows(builder, member, open_occurrence, clock):
     builder.save(
         RsvpLinkToken(
             token_hash="hash",
+            time_and_venue={},
             occurrence_id=open_occurrence.id,
             user_id=member.id,
             expires_at=expires_at,

@@ -19,6 +19,7 @@ import { AnswerRequestSection } from './components/AnswerRequestSection';
 import { BrandRow } from './components/BrandRow';
 import { Greeting } from './components/Greeting';
 import { GroupRow } from './components/GroupRow';
+import { UnseenChangesCard } from './components/UnseenChangesCard';
 import { listOpenOccurrences } from './open-occurrences';
 
 function GroupListContent({ groupList }) {
@@ -43,6 +44,9 @@ function GroupListContent({ groupList }) {
 
   return (
     <>
+      {items.map((group) => (
+        <UnseenChangesCard key={group.id} group={group} />
+      ))}
       <AnswerRequestSection
         occurrences={listOpenOccurrences(groupList)}
         showGroupName={items.length > 1}

@@ -23,6 +23,9 @@ export const getGroupSettingsQueryOptions = (groupId) => ({
 export const updateGroupSetting = (groupId, { type, ...body }) =>
   apiClient.put(`/groups/${groupId}/notification-settings/${type}`, body);
 
+/** @param {Schemas['MuteInput']} body */
+export const setGroupMuted = (groupId, body) => apiClient.put(`/groups/${groupId}/mute`, body);
+
 /** @param {Schemas['DeviceTokenInput']} body */
 export const registerDeviceToken = (body) => apiClient.put('/me/device-token', body);
 

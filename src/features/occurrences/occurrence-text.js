@@ -27,6 +27,10 @@ export const formatSchedule = (occurrence) =>
     formatZoneLabel(occurrence),
   ]);
 
+/** The options of an `answeredByAdmin` key. An admin whose account is deleted has no name. */
+export const getAdminTextOptions = ({ adminName }) =>
+  adminName ? { context: 'named', name: adminName } : {};
+
 export const formatRsvpOpening = ({ localRsvpOpensAt }) =>
   t('rsvpOpens', { date: formatShortDate(localRsvpOpensAt) });
 

@@ -13,6 +13,12 @@ const prefixName = (name, text) => (name ? t('named', { name, text }) : text);
 /** Returns `{ title, body }` if the server's decision differs from what the user saw, or null. */
 export function describeUnexpectedResult(entry, { response, error }) {
   if (error?.isTransient) return null;
+  if (error?.code === 'event_changed') {
+    return {
+      title: t('changed.title', { name: entry.occurrenceName ?? t('changed.defaultName') }),
+      body: t('changed.body', { change: getErrorMessage(error) }),
+    };
+  }
   if (error) {
     return {
       title: t(isGuestRefusal(entry, error) ? 'guestsRefused' : 'refused'),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, buildId, buildSeries, pressButton } from '../../support';
+import { advanceTime, buildId, buildSeries, GROUP_ID, pressButton } from '../../support';
 import { GROUP_PATH, renderGroup } from '../groups/fixtures';
 
 const SHEET_DISMISSAL_MS = 500;
@@ -89,4 +89,17 @@ test('Leave opens Members for the last admin, who has to promote someone first',
 
   expect(app.getSearchParams().tab).toBe('members');
   expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
+});
+
+test.each([
+  [/^Mute group/, false, 'Tuesday Football is muted'],
+  [/^Unmute group/, true, 'Tuesday Football is no longer muted'],
+])('%s saves the choice of a read-only member too', async (label, isMuted, expectedToast) => {
+  const route = `PUT /groups/${GROUP_ID}/mute`;
+  const app = await openMenu({ isMuted, isReadOnly: true }, { [route]: () => {} });
+
+  await chooseAction(label);
+
+  expect(app.server.getRequests(route)).toMatchObject([{ body: { isMuted: !isMuted } }]);
+  expect(screen.getByText(expectedToast)).toBeOnTheScreen();
 });

@@ -185,3 +185,9 @@ describe.each([
     expect(app.getPathname()).toBe(pathname);
   });
 });
+
+test('a muted group has a badge', async () => {
+  await renderGroupList({ group: { isMuted: true } });
+
+  expect(getGroupRow()).toHaveTextContent(/Muted/);
+});

@@ -96,6 +96,19 @@ test('does not retry an answer of a suspended account', async () => {
   expect(getRequestBodies()).toHaveLength(1);
 });
 
+test('shows the change and asks again if the occurrence has moved', async () => {
+  server.on(REDEEM_ROUTE, buildErrorResponse(409, 'event_changed', 'Was: Tue\nNow: Fri'));
+
+  await pressActionWhileKilled('in', buildPush({ occurrenceName: 'Five-a-side, Tue 12 Jan' }));
+
+  expect(getPresentedContents()).toMatchObject([
+    {
+      title: 'Five-a-side, Tue 12 Jan has changed',
+      body: 'Was: Tue\nNow: Fri\nYour answer wasn’t saved. Tap to answer again.',
+    },
+  ]);
+});
+
 test('names the occurrence and its cancellation in a refusal', async () => {
   const fieldErrors = { answer: 'It was cancelled' };
   server.on(REDEEM_ROUTE, buildErrorResponse(409, 'event_closed', 'Closed', fieldErrors));

@@ -5,6 +5,7 @@ import {
   buildOccurrenceDetail,
   buildOccurrenceEvent,
   buildRosterEntry,
+  buildRsvp,
   GROUP_ID,
   OCCURRENCE_ID,
   pressButton,
@@ -132,4 +133,14 @@ describe('states', () => {
     expect(screen.getByText('This event isn’t available')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Share event' })).not.toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['Ana Ruiz', 'Ana Ruiz answered for you', 'Answered by Ana Ruiz'],
+  [null, 'An admin answered for you', 'Answered by an admin'],
+])('an answer by the admin named %s is attributed', async (adminName, caption, rosterText) => {
+  await renderOccurrenceScreen({ myRsvp: buildRsvp({ isAnsweredByAdmin: true, adminName }) });
+
+  expect(screen.getByText(caption)).toBeOnTheScreen();
+  expect(screen.getByText(rosterText)).toBeOnTheScreen();
 });

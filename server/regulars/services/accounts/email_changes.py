@@ -15,7 +15,10 @@ from regulars.services.accounts.accounts import (
     revoke_emailed_links,
 )
 from regulars.services.accounts.email_limits import consume_account_email_allowance
-from regulars.services.accounts.email_verification import consume_verification_code
+from regulars.services.accounts.email_verification import (
+    consume_verification_code,
+    mark_email_verified,
+)
 from regulars.services.accounts.sessions import lock_session
 from regulars.services.accounts.suspensions import is_address_suspended
 from regulars.services.outbox import enqueue_event
@@ -45,12 +48,12 @@ def change_email(session: Session, change: EmailChangeInput) -> None:
     if user.is_email_verified:
         enqueue_address_email(OutboxKind.EMAIL_CHANGED, user, user.email)
     user.email = change.email
-    user.is_email_verified = True
     try:
         db.session.flush()
     # A registration of the same address committed after check_email_available.
     except IntegrityError as error:
         raise build_email_taken_error() from error
+    mark_email_verified(user)
 
 
 def check_email_available(email: str) -> None:

@@ -10,6 +10,7 @@ from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import InvalidFieldError
 from regulars.models import User, VerificationCode, db
 from regulars.services.accounts.email_limits import consume_account_email_allowance
+from regulars.services.accounts.late_invitations import enqueue_late_invitations
 from regulars.services.accounts.sessions import lock_user
 from regulars.services.outbox import enqueue_event
 from regulars.services.tokens import hash_token
@@ -45,7 +46,7 @@ def verify_email(user: User, typed_code: str) -> None:
     lock_user(user)
     if not user.is_email_verified:
         consume_verification_code(user, user.email, typed_code)
-        user.is_email_verified = True
+        mark_email_verified(user)
 
 
 def consume_verification_code(user: User, email: str, typed_code: str) -> None:
@@ -67,3 +68,9 @@ def consume_verification_code(user: User, email: str, typed_code: str) -> None:
         commit()
         raise InvalidFieldError("verificationCode", "That code isn’t right", "wrong_code")
     db.session.delete(stored_code)
+
+
+def mark_email_verified(user: User) -> None:
+    if not user.is_email_verified:
+        user.is_email_verified = True
+        enqueue_late_invitations(user.id)

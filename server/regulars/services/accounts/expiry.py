@@ -1,4 +1,4 @@
-"""Deletion of credentials and socket records that have expired."""
+"""Deletion of credentials, socket records and revisions that have expired."""
 
 from datetime import timedelta
 
@@ -8,6 +8,7 @@ from regulars.context import get_now
 from regulars.models import (
     AccountDeletionLink,
     EmailAllowance,
+    OccurrenceRevision,
     RsvpLinkToken,
     Session,
     SignInLink,
@@ -26,5 +27,12 @@ def delete_expired_rows() -> None:
     now = get_now()
     revoke_sessions(Session.expires_at <= now)
     revoke_sockets(SocketConnection.connected_at <= now - MAX_SOCKET_AGE)
-    for model in (SignInLink, VerificationCode, RsvpLinkToken, AccountDeletionLink, EmailAllowance):
+    for model in (
+        SignInLink,
+        VerificationCode,
+        RsvpLinkToken,
+        AccountDeletionLink,
+        EmailAllowance,
+        OccurrenceRevision,
+    ):
         db.session.execute(delete(model).where(model.expires_at <= now))

@@ -2,9 +2,10 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, select
+from sqlalchemy import Row, and_, bindparam, exists, select
 
 from regulars.context import get_adapters, get_now
 from regulars.domain.enums import Answer, NotificationType, Role
@@ -20,31 +21,37 @@ from regulars.models import (
     db,
 )
 
-SELECT_RECIPIENTS = (
+SELECT_USERS = (
     select(
         User.id,
         User.email,
         User.is_email_verified,
         User.premium,
         User.premium_until,
-        Membership.role,
-        IS_EARLIEST_MEMBERSHIP.label("is_earliest_membership"),
-        Rsvp.answer,
-        Rsvp.waitlist_position,
         NotificationPref.push.label("push_preference"),
         NotificationPref.email.label("email_preference"),
         exists().where(DeviceToken.user_id == User.id).label("has_device_token"),
     )
-    .select_from(Membership)
-    .join(User, User.id == Membership.user_id)
-    .outerjoin(
-        Rsvp, and_(Rsvp.user_id == User.id, Rsvp.occurrence_id == bindparam("occurrence_id"))
-    )
+    .select_from(User)
     .outerjoin(
         NotificationPref,
         and_(NotificationPref.user_id == User.id, NotificationPref.type == bindparam("type")),
     )
-    .where(Membership.group_id == bindparam("group_id"), ~User.is_suspended)
+    .where(~User.is_suspended)
+)
+SELECT_RECIPIENTS = (
+    SELECT_USERS.add_columns(
+        Membership.role,
+        Membership.is_muted,
+        IS_EARLIEST_MEMBERSHIP.label("is_earliest_membership"),
+        Rsvp.answer,
+        Rsvp.waitlist_position,
+    )
+    .join(Membership, Membership.user_id == User.id)
+    .outerjoin(
+        Rsvp, and_(Rsvp.user_id == User.id, Rsvp.occurrence_id == bindparam("occurrence_id"))
+    )
+    .where(Membership.group_id == bindparam("group_id"))
 )
 
 
@@ -53,27 +60,37 @@ class Recipient:
     user_id: UUID
     email: str
     is_email_verified: bool
-    is_admin: bool
-    is_read_only: bool
-    # None for no reply, and if `occurrence_id` is None.
-    answer: Answer | None
-    waitlist_position: int | None
     channels: ChannelRules
+    is_admin: bool = False
+    is_read_only: bool = False
+    is_muted: bool = False
+    # None for no reply, and if `occurrence_id` is None.
+    answer: Answer | None = None
+    waitlist_position: int | None = None
 
     @property
-    def receives_push(self) -> bool:
-        return self.channels.is_push_on and self.channels.can_receive_push
+    def is_type_muted(self) -> bool:
+        """For Event status, each recipient rule applies `is_muted` itself."""
+        return self.is_muted and self.channels.type is not NotificationType.EVENT_STATUS
 
     @property
-    def receives_email(self) -> bool:
-        return self.is_email_verified and self.channels.is_email_on
+    def accepts_push(self) -> bool:
+        return self.channels.is_push_on and not self.is_type_muted
 
     @property
     def accepts_email(self) -> bool:
-        return self.is_email_verified and self.channels.is_email_allowed
+        return self.is_email_verified and self.channels.is_email_allowed and not self.is_type_muted
+
+    @property
+    def receives_push(self) -> bool:
+        return self.accepts_push and self.channels.can_receive_push
+
+    @property
+    def receives_email(self) -> bool:
+        return self.accepts_email and self.channels.is_email_on
 
     def accepts_channel(self, channel: DeliveryChannel) -> bool:
-        return self.channels.is_push_on if channel is DeliveryChannel.PUSH else self.accepts_email
+        return self.accepts_push if channel is DeliveryChannel.PUSH else self.accepts_email
 
 
 def load_recipients(
@@ -87,27 +104,48 @@ def load_recipients(
         SELECT_RECIPIENTS if user_ids is None else SELECT_RECIPIENTS.where(User.id.in_(user_ids)),
         {"group_id": group_id, "type": notification_type, "occurrence_id": occurrence_id},
     )
-    now = get_now()
-    has_push_sender = get_adapters().push_sender is not None
     recipients = []
     for row in rows:
-        has_premium = is_entitlement_active(row.premium, row.premium_until, now)
+        channels = build_channel_rules(row, notification_type)
         recipients.append(
             Recipient(
                 user_id=row.id,
                 email=row.email,
                 is_email_verified=row.is_email_verified,
+                channels=channels,
                 is_admin=row.role is Role.ADMIN,
-                is_read_only=is_membership_read_only(has_premium, row.is_earliest_membership),
+                is_read_only=is_membership_read_only(
+                    channels.has_premium, row.is_earliest_membership
+                ),
+                is_muted=row.is_muted,
                 answer=row.answer,
                 waitlist_position=row.waitlist_position,
-                channels=ChannelRules(
-                    type=notification_type,
-                    push_preference=row.push_preference,
-                    email_preference=row.email_preference,
-                    has_premium=has_premium,
-                    can_receive_push=has_push_sender and row.has_device_token,
-                ),
             )
         )
     return recipients
+
+
+def load_former_member(user_id: UUID, notification_type: NotificationType) -> list[Recipient]:
+    """Return the user without a membership, or nothing if the account is deleted or suspended."""
+    rows = db.session.connection().execute(
+        SELECT_USERS.where(User.id == user_id), {"type": notification_type}
+    )
+    return [
+        Recipient(
+            row.id, row.email, row.is_email_verified, build_channel_rules(row, notification_type)
+        )
+        for row in rows
+    ]
+
+
+def build_channel_rules(
+    row: Row[*tuple[Any, ...]], notification_type: NotificationType
+) -> ChannelRules:
+    """`row` has the columns of SELECT_USERS."""
+    return ChannelRules(
+        type=notification_type,
+        push_preference=row.push_preference,
+        email_preference=row.email_preference,
+        has_premium=is_entitlement_active(row.premium, row.premium_until, get_now()),
+        can_receive_push=row.has_device_token and get_adapters().push_sender is not None,
+    )

@@ -12,6 +12,7 @@ from regulars.models import RsvpLinkToken, Session, SignInLink, User, Verificati
 from regulars.schemas.accounts import LinkRedemptionInput, LinkRedemptionView
 from regulars.services.accounts.accounts import create_user
 from regulars.services.accounts.email_limits import consume_account_email_allowance
+from regulars.services.accounts.email_verification import mark_email_verified
 from regulars.services.accounts.sessions import create_session, revoke_sessions
 from regulars.services.accounts.user_views import build_session_view
 from regulars.services.outbox import enqueue_event
@@ -55,7 +56,7 @@ def redeem_sign_in_link(
     if not user.is_email_verified and not own_session:
         view.was_password_removed = user.password_hash is not None
         revoke_credentials(user)
-    user.is_email_verified = True
+    mark_email_verified(user)
     session = own_session or create_session(user)
     session.can_reset_password = True
     view.session = build_session_view(session)

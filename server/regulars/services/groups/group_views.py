@@ -1,5 +1,10 @@
 """Builds the group views for one user's access."""
 
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
+
 from sqlalchemy import func, select
 
 from regulars.context import build_public_url, get_now
@@ -15,7 +20,7 @@ from regulars.services.chat.message_reports import (
 )
 from regulars.services.chat.read_markers import count_unread, count_unread_by_group
 from regulars.services.groups.members import is_last_admin
-from regulars.services.groups.memberships import count_members
+from regulars.services.groups.unseen_changes import list_unseen_changes
 from regulars.services.occurrences.occurrence_views import (
     get_next_occurrences,
     list_open_occurrences,
@@ -24,8 +29,25 @@ from regulars.services.occurrences.occurrence_views import (
 from regulars.services.occurrences.roster_views import list_first_attendees
 
 
+class MembershipSummary(NamedTuple):
+    member_count: int = 0
+    is_muted: bool = False
+
+
+def load_membership_summaries(accesses: Sequence[GroupAccess]) -> dict[UUID, MembershipSummary]:
+    """`accesses` belong to one user. A group that was deleted meanwhile has the defaults."""
+    is_own = Membership.user_id.in_({access.user.id for access in accesses})
+    rows = db.session.execute(
+        select(Membership.group_id, func.count(), func.bool_or(is_own & Membership.is_muted))
+        .where(Membership.group_id.in_([access.group.id for access in accesses]))
+        .group_by(Membership.group_id)
+    )
+    summaries = {group_id: MembershipSummary(count, is_muted) for group_id, count, is_muted in rows}
+    return defaultdict(MembershipSummary, summaries)
+
+
 def build_group_view(
-    access: GroupAccess, member_count: int, unread_count: int, reported_message_count: int
+    access: GroupAccess, summary: MembershipSummary, unread_count: int, reported_message_count: int
 ) -> GroupView:
     group = access.group
     return GroupView(
@@ -34,7 +56,8 @@ def build_group_view(
         description=group.description,
         time_zone=group.time_zone,
         default_threshold=group.default_threshold,
-        member_count=member_count,
+        member_count=summary.member_count,
+        is_muted=summary.is_muted,
         unread_count=unread_count,
         reported_message_count=reported_message_count,
         role=access.role,
@@ -46,27 +69,24 @@ def build_group_view(
 
 def build_group_list(user: User) -> GroupListView:
     accesses = list_group_accesses(user)
-    count_rows = db.session.execute(
-        select(Membership.group_id, func.count())
-        .where(Membership.group_id.in_([access.group.id for access in accesses]))
-        .group_by(Membership.group_id)
-    )
-    member_counts = dict(count_rows.all())
+    summaries = load_membership_summaries(accesses)
     unread_counts = count_unread_by_group(user.id)
     reported_message_counts = count_reported_messages_by_group(accesses)
     next_occurrences = get_next_occurrences(accesses)
+    unseen_changes = list_unseen_changes(accesses, next_occurrences)
     return GroupListView(
         items=[
             GroupCardView(
                 **dict(
                     build_group_view(
                         access,
-                        member_counts.get(access.group.id, 0),
+                        summaries[access.group.id],
                         unread_counts.get(access.group.id, 0),
                         reported_message_counts.get(access.group.id, 0),
                     )
                 ),
                 next_occurrence=next_occurrences.get(access.group.id),
+                unseen_changes=unseen_changes[access.group.id],
             )
             for access in accesses
         ],
@@ -86,7 +106,10 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
         select(Series).where(Series.group_id == group_id, Series.active).order_by(Series.created_at)
     )
     group_view = build_group_view(
-        access, count_members(group_id), count_unread(access), count_reported_messages(access)
+        access,
+        load_membership_summaries([access])[group_id],
+        count_unread(access),
+        count_reported_messages(access),
     )
     return GroupDetailView(
         **dict(group_view),

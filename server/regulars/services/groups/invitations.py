@@ -8,6 +8,7 @@ from regulars.domain.invite_codes import parse_invite_code
 from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
 from regulars.models import Group, Membership, Removal, User, db
 from regulars.schemas.groups import InvitationView
+from regulars.services.accounts.late_invitations import enqueue_late_invitations
 from regulars.services.accounts.sessions import lock_user
 from regulars.services.chat.join_messages import announce_join
 from regulars.services.groups.memberships import (
@@ -52,6 +53,7 @@ def join_group(user: User, invite_text: str) -> Group:
     check_can_join(user, group)
     check_group_limit(user)
     add_membership(user, group, Role.MEMBER)
+    enqueue_late_invitations(user.id, group.id)
     announce_join(group.id, user.id)
     return group
 

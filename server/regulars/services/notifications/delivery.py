@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -10,8 +11,9 @@ from regulars.adapters.mail import Mailer
 from regulars.context import get_now
 from regulars.domain.notifications import DeliveryChannel
 from regulars.models import Delivery, OutboxEvent, db
+from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.emails import render_notice_email, send_email
-from regulars.services.notifications.notices import AddressedNotice
+from regulars.services.notifications.notices import AddressedNotice, Notice, NoticeContext
 from regulars.services.notifications.pushes import send_push
 from regulars.services.notifications.queue import (
     is_lease_expiring,
@@ -91,9 +93,30 @@ def compose_notices(
         (recipient, compose_notice(context, recipient))
         for recipient in select_recipients(context, members)
     ]
-    token_user_ids = [recipient.user_id for recipient, notice in notices if notice.requests_rsvp]
-    tokens = create_rsvp_tokens(context.occurrence, token_user_ids) if token_user_ids else {}
+    token_by_user_id = create_notice_tokens(context, notices)
     return {
-        member.user_id: AddressedNotice(context, member, notice, tokens.get(member.user_id))
+        member.user_id: AddressedNotice(
+            replace(context, optional_occurrence=notice.occurrence)
+            if notice.occurrence
+            else context,
+            member,
+            notice,
+            token_by_user_id.get(member.user_id),
+        )
         for member, notice in notices
     }
+
+
+def create_notice_tokens(
+    context: NoticeContext, notices: Sequence[tuple[Recipient, Notice]]
+) -> dict[UUID, str]:
+    user_ids_by_occurrence = defaultdict(list)
+    for recipient, notice in notices:
+        if notice.requests_rsvp:
+            user_ids_by_occurrence[notice.occurrence or context.occurrence].append(
+                recipient.user_id
+            )
+    token_by_user_id = {}
+    for occurrence, user_ids in user_ids_by_occurrence.items():
+        token_by_user_id.update(create_rsvp_tokens(occurrence, user_ids))
+    return token_by_user_id

@@ -37,16 +37,18 @@ class EmailContent:
 
 def render_notice_email(addressed_notice: AddressedNotice) -> Email:
     context, recipient, notice, rsvp_token = addressed_notice
-    app_button = EmailButton("Open in the app", build_public_url(notice.path))
+    app_buttons = (
+        [EmailButton("Open in the app", build_public_url(notice.path))] if notice.path else []
+    )
     content = EmailContent(
         subject=notice.title,
         heading=notice.heading,
         introduction=notice.body,
         card=notice.card,
         rows=notice.rows,
-        buttons=build_answer_buttons(addressed_notice) if rsvp_token else [app_button],
-        link=app_button if rsvp_token else None,
-        footer=f"You get {LABEL_BY_TYPE[context.type]} by email because you’re in "
+        buttons=build_answer_buttons(addressed_notice) if rsvp_token else app_buttons,
+        link=app_buttons[0] if rsvp_token else None,
+        footer=f"You get {LABEL_BY_TYPE[context.type]} by email as a member of "
         f"{context.group.name} on Regulars.",
         unsubscribe_url=build_unsubscribe_url(recipient.user_id, context.type),
     )

@@ -8,6 +8,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from regulars.domain.enums import OutboxKind
 from regulars.domain.notifications import URGENT_TYPES, DeliveryChannel, compute_digest_start
 from regulars.models import Delivery, OutboxEvent, db
 from regulars.services.accounts.email_limits import consume_allowance
@@ -15,8 +16,9 @@ from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.digests import enqueue_digest
 from regulars.services.notifications.notices import NoticeContext
 from regulars.services.notifications.queue import lock_due_items, mark_processed, retry_on_failure
+from regulars.services.notifications.revision_announcements import claim_due_revisions
 from regulars.services.notifications.rules import RULE_BY_KIND, load_context, select_recipients
-from regulars.services.notifications.status_announcements import STATUS_KINDS, claim_announcement
+from regulars.services.notifications.status_announcements import claim_announcement
 
 BATCH_SIZE = 250
 
@@ -32,7 +34,7 @@ def expand_next_events(due_by: datetime) -> bool:
     )
     partitions = defaultdict(list)
     for event in events:
-        subject_id = event.occurrence_id or event.payload.get("group_id")
+        subject_id = event.occurrence_id or event.payload.get("group_id") or event.id
         partitions[event.kind, subject_id, compute_digest_start(event.created_at)].append(event)
     for partition in partitions.values():
         with retry_on_failure(partition):
@@ -52,11 +54,14 @@ def expand_events(events: Sequence[OutboxEvent]) -> None:
     members = [member for member in context.members if list_channels(context.event, member)]
     for event in events:
         context = replace(context, event=event)
+        if event.kind is OutboxKind.OCCURRENCES_REVISED:
+            claim_due_revisions(event, context.group.id)
         recipients = select_recipients(context, members)
         if rule.is_rate_limited:
             key = f"{event.kind}:{context.group.id}"
             recipients = [user for user in recipients if consume_allowance(f"{key}:{user.user_id}")]
-        if not recipients or (event.kind in STATUS_KINDS and not claim_announcement(event)):
+        is_status_change = event.kind is OutboxKind.STATUS_CHANGED
+        if not recipients or (is_status_change and not claim_announcement(event)):
             continue
         targets = [(user, channel) for user in recipients for channel in list_channels(event, user)]
         add_deliveries(context, targets, due_at=context.now)

@@ -52,12 +52,16 @@ class Notice(NamedTuple):
     heading: str
     # The push's body and the email's introduction.
     body: str
-    # The app route to open, which is also the path of a landing page.
-    path: str
+    # The app route to open, which is also the path of a landing page. None if nothing remains.
+    path: str | None
     card: OccurrenceCard | None = None
     rows: Sequence[EmailRow] = ()
     # Adds the In and Out buttons.
     requests_rsvp: bool = False
+    # The occurrence of `card` and of the buttons, if the event has no `occurrence_id`.
+    occurrence: Occurrence | None = None
+    # Replaces `body` in a push, which cannot show `rows`.
+    push_body: str = ""
 
 
 class Rule(NamedTuple):

@@ -1,25 +1,38 @@
 """Notifications about an occurrence. Each recipient rule precedes its wording function."""
 
+from sqlalchemy import select
+
 from regulars.domain.enums import Answer, NotificationType, OutboxKind, Status
-from regulars.domain.notifications import is_late_change
+from regulars.domain.notifications import DeliveryChannel, is_late_change
 from regulars.domain.status import FINAL_STATUSES, is_accepting_rsvps
+from regulars.models import Delivery, OutboxEvent, db
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.notices import Notice, NoticeContext, Rule
-
-FIELD_LABELS = {
-    "starts_at": "time",
-    "duration_min": "length",
-    "venue_name": "venue",
-    "lat": "venue",
-    "lng": "venue",
-    "threshold": "number needed",
-    "note": "note",
-}
 
 
 def can_request_rsvp(context: NoticeContext, member: Recipient) -> bool:
     is_accepting = is_accepting_rsvps(context.occurrence, context.now)
     return is_accepting and member.answer is None and not member.is_read_only
+
+
+def is_late_invitee(context: NoticeContext, member: Recipient) -> bool:
+    is_invitee = str(member.user_id) == context.event.payload["user_id"]
+    return is_invitee and can_request_rsvp(context, member) and not was_invited(context, member)
+
+
+def was_invited(context: NoticeContext, member: Recipient) -> bool:
+    """A push to a device that has since been unregistered does not count."""
+    channels = list(DeliveryChannel) if member.receives_push else [DeliveryChannel.EMAIL]
+    deliveries = (
+        select(Delivery)
+        .join(OutboxEvent)
+        .where(Delivery.user_id == member.user_id, Delivery.channel.in_(channels))
+        .where(
+            OutboxEvent.occurrence_id == context.occurrence.id, OutboxEvent.id != context.event.id
+        )
+        .where(OutboxEvent.kind.in_([OutboxKind.RSVP_OPENED, OutboxKind.LATE_INVITATION]))
+    )
+    return bool(db.session.scalar(select(deliveries.exists())))
 
 
 def compose_invitation(context: NoticeContext, recipient: Recipient) -> Notice:
@@ -57,6 +70,8 @@ def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
 
 def is_status_current(context: NoticeContext, member: Recipient) -> bool:
     """Removing the threshold also ends the confirmed status, and is not announced."""
+    if member.is_muted and member.answer is not Answer.IN:
+        return False
     status = context.card.status
     is_current = status == context.event.payload["status"]
     return is_current and (status is Status.CONFIRMED or compute_shortfall(context) > 0)
@@ -75,39 +90,8 @@ def compose_status_change(context: NoticeContext, recipient: Recipient) -> Notic
     return build_notice(context, recipient, "No longer confirmed", body)
 
 
-def is_cancelled(context: NoticeContext, member: Recipient) -> bool:
-    return context.card.status is Status.CANCELLED
-
-
-def compose_cancellation(context: NoticeContext, recipient: Recipient) -> Notice:
-    reason = context.occurrence.cancel_reason
-    body = f"Reason: {reason}" if reason else "This event is not going ahead."
-    return build_notice(context, recipient, "Cancelled", body)
-
-
 def is_not_final(context: NoticeContext, member: Recipient) -> bool:
     return context.card.status not in FINAL_STATUSES
-
-
-def compose_restoration(context: NoticeContext, recipient: Recipient) -> Notice:
-    body = f"No longer cancelled: {format_time_and_venue(context)}."
-    if recipient.answer is not None:
-        body += " Your answer still stands."
-    return build_notice(context, recipient, "Back on", body)
-
-
-def is_edit_recipient(context: NoticeContext, member: Recipient) -> bool:
-    return member.answer is Answer.IN and is_not_final(context, member)
-
-
-def compose_edit(context: NoticeContext, recipient: Recipient) -> Notice:
-    changed_fields = context.event.payload["changed_fields"]
-    *first_labels, last_label = dict.fromkeys(
-        label for name, label in FIELD_LABELS.items() if name in changed_fields
-    )
-    labels = f"{', '.join(first_labels)} and {last_label}" if first_labels else last_label
-    body = f"The {labels} changed. It’s {format_time_and_venue(context)}."
-    return build_notice(context, recipient, "Changed", body)
 
 
 def is_promoted_member(context: NoticeContext, member: Recipient) -> bool:
@@ -154,13 +138,15 @@ RULES = {
     OutboxKind.RSVP_OPENED: Rule(
         NotificationType.RSVP_OPENED, can_request_rsvp, compose_invitation
     ),
+    OutboxKind.LATE_INVITATION: Rule(
+        NotificationType.RSVP_OPENED, is_late_invitee, compose_invitation
+    ),
     OutboxKind.REMINDER: Rule(NotificationType.REMINDER, is_reminder_recipient, compose_reminder),
     OutboxKind.MANUAL_REMINDER: Rule(
         NotificationType.REMINDER, can_request_rsvp, compose_rsvp_request, ignores_group_switch=True
     ),
     OutboxKind.STATUS_CHANGED: Rule(EVENT_STATUS, is_status_current, compose_status_change),
-    OutboxKind.OCCURRENCE_CANCELLED: Rule(EVENT_STATUS, is_cancelled, compose_cancellation),
-    OutboxKind.OCCURRENCE_RESTORED: Rule(EVENT_STATUS, is_not_final, compose_restoration),
-    OutboxKind.OCCURRENCE_EDITED: Rule(EVENT_STATUS, is_edit_recipient, compose_edit),
-    OutboxKind.WAITLIST_PROMOTED: Rule(EVENT_STATUS, is_promoted_member, compose_promotion),
+    OutboxKind.WAITLIST_PROMOTED: Rule(
+        EVENT_STATUS, is_promoted_member, compose_promotion, ignores_group_switch=True
+    ),
 }

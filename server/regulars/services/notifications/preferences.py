@@ -1,15 +1,15 @@
-"""A user's switches for each type and channel, and a group's switch for each type."""
+"""A user's switches for each type and channel, a group's switch for each type, and muting."""
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from regulars.context import get_adapters, get_now
 from regulars.domain.enums import NotificationType
 from regulars.domain.errors import ForbiddenError
 from regulars.domain.notifications import PREMIUM_PUSH_TYPES, ChannelRules
-from regulars.models import DisabledNotificationType, NotificationPref, User, db
+from regulars.models import DisabledNotificationType, Membership, NotificationPref, User, db
 from regulars.schemas.notifications import (
     GroupNotificationSettingInput,
     GroupNotificationSettingListView,
@@ -97,3 +97,11 @@ def update_group_setting(
         db.session.delete(row)
     elif row is None and not setting.is_enabled:
         db.session.add(DisabledNotificationType(group_id=access.group.id, type=notification_type))
+
+
+def set_group_muted(access: GroupAccess, *, is_muted: bool) -> None:
+    db.session.execute(
+        update(Membership)
+        .filter_by(group_id=access.group.id, user_id=access.user.id)
+        .values(is_muted=is_muted)
+    )

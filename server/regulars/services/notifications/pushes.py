@@ -6,7 +6,7 @@ from flask import current_app
 
 from regulars.adapters.push import PushAction, PushPayload, PushRefusedError, PushUnavailableError
 from regulars.context import get_adapters
-from regulars.domain.enums import Answer
+from regulars.domain.enums import Answer, NotificationType
 from regulars.domain.notifications import DeliveryChannel
 from regulars.services.notifications.device_tokens import delete_refused_token, load_push_tokens
 from regulars.services.notifications.digests import enqueue_digest
@@ -44,20 +44,25 @@ def send_push(notice: AddressedNotice, attempt_count: int) -> None:
 
 def render_notice_push(addressed_notice: AddressedNotice) -> PushPayload:
     context, recipient, notice, rsvp_token = addressed_notice
-    occurrence_id = context.event.occurrence_id
+    occurrence_id = context.optional_occurrence.id if context.optional_occurrence else None
+    # No later push replaces one that reports several dates, a removed date or a deleted group.
+    is_standalone = context.type is NotificationType.EVENT_STATUS and (
+        notice.rows or not occurrence_id
+    )
+    subject_id = context.event.id if is_standalone else occurrence_id or context.group.id
     data = {
         "type": context.type,
         "userId": recipient.user_id,
         "groupId": context.group.id,
         "occurrenceId": occurrence_id,
-        "path": notice.path,
+        "path": notice.path or "/",
         "rsvpToken": rsvp_token,
         "occurrenceName": rsvp_token and f"{context.card.title}, {context.card.date_label}",
     }
     return PushPayload(
         title=notice.title,
-        body=notice.body,
-        collapse_key=f"{occurrence_id or context.group.id}:{context.type}",
+        body=notice.push_body or notice.body,
+        collapse_key=f"{subject_id}:{context.type}",
         category_id=RSVP_CATEGORY_ID if rsvp_token else None,
         data={name: str(value) for name, value in data.items() if value is not None},
     )

@@ -4,13 +4,28 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from regulars.context import get_now
+from regulars.domain.enums import OutboxKind
 from regulars.models import Group, Occurrence, OutboxEvent, db
 from regulars.services.accounts.recipients import Recipient, load_recipients
-from regulars.services.notifications import chat_notices, occurrence_notices, rsvp_notices
+from regulars.services.notifications import (
+    answer_notices,
+    chat_notices,
+    group_notices,
+    occurrence_notices,
+    revision_notices,
+    rsvp_notices,
+)
 from regulars.services.notifications.notices import NoticeContext
 from regulars.services.notifications.preferences import load_disabled_types
 
-RULE_BY_KIND = occurrence_notices.RULES | rsvp_notices.RULES | chat_notices.RULES
+RULE_BY_KIND = (
+    occurrence_notices.RULES
+    | answer_notices.RULES
+    | revision_notices.RULES
+    | group_notices.RULES
+    | rsvp_notices.RULES
+    | chat_notices.RULES
+)
 
 
 def load_context(
@@ -20,6 +35,8 @@ def load_context(
 
     `user_ids` limits the members that are loaded.
     """
+    if event.kind is OutboxKind.GROUP_DELETED:
+        return group_notices.load_deleted_group_context(event)
     rule, now = RULE_BY_KIND[event.kind], get_now()
     occurrence = None
     if event.occurrence_id is not None:

@@ -1,17 +1,10 @@
-"""Reduces successive status changes to their net change, with `Occurrence.announced_status`."""
+"""Reduces changes to and from confirmed to their net change, with `Occurrence.announced_status`."""
 
 from sqlalchemy import exists, select, update
 
 from regulars.context import get_now
-from regulars.domain.enums import OutboxKind, Status
+from regulars.domain.enums import Status
 from regulars.models import Delivery, Occurrence, OutboxEvent, db
-
-# Each kind reports that the occurrence entered or left this status.
-STATUS_KINDS = {
-    OutboxKind.STATUS_CHANGED: Status.CONFIRMED,
-    OutboxKind.OCCURRENCE_CANCELLED: Status.CANCELLED,
-    OutboxKind.OCCURRENCE_RESTORED: Status.CANCELLED,
-}
 
 
 def claim_announcement(event: OutboxEvent) -> bool:
@@ -29,8 +22,8 @@ def claim_announcement(event: OutboxEvent) -> bool:
     occurrence = db.session.get_one(
         Occurrence, event.occurrence_id, with_for_update={"key_share": True}, populate_existing=True
     )
-    status, reported_status = Status(event.payload["status"]), STATUS_KINDS[event.kind]
-    if (status is reported_status) == (occurrence.announced_status is reported_status):
+    status = Status(event.payload["status"])
+    if (status is Status.CONFIRMED) == (occurrence.announced_status is Status.CONFIRMED):
         return False
     occurrence.announced_status = status
     db.session.execute(

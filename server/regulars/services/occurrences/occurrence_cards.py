@@ -2,9 +2,16 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
+from regulars.domain.date_labels import (
+    format_date,
+    format_month,
+    format_time,
+    format_time_range,
+    format_zone,
+)
 from regulars.domain.enums import Status
+from regulars.domain.local_time import convert_to_local
 from regulars.domain.roster import compute_remaining_capacity, format_roster_label
 from regulars.domain.status import ANSWERABLE_STATUSES, compute_status
 from regulars.models import Group, Occurrence
@@ -30,9 +37,8 @@ class OccurrenceCard:
 
 
 def build_occurrence_card(group: Group, occurrence: Occurrence, now: datetime) -> OccurrenceCard:
-    time_zone = ZoneInfo(group.time_zone)
-    start = occurrence.starts_at.astimezone(time_zone)
-    end = occurrence.ends_at.astimezone(time_zone)
+    time_zone, starts_at = group.time_zone, occurrence.starts_at
+    time_range = format_time_range(starts_at, occurrence.ends_at, time_zone)
     status = compute_status(occurrence, now)
     roster_count, threshold = occurrence.roster_count, occurrence.threshold
     return OccurrenceCard(
@@ -40,23 +46,17 @@ def build_occurrence_card(group: Group, occurrence: Occurrence, now: datetime) -
         title=occurrence.title,
         venue_name=occurrence.venue_name,
         note=occurrence.note,
-        month=f"{start:%b}",
-        day=start.day,
-        date_label=f"{start:%a} {start.day} {start:%b}",
-        start_label=f"{start:%H:%M}",
-        time_range_label=f"{start:%H:%M}–{end:%H:%M} {format_zone_label(start)}",
+        month=format_month(starts_at, time_zone),
+        day=convert_to_local(starts_at, time_zone).day,
+        date_label=format_date(starts_at, time_zone),
+        start_label=format_time(starts_at, time_zone),
+        time_range_label=f"{time_range} {format_zone(starts_at, time_zone)}",
         status=status,
         roster_label=format_roster_label(roster_count, threshold),
         roster_hint=describe_roster(occurrence, status),
         is_full=compute_remaining_capacity(occurrence.capacity, roster_count) == 0,
         progress_percent=min(100, 100 * roster_count // threshold) if threshold > 0 else None,
     )
-
-
-def format_zone_label(local_time: datetime) -> str:
-    """A zone without an abbreviation has a name such as "+04"."""
-    name = f"{local_time:%Z}"
-    return name if name.isalpha() else f"UTC{name}"
 
 
 def describe_roster(occurrence: Occurrence, status: Status) -> str:

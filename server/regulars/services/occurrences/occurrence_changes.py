@@ -1,11 +1,12 @@
 """The effects of any change to a locked occurrence: version, status, events and notifications."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from regulars.context import get_now
 from regulars.domain.enums import OutboxKind, Status
+from regulars.domain.revisions import ANNOUNCEMENT_DELAY
 from regulars.domain.roster import compute_remaining_capacity
 from regulars.domain.status import (
     ANSWERABLE_STATUSES,
@@ -20,9 +21,6 @@ from regulars.services.chat.status_messages import update_status_message
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_event
-
-# Lets the worker drop the notification if the status has reverted by then.
-STATUS_NOTIFICATION_DELAY = timedelta(minutes=2)
 
 
 def publish_change(
@@ -64,23 +62,20 @@ def handle_transition(
             OutboxKind.RSVP_OPENED, occurrence.starts_at.isoformat(), occurrence_id=occurrence.id
         )
 
-    if status is Status.CANCELLED:
-        kind, delay = OutboxKind.OCCURRENCE_CANCELLED, timedelta()
-    elif previous_status is Status.CANCELLED:
-        kind, delay = OutboxKind.OCCURRENCE_RESTORED, timedelta()
+    if previous_status is Status.CANCELLED:
+        # The restoration's own message shows the status.
+        occurrence.announced_status = None
     elif Status.CONFIRMED in (status, previous_status) and status in ANSWERABLE_STATUSES:
-        kind, delay = OutboxKind.STATUS_CHANGED, STATUS_NOTIFICATION_DELAY
-    else:
-        return
-    occurrence.announced_status = occurrence.announced_status or previous_status
-    enqueue_event(
-        kind,
-        str(occurrence.version),
-        occurrence_id=occurrence.id,
-        actor_id=actor_id,
-        payload={"status": status},
-        delay=delay,
-    )
+        occurrence.announced_status = occurrence.announced_status or previous_status
+        enqueue_event(
+            OutboxKind.STATUS_CHANGED,
+            str(occurrence.version),
+            occurrence_id=occurrence.id,
+            # A confirmation also goes to the member whose In caused it.
+            actor_id=None if status is Status.CONFIRMED else actor_id,
+            payload={"status": status},
+            delay=ANNOUNCEMENT_DELAY,
+        )
 
 
 def build_event(

@@ -8,13 +8,14 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from regulars.context import get_now
-from regulars.domain.enums import OutboxKind, Status
+from regulars.domain.enums import Status
 from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.domain.limits import MAX_UPCOMING_ONE_OFFS_PER_GROUP
 from regulars.domain.local_time import convert_to_instant, convert_to_local
 from regulars.domain.overrides import compute_overridden_fields
 from regulars.domain.status import (
     FINAL_STATUSES,
+    MIN_REMINDER_INTERVAL,
     compute_reminder_due_at,
     compute_status,
     is_in_location_window,
@@ -24,12 +25,9 @@ from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
+from regulars.services.occurrences.revisions import build_snapshot, record_revision
 from regulars.services.occurrences.roster import advance_waitlist, delete_rsvp
-from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
-
-# A change to one of these is announced to the members who answered In.
-ANNOUNCED_FIELDS = {"starts_at", "duration_min", "venue_name", "lat", "lng", "threshold", "note"}
 
 
 def add_occurrence(**values: Any) -> Occurrence:
@@ -51,7 +49,7 @@ def revise_occurrence(
     changed_fields = find_changed_fields(occurrence, values)
     if not changed_fields:
         return
-    now = get_now()
+    now, previous = get_now(), build_snapshot(occurrence)
     if changed_fields & {"starts_at", "duration_min"} and is_in_location_window(occurrence, now):
         # Members agreed to share their location for the previous times only.
         delete_location_shares(occurrence)
@@ -67,23 +65,14 @@ def revise_occurrence(
             .values(expires_at=occurrence.starts_at)
         )
 
-    mark_revised(occurrence, now)
     publish_change(occurrence, actor_id=actor_id, entries=advance_waitlist(occurrence, actor_id))
-    is_cancelled = occurrence.status is Status.CANCELLED
-    if changed_fields & ANNOUNCED_FIELDS and occurrence.roster_count > 0 and not is_cancelled:
-        enqueue_event(
-            OutboxKind.OCCURRENCE_EDITED,
-            str(occurrence.version),
-            occurrence_id=occurrence.id,
-            actor_id=actor_id,
-            payload={"changed_fields": sorted(changed_fields & ANNOUNCED_FIELDS)},
-        )
+    record_revision(occurrence, previous, actor_id)
 
 
 def revise_times(
     occurrence: Occurrence, changed_fields: set[str], now: datetime, *, stays_open: bool
 ) -> None:
-    """Derive the times again, without skipping a reminder that is still to be sent."""
+    """Derive the times again, without skipping an unsent reminder or repeating a recent one."""
     previous_opens_at = occurrence.rsvp_opens_at
     previous_reminder_due_at = occurrence.reminder_due_at
     was_open = previous_opens_at <= now
@@ -94,6 +83,9 @@ def revise_times(
         occurrence.reminder_due_at = previous_reminder_due_at
     elif was_open and previous_reminder_due_at and is_past_reminder_time(occurrence, now):
         occurrence.reminder_due_at = now
+    due_at, sent_at = occurrence.reminder_due_at, occurrence.reminder_sent_at
+    if due_at and sent_at and due_at - sent_at < MIN_REMINDER_INTERVAL:
+        occurrence.reminder_due_at = None
 
 
 def is_past_reminder_time(occurrence: Occurrence, now: datetime) -> bool:
@@ -169,8 +161,11 @@ def update_overridden_fields(
     )
 
 
-def remove_occurrence(occurrence: Occurrence, actor_id: UUID) -> None:
-    """Delete a locked occurrence without RSVPs, which its series no longer has."""
+def remove_occurrence(occurrence: Occurrence, reason: str, actor_id: UUID) -> None:
+    """Delete a locked occurrence without RSVPs, and announce that as a cancellation."""
+    previous = build_snapshot(occurrence)
+    occurrence.status, occurrence.cancel_reason = Status.CANCELLED, reason
+    record_revision(occurrence, previous, actor_id)
     db.session.delete(occurrence)
 
 
@@ -178,10 +173,10 @@ def cancel_occurrence(occurrence: Occurrence, reason: str, actor_id: UUID) -> No
     if occurrence.status is Status.CANCELLED:
         return
     check_not_closed(occurrence)
-    previous_status = occurrence.status
+    previous, previous_status = build_snapshot(occurrence), occurrence.status
     occurrence.status = Status.CANCELLED
     occurrence.cancel_reason = reason
-    mark_revised(occurrence, get_now())
+    record_revision(occurrence, previous, actor_id)
     publish_change(occurrence, actor_id=actor_id, previous_status=previous_status)
     emit_group_changed(occurrence.group_id)
 
@@ -190,12 +185,12 @@ def restore_occurrence(occurrence: Occurrence, actor_id: UUID) -> None:
     """Undo a cancellation. The answers were kept, so they decide the status."""
     if occurrence.status is not Status.CANCELLED:
         return
-    now = get_now()
-    if now >= occurrence.ends_at:
+    if get_now() >= occurrence.ends_at:
         raise RefusalError("event_closed", "This event is already over")
+    previous = build_snapshot(occurrence)
     occurrence.status = Status.SCHEDULED
     occurrence.cancel_reason = ""
-    mark_revised(occurrence, now)
+    record_revision(occurrence, previous, actor_id)
     entries = advance_waitlist(occurrence, actor_id)
     publish_change(occurrence, actor_id=actor_id, entries=entries, previous_status=Status.CANCELLED)
     emit_group_changed(occurrence.group_id)
@@ -208,11 +203,6 @@ def derive_times(occurrence: Occurrence, now: datetime) -> None:
     occurrence.reminder_due_at = compute_reminder_due_at(
         starts_at, occurrence.reminder_lead_hours, occurrence.rsvp_opens_at, now
     )
-
-
-def mark_revised(occurrence: Occurrence, now: datetime) -> None:
-    occurrence.revision += 1
-    occurrence.revised_at = now
 
 
 def compute_future_start(occurrence_input: OccurrenceInput, time_zone: str) -> datetime:

@@ -68,6 +68,14 @@ def set_answer(
             actor_id=actor_id,
             payload={"user_id": str(member.id), "answer": rsvp.answer},
         )
+    if has_new_party and source is RsvpSource.ADMIN:
+        enqueue_event(
+            OutboxKind.ANSWERED_BY_ADMIN,
+            str(occurrence.version),
+            occurrence_id=occurrence.id,
+            actor_id=actor_id,
+            payload={"user_id": str(member.id), "answer": rsvp.answer, "guests": rsvp.guests},
+        )
     return rsvp
 
 

@@ -4,7 +4,8 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, bindparam, func, select, union
+from sqlalchemy import Select, bindparam, case, func, select, union
+from sqlalchemy.orm import aliased
 
 from regulars.models import Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import RosterEntry
@@ -18,6 +19,13 @@ LISTED_USER_IDS = union(
     select(Membership.user_id).where(Membership.group_id == bindparam("group_id")),
     select(Rsvp.user_id).where(Rsvp.occurrence_id == bindparam("occurrence_id")),
 )
+ADMIN = aliased(User)
+ADMIN_NAME = case(
+    (
+        Rsvp.is_answered_by_admin,
+        select(ADMIN.display_name).where(ADMIN.id == Rsvp.answered_by_id).scalar_subquery(),
+    )
+)
 SELECT_ENTRIES = (
     select(
         User.id.label("user_id"),
@@ -28,6 +36,7 @@ SELECT_ENTRIES = (
         func.coalesce(Rsvp.note, "").label("note"),
         Rsvp.waitlist_position,
         func.coalesce(Rsvp.is_answered_by_admin, False).label("is_answered_by_admin"),
+        ADMIN_NAME.label("admin_name"),
         Rsvp.updated_at,
     )
     .outerjoin(Rsvp, (Rsvp.user_id == User.id) & (Rsvp.occurrence_id == bindparam("occurrence_id")))
@@ -55,6 +64,7 @@ def build_roster_entry(user: User, rsvp: Rsvp) -> RosterEntry:
         note=rsvp.note,
         waitlist_position=rsvp.waitlist_position,
         is_answered_by_admin=rsvp.is_answered_by_admin,
+        admin_name=rsvp.admin_name,
         updated_at=rsvp.updated_at,
     )
 

@@ -3,11 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import insert, select
 
 from regulars.context import get_now
-from regulars.domain.enums import Answer
+from regulars.domain.date_labels import format_move
+from regulars.domain.enums import Answer, Status
 from regulars.domain.errors import NotFoundError, RefusalError
+from regulars.domain.revisions import TimeAndVenue
 from regulars.domain.status import compute_status
 from regulars.models import Occurrence, Rsvp, RsvpLinkToken, User, db
 from regulars.schemas.notifications import RsvpLinkInput, RsvpLinkResultView
@@ -15,6 +17,7 @@ from regulars.schemas.rsvps import RsvpInput
 from regulars.services.accounts.suspensions import check_not_suspended
 from regulars.services.authorization import OccurrenceAccess, Permission, authorize_occurrence
 from regulars.services.occurrences.rsvps import (
+    CANCELLED_MESSAGE,
     check_accepting_rsvps,
     check_answer_permission,
     record_own_rsvp,
@@ -25,8 +28,19 @@ from regulars.services.tokens import generate_token, hash_token
 class LinkExpiredError(RefusalError):
     status_code = 410
 
-    def __init__(self) -> None:
-        super().__init__("link_expired", "Link expired – open the app")
+    def __init__(self, *, is_cancelled: bool = False) -> None:
+        field_errors = {"answer": CANCELLED_MESSAGE} if is_cancelled else {}
+        super().__init__("link_expired", "Link expired – open the app", field_errors)
+
+
+class OccurrenceChangedError(RefusalError):
+    """An In for a day, time or venue that the member has not been shown."""
+
+    def __init__(self, access: OccurrenceAccess, previous: TimeAndVenue) -> None:
+        current = access.occurrence.time_and_venue
+        super().__init__("event_changed", format_move(previous, current, access.group.time_zone))
+        self.access = access
+        self.previous = previous
 
 
 def create_rsvp_tokens(occurrence: Occurrence, user_ids: Sequence[UUID]) -> dict[UUID, str]:
@@ -36,6 +50,7 @@ def create_rsvp_tokens(occurrence: Occurrence, user_ids: Sequence[UUID]) -> dict
             "token_hash": hash_token(token),
             "occurrence_id": occurrence.id,
             "user_id": user_id,
+            "time_and_venue": occurrence.time_and_venue.model_dump(mode="json"),
             "expires_at": occurrence.starts_at,
         }
         for user_id, token in token_by_user_id.items()
@@ -48,14 +63,14 @@ def create_rsvp_tokens(occurrence: Occurrence, user_ids: Sequence[UUID]) -> dict
 def preview_rsvp_link(token: str, answer: Answer) -> OccurrenceAccess:
     """Return the access that `token` grants, or raise the refusal that redeeming it would raise."""
     link = load_link(token)
-    check_unused(link)
     access = authorize_link(link, lock=False)
-    check_answer_permission(access, answer)
-    check_accepting_rsvps(access, get_now())
+    check_redeemable(link, access, answer)
     return access
 
 
-def redeem_rsvp_link(link_input: RsvpLinkInput) -> tuple[OccurrenceAccess, Rsvp]:
+def redeem_rsvp_link(
+    link_input: RsvpLinkInput, confirmed_digest: str | None = None
+) -> tuple[OccurrenceAccess, Rsvp]:
     """Record the answer and mark the token as used. A refusal leaves the token valid."""
     access = authorize_link(load_link(link_input.token), lock=True)
     # Read again: a request that held the occurrence's lock before may have used the token.
@@ -64,7 +79,7 @@ def redeem_rsvp_link(link_input: RsvpLinkInput) -> tuple[OccurrenceAccess, Rsvp]
     is_replay = mutation_id is not None and mutation_id == link.client_mutation_id
     if is_replay and access.rsvp is not None:
         return access, access.rsvp
-    check_unused(link)
+    check_redeemable(link, access, link_input.answer, confirmed_digest)
     rsvp = record_own_rsvp(access, RsvpInput(**link_input.model_dump(exclude={"token"})))
     link.is_used = True
     link.client_mutation_id = mutation_id
@@ -94,12 +109,32 @@ def load_link(token: str) -> RsvpLinkToken:
 
 def check_unused(link: RsvpLinkToken) -> None:
     if link.is_used or link.expires_at <= get_now():
-        raise LinkExpiredError
+        status = db.session.scalar(select(Occurrence.status).filter_by(id=link.occurrence_id))
+        raise LinkExpiredError(is_cancelled=status in (None, Status.CANCELLED))
+
+
+def check_redeemable(
+    link: RsvpLinkToken,
+    access: OccurrenceAccess,
+    answer: Answer,
+    confirmed_digest: str | None = None,
+) -> None:
+    """`confirmed_digest` identifies a `TimeAndVenue` that was shown after the notification."""
+    check_unused(link)
+    check_answer_permission(access, answer)
+    check_accepting_rsvps(access, get_now())
+    previous = TimeAndVenue.model_validate(link.time_and_venue)
+    shown_digest = confirmed_digest or previous.compute_digest()
+    if answer is Answer.IN and shown_digest != access.occurrence.time_and_venue.compute_digest():
+        raise OccurrenceChangedError(access, previous)
 
 
 def authorize_link(link: RsvpLinkToken, *, lock: bool) -> OccurrenceAccess:
     user = db.session.get_one(User, link.user_id)
     check_not_suspended(user)
+    if link.occurrence_id is None:
+        check_unused(link)
+        raise RefusalError("event_closed", "This event is closed", {"answer": CANCELLED_MESSAGE})
     try:
         return authorize_occurrence(user, link.occurrence_id, Permission.READ, lock=lock)
     except NotFoundError as error:

@@ -4,9 +4,9 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from regulars.context import get_now
+from regulars.domain.date_labels import format_date
 from regulars.domain.enums import Answer, RsvpSource, Status
 from regulars.domain.errors import RefusalError
-from regulars.domain.local_time import convert_to_local
 from regulars.domain.status import compute_status, is_accepting_rsvps
 from regulars.models import Rsvp, User, db
 from regulars.schemas.rsvps import RsvpInput
@@ -17,6 +17,8 @@ from regulars.services.authorization import (
     load_member,
 )
 from regulars.services.occurrences.roster import set_answer
+
+CANCELLED_MESSAGE = "This event is closed: it was cancelled"
 
 
 def record_own_rsvp(access: OccurrenceAccess, rsvp_input: RsvpInput) -> Rsvp:
@@ -70,10 +72,10 @@ def check_accepting_rsvps(access: OccurrenceAccess, now: datetime) -> None:
         return
     status = compute_status(occurrence, now)
     if status is Status.SCHEDULED:
-        opens = convert_to_local(occurrence.rsvp_opens_at, access.group.time_zone)
-        raise RefusalError("rsvp_not_open", f"RSVP opens on {opens:%a} {opens.day} {opens:%b}")
+        date_label = format_date(occurrence.rsvp_opens_at, access.group.time_zone)
+        raise RefusalError("rsvp_not_open", f"RSVP opens on {date_label}")
     is_cancelled = status is Status.CANCELLED
-    field_errors = {"answer": "This event is closed: it was cancelled"} if is_cancelled else {}
+    field_errors = {"answer": CANCELLED_MESSAGE} if is_cancelled else {}
     raise RefusalError("event_closed", "This event is closed", field_errors)
 
 

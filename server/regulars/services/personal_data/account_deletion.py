@@ -78,7 +78,7 @@ def end_membership_or_delete_group(group: Group, membership: Membership) -> None
     """End `membership` and promote a successor, or delete `group` if it has no other member."""
     successor = find_successor(group.id, membership.user_id)
     if successor is None:
-        delete_group(group)
+        delete_group(group, membership.user_id)
         return
     if membership.role is Role.ADMIN:
         grant_admin_role(successor, is_automatic=True)

@@ -15,10 +15,12 @@ from regulars.models import (
     Membership,
     NotificationPref,
     Occurrence,
+    OccurrenceRevision,
     OutboxEvent,
     Purchase,
     Removal,
     Rsvp,
+    SeenRevision,
     Session,
     User,
     db,
@@ -46,6 +48,7 @@ def build_account_export(user: User) -> AccountExport:
         chat=export_user_chat_data(user),
         notification_preferences=list_user_rows(NotificationPref, user),
         notifications=list_notifications(user),
+        seen_changes=list_seen_changes(user),
         sessions=list_user_rows(Session, user),
         devices=list_user_rows(DeviceToken, user),
     )
@@ -98,4 +101,20 @@ def list_notifications(user: User) -> Sequence[Any]:
         .join(Delivery, Delivery.event_id == OutboxEvent.id)
         .where(Delivery.user_id == user.id)
         .order_by(Delivery.id)
+    ).all()
+
+
+def list_seen_changes(user: User) -> Sequence[Any]:
+    snapshot = OccurrenceRevision.current
+    return db.session.execute(
+        select(
+            GROUP_NAME,
+            snapshot["title"].astext.label("title"),
+            snapshot["time_and_venue"]["starts_at"].astext.label("starts_at"),
+        )
+        .select_from(SeenRevision)
+        .join(OccurrenceRevision)
+        .join(Group, Group.id == OccurrenceRevision.group_id)
+        .where(SeenRevision.user_id == user.id)
+        .order_by(OccurrenceRevision.id)
     ).all()

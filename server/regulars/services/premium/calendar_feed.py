@@ -4,13 +4,13 @@ import re
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
-from icalendar import Calendar, Event, Timezone, TimezoneStandard, vDuration, vText
+from icalendar import Calendar, Event, Timezone, TimezoneStandard, vDuration, vGeo, vText
 from sqlalchemy import Row, select
 
 from regulars.context import build_public_url, get_now
-from regulars.domain.enums import Status
+from regulars.domain.enums import Answer, Status
 from regulars.domain.errors import ForbiddenError, NotFoundError
-from regulars.models import Group, Membership, Occurrence, User, db
+from regulars.models import Group, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.premium import CalendarFeedView
 from regulars.services.tokens import generate_token
 
@@ -26,6 +26,13 @@ class LiteralText(vText):
     def to_ical(self) -> bytes:
         parts = CONTROL_CHARACTERS.sub("", self).split("\\")
         return rb"\\".join(vText(part).to_ical() for part in parts)
+
+
+class FixedPointGeo(vGeo):
+    """vGeo writes a value near 0 with an exponent, which an RFC 5545 float cannot have."""
+
+    def to_ical(self) -> str:
+        return f"{self.latitude:.6f};{self.longitude:.6f}"
 
 
 def build_feed_view(user: User) -> CalendarFeedView:
@@ -48,16 +55,17 @@ def render_feed(calendar_token: str) -> bytes:
         raise NotFoundError
     calendar = build_empty_calendar()
     if user.has_premium(get_now()) and not user.is_suspended:
-        for occurrence, group_name in list_feed_occurrences(user):
-            calendar.add_component(build_event(occurrence, group_name))
+        for occurrence, group_name, rsvp in list_feed_occurrences(user):
+            calendar.add_component(build_event(occurrence, group_name, rsvp))
     return bytes(calendar.to_ical())
 
 
-def list_feed_occurrences(user: User) -> Sequence[Row[Occurrence, str]]:
+def list_feed_occurrences(user: User) -> Sequence[Row[Occurrence, str, Rsvp]]:
     return db.session.execute(
-        select(Occurrence, Group.name)
+        select(Occurrence, Group.name, Rsvp)
         .join(Group, Group.id == Occurrence.group_id)
         .join(Membership, Membership.group_id == Group.id)
+        .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == user.id))
         .where(Membership.user_id == user.id, Occurrence.ends_at > get_now() - FEED_HISTORY)
         .order_by(Occurrence.starts_at, Occurrence.id)
     ).all()
@@ -87,10 +95,20 @@ def build_utc_time_zone() -> Timezone:
     return time_zone
 
 
-def build_event(occurrence: Occurrence, group_name: str) -> Event:
+def get_absence_label(occurrence: Occurrence, rsvp: Rsvp | None) -> str | None:
+    """Return why the user will not attend, or None if they are in or have not answered."""
+    if occurrence.status is Status.CANCELLED:
+        return "Cancelled"
+    if rsvp is None or rsvp.is_on_roster:
+        return None
+    return "Out" if rsvp.answer is Answer.OUT else "Waitlist"
+
+
+def build_event(occurrence: Occurrence, group_name: str, rsvp: Rsvp | None) -> Event:
     is_cancelled = occurrence.status is Status.CANCELLED
-    # Some clients ignore STATUS, so the title says it too.
-    title = f"Cancelled: {occurrence.title}" if is_cancelled else occurrence.title
+    absence_label = get_absence_label(occurrence, rsvp)
+    # Some clients ignore STATUS and TRANSP, so the title says it too.
+    title = f"{absence_label}: {occurrence.title}" if absence_label else occurrence.title
     url = build_public_url(f"/events/{occurrence.id}")
     paragraphs = [group_name, occurrence.cancel_reason if is_cancelled else occurrence.note, url]
 
@@ -101,10 +119,11 @@ def build_event(occurrence: Occurrence, group_name: str) -> Event:
     event.add("dtstart", occurrence.starts_at.astimezone(UTC))
     event.add("dtend", occurrence.ends_at.astimezone(UTC))
     event.add("status", "CANCELLED" if is_cancelled else "CONFIRMED")
+    event.add("transp", "TRANSPARENT" if absence_label else "OPAQUE")
     event.add("summary", LiteralText(title))
     event.add("location", LiteralText(occurrence.venue_name))
     event.add("description", LiteralText("\n\n".join(filter(None, paragraphs))))
     event.add("url", url)
     if occurrence.lat is not None and occurrence.lng is not None:
-        event.add("geo", (occurrence.lat, occurrence.lng))
+        event.add("geo", FixedPointGeo((occurrence.lat, occurrence.lng)))
     return event

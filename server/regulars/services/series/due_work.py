@@ -47,6 +47,7 @@ def process_due_occurrence(occurrence_id: UUID) -> None:
         publish_change(occurrence)
     if occurrence.reminder_due_at is not None and occurrence.reminder_due_at <= now:
         if is_accepting_rsvps(occurrence, now):
+            occurrence.reminder_sent_at = now
             enqueue_event(
                 OutboxKind.REMINDER,
                 occurrence.reminder_due_at.isoformat(),

@@ -82,7 +82,7 @@ def apply_plan(series: Series, plan: SeriesPlan, actor_id: UUID) -> None:
     for item in plan.occurrences:
         occurrence = db.session.get_one(Occurrence, item.occurrence.id)
         if item.action is PlanAction.REMOVE:
-            remove_occurrence(occurrence, actor_id)
+            remove_replaced_occurrence(occurrence, actor_id)
             continue
         occurrence.recurrence_date = item.recurrence_date
         if item.action is PlanAction.CANCEL:
@@ -91,6 +91,14 @@ def apply_plan(series: Series, plan: SeriesPlan, actor_id: UUID) -> None:
             stays_open = item.occurrence.is_retained
             revise_occurrence(occurrence, item.values, actor_id, stays_open=stays_open)
     insert_occurrences(series, plan)
+
+
+def remove_replaced_occurrence(occurrence: Occurrence, actor_id: UUID) -> None:
+    """The removal is announced only if members were invited."""
+    if occurrence.rsvp_opens_at <= get_now():
+        remove_occurrence(occurrence, SCHEDULE_CHANGED_REASON, actor_id)
+    else:
+        db.session.delete(occurrence)
 
 
 def release_recurrence_dates(plan: SeriesPlan) -> None:

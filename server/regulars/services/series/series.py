@@ -55,7 +55,7 @@ def end_series(access: SeriesAccess) -> None:
         if existing.rsvp_count > 0:
             cancel_occurrence(occurrence, SERIES_ENDED_REASON, access.user.id)
         else:
-            remove_occurrence(occurrence, access.user.id)
+            remove_occurrence(occurrence, SERIES_ENDED_REASON, access.user.id)
     emit_group_changed(access.group.id)
 
 

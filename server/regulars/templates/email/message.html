@@ -31,7 +31,7 @@
 <td class="primary" style="font-family:Manrope,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;font-size:15px;line-height:21px;color:#1D2418;text-align:left;word-break:break-word">
 <p style="margin:0 0 24px;font-size:18px;font-weight:700"><span aria-hidden="true" style="display:inline-block;width:32px;margin-right:8px;border-radius:10px;background:#CDEB4B;color:#1D2418;line-height:32px;text-align:center">✓</span>Regulars</p>
 <h1 style="margin:0 0 8px;font-size:27px;line-height:32px;letter-spacing:-0.5px">{{ content.heading }}</h1>
-<p class="secondary" style="margin:0 0 20px;color:#626757">{{ content.introduction }}</p>
+<p class="secondary" style="margin:0 0 20px;color:#626757;white-space:pre-line">{{ content.introduction }}</p>
 {%- if card %}
 {%- set chip_text, chip_background = chip_colors.get(card.status, ("#1D2418", "#ECE8DE")) %}
 <div class="inverse" style="margin-bottom:12px;padding:20px;border-radius:28px;background:#1D2418;color:#F6F4EE">

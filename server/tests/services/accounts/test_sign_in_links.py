@@ -110,6 +110,7 @@ def test_link_clears_the_credentials_of_an_unverified_account(
     builder.save(
         RsvpLinkToken(
             token_hash="hash",
+            time_and_venue={},
             occurrence_id=open_occurrence.id,
             user_id=user_id,
             expires_at=open_occurrence.starts_at,

@@ -34,6 +34,7 @@ def test_removal_deletes_the_link_tokens(
     builder.save(
         RsvpLinkToken(
             token_hash="hash",
+            time_and_venue={},
             occurrence_id=open_occurrence.id,
             user_id=member.id,
             expires_at=open_occurrence.starts_at,

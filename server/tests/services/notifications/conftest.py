@@ -1,13 +1,15 @@
 """Fixtures for tests that run the outbox against a real SMTP server."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
 from dev.fake_push import FakePushSender
 from regulars.adapters import Adapters
+from regulars.domain.revisions import ANNOUNCEMENT_DELAY
 from regulars.tasks.notifications import process_outbox
 from regulars.tasks.schedules import process_due_occurrences
+from tests.support.builders import build_occurrence_body
 from tests.support.smtp_server import SmtpServer
 
 
@@ -39,6 +41,41 @@ def run_worker(run_task, smtp_server):
             pass
 
     return process_due_items
+
+
+@pytest.fixture
+def flush_emails(clock, run_worker, smtp_server):
+    """Return a function that runs the worker after the delay, and lists all emails so far."""
+
+    def send_and_list_emails(user=None):
+        clock.now += ANNOUNCEMENT_DELAY
+        run_worker()
+        return smtp_server.list_messages(user)
+
+    return send_and_list_emails
+
+
+@pytest.fixture
+def flush_headings(flush_emails):
+    return lambda user: [email["Subject"].partition(":")[0] for email in flush_emails(user)]
+
+
+@pytest.fixture
+def edit_occurrence(admin_client, open_occurrence):
+    """Return a function that sets `fields`, resets the other fields, and returns the start."""
+
+    def put_occurrence(occurrence=open_occurrence, **fields):
+        body = build_occurrence_body(**fields)
+        response = admin_client.put(f"/occurrences/{occurrence.id}", json=body)
+        return datetime.fromisoformat(response.json["startsAt"])
+
+    return put_occurrence
+
+
+@pytest.fixture
+def post_action(admin_client, open_occurrence):
+    path = f"/occurrences/{open_occurrence.id}"
+    return lambda action, **body: admin_client.post(f"{path}/{action}", json=body)
 
 
 @pytest.fixture

@@ -44,12 +44,12 @@ def test_free_member_gets_the_invitation_by_email_only(
 
 
 def test_status_push_is_free(
-    member, register_device, admin_client, open_occurrence, run_worker, push_sender
+    member, register_device, admin_client, open_occurrence, flush_emails, push_sender
 ):
     register_device(member)
     admin_client.post(f"/occurrences/{open_occurrence.id}/cancel")
 
-    run_worker()
+    flush_emails()
 
     assert [push.payload.data["type"] for push in push_sender.pushes] == ["event_status"]
 

@@ -21,9 +21,9 @@ def create_group_emails(builder, create_client):
 
 
 @pytest.fixture
-def list_send_indexes(run_worker, smtp_server):
+def list_send_indexes(flush_emails, smtp_server):
     def send_and_list_indexes(users):
-        run_worker()
+        flush_emails()
         addresses = [envelope.rcpt_tos[0] for envelope in smtp_server.envelopes]
         return sorted(addresses.index(user.email) for user in users)
 

@@ -68,12 +68,12 @@ def test_reminder_task_run_twice_sends_once(
 
 
 def test_cancellation_drops_a_due_reminder(
-    member, admin_client, open_occurrence, advance_to_reminder_time, run_worker, smtp_server
+    member, admin_client, open_occurrence, advance_to_reminder_time, flush_emails, smtp_server
 ):
     advance_to_reminder_time(open_occurrence)
     admin_client.post(f"/occurrences/{open_occurrence.id}/cancel")
 
-    run_worker()
+    flush_emails()
 
     assert smtp_server.list_subjects() == ["Cancelled: Five-a-side, Tue 12 Jan"]
 

@@ -35,12 +35,14 @@ EXPORT_PATH_BY_TABLE = {
     "removals": "removedFromGroupNames",
     "reported_messages": "chat.retainedMessages",
     "rsvps": "rsvps",
+    "seen_revisions": "seenChanges",
     "sessions": "sessions",
     "users": "profile",
 }
 # These hold credentials and work in progress, which are deleted but not exported.
 UNEXPORTED_TABLES = {
     "account_deletion_links",
+    "occurrence_revisions",
     "outbox_events",
     "rsvp_link_tokens",
     "sign_in_links",
@@ -92,6 +94,11 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
     admin_client.put(f"/me/blocks/{user.id}")
     client.post("/auth/sign-in-links", json={"email": user.email})
 
+    admin_client.post(f"/occurrences/{builder.create_occurrence(group).id}/cancel")
+    [revision] = load_rows(models.OccurrenceRevision)
+    revision.actor_id = user.id
+    builder.save(revision)
+
     [session] = load_rows(models.Session, models.Session.user_id == user.id)
     event = load_rows(models.OutboxEvent, models.OutboxEvent.actor_id == admin.id)[0]
     now = clock.now
@@ -125,8 +132,10 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
         models.RsvpLinkToken: {
             "token_hash": SECRET,
             "occurrence_id": past_occurrence.id,
+            "time_and_venue": {},
             "expires_at": now,
         },
+        models.SeenRevision: {"revision_id": revision.id},
         models.SocketConnection: {
             "socket_id": "1",
             "session_id": uuid.uuid4(),

@@ -49,10 +49,46 @@ def test_event_describes_the_occurrence(builder, group, fetch_events):
     url = f"https://regulars.example/events/{occurrence.id}"
     assert event.summary.value == "Five-a-side"
     assert event.location.value == "Riverside Park"
-    assert event.geo.value == "51.5;-0.12"
+    assert event.geo.value == "51.500000;-0.120000"
     assert event.description.value == f"Football\n\nBring boots\n\n{url}"
     assert event.dtstart.value == datetime(2027, 1, 12, 12, 0, tzinfo=UTC)
     assert event.dtend.value == datetime(2027, 1, 12, 13, 30, tzinfo=UTC)
+
+
+def test_coordinate_near_zero_has_no_exponent(builder, group, fetch_events):
+    builder.create_occurrence(group, lat=51.4779, lng=-0.00005)
+
+    assert fetch_events()[0].geo.value == "51.477900;-0.000050"
+
+
+@pytest.mark.parametrize(
+    ("answer", "capacity", "expected_summary", "expected_transparency"),
+    [
+        (None, 1, "Five-a-side", "OPAQUE"),
+        ("in", 2, "Five-a-side", "OPAQUE"),
+        ("in", 1, "Waitlist: Five-a-side", "TRANSPARENT"),
+        ("out", 1, "Out: Five-a-side", "TRANSPARENT"),
+    ],
+)
+def test_out_and_waitlist_are_marked_as_free_time(
+    builder,
+    group,
+    member,
+    subscriber_client,
+    fetch_events,
+    answer,
+    capacity,
+    expected_summary,
+    expected_transparency,
+):
+    occurrence = builder.create_occurrence(group, capacity=capacity)
+    builder.create_rsvp(occurrence, member)
+    if answer is not None:
+        put_rsvp(subscriber_client, occurrence, answer=answer)
+
+    [event] = fetch_events()
+
+    assert (event.summary.value, event.transp.value) == (expected_summary, expected_transparency)
 
 
 def test_feed_has_only_the_subscribers_groups(builder, open_occurrence, fetch_events):

@@ -6,6 +6,7 @@ import { ActionSheet } from '../../../components/ui';
 import { canManageGroup, isAdmin } from '../../groups/permissions';
 import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
 import { useDeleteGroup, useLeaveGroup } from '../../members/useGroupExit';
+import { useMuteAction } from '../../notifications/useMuteAction';
 import { describeSchedule } from '../../series/schedule-text';
 
 const createLink = (label, icon, path) => ({ label, icon, onPress: () => router.navigate(path) });
@@ -15,6 +16,7 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
   const [isSeriesMenuVisible, setIsSeriesMenuVisible] = useState(false);
   const leaveGroup = useLeaveGroup(group);
   const deleteGroup = useDeleteGroup(group);
+  const muteAction = useMuteAction(group);
   const groupPath = `/groups/${group.id}`;
   const canManage = canManageGroup(group);
   const isOnlyMember = group.memberCount === 1;
@@ -46,6 +48,7 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
     canManage && createLink(t('addOneOff'), 'calendar', getOneOffPath(group.id)),
     isAdmin(group) && createLink(t('allOccurrences'), 'list', `${groupPath}/events`),
     canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),
+    muteAction,
     // The only member is the last admin, who cannot leave, and so may delete a read-only group.
     !isOnlyMember && leaveAction,
     (canManage || isOnlyMember) && {

@@ -12,9 +12,9 @@ import { formatStartTime, joinParts } from '../../occurrences/occurrence-text';
 // The server stops counting at 100.
 const MAX_EXACT_UNREAD_COUNT = 99;
 
-function GroupBadges({ group: { unreadCount, reportedMessageCount, isReadOnly } }) {
+function GroupBadges({ group: { unreadCount, reportedMessageCount, isReadOnly, isMuted } }) {
   const { t } = useTranslation('groups', { keyPrefix: 'list' });
-  if (unreadCount === 0 && !reportedMessageCount && !isReadOnly) return null;
+  if (unreadCount === 0 && !reportedMessageCount && !isReadOnly && !isMuted) return null;
   const unreadLabel =
     unreadCount > MAX_EXACT_UNREAD_COUNT
       ? t('unreadOverflow', { count: MAX_EXACT_UNREAD_COUNT })
@@ -27,6 +27,7 @@ function GroupBadges({ group: { unreadCount, reportedMessageCount, isReadOnly } 
         <Badge tone="warning" icon="flag" label={t('reported', { count: reportedMessageCount })} />
       )}
       {isReadOnly && <Badge tone="warning" icon="lock" label={t('readOnly')} />}
+      {isMuted && <Badge icon="volume-x" label={t('muted')} />}
     </View>
   );
 }

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Badge, LinkedText, ListRow } from '../../../components/ui';
-import { joinParts } from '../../occurrences/occurrence-text';
+import { getAdminTextOptions, joinParts } from '../../occurrences/occurrence-text';
 
 /** Memoized on `entry`, which keeps its identity until that member's RSVP changes. */
 export const RosterRow = memo(function RosterRow({ entry, isOwn, onPress }) {
   const { t } = useTranslation('occurrences');
   const { userId, displayName, avatarUrl, guests, note, waitlistPosition } = entry;
-  const subtitle = joinParts([note, entry.isAnsweredByAdmin && t('roster.answeredByAdmin')]);
+  const adminText = t('roster.answeredByAdmin', getAdminTextOptions(entry));
+  const subtitle = joinParts([note, entry.isAnsweredByAdmin && adminText]);
   const badges = [
     guests > 0 && { tone: 'soft', label: t('roster.guests', { count: guests }) },
     waitlistPosition !== null && { label: t('roster.position', { position: waitlistPosition }) },

@@ -5,7 +5,7 @@ import { useIsOffline } from '../../../api/connectivity';
 import { Button, Icon, IconCircle, Text } from '../../../components/ui';
 import { joinClassNames } from '../../../lib/class-names';
 import { formatDay, formatTime } from '../../../lib/dates';
-import { joinParts } from '../occurrence-text';
+import { getAdminTextOptions, joinParts } from '../occurrence-text';
 import { isAttending } from '../roster';
 import { getListName } from '../rsvp-rules';
 import { hasFinalStatus, useClockPhase } from '../timing';
@@ -87,7 +87,7 @@ function AnswerCaption({ rsvp, canRsvp, canWithdraw }) {
   if (!messageKey) return null;
   return (
     <Text variant="caption" tone="secondary" aria-live="polite" className="text-center">
-      {t(messageKey, { count: 1 + rsvp.guests })}
+      {t(messageKey, { count: 1 + rsvp.guests, ...getAdminTextOptions(rsvp) })}
     </Text>
   );
 }

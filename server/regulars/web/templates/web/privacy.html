@@ -11,7 +11,7 @@
     <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
     <li><strong>Reports:</strong> a copy of each reported message, with its photo, its group’s name and its sender’s name and email address. We keep it for {{ report_retention_days }} days after the last report, even if the message, the account or the group is deleted. If we suspend an account, we keep a hash of its email address until we lift the suspension.</li>
     <li><strong>Location:</strong> only your latest position, and only while you share it with the app open, from 30 minutes before an event until its end. It is deleted when you stop sharing, answer Out or sign out, after 15 minutes without an update, and when the event ends or is cancelled.</li>
-    <li><strong>Notifications:</strong> your preferences, your device’s push token and platform, a record of the last three weeks’ notifications, and hashes of the codes and links we send you.</li>
+    <li><strong>Notifications:</strong> your preferences, the groups you muted, which changes to upcoming events you made or have seen, your device’s push token and platform, a record of the last three weeks’ notifications, and hashes of the codes and links we send you.</li>
     <li><strong>Premium:</strong> your plan, the store’s purchase number and receipt, with which we check for renewals and refunds, when Premium ends, and your calendar link. We never see your payment details.</li>
     <li><strong>Abuse prevention:</strong> counts of recent attempts for your IP address and account, and of recent emails to a hash of your address. They expire by themselves, also after you delete your account.</li>
   </ul>
@@ -21,7 +21,7 @@
   <ul>
     <li>Members of your groups see your name, photo, role, answers, messages and any location you share. They never see your email address.</li>
     <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages.</li>
-    <li>Anyone who has your calendar link can see your groups’ events. You can replace the link in Settings.</li>
+    <li>Anyone who has your calendar link can see your groups’ events, and which ones you are out of or waiting for. You can replace the link in Settings.</li>
     <li>We read messages that are reported to us. Nobody in the group sees who reported one.</li>
     <li>Notifications pass through our email provider and your phone’s push service. Maps come from Apple or Google, and your app store handles payments.</li>
   </ul>

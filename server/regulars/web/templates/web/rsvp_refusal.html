@@ -2,7 +2,12 @@
 {% from "web/components.html" import app_button, introduction %}
 {% block title %}{{ error.message }}{% endblock %}
 {% block content %}
-  {% if error.code == "link_expired" %}
+  {# Only a cancellation sets a field error on these two codes. #}
+  {% if error.code == "event_closed" and error.field_errors %}
+    {{ introduction("x", "This event was cancelled", error.message ~ ", so no answer was saved.") }}
+  {% elif error.code == "link_expired" and error.field_errors %}
+    {{ introduction("x", "This event was cancelled", error.message ~ ".") }}
+  {% elif error.code == "link_expired" %}
     {{ introduction("clock", error.message, "An email’s buttons work once, until the event starts. You can see or change your answer in the app.") }}
   {% elif error.code == "account_suspended" %}
     {{ introduction("alert", "Your answer wasn’t saved", error.message) }}

@@ -1,0 +1,104 @@
+"""The net change of an occurrence over several revisions, and the members whom it concerns."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from enum import StrEnum
+from hashlib import sha256
+from uuid import UUID
+
+from pydantic import BaseModel
+
+from regulars.domain.enums import Answer
+
+# A group's revisions are announced together, once none has been added for this long.
+ANNOUNCEMENT_DELAY = timedelta(minutes=2)
+# Continuous editing postpones the announcement only until the first revision is this old.
+MAX_ANNOUNCEMENT_DELAY = timedelta(minutes=5)
+
+
+class TimeAndVenue(BaseModel, frozen=True):
+    """What a member agrees to by answering In."""
+
+    starts_at: datetime
+    ends_at: datetime
+    venue_name: str
+
+    def compute_digest(self) -> str:
+        values = (self.starts_at.timestamp(), self.ends_at.timestamp(), self.venue_name)
+        return sha256(repr(values).encode()).hexdigest()
+
+
+class OccurrenceSnapshot(BaseModel, frozen=True):
+    title: str
+    time_and_venue: TimeAndVenue
+    pin: tuple[float | None, float | None]
+    threshold: int
+    roster_count: int
+    note: str
+    has_opened: bool
+    is_cancelled: bool
+    cancel_reason: str
+
+
+def is_threshold_crossed(previous: OccurrenceSnapshot, current: OccurrenceSnapshot) -> bool:
+    """Return whether the new threshold confirms the occurrence, or ends its confirmation."""
+    was_met, is_met = (
+        0 < snapshot.threshold <= current.roster_count for snapshot in (previous, current)
+    )
+    return current.threshold > 0 and was_met != is_met
+
+
+class ChangeKind(StrEnum):
+    CANCELLED = "cancelled"
+    RESTORED = "restored"
+    # The day, time or venue.
+    MOVED = "moved"
+    # The pin, threshold or note.
+    EDITED = "edited"
+
+
+@dataclass(frozen=True)
+class OccurrenceChange:
+    """The state before the first and after the last of an occurrence's `revision_ids`."""
+
+    occurrence_id: UUID
+    previous: OccurrenceSnapshot
+    current: OccurrenceSnapshot
+    revision_ids: list[int]
+    actor_ids: set[UUID | None]
+
+    @property
+    def kind(self) -> ChangeKind | None:
+        """None if the revisions net out, or change nothing that is announced."""
+        previous, current = self.previous, self.current
+        if current.is_cancelled:
+            return None if previous.is_cancelled else ChangeKind.CANCELLED
+        if previous.is_cancelled:
+            return ChangeKind.RESTORED
+        if self.has_new_time_or_venue:
+            return ChangeKind.MOVED
+        is_edited = (
+            previous.pin != current.pin
+            or previous.threshold != current.threshold
+            or previous.note != current.note
+        )
+        return ChangeKind.EDITED if is_edited else None
+
+    @property
+    def has_new_time_or_venue(self) -> bool:
+        return self.previous.time_and_venue != self.current.time_and_venue
+
+    @property
+    def ends_at(self) -> datetime:
+        """After this instant, neither the previous nor the current time is upcoming."""
+        return max(self.previous.time_and_venue.ends_at, self.current.time_and_venue.ends_at)
+
+    def concerns_member(self, answer: Answer | None, *, is_muted: bool, is_read_only: bool) -> bool:
+        if is_muted:
+            return self.kind is not None and answer is Answer.IN
+        if self.kind is ChangeKind.EDITED:
+            return answer is Answer.IN or is_threshold_crossed(self.previous, self.current)
+        if self.kind is ChangeKind.MOVED:
+            was_invited = self.previous.has_opened and not is_read_only
+            return was_invited or answer is not None
+        return self.kind is not None

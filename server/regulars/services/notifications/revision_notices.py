@@ -1,0 +1,182 @@
+"""One message for all of a group's recent edits, cancellations and restorations."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from regulars.domain.enums import Answer, NotificationType, OutboxKind, Status
+from regulars.domain.local_time import convert_to_local
+from regulars.domain.revisions import ChangeKind, OccurrenceChange, is_threshold_crossed
+from regulars.domain.status import is_accepting_rsvps
+from regulars.models import Occurrence, Rsvp, db
+from regulars.services.accounts.recipients import Recipient
+from regulars.services.notifications import revision_text
+from regulars.services.notifications.notices import (
+    EmailRow,
+    Notice,
+    NoticeContext,
+    Rule,
+    cache_per_context,
+)
+from regulars.services.notifications.preferences import load_disabled_types
+from regulars.services.notifications.revision_announcements import load_announced_changes
+from regulars.services.occurrences.occurrence_cards import build_occurrence_card
+
+# A message of these kinds tells a member who has answered that the answer was kept.
+REPEATS_ANSWER_KINDS = (ChangeKind.MOVED, ChangeKind.RESTORED)
+MAX_PUSH_ROW_COUNT = 3
+
+
+@dataclass(frozen=True)
+class AnnouncedChange:
+    change: OccurrenceChange
+    # None if the occurrence was removed.
+    occurrence: Occurrence | None
+    answer_by_user_id: dict[UUID, Answer]
+
+
+def is_revision_recipient(context: NoticeContext, member: Recipient) -> bool:
+    return len(list_member_changes(context, member)) > 0
+
+
+def compose_revisions(context: NoticeContext, recipient: Recipient) -> Notice:
+    items = list_member_changes(context, recipient)
+    if len(items) == 1:
+        return compose_single_change(context, recipient, items[0])
+    return compose_multiple_changes(context, recipient, items)
+
+
+def compose_single_change(
+    context: NoticeContext, recipient: Recipient, item: AnnouncedChange
+) -> Notice:
+    change, occurrence, time_zone = item.change, item.occurrence, context.group.time_zone
+    heading = revision_text.format_heading([change])
+    requests_rsvp = can_request_rsvp(context, recipient, item)
+    lines = [describe_item(item, time_zone)]
+    if requests_rsvp:
+        lines.append("Can you make it?")
+    elif recipient.user_id in item.answer_by_user_id and change.kind in REPEATS_ANSWER_KINDS:
+        lines.append("Your answer still stands.")
+    return Notice(
+        title=f"{heading}: {revision_text.format_label(change, time_zone)}",
+        heading=heading,
+        body="\n".join(lines),
+        path=f"/events/{occurrence.id}" if occurrence else f"/groups/{context.group.id}",
+        card=build_occurrence_card(context.group, occurrence, context.now) if occurrence else None,
+        requests_rsvp=requests_rsvp,
+        occurrence=occurrence,
+    )
+
+
+def compose_multiple_changes(
+    context: NoticeContext, recipient: Recipient, items: Sequence[AnnouncedChange]
+) -> Notice:
+    """The In and Out buttons answer the first of the occurrences that request an RSVP."""
+    changes, time_zone = [item.change for item in items], context.group.time_zone
+    heading = revision_text.format_heading(changes)
+    titles = {change.previous.title for change in changes}
+    subject = titles.pop() if len(titles) == 1 else context.group.name
+    rows = [
+        EmailRow(
+            revision_text.format_row_label(item.change, time_zone), describe_item(item, time_zone)
+        )
+        for item in items
+    ]
+    occurrence = next(
+        (item.occurrence for item in items if can_request_rsvp(context, recipient, item)), None
+    )
+    card = build_occurrence_card(context.group, occurrence, context.now) if occurrence else None
+    question = [f"Can you make {card.date_label} at {card.start_label}?"] if card else []
+    return Notice(
+        title=f"{heading}: {subject}, {len(changes)} dates",
+        heading=heading,
+        body=" ".join([f"This affects {len(changes)} dates in {context.group.name}.", *question]),
+        push_body="\n".join(
+            [*question, *(f"{row.label}\n{row.text}" for row in rows[:MAX_PUSH_ROW_COUNT])]
+        ),
+        path=f"/groups/{context.group.id}",
+        card=card,
+        rows=rows,
+        requests_rsvp=occurrence is not None,
+        occurrence=occurrence,
+    )
+
+
+def describe_item(item: AnnouncedChange, time_zone: str) -> str:
+    """The status after a new threshold is read at send time, since RSVPs may have changed it."""
+    change, occurrence = item.change, item.occurrence
+    text = revision_text.describe_change(change, time_zone)
+    if occurrence is None or not is_threshold_crossed(change.previous, change.current):
+        return text
+    if occurrence.status is Status.CONFIRMED:
+        return f"{text}\nIt’s on."
+    shortfall = occurrence.threshold - occurrence.roster_count
+    is_short = occurrence.status is Status.OPEN and shortfall > 0
+    return f"{text}\nIt needs {shortfall} more to go ahead." if is_short else text
+
+
+def list_member_changes(context: NoticeContext, member: Recipient) -> list[AnnouncedChange]:
+    return [
+        item
+        for item in load_changes(context)
+        if item.change.actor_ids != {member.user_id}
+        and item.change.concerns_member(
+            item.answer_by_user_id.get(member.user_id),
+            is_muted=member.is_muted,
+            is_read_only=member.is_read_only,
+        )
+    ]
+
+
+def can_request_rsvp(context: NoticeContext, member: Recipient, item: AnnouncedChange) -> bool:
+    """Members without an RSVP are asked, and so are those who answered Out for another day."""
+    occurrence, change = item.occurrence, item.change
+    if occurrence is None or member.is_read_only or not is_accepting_rsvps(occurrence, context.now):
+        return False
+    # After a revision that is still unannounced, the buttons would not match the message's text.
+    if change.current.is_cancelled or occurrence.time_and_venue != change.current.time_and_venue:
+        return False
+    previous_day, current_day = (
+        convert_to_local(snapshot.time_and_venue.starts_at, context.group.time_zone).date()
+        for snapshot in (change.previous, change.current)
+    )
+    answer = item.answer_by_user_id.get(member.user_id)
+    return answer is None or (answer is Answer.OUT and previous_day != current_day)
+
+
+@cache_per_context
+def load_changes(context: NoticeContext) -> list[AnnouncedChange]:
+    """The group's Event status switch applies only to `ChangeKind.EDITED`."""
+    changes = load_announced_changes(context.event, context.group.id)
+    if not changes:
+        return []
+    announces_edits = context.type not in load_disabled_types(context.group.id)
+    items = []
+    for change in changes:
+        occurrence = db.session.get(Occurrence, change.occurrence_id, populate_existing=True)
+        is_relevant = change.ends_at > context.now and (occurrence or change.current.is_cancelled)
+        if is_relevant and (announces_edits or change.kind is not ChangeKind.EDITED):
+            items.append(AnnouncedChange(change, occurrence, load_answers(context, change)))
+    return items
+
+
+def load_answers(context: NoticeContext, change: OccurrenceChange) -> dict[UUID, Answer]:
+    rows = db.session.execute(
+        select(Rsvp.user_id, Rsvp.answer).where(
+            Rsvp.occurrence_id == change.occurrence_id,
+            Rsvp.user_id.in_([member.user_id for member in context.members]),
+        )
+    )
+    return dict(rows.all())
+
+
+RULES = {
+    OutboxKind.OCCURRENCES_REVISED: Rule(
+        NotificationType.EVENT_STATUS,
+        is_revision_recipient,
+        compose_revisions,
+        ignores_group_switch=True,
+    )
+}

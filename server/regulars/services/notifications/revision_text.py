@@ -1,0 +1,60 @@
+"""The wording of an `OccurrenceChange`."""
+
+from collections.abc import Sequence
+
+from regulars.domain.date_labels import format_date, format_move, format_time_and_venue
+from regulars.domain.revisions import ChangeKind, OccurrenceChange
+
+HEADING_BY_KIND: dict[ChangeKind | None, str] = {
+    ChangeKind.CANCELLED: "Cancelled",
+    ChangeKind.RESTORED: "Back on",
+    ChangeKind.MOVED: "Moved",
+    ChangeKind.EDITED: "Changed",
+}
+
+
+def format_heading(changes: Sequence[OccurrenceChange]) -> str:
+    kinds = {change.kind for change in changes}
+    return HEADING_BY_KIND[kinds.pop() if len(kinds) == 1 else ChangeKind.EDITED]
+
+
+def format_label(change: OccurrenceChange, time_zone: str) -> str:
+    """A cancelled occurrence is named by the title and date that members knew."""
+    snapshots = (
+        [change.previous]
+        if change.kind is ChangeKind.CANCELLED
+        else [change.previous, change.current]
+    )
+    date_labels = dict.fromkeys(
+        format_date(snapshot.time_and_venue.starts_at, time_zone) for snapshot in snapshots
+    )
+    return f"{snapshots[-1].title}, {' → '.join(date_labels)}"
+
+
+def format_row_label(change: OccurrenceChange, time_zone: str) -> str:
+    return f"{format_heading([change])}: {format_label(change, time_zone)}"
+
+
+def describe_change(change: OccurrenceChange, time_zone: str) -> str:
+    previous, current = change.previous, change.current
+    if change.kind is ChangeKind.CANCELLED:
+        reason = current.cancel_reason
+        return f"Reason: {reason}" if reason else "This event is not going ahead."
+    lines = []
+    if change.kind is ChangeKind.RESTORED:
+        lines.append("No longer cancelled.")
+    if change.kind is ChangeKind.EDITED:
+        lines.append("The details changed.")
+    if change.has_new_time_or_venue:
+        lines.append(format_move(previous.time_and_venue, current.time_and_venue, time_zone))
+    else:
+        lines.append(f"It’s {format_time_and_venue(current.time_and_venue, time_zone)}.")
+    if current.pin != previous.pin and not change.has_new_time_or_venue:
+        lines.append("The pin on the map changed.")
+    if current.threshold != previous.threshold:
+        lines.append(
+            f"Number needed: {current.threshold or 'none'} (was {previous.threshold or 'none'})"
+        )
+    if current.note and current.note != previous.note:
+        lines.append(f"Note: {current.note}")
+    return "\n".join(lines)

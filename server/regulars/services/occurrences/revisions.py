@@ -1,0 +1,77 @@
+"""The log of edits, cancellations and restorations, from which members are notified."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from uuid import UUID, uuid4
+
+from regulars.context import get_now
+from regulars.domain.enums import OutboxKind, Status
+from regulars.domain.revisions import (
+    ANNOUNCEMENT_DELAY,
+    OccurrenceChange,
+    OccurrenceSnapshot,
+    is_threshold_crossed,
+)
+from regulars.models import Occurrence, OccurrenceRevision, db
+from regulars.services.outbox import enqueue_event
+
+
+def build_snapshot(occurrence: Occurrence) -> OccurrenceSnapshot:
+    return OccurrenceSnapshot(
+        title=occurrence.title,
+        time_and_venue=occurrence.time_and_venue,
+        pin=(occurrence.lat, occurrence.lng),
+        threshold=occurrence.threshold,
+        roster_count=occurrence.roster_count,
+        note=occurrence.note,
+        has_opened=occurrence.rsvp_opens_at <= get_now(),
+        is_cancelled=occurrence.status is Status.CANCELLED,
+        cancel_reason=occurrence.cancel_reason,
+    )
+
+
+def record_revision(occurrence: Occurrence, previous: OccurrenceSnapshot, actor_id: UUID) -> None:
+    """Call after changing the locked `occurrence`, with the snapshot from before the change."""
+    now, current = get_now(), build_snapshot(occurrence)
+    occurrence.revision += 1
+    occurrence.revised_at = now
+    if current == previous:
+        return
+    if is_threshold_crossed(previous, current):
+        # The revision's message reports the status, which cancels the separate announcement.
+        occurrence.announced_status = occurrence.status
+    db.session.add(
+        OccurrenceRevision(
+            group_id=occurrence.group_id,
+            occurrence_id=occurrence.id,
+            actor_id=actor_id,
+            previous=previous.model_dump(mode="json"),
+            current=current.model_dump(mode="json"),
+            created_at=now,
+            expires_at=max(previous.time_and_venue.ends_at, occurrence.ends_at),
+        )
+    )
+    enqueue_event(
+        OutboxKind.OCCURRENCES_REVISED,
+        str(uuid4()),
+        payload={"group_id": str(occurrence.group_id)},
+        delay=ANNOUNCEMENT_DELAY,
+    )
+
+
+def merge_revisions(revisions: Iterable[OccurrenceRevision]) -> list[OccurrenceChange]:
+    """Return one change per occurrence, by previous start. `revisions` are ordered by id."""
+    revisions_by_occurrence_id = defaultdict(list)
+    for revision in revisions:
+        revisions_by_occurrence_id[revision.occurrence_id].append(revision)
+    changes = [
+        OccurrenceChange(
+            occurrence_id=occurrence_id,
+            previous=OccurrenceSnapshot.model_validate(rows[0].previous),
+            current=OccurrenceSnapshot.model_validate(rows[-1].current),
+            revision_ids=[row.id for row in rows],
+            actor_ids={row.actor_id for row in rows},
+        )
+        for occurrence_id, rows in revisions_by_occurrence_id.items()
+    ]
+    return sorted(changes, key=lambda change: change.previous.time_and_venue.starts_at)

@@ -1,0 +1,180 @@
+"""A series on Tuesdays at 19:00, whose dates 12 and 19 January are open and were announced."""
+
+import pytest
+
+from regulars.models import OccurrenceRevision
+from regulars.tasks.schedules import process_due_occurrences
+from tests.support.series import SeriesClient
+from tests.support.smtp_server import find_path, get_body
+
+THURSDAY = "2027-01-14"
+
+
+@pytest.fixture
+def create_series(admin_client, member_client, group, run_task, run_worker, smtp_server):
+    def create_announced_series(**fields):
+        series = SeriesClient(admin_client, member_client, group, **fields)
+        run_task(process_due_occurrences)
+        run_worker()
+        smtp_server.envelopes.clear()
+        return series
+
+    return create_announced_series
+
+
+@pytest.fixture
+def series(create_series):
+    return create_series()
+
+
+def test_edit_of_unanswered_dates_sends_one_message(member, series, flush_emails):
+    series.save_edit(anchorDate=THURSDAY)
+
+    [message] = flush_emails()
+    assert (message["To"], message["Subject"]) == (member.email, "Moved: Five-a-side, 2 dates")
+    assert "Was: Tue 12 Jan, 19:00–20:30\r\nNow: Thu 14 Jan" in get_body(message)
+    assert "Was: Tue 19 Jan, 19:00–20:30\r\nNow: Thu 21 Jan" in get_body(message)
+
+
+def test_in_button_answers_the_moved_date_that_the_member_was_out_of(
+    member, series, flush_emails, browser
+):
+    occurrence_ids = [series.record_answer("01-12"), series.record_answer("01-19", "out")]
+    series.save_edit(anchorDate=THURSDAY, updatedOccurrenceIds=occurrence_ids)
+    [message] = flush_emails(member)
+
+    browser.post(find_path(message, r"/rsvp/\S+/in"))
+
+    assert "Can you make Thu 21 Jan at 19:00?" in get_body(message)
+    assert series.get_occurrence("01-21")["rosterCount"] == 1
+
+
+@pytest.mark.parametrize(
+    ("previous_threshold", "threshold", "expected_text"),
+    [(4, 1, "It’s on."), (1, 4, "It needs 3 more to go ahead.")],
+)
+def test_status_that_a_new_threshold_changes_is_in_the_same_message(
+    member, create_series, flush_emails, smtp_server, previous_threshold, threshold, expected_text
+):
+    series = create_series(threshold=previous_threshold)
+    occurrence_ids = [series.record_answer("01-12"), series.record_answer("01-19")]
+    flush_emails()
+    smtp_server.envelopes.clear()
+
+    series.save_edit(threshold=threshold, updatedOccurrenceIds=occurrence_ids)
+
+    [message] = flush_emails(member)
+    assert get_body(message).count(expected_text) == 2
+
+
+def test_removed_invited_date_is_announced_as_cancelled(member, series, flush_emails):
+    series.save_edit(endDate="2027-01-13")
+
+    assert [message["Subject"] for message in flush_emails()] == [
+        "Cancelled: Five-a-side, Tue 19 Jan"
+    ]
+
+
+def test_ended_series_is_announced_as_one_cancellation(member, admin_client, series, flush_emails):
+    series.record_answer("01-12")
+
+    admin_client.post(f"{series.path}/end")
+
+    [message] = flush_emails()
+    assert message["Subject"] == "Cancelled: Five-a-side, 8 dates"
+    assert "Reason: The series has ended" in get_body(message)
+
+
+def test_restoration_names_a_move_made_while_cancelled(member, series, flush_emails):
+    series.post_action("01-12", "cancel")
+    flush_emails()
+    series.save_edit(venueName="Sports hall")
+    flush_emails()
+
+    series.post_action("01-12", "restore")
+
+    body = get_body(flush_emails(member)[-1])
+    assert "Was: Tue 12 Jan, 19:00–20:30, Riverside Park" in body
+    assert "Now: Tue 12 Jan, 19:00–20:30, Sports hall" in body
+
+
+def test_deleted_group_is_announced_as_cancelled(member, group, admin_client, series, flush_emails):
+    admin_client.delete(f"/groups/{group.id}")
+
+    [message] = flush_emails()
+    assert (message["To"], message["Subject"]) == (
+        member.email,
+        "Cancelled: all events of Football",
+    )
+    assert "Tue 12 Jan, 19:00–20:30, Riverside Park" in get_body(message)
+
+
+def test_deleted_group_is_announced_by_push(
+    member, group, admin_client, register_device, flush_emails, push_sender
+):
+    register_device(member)
+    admin_client.delete(f"/groups/{group.id}")
+
+    flush_emails()
+
+    assert [push.payload.data["path"] for push in push_sender.pushes] == ["/"]
+
+
+def test_deleted_group_leaves_no_revisions(group, admin_client, series, load_rows):
+    series.save_edit(startLocal="20:00")
+
+    admin_client.delete(f"/groups/{group.id}")
+
+    assert load_rows(OccurrenceRevision) == []
+
+
+def test_review_sends_and_changes_nothing(series, flush_emails):
+    series.preview_edit(anchorDate=THURSDAY)
+
+    assert (flush_emails(), series.list_dates()[0]) == ([], "01-12")
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_count"),
+    [
+        ({"startLocal": "20:00"}, 3),
+        ({"anchorDate": "2027-01-05", "endDate": "2027-01-11"}, 4),
+        ({"threshold": 1, "capacity": 1}, 4),
+        ({"capacity": 2}, 1),
+        ({"rsvpLeadDays": 14}, 3),
+        ({"title": "Cup"}, 0),
+    ],
+    ids=["move", "removal", "confirmation", "promotion", "invitation", "title"],
+)
+def test_reviewed_count_equals_the_people_who_get_a_message(
+    builder,
+    group,
+    admin,
+    create_client,
+    create_series,
+    run_task,
+    flush_emails,
+    smtp_server,
+    fields,
+    expected_count,
+):
+    waitlisted, out, muted, unsubscribed = (
+        create_client(builder.create_member(group)) for _ in range(4)
+    )
+    builder.create_member(group, is_email_verified=False)
+    builder.create_lapsed_member(group)
+    muted.put(f"/groups/{group.id}/mute", json={"isMuted": True})
+    for name in ("event_status", "rsvp_opened"):
+        unsubscribed.patch(f"/me/notification-preferences/{name}", json={"email": False})
+    series = create_series(rsvpLeadDays=7, capacity=1)
+    occurrence_id = series.record_answer("01-12")
+    waitlisted.put(f"/occurrences/{occurrence_id}/rsvp", json={"answer": "in"})
+    out.put(f"/occurrences/{occurrence_id}/rsvp", json={"answer": "out"})
+    edit = fields | {"updatedOccurrenceIds": [occurrence_id]}
+
+    notified_count = series.preview_edit(**edit)["notifiedCount"]
+    series.save_edit(**edit)
+    run_task(process_due_occurrences)
+
+    addresses = {message["To"] for message in flush_emails()} - {admin.email}
+    assert (notified_count, len(addresses)) == (expected_count, expected_count)
