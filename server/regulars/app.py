@@ -69,7 +69,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     limiter.init_app(app)
     Mail(app)
     register_api(app)
-    register_web(app)
+    register_web(app, settings)
     register_sockets(app, settings)
     register_tasks(app, settings)
     register_commands(app)

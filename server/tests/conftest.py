@@ -20,6 +20,7 @@ from regulars.models import User, db
 from regulars.rate_limits import limiter
 from regulars.services.accounts.sessions import create_session, encode_session_token
 from regulars.settings import Settings
+from tests.support.browser import Browser
 from tests.support.builders import PASSWORD, Builder, build_series_body
 from tests.support.chat import send_message
 from tests.support.clients import ApiClient, SocketClient
@@ -155,6 +156,19 @@ def create_client(app):
         return client
 
     return create_user_client
+
+
+@pytest.fixture
+def create_browser(app):
+    """Return a function that creates a `Browser`, signed in if it is given a user."""
+
+    def create_user_browser(user=None):
+        browser = Browser(app, app.response_class)
+        if user is not None:
+            browser.sign_in(user)
+        return browser
+
+    return create_user_browser
 
 
 @pytest.fixture(scope="session")

@@ -2,7 +2,9 @@
 
 from flask import Blueprint, Flask
 
+from regulars.settings import Settings
 from regulars.web import account_deletion, app_links, calendar, legal, rsvp_links, unsubscribe
+from regulars.web.browser_sessions import check_csrf_token, configure_sessions, csrf
 from regulars.web.responses import add_security_headers, render_error_page
 
 BLUEPRINTS = [
@@ -13,9 +15,12 @@ BLUEPRINTS = [
     rsvp_links.blueprint,
     unsubscribe.blueprint,
 ]
+# These never act on the browser's session: their only credential is the token in the URL.
+CSRF_EXEMPT_BLUEPRINTS = [account_deletion.blueprint, rsvp_links.blueprint, unsubscribe.blueprint]
 
 
-def register_web(app: Flask) -> None:
+def register_web(app: Flask, settings: Settings) -> None:
+    configure_sessions(app, settings)
     web = Blueprint(
         "web",
         __name__,
@@ -25,6 +30,9 @@ def register_web(app: Flask) -> None:
     )
     for blueprint in BLUEPRINTS:
         web.register_blueprint(blueprint)
+    for blueprint in CSRF_EXEMPT_BLUEPRINTS:
+        csrf.exempt(blueprint)
+    web.before_request(check_csrf_token)
     app.register_blueprint(web)
     # These run in reverse order, so that an error page gets the headers too.
     app.after_request(add_security_headers)

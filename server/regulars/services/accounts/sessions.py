@@ -35,9 +35,13 @@ def encode_session_token(session: Session) -> str:
     return jwt.encode(claims, load_signing_key(get_settings().secret_key), JWT_ALGORITHM)
 
 
+def find_active_session(session_id: UUID) -> Session | None:
+    return db.session.scalar(SELECT_SESSION, {"session_id": session_id, "now": get_now()})
+
+
 def authenticate_token(token: str | None) -> Session:
     user_id, session_id = decode_session_token(token or "")
-    session = db.session.scalar(SELECT_SESSION, {"session_id": session_id, "now": get_now()})
+    session = find_active_session(session_id)
     # A suspension deletes the sessions, and the error must still name it as the cause.
     user = session.user if session else db.session.get(User, user_id)
     if user is not None:

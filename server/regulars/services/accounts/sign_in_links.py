@@ -43,8 +43,7 @@ def redeem_sign_in_link(
     view = LinkRedemptionView(
         email=link.email, session=None, is_other_account=False, was_password_removed=False
     )
-    own_session = current_session if current_session and current_session.user is user else None
-    if current_session and not own_session and redemption.keep_account:
+    if current_session and current_session.user is not user and redemption.keep_account:
         view.is_other_account = True
         return view
     if user is None:
@@ -52,15 +51,25 @@ def redeem_sign_in_link(
             return view
         user = create_user(link.email, redemption.display_name, password_hash=None)
     db.session.delete(link)
+    had_password = user.password_hash is not None
+    view.session = build_session_view(sign_in_mailbox_owner(user, current_session))
+    view.was_password_removed = had_password and user.password_hash is None
+    return view
+
+
+def sign_in_mailbox_owner(user: User, current_session: Session | None) -> Session:
+    """Verify `user.email` and return a session, for a request that holds an emailed token.
+
+    The caller holds the lock on `user`.
+    """
+    own_session = current_session if current_session and current_session.user is user else None
     # A session of the account proves that the mailbox's owner registered it.
     if not user.is_email_verified and not own_session:
-        view.was_password_removed = user.password_hash is not None
         revoke_credentials(user)
     mark_email_verified(user)
     session = own_session or create_session(user)
     session.can_reset_password = True
-    view.session = build_session_view(session)
-    return view
+    return session
 
 
 def lock_link(token: str) -> tuple[SignInLink, User | None]:
