@@ -43,6 +43,15 @@ test('series pickers', async ({ api, openApp, capture }) => {
   await capture('series-date');
 });
 
+test('date picker on a phone set to Persian', async ({ api, openApp, capture }) => {
+  const user = await api.signIn(LOGINS.admin);
+  const group = await api.findGroup(user, 'Tuesday Football');
+  const page = await openApp(user, `/groups/${group.id}/series/new`, { locale: 'fa-IR' });
+  await pressButton(page, 'First date');
+  await expect(page.getByRole('button', { name: 'Next month' })).toBeVisible();
+  await capture('series-date-persian', { includeNarrow: true });
+});
+
 test('venue sheet', async ({ api, openApp, capture }) => {
   const page = await openFootballEditor(api, openApp, 'series/new');
   await pressButton(page, /^Venue,/);

@@ -4,10 +4,16 @@
  * Each value is parsed and formatted as UTC, which has no daylight-saving gap, so the device's
  * time zone never changes what is shown.
  */
-import { millisecondsInDay, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-import { getCalendars, getLocales } from 'expo-localization';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  minutesInDay,
+  minutesInHour,
+} from 'date-fns/constants';
+import { getCalendars } from 'expo-localization';
 
 import { i18n } from '../i18n';
+import { getDateLocale } from './date-locale';
 
 // Constructing an Intl.DateTimeFormat is slow on Hermes, and lists format many dates.
 const formatterCache = new Map();
@@ -17,7 +23,7 @@ function parseWallClock(wallClock) {
 }
 
 function formatWallClock(wallClock, options) {
-  const locale = getLocales()[0].languageTag;
+  const locale = getDateLocale();
   const cacheKey = JSON.stringify([locale, options]);
   if (!formatterCache.has(cacheKey)) {
     formatterCache.set(cacheKey, new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
@@ -94,9 +100,18 @@ export function formatTime(value) {
   return formatWallClock(wallClock, getTimeOptions());
 }
 
-/** "19:00–20:30" */
+export function isSameDay(wallClock, otherWallClock) {
+  return getEpochDay(wallClock) === getEpochDay(otherWallClock);
+}
+
+/** "20:30", or "Sun 17 Jan, 18:00" when `end` is not on the day of `start` */
+export function formatEndTime(start, end) {
+  return isSameDay(start, end) ? formatTime(end) : `${formatDay(end)}, ${formatTime(end)}`;
+}
+
+/** "19:00–20:30" or "18:00 – Sun 17 Jan, 18:00" */
 export function formatTimeRange(start, end) {
-  return `${formatTime(start)}–${formatTime(end)}`;
+  return [formatTime(start), formatEndTime(start, end)].join(isSameDay(start, end) ? '–' : ' – ');
 }
 
 /** "Today" or "In 2 days", counted in calendar days at `utcOffsetMin` (default: the device's). */
@@ -108,8 +123,13 @@ export function formatRelativeDay(wallClock, utcOffsetMin, now = Date.now()) {
   return i18n.t(dayCount > 0 ? 'dates.inDays' : 'dates.daysAgo', { count: Math.abs(dayCount) });
 }
 
-/** "45 min", "2 h" or "1 h 30" */
+/** "45 min", "2 h", "1 h 30" or "2 days 4 h" */
 export function formatDuration(durationMin) {
+  if (durationMin >= minutesInDay) {
+    const days = i18n.t('dates.days', { count: Math.floor(durationMin / minutesInDay) });
+    const remainderMin = durationMin % minutesInDay;
+    return remainderMin === 0 ? days : `${days} ${formatDuration(remainderMin)}`;
+  }
   const hours = Math.floor(durationMin / minutesInHour);
   const minutes = durationMin % minutesInHour;
   if (hours === 0) return i18n.t('dates.minutes', { minutes });

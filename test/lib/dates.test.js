@@ -2,6 +2,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import {
+  formatDate,
   formatDay,
   formatDuration,
   formatMonthYear,
@@ -63,6 +64,39 @@ test('joins a time range with a dash', () => {
   expect(formatTimeRange('2027-01-12T19:00:00', '2027-01-12T20:30:00')).toBe('19:00–20:30');
 });
 
+test.each([
+  ['2027-01-17T18:00:00', /^18:00 – Sun,? 17 Jan, 18:00$/],
+  ['2027-01-16T00:30:00', /^18:00 – Sat,? 16 Jan, 00:30$/],
+])('a time range that ends at %s names that day', (end, expected) => {
+  expect(formatTimeRange('2027-01-15T18:00:00', end)).toMatch(expected);
+});
+
+test.each([
+  'fa-IR',
+  'ps-AF',
+  'th-TH',
+  'ar-SA',
+  'ar-EG',
+  'bn-BD',
+  'my-MM',
+  'ja-JP-u-ca-japanese',
+  'he-IL-u-ca-hebrew',
+  'en-US-u-ca-buddhist',
+])('formats a Gregorian date with Latin digits for %s', (languageTag) => {
+  setDeviceLocale(languageTag, true);
+
+  expect(formatDate('2027-01-12')).toBe('12 Jan 2027');
+});
+
+test.each([
+  ['ja-JP', '2027年1月12日'],
+  ['de-DE', '12. Jan. 2027'],
+])('keeps the Gregorian locale %s', (languageTag, expected) => {
+  setDeviceLocale(languageTag, true);
+
+  expect(formatDate('2027-01-12')).toBe(expected);
+});
+
 test('formats a date that has no time', () => {
   expect(formatMonthYear('2027-02-01')).toBe('February 2027');
 });
@@ -93,6 +127,9 @@ test.each([
   [120, '2 h'],
   [90, '1 h 30'],
   [65, '1 h 05'],
+  [1440, '1 day'],
+  [2880, '2 days'],
+  [3150, '2 days 4 h 30'],
 ])('formats %i minutes as %s', (durationMin, expected) => {
   expect(formatDuration(durationMin)).toBe(expected);
 });

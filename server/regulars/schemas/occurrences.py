@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, ValidationInfo, field_validator
 
 from regulars.domain.enums import Role, Status
+from regulars.domain.limits import MAX_DURATION_DAYS
 from regulars.schemas.base import InputSchema, PageQuery, Schema
 from regulars.schemas.fields import (
     Capacity,
@@ -27,7 +28,7 @@ class DetailsInput(InputSchema):
     venue_name: Annotated[Line, Field(min_length=1, max_length=120)]
     lat: Latitude | None = None
     lng: Longitude | None = Field(default=None, validate_default=True)
-    duration_min: Annotated[int, Field(ge=5, le=24 * 60)]
+    duration_min: Annotated[int, Field(ge=5, le=MAX_DURATION_DAYS * 24 * 60)]
     threshold: Threshold
     capacity: Capacity | None = None
 

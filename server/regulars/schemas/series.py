@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -30,7 +30,14 @@ class ScheduleInput(InputSchema):
 
 
 class SeriesInput(DetailsInput, LeadTimesInput, ScheduleInput):
-    pass
+    @field_validator("duration_min")
+    @classmethod
+    def check_duration(cls, duration_min: int, info: ValidationInfo) -> int:
+        """Only a weekly interval is shorter than MAX_DURATION_DAYS."""
+        is_weekly = info.data.get("frequency") is Frequency.WEEKLY
+        if is_weekly and timedelta(minutes=duration_min) > timedelta(weeks=1):
+            raise ValueError("A weekly event can last up to 7 days, or its dates would overlap")
+        return duration_min
 
 
 class SeriesEditInput(SeriesInput):

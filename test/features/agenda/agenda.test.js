@@ -35,6 +35,12 @@ test('shows months and relative days', async () => {
   expect(screen.getByText('In 2 days')).toBeOnTheScreen();
 });
 
+test('names the last day of an occurrence that lasts several', async () => {
+  await renderAgenda([buildOccurrence({ localEndsAt: '2027-01-14T19:00:00' })]);
+
+  expect(screen.getByText(/^Until Thu.+14/)).toBeOnTheScreen();
+});
+
 test('puts occurrences of different zones under one heading per local date', () => {
   const occurrences = [
     buildOccurrence({ id: buildId(1), startsAt: '2027-01-12T20:00:00Z', utcOffsetMin: 660 }),

@@ -79,6 +79,19 @@ test('saves the picked date, time and duration', async () => {
   });
 });
 
+test('saves a duration of several days', async () => {
+  const app = await renderEditor();
+  await fillDetails();
+
+  await pressButton(/^Duration,/);
+  await pressControl('radio', '2 days');
+  await pressButton('Increase Days');
+  await pressButton('Increase Hours');
+  await pressButton('Done');
+
+  expect(await saveSeries(app)).toMatchObject({ durationMin: 73 * 60 });
+});
+
 test('uses the dialog of a platform that has one', async () => {
   const dateTimePicker = { openDialog: ({ onChange }) => onChange('20:15') };
   const app = await renderEditor({ adapters: { dateTimePicker } });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, ListRow, Text } from '../../../components/ui';
-import { formatTime, formatZoneLabel } from '../../../lib/dates';
+import { formatEndTime, formatTime, formatZoneLabel, isSameDay } from '../../../lib/dates';
 import { AnswerControl } from '../../occurrences/components/AnswerControl';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 import { joinParts } from '../../occurrences/occurrence-text';
@@ -35,6 +35,8 @@ export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
   const isLive = useIsLive(occurrence);
   const { id, title, groupName, status, localStartsAt, localEndsAt } = occurrence;
   const hasButtons = isPinned && occurrence.canRsvp;
+  const endsOnStartDay = isSameDay(localStartsAt, localEndsAt);
+  const endTime = formatEndTime(localStartsAt, localEndsAt);
 
   return (
     <>
@@ -50,14 +52,21 @@ export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
             <Text variant="subheading" tabular maxFontSizeMultiplier={1.3}>
               {formatTime(localStartsAt)}
             </Text>
-            <Text variant="caption" tone="secondary" tabular maxFontSizeMultiplier={1.3}>
-              {formatTime(localEndsAt)}
-            </Text>
+            {endsOnStartDay && (
+              <Text variant="caption" tone="secondary" tabular maxFontSizeMultiplier={1.3}>
+                {endTime}
+              </Text>
+            )}
           </View>
         }
         badges={<AnswerBadge occurrence={occurrence} hasButtons={hasButtons} />}
         onPress={() => openOccurrence(id)}
       >
+        {!endsOnStartDay && (
+          <Text variant="caption" tone="secondary">
+            {t('agenda:until', { time: endTime })}
+          </Text>
+        )}
         {(isLive || status === 'confirmed') && (
           <Text variant="caption" weight="bold" tone="success">
             {t(isLive ? 'live' : 'summary.confirmed')}

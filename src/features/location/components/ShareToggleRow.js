@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../../api/errors';
 import { Button, ListRow, showToast, Switch } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
-import { formatTime } from '../../../lib/dates';
+import { formatEndTime, toWallClock } from '../../../lib/dates';
 import { applyOwnShareChange, startShare } from '../api';
 import { useLocationSender } from '../location-sender';
 import { formatAge, isStale } from '../share-text';
@@ -49,7 +49,8 @@ export function ShareToggleRow({ occurrence, ownShare, permission, requestPermis
     if (isSharing && isStale(ownShare, now)) {
       return t('toggle.stale', { age: formatAge(ownShare.updatedAt, now) });
     }
-    return t('toggle.hint', { time: formatTime(occurrence.localEndsAt) });
+    const localNow = toWallClock(now, occurrence.utcOffsetMin);
+    return t('toggle.hint', { time: formatEndTime(localNow, occurrence.localEndsAt) });
   }
 
   return (

@@ -7,7 +7,9 @@ import { Keyboard } from 'react-native';
 
 import { Button, Card, PickerField, Sheet } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
+import { isDeviceCalendarGregorian } from '../../../lib/date-locale';
 import { formatDate, formatDay, formatTime } from '../../../lib/dates';
+import { MonthGrid } from './MonthGrid';
 
 function formatValue(mode, value) {
   if (mode === 'time') return formatTime(value);
@@ -28,7 +30,9 @@ export function DateTimeField({
   className,
 }) {
   const { t } = useTranslation();
-  const { openDialog, InlinePicker } = useAdapters().dateTimePicker;
+  const { dateTimePicker } = useAdapters();
+  const { openDialog, InlinePicker } =
+    mode === 'time' || isDeviceCalendarGregorian() ? dateTimePicker : { InlinePicker: MonthGrid };
   const { field } = useController({ control, name, rules: { deps: dependentName } });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pickerOptions = {

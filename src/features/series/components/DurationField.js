@@ -1,4 +1,4 @@
-import { minutesInHour } from 'date-fns/constants';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import {
 import { formatDuration } from '../../../lib/dates';
 import { LIMITS } from '../schemas';
 
-const PRESET_DURATIONS_MIN = [30, 45, 60, 90, 120, 150, 180, 240];
+const PRESET_DURATIONS_MIN = [30, 45, 60, 90, 120, 150, 180, 240, minutesInDay, 2 * minutesInDay];
 const MINUTE_STEP = 5;
 const { minimum, maximum } = LIMITS.durationMin;
 
@@ -23,12 +23,13 @@ export function DurationField({ control, className }) {
   const { t } = useTranslation('series');
   const { field } = useController({ control, name: 'durationMin' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const hours = Math.floor(field.value / minutesInHour);
+  const days = Math.floor(field.value / minutesInDay);
+  const hours = Math.floor((field.value % minutesInDay) / minutesInHour);
   const minutes = field.value % minutesInHour;
   const closeSheet = () => setIsSheetOpen(false);
 
-  const setDuration = (nextHours, nextMinutes) =>
-    field.onChange(Math.min(Math.max(nextHours * minutesInHour + nextMinutes, minimum), maximum));
+  const addMinutes = (deltaMin) =>
+    field.onChange(Math.min(Math.max(field.value + deltaMin, minimum), maximum));
 
   return (
     <>
@@ -56,17 +57,23 @@ export function DurationField({ control, className }) {
         </Card>
         <ListCard>
           <StepperRow
+            label={t('duration.days')}
+            value={days}
+            max={maximum / minutesInDay}
+            onChange={(nextDays) => addMinutes((nextDays - days) * minutesInDay)}
+          />
+          <StepperRow
             label={t('duration.hours')}
             value={hours}
-            max={maximum / minutesInHour}
-            onChange={(nextHours) => setDuration(nextHours, minutes)}
+            max={minutesInDay / minutesInHour - 1}
+            onChange={(nextHours) => addMinutes((nextHours - hours) * minutesInHour)}
           />
           <StepperRow
             label={t('duration.minutes')}
             value={minutes}
             step={MINUTE_STEP}
             max={minutesInHour - MINUTE_STEP}
-            onChange={(nextMinutes) => setDuration(hours, nextMinutes)}
+            onChange={(nextMinutes) => addMinutes(nextMinutes - minutes)}
           />
         </ListCard>
       </Sheet>
