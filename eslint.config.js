@@ -26,7 +26,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 const FEATURE_ORDER = [
   ['navigation'],
   // Screens that compose several features.
-  ['agenda', 'group-detail', 'group-list', 'occurrence-detail', 'settings'],
+  ['agenda', 'group-detail', 'group-list', 'occurrence-detail', 'paywall', 'settings'],
   // Features that own data.
   ['attendance', 'invitations', 'notifications', 'series'],
   ['chat', 'members'],

@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from '../../src/features/premium/PaywallScreen';
+export { PaywallScreen as default } from '../../src/features/paywall/PaywallScreen';

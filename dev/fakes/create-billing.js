@@ -9,12 +9,13 @@ const formatPrice = (price) =>
   new Intl.NumberFormat(undefined, { style: 'currency', currency: 'GBP' }).format(price);
 
 /** The receipt has the format that FakeReceiptVerifier in server/dev/fake_store.py reads. */
-function buildEntitlement(planId, isExpired) {
+function buildEntitlement(planId, userId, isExpired) {
   const expiresAt = planId in DURATIONS ? add(new Date(), DURATIONS[planId]) : null;
   const receipt = JSON.stringify({
     purchase_id: randomUUID(),
     plan: planId,
     expires_at: isExpired ? add(new Date(), { days: -1 }) : expiresAt,
+    buyer_id: userId,
   });
   return { planId, receipt };
 }
@@ -40,12 +41,12 @@ export function createFakeBilling({ storeAccount, deviceStorage }) {
       }));
     },
 
-    async purchase(planId) {
+    async purchase(planId, { userId } = {}) {
       if (!(planId in PRICES)) throw new Error(`planId must be one of getPlans(), got ${planId}`);
       const { outcome } = await storeAccount.read();
       if (outcome === 'failed') throw new Error('The fake store declined the payment');
       if (outcome === 'cancelled' || outcome === 'pending') return { status: outcome };
-      const entitlement = buildEntitlement(planId, outcome === 'expired');
+      const entitlement = buildEntitlement(planId, userId, outcome === 'expired');
       await storeAccount.update({ entitlement });
       await saveOnDevice(entitlement);
       return { status: 'purchased', entitlement };

@@ -38,3 +38,25 @@ test('a purchase continues with the join', async ({ api, openApp, request }) => 
   await expect(page.getByRole('heading', { name: 'Chess Club' })).toBeVisible();
   expect(await listGroupNames(api, user)).toEqual(['Chess Club', 'Football']);
 });
+
+test('without a store, leaving the current group continues with the join', async ({
+  api,
+  openApp,
+  request,
+}) => {
+  const user = await api.createUser();
+  const firstGroup = await api.createGroup(await api.createUser(), { name: 'Football' });
+  await api.post(user, '/groups/join', { inviteCode: firstGroup.inviteCode });
+  const { inviteCode } = await api.createGroup(await api.createUser(), { name: 'Chess Club' });
+  const buildDeviceOptions = await createStoreAccount(request, 'unavailable');
+  const page = await openApp(user, '/join', buildDeviceOptions(user));
+  await page.getByRole('textbox', { name: 'Invite code' }).fill(inviteCode);
+  await page.getByRole('button', { name: 'Join group' }).click();
+  await expect(page.getByText(/Joining Chess Club/)).toBeVisible();
+
+  await page.getByRole('button', { name: /^Leave Football/ }).click();
+  await page.getByRole('button', { name: 'Leave', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Chess Club' })).toBeVisible();
+  expect(await listGroupNames(api, user)).toEqual(['Chess Club']);
+});

@@ -1,6 +1,6 @@
 import { setPremium } from '../support/commands.js';
 import { expect, test } from '../support/fixtures.js';
-import { createStoreAccount } from '../support/store.js';
+import { createStoreAccount, refuseReceipts } from '../support/store.js';
 
 test('a second device restores a purchase that never reached the server', async ({
   api,
@@ -10,7 +10,7 @@ test('a second device restores a purchase that never reached the server', async 
   const user = await api.createUser();
   const buildDeviceOptions = await createStoreAccount(request);
   const firstDevice = await openApp(user, '/paywall', buildDeviceOptions(user));
-  await firstDevice.route('**/me/receipts', (route) => route.abort());
+  await refuseReceipts(firstDevice);
   await firstDevice.getByRole('button', { name: /^Continue/ }).click();
   await expect(firstDevice.getByText(/Your purchase is safe/)).toBeVisible();
   const secondDevice = await openApp(user, '/settings', buildDeviceOptions(user));
@@ -32,6 +32,23 @@ test('another account cannot restore the same purchase', async ({ api, openApp, 
   await page.getByRole('button', { name: 'Restore purchases' }).click();
 
   await expect(page.getByText(/belongs to another Regulars account/)).toBeVisible();
+});
+
+test('an unsent receipt stays with its buyer', async ({ api, openApp, request }) => {
+  const [buyer, nextUser] = [await api.createUser(), await api.createUser()];
+  const buildDeviceOptions = await createStoreAccount(request);
+  const buyerPage = await openApp(buyer, '/paywall', buildDeviceOptions(buyer));
+  await refuseReceipts(buyerPage);
+  await buyerPage.getByRole('button', { name: /^Continue/ }).dblclick();
+  await expect(buyerPage.getByText(/Your purchase is safe/)).toBeVisible();
+  const page = await openApp(nextUser, '/settings', buildDeviceOptions(nextUser));
+
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+
+  await expect(page.getByText(/belongs to another Regulars account/)).toBeVisible();
+  await buyerPage.unrouteAll();
+  await buyerPage.reload();
+  await expect(buyerPage.getByText('You have Premium')).toBeVisible();
 });
 
 test('a chosen photo becomes a 512 px avatar', async ({ api, openApp }) => {

@@ -1,5 +1,5 @@
 import { expect, LOGINS, test } from '../support/fixtures.js';
-import { createStoreAccount } from '../support/store.js';
+import { createStoreAccount, refuseReceipts } from '../support/store.js';
 
 const TEXT_BY_OUTCOME = {
   cancelled: /Purchase cancelled/,
@@ -35,7 +35,7 @@ for (const [outcome, text] of Object.entries(TEXT_BY_OUTCOME)) {
 
 test('paywall without plans', async ({ api, openApp, request, capture }) => {
   const page = await openPaywall({ api, openApp, request }, 'unavailable');
-  await expect(page.getByText('Purchases are unavailable')).toBeVisible();
+  await expect(page.getByText('Ask for Premium')).toBeVisible();
   await capture('paywall-unavailable');
 
   await page.route('**/dev/store/*', (route) => route.abort());
@@ -47,6 +47,31 @@ test('paywall without plans', async ({ api, openApp, request, capture }) => {
   await page.reload();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('paywall-loading');
+});
+
+for (const outcome of ['purchased', 'unavailable']) {
+  test(`paywall at the group limit, ${outcome}`, async ({ api, openApp, request, capture }) => {
+    const user = await api.createUser();
+    const currentGroup = await api.createGroup(await api.createUser(), { name: 'Football' });
+    await api.post(user, '/groups/join', { inviteCode: currentGroup.inviteCode });
+    const { inviteCode } = await api.createGroup(await api.createUser(), { name: 'Chess Club' });
+    const buildDeviceOptions = await createStoreAccount(request, outcome);
+    const page = await openApp(user, `/join/${inviteCode}`, buildDeviceOptions(user));
+    await page.getByRole('button', { name: 'Join group' }).click();
+    await expect(page.getByText(/Joining Chess Club/)).toBeVisible();
+    await expect(page.getByText('Leave Football')).toBeVisible();
+    await capture(outcome === 'purchased' ? 'paywall-joining' : 'paywall-joining-without-store', {
+      includeNarrow: true,
+    });
+  });
+}
+
+test('paywall with an unconfirmed purchase', async ({ api, openApp, request, capture }) => {
+  const page = await openPaywall({ api, openApp, request });
+  await refuseReceipts(page);
+  await page.getByRole('button', { name: /^Continue/ }).click();
+  await expect(page.getByText(/Your purchase is safe/)).toBeVisible();
+  await capture('paywall-unconfirmed');
 });
 
 test('paywall with Premium', async ({ api, openApp, capture }) => {

@@ -20,3 +20,6 @@ export async function createStoreAccount(request, outcome = 'purchased') {
     return { storageState };
   };
 }
+
+/** Makes the requests of `page` to redeem a receipt fail without a response. */
+export const refuseReceipts = (page) => page.route('**/me/receipts', (route) => route.abort());

@@ -19,6 +19,8 @@ class DevSettings(Settings):
     public_url: str = "http://127.0.0.1:8000"
     media_directory: Path = Path("var/media").absolute()
 
+    operator_email: str | None = "operator@example.com"
+
     mail_server: str = "127.0.0.1"
     mail_use_tls: bool = False
     mail_default_sender: str = "Regulars <regulars@example.com>"

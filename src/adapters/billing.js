@@ -6,8 +6,9 @@
  *
  * @typedef {object} Billing Each method rejects when the store fails.
  * @property {() => Promise<Plan[]>} getPlans Empty when nothing can be bought.
- * @property {(planId: PlanId) => Promise<{
+ * @property {(planId: PlanId, options: { userId: string }) => Promise<{
  *   status: 'purchased' | 'cancelled' | 'pending', entitlement?: Entitlement }>} purchase
+ *   The store records `userId` (a UUID) as the buyer, which the server reads from the receipt.
  *   `pending` awaits an approval or a payment, after which `getEntitlement` has the result.
  * @property {() => Promise<Entitlement | null>} restore May ask for the store's password.
  * @property {() => Promise<Entitlement | null>} getEntitlement Never prompts.

@@ -27,6 +27,9 @@ export const buildUser = (overrides) =>
     premiumUntil: null,
     isEmailVerified: true,
     requiresCurrentPassword: true,
+    isPushAvailable: true,
+    isPurchaseAvailable: true,
+    operatorEmail: 'operator@example.com',
     ...overrides,
   });
 

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
+from uuid import UUID
 
 from regulars.domain.enums import Plan
 
@@ -12,6 +13,9 @@ class VerifiedReceipt:
     plan: Plan
     # None for a lifetime purchase.
     expires_at: datetime | None
+    # The `userId` that the app passed to `Billing.purchase`. None for a purchase made outside the
+    # app, such as a redeemed offer code.
+    buyer_id: UUID | None = None
 
 
 class ReceiptVerifier(Protocol):

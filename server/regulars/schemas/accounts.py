@@ -65,6 +65,9 @@ class UserView(Schema):
     premium_until: datetime | None
     is_email_verified: bool
     requires_current_password: bool
+    is_push_available: bool = Field(description="False if this server sends no pushes.")
+    is_purchase_available: bool = Field(description="False if this server verifies no receipts.")
+    operator_email: str | None = Field(description="The address of whoever can grant Premium.")
 
 
 class SessionView(Schema):

@@ -11,10 +11,10 @@ class FakeReceiptVerifier:
         self.receipts = {}
         self.is_reachable = True
 
-    def issue_receipt(self, expires_at, purchase_id="purchase-1"):
+    def issue_receipt(self, expires_at, purchase_id="purchase-1", buyer_id=None):
         receipt = f"{purchase_id}/{expires_at}"
         plan = Plan.LIFETIME if expires_at is None else Plan.MONTHLY
-        self.receipts[receipt] = VerifiedReceipt(purchase_id, plan, expires_at)
+        self.receipts[receipt] = VerifiedReceipt(purchase_id, plan, expires_at, buyer_id)
         return receipt
 
     def renew_receipt(self, receipt, expires_at):

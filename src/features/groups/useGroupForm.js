@@ -5,7 +5,8 @@ import { useGroupMutation } from './api';
 
 /**
  * A form whose request returns a group: create, edit or join. A `premium_required` refusal opens
- * the Paywall, and a purchase submits the form again. `onSaved(group)` leaves the screen.
+ * the Paywall, and the form is submitted again once the limit no longer applies. `onSaved(group)`
+ * leaves the screen.
  */
 export function useGroupForm({
   sendRequest,
@@ -13,7 +14,7 @@ export function useGroupForm({
   shouldConfirmDiscard = true,
   ...formOptions
 }) {
-  const { openPaywall } = usePaywall();
+  const { openGroupLimitPaywall } = usePaywall();
   const mutation = useGroupMutation(sendRequest);
   const form = useApiForm({ ...formOptions, onSubmit: submitValues });
   const allowLeave = useDiscardGuard(shouldConfirmDiscard && form.formState.isDirty);
@@ -26,7 +27,8 @@ export function useGroupForm({
         onSaved(group);
       },
       onError: (error) => {
-        if (error.code === 'premium_required') openPaywall(form.submit);
+        if (error.code === 'premium_required')
+          openGroupLimitPaywall(form.submit, values.inviteCode);
       },
     });
   }

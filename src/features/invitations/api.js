@@ -7,6 +7,9 @@ import { apiClient } from '../../api/client';
 /** @type {(body: Schemas['JoinInput']) => Promise<Schemas['GroupDetailView']>} */
 export const joinGroup = (body) => apiClient.post('/groups/join', body);
 
+/** Returns the code of an invitation link in `text`, or else `text`. */
+export const extractInviteCode = (text) => text.match(/\/join\/([a-z\d-]+)/i)?.[1] ?? text;
+
 export const isUnknownCode = (error) => error?.code === 'unknown_invite_code';
 
 /**

@@ -11,7 +11,7 @@ import { deleteGroup, leaveGroup } from './api';
  * Returns a function that shows a confirmation, ends the user's membership of `group` through
  * `sendRequest`, and navigates to Groups. `keyPrefix` selects the texts.
  */
-function useGroupExit(group, keyPrefix, sendRequest) {
+function useGroupExit(group, keyPrefix, sendRequest, onExited = () => router.dismissTo('/')) {
   const { t } = useTranslation('members', { keyPrefix });
   const confirm = useConfirm();
   const queryClient = useQueryClient();
@@ -20,7 +20,7 @@ function useGroupExit(group, keyPrefix, sendRequest) {
     onError: showErrorToast,
     // Not an option of `mutate`: the socket's `membership.ended` may unmount the caller first.
     onSuccess: (_, { id, name }) => {
-      router.dismissTo('/');
+      onExited();
       showToast(t('success', { name }));
       return dropGroup(queryClient, id);
     },
@@ -37,6 +37,9 @@ function useGroupExit(group, keyPrefix, sendRequest) {
   };
 }
 
-export const useLeaveGroup = (group) => useGroupExit(group, 'leave', leaveGroup);
+/** `onExited()` replaces the navigation to Groups. */
+export const useLeaveGroup = (group, onExited) =>
+  useGroupExit(group, 'leave', leaveGroup, onExited);
 
-export const useDeleteGroup = (group) => useGroupExit(group, 'delete', deleteGroup);
+export const useDeleteGroup = (group, onExited) =>
+  useGroupExit(group, 'delete', deleteGroup, onExited);

@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
-import { ApiError } from '../../api/errors';
 import { useAdapters } from '../../contexts/adapters';
 import { useSession } from '../../contexts/session';
 
@@ -18,54 +17,17 @@ const fetchCalendarFeed = () => apiClient.get('/me/calendar-feed');
 /** @type {() => Promise<Schemas['CalendarFeedView']>} */
 const rotateCalendarFeed = () => apiClient.post('/me/calendar-feed/rotate');
 
+/** The plans that can be bought: none unless the app has a store and the server a verifier. */
 export function usePlans() {
   const { billing } = useAdapters();
-  return useQuery({
+  const { user } = useSession();
+  const query = useQuery({
     queryKey: ['plans'],
     queryFn: () => billing.getPlans(),
+    enabled: Boolean(user.isPurchaseAvailable),
     meta: { persist: false },
   });
-}
-
-/** Returns a function that has the server decide on an entitlement, and names the outcome. */
-function useActivateEntitlement() {
-  const { setUser } = useSession();
-
-  return async function activateEntitlement({ receipt }) {
-    const user = await redeemReceipt({ receipt }).catch((error) => {
-      if (error instanceof ApiError && error.isTransient) return null;
-      throw error;
-    });
-    if (user === null) return 'unconfirmed';
-    setUser(user);
-    return user.premium ? 'active' : 'expired';
-  };
-}
-
-/** `mutate(planId)` results in active, expired, unconfirmed, cancelled or pending. */
-export function usePurchase() {
-  const { billing } = useAdapters();
-  const activateEntitlement = useActivateEntitlement();
-
-  return useMutation({
-    async mutationFn(planId) {
-      const { status, entitlement } = await billing.purchase(planId);
-      return status === 'purchased' ? activateEntitlement(entitlement) : status;
-    },
-  });
-}
-
-/** `mutate()` results in active, expired, unconfirmed or notFound. */
-export function useRestore() {
-  const { billing } = useAdapters();
-  const activateEntitlement = useActivateEntitlement();
-
-  return useMutation({
-    async mutationFn() {
-      const entitlement = await billing.restore();
-      return entitlement ? activateEntitlement(entitlement) : 'notFound';
-    },
-  });
+  return { query, hasStore: Boolean(user.isPurchaseAvailable) && query.data?.length !== 0 };
 }
 
 /** The URL is a credential, so it stays out of the persisted cache. */

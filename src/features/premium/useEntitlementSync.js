@@ -6,7 +6,7 @@ import { queryKeys } from '../../api/query-keys';
 import { useSyncEffect } from '../../api/useSyncEffect';
 import { useAdapters } from '../../contexts/adapters';
 import { useSession } from '../../contexts/session';
-import { redeemReceipt } from './api';
+import { useRedeemEntitlement } from './purchases';
 
 /**
  * Sends the store's receipt to the server, which picks up renewals and any purchase whose receipt
@@ -14,7 +14,8 @@ import { redeemReceipt } from './api';
  */
 export function useEntitlementSync() {
   const { billing } = useAdapters();
-  const { user, refreshUser } = useSession();
+  const { user } = useSession();
+  const redeemEntitlement = useRedeemEntitlement();
   const queryClient = useQueryClient();
   const previousPremiumRef = useRef(user.premium);
 
@@ -22,9 +23,7 @@ export function useEntitlementSync() {
     scope: { id: 'entitlement' },
     async mutationFn() {
       const entitlement = await billing.getEntitlement();
-      if (entitlement === null) return;
-      await redeemReceipt({ receipt: entitlement.receipt });
-      await refreshUser();
+      if (entitlement !== null) await redeemEntitlement(entitlement);
     },
   });
   useSyncEffect(syncEntitlement);

@@ -5,9 +5,17 @@ import { useCallback, useRef } from 'react';
 import { queryKeys } from '../../api/query-keys';
 import { useSession } from '../../contexts/session';
 
+let isGroupLimitLifted = false;
+
+/** Called by the Paywall when the user has left their last group, before it closes. */
+export function markGroupLimitLifted() {
+  isGroupLimitLifted = true;
+}
+
 /**
- * `openPaywall(action)` runs `action` when the user comes back to this screen with Premium, and
- * drops it otherwise. `requirePremium(action)` skips the Paywall for a user who has Premium.
+ * `openPaywall(action)` runs `action` if the user has Premium when this screen regains focus, and
+ * discards it otherwise. `requirePremium(action)` skips the Paywall for a user who has Premium.
+ * `openGroupLimitPaywall(action, inviteCode)` also runs `action` if the user has left their groups.
  */
 export function usePaywall() {
   const queryClient = useQueryClient();
@@ -19,16 +27,21 @@ export function usePaywall() {
       const action = pendingActionRef.current;
       pendingActionRef.current = null;
       // The cache has the purchase one render before `user` does.
-      if (action && queryClient.getQueryData(queryKeys.currentUser)?.premium) action();
+      const hasPremium = queryClient.getQueryData(queryKeys.currentUser)?.premium;
+      if (hasPremium || isGroupLimitLifted) action?.();
     }, [queryClient]),
   );
 
-  function openPaywall(action) {
+  function openPaywall(action, params) {
     pendingActionRef.current = action;
+    isGroupLimitLifted = false;
     // The server may have refused because Premium lapsed after the user was loaded.
     refreshUser();
-    router.navigate('/paywall');
+    router.navigate({ pathname: '/paywall', params });
   }
+
+  const openGroupLimitPaywall = (action, inviteCode) =>
+    openPaywall(action, { reason: 'groupLimit', inviteCode });
 
   function requirePremium(action) {
     if (user.premium) {
@@ -38,5 +51,5 @@ export function usePaywall() {
     }
   }
 
-  return { openPaywall, requirePremium };
+  return { openPaywall, openGroupLimitPaywall, requirePremium };
 }

@@ -1,4 +1,4 @@
-from regulars.context import build_public_url, get_now
+from regulars.context import build_public_url, get_adapters, get_now, get_settings
 from regulars.models import Session
 from regulars.schemas.accounts import SessionView, UserView
 from regulars.services.accounts.sessions import encode_session_token
@@ -20,6 +20,9 @@ def build_user_view(session: Session) -> UserView:
         premium_until=user.premium_until,
         is_email_verified=user.is_email_verified,
         requires_current_password=not session.can_reset_password,
+        is_push_available=get_adapters().push_sender is not None,
+        is_purchase_available=get_adapters().receipt_verifier is not None,
+        operator_email=get_settings().operator_email,
     )
 
 

@@ -16,6 +16,14 @@ from regulars.services.occurrences.roster import advance_member_waitlists
 VERIFICATION_RETRY_DELAY = timedelta(hours=1)
 
 
+class ReceiptInUseError(RefusalError):
+    def __init__(self) -> None:
+        super().__init__(
+            "receipt_in_use",
+            "This purchase belongs to another Regulars account. Sign in to that one to use it.",
+        )
+
+
 def redeem_receipt(user: User, receipt: str) -> None:
     """Apply a purchase, renewal or restore. Repeating a receipt changes nothing."""
     verifier = get_adapters().receipt_verifier
@@ -31,6 +39,10 @@ def redeem_receipt(user: User, receipt: str) -> None:
 
 
 def claim_purchase(user: User, receipt: str, verified_receipt: VerifiedReceipt) -> Purchase:
+    """A purchase belongs to its buyer, or else to the first account that claims it."""
+    buyer_id = verified_receipt.buyer_id
+    if buyer_id not in (None, user.id) and db.session.get(User, buyer_id) is not None:
+        raise ReceiptInUseError
     purchase = db.session.scalar(
         insert(Purchase)
         .values(
@@ -49,10 +61,7 @@ def claim_purchase(user: User, receipt: str, verified_receipt: VerifiedReceipt) 
         .returning(Purchase)
     )
     if purchase is None:
-        raise RefusalError(
-            "receipt_in_use",
-            "This purchase belongs to another Regulars account. Sign in to that one to use it.",
-        )
+        raise ReceiptInUseError
     return purchase
 
 

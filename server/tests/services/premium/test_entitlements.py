@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -132,6 +133,29 @@ def test_renewal_of_another_accounts_purchase_is_refused(admin_client, member_cl
 
     assert get_error_code(response) == "receipt_in_use"
     assert get_entitlement(member_client) == (False, None)
+
+
+def test_unsent_receipt_of_another_buyer_is_refused(admin, member_client, store):
+    response = post_receipt(member_client, store.issue_receipt(NEXT_YEAR, buyer_id=admin.id))
+
+    assert get_error_code(response) == "receipt_in_use"
+
+
+def test_buyer_redeems_a_receipt_that_another_account_sent_first(
+    admin, admin_client, member_client, store
+):
+    receipt = store.issue_receipt(None, buyer_id=admin.id)
+    post_receipt(member_client, receipt)
+
+    post_receipt(admin_client, receipt)
+
+    assert get_entitlement(admin_client) == (True, None)
+
+
+def test_purchase_of_a_deleted_account_can_be_restored(member_client, store):
+    post_receipt(member_client, store.issue_receipt(None, buyer_id=uuid4()))
+
+    assert get_entitlement(member_client) == (True, None)
 
 
 def test_one_of_two_simultaneous_claims_succeeds(admin_client, member_client, store):

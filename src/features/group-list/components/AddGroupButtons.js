@@ -2,20 +2,22 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui';
+import { useSession } from '../../../contexts/session';
 import { usePaywall } from '../../premium/usePaywall';
 
 /** Create group and Join by code: stacked when `isProminent`, otherwise for a wrapping row. */
 export function AddGroupButtons({ canAddGroup, isProminent = false }) {
   const { t } = useTranslation('groups');
-  const { requirePremium } = usePaywall();
+  const { user } = useSession();
+  const { openGroupLimitPaywall } = usePaywall();
   const className = isProminent ? undefined : 'grow';
 
   function openForm(path) {
     const navigate = () => router.navigate(path);
-    if (canAddGroup) {
+    if (canAddGroup || user.premium) {
       navigate();
     } else {
-      requirePremium(navigate);
+      openGroupLimitPaywall(navigate);
     }
   }
 

@@ -11,9 +11,10 @@ import {
   Spinner,
 } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
-import { useRestore } from '../api';
+import { usePlans } from '../api';
 import { describeFailure, describeOutcome } from '../outcomes';
 import { describeEntitlement } from '../plans';
+import { useRestore } from '../purchases';
 import { usePaywall } from '../usePaywall';
 import { CalendarFeedSheet } from './CalendarFeedSheet';
 
@@ -21,8 +22,9 @@ const TOAST_TONES = { success: 'success', danger: 'error' };
 
 const showNotice = ({ message, tone }) => showToast(message, { tone: TOAST_TONES[tone] ?? 'info' });
 
-function getPlanTitleKey({ premium, premiumUntil }) {
+function getPlanTitleKey({ premium, premiumUntil }, hasStore) {
   if (premium) return 'name';
+  if (!hasStore) return 'section.request';
   return premiumUntil ? 'section.renew' : 'section.upgrade';
 }
 
@@ -30,6 +32,7 @@ export function PremiumSection() {
   const { t } = useTranslation('premium');
   const { user } = useSession();
   const { openPaywall, requirePremium } = usePaywall();
+  const { hasStore } = usePlans();
   const restore = useRestore();
   const [isFeedSheetVisible, setFeedSheetVisible] = useState(false);
 
@@ -46,7 +49,7 @@ export function PremiumSection() {
       <ListCard>
         <ListRow
           leading={<IconCircle name="star" tone="accent" />}
-          title={t(getPlanTitleKey(user))}
+          title={t(getPlanTitleKey(user, hasStore))}
           subtitle={describeEntitlement(user)}
           onPress={() => openPaywall()}
         />
@@ -56,13 +59,15 @@ export function PremiumSection() {
           trailing={!user.premium && <Badge tone="soft" icon="lock" label={t('badge')} />}
           onPress={() => requirePremium(() => setFeedSheetVisible(true))}
         />
-        <ListRow
-          icon="refresh-cw"
-          title={t('restore')}
-          trailing={restore.isPending && <Spinner />}
-          loading={restore.isPending}
-          onPress={restorePurchases}
-        />
+        {hasStore && (
+          <ListRow
+            icon="refresh-cw"
+            title={t('restore')}
+            trailing={restore.isPending && <Spinner />}
+            loading={restore.isPending}
+            onPress={restorePurchases}
+          />
+        )}
       </ListCard>
       <CalendarFeedSheet visible={isFeedSheetVisible} onClose={() => setFeedSheetVisible(false)} />
     </>

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/ui';
+import { usePlans } from '../api';
 import { usePaywall } from '../usePaywall';
 
 export function ReadOnlyBanner({ className }) {
   const { t } = useTranslation('premium');
   const { openPaywall } = usePaywall();
+  const { hasStore } = usePlans();
 
   return (
     <Banner
       icon="lock"
       message={t('readOnly.message')}
-      actionLabel={t('readOnly.action')}
+      actionLabel={t(hasStore ? 'readOnly.renew' : 'readOnly.options')}
       onAction={() => openPaywall()}
       className={className}
     />

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import {
   Badge,
-  EmptyState,
   ErrorState,
   Skeleton,
   SkeletonGroup,
@@ -11,7 +10,7 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { joinClassNames } from '../../../lib/class-names';
-import { computeYearlySavingPercent } from '../plans';
+import { computeYearlySavingPercent } from '../../premium/plans';
 
 function PlanOption({ plan, savingPercent, isSelected, ...touchableProps }) {
   const { t } = useTranslation('premium');
@@ -54,7 +53,7 @@ function PlanSkeleton() {
   );
 }
 
-/** The store's `plans` with the terms of the selected one, or the state that `query` is in. */
+/** Renders `plans` and the terms of `selectedPlan`, or the loading or error state of `query`. */
 export function PlanPicker({ query, plans, selectedPlan, disabled, onSelect }) {
   const { t } = useTranslation('premium');
 
@@ -66,15 +65,6 @@ export function PlanPicker({ query, plans, selectedPlan, disabled, onSelect }) {
         message={t('paywall.errorMessage')}
         isRetrying={query.isFetching}
         onRetry={query.refetch}
-      />
-    );
-  }
-  if (plans.length === 0) {
-    return (
-      <EmptyState
-        icon="shopping-bag"
-        title={t('paywall.unavailableTitle')}
-        message={t('paywall.unavailableMessage')}
       />
     );
   }

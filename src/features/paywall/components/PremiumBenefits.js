@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconCircle, Text } from '../../../components/ui';
+import { useSession } from '../../../contexts/session';
 import { Headline } from '../../auth/components/Headline';
 
 const BENEFIT_ICONS = { groups: 'users', push: 'bell', calendar: 'calendar', avatar: 'camera' };
 
 export function PremiumBenefits() {
   const { t } = useTranslation('premium');
+  const { user } = useSession();
+  const benefits = Object.entries(BENEFIT_ICONS).filter(
+    ([benefit]) => benefit !== 'push' || user.isPushAvailable,
+  );
 
   return (
     <View className="px-1 pb-1">
@@ -16,7 +21,7 @@ export function PremiumBenefits() {
       </Text>
       <Headline title={t('paywall.title')} subtitle={t('paywall.subtitle')} />
       <View className="gap-2">
-        {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
+        {benefits.map(([benefit, icon]) => (
           <View key={benefit} className="flex-row items-center gap-2.5">
             <IconCircle name={icon} size={32} />
             <Text variant="subheading" className="flex-1">

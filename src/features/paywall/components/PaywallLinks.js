@@ -14,16 +14,19 @@ function FooterLink({ label, ...touchableProps }) {
   );
 }
 
+/** The restore link is omitted without `onRestore`. */
 export function PaywallLinks({ isRestoring, isRestoreDisabled, onRestore }) {
   const { t } = useTranslation('premium');
 
   return (
     <View className="-my-2 flex-row flex-wrap justify-center">
-      <FooterLink
-        label={t(isRestoring ? 'restoring' : 'restore')}
-        disabled={isRestoreDisabled}
-        onPress={onRestore}
-      />
+      {onRestore && (
+        <FooterLink
+          label={t(isRestoring ? 'restoring' : 'restore')}
+          disabled={isRestoreDisabled}
+          onPress={onRestore}
+        />
+      )}
       <FooterLink role="link" label={t('paywall.terms')} onPress={openTerms} />
       <FooterLink role="link" label={t('paywall.privacy')} onPress={openPrivacyPolicy} />
     </View>

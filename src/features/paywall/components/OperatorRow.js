@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { ListRow, showToast } from '../../../components/ui';
+import { useAdapters } from '../../../contexts/adapters';
+import { useSession } from '../../../contexts/session';
+
+/** Opens an email to the operator, or copies the address on a phone without a mail app. */
+export function OperatorRow() {
+  const { t } = useTranslation('premium', { keyPrefix: 'operator' });
+  const { clipboard } = useAdapters();
+  const { email, operatorEmail } = useSession().user;
+
+  async function copyAddress() {
+    await clipboard.copyText(operatorEmail);
+    showToast(t('copied'), { tone: 'success' });
+  }
+
+  function composeEmail() {
+    const subject = encodeURIComponent(t('subject'));
+    const body = encodeURIComponent(t('body', { email }));
+    Linking.openURL(`mailto:${operatorEmail}?subject=${subject}&body=${body}`).catch(copyAddress);
+  }
+
+  return (
+    <ListRow
+      icon="mail"
+      title={t('title')}
+      subtitle={operatorEmail ? t('hint', { operatorEmail }) : t('hintWithoutAddress')}
+      onPress={operatorEmail ? composeEmail : undefined}
+    />
+  );
+}
