@@ -1,6 +1,7 @@
 """Commit first, and only then send."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 
 from regulars.models import db
 
@@ -26,3 +27,15 @@ def release_connection() -> None:
 def roll_back() -> None:
     db.session.info.pop(CALLBACKS_KEY, None)
     db.session.rollback()
+
+
+@contextmanager
+def discard_changes() -> Iterator[None]:
+    """Undo the block's writes and callbacks. Locks that were taken before it are kept."""
+    callbacks = db.session.info.pop(CALLBACKS_KEY, [])
+    savepoint = db.session.begin_nested()
+    try:
+        yield
+    finally:
+        savepoint.rollback()
+        db.session.info[CALLBACKS_KEY] = callbacks

@@ -1,7 +1,7 @@
 """Counts the people whom a series edit would notify.
 
-The edit is saved and its events are expanded by the worker's own code, and then the transaction
-is rolled back. The count therefore follows every recipient rule, preference and switch.
+The edit is saved and its events are expanded by the worker's own code, and then all of it is
+rolled back. The count therefore follows every recipient rule, preference and switch.
 """
 
 from collections.abc import Sequence
@@ -22,31 +22,34 @@ from regulars.services.notifications.revision_announcements import (
 from regulars.services.series.due_work import build_due_condition, process_due_occurrence
 from regulars.services.series.editing import edit_series
 from regulars.services.series.generation import load_existing_occurrences
-from regulars.services.transaction import roll_back
+from regulars.services.transaction import discard_changes
 
 
 def count_notified_members(access: SeriesAccess, edit_input: SeriesEditInput) -> int:
-    """The admin is not counted. `access` holds the lock on the group, which this releases."""
+    """The admin is not counted. `access` holds the lock on the group."""
     load_existing_occurrences(access.series.id, lock=True)
+    with discard_changes():
+        events = save_edit(access, edit_input)
+        for event in events:
+            if event.kind is OutboxKind.OCCURRENCES_REVISED:
+                assign_revisions(lock_unannounced_revisions(access.group.id), event)
+            expand_events([event])
+        return db.session.execute(
+            select(func.count(Delivery.user_id.distinct())).where(
+                Delivery.event_id.in_([event.id for event in events]),
+                Delivery.user_id != access.user.id,
+            )
+        ).scalar_one()
+
+
+def save_edit(access: SeriesAccess, edit_input: SeriesEditInput) -> Sequence[OutboxEvent]:
+    """Return the events that the edit causes, including the invitations that it makes due."""
     # Work that was due already is not an effect of the edit.
     process_due_occurrences(access.series.id)
     last_event_id = db.session.scalar(select(func.max(OutboxEvent.id))) or 0
     edit_series(access, edit_input.model_copy(update={"plan_digest": None}))
     process_due_occurrences(access.series.id)
-
-    events = load_new_events(access, last_event_id)
-    for event in events:
-        if event.kind is OutboxKind.OCCURRENCES_REVISED:
-            assign_revisions(lock_unannounced_revisions(access.group.id), event)
-        expand_events([event])
-    notified_count = db.session.execute(
-        select(func.count(Delivery.user_id.distinct())).where(
-            Delivery.event_id.in_([event.id for event in events]),
-            Delivery.user_id != access.user.id,
-        )
-    ).scalar_one()
-    roll_back()
-    return notified_count
+    return load_new_events(access, last_event_id)
 
 
 def process_due_occurrences(series_id: UUID) -> None:

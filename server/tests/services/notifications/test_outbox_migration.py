@@ -10,7 +10,7 @@ from flask_migrate import upgrade
 from regulars.models import db
 from regulars.tasks.notifications import process_outbox
 from tests.support.fake_clock import START_TIME
-from tests.support.migrations import insert_row, open_first_revision
+from tests.support.migrations import insert_row, open_first_revision, select_rows
 
 # Above the ids that the identity columns generate during a test.
 ROW_IDS = count(1000)
@@ -107,6 +107,14 @@ def test_pending_delivery_is_sent(group, member, list_subjects_after_upgrade):
     insert_delivery(event, member)
 
     assert list_subjects_after_upgrade() == ["Are you in? Chess, Tue 12 Jan"]
+
+
+def test_time_of_a_sent_reminder_is_carried_over(group):
+    insert_event("reminder", occurrence_id=insert_occurrence(group).id, processed_at=START_TIME)
+
+    upgrade()
+
+    assert select_rows("SELECT reminder_sent_at FROM occurrences") == [(START_TIME,)]
 
 
 def test_account_email_is_sent(member, list_subjects_after_upgrade):

@@ -4,6 +4,7 @@ import pytest
 
 from regulars.models import OccurrenceRevision
 from regulars.tasks.schedules import process_due_occurrences
+from tests.support.chat import send_message
 from tests.support.series import SeriesClient
 from tests.support.smtp_server import find_path, get_body
 
@@ -132,6 +133,15 @@ def test_review_sends_and_changes_nothing(series, flush_emails):
     series.preview_edit(anchorDate=THURSDAY)
 
     assert (flush_emails(), series.list_dates()[0]) == ([], "01-12")
+
+
+def test_review_emits_no_socket_event(series, admin_client, member_client, group, connect_socket):
+    socket = connect_socket(member_client)
+
+    series.preview_edit(anchorDate=THURSDAY)
+
+    send_message(admin_client, group)
+    assert socket.list_events_before("message") == []
 
 
 @pytest.mark.parametrize(
