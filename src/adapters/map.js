@@ -59,11 +59,11 @@ function MapView({ region, markers = [], isInteractive = false, onCenterChange }
   );
 }
 
-function buildDirectionsUrl({ name, lat, lng }) {
-  const hasPin = lat !== null;
-  const destination = hasPin ? `${lat},${lng}` : encodeURIComponent(name);
-  if (Platform.OS === 'android') return `geo:0,0?q=${destination}`;
-  return `https://maps.apple.com/?${hasPin ? 'daddr' : 'q'}=${destination}`;
+function buildDirectionsUrl({ name, address, lat, lng }) {
+  const destination = lat === null ? encodeURIComponent(address) : `${lat},${lng}`;
+  const searchText = encodeURIComponent(name);
+  if (Platform.OS === 'android') return `geo:0,0?q=${destination || searchText}`;
+  return `https://maps.apple.com/?${destination ? `daddr=${destination}` : `q=${searchText}`}`;
 }
 
 export const map = {
@@ -71,6 +71,6 @@ export const map = {
   isAvailable: () =>
     Platform.OS !== 'android' || Boolean(Constants.expoConfig?.extra?.hasAndroidMapsApiKey),
   MapView,
-  /** Opens the phone's maps app at the pin, or with a search for `name` when `lat` is null. */
+  /** Opens the phone's maps app at the pin, or else at `address`, or else searching for `name`. */
   openDirections: (venue) => Linking.openURL(buildDirectionsUrl(venue)),
 };

@@ -62,11 +62,15 @@ test('reports the centre after a drag', async () => {
 
 test.each([
   [
-    { name: 'Park', lat: 51.5, lng: -0.12 },
+    { name: 'Park', address: '1 High St', lat: 51.5, lng: -0.12 },
     { ios: 'https://maps.apple.com/?daddr=51.5,-0.12', android: 'geo:0,0?q=51.5,-0.12' },
   ],
   [
-    { name: 'Fox & Hounds', lat: null, lng: null },
+    { name: 'Park', address: '1 High St', lat: null, lng: null },
+    { ios: 'https://maps.apple.com/?daddr=1%20High%20St', android: 'geo:0,0?q=1%20High%20St' },
+  ],
+  [
+    { name: 'Fox & Hounds', address: '', lat: null, lng: null },
     {
       ios: 'https://maps.apple.com/?q=Fox%20%26%20Hounds',
       android: 'geo:0,0?q=Fox%20%26%20Hounds',

@@ -91,6 +91,8 @@ def add_football_series(group: Group) -> tuple[list[Occurrence], list[Occurrence
         group,
         title="Five-a-side",
         venue_name="Riverside Park, pitch 2",
+        venue_address="Albert Bridge Road, London SW11 4NJ",
+        arrival_notes="Use the gate by the boating lake. Parking is free after 17:00.",
         lat=51.4791,
         lng=-0.1566,
         anchor_date=find_next_date(TU, START_LOCAL) - timedelta(weeks=len(ATTENDEE_COUNTS)),

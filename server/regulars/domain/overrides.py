@@ -3,7 +3,7 @@
 from collections.abc import Collection, Mapping
 from typing import Any
 
-VENUE_FIELDS = {"venue_name", "lat", "lng"}
+VENUE_FIELDS = {"venue_name", "venue_address", "arrival_notes", "lat", "lng"}
 
 
 def find_differing_fields(values: Mapping[str, Any], reference: Mapping[str, Any]) -> set[str]:

@@ -20,6 +20,8 @@ class OccurrenceTemplate:
 
     title: Mapped[str]
     venue_name: Mapped[str]
+    venue_address: Mapped[str] = mapped_column(default="", server_default="")
+    arrival_notes: Mapped[str] = mapped_column(default="", server_default="")
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     duration_min: Mapped[int]

@@ -26,6 +26,8 @@ class DetailsInput(InputSchema):
 
     title: Annotated[Line, Field(min_length=1, max_length=80)]
     venue_name: Annotated[Line, Field(min_length=1, max_length=120)]
+    venue_address: Annotated[Line, Field(max_length=200)] = ""
+    arrival_notes: Annotated[Text, Field(max_length=300)] = ""
     lat: Latitude | None = None
     lng: Longitude | None = Field(default=None, validate_default=True)
     duration_min: Annotated[int, Field(ge=5, le=MAX_DURATION_DAYS * 24 * 60)]
@@ -77,6 +79,8 @@ class OccurrenceView(Schema):
     series_id: UUID | None
     title: str
     venue_name: str
+    venue_address: str
+    arrival_notes: str
     lat: float | None
     lng: float | None
     note: str

@@ -24,6 +24,8 @@ class CoordinatesView(Schema):
 
 class VenueView(Schema):
     name: str
+    address: str
+    arrival_notes: str
     lat: float | None
     lng: float | None
 

@@ -95,6 +95,8 @@ class SeriesView(Schema):
     group_id: UUID
     title: str
     venue_name: str
+    venue_address: str
+    arrival_notes: str
     lat: float | None
     lng: float | None
     anchor_date: date

@@ -5,6 +5,8 @@ from tests.support.builders import build_series_body
 OCCURRENCE_INPUT_FIELDS = [
     "title",
     "venueName",
+    "venueAddress",
+    "arrivalNotes",
     "lat",
     "lng",
     "durationMin",

@@ -15,19 +15,26 @@ export const getToday = (timeZone) => toDateString(getZonedNow(timeZone));
 
 const getTomorrow = (timeZone) => toDateString(addDays(getZonedNow(timeZone), 1));
 
-const pickDetails = ({ title, venueName, lat, lng, durationMin, threshold, capacity }) => ({
-  title,
-  venueName,
-  lat,
-  lng,
-  durationMin,
-  threshold,
-  capacity,
-});
+const DETAIL_FIELDS = [
+  'title',
+  'venueName',
+  'venueAddress',
+  'arrivalNotes',
+  'lat',
+  'lng',
+  'durationMin',
+  'threshold',
+  'capacity',
+];
+
+const pickDetails = (source) =>
+  Object.fromEntries(DETAIL_FIELDS.map((name) => [name, source[name]]));
 
 const buildDefaults = (group) => ({
   title: '',
   venueName: '',
+  venueAddress: '',
+  arrivalNotes: '',
   lat: null,
   lng: null,
   startLocal: '19:00',

@@ -17,6 +17,8 @@ const formatDates = (starts) => starts.map((start) => formatShortDate(getDate(st
 const FORMATTER_BY_FIELD = {
   title: String,
   venueName: String,
+  venueAddress: String,
+  arrivalNotes: String,
   durationMin: formatDuration,
   threshold: String,
   capacity: String,

@@ -17,6 +17,8 @@ const buildEditorSchema = (extraFields) =>
     .object({
       title: buildText('title').min(1, getMessage('titleRequired')),
       venueName: buildText('venueName').min(1, getMessage('venueRequired')),
+      venueAddress: buildText('venueAddress'),
+      arrivalNotes: buildText('arrivalNotes'),
       ...extraFields,
     })
     .passthrough()

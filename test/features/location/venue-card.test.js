@@ -32,5 +32,23 @@ test('opens directions to the pin', async () => {
 
   await pressButton(/Get directions/);
 
-  expect(app.adapters.map.openDirections).toHaveBeenCalledWith({ name: 'Riverside Park', ...PIN });
+  expect(app.adapters.map.openDirections).toHaveBeenCalledWith({
+    name: 'Riverside Park',
+    address: '',
+    ...PIN,
+  });
+});
+
+test('opens directions to the address of a venue without a pin', async () => {
+  const app = await renderCard({ lat: null, lng: null, venueAddress: '1 High St' });
+
+  await pressButton(/1 High St.*Get directions/);
+
+  expect(app.adapters.map.openDirections.mock.lastCall[0].address).toBe('1 High St');
+});
+
+test('shows the arrival notes', async () => {
+  await renderCard({ arrivalNotes: 'Use the side door' });
+
+  expect(screen.getByText('Use the side door')).toBeOnTheScreen();
 });

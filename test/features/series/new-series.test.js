@@ -23,6 +23,8 @@ test('needs only a title and a venue, and takes the threshold from the group', a
   expect(await saveSeries(app)).toMatchObject({
     title: 'Five-a-side',
     venueName: 'Riverside Park',
+    venueAddress: '',
+    arrivalNotes: '',
     lat: null,
     frequency: 'weekly',
     threshold: 6,

@@ -1,13 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildErrorResponse, fillField, pressButton, settleApp } from '../../support';
+import { advanceTime, buildErrorResponse, fillField, pressButton, settleApp } from '../../support';
 import { createFakeMap } from '../../support/fakes/map';
 import { buildPlaces, renderEditor, searchVenue } from './support';
 
+const SHEET_DISMISSAL_MS = 500;
 const LEEDS = { name: 'Leeds', region: 'United Kingdom', lat: 53.8, lng: -1.55 };
 const ILKLEY = { name: 'Ilkley', region: 'United Kingdom', lat: 53.92, lng: -1.82 };
 const PLACES_IN_LEEDS = buildPlaces({ mapCenter: { lat: LEEDS.lat, lng: LEEDS.lng } });
-const SPORTS_HALL = { name: 'Sports hall', lat: 51.4, lng: -0.2 };
+const SPORTS_HALL = {
+  name: 'Sports hall',
+  address: '1 High St',
+  arrivalNotes: 'Side door',
+  lat: 51.4,
+  lng: -0.2,
+};
+const NO_DETAILS = { address: '', arrivalNotes: '' };
 
 const renderWithPlaces = (places, adapters) =>
   renderEditor({ handlers: { 'GET /groups/{id}/places': places }, adapters });
@@ -20,17 +28,60 @@ async function moveMap(center) {
 async function saveVenue(app) {
   await fillField('Title', 'Five-a-side');
   await pressButton('Save series');
-  const { venueName, lat, lng } = app.server.getRequests('POST /groups/{id}/series')[0].body;
-  return { name: venueName, lat, lng };
+  const { venueName, venueAddress, arrivalNotes, lat, lng } = app.server.getRequests(
+    'POST /groups/{id}/series',
+  )[0].body;
+  return { name: venueName, address: venueAddress, arrivalNotes, lat, lng };
 }
 
-test('takes an earlier venue with its pin in one tap', async () => {
+test('takes an earlier venue with its pin and details in one tap', async () => {
   const app = await renderWithPlaces(buildPlaces({ venues: [SPORTS_HALL] }));
   await pressButton(/^Venue,/);
 
   await pressButton(/Sports hall/);
 
   expect(await saveVenue(app)).toEqual(SPORTS_HALL);
+});
+
+test('saves a typed address and arrival notes', async () => {
+  const app = await renderWithPlaces(buildPlaces());
+  await searchVenue('Sports hall');
+  await pressButton(/^Use “Sports hall”/);
+
+  await fillField('Street address', ' 1 High St ');
+  await fillField('Arrival notes', 'Side door');
+
+  expect(await saveVenue(app)).toEqual({ ...SPORTS_HALL, lat: null, lng: null });
+});
+
+describe('reopening a pinned venue', () => {
+  async function reopenSportsHall() {
+    const app = await renderWithPlaces(buildPlaces({ venues: [SPORTS_HALL] }));
+    await pressButton(/^Venue,/);
+    await pressButton(/Sports hall/);
+    await advanceTime(SHEET_DISMISSAL_MS);
+    await pressButton(/^Venue,/);
+    return app;
+  }
+
+  test('keeps its pin and details when it is renamed', async () => {
+    const app = await reopenSportsHall();
+
+    await fillField('Venue name', 'Main hall');
+    await pressButton('Confirm pin');
+
+    expect(await saveVenue(app)).toEqual({ ...SPORTS_HALL, name: 'Main hall' });
+  });
+
+  test('drops its pin and details for another venue', async () => {
+    const app = await reopenSportsHall();
+    await pressButton('Search for another venue');
+
+    await fillField('Name and town, or a map link', 'The Bell');
+    await pressButton(/^Use “The Bell”/);
+
+    expect(await saveVenue(app)).toEqual({ name: 'The Bell', ...NO_DETAILS, lat: null, lng: null });
+  });
 });
 
 test('centres the map on a town', async () => {
@@ -50,7 +101,12 @@ test('saves the confirmed pin instead of the town centre', async () => {
   await moveMap({ lat: 53.84, lng: -1.5 });
   await pressButton('Confirm pin');
 
-  expect(await saveVenue(app)).toEqual({ name: 'Roundhay Park, Leeds', lat: 53.84, lng: -1.5 });
+  expect(await saveVenue(app)).toEqual({
+    name: 'Roundhay Park, Leeds',
+    ...NO_DETAILS,
+    lat: 53.84,
+    lng: -1.5,
+  });
 });
 
 test('saves no pin for a town unless it is confirmed', async () => {
@@ -60,7 +116,7 @@ test('saves no pin for a town unless it is confirmed', async () => {
 
   await pressButton('Use without a pin');
 
-  expect(await saveVenue(app)).toEqual({ name: 'Leeds', lat: null, lng: null });
+  expect(await saveVenue(app)).toEqual({ name: 'Leeds', ...NO_DETAILS, lat: null, lng: null });
 });
 
 test('keeps a typed name that has the town without a comma', async () => {
@@ -127,7 +183,12 @@ describe('a pasted map link', () => {
       await pressButton(/53.81000, -1.55000/);
       await pressButton('Confirm pin');
 
-      expect(await saveVenue(app)).toEqual({ name: 'Chemic Tavern', lat: 53.81, lng: -1.55 });
+      expect(await saveVenue(app)).toEqual({
+        name: 'Chemic Tavern',
+        ...NO_DETAILS,
+        lat: 53.81,
+        lng: -1.55,
+      });
     },
   );
 
@@ -147,7 +208,7 @@ test('accepts a typed name when the search fails', async () => {
 
   await pressButton(/Use “Ana’s flat”/);
 
-  expect(await saveVenue(app)).toEqual({ name: 'Ana’s flat', lat: null, lng: null });
+  expect(await saveVenue(app)).toEqual({ name: 'Ana’s flat', ...NO_DETAILS, lat: null, lng: null });
 });
 
 test('offers no pin in a build without a map', async () => {

@@ -86,6 +86,8 @@ def build_occurrence_view(
         series_id=occurrence.series_id,
         title=occurrence.title,
         venue_name=occurrence.venue_name,
+        venue_address=occurrence.venue_address,
+        arrival_notes=occurrence.arrival_notes,
         lat=occurrence.lat,
         lng=occurrence.lng,
         note=occurrence.note,

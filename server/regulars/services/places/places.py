@@ -56,17 +56,19 @@ def describe_position(point: CoordinatesView) -> PositionView:
 
 
 def list_earlier_venues(group_id: UUID) -> list[VenueView]:
-    """Return each venue name once, with the pin that it had last, the latest venue first."""
+    """Return each venue name once, with the details that it had last, the latest venue first."""
     venues = (
         select(
             Occurrence.venue_name.label("name"),
+            Occurrence.venue_address.label("address"),
+            Occurrence.arrival_notes,
             Occurrence.lat,
             Occurrence.lng,
             Occurrence.revised_at,
         )
         .where(Occurrence.group_id == group_id)
         .ext(distinct_on(Occurrence.venue_name))
-        .order_by(Occurrence.venue_name, Occurrence.lat.is_(None), Occurrence.revised_at.desc())
+        .order_by(Occurrence.venue_name, Occurrence.revised_at.desc())
         .subquery()
     )
     rows = db.session.execute(select(venues).order_by(venues.c.revised_at.desc(), venues.c.name))

@@ -43,7 +43,7 @@ def test_differing_fields_of_a_date_edited_alone_become_overrides(series):
 
     assert select_rows("SELECT overridden_fields FROM occurrences ORDER BY starts_at") == [
         ([],),
-        (["lat", "lng", "note", "venue_name"],),
+        (["arrival_notes", "lat", "lng", "note", "venue_address", "venue_name"],),
         (["starts_at"],),
     ]
 
@@ -55,3 +55,12 @@ def test_series_is_generated_through_the_week_of_its_last_date_in_the_window(ser
     upgrade()
 
     assert select_rows("SELECT generated_through FROM series") == [(date(2027, 3, 7),)]
+
+
+def test_venue_keeps_its_name_and_pin(series):
+    insert_occurrence(series, date(2027, 1, 13), lat=53.8, lng=-1.55)
+
+    upgrade()
+
+    rows = select_rows("SELECT venue_name, lat, lng, venue_address, arrival_notes FROM occurrences")
+    assert rows == [("Riverside Park", 53.8, -1.55, "", "")]

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconCircle, ListRow, showToast } from '../../../components/ui';
+import { IconCircle, LinkedText, ListRow, showToast, Text } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
 import { buildRegion, hasPin } from '../geometry';
 import { useLocationWindow } from '../useLocationWindow';
@@ -26,13 +26,14 @@ export function VenueCard({ occurrence }) {
   const { t } = useTranslation('location');
   const { map } = useAdapters();
   const isInWindow = useLocationWindow(occurrence);
-  const { venueName: name, lat, lng, locationOpensAt } = occurrence;
+  const { venueName: name, venueAddress: address, arrivalNotes, lat, lng } = occurrence;
   // An occurrence from a list has no `locationOpensAt`, so it may be in the window too.
-  const isOutsideWindow = locationOpensAt !== undefined && !isInWindow;
+  const isOutsideWindow = occurrence.locationOpensAt !== undefined && !isInWindow;
+  const hasDestination = hasPin(occurrence) || address !== '';
 
   const openDirections = () =>
     map
-      .openDirections({ name, lat, lng })
+      .openDirections({ name, address, lat, lng })
       .catch(() => showToast(t('venue.noMapsApp'), { tone: 'error' }));
 
   return (
@@ -42,11 +43,23 @@ export function VenueCard({ occurrence }) {
       )}
       <ListRow
         title={name}
-        subtitle={t(hasPin(occurrence) ? 'venue.directions' : 'venue.search')}
+        subtitle={address}
         trailing={<IconCircle name="corner-up-right" />}
         onPress={openDirections}
         className="px-4"
-      />
+      >
+        <Text variant="caption" weight="semibold" tone="accent">
+          {t(hasDestination ? 'venue.directions' : 'venue.search')}
+        </Text>
+      </ListRow>
+      {arrivalNotes !== '' && (
+        <View className="mx-4 gap-1 border-t border-surfaceMuted py-3">
+          <Text variant="caption" tone="secondary">
+            {t('venue.arrivalNotes')}
+          </Text>
+          <LinkedText selectable>{arrivalNotes}</LinkedText>
+        </View>
+      )}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '../../../components/ui';
 import { normalizeForSearch } from '../../../lib/search';
 import { hasPin } from '../../location/geometry';
+import { joinParts } from '../../occurrences/occurrence-text';
 
 /** "lee" is completed to "Leeds", whereas "Chemic Tavern Leeds" is the venue's name as typed. */
 const chooseVenueName = (typedName, town) =>
@@ -32,7 +33,10 @@ export function PlaceResults({ name, search, onSelectVenue, onSelectName, onOpen
                 key={venue.name}
                 icon="clock"
                 title={venue.name}
-                subtitle={t(hasPin(venue) ? 'venue.pinned' : 'venue.noPin')}
+                subtitle={joinParts([
+                  venue.address,
+                  t(hasPin(venue) ? 'venue.pinned' : 'venue.noPin'),
+                ])}
                 onPress={() => onSelectVenue(venue)}
                 showChevron={false}
               />

@@ -43,13 +43,18 @@ export function VenuePicker({ groupId, venue, onSelect, onTextChange }) {
   const isMapAvailable = useAdapters().map.isAvailable();
   const [query, setQuery] = useState(hasPin(venue) ? '' : venue.name);
   // `{ name, pin }` for a known position, `{ name, town }` or `{ name }` for one to be placed.
-  const [pinDraft, setPinDraft] = useState(hasPin(venue) ? { name: venue.name, pin: venue } : null);
+  const [pinDraft, setPinDraft] = useState(
+    hasPin(venue) ? { name: venue.name, pin: venue, isCurrentVenue: true } : null,
+  );
   const position = parsePosition(query);
   const typedName = position ? '' : truncateName(query);
   const search = usePlaceSearch(groupId, typedName);
 
   function selectVenue(name, pin) {
-    onSelect({ name, lat: pin?.lat ?? null, lng: pin?.lng ?? null });
+    // The address and the arrival notes of the current venue would be wrong for another one.
+    const isSameVenue = name === venue.name || pinDraft?.isCurrentVenue;
+    const { address, arrivalNotes } = isSameVenue ? venue : { address: '', arrivalNotes: '' };
+    onSelect({ name, address, arrivalNotes, lat: pin?.lat ?? null, lng: pin?.lng ?? null });
   }
 
   function changeQuery(text) {
