@@ -61,6 +61,6 @@ test('location switched off while offline', async ({ api, openApp, capture }) =>
 test('venue card', async ({ api, openApp, capture }) => {
   const { admin, occurrence } = await api.createOpenOccurrence();
   const page = await openApp(admin, `/events/${occurrence.id}`);
-  await page.getByText('Get directions').scrollIntoViewIfNeeded();
+  await page.getByText(/^Use the gate/).scrollIntoViewIfNeeded();
   await capture('venue-card');
 });

@@ -100,6 +100,8 @@ export class Api {
     return this.post(admin, `/groups/${group.id}/series`, {
       title: 'Five-a-side',
       venueName: 'Riverside Park, pitch 2',
+      venueAddress: 'Albert Bridge Road, London SW11 4NJ',
+      arrivalNotes: 'Use the gate by the boating lake. Parking is free after 17:00.',
       lat: 51.4816,
       lng: -0.1571,
       anchorDate: formatInTimeZone(addDays(new Date(), 2), TIME_ZONE, 'yyyy-MM-dd'),
