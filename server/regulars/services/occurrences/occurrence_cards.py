@@ -14,6 +14,7 @@ from regulars.domain.enums import Status
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.roster import compute_remaining_capacity, format_roster_label
 from regulars.domain.status import ANSWERABLE_STATUSES, compute_status
+from regulars.domain.venues import build_directions_url
 from regulars.models import Group, Occurrence
 
 
@@ -22,6 +23,9 @@ class OccurrenceCard:
     group_name: str
     title: str
     venue_name: str
+    venue_address: str
+    arrival_notes: str
+    directions_url: str | None
     note: str
     month: str
     day: int
@@ -45,6 +49,11 @@ def build_occurrence_card(group: Group, occurrence: Occurrence, now: datetime) -
         group_name=group.name,
         title=occurrence.title,
         venue_name=occurrence.venue_name,
+        venue_address=occurrence.venue_address,
+        arrival_notes=occurrence.arrival_notes,
+        directions_url=build_directions_url(
+            occurrence.lat, occurrence.lng, occurrence.venue_address
+        ),
         note=occurrence.note,
         month=format_month(starts_at, time_zone),
         day=convert_to_local(starts_at, time_zone).day,

@@ -10,6 +10,7 @@ from sqlalchemy import Row, select
 from regulars.context import build_public_url, get_now
 from regulars.domain.enums import Answer, Status
 from regulars.domain.errors import ForbiddenError, NotFoundError
+from regulars.domain.venues import format_location
 from regulars.models import Group, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.premium import CalendarFeedView
 from regulars.services.tokens import generate_token
@@ -110,7 +111,9 @@ def build_event(occurrence: Occurrence, group_name: str, rsvp: Rsvp | None) -> E
     # Some clients ignore STATUS and TRANSP, so the title says it too.
     title = f"{absence_label}: {occurrence.title}" if absence_label else occurrence.title
     url = build_public_url(f"/events/{occurrence.id}")
-    paragraphs = [group_name, occurrence.cancel_reason if is_cancelled else occurrence.note, url]
+    location = format_location(occurrence.venue_name, occurrence.venue_address)
+    notes = [occurrence.note, occurrence.arrival_notes]
+    paragraphs = [group_name, *([occurrence.cancel_reason] if is_cancelled else notes), url]
 
     event = Event()
     event.add("uid", str(occurrence.id))
@@ -121,7 +124,7 @@ def build_event(occurrence: Occurrence, group_name: str, rsvp: Rsvp | None) -> E
     event.add("status", "CANCELLED" if is_cancelled else "CONFIRMED")
     event.add("transp", "TRANSPARENT" if absence_label else "OPAQUE")
     event.add("summary", LiteralText(title))
-    event.add("location", LiteralText(occurrence.venue_name))
+    event.add("location", LiteralText(location))
     event.add("description", LiteralText("\n\n".join(filter(None, paragraphs))))
     event.add("url", url)
     if occurrence.lat is not None and occurrence.lng is not None:

@@ -52,6 +52,14 @@
 <td style="font-size:15px;color:#F6F4EE">{{ card.venue_name }}</td>
 <td align="right" style="padding-left:12px;white-space:nowrap"><span style="padding:5px 10px;border-radius:13px;background:{{ chip_background }};color:{{ chip_text }};font-size:13px;font-weight:700">{{ card.status | capitalize }}</span></td>
 </tr></table>
+{%- if card.status != "cancelled" %}
+{%- for line in [card.venue_address, card.arrival_notes] if line %}
+<div dir="auto" style="margin-top:4px;font-size:13px;line-height:18px;color:#BFC5B2;white-space:pre-line">{{ line }}</div>
+{%- endfor %}
+{%- if card.directions_url %}
+<a href="{{ card.directions_url }}" style="display:inline-block;padding-top:8px;color:#CDEB4B;font-size:15px;font-weight:700;text-decoration:none">Get directions</a>
+{%- endif %}
+{%- endif %}
 </div>
 {%- if card.status != "cancelled" %}
 <div class="surface" style="margin-bottom:12px;padding:16px 20px;border-radius:24px;background:#FFFFFF">

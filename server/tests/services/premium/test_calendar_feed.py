@@ -224,3 +224,12 @@ def test_query_count_does_not_grow_with_occurrences(builder, group, fetch_feed, 
         fetch_feed()
 
     assert len(statements) == 2
+
+
+def test_event_has_the_address_and_the_arrival_notes(builder, group, fetch_events):
+    builder.create_occurrence(group, venue_address="1 High St, Leeds", arrival_notes="Side door")
+
+    [event] = fetch_events()
+
+    assert event.location.value == "Riverside Park, 1 High St, Leeds"
+    assert "Side door" in event.description.value

@@ -39,6 +39,12 @@
       <p class="venue">{{ icon("map-pin") }}{{ card.venue_name }}</p>
       <p class="chip {{ card.status }}">{{ card.status | capitalize }}</p>
     </div>
+    {% if card.status != "cancelled" %}
+      {% for line in [card.venue_address, card.arrival_notes] if line %}
+        <p class="caption multiline" dir="auto">{{ line }}</p>
+      {% endfor %}
+      {% if card.directions_url %}<p><a href="{{ card.directions_url }}" rel="noreferrer">Get directions</a></p>{% endif %}
+    {% endif %}
   </section>
   {% if card.status != "cancelled" %}
     <section class="card">
