@@ -32,6 +32,8 @@ class OccurrenceSnapshot(BaseModel, frozen=True):
     title: str
     time_and_venue: TimeAndVenue
     pin: tuple[float | None, float | None]
+    venue_address: str = ""
+    arrival_notes: str = ""
     threshold: int
     roster_count: int
     note: str
@@ -53,7 +55,7 @@ class ChangeKind(StrEnum):
     RESTORED = "restored"
     # The day, time or venue.
     MOVED = "moved"
-    # The pin, threshold or note.
+    # The pin, address, arrival notes, threshold or note.
     EDITED = "edited"
 
 
@@ -79,6 +81,8 @@ class OccurrenceChange:
             return ChangeKind.MOVED
         is_edited = (
             previous.pin != current.pin
+            or previous.venue_address != current.venue_address
+            or previous.arrival_notes != current.arrival_notes
             or previous.threshold != current.threshold
             or previous.note != current.note
         )

@@ -51,6 +51,10 @@ def describe_change(change: OccurrenceChange, time_zone: str) -> str:
         lines.append(f"It’s {format_time_and_venue(current.time_and_venue, time_zone)}.")
     if current.pin != previous.pin and not change.has_new_time_or_venue:
         lines.append("The pin on the map changed.")
+    if current.venue_address and current.venue_address != previous.venue_address:
+        lines.append(f"Address: {current.venue_address}")
+    if current.arrival_notes and current.arrival_notes != previous.arrival_notes:
+        lines.append(f"When you arrive: {current.arrival_notes}")
     if current.threshold != previous.threshold:
         lines.append(
             f"Number needed: {current.threshold or 'none'} (was {previous.threshold or 'none'})"

@@ -21,6 +21,8 @@ def build_snapshot(occurrence: Occurrence) -> OccurrenceSnapshot:
         title=occurrence.title,
         time_and_venue=occurrence.time_and_venue,
         pin=(occurrence.lat, occurrence.lng),
+        venue_address=occurrence.venue_address,
+        arrival_notes=occurrence.arrival_notes,
         threshold=occurrence.threshold,
         roster_count=occurrence.roster_count,
         note=occurrence.note,

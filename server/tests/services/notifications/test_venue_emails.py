@@ -39,3 +39,21 @@ def test_answer_page_has_the_address_the_notes_and_directions(invitation, browse
     page = browser.get(find_path(invitation, r"/rsvp/\S+/in"))
 
     assert list_missing_texts(page.text) == []
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_line"),
+    [
+        ({"venueAddress": "2 Low St"}, "Address: 2 Low St"),
+        ({"arrivalNotes": "Back door"}, "When you arrive: Back door"),
+    ],
+)
+def test_changed_detail_reaches_a_member_who_is_in(
+    builder, member, open_occurrence, edit_occurrence, flush_emails, fields, expected_line
+):
+    builder.create_rsvp(open_occurrence, member)
+
+    edit_occurrence(**fields)
+
+    [message] = flush_emails(member)
+    assert expected_line in get_body(message, "html")
