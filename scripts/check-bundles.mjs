@@ -33,7 +33,7 @@ function readJson(filePath) {
 
 function checkSources(platform, bundlePath) {
   const { sources } = readJson(`${bundlePath}.map`);
-  // Without this, a change in the format of source paths would make the next check pass always.
+  // If the format of source paths changed, NON_PRODUCTION_SOURCE_PATTERN would never match.
   assert(sources.includes('/index.js'), `The ${platform} source map does not list /index.js.`);
   const forbiddenSources = sources.filter((source) => NON_PRODUCTION_SOURCE_PATTERN.test(source));
   assert.deepEqual(forbiddenSources, [], `The ${platform} bundle contains non-production files.`);

@@ -5,7 +5,7 @@ import { ROOT_DIRECTORY } from '../dev/runner/environment.mjs';
 
 /**
  * Creates a directory that is deleted when the process exits. It is inside the project, because
- * Expo exports nowhere else and a copy of the app there resolves the project's node_modules.
+ * `expo export` requires that and a copy of the app there resolves the project's node_modules.
  */
 export function createTemporaryDirectory(prefix) {
   const cacheDirectory = path.join(ROOT_DIRECTORY, '.cache');

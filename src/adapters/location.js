@@ -11,7 +11,7 @@ export const location = {
 
   openSettings: () => Linking.openSettings(),
 
-  /** Resolves with `{ lat, lng }`. Without a signal expo-location waits forever, hence the timeout. */
+  /** Resolves with `{ lat, lng }`. expo-location has no timeout of its own. */
   getPosition: () =>
     new Promise((resolve, reject) => {
       const timer = setTimeout(

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 // The default reachability check polls a third-party host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-// iOS reports no change to a suspended app, which would otherwise stay offline after its return.
+// iOS reports no change to a suspended app, so the state is read again on foreground.
 AppState.addEventListener('change', (appState) => {
   if (appState === 'active') NetInfo.refresh();
 });

@@ -45,13 +45,13 @@ test('is dark in the dark theme', async () => {
   expect(props.customMapStyle[0].stylers).toEqual([{ color: themes.dark.colors.placeholder }]);
 });
 
-test('does not pull an interactive map back to its region', async () => {
+test('does not control the region of an interactive map', async () => {
   const { props } = await renderMap({ isInteractive: true });
 
   expect(props.region).toBeUndefined();
 });
 
-test('reports the centre after a drag', async () => {
+test('reports the center after a drag', async () => {
   const onCenterChange = jest.fn();
   const nativeMap = await renderMap({ isInteractive: true, onCenterChange });
 

@@ -84,7 +84,7 @@ describe('reopening a pinned venue', () => {
   });
 });
 
-test('centres the map on a town', async () => {
+test('centers the map on a town', async () => {
   await renderWithPlaces(buildPlaces({ towns: [LEEDS] }));
   await searchVenue('lee');
 
@@ -93,7 +93,7 @@ test('centres the map on a town', async () => {
   expect(screen.getByTestId('map').props.region).toMatchObject({ lat: 53.8, lng: -1.55 });
 });
 
-test('saves the confirmed pin instead of the town centre', async () => {
+test('saves the confirmed pin instead of the town center', async () => {
   const app = await renderWithPlaces(buildPlaces({ towns: [LEEDS] }));
   await searchVenue('Roundhay Park, Leeds');
   await pressButton(/^Leeds/);

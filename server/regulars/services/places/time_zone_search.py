@@ -74,7 +74,7 @@ def search_time_zones(query: str, included_zone: str) -> TimeZoneListView:
 
 
 def normalize_term(query: str) -> str:
-    # "EST" is an alias too, of America/Panama, but nobody who types it means that.
+    # A `query` without a slash is an abbreviation, although "EST" is also an alias of Panama.
     name = get_canonical_zone(query) if "/" in query else query
     # Without its periods, "U.K." is one word.
     return normalize_place_name(name.replace(".", ""))

@@ -10,7 +10,7 @@ def test_upgrade_loads_every_town(app):
     assert town_count > 230_000
 
 
-def test_second_upgrade_leaves_the_table_alone(app, record_queries):
+def test_second_upgrade_does_not_reload_the_table(app, record_queries):
     with record_queries() as statements:
         result = app.test_cli_runner().invoke(args=["db", "upgrade"])
 
