@@ -1,3 +1,4 @@
+import './inverted-list';
 import './preview.css';
 
 // Each export replaces the adapter of the same name in the browser preview.

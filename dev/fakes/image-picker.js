@@ -2,6 +2,7 @@ import { imagePicker } from '../../src/adapters/image-picker';
 
 /** The device adapter runs in a browser too, but a browser's FormData takes only a File. */
 export const fakeImagePicker = {
+  ...imagePicker,
   async pickImage(options) {
     const result = await imagePicker.pickImage(options);
     if (result.status !== 'picked') return result;

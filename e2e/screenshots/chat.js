@@ -10,6 +10,11 @@ import {
 import { expect, LOGINS, test as base } from '../support/fixtures.js';
 
 const MESSAGES_ROUTE = '**/api/v1/groups/*/messages*';
+const RATE_LIMIT_ERROR = {
+  code: 'rate_limited',
+  message: 'Too many attempts. Try again.',
+  fieldErrors: {},
+};
 const LONG_NAME = 'Alexandria Featherstonehaugh-Cholmondeley of Northumberland';
 
 const test = base.extend({
@@ -58,7 +63,7 @@ test('conversation and photo viewer', async ({ api, openApp, capture }) => {
 
   await getBubble(page, /^Tom Berger, Photo/).click();
   await expect(page.getByRole('heading', { name: 'Tom Berger' })).toBeVisible();
-  await capture('chat-photo-viewer');
+  await capture('chat-photo-viewer', { isThemed: false });
 });
 
 test('read-only', async ({ api, openApp, capture }) => {
@@ -75,8 +80,7 @@ test('empty, loading and error', async ({ api, openApp, capture }) => {
   await page.getByRole('tab', { name: 'Chat' }).click();
   await capture('chat-loading');
 
-  const error = { code: 'rate_limited', message: 'Too many attempts. Try again.', fieldErrors: {} };
-  await (await request).fulfill({ status: 429, json: { error } });
+  await (await request).fulfill({ status: 429, json: { error: RATE_LIMIT_ERROR } });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('chat-error');
 
@@ -159,6 +163,62 @@ test('long content and reports', async ({ chat: { admin, ana, group }, api, open
   await page.getByRole('button', { name: 'Review' }).click();
   await expect(page.getByRole('button', { name: 'Keep it' })).toBeVisible();
   await capture('chat-reports');
+});
+
+test('reports and a failed message outside the chat', async ({
+  chat: { admin, ana, group },
+  api,
+  openApp,
+  capture,
+}) => {
+  const message = await postMessage(api, ana, group, { text: 'Cheap boots' });
+  const [reporter] = await api.addMembers(group, 1);
+  await api.post(reporter, `/messages/${message.id}/reports`);
+  const page = await openApp(admin, getChatPath(group));
+  await page.route(MESSAGES_ROUTE, (route) =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 429, json: { error: RATE_LIMIT_ERROR } })
+      : route.continue(),
+  );
+  await sendText(page, 'Running late');
+  await page.getByRole('tab', { name: 'Upcoming' }).click();
+  await expect(page.getByText('1 message wasn’t sent')).toBeVisible();
+  await capture('group-chat-banners', { includeNarrow: true });
+
+  await page.goto('/');
+  await expect(page.getByText('1 reported')).toBeVisible();
+  await capture('groups-chat-badges', { includeNarrow: true });
+});
+
+test('unread count, quote and reactors', async ({
+  chat: { admin, ana, group },
+  api,
+  openApp,
+  capture,
+}) => {
+  const original = await postMessage(api, ana, group, {
+    text: 'Who has the bibs? See example.com/kit',
+  });
+  for (const [user, emoji] of [
+    [ana, '🙏'],
+    [admin, '👍'],
+    [admin, '🎉'],
+  ]) {
+    await api.put(user, `/messages/${original.id}/reactions`, { emoji, isSelected: true });
+  }
+  await postMessage(api, admin, group, { text: 'I do', replyToId: original.id });
+  for (const text of ['Great', 'Thanks!', 'See you there', 'I’m parking', 'Two minutes']) {
+    await postMessage(api, ana, group, { text });
+    await postMessage(api, admin, group, { text: 'OK' });
+  }
+  const page = await openApp(admin, getChatPath(group));
+  await expect(page.getByRole('button', { name: /new messages$/ })).toBeVisible();
+  await capture('chat-unread-below', { includeNarrow: true });
+
+  await openMenu(page, /^Ana Ruiz, Who has the bibs/);
+  await page.getByRole('button', { name: 'See who reacted' }).click();
+  await expect(page.getByText('👍 🎉')).toBeVisible();
+  await capture('chat-reactors');
 });
 
 test('blocked people', async ({ chat: { admin, ana }, api, openApp, capture }) => {

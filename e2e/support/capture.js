@@ -46,10 +46,16 @@ async function captureTheme(page, name, colorScheme, fullPage) {
 }
 
 /** Saves `page` in both themes, and reports its serious accessibility violations as failures. */
-export async function capturePage(page, name, { includeNarrow = false, fullPage = false } = {}) {
+export async function capturePage(
+  page,
+  name,
+  { includeNarrow = false, fullPage = false, isThemed = true } = {},
+) {
   const darkImage = await captureTheme(page, name, 'dark', fullPage);
   const lightImage = await captureTheme(page, name, 'light', fullPage);
-  expect.soft(darkImage.equals(lightImage), `${name} is identical in both themes`).toBe(false);
+  if (isThemed) {
+    expect.soft(darkImage.equals(lightImage), `${name} is identical in both themes`).toBe(false);
+  }
   if (includeNarrow) {
     const viewport = page.viewportSize();
     await page.setViewportSize(NARROW_VIEWPORT);

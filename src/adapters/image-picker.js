@@ -47,6 +47,12 @@ async function launchCamera(options) {
   }
 }
 
+async function convertAsset(asset, squareSize) {
+  const output = TYPES_WITH_TRANSPARENCY.includes(asset.mimeType) ? WEBP_OUTPUT : JPEG_OUTPUT;
+  const { uri, width, height } = await convertImage(asset.uri, output.format, squareSize);
+  return { uri, width, height, file: { uri, name: output.name, type: output.type } };
+}
+
 export const imagePicker = {
   /**
    * `image.file` is the value for `FormData.append`. Only the camera needs a permission: the
@@ -62,11 +68,12 @@ export const imagePicker = {
     });
     if (result === null) return { status: 'denied' };
     if (result.canceled) return { status: 'cancelled' };
+    return { status: 'picked', image: await convertAsset(result.assets[0], squareSize) };
+  },
 
-    const [asset] = result.assets;
-    const output = TYPES_WITH_TRANSPARENCY.includes(asset.mimeType) ? WEBP_OUTPUT : JPEG_OUTPUT;
-    const { uri, width, height } = await convertImage(asset.uri, output.format, squareSize);
-    const file = { uri, name: output.name, type: output.type };
-    return { status: 'picked', image: { uri, width, height, file } };
+  /** Resolves with the image of a `pickImage` during which Android ended the app, or with null. */
+  async recoverImage({ squareSize }) {
+    const asset = (await ImagePicker.getPendingResultAsync())?.assets?.[0];
+    return asset ? convertAsset(asset, squareSize) : null;
   },
 };

@@ -24,17 +24,17 @@ export function createQueryClient() {
   });
 }
 
-const isPersistable = (data, { persist = true } = {}) =>
-  typeof persist === 'function' ? persist(data) : persist;
-
 // The library's default drops a query from storage as soon as one refetch fails.
 const shouldDehydrateQuery = ({ state, meta }) =>
   state.data !== undefined &&
   state.error?.status !== 404 &&
-  isPersistable(state.data, meta) &&
+  meta?.persist !== false &&
   Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS;
 
-/** A query stays out of storage with `meta: { persist: false }`, or a predicate on its data. */
+/**
+ * A query stays out of storage with `meta: { persist: false }`, and stores only a part of its data
+ * with `meta: { selectPersistedData }`.
+ */
 export function createPersistOptions() {
   return {
     persister: createAsyncStoragePersister({

@@ -24,11 +24,18 @@ function selectFittingQueries(queries) {
   return fittingQueries;
 }
 
+function reduceQueryData(query) {
+  const selectData = query.meta?.selectPersistedData;
+  return selectData
+    ? { ...query, state: { ...query.state, data: selectData(query.state.data) } }
+    : query;
+}
+
 /** Returns the JSON of a `PersistedClient`, without the oldest queries if it is too large. */
-export function serializeCache(persistedClient) {
-  const json = JSON.stringify(persistedClient);
-  if (json.length <= MAX_SERIALIZED_LENGTH) return json;
-  const { clientState } = persistedClient;
-  const queries = selectFittingQueries(clientState.queries);
-  return JSON.stringify({ ...persistedClient, clientState: { ...clientState, queries } });
+export function serializeCache({ clientState, ...header }) {
+  const serialize = (queries) =>
+    JSON.stringify({ ...header, clientState: { ...clientState, queries } });
+  const queries = clientState.queries.map(reduceQueryData);
+  const json = serialize(queries);
+  return json.length <= MAX_SERIALIZED_LENGTH ? json : serialize(selectFittingQueries(queries));
 }

@@ -6,6 +6,7 @@ import { imagePicker } from '../../src/adapters/image-picker';
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
@@ -97,4 +98,16 @@ test('reports a denied storage permission, which the camera needs on Android 7 t
   ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   expect(await imagePicker.pickImage({ source: 'camera' })).toEqual({ status: 'denied' });
+});
+
+test.each([
+  [{ canceled: false, assets: [{ uri: 'file:///original.heic' }] }, 'file:///saved.jpeg'],
+  [{ canceled: true, assets: null }, undefined],
+  [{ code: 'ERR_FAILED', message: 'Failed' }, undefined],
+  [null, undefined],
+])('recovers the pending result %j as %s', async (pendingResult, expectedUri) => {
+  arrangePhoto({ width: 400, height: 300 });
+  ImagePicker.getPendingResultAsync.mockResolvedValue(pendingResult);
+
+  expect((await imagePicker.recoverImage({}))?.uri).toBe(expectedUri);
 });

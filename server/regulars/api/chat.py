@@ -12,6 +12,7 @@ from regulars.schemas.chat import (
     MessageView,
     ReactionEvent,
     ReactionInput,
+    ReactorListView,
     ReadEvent,
     ReadMarkerInput,
 )
@@ -44,6 +45,14 @@ def send_message(group_id: UUID, json_data: MessageInput) -> MessageView:
 @blueprint.output(MessageView)
 def delete_message(message_id: UUID) -> MessageView:
     return messages.delete_message(authorize_message(get_user(), message_id, Permission.WRITE))
+
+
+@blueprint.get("/messages/<uuid:message_id>/reactions")
+@blueprint.auth_required(auth)
+@blueprint.output(ReactorListView)
+def list_reactors(message_id: UUID) -> ReactorListView:
+    access = authorize_message(get_user(), message_id, Permission.READ)
+    return reactions.build_reactor_list(access.message)
 
 
 @blueprint.put("/messages/<uuid:message_id>/reactions")

@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 
 from regulars.domain.emojis import normalize_emoji
 from regulars.domain.enums import MessageKind, Status
-from regulars.domain.limits import MAX_MESSAGE_LENGTH
+from regulars.domain.limits import MAX_MESSAGE_LENGTH, MAX_MESSAGE_PAGE_SIZE, MESSAGE_PAGE_SIZE
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.fields import Text, Token
 from regulars.schemas.local_time import WallClockDateTime
@@ -33,6 +33,7 @@ class MessageInput(InputSchema):
 
 class MessageQuery(InputSchema):
     cursor: Counter | None = None
+    limit: Annotated[int, Field(ge=1, le=MAX_MESSAGE_PAGE_SIZE)] = MESSAGE_PAGE_SIZE
     since_version: Counter | None = Field(None, description="Fills `changes`.")
 
 
@@ -57,8 +58,19 @@ class ReactionView(Schema):
     user_ids: list[UUID]
 
 
+class ReactorView(Schema):
+    user: ChatUserView
+    emojis: list[str]
+
+
+class ReactorListView(Schema):
+    items: list[ReactorView] = Field(description="In the order of their first reaction.")
+    next_cursor: None
+
+
 class QuoteView(Schema):
     id: UUID
+    sequence: int
     kind: MessageKind
     sender: ChatUserView | None
     text: str = Field(description="The beginning of the text.")

@@ -130,6 +130,7 @@ API_ROUTES = {
     "PUT /groups/{group_id}/read-marker": Route(READERS, {"sequence": 1}),
     "GET /groups/{group_id}/reports": Route(ADMIN_READERS),
     "DELETE /messages/{message_id}": Route(WRITERS._replace(member=ADMIN_REQUIRED)),
+    "GET /messages/{message_id}/reactions": Route(READERS),
     "PUT /messages/{message_id}/reactions": Route(WRITERS, {"emoji": "👍", "isSelected": True}),
     "POST /messages/{message_id}/reports": Route(READERS),
     "DELETE /messages/{message_id}/reports": Route(ADMIN_WRITERS),

@@ -1,6 +1,6 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { QueryContent } from '../../components/QueryContent';
@@ -13,35 +13,38 @@ import { Composer, ReadOnlyNotice } from './components/Composer';
 import { MessageActionSheet } from './components/MessageActionSheet';
 import { MessageList } from './components/MessageList';
 import { PictureViewer } from './components/PictureViewer';
+import { ReactorsSheet } from './components/ReactorsSheet';
 import { hasReacted } from './conversation';
 import { buildRows } from './rows';
 import { useConversation } from './useConversation';
-import { useDraft } from './useDraft';
-import { useReadMarker } from './useReadMarker';
+import { useDraft, useDraftQuote } from './useDraft';
+import { useMessageModal } from './useMessageModal';
+import { useUnreadMessages } from './useUnreadMessages';
 import { useUnsentMessages } from './useUnsentMessages';
 
 const KEYBOARD_GAP = 8;
-// The message outlasts `isVisible`, so that a modal keeps its content while it fades out.
-const CLOSED_MODAL = { message: null, isVisible: false };
 
-function Conversation({ group, conversation, unreadRange, onRefresh }) {
+function Conversation({ group, conversation, fetchedAt, onRefresh }) {
   const { t } = useTranslation('chat');
   const { user } = useSession();
   const { haptics } = useAdapters();
   const listRef = useRef(null);
   const inputRef = useRef(null);
-  const [menu, setMenu] = useState(CLOSED_MODAL);
-  const [viewer, setViewer] = useState(CLOSED_MODAL);
+  const [menuProps, openMenu] = useMessageModal(conversation);
+  const [viewerProps, openPicture] = useMessageModal(conversation);
+  const [reactorsProps, openReactors] = useMessageModal(conversation);
   const [draft, updateDraft] = useDraft(group.id);
+  const replyTo = useDraftQuote(group.id, conversation, draft.replyTo);
+  const { markerSequence, ...unreadProps } = useUnreadMessages(group.id, conversation, fetchedAt);
   const { mutate: setReaction } = useSetReaction(group.id);
   const { unsentMessages, isReady, sendMessage, retryMessage, discardMessage } = useUnsentMessages(
-    group.id,
+    group,
     conversation.messages,
   );
 
   const rows = useMemo(
-    () => buildRows({ conversation, unsentMessages, unreadRange, user }),
-    [conversation, unsentMessages, unreadRange, user],
+    () => buildRows({ conversation, unsentMessages, markerSequence, user }),
+    [conversation, unsentMessages, markerSequence, user],
   );
 
   // Memoized, so that typing does not render the list again.
@@ -49,30 +52,38 @@ function Conversation({ group, conversation, unreadRange, onRefresh }) {
     () => ({
       canReact: !group.isReadOnly,
       retryMessage,
+      openPicture,
+      openReactors,
       openMenu(message) {
         haptics.playImpact();
-        Keyboard.dismiss();
-        setMenu({ message, isVisible: true });
-      },
-      openPicture(message) {
-        Keyboard.dismiss();
-        setViewer({ message, isVisible: true });
+        openMenu(message);
       },
       toggleReaction(message, emoji) {
         const isSelected = !hasReacted(message, user.id, emoji);
         setReaction({ messageId: message.id, emoji, isSelected });
       },
     }),
-    [group.isReadOnly, retryMessage, haptics, setReaction, user.id],
+    [
+      group.isReadOnly,
+      retryMessage,
+      openPicture,
+      openReactors,
+      openMenu,
+      haptics,
+      setReaction,
+      user.id,
+    ],
   );
 
-  function startReply({ id, kind, sender, text }) {
-    updateDraft({ replyTo: { id, kind, sender, text, isDeleted: false } });
+  function startReply({ id, sequence, kind, sender, text }) {
+    updateDraft({ replyTo: { id, sequence, kind, sender, text, isDeleted: false } });
     inputRef.current?.focus();
   }
 
   function sendAndScroll(content) {
     sendMessage(content);
+    // The list would otherwise return to the first unread message.
+    unreadProps.onSeen(Infinity);
     listRef.current?.scrollToEnd();
   }
 
@@ -80,9 +91,8 @@ function Conversation({ group, conversation, unreadRange, onRefresh }) {
     <>
       {rows.length > 0 ? (
         <MessageList
-          // The list opens at the unread marker, which may be known only after the cached rows.
-          key={unreadRange?.lastSequence > unreadRange?.afterSequence ? 'unread' : 'read'}
-          listRef={listRef}
+          ref={listRef}
+          {...unreadProps}
           groupId={group.id}
           rows={rows}
           olderCursor={conversation.startSequence}
@@ -101,8 +111,9 @@ function Conversation({ group, conversation, unreadRange, onRefresh }) {
         <ReadOnlyNotice />
       ) : (
         <Composer
+          groupId={group.id}
           inputRef={inputRef}
-          draft={draft}
+          draft={{ ...draft, replyTo }}
           isReady={isReady}
           onChange={updateDraft}
           onSend={sendAndScroll}
@@ -110,19 +121,15 @@ function Conversation({ group, conversation, unreadRange, onRefresh }) {
       )}
       <MessageActionSheet
         group={group}
-        message={menu.message}
-        visible={menu.isVisible}
-        onClose={() => setMenu({ ...menu, isVisible: false })}
+        {...menuProps}
         onReact={rowActions.toggleReaction}
         onReply={startReply}
+        onShowReactors={openReactors}
         onRetry={retryMessage}
         onDiscard={discardMessage}
       />
-      <PictureViewer
-        message={viewer.message}
-        visible={viewer.isVisible}
-        onClose={() => setViewer({ ...viewer, isVisible: false })}
-      />
+      <PictureViewer {...viewerProps} />
+      <ReactorsSheet {...reactorsProps} />
     </>
   );
 }
@@ -130,7 +137,6 @@ function Conversation({ group, conversation, unreadRange, onRefresh }) {
 function Chat({ group }) {
   const bottomInset = useBottomInset();
   const query = useConversation(group.id);
-  const unreadRange = useReadMarker(group.id, query);
 
   return (
     <KeyboardAvoidingView
@@ -146,7 +152,7 @@ function Chat({ group }) {
             <Conversation
               group={group}
               conversation={conversation}
-              unreadRange={unreadRange}
+              fetchedAt={query.dataUpdatedAt}
               onRefresh={query.refetch}
             />
           )}

@@ -113,6 +113,16 @@ export const useReports = (groupId) =>
     meta: { persist: false },
   });
 
+/** The data is a `Schemas['ReactorListView']`. A new `version` of the message refetches it. */
+export const useReactors = ({ groupId, id, version }) =>
+  useQuery({
+    queryKey: [...queryKeys.group(groupId), 'reactors', id, version],
+    queryFn: () => apiClient.get(`/messages/${id}/reactions`),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+
 /** The data is a `Schemas['BlockListView']`. */
 export const useBlockedUsers = () =>
   useQuery({ queryKey: BLOCKS_KEY, queryFn: () => apiClient.get('/me/blocks') });

@@ -8,7 +8,11 @@
 
 export const PAGE_SIZE = 50;
 
-const getStartSequence = (page) => Number(page.nextCursor ?? 0);
+export const getStartSequence = (page) => Number(page.nextCursor ?? 0);
+
+/** Returns `quote` without the text, and the sender's name, that its deleted `original` has lost. */
+export const eraseDeletedQuote = (quote, original) =>
+  original?.isDeleted ? { ...quote, sender: original.sender, text: '', isDeleted: true } : quote;
 
 function mergeMessages(conversation, incomingMessages) {
   const messagesById = new Map(conversation.messages.map((message) => [message.id, message]));
@@ -16,14 +20,14 @@ function mergeMessages(conversation, incomingMessages) {
     const cachedVersion = messagesById.get(message.id)?.version ?? 0;
     if (message.version >= cachedVersion) messagesById.set(message.id, message);
   }
-  const eraseDeletedQuote = (message) =>
-    messagesById.get(message.replyTo?.id)?.isDeleted && !message.replyTo.isDeleted
-      ? { ...message, replyTo: { ...message.replyTo, text: '', isDeleted: true } }
-      : message;
+  function updateQuote(message) {
+    const replyTo = eraseDeletedQuote(message.replyTo, messagesById.get(message.replyTo?.id));
+    return replyTo === message.replyTo ? message : { ...message, replyTo };
+  }
 
   const messages = [...messagesById.values()]
     .filter((message) => message.sequence >= conversation.startSequence)
-    .map(eraseDeletedQuote)
+    .map(updateQuote)
     .sort((first, second) => first.sequence - second.sequence);
   return { ...conversation, messages };
 }
@@ -69,13 +73,13 @@ export const applyMessage = (conversation, message) =>
   advanceVersion(mergeMessages(conversation, [message]));
 
 export function applyReactions(conversation, { messageId, version, reactions }) {
-  const message = conversation.messages.find(({ id }) => id === messageId);
+  const message = findMessage(conversation, messageId);
   return message ? applyMessage(conversation, { ...message, version, reactions }) : conversation;
 }
 
-/** Predicts the server's answer to a reaction of `userId`. */
+/** Applies a reaction of `userId` optimistically. */
 export function setOwnReaction(conversation, userId, { messageId, emoji, isSelected }) {
-  const message = conversation.messages.find(({ id }) => id === messageId);
+  const message = findMessage(conversation, messageId);
   if (!message) return conversation;
 
   const userIdsByEmoji = new Map(message.reactions.map((item) => [item.emoji, item.userIds]));
@@ -93,7 +97,19 @@ export function trimToNewestPage(conversation) {
   return { ...conversation, messages, startSequence: messages[0].sequence };
 }
 
-export const getLastSequence = (conversation) => conversation.messages.at(-1)?.sequence ?? 0;
+export const findMessage = (conversation, messageId) =>
+  conversation.messages.find(({ id }) => id === messageId);
+
+/** Returns the sequence up to which no message can be missing. */
+export const getSyncedSequence = ({ messages, version }) =>
+  messages.findLast((message) => message.version <= version)?.sequence ?? 0;
+
+/** Applies the server's rule for the unread count. */
+export const listUnreadMessages = (conversation, readSequence, userId) =>
+  conversation.messages.filter(
+    ({ sequence, sender, isDeleted }) =>
+      sequence > readSequence && sender && sender.id !== userId && !isDeleted,
+  );
 
 export const hasReacted = (message, userId, emoji) =>
   message.reactions.some((item) => item.emoji === emoji && item.userIds.includes(userId));

@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { toWallClock } from '../../lib/dates';
+import { eraseDeletedQuote, findMessage } from './conversation';
 
 const RUN_TIMEOUT_MINUTES = 5;
 
@@ -11,8 +12,9 @@ const getMessageKey = ({ id, sender, clientId }) =>
   sender && clientId ? `${sender.id}:${clientId}` : id;
 
 /** Gives an unsent message the shape of a confirmed one, with the original under `unsent`. */
-function convertUnsentMessage(unsent, user) {
-  const { clientId, text, replyTo, image, gif, createdAt } = unsent;
+function convertUnsentMessage(unsent, conversation, user) {
+  const { clientId, text, image, gif, createdAt } = unsent;
+  const replyTo = eraseDeletedQuote(unsent.replyTo, findMessage(conversation, unsent.replyTo?.id));
   const photo = image && { ...image, url: image.uri, thumbnailUrl: image.uri };
   const kind = (photo && 'photo') || (gif && 'gif') || 'text';
   const content = { kind, text, replyTo, photo, gif };
@@ -25,22 +27,9 @@ function listVisibleMessages(conversation, unsentMessages, user) {
   );
   const confirmedKeys = new Set(messages.map(getMessageKey));
   const pendingMessages = unsentMessages
-    .map((unsent) => convertUnsentMessage(unsent, user))
+    .map((unsent) => convertUnsentMessage(unsent, conversation, user))
     .filter((message) => !confirmedKeys.has(getMessageKey(message)));
   return [...messages, ...pendingMessages];
-}
-
-/** Returns nothing while the first unread message may be on a page that is not loaded. */
-function findFirstUnread(conversation, unreadRange, user) {
-  if (!unreadRange || conversation.startSequence > unreadRange.afterSequence + 1) return undefined;
-  return conversation.messages.find(
-    ({ sequence, sender, isDeleted }) =>
-      sequence > unreadRange.afterSequence &&
-      sequence <= unreadRange.lastSequence &&
-      sender &&
-      sender.id !== user.id &&
-      !isDeleted,
-  );
 }
 
 const continuesRun = (row, message) =>
@@ -49,24 +38,20 @@ const continuesRun = (row, message) =>
   differenceInMinutes(message.createdAt, row.message.createdAt) < RUN_TIMEOUT_MINUTES;
 
 /**
- * Returns the list's rows, oldest first, of the types `day`, `unread`, `status`, `newMembers` and
+ * Returns the list's rows, newest first, of the types `day`, `unread`, `status`, `newMembers` and
  * `message`. Consecutive messages of one sender form a run, which shows name and avatar once.
+ * The `unread` row is above the message with `markerSequence`.
  */
-export function buildRows({ conversation, unsentMessages, unreadRange, user }) {
-  const firstUnread = findFirstUnread(conversation, unreadRange, user);
+export function buildRows({ conversation, unsentMessages, markerSequence, user }) {
   const rows = [];
   let previousDate = null;
 
   for (const message of listVisibleMessages(conversation, unsentMessages, user)) {
     const key = getMessageKey(message);
     const date = getLocalDate(message);
-    // The list anchors on its first visible row while a page is prepended, and a separator at
-    // the top of a partial history would move. So only the complete history starts with one.
-    if (date !== previousDate && (previousDate !== null || conversation.startSequence === 0)) {
-      rows.push({ type: 'day', key: `day:${key}`, date });
-    }
+    if (date !== previousDate) rows.push({ type: 'day', key: `day:${key}`, date });
     previousDate = date;
-    if (message === firstUnread) rows.push({ type: 'unread', key: 'unread' });
+    if (message.sequence === markerSequence) rows.push({ type: 'unread', key: 'unread' });
 
     if (message.kind === 'status') {
       rows.push({ type: message.newMembers ? 'newMembers' : 'status', key, message });
@@ -84,5 +69,5 @@ export function buildRows({ conversation, unsentMessages, unreadRange, user }) {
       isQuoteHidden: conversation.blockedUserIds.includes(message.replyTo?.sender?.id),
     });
   }
-  return rows;
+  return rows.reverse();
 }

@@ -4,7 +4,6 @@ import { queryKeys } from '../../api/query-keys';
 import { useSession } from '../../contexts/session';
 import { useSocketEvent } from '../../contexts/socket';
 import { useGroups } from '../groups/api';
-import { isConversationOpen } from './open-conversation';
 
 function updateUnreadCount(queryClient, groupId, computeCount) {
   const updateGroup = (group) =>
@@ -27,9 +26,9 @@ export function useLiveUnreadCounts() {
   useSocketEvent('chat.read', (event) => applyReadEvent(queryClient, event));
   useSocketEvent('message', ({ groupId, message }) => {
     const canBeUnread = message.kind !== 'status' && message.sender?.id !== user.id;
-    if (!canBeUnread || isConversationOpen(groupId)) return;
+    if (!canBeUnread) return;
     if (message.isDeleted) {
-      // Only the server knows whether this message was among the unread ones.
+      // The event does not say whether the deleted message was unread.
       for (const queryKey of [queryKeys.groups, queryKeys.group(groupId)]) {
         queryClient.invalidateQueries({ queryKey, exact: true });
       }

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import clamp from 'lodash/clamp';
 import { useEffect, useRef } from 'react';
 
 import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
@@ -10,12 +11,35 @@ import {
   applyNewestPage,
   applyOlderPage,
   applyReactions,
+  getStartSequence,
   PAGE_SIZE,
   trimToNewestPage,
 } from './conversation';
 
-// Android stores at most 2 MB in the value that holds the whole query cache.
-const MAX_PERSISTED_MESSAGE_COUNT = 2 * PAGE_SIZE;
+// The server's maximum for `limit`.
+const MAX_PAGE_SIZE = 500;
+
+/** Fetches the messages before `cursor` down to at least `sequence`, and returns them as one page. */
+async function fetchOlderMessages(groupId, cursor, sequence) {
+  const items = [];
+  let nextCursor = cursor;
+  while (nextCursor > sequence) {
+    const limit = clamp(nextCursor - sequence, PAGE_SIZE, MAX_PAGE_SIZE);
+    const page = await fetchMessagePage(groupId, { cursor: nextCursor, limit });
+    items.push(...page.items);
+    nextCursor = getStartSequence(page);
+  }
+  return { items, nextCursor };
+}
+
+/** The result includes the first unread message, however old it is. */
+async function fetchConversation(groupId, getCachedConversation) {
+  const page = await fetchMessagePage(groupId, { sinceVersion: getCachedConversation()?.version });
+  const cursor = applyNewestPage(getCachedConversation(), page).startSequence;
+  const olderPage = await fetchOlderMessages(groupId, cursor, page.lastReadSequence + 1);
+  // The cache is read again, because events may have changed it during the requests.
+  return applyOlderPage(applyNewestPage(getCachedConversation(), page), olderPage, cursor);
+}
 
 /** Applies the group's chat events, and refetches if a version before one of them stays missing. */
 function useConversationEvents(groupId) {
@@ -47,13 +71,9 @@ export function useConversation(groupId) {
   const queryClient = useQueryClient();
   const query = useQuery({
     queryKey: getConversationKey(groupId),
-    async queryFn({ client, queryKey }) {
-      const sinceVersion = client.getQueryData(queryKey)?.version;
-      const page = await fetchMessagePage(groupId, { sinceVersion });
-      // Read again, because events may have arrived during the request.
-      return applyNewestPage(client.getQueryData(queryKey), page);
-    },
-    meta: { persist: (data) => data.messages.length <= MAX_PERSISTED_MESSAGE_COUNT },
+    queryFn: ({ client, queryKey }) =>
+      fetchConversation(groupId, () => client.getQueryData(queryKey)),
+    meta: { selectPersistedData: trimToNewestPage },
   });
 
   useConversationEvents(groupId);
@@ -65,12 +85,16 @@ export function useConversation(groupId) {
   return query;
 }
 
-/** Returns the mutation that prepends the page before a `cursor`. */
+/** Returns the mutation that takes a message's sequence, and loads the history back to it. */
 export function useOlderMessages(groupId) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (cursor) => fetchMessagePage(groupId, { cursor }),
-    onSuccess: (page, cursor) =>
-      updateConversation(queryClient, groupId, (data) => applyOlderPage(data, page, cursor)),
+    // Each run starts from the cursor that the previous one left.
+    scope: { id: `olderMessages:${groupId}` },
+    async mutationFn(sequence) {
+      const cursor = queryClient.getQueryData(getConversationKey(groupId)).startSequence;
+      const page = await fetchOlderMessages(groupId, cursor, sequence);
+      updateConversation(queryClient, groupId, (data) => applyOlderPage(data, page, cursor));
+    },
   });
 }

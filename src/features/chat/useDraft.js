@@ -1,28 +1,43 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { userStorage } from '../../api/user-storage';
+import { eraseDeletedQuote, findMessage } from './conversation';
+import { useOlderMessages } from './useConversation';
 
 export const EMPTY_DRAFT = { text: '', replyTo: null, image: null };
 
 /** Returns `[draft, updateDraft(changes)]`. Every change is stored, and survives a restart. */
 export function useDraft(groupId) {
   const storageKey = `chatDraft:${groupId}`;
-  // Null until the stored draft is read or the user starts a new one.
-  const [draft, setDraft] = useState(null);
+  // Null until the storage has been read. `changes` made before that must not replace it.
+  const [storedDraft, setStoredDraft] = useState(null);
+  const [changes, setChanges] = useState(null);
+  const draft = useMemo(
+    () => ({ ...EMPTY_DRAFT, ...storedDraft, ...changes }),
+    [storedDraft, changes],
+  );
 
   useEffect(() => {
-    userStorage.getItem(storageKey).then((json) => {
-      if (json) setDraft((current) => current ?? JSON.parse(json));
-    });
+    userStorage.getItem(storageKey).then((json) => setStoredDraft(JSON.parse(json ?? '{}')));
   }, [storageKey]);
 
   useEffect(() => {
-    if (draft) userStorage.setItem(storageKey, JSON.stringify(draft));
-  }, [storageKey, draft]);
+    if (storedDraft && changes) userStorage.setItem(storageKey, JSON.stringify(draft));
+  }, [storageKey, storedDraft, changes, draft]);
 
   const updateDraft = useCallback(
-    (changes) => setDraft((current) => ({ ...EMPTY_DRAFT, ...current, ...changes })),
+    (fields) => setChanges((current) => ({ ...current, ...fields })),
     [],
   );
-  return [draft ?? EMPTY_DRAFT, updateDraft];
+  return [draft, updateDraft];
+}
+
+/** Returns the quote of a draft's reply. Its original is loaded, so that a deletion reaches it. */
+export function useDraftQuote(groupId, conversation, quote) {
+  const { mutate: loadOlderMessages } = useOlderMessages(groupId);
+  const sequence = quote?.sequence;
+  useEffect(() => {
+    if (sequence) loadOlderMessages(sequence);
+  }, [sequence, loadOlderMessages]);
+  return eraseDeletedQuote(quote, findMessage(conversation, quote?.id));
 }

@@ -9,10 +9,12 @@ import { useEffect, useMemo } from 'react';
 
 import { getErrorMessage } from '../../api/errors';
 import { userStorage } from '../../api/user-storage';
+import { showToast } from '../../components/ui';
 import { useSession } from '../../contexts/session';
 import { i18n } from '../../i18n';
 import { postMessage, updateConversation, uploadPhoto } from './api';
 import { applyMessage } from './conversation';
+import { isConversationOpen } from './open-conversation';
 
 const NO_MESSAGES = [];
 
@@ -26,10 +28,11 @@ async function loadUnsentMessages(groupId) {
 function createUnsentStore(queryClient, groupId) {
   const storageKey = getStorageKey(groupId);
 
-  // The cache has no entry after a sign-out, and a late response must then store nothing.
+  /** Returns false, and stores nothing, if a sign-out has removed the list from the cache. */
   function updateList(update) {
     const messages = queryClient.setQueryData([storageKey], (list) => list && update(list));
     if (messages) userStorage.setItem(storageKey, JSON.stringify(messages));
+    return messages !== undefined;
   }
 
   return {
@@ -52,17 +55,23 @@ async function deliverMessage(groupId, store, { clientId, text, replyTo, image, 
   return postMessage(groupId, body);
 }
 
-/** `confirmedMessages` are those of the conversation. */
-export function useUnsentMessages(groupId, confirmedMessages) {
-  const queryClient = useQueryClient();
-  const { user } = useSession();
-  const store = useMemo(() => createUnsentStore(queryClient, groupId), [queryClient, groupId]);
-  const { data: unsentMessages = NO_MESSAGES, isSuccess: isReady } = useQuery({
+const useUnsentQuery = (groupId) =>
+  useQuery({
     queryKey: [getStorageKey(groupId)],
     queryFn: () => loadUnsentMessages(groupId),
     staleTime: 'static',
     meta: { persist: false },
   });
+
+export const useFailedMessageCount = (groupId) =>
+  (useUnsentQuery(groupId).data ?? NO_MESSAGES).filter(({ errorMessage }) => errorMessage).length;
+
+/** `confirmedMessages` are those of the conversation. */
+export function useUnsentMessages({ id: groupId, name: groupName }, confirmedMessages) {
+  const queryClient = useQueryClient();
+  const { user } = useSession();
+  const store = useMemo(() => createUnsentStore(queryClient, groupId), [queryClient, groupId]);
+  const { data: unsentMessages = NO_MESSAGES, isSuccess: isReady } = useUnsentQuery(groupId);
 
   const { mutate } = useMutation({
     // One scope sends its messages one at a time, in order.
@@ -72,11 +81,15 @@ export function useUnsentMessages(groupId, confirmedMessages) {
       updateConversation(queryClient, groupId, (data) => applyMessage(data, message));
       store.remove(message.clientId);
     },
-    onError: (error, { clientId }) =>
-      store.update(clientId, {
+    onError(error, { clientId }) {
+      const isStored = store.update(clientId, {
         errorMessage: error.status === null ? i18n.t('chat:noConnection') : getErrorMessage(error),
         ...(error.code === 'photo_expired' && { photoId: undefined }),
-      }),
+      });
+      if (isStored && !isConversationOpen(groupId)) {
+        showToast(i18n.t('chat:failure.toast', { groupName }), { tone: 'error' });
+      }
+    },
   });
 
   // A message can reach the server although its response never reaches the app.

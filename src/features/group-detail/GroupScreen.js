@@ -8,7 +8,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { ChipGroup, IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { AnalyticsTab } from '../attendance/AnalyticsTab';
-import { ChatTab, ReportsBanner } from '../chat';
+import { ChatTab, FailedMessagesBanner, ReportsBanner } from '../chat';
 import { useGroup, useGroups } from '../groups/api';
 import { GroupNotFoundState } from '../groups/components/GroupNotFoundState';
 import { isAdmin } from '../groups/permissions';
@@ -61,7 +61,7 @@ function GroupContent({ group, query }) {
           options={tabs.map((value) => ({
             value,
             label: t(`tabs.${value}`),
-            badgeCount: value === 'chat' ? group.unreadCount : 0,
+            badgeCount: value === 'chat' && tab !== 'chat' ? group.unreadCount : 0,
           }))}
           value={tab}
           onChange={(value) => router.setParams({ tab: value })}
@@ -69,6 +69,7 @@ function GroupContent({ group, query }) {
         <OfflineBanner query={query} />
         {group.isReadOnly && <ReadOnlyBanner />}
         {isAdmin(group) && <ReportsBanner group={group} />}
+        {tab !== 'chat' && <FailedMessagesBanner groupId={group.id} />}
       </View>
       {tab === 'upcoming' && (
         <UpcomingTab group={group} onRefresh={query.refetch} onInvite={openInviteSheet} />

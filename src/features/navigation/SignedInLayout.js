@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
+import { useImageRecovery } from '../account/usePickImage';
 import { agendaShape } from '../agenda/api';
 import { useLiveUnreadCounts } from '../chat/unread-counts';
 import { groupListShape, groupOccurrencesShape, groupShape } from '../groups/query-shapes';
@@ -39,6 +40,7 @@ function SignedInNavigator() {
   useLiveUpdates();
   useRsvpQueueSync();
   useLiveUnreadCounts();
+  useImageRecovery();
   useEntitlementSync();
   usePendingLink(useIsFocused());
 

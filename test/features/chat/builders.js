@@ -1,7 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import range from 'lodash/range';
 
 import { ChatTab } from '../../../src/features/chat';
 import {
+  advanceTime,
   buildGroupDetail,
   buildId,
   GROUP_ID,
@@ -58,6 +60,12 @@ export const buildMessage = ({ sequence = 1, ...fields } = {}) =>
 export const buildMessages = (...sequences) =>
   sequences.map((sequence) => buildMessage({ sequence }));
 
+/** The messages with the sequences `first` to `last`. */
+export const buildMessageRange = (first, last) => buildMessages(...range(first, last + 1));
+
+export const buildQuote = ({ id, sequence, kind, sender, text, isDeleted }) =>
+  validateSchema('QuoteView', { id, sequence, kind, sender, text, isDeleted });
+
 /** `messages` are oldest first, and read unless `lastReadSequence` says otherwise. */
 export const buildMessagePage = (messages, fields) =>
   validateSchema('MessagePageView', {
@@ -70,6 +78,16 @@ export const buildMessagePage = (messages, fields) =>
     reportedMessageCount: 0,
     ...fields,
   });
+
+/** A handler that pages through `messages`, oldest first, as the server does. */
+export const serveHistory =
+  (messages, fields) =>
+  ({ params: { cursor = Infinity, limit = 50 } }) => {
+    const olderMessages = messages.filter(({ sequence }) => sequence < cursor);
+    const items = olderMessages.slice(-limit);
+    const nextCursor = olderMessages.length > limit ? String(items[0].sequence) : null;
+    return buildMessagePage(items, { nextCursor, ...fields });
+  };
 
 export const buildMessageEvent = (fields) => ({ groupId: GROUP_ID, message: buildMessage(fields) });
 
@@ -101,4 +119,9 @@ export const getBubble = (name) => screen.getByRole('article', { name });
 export async function openMenu(name) {
   await userEvent.longPress(getBubble(name));
   await settleApp();
+}
+
+/** React renders between the steps, and each render can start the list's next timer. */
+export async function waitForScrolling() {
+  for (let step = 0; step < 8; step += 1) await advanceTime(200);
 }

@@ -6,7 +6,14 @@ import {
   PAGE_SIZE,
   trimToNewestPage,
 } from '../../../src/features/chat/conversation';
-import { ANA, buildMessage, buildMessagePage, buildMessages, buildReaction } from './builders';
+import {
+  ANA,
+  buildMessage,
+  buildMessagePage,
+  buildMessages,
+  buildQuote,
+  buildReaction,
+} from './builders';
 
 const loadConversation = (messages, fields) =>
   applyNewestPage(undefined, buildMessagePage(messages, fields));
@@ -38,13 +45,22 @@ describe('events', () => {
   });
 
   test('of a deletion erase its quote, even if the original is not loaded', () => {
-    const { id, kind, sender, text, isDeleted } = buildMessage({ sequence: 1 });
-    const reply = buildMessage({ sequence: 9, replyTo: { id, kind, sender, text, isDeleted } });
+    const reply = buildMessage({ sequence: 9, replyTo: buildQuote(buildMessage()) });
     const deleted = buildMessage({ sequence: 1, version: 10, text: '', isDeleted: true });
 
     const { messages } = applyMessage(loadConversation([reply], { nextCursor: '9' }), deleted);
 
     expect(messages).toMatchObject([{ sequence: 9, replyTo: { text: '', isDeleted: true } }]);
+  });
+
+  test('of an account’s deletion erase its name from a quote that was erased before', () => {
+    const deleted = buildMessage({ text: '', isDeleted: true });
+    const reply = buildMessage({ sequence: 9, replyTo: buildQuote(deleted) });
+    const conversation = loadConversation([reply], { nextCursor: '9' });
+
+    const { messages } = applyMessage(conversation, { ...deleted, version: 10, sender: null });
+
+    expect(messages[0].replyTo.sender).toBeNull();
   });
 });
 

@@ -13,6 +13,7 @@ import {
   ANA,
   buildMessage,
   buildMessagePage,
+  buildQuote,
   buildReaction,
   LIST_MESSAGES,
   ME,
@@ -138,13 +139,7 @@ test('blocking hides the messages of the sender', async () => {
 });
 
 test('a quote of a blocked person is hidden', async () => {
-  const replyTo = {
-    id: buildMessage().id,
-    kind: 'text',
-    sender: ANA,
-    text: 'Rude',
-    isDeleted: false,
-  };
+  const replyTo = buildQuote(buildMessage({ text: 'Rude' }));
 
   await renderChat({
     messages: [buildMessage({ sequence: 2, sender: ME, replyTo })],

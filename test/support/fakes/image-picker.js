@@ -1,6 +1,7 @@
 const PHOTO_URI = 'file:///cache/photo.jpg';
 
 export const createFakeImagePicker = () => ({
+  recoverImage: jest.fn(async () => null),
   pickImage: jest.fn(async ({ squareSize }) => ({
     status: 'picked',
     image: {

@@ -12,7 +12,6 @@ from regulars.services.chat.blocks import list_blocked_users
 from regulars.services.chat.message_reports import count_reported_messages
 from regulars.services.chat.message_views import SELECT_MESSAGES, build_message_views
 
-PAGE_SIZE = 50
 MAX_CHANGE_COUNT = 200
 
 IS_LISTED = or_(
@@ -41,13 +40,13 @@ def build_message_page(access: GroupAccess, query: MessageQuery) -> MessagePageV
     statement = SELECT_MESSAGES.where(is_visible, IS_LISTED).order_by(Message.sequence.desc())
     if query.cursor is not None:
         statement = statement.where(Message.sequence < query.cursor)
-    rows = db.session.scalars(statement.limit(PAGE_SIZE + 1)).all()
-    messages = rows[:PAGE_SIZE]
+    rows = db.session.scalars(statement.limit(query.limit + 1)).all()
+    messages = rows[: query.limit]
     oldest_sequence = messages[-1].sequence if messages else 0
     changes = load_changes(is_visible & (Message.sequence < oldest_sequence), query.since_version)
     return MessagePageView(
         items=build_message_views(messages, group),
-        next_cursor=str(oldest_sequence) if len(rows) > PAGE_SIZE else None,
+        next_cursor=str(oldest_sequence) if len(rows) > query.limit else None,
         changes=None if changes is None else build_message_views(changes, group),
         version=version or 0,
         last_read_sequence=last_read_sequence or 0,

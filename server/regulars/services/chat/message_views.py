@@ -98,6 +98,7 @@ def build_chat_user_view(user: User) -> ChatUserView:
 def build_quote_view(message: Message) -> QuoteView:
     return QuoteView(
         id=message.id,
+        sequence=message.sequence,
         kind=message.kind,
         sender=build_chat_user_view(message.sender) if message.sender else None,
         text=message.text[:QUOTE_LENGTH],

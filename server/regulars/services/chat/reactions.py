@@ -1,13 +1,15 @@
+from collections import defaultdict
+
 from sqlalchemy import select
 
 from regulars.context import get_now
 from regulars.domain.errors import RefusalError
 from regulars.domain.limits import MAX_EMOJIS_PER_MESSAGE
-from regulars.models import Message, Reaction, db
-from regulars.schemas.chat import ReactionEvent, ReactionInput
+from regulars.models import Message, Reaction, User, db
+from regulars.schemas.chat import ReactionEvent, ReactionInput, ReactorListView, ReactorView
 from regulars.services.authorization import MessageAccess
 from regulars.services.chat.channels import lock_message, record_change
-from regulars.services.chat.message_views import load_reactions
+from regulars.services.chat.message_views import build_chat_user_view, load_reactions
 from regulars.services.realtime import emit_event
 
 
@@ -54,3 +56,20 @@ def build_reaction_event(message: Message) -> ReactionEvent:
         version=message.version,
         reactions=load_reactions([message.id])[message.id],
     )
+
+
+def build_reactor_list(message: Message) -> ReactorListView:
+    rows = db.session.execute(
+        select(User, Reaction.emoji)
+        .join(Reaction)
+        .where(Reaction.message_id == message.id)
+        .order_by(Reaction.created_at, Reaction.emoji)
+    )
+    emojis_by_user = defaultdict(list)
+    for user, emoji in rows:
+        emojis_by_user[user].append(emoji)
+    items = [
+        ReactorView(user=build_chat_user_view(user), emojis=emojis)
+        for user, emojis in emojis_by_user.items()
+    ]
+    return ReactorListView(items=items, next_cursor=None)

@@ -1,7 +1,8 @@
 from sqlalchemy import text
 
+from regulars.domain.limits import MESSAGE_PAGE_SIZE
 from regulars.models import db
-from regulars.services.chat.message_pages import MAX_CHANGE_COUNT, PAGE_SIZE
+from regulars.services.chat.message_pages import MAX_CHANGE_COUNT
 from tests.support.chat import (
     get_page,
     get_unread_count,
@@ -17,19 +18,19 @@ def list_sequences(messages):
 
 
 def test_cursor_pages_cover_the_history_once(app, group, admin, member_client):
-    insert_history(app, group, admin, 2 * PAGE_SIZE)
+    insert_history(app, group, admin, 2 * MESSAGE_PAGE_SIZE)
 
     first_page = get_page(member_client, group)
     send_message(member_client, group)
     last_page = get_page(member_client, group, cursor=first_page["nextCursor"])
 
     sequences = list_sequences(first_page["items"] + last_page["items"])
-    assert sequences == list(range(2 * PAGE_SIZE, 0, -1))
+    assert sequences == list(range(2 * MESSAGE_PAGE_SIZE, 0, -1))
     assert last_page["nextCursor"] is None
 
 
 def test_changes_fill_a_gap_longer_than_a_page(app, group, admin, member_client):
-    insert_history(app, group, admin, PAGE_SIZE + 13)
+    insert_history(app, group, admin, MESSAGE_PAGE_SIZE + 13)
 
     page = get_page(member_client, group, sinceVersion=10)
 
@@ -38,7 +39,7 @@ def test_changes_fill_a_gap_longer_than_a_page(app, group, admin, member_client)
 
 
 def test_changes_include_old_reactions_and_deletions(app, group, admin, admin_client):
-    insert_history(app, group, admin, PAGE_SIZE + 3)
+    insert_history(app, group, admin, MESSAGE_PAGE_SIZE + 3)
     page = get_page(admin_client, group)
     reacted, deleted, _ = get_page(admin_client, group, cursor=page["nextCursor"])["items"]
     put_reaction(admin_client, reacted, "👍")
@@ -51,7 +52,7 @@ def test_changes_include_old_reactions_and_deletions(app, group, admin, admin_cl
 
 
 def test_changes_are_null_when_there_are_too_many(app, group, admin, member_client):
-    insert_history(app, group, admin, PAGE_SIZE + MAX_CHANGE_COUNT + 1)
+    insert_history(app, group, admin, MESSAGE_PAGE_SIZE + MAX_CHANGE_COUNT + 1)
 
     assert get_page(member_client, group, sinceVersion=0)["changes"] is None
 
@@ -84,7 +85,7 @@ def test_chat_of_100000_messages_opens_at_the_cost_of_100(
         insert_history(app, group, sender, message_count, 200_001 - message_count)
         with record_queries() as queries:
             responses = [client.get(f"/groups/{group.id}{path}") for path in ("", "/messages")]
-        assert len(responses[1].json["items"]) == PAGE_SIZE
+        assert len(responses[1].json["items"]) == MESSAGE_PAGE_SIZE
         return len(queries), sum(len(response.data) for response in responses)
 
     try:
@@ -100,3 +101,11 @@ def test_unread_count_stops_at_100(app, group, admin, member_client):
     insert_history(app, group, admin, 150)
 
     assert get_unread_count(member_client, group) == 100
+
+
+def test_limit_sets_the_page_size(app, group, admin, member_client):
+    insert_history(app, group, admin, 300)
+
+    page = get_page(member_client, group, cursor=251, limit=200)
+
+    assert (len(page["items"]), page["nextCursor"]) == (200, "51")

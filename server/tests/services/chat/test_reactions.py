@@ -72,3 +72,18 @@ def test_deleted_message_refuses_reactions(message, admin_client, member_client)
     admin_client.delete(f"/messages/{message['id']}")
 
     assert get_error_code(put_reaction(member_client, message, "👍")) == "message_deleted"
+
+
+def test_reactors_are_listed_with_their_emojis(
+    message, admin, member, admin_client, member_client, clock
+):
+    for client, emoji in [(member_client, "👍"), (admin_client, "👍"), (member_client, "🎉")]:
+        put_reaction(client, message, emoji)
+        clock.advance(seconds=1)
+
+    reactors = member_client.get(f"/messages/{message['id']}/reactions").json["items"]
+
+    assert [(reactor["user"]["displayName"], reactor["emojis"]) for reactor in reactors] == [
+        (member.display_name, ["👍", "🎉"]),
+        (admin.display_name, ["👍"]),
+    ]

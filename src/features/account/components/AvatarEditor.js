@@ -16,20 +16,19 @@ export function AvatarEditor() {
   const { t } = useTranslation('account');
   const { user, setUser } = useSession();
   const { requirePremium } = usePaywall();
-  const pickImage = usePickImage();
   const [isMenuVisible, setMenuVisible] = useState(false);
   const mutationOptions = { onSuccess: (nextUser) => setUser(nextUser), onError: showErrorToast };
   const upload = useMutation({ mutationFn: uploadAvatar, ...mutationOptions });
   const removal = useMutation({ mutationFn: removeAvatar, ...mutationOptions });
+  const pickImage = usePickImage({
+    path: '/settings',
+    onPicked: (image) => upload.mutate(image.file),
+  });
   const isSaving = upload.isPending || removal.isPending;
   const hasAvatar = user.avatarUrl !== null;
 
   const openMenu = () => setMenuVisible(true);
-
-  async function pickAvatar(source) {
-    const image = await pickImage({ source, squareSize: AVATAR_SIZE_PX });
-    if (image) upload.mutate(image.file);
-  }
+  const pickAvatar = (source) => pickImage({ source, squareSize: AVATAR_SIZE_PX });
 
   return (
     <>

@@ -93,10 +93,13 @@ function DraftAttachments({ draft: { replyTo, image }, onChange }) {
 }
 
 /** `onSend` receives `{ text, replyTo, image }` or `{ text, replyTo, gif }`. */
-export function Composer({ inputRef, draft, isReady, onChange, onSend }) {
+export function Composer({ groupId, inputRef, draft, isReady, onChange, onSend }) {
   const { t } = useTranslation('chat');
   const isOffline = useIsOffline();
-  const pickImage = usePickImage();
+  const pickImage = usePickImage({
+    path: `/groups/${groupId}?tab=chat`,
+    onPicked: (image) => onChange({ image }),
+  });
   const [visibleSheet, setVisibleSheet] = useState(null);
   const text = draft.text.trim();
   // The server counts code points.
@@ -107,11 +110,6 @@ export function Composer({ inputRef, draft, isReady, onChange, onSend }) {
   function openSheet(name) {
     Keyboard.dismiss();
     setVisibleSheet(name);
-  }
-
-  async function attachPhoto(source) {
-    const image = await pickImage({ source });
-    if (image) onChange({ image });
   }
 
   function sendDraft() {
@@ -173,8 +171,16 @@ export function Composer({ inputRef, draft, isReady, onChange, onSend }) {
         title={t('composer.addPhoto')}
         onClose={() => setVisibleSheet(null)}
         actions={[
-          { label: t('composer.camera'), icon: 'camera', onPress: () => attachPhoto('camera') },
-          { label: t('composer.library'), icon: 'image', onPress: () => attachPhoto('library') },
+          {
+            label: t('composer.camera'),
+            icon: 'camera',
+            onPress: () => pickImage({ source: 'camera' }),
+          },
+          {
+            label: t('composer.library'),
+            icon: 'image',
+            onPress: () => pickImage({ source: 'library' }),
+          },
         ]}
       />
       <GifSheet

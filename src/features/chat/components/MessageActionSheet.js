@@ -16,6 +16,7 @@ export function MessageActionSheet({
   onClose,
   onReact,
   onReply,
+  onShowReactors,
   onRetry,
   onDiscard,
 }) {
@@ -68,6 +69,8 @@ export function MessageActionSheet({
       actions={[
         hasFailed && buildAction('retry', 'refresh-cw', () => onRetry(unsent)),
         canWrite && buildAction('reply', 'corner-up-left', () => onReply(message)),
+        message.reactions.length > 0 &&
+          buildAction('reactors', 'smile', () => onShowReactors(message)),
         message.text !== '' && buildAction('copy', 'copy', copyText),
         !isOwn && buildAction('report', 'flag', () => reportMessage(message)),
         !isOwn && buildAction('block', 'slash', () => blockSender(message), true),

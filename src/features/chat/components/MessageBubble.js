@@ -47,6 +47,8 @@ export function MessageBubble({ row, actions }) {
   const hasHeader = hasName || Boolean(replyTo);
   const openMenu = isDeleted ? undefined : () => actions.openMenu(message);
 
+  const showOriginal = isQuoteHidden ? undefined : () => actions.showMessage(replyTo);
+
   // A screen reader treats the bubble as one element, so its menu and links are actions.
   const linkActions = splitLinks(text)
     .filter(({ href }) => href)
@@ -80,7 +82,7 @@ export function MessageBubble({ row, actions }) {
             </Text>
           )}
           {replyTo && (
-            <Pressable onPress={() => actions.showMessage(replyTo.id)} onLongPress={openMenu}>
+            <Pressable onPress={showOriginal} onLongPress={openMenu}>
               <Quote message={replyTo} isOnInverse={isOwn} isHidden={isQuoteHidden} />
             </Pressable>
           )}

@@ -1,22 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, IconButton, showToast, Spinner } from '../../../components/ui';
+import { showErrorToast } from '../../../components/show-error-toast';
+import { Banner, IconButton, Spinner, Text, Touchable } from '../../../components/ui';
 import { GUTTER } from '../../../theme';
 import { useOlderMessages } from '../useConversation';
+import { useScrollPosition } from '../useScrollPosition';
 import { MessageRow } from './MessageRow';
 import { NewMembersLine } from './NewMembersLine';
 import { DaySeparator, StatusLine, UnreadMarker } from './Separators';
 
 const CONTENT_STYLE = { paddingHorizontal: GUTTER };
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const HIGHLIGHT_DURATION_MS = 2_000;
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.message?.kind ?? row.type;
 
-function Row({ row, actions }) {
+function Row({ row, actions, highlightedId }) {
   switch (row.type) {
     case 'day':
       return <DaySeparator date={row.date} />;
@@ -27,7 +29,9 @@ function Row({ row, actions }) {
     case 'newMembers':
       return <NewMembersLine {...row.message.newMembers} />;
     default:
-      return <MessageRow row={row} actions={actions} />;
+      return (
+        <MessageRow row={row} actions={actions} isHighlighted={row.message.id === highlightedId} />
+      );
   }
 }
 
@@ -49,79 +53,116 @@ function OlderMessagesStatus({ isError, onRetry }) {
   );
 }
 
-/** `olderCursor` is 0 when the rows start with the first message of the chat. */
+function ScrollButtons({ unreadCount, onScrollToUnread, onScrollToEnd }) {
+  const { t } = useTranslation('chat');
+  return (
+    <View className="absolute bottom-1 right-4 flex-row items-center gap-1">
+      {unreadCount > 0 && (
+        <Touchable className="min-h-11 justify-center" onPress={onScrollToUnread}>
+          <View className="min-h-9 justify-center rounded-full border border-accentText bg-accentSoft px-3.5">
+            <Text variant="caption" weight="bold" tone="accent" tabular maxFontSizeMultiplier={1.4}>
+              {t('unreadBelow', { count: unreadCount })}
+            </Text>
+          </View>
+        </Touchable>
+      )}
+      <IconButton
+        icon="chevron-down"
+        variant="selected"
+        size={36}
+        label={t('scrollToEnd')}
+        onPress={onScrollToEnd}
+      />
+    </View>
+  );
+}
+
+/** Returns the highlighted message's id, and a function that scrolls to a quote's original. */
+function useQuoteNavigation({ rows, loadOlderMessages, scrollToRow }) {
+  const [target, setTarget] = useState(null);
+  const index = target ? rows.findIndex((row) => row.message?.id === target.id) : -1;
+
+  useEffect(() => {
+    if (index < 0) return undefined;
+    scrollToRow({ index, viewPosition: 0.5 });
+    const timer = setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [target, index, scrollToRow]);
+
+  const showMessage = useCallback(
+    ({ id, sequence }) => {
+      setTarget({ id });
+      loadOlderMessages(sequence).catch((error) => {
+        setTarget(null);
+        showErrorToast(error);
+      });
+    },
+    [loadOlderMessages],
+  );
+  return { highlightedId: target?.id, showMessage };
+}
+
+/**
+ * `rows` are newest first. `olderCursor` is 0 when they include the first message of the chat.
+ *
+ * The list is inverted, because FlashList's `startRenderingFromBottom` flickers and scrolls slowly
+ * on Android, and its `initialScrollIndex` misses the row when rows are taller than 200 points.
+ */
 export const MessageList = memo(function MessageList({
-  listRef,
+  ref,
   groupId,
   rows,
   olderCursor,
   rowActions,
+  unreadCount,
+  firstUnreadId,
+  onSeen,
 }) {
-  const { t } = useTranslation('chat');
   const olderMessages = useOlderMessages(groupId);
-  const heightRef = useRef(0);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
-  const [markerIndex] = useState(() => rows.findIndex((row) => row.type === 'unread'));
+  const { listProps, isAwayFromEnd, scrollToRow, scrollToEnd, scrollToUnread } = useScrollPosition({
+    rows,
+    firstUnreadId,
+    onSeen,
+  });
+  const { highlightedId, showMessage } = useQuoteNavigation({
+    rows,
+    loadOlderMessages: olderMessages.mutateAsync,
+    scrollToRow,
+  });
+  const actions = useMemo(() => ({ ...rowActions, showMessage }), [rowActions, showMessage]);
+  useImperativeHandle(ref, () => ({ scrollToEnd }));
 
-  const actions = useMemo(
-    () => ({
-      ...rowActions,
-      showMessage(messageId) {
-        const index = rows.findIndex((row) => row.message?.id === messageId);
-        if (index < 0) showToast(t('quoteNotLoaded'));
-        else listRef.current.scrollToIndex({ index, viewPosition: 0.3, animated: true });
-      },
-    }),
-    [rowActions, rows, listRef, t],
-  );
-
-  function loadOlderMessages() {
-    if (olderCursor > 0 && !olderMessages.isPending) olderMessages.mutate(olderCursor);
-  }
-
-  function trackScrollPosition({ nativeEvent }) {
-    const viewportHeight = nativeEvent.layoutMeasurement.height;
-    const viewportBottom = nativeEvent.contentOffset.y + viewportHeight;
-    setIsFarFromEnd(nativeEvent.contentSize.height - viewportBottom > viewportHeight / 2);
-  }
-
-  // FlashList follows the end only through a small resize, and the keyboard halves the list.
-  function keepEndVisible({ nativeEvent: { layout } }) {
-    const hasShrunk = layout.height < heightRef.current;
-    heightRef.current = layout.height;
-    if (hasShrunk && !isFarFromEnd) listRef.current.scrollToEnd({ animated: false });
+  function loadOlderPage() {
+    if (olderCursor > 0 && !olderMessages.isPending) olderMessages.mutate(olderCursor - 1);
   }
 
   return (
-    <View className="flex-1" onLayout={keepEndVisible} testID="message-list">
+    <View className="flex-1" testID="message-list">
       <FlashList
-        ref={listRef}
+        {...listProps}
+        inverted
         data={rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        renderItem={({ item }) => <Row row={item} actions={actions} />}
-        initialScrollIndex={markerIndex >= 0 ? markerIndex : undefined}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={loadOlderMessages}
-        onStartReachedThreshold={1}
-        onScroll={trackScrollPosition}
-        ListHeaderComponent={
+        renderItem={({ item }) => (
+          <Row row={item} actions={actions} highlightedId={highlightedId} />
+        )}
+        onEndReached={loadOlderPage}
+        onEndReachedThreshold={1}
+        ListFooterComponent={
           olderCursor > 0 ? (
-            <OlderMessagesStatus isError={olderMessages.isError} onRetry={loadOlderMessages} />
+            <OlderMessagesStatus isError={olderMessages.isError} onRetry={loadOlderPage} />
           ) : null
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
       />
-      {isFarFromEnd && (
-        <IconButton
-          icon="chevron-down"
-          variant="selected"
-          size={36}
-          label={t('scrollToEnd')}
-          className="absolute bottom-1 right-4"
-          onPress={() => listRef.current.scrollToEnd({ animated: true })}
+      {isAwayFromEnd && (
+        <ScrollButtons
+          unreadCount={unreadCount}
+          onScrollToUnread={scrollToUnread}
+          onScrollToEnd={scrollToEnd}
         />
       )}
     </View>

@@ -15,6 +15,7 @@ const CHIP_HIT_SLOP = { top: 9, bottom: 9, left: 2, right: 2 };
 function Reactions({ message, isOwn, actions }) {
   const { t } = useTranslation('chat');
   const { user } = useSession();
+  const openReactors = () => actions.openReactors(message);
   return (
     <View
       className={joinClassNames('flex-row flex-wrap gap-1 pt-1.5', isOwn ? 'justify-end' : 'pl-10')}
@@ -28,7 +29,8 @@ function Reactions({ message, isOwn, actions }) {
             aria-checked={isSelected}
             aria-label={t('reaction', { emoji, count })}
             hitSlop={CHIP_HIT_SLOP}
-            onPress={actions.canReact ? () => actions.toggleReaction(message, emoji) : undefined}
+            onPress={actions.canReact ? () => actions.toggleReaction(message, emoji) : openReactors}
+            onLongPress={openReactors}
             className={joinClassNames(
               'min-h-[26px] min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-2',
               isSelected ? 'border-accentText bg-accentSoft' : 'border-transparent bg-surfaceMuted',
@@ -62,11 +64,20 @@ function SendFailure({ errorMessage, onRetry }) {
   );
 }
 
-export function MessageRow({ row, actions }) {
+export function MessageRow({ row, actions, isHighlighted }) {
   const { message, isOwn, isFirstOfRun, isLastOfRun } = row;
   const { sender, unsent } = message;
   return (
     <View className={isFirstOfRun ? 'pt-3' : 'pt-1'}>
+      {isHighlighted && (
+        <View
+          testID="message-highlight"
+          className={joinClassNames(
+            'absolute -inset-x-2 -bottom-1 rounded-message bg-accentSoft',
+            isFirstOfRun ? 'top-2' : 'top-0',
+          )}
+        />
+      )}
       <View className={joinClassNames('flex-row items-end gap-2', isOwn && 'justify-end')}>
         {!isOwn && (
           <View style={{ width: AVATAR_SIZE }}>

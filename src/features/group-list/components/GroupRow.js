@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Avatar, Badge, ListRow } from '../../../components/ui';
 import { formatDay } from '../../../lib/dates';
 import { getGroupInitials } from '../../../lib/initials';
+import { useFailedMessageCount } from '../../chat';
 import { openGroup } from '../../groups/routes';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { StatusChip } from '../../occurrences/components/StatusChip';
@@ -12,9 +13,10 @@ import { formatStartTime, joinParts } from '../../occurrences/occurrence-text';
 // The server stops counting at 100.
 const MAX_EXACT_UNREAD_COUNT = 99;
 
-function GroupBadges({ group: { unreadCount, reportedMessageCount, isReadOnly, isMuted } }) {
+function GroupBadges({ group: { id, unreadCount, reportedMessageCount, isReadOnly, isMuted } }) {
   const { t } = useTranslation('groups', { keyPrefix: 'list' });
-  if (unreadCount === 0 && !reportedMessageCount && !isReadOnly && !isMuted) return null;
+  const failedCount = useFailedMessageCount(id);
+  if (!unreadCount && !failedCount && !reportedMessageCount && !isReadOnly && !isMuted) return null;
   const unreadLabel =
     unreadCount > MAX_EXACT_UNREAD_COUNT
       ? t('unreadOverflow', { count: MAX_EXACT_UNREAD_COUNT })
@@ -23,6 +25,9 @@ function GroupBadges({ group: { unreadCount, reportedMessageCount, isReadOnly, i
   return (
     <View className="mt-1.5 flex-row flex-wrap gap-1">
       {unreadCount > 0 && <Badge tone="soft" icon="message-circle" label={unreadLabel} />}
+      {failedCount > 0 && (
+        <Badge tone="danger" icon="alert-circle" label={t('notSent', { count: failedCount })} />
+      )}
       {reportedMessageCount > 0 && (
         <Badge tone="warning" icon="flag" label={t('reported', { count: reportedMessageCount })} />
       )}
