@@ -108,7 +108,7 @@ test('edit group', async ({ api, openApp, capture }) => {
   await expect(page.getByRole('radio', { name: /^London/ })).toBeVisible();
   await capture('group-time-zones');
   await page.getByLabel('Search city or country').fill('Manchester');
-  await waitForText(page, 'For Manchester, United Kingdom');
+  await waitForText(page, 'For Manchester, England, United Kingdom');
   await capture('group-time-zone-search');
   await page.getByLabel('Search city or country').fill('new york');
   await page.getByRole('radio', { name: /^New York/ }).click();

@@ -134,8 +134,8 @@ def build_zone_search_names(zone_id: str, city: str, year: int) -> frozenset[str
 def match_regions(term: str) -> Iterator[ZoneMatch]:
     for (country_code, region_code, time_zone), population in load_area_populations().items():
         if certainty := compare_names(term, build_region_search_names(country_code, region_code)):
-            name = get_region_name(country_code, region_code)
-            yield ZoneMatch(time_zone, certainty, population, build_label(name, country_code))
+            label = build_label(country_code, region_code)
+            yield ZoneMatch(time_zone, certainty, population, label)
 
 
 def match_towns(query: str) -> Iterator[ZoneMatch]:
@@ -150,7 +150,7 @@ def match_towns(query: str) -> Iterator[ZoneMatch]:
                 get_canonical_zone(match.town.time_zone),
                 certainty_by_kind.get(match.kind, Certainty.PARTIAL),
                 match.weight,
-                build_label(match.town.name, match.town.country_code),
+                build_label(match.town.country_code, match.town.region_code, match.town.name),
             )
 
 
@@ -162,8 +162,9 @@ def compare_names(term: str, names: Iterable[str]) -> Certainty | None:
     return Certainty.PARTIAL if is_partial else None
 
 
-def build_label(name: str, country_code: str) -> str:
-    return ", ".join(filter(None, [name, get_country_name(country_code)]))
+def build_label(country_code: str, region_code: str, town_name: str = "") -> str:
+    names = [town_name, get_region_name(country_code, region_code), get_country_name(country_code)]
+    return ", ".join(filter(None, dict.fromkeys(names)))
 
 
 @cache

@@ -74,9 +74,9 @@ def test_search_matches_no_text_inside_a_word(member_client):
 
 
 def test_search_names_the_town_that_it_matched(member_client):
-    zone = list_zones_by_id(member_client, query="Manchester")["Europe/London"]
+    zone = list_zones_by_id(member_client, query="Manchester")["America/New_York"]
 
-    assert zone["matchedPlace"] == "Manchester, United Kingdom"
+    assert zone["matchedPlace"] == "Manchester, New Hampshire, United States"
 
 
 def test_search_returns_the_included_alias(member_client):
