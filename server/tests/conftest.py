@@ -5,6 +5,7 @@ import secrets
 from contextlib import contextmanager
 from datetime import timedelta
 from threading import Thread, get_ident
+from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
@@ -19,7 +20,9 @@ from regulars.domain.enums import Role
 from regulars.models import User, db
 from regulars.rate_limits import limiter
 from regulars.services.accounts.sessions import create_session, encode_session_token
+from regulars.services.status import build_redis_key, connect_to_redis
 from regulars.settings import Settings
+from regulars.tasks.status import record_heartbeat
 from tests.support.browser import Browser
 from tests.support.builders import PASSWORD, Builder, build_series_body
 from tests.support.chat import send_message
@@ -106,6 +109,21 @@ def run_task(app):
             return task.run()
 
     return run_in_app_context
+
+
+@pytest.fixture
+def celery_keys(app, run_task):
+    """The Redis keys of a Celery that is running."""
+    run_task(record_heartbeat)
+    with app.app_context():
+        keys = SimpleNamespace(
+            redis=connect_to_redis(),
+            heartbeat=build_redis_key("heartbeat"),
+            queue=build_redis_key("celery"),
+        )
+    with keys.redis:
+        yield keys
+        keys.redis.delete(keys.heartbeat, keys.queue)
 
 
 @pytest.fixture

@@ -1,15 +1,13 @@
 """`GET /status`, `flask status` and `flask send-test-email`."""
 
-from types import SimpleNamespace
-
 import pytest
 from sqlalchemy import text
 
 from regulars.models import db
-from regulars.services.status import build_redis_key, connect_to_redis
 from regulars.tasks.notifications import process_outbox
-from regulars.tasks.status import record_heartbeat
 from tests.support.smtp_server import SmtpServer, find_free_port
+
+pytestmark = pytest.mark.usefixtures("celery_keys")
 
 RECIPIENT = "pat@example.com"
 
@@ -29,21 +27,6 @@ def smtp_server(change_settings):
     change_settings(mail_port=server.port)
     yield server
     server.stop()
-
-
-@pytest.fixture(autouse=True)
-def celery_keys(app, run_task):
-    """The Redis keys of a Celery that is running."""
-    run_task(record_heartbeat)
-    with app.app_context():
-        keys = SimpleNamespace(
-            redis=connect_to_redis(),
-            heartbeat=build_redis_key("heartbeat"),
-            queue=build_redis_key("celery"),
-        )
-    with keys.redis:
-        yield keys
-        keys.redis.delete(keys.heartbeat, keys.queue)
 
 
 @pytest.fixture
