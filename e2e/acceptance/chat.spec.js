@@ -161,7 +161,7 @@ test('of 110 unread messages, only the first screenful is read', async ({
   expect(await getUnreadCount(api, leo, group)).toBeGreaterThan(90);
 });
 
-for (const [absence, leave, comeBack] of [
+for (const [condition, leave, resume] of [
   [
     'in the background',
     (page) => setVisibility(page, 'hidden'),
@@ -174,7 +174,7 @@ for (const [absence, leave, comeBack] of [
   ],
   ['on another tab', (page) => openTab(page, 'Members'), (page) => openTab(page, /^Chat/)],
 ]) {
-  test(`after 30 messages missed ${absence}, the chat shows the first`, async ({
+  test(`after 30 messages missed ${condition}, the chat shows the first`, async ({
     chat: { group, ana, leo },
     api,
     openApp,
@@ -185,7 +185,7 @@ for (const [absence, leave, comeBack] of [
     await leave(page);
     await postNumberedMessages(api, ana, group, 30);
 
-    await comeBack(page);
+    await resume(page);
 
     await expectFirstUnread(page, 1);
     await expect.poll(() => getUnreadCount(api, leo, group)).toBeLessThan(30);

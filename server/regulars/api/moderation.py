@@ -1,4 +1,4 @@
-"""Reports and blocks. Both protect the user, so a read-only member may use them."""
+"""Reports and blocks. They need only Permission.READ, so a read-only member may use them."""
 
 from uuid import UUID
 

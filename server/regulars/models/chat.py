@@ -47,7 +47,7 @@ class Photo(Base):
 
 
 class Message(Base):
-    """A deleted message keeps its row without the content, so that apps learn of the deletion."""
+    """A deleted message keeps its row without the content, so that clients sync the deletion."""
 
     __tablename__ = "messages"
     __table_args__ = (
@@ -70,7 +70,7 @@ class Message(Base):
     photo_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("photos.id", ondelete="SET NULL"), unique=True
     )
-    # A copy of the search result, which outlives changes to the GIF catalog.
+    # A copy of the search result, so that changes to the GIF catalog do not affect it.
     gif: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     reply_to_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("messages.id", ondelete="SET NULL"), index=True
@@ -116,7 +116,7 @@ class Block(Base):
     created_at: Mapped[datetime]
 
 
-# True for a Message that the user of a Membership has yet to read.
+# True for a Message that is unread for the user of a Membership.
 IS_UNREAD: ColumnElement[bool] = and_(
     Message.group_id == Membership.group_id,
     Message.sequence > Membership.last_read_sequence,

@@ -139,7 +139,7 @@ class BlockListView(Schema):
 
 
 class MessageEvent(Schema):
-    """`message`: one was sent or deleted."""
+    """The `message` event: a message was sent or deleted."""
 
     group_id: UUID
     message: MessageView
@@ -155,7 +155,7 @@ class ReactionEvent(Schema):
 
 
 class ReadEvent(Schema):
-    """`chat.read`, sent to the reader's own devices, and the answer to moving the marker."""
+    """`chat.read`, sent to the reader's own devices, and the response of PUT read-marker."""
 
     group_id: UUID
     unread_count: int

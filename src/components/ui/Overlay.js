@@ -18,7 +18,7 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { ThemedModal } from './ThemedModal';
-import { forgetToast, ToastHost } from './Toast';
+import { clearToast, ToastHost } from './Toast';
 
 const ConfirmContext = createContext(null);
 const LayerContext = createContext(null);
@@ -77,7 +77,7 @@ export function OverlayProvider({ children }) {
     [layerIds, request],
   );
 
-  useEffect(() => forgetToast, []);
+  useEffect(() => clearToast, []);
 
   return (
     <ConfirmContext value={confirm}>

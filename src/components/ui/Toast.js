@@ -46,12 +46,12 @@ function presentLatestToast() {
       text1: latestToast.message,
       position: Keyboard.isVisible() ? 'top' : 'bottom',
       visibilityTime: remainingMs,
-      onHide: forgetToast,
+      onHide: clearToast,
     });
   }
 }
 
-export function forgetToast() {
+export function clearToast() {
   latestToast = null;
 }
 

@@ -162,7 +162,7 @@ function Chat({ group }) {
   );
 }
 
-/** Fills the space under the group's header. The key keeps a draft from changing groups. */
+/** Fills the space under the group's header. `key` resets the draft when `group.id` changes. */
 export function ChatTab({ group }) {
   return <Chat key={group.id} group={group} />;
 }

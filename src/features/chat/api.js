@@ -47,8 +47,8 @@ export const putReadMarker = (groupId, sequence) =>
   apiClient.put(`/groups/${groupId}/read-marker`, { sequence });
 
 /**
- * Takes a `Schemas['ReactionInput']` with a `messageId`. Shows the change at once, and undoes a
- * refused one.
+ * Takes a `Schemas['ReactionInput']` with a `messageId`. Updates the cache optimistically, and rolls
+ * back on an error.
  */
 export function useSetReaction(groupId) {
   const queryClient = useQueryClient();

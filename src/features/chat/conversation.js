@@ -2,8 +2,8 @@
  * Pure updates of a cached conversation:
  * - `messages`, oldest first, from `startSequence` on. That is 0 once the whole history is loaded,
  *   and otherwise the cursor of the next older page.
- * - `version`, up to which no change of the server is missing.
- * Pages, responses and events arrive in any order; the higher version of a message always wins.
+ * - `version`, up to which every change has been applied.
+ * Pages, responses and events arrive in any order; a message's higher `version` is kept.
  */
 
 export const PAGE_SIZE = 50;
@@ -39,22 +39,22 @@ function advanceVersion(conversation) {
   return { ...conversation, version };
 }
 
-/** Older cached messages stay only if `page.changes` brings them up to date. */
+/** Older cached messages are kept only if `page.changes` is not null. */
 export function applyNewestPage(conversation, page) {
   const pageStart = getStartSequence(page);
-  const keepsHistory =
+  const shouldKeepHistory =
     conversation !== undefined &&
     page.changes !== null &&
     conversation.startSequence <= pageStart &&
     String(conversation.blockedUserIds) === String(page.blockedUserIds);
-  const keptMessages = (conversation?.messages ?? []).filter((message) =>
-    message.sequence < pageStart ? keepsHistory : message.version > page.version,
+  const retainedMessages = (conversation?.messages ?? []).filter((message) =>
+    message.sequence < pageStart ? shouldKeepHistory : message.version > page.version,
   );
 
   return mergeMessages(
     {
-      messages: keptMessages,
-      startSequence: keepsHistory ? conversation.startSequence : pageStart,
+      messages: retainedMessages,
+      startSequence: shouldKeepHistory ? conversation.startSequence : pageStart,
       version: page.version,
       lastReadSequence: page.lastReadSequence,
       blockedUserIds: page.blockedUserIds,
@@ -63,7 +63,7 @@ export function applyNewestPage(conversation, page) {
   );
 }
 
-/** Ignores a page whose `cursor` no longer adjoins the cached messages. */
+/** Ignores a page whose `cursor` is no longer `startSequence`. */
 export function applyOlderPage(conversation, page, cursor) {
   if (cursor !== conversation.startSequence) return conversation;
   return mergeMessages({ ...conversation, startSequence: getStartSequence(page) }, page.items);

@@ -5,14 +5,14 @@ export const getSenderName = ({ sender }) => sender?.displayName ?? i18n.t('chat
 
 export const formatMessageTime = (message) => formatTime(toWallClock(message.createdAt));
 
-/** One line that stands for a message or a quote, whatever its kind. */
+/** Returns a one-line summary of a message or a quote of any `kind`. */
 export function summarizeMessage({ kind, text, isDeleted }) {
   if (isDeleted) return i18n.t('chat:deleted');
   if (kind === 'text') return text;
   return [i18n.t(`chat:kinds.${kind}`), text].filter(Boolean).join(': ');
 }
 
-/** What a screen reader says for a message. */
+/** Returns the accessibility label of a message row. */
 export function describeMessage({ message, isOwn, isQuoteHidden }) {
   const { replyTo, unsent, gif } = message;
   const quote = replyTo && { name: getSenderName(replyTo), text: summarizeMessage(replyTo) };

@@ -4,13 +4,13 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 let openGroupId = null;
 
-/** Whether the user is looking at the chat of this group. */
+/** Returns whether the chat of `groupId` is focused and the app is in the foreground. */
 export const isConversationOpen = (groupId) => openGroupId !== null && openGroupId === groupId;
 
 const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
 const isAppFocused = () => focusManager.isFocused();
 
-/** Registers the chat as open while its screen and the app are in front, and returns that state. */
+/** Registers the chat as open while its screen and the app are focused, and returns that state. */
 export function useOpenConversation(groupId) {
   const isScreenFocused = useIsFocused();
   const isOpen = useSyncExternalStore(subscribeToAppFocus, isAppFocused) && isScreenFocused;

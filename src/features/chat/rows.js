@@ -32,7 +32,7 @@ function listVisibleMessages(conversation, unsentMessages, user) {
   return [...messages, ...pendingMessages];
 }
 
-const continuesRun = (row, message) =>
+const isSameRun = (row, message) =>
   row?.type === 'message' &&
   row.message.sender?.id === message.sender?.id &&
   differenceInMinutes(message.createdAt, row.message.createdAt) < RUN_TIMEOUT_MINUTES;
@@ -57,7 +57,7 @@ export function buildRows({ conversation, unsentMessages, markerSequence, user }
       rows.push({ type: message.newMembers ? 'newMembers' : 'status', key, message });
       continue;
     }
-    const isFirstOfRun = !continuesRun(rows.at(-1), message);
+    const isFirstOfRun = !isSameRun(rows.at(-1), message);
     if (!isFirstOfRun) rows.at(-1).isLastOfRun = false;
     rows.push({
       type: 'message',

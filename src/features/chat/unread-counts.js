@@ -38,7 +38,7 @@ export function useLiveUnreadCounts() {
   });
 }
 
-/** The sum over all groups, from the cache that the Groups screen fills. */
+/** Returns the sum of `unreadCount` over the cached group list. */
 export function useTotalUnreadCount() {
   const groups = useGroups({ refetchOnMount: false }).data?.items ?? [];
   return groups.reduce((total, group) => total + group.unreadCount, 0);

@@ -1,7 +1,7 @@
 /**
  * Messages that the server has not confirmed: `{ clientId, text, replyTo, image, gif, createdAt }`,
- * with `progress` and then `photoId` for an image, and `errorMessage` after a failure. They live in
- * the query cache, so that sending goes on after the chat closes, and in storage for a restart.
+ * with `progress` and then `photoId` for an image, and `errorMessage` after a failure. They are in
+ * the query cache, so that sending continues after the chat unmounts, and in storage for a restart.
  */
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -92,7 +92,7 @@ export function useUnsentMessages({ id: groupId, name: groupName }, confirmedMes
     },
   });
 
-  // A message can reach the server although its response never reaches the app.
+  // After a lost response, the message is in both lists until it is removed here.
   useEffect(() => {
     for (const { clientId } of unsentMessages) {
       const isConfirmed = confirmedMessages.some(

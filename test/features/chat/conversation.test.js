@@ -67,7 +67,7 @@ describe('events', () => {
 describe('the newest page', () => {
   const cached = loadConversation(buildMessages(1, 2));
 
-  test('joins the cached history through its changes', () => {
+  test('is merged with the cached history using its changes', () => {
     const page = buildMessagePage(buildMessages(5), {
       nextCursor: '5',
       changes: buildMessages(3, 4),
@@ -93,14 +93,14 @@ describe('the newest page', () => {
     expect(listSequences(conversation)).toEqual([3]);
   });
 
-  test('keeps a message whose event overtook the response', () => {
+  test('keeps a message whose event arrived before the response', () => {
     const page = buildMessagePage(buildMessages(1), { changes: [] });
 
     expect(listSequences(applyNewestPage(cached, page))).toEqual([1, 2]);
   });
 });
 
-test('an older page that no longer adjoins the messages is ignored', () => {
+test('an older page with a stale cursor is ignored', () => {
   const conversation = loadConversation(buildMessages(500), { nextCursor: '500' });
 
   expect(applyOlderPage(conversation, buildMessagePage(buildMessages(1)), 2)).toBe(conversation);

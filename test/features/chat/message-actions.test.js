@@ -31,7 +31,7 @@ async function pressCheckbox(name) {
 }
 
 describe('reactions', () => {
-  test('show before the server answers', async () => {
+  test('show before the response', async () => {
     await renderChat({ handlers: { [SET_REACTION]: () => new Promise(() => {}) } });
     await openMenu(/Message 1/);
 
@@ -40,7 +40,7 @@ describe('reactions', () => {
     expect(screen.getByRole('checkbox', { name: '👍, 1 reaction' })).toBeChecked();
   });
 
-  test('are undone with the reason when the server refuses', async () => {
+  test('are rolled back with the error message of a refusal', async () => {
     await renderChat({
       messages: [buildMessage({ reactions: [buildReaction('👍', [ANA.id])] })],
       handlers: { [SET_REACTION]: buildErrorResponse(409, 'message_deleted', 'It was deleted') },

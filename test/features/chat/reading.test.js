@@ -41,7 +41,7 @@ const STATUS_FIELDS = {
   },
 };
 
-test('an empty chat invites the first message', async () => {
+test('an empty chat shows the empty state', async () => {
   await renderChat({ messages: [] });
 
   expect(screen.getByRole('heading', { name: 'No messages yet' })).toBeOnTheScreen();
@@ -164,7 +164,7 @@ describe('live updates', () => {
     expect(screen.getByText('Message 2')).toBeOnTheScreen();
   });
 
-  test('ask for the changes since the cached version after a reconnect', async () => {
+  test('request the changes since the cached version after a reconnect', async () => {
     const app = await renderChat({ isOnline: false });
     const deleted = buildMessage({ version: 3, text: '', isDeleted: true });
     const fields = { nextCursor: '2', changes: [deleted], version: 3 };
@@ -176,7 +176,7 @@ describe('live updates', () => {
     expect(screen.getByText('Message deleted')).toBeOnTheScreen();
   });
 
-  test('withdraw a status line that is no longer true', async () => {
+  test('remove a deleted status message', async () => {
     const app = await renderChat({ messages: [buildMessage(STATUS_FIELDS)] });
     expect(screen.getByText(/Five-a-side on .* is confirmed/)).toBeOnTheScreen();
     const withdrawal = { ...STATUS_FIELDS, version: 2, announcement: null, isDeleted: true };
@@ -220,7 +220,7 @@ describe('unread messages', () => {
     expect(app.server.getRequests(MOVE_READ_MARKER)).toEqual([]);
   });
 
-  test('are not marked again and again after a refusal', async () => {
+  test('send the read marker once after a server error', async () => {
     const app = await renderChat({
       page: { lastReadSequence: 0 },
       handlers: { [MOVE_READ_MARKER]: buildErrorResponse(500, 'server_error', 'Failed') },

@@ -31,7 +31,7 @@ async function sendPhoto() {
   await pressButton('Send');
 }
 
-test('a message shows before the server answers, and clears the field', async () => {
+test('a message shows before the response, and clears the field', async () => {
   await renderChat({ handlers: { [SEND_MESSAGE]: NO_RESPONSE } });
 
   await sendText('On my way');
@@ -40,7 +40,7 @@ test('a message shows before the server answers, and clears the field', async ()
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
-test('a message waits for the one before it', async () => {
+test('messages are sent serially', async () => {
   const app = await renderChat({ handlers: { [SEND_MESSAGE]: NO_RESPONSE } });
 
   await sendText('First');
@@ -62,7 +62,7 @@ test('Retry repeats the client id and leaves one message', async () => {
   expect(screen.queryByText(/Not sent/)).not.toBeOnTheScreen();
 });
 
-test('a failed message that did arrive stops offering Retry', async () => {
+test('Retry is removed when the server has stored a failed message', async () => {
   const app = await renderChat({ handlers: { [SEND_MESSAGE]: SERVER_ERROR } });
   await sendText('On my way');
   const [{ clientId, text }] = listSentBodies(app);
@@ -76,7 +76,7 @@ test('a failed message that did arrive stops offering Retry', async () => {
   expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
 
-test('a message in transit offers Retry after a restart', async () => {
+test('a pending message offers Retry after a restart', async () => {
   const app = await renderChat({ handlers: { [SEND_MESSAGE]: NO_RESPONSE } });
   await sendText('On my way');
 
@@ -117,7 +117,7 @@ test('sending is disabled offline, and the draft is kept', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
 });
 
-test('an overlong message says by how much, and cannot be sent', async () => {
+test('a message over the limit shows the excess length, and cannot be sent', async () => {
   await renderChat();
 
   await fireEvent.changeText(screen.getByLabelText('Message'), '🙌'.repeat(4002));
@@ -133,7 +133,7 @@ test('a read-only chat has no composer', async () => {
   expect(screen.getByText('Renew Premium to write in this chat')).toBeOnTheScreen();
 });
 
-test('a reply names the message that it answers', async () => {
+test('a reply is sent with replyToId', async () => {
   const app = await renderChat();
   await openMenu(/Message 1/);
   await pressButton('Reply');

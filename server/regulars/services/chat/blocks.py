@@ -1,4 +1,4 @@
-"""Blocking hides a person's messages from the blocker, in every group. They are not told."""
+"""A block hides a user's messages from the blocker in every group, without a notification."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -16,7 +16,7 @@ from regulars.services.chat.message_views import build_chat_user_view
 def block_user(blocker: User, user_id: UUID) -> None:
     if user_id == blocker.id:
         raise RefusalError("cannot_block_self", "You can’t block yourself")
-    if not is_known_to(blocker, user_id):
+    if not has_common_group(blocker, user_id):
         raise NotFoundError
     db.session.execute(
         insert(Block)
@@ -25,12 +25,12 @@ def block_user(blocker: User, user_id: UUID) -> None:
     )
 
 
-def is_known_to(viewer: User, user_id: UUID) -> bool:
-    """Return whether the user is in one of the viewer's groups, or has written there."""
+def has_common_group(viewer: User, user_id: UUID) -> bool:
+    """Return whether `user_id` is a member or a message's sender in a group of `viewer`."""
     group_ids = select(Membership.group_id).filter_by(user_id=viewer.id).correlate(None)
     is_member = exists().where(Membership.user_id == user_id, Membership.group_id.in_(group_ids))
-    has_written = exists().where(Message.sender_id == user_id, Message.group_id.in_(group_ids))
-    return db.session.execute(select(is_member | has_written)).scalar_one()
+    is_sender = exists().where(Message.sender_id == user_id, Message.group_id.in_(group_ids))
+    return db.session.execute(select(is_member | is_sender)).scalar_one()
 
 
 def unblock_user(blocker: User, user_id: UUID) -> None:

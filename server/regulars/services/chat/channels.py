@@ -1,4 +1,4 @@
-"""The order of a group's chat.
+"""Sequence and version counters of a group's chat.
 
 Every change locks the group's Channel row until the commit, so sequences and versions have no
 gaps and become visible in order. It is the last lock taken: after user, group and occurrence.

@@ -1,4 +1,4 @@
-"""Pages of a chat. Their cost does not depend on the length of its history."""
+"""Message pagination. The cost of a page does not depend on the channel's message count."""
 
 from collections.abc import Sequence
 
@@ -23,7 +23,7 @@ IS_LISTED = or_(
 
 def build_message_page(access: GroupAccess, query: MessageQuery) -> MessagePageView:
     group = access.group
-    # Read before the messages: a change in between is then returned twice rather than never.
+    # `version` is read before the messages, so a concurrent change is repeated and not skipped.
     version, last_read_sequence = db.session.execute(
         select(
             select(Channel.version).where(Channel.group_id == group.id).scalar_subquery(),

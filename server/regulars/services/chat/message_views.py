@@ -1,4 +1,4 @@
-"""Messages as members see them. A view is the same for every member of the group."""
+"""Builds MessageView, which is identical for every member of the group."""
 
 from collections import defaultdict
 from collections.abc import Sequence

@@ -18,7 +18,7 @@ from regulars.services.chat.message_views import build_message_views, publish_me
 from regulars.services.chat.photos import delete_photos
 from regulars.services.outbox import enqueue_event
 
-# Lets an open chat move its read marker first, which suppresses the notification.
+# Gives an open chat time to update `last_read_sequence`, which suppresses the notification.
 CHAT_NOTIFICATION_DELAY = timedelta(seconds=3)
 
 

@@ -8,7 +8,7 @@ from regulars.services.authorization import GroupAccess
 from regulars.services.chat.channels import get_last_sequence
 from regulars.services.realtime import emit_event
 
-# Counting stops here, however long the backlog; the app shows "99+".
+# The upper bound of an unread count, which the app shows as "99+".
 MAX_UNREAD_COUNT = 100
 
 UNREAD_MESSAGES = (
@@ -37,7 +37,7 @@ def count_unread(access: GroupAccess) -> int:
 
 
 def move_read_marker(access: GroupAccess, sequence: int) -> ReadEvent:
-    """The marker never moves back, nor past the last message."""
+    """`last_read_sequence` never decreases, and never exceeds the channel's `last_sequence`."""
     sequence = min(sequence, get_last_sequence(access.group.id))
     db.session.execute(
         update(Membership)

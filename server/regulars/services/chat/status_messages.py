@@ -1,7 +1,7 @@
-"""The chat line that says that an occurrence is confirmed or cancelled.
+"""The status message of a confirmed or cancelled occurrence.
 
-An occurrence has at most one. It is withdrawn when it stops being true, and it neither counts as
-unread nor notifies, so a count that hovers around the threshold disturbs nobody.
+An occurrence has at most one, which is deleted when the status changes. It is never unread, and it
+sends no chat notification.
 """
 
 from sqlalchemy import select

@@ -86,7 +86,7 @@ def test_read_only_member_cannot_write(builder, group, admin_client, create_clie
     assert [get_error_code(response) for response in responses] == ["read_only"] * 3
 
 
-def test_gif_message_outlives_the_catalog_entry(adapters, group, member_client):
+def test_gif_message_is_unaffected_by_removal_from_the_catalog(adapters, group, member_client):
     send_message(member_client, group, text="", gifId=GOAL_GIF.id)
 
     adapters.gif_search.gifs.clear()

@@ -25,7 +25,7 @@ def test_admin_sees_a_repeated_report_once(group, reported_message, admin_client
 
 
 @pytest.mark.usefixtures("reported_message")
-def test_only_admins_are_told_the_report_count(group, admin_client, member_client):
+def test_report_count_is_zero_for_non_admins(group, admin_client, member_client):
     assert get_page(admin_client, group)["reportedMessageCount"] == 1
     assert get_page(member_client, group)["reportedMessageCount"] == 0
 
@@ -58,7 +58,7 @@ def test_admin_cannot_dismiss_reports_of_their_own_message(group, admin_client, 
     assert get_error_code(response) == "own_message"
 
 
-def test_report_makes_the_admins_app_refetch_the_group(
+def test_report_emits_group_changed_to_admins(
     builder, group, admin_client, member_client, create_client, connect_socket
 ):
     message = send_message(create_client(builder.create_member(group)), group)
@@ -69,7 +69,9 @@ def test_report_makes_the_admins_app_refetch_the_group(
     assert socket.wait_for_event("group.changed") == {"groupId": str(group.id)}
 
 
-def test_admins_are_notified_once_a_message(group, reported_message, admin_client, load_rows):
+def test_admin_notification_is_enqueued_once_per_message(
+    group, reported_message, admin_client, load_rows
+):
     admin_client.post(f"/messages/{reported_message['id']}/reports")
 
     (event,) = load_rows(OutboxEvent, OutboxEvent.kind == OutboxKind.MESSAGE_REPORTED)
@@ -82,7 +84,7 @@ def test_deleting_the_message_ends_the_admins_review(group, reported_message, ad
     assert list_reports(admin_client, group) == []
 
 
-def test_dismissed_report_still_reaches_the_operator(
+def test_dismissed_report_is_still_listed_for_the_operator(
     group, reported_message, admin_client, run_reports_command
 ):
     admin_client.delete(f"/messages/{reported_message['id']}/reports")

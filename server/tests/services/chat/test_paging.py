@@ -74,7 +74,7 @@ def test_query_count_does_not_grow_with_the_messages_on_a_page(
     assert len(long_page_queries) == len(short_page_queries)
 
 
-def test_chat_of_100000_messages_opens_at_the_cost_of_100(
+def test_page_cost_is_equal_for_100_and_100000_messages(
     app, builder, create_client, record_queries
 ):
     def measure_opening(message_count):
@@ -97,7 +97,7 @@ def test_chat_of_100000_messages_opens_at_the_cost_of_100(
             db.session.commit()
 
 
-def test_unread_count_stops_at_100(app, group, admin, member_client):
+def test_unread_count_is_capped_at_100(app, group, admin, member_client):
     insert_history(app, group, admin, 150)
 
     assert get_unread_count(member_client, group) == 100

@@ -36,7 +36,7 @@ def run_cleanup_after(clock, run_task):
     ],
     ids=["message", "group", "sender", "reporter"],
 )
-def test_report_outlives_a_deletion(
+def test_report_is_retained_after_a_deletion(
     request, group, admin, message, run_cleanup_after, run_reports_command, download, role, path
 ):
     client = request.getfixturevalue(f"{role}_client")

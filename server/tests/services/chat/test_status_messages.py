@@ -30,7 +30,9 @@ def test_confirmation_is_announced_with_title_and_date(group, occurrence, member
     }
 
 
-def test_line_is_withdrawn_when_the_count_drops(group, occurrence, member_client, connect_socket):
+def test_status_message_is_deleted_below_the_threshold(
+    group, occurrence, member_client, connect_socket
+):
     socket = connect_socket(member_client)
 
     put_rsvp(member_client, occurrence, answer="out")
@@ -39,7 +41,7 @@ def test_line_is_withdrawn_when_the_count_drops(group, occurrence, member_client
     assert socket.wait_for_event("message")["message"]["isDeleted"] is True
 
 
-def test_flipping_status_leaves_one_line(group, occurrence, member_client):
+def test_repeated_status_changes_leave_one_status_message(group, occurrence, member_client):
     for answer in ["out", "in", "out", "in"]:
         put_rsvp(member_client, occurrence, answer=answer)
 
@@ -52,7 +54,7 @@ def test_cancellation_replaces_the_confirmation(group, occurrence, admin_client)
     assert list_announced_statuses(admin_client, group) == ["cancelled"]
 
 
-def test_restoration_withdraws_the_cancellation(group, open_occurrence, admin_client):
+def test_restoration_deletes_the_cancellation_message(group, open_occurrence, admin_client):
     admin_client.post(f"/occurrences/{open_occurrence.id}/cancel")
 
     admin_client.post(f"/occurrences/{open_occurrence.id}/restore")
@@ -60,7 +62,7 @@ def test_restoration_withdraws_the_cancellation(group, open_occurrence, admin_cl
     assert list_announced_statuses(admin_client, group) == []
 
 
-def test_line_stays_after_completion(clock, group, occurrence, member_client, run_task):
+def test_status_message_is_kept_after_completion(clock, group, occurrence, member_client, run_task):
     clock.now += timedelta(days=3)
 
     run_task(process_due_occurrences)

@@ -43,7 +43,7 @@ def test_marker_leaves_later_messages_unread(group, admin_client, member_client)
     assert put_read_marker(member_client, group, first["sequence"]).json["unreadCount"] == 1
 
 
-def test_marker_never_moves_back(group, admin_client, member_client):
+def test_marker_never_decreases(group, admin_client, member_client):
     send_message(admin_client, group)
     put_read_marker(member_client, group, 1)
 
@@ -52,7 +52,7 @@ def test_marker_never_moves_back(group, admin_client, member_client):
     assert get_page(member_client, group)["lastReadSequence"] == 1
 
 
-def test_marker_cannot_cover_future_messages(group, admin_client, member_client):
+def test_marker_is_capped_at_the_last_sequence(group, admin_client, member_client):
     put_read_marker(member_client, group, 1000)
 
     send_message(admin_client, group)
@@ -60,7 +60,9 @@ def test_marker_cannot_cover_future_messages(group, admin_client, member_client)
     assert get_unread_count(member_client, group) == 1
 
 
-def test_other_devices_learn_of_the_marker(group, admin_client, member_client, connect_socket):
+def test_marker_update_emits_chat_read_to_the_reader(
+    group, admin_client, member_client, connect_socket
+):
     send_message(admin_client, group)
     socket = connect_socket(member_client)
 

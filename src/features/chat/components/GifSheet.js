@@ -78,7 +78,7 @@ function GifSearch({ onSelect }) {
           ) : (
             <View className="-mx-1 flex-1">
               <FlashList
-                // New results start at the top.
+                // A new key resets the scroll offset for new results.
                 key={items.map((gif) => gif.id).join()}
                 data={items}
                 numColumns={2}

@@ -8,7 +8,7 @@ import { getSenderName, summarizeMessage } from '../message-text';
 import { useModeration } from '../useModeration';
 import { ReactionPicker } from './ReactionPicker';
 
-/** The long-press menu of `message`, which is null until the first one. */
+/** The long-press menu of `message`, which is null until the menu is first opened. */
 export function MessageActionSheet({
   group,
   message,

@@ -11,7 +11,7 @@ const MIN_WIDTH = 140;
 const MAX_HEIGHT = 300;
 const MIN_HEIGHT = 72;
 
-/** Keeps the proportions. Only a panorama or a very tall picture is cropped. */
+/** Keeps the aspect ratio, unless a side would be under `MIN_WIDTH` or `MIN_HEIGHT`. */
 export function computePictureSize({ width, height }, windowWidth) {
   const maxWidth = Math.min(MAX_WIDTH, windowWidth * MAX_WINDOW_FRACTION);
   const scale = Math.min(maxWidth / width, MAX_HEIGHT / height);
@@ -58,7 +58,7 @@ export function MessagePicture({ message, height, contentFit = 'cover', children
       )}
       <Image
         source={photo ? buildImageSource(photo.thumbnailUrl) : { uri: gif.url }}
-        // Unchanged by the confirmation, so the local picture stays until the served one loads.
+        // `clientId` is stable across sending, so the local file shows until the URL has loaded.
         recyclingKey={message.clientId ?? message.id}
         contentFit={contentFit}
         autoplay={!isMotionReduced}

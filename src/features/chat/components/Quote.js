@@ -5,7 +5,7 @@ import { Text } from '../../../components/ui';
 import { joinClassNames } from '../../../lib/class-names';
 import { getSenderName, summarizeMessage } from '../message-text';
 
-/** The message that a reply answers. `isHidden` is for one whose sender the user has blocked. */
+/** Renders a reply's `replyTo`. `isHidden` is true if the user has blocked its sender. */
 export function Quote({ message, title, isOnInverse = false, isHidden = false }) {
   const { t } = useTranslation('chat');
   return (
