@@ -11,15 +11,19 @@ test('the theme follows the user to another device', async ({ api, openApp }) =>
   await expect(secondPage.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
-test('chat email stands in for push until push is turned on', async ({ api, openApp }) => {
+test('neither the permission nor the push switch changes the email switch', async ({
+  api,
+  openApp,
+}) => {
   const user = await api.createUser();
   const page = await openApp(user, '/settings', { notificationPermission: 'undetermined' });
-  const chatEmailSwitch = page.getByRole('switch', { name: 'Chat by email' });
-  await expect(chatEmailSwitch).toBeChecked();
-
   await page.getByRole('button', { name: 'Turn on' }).click();
+  await expect(page.getByText('Email only if push can’t reach you')).toBeVisible();
 
-  await expect(chatEmailSwitch).not.toBeChecked();
+  await page.getByRole('switch', { name: 'Chat by push' }).click();
+
+  await expect(page.getByText('Email only if push can’t reach you')).toBeHidden();
+  await expect(page.getByRole('switch', { name: 'Chat by email' })).toBeChecked();
 });
 
 test('an admin switches a notification type off for the group', async ({ api, openApp }) => {

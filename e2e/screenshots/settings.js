@@ -8,7 +8,7 @@ const waitForSwitches = (page) => expect(page.getByRole('switch').first()).toBeV
 
 test('settings of a Premium user', async ({ api, openApp, capture }) => {
   const page = await openAppWithPush({ api, openApp }, await api.signIn(LOGINS.admin), '/settings');
-  await expect(page.getByRole('switch', { name: 'Chat by email' })).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Chat by push' })).toBeChecked();
   await capture('settings', { includeNarrow: true });
 
   await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();

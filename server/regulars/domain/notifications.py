@@ -43,15 +43,32 @@ class ChannelRules:
         return is_entitled and self.push_preference is not False
 
     @property
+    def replaces_lapsed_push(self) -> bool:
+        """Whether the user chose push for an invitation or reminder, and then lost Premium."""
+        is_lapsed = self.push_preference is True and not self.is_push_on
+        return is_lapsed and self.type in DEFAULT_EMAIL_TYPES
+
+    @property
     def is_email_allowed(self) -> bool:
         """Whether an email may replace an undeliverable push."""
-        return self.email_preference is not False
+        return self.email_preference is not False or self.replaces_lapsed_push
+
+    @property
+    def is_email_fallback(self) -> bool:
+        """Whether email is sent only in place of an undeliverable push."""
+        is_unset = self.email_preference is None and self.type not in DEFAULT_EMAIL_TYPES
+        return is_unset and self.is_push_on
+
+    @property
+    def is_email_switch_on(self) -> bool:
+        """The value in Settings. It does not depend on `can_receive_push`."""
+        if self.email_preference is None:
+            return self.type in DEFAULT_EMAIL_TYPES or self.is_email_fallback
+        return self.is_email_allowed
 
     @property
     def is_email_on(self) -> bool:
-        if self.email_preference is not None:
-            return self.email_preference
-        return self.type in DEFAULT_EMAIL_TYPES or (self.is_push_on and not self.can_receive_push)
+        return self.is_email_switch_on and not (self.is_email_fallback and self.can_receive_push)
 
 
 def is_late_change(starts_at: datetime, reminder_lead_hours: int, changed_at: datetime) -> bool:

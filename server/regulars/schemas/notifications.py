@@ -22,6 +22,9 @@ class NotificationPreferenceView(Schema):
     type: NotificationType
     push: bool
     email: bool
+    is_email_fallback: bool = Field(
+        description="Email is sent only in place of a push that cannot be delivered."
+    )
     is_push_premium_only: bool
 
 

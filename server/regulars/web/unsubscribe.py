@@ -2,8 +2,7 @@
 
 from flask import Blueprint, render_template
 
-from regulars.schemas.notifications import NotificationPreferenceInput
-from regulars.services.notifications.preferences import update_preference
+from regulars.services.notifications.preferences import unsubscribe_from_email
 from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE, load_subscription
 
 blueprint = Blueprint("unsubscribe", __name__)
@@ -18,5 +17,5 @@ def show_unsubscribe_form(token: str) -> str:
 @blueprint.post("/unsubscribe/<token>")
 def unsubscribe_user(token: str) -> str:
     user, notification_type = load_subscription(token)
-    update_preference(user, notification_type, NotificationPreferenceInput(email=False))
+    unsubscribe_from_email(user, notification_type)
     return render_template("web/unsubscribe_result.html", label=LABEL_BY_TYPE[notification_type])

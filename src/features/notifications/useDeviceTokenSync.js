@@ -1,7 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
-import { queryKeys } from '../../api/query-keys';
 import { userStorage } from '../../api/user-storage';
 import { useSyncEffect } from '../../api/useSyncEffect';
 import { useAdapters } from '../../contexts/adapters';
@@ -11,22 +10,17 @@ import { useNotificationPermission } from './permission';
 
 const STORAGE_KEY = 'registeredDeviceToken';
 
-/** Returns whether the registered token changed. */
 async function registerToken(notifications) {
   const deviceToken = await notifications.getDeviceToken();
   // An unchanged token is sent too, because the server deletes one that a push service refused.
   await registerDeviceToken(deviceToken);
-  const previousToken = await userStorage.getItem(STORAGE_KEY);
   await userStorage.setItem(STORAGE_KEY, deviceToken.token);
-  return deviceToken.token !== previousToken;
 }
 
-/** Returns whether a token was registered. */
 async function removeToken() {
-  if ((await userStorage.getItem(STORAGE_KEY)) === null) return false;
+  if ((await userStorage.getItem(STORAGE_KEY)) === null) return;
   await deleteDeviceToken();
   await userStorage.removeItem(STORAGE_KEY);
-  return true;
 }
 
 /**
@@ -35,7 +29,6 @@ async function removeToken() {
  */
 export function useDeviceTokenSync() {
   const { notifications } = useAdapters();
-  const queryClient = useQueryClient();
   const permission = useNotificationPermission();
 
   const { mutate } = useMutation({
@@ -44,11 +37,6 @@ export function useDeviceTokenSync() {
       // On foreground this runs before `permission` has been read again.
       const isGranted = (await notifications.getPermission()) === 'granted';
       return isGranted ? registerToken(notifications) : removeToken();
-    },
-    onSuccess(hasChanged) {
-      // The effective email preferences depend on whether a push can be delivered.
-      if (hasChanged)
-        queryClient.invalidateQueries({ queryKey: queryKeys.notificationPreferences });
     },
   });
   const syncToken = useCallback(() => permission && mutate(), [permission, mutate]);

@@ -10,6 +10,7 @@ export const buildPreferences = ({ fieldsByType = {}, ...overrides } = {}) =>
       type,
       push: true,
       email: true,
+      isEmailFallback: false,
       isPushPremiumOnly: PREMIUM_ONLY_TYPES.includes(type),
       ...fieldsByType[type],
     })),

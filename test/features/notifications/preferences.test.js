@@ -89,15 +89,26 @@ describe('the preferences in Settings', () => {
     expect(app.adapters.notifications.openSettings).toHaveBeenCalled();
   });
 
-  test('show the new effective values once the permission is granted', async () => {
-    const app = await renderSettings({ permission: 'undetermined' });
-    app.server.on(GET_ROUTE, buildPreferences({ fieldsByType: { chat: { email: false } } }));
+  test('hide Turn on once the permission is granted', async () => {
+    await renderSettings({ permission: 'undetermined' });
 
     await pressButton('Turn on');
 
-    expect(getSwitch('Chat by email')).not.toBeChecked();
     expect(screen.queryByRole('button', { name: 'Turn on' })).toBeNull();
   });
+
+  test.each([true, false])(
+    'mark a fallback email if isPushAvailable: %s',
+    async (isPushAvailable) => {
+      const fieldsByType = { chat: { isEmailFallback: true } };
+
+      await renderSettings({
+        handlers: { [GET_ROUTE]: buildPreferences({ fieldsByType, isPushAvailable }) },
+      });
+
+      expect(screen.queryByText(/^Email only if push/) !== null).toBe(isPushAvailable);
+    },
+  );
 
   test('offer no push when the server sends none', async () => {
     await renderSettings({

@@ -18,55 +18,90 @@ from regulars.schemas.notifications import (
     NotificationPreferenceListView,
     NotificationPreferenceView,
 )
+from regulars.services.accounts.sessions import lock_user
 from regulars.services.authorization import GroupAccess
 from regulars.services.notifications.device_tokens import load_push_tokens
 
 
-def build_preference_list(user: User) -> NotificationPreferenceListView:
+def load_channel_rules(user: User) -> dict[NotificationType, ChannelRules]:
     rows = db.session.execute(
         select(NotificationPref.type, NotificationPref.push, NotificationPref.email).where(
             NotificationPref.user_id == user.id
         )
     )
     stored_by_type = {row.type: (row.push, row.email) for row in rows}
-    is_push_available = get_adapters().push_sender is not None
-    has_device_token = len(load_push_tokens(user.id)) > 0
-    items = []
-    for notification_type in NotificationType:
-        channels = ChannelRules(
+    can_receive_push = get_adapters().push_sender is not None and has_device_token(user)
+    return {
+        notification_type: ChannelRules(
             notification_type,
             *stored_by_type.get(notification_type, (None, None)),
             has_premium=user.has_premium(get_now()),
-            can_receive_push=is_push_available and has_device_token,
+            can_receive_push=can_receive_push,
         )
-        items.append(
-            NotificationPreferenceView(
-                type=notification_type,
-                push=channels.is_push_on,
-                email=channels.is_email_on,
-                is_push_premium_only=notification_type in PREMIUM_PUSH_TYPES,
-            )
-        )
+        for notification_type in NotificationType
+    }
+
+
+def has_device_token(user: User) -> bool:
+    return len(load_push_tokens(user.id)) > 0
+
+
+def build_preference_list(user: User) -> NotificationPreferenceListView:
     return NotificationPreferenceListView(
-        items=items, is_push_available=is_push_available, has_device_token=has_device_token
+        items=[
+            NotificationPreferenceView(
+                type=channels.type,
+                push=channels.is_push_on,
+                email=channels.is_email_switch_on,
+                is_email_fallback=channels.is_email_fallback,
+                is_push_premium_only=channels.type in PREMIUM_PUSH_TYPES,
+            )
+            for channels in load_channel_rules(user).values()
+        ],
+        is_push_available=get_adapters().push_sender is not None,
+        has_device_token=has_device_token(user),
     )
 
 
 def update_preference(
     user: User, notification_type: NotificationType, preference: NotificationPreferenceInput
 ) -> None:
+    """The switch that `preference` omits keeps the value that Settings shows."""
     is_entitled = notification_type not in PREMIUM_PUSH_TYPES or user.has_premium(get_now())
     if preference.push and not is_entitled:
         raise ForbiddenError("premium_required", "This push notification comes with Premium")
-    values = preference.model_dump(exclude_none=True)
-    if values:
-        db.session.execute(
-            insert(NotificationPref)
-            .values(user_id=user.id, type=notification_type, **values)
-            .on_conflict_do_update(
-                index_elements=[NotificationPref.user_id, NotificationPref.type], set_=values
-            )
+    lock_user(user)
+    channels = load_channel_rules(user)[notification_type]
+    push, email = channels.push_preference, channels.email_preference
+    if preference.email is False and push is not False:
+        # True records that the user relies on push, which `replaces_lapsed_push` reads.
+        push = True if channels.is_push_on and channels.can_receive_push else None
+    if preference.push not in (None, channels.is_push_on) and email is None:
+        email = channels.is_email_switch_on
+    store_preference(
+        user,
+        notification_type,
+        {"push": push, "email": email} | preference.model_dump(exclude_none=True),
+    )
+
+
+def unsubscribe_from_email(user: User, notification_type: NotificationType) -> None:
+    """Unlike the switch in Settings, this also holds after Premium lapses."""
+    lock_user(user)
+    push = load_channel_rules(user)[notification_type].push_preference
+    store_preference(user, notification_type, {"push": None if push else push, "email": False})
+
+
+def store_preference(
+    user: User, notification_type: NotificationType, values: dict[str, bool | None]
+) -> None:
+    db.session.execute(
+        insert(NotificationPref)
+        .values(user_id=user.id, type=notification_type, **values)
+        .on_conflict_do_update(
+            index_elements=[NotificationPref.user_id, NotificationPref.type], set_=values
         )
+    )
 
 
 def load_disabled_types(group_id: UUID) -> set[NotificationType]:

@@ -24,9 +24,33 @@ def test_default_pushes_follow_the_plan(builder, create_client, premium, expecte
 
 
 def test_default_emails_with_a_device(member, register_device):
-    client = register_device(member)
+    items = register_device(member).get("/me/notification-preferences").json["items"]
 
-    assert list_enabled_types(client, "email") == ["rsvp_opened", "reminder", "event_status"]
+    assert {item["type"]: item["isEmailFallback"] for item in items if item["email"]} == {
+        "rsvp_opened": False,
+        "reminder": False,
+        "chat": True,
+        "event_status": False,
+    }
+
+
+def test_sign_out_changes_no_email_switch(member, member_client, register_device):
+    phone_client = register_device(member)
+    expected_types = list_enabled_types(phone_client, "email")
+
+    phone_client.post("/auth/sign-out")
+
+    assert list_enabled_types(member_client, "email") == expected_types
+
+
+@pytest.mark.parametrize("has_device", [True, False])
+def test_push_switch_changes_no_email_switch(member, member_client, register_device, has_device):
+    client = register_device(member) if has_device else member_client
+    expected_types = list_enabled_types(client, "email")
+
+    client.patch("/me/notification-preferences/chat", json={"push": False})
+
+    assert list_enabled_types(client, "email") == expected_types
 
 
 def test_email_shows_as_on_while_it_replaces_a_push(member_client):

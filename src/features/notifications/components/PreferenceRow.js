@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, ListRow, Switch, Touchable } from '../../../components/ui';
 
-/** Stands in for a Switch, and has its size. */
+/** Replaces a Switch, at the same size. */
 function PremiumLock({ label, onPress }) {
   return (
     <Touchable aria-label={label} onPress={onPress} className="h-11 w-12 justify-center">
@@ -20,6 +20,12 @@ export function PreferenceRow({ preference, channels, isPushLocked, onChange, on
   const { type } = preference;
   const title = t(`types.${type}`);
 
+  function getSubtitle() {
+    if (isPushLocked) return t('preferences.premiumOnly');
+    const isFallback = channels.includes('push') && preference.email && preference.isEmailFallback;
+    return isFallback ? t('preferences.emailFallback') : null;
+  }
+
   const renderControl = (channel) =>
     channel === 'push' && isPushLocked ? (
       <PremiumLock key={channel} label={t('preferences.unlock', { title })} onPress={onUnlock} />
@@ -35,7 +41,7 @@ export function PreferenceRow({ preference, channels, isPushLocked, onChange, on
   return (
     <ListRow
       title={title}
-      subtitle={isPushLocked && t('preferences.premiumOnly')}
+      subtitle={getSubtitle()}
       titleLines={3}
       trailing={<View className="flex-row gap-3">{channels.map(renderControl)}</View>}
     />
