@@ -46,7 +46,7 @@ test('without a store, leaving the current group continues with the join', async
 }) => {
   const user = await api.createUser();
   const firstGroup = await api.createGroup(await api.createUser(), { name: 'Football' });
-  await api.post(user, '/groups/join', { inviteCode: firstGroup.inviteCode });
+  await api.joinGroup(user, firstGroup);
   const { inviteCode } = await api.createGroup(await api.createUser(), { name: 'Chess Club' });
   const buildDeviceOptions = await createStoreAccount(request, 'unavailable');
   const page = await openApp(user, '/join', buildDeviceOptions(user));

@@ -53,7 +53,7 @@ for (const outcome of ['purchased', 'unavailable']) {
   test(`paywall at the group limit, ${outcome}`, async ({ api, openApp, request, capture }) => {
     const user = await api.createUser();
     const currentGroup = await api.createGroup(await api.createUser(), { name: 'Football' });
-    await api.post(user, '/groups/join', { inviteCode: currentGroup.inviteCode });
+    await api.joinGroup(user, currentGroup);
     const { inviteCode } = await api.createGroup(await api.createUser(), { name: 'Chess Club' });
     const buildDeviceOptions = await createStoreAccount(request, outcome);
     const page = await openApp(user, `/join/${inviteCode}`, buildDeviceOptions(user));

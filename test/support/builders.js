@@ -119,6 +119,7 @@ export function buildOccurrenceDetail(overrides) {
     shareUrl: `https://regulars.test/events/${occurrence.id}`,
     locationOpensAt: addMinutes(occurrence.startsAt, -30).toISOString(),
     nextManualReminderAt: null,
+    unreachableUserIds: [],
     roster: [buildRosterEntry(occurrence.myRsvp)],
     ...occurrence,
   });

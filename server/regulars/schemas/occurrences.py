@@ -114,6 +114,9 @@ class OccurrenceDetailView(OccurrenceView):
     next_manual_reminder_at: datetime | None = Field(
         description="For admins, while a manual reminder is too recent to repeat."
     )
+    unreachable_user_ids: list[UUID] = Field(
+        description="For admins, while RSVP is open: those whom a manual reminder would not reach."
+    )
     roster: list[RosterEntry] = Field(
         description="The In, waitlist, Out and no-reply lists: replies in order, then by name."
     )

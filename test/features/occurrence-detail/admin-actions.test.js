@@ -133,6 +133,34 @@ describe('manual reminder', () => {
     expect(screen.getByText('Remind 2 people?')).toBeOnTheScreen();
   });
 
+  test('excludes an unreachable member from the count, and names them', async () => {
+    await renderAsAdmin({ unreachableUserIds: [buildMemberEntry(2).userId] });
+
+    await chooseMenuAction(/^Remind those with no reply/);
+
+    expect(screen.getByText('Remind 1 person?')).toBeOnTheScreen();
+    expect(screen.getByText(/every 12 hours\.\s+It can’t reach Member 2,/)).toBeOnTheScreen();
+  });
+
+  test('is not offered when no member is reachable', async () => {
+    await renderAsAdmin({ unreachableUserIds: ADMIN_FIELDS.roster.map(({ userId }) => userId) });
+
+    await pressTab('No reply 3');
+
+    expect(screen.getByText(/can’t reach Member 1, Member 2\./)).toBeOnTheScreen();
+    expect(queryButton(/^Remind those with no reply/)).not.toBeOnTheScreen();
+  });
+
+  test('reports the recipient count of the response', async () => {
+    const response = buildResponse({ unreachableUserIds: [buildMemberEntry(2).userId] });
+    await renderAsAdmin({}, { [REMINDER_ROUTE]: response });
+    await chooseMenuAction(/^Remind those with no reply/);
+
+    await pressButton('Send reminder');
+
+    expect(screen.getByText('Reminder sent to 1 person')).toBeOnTheScreen();
+  });
+
   test('shows nextManualReminderAt after sending', async () => {
     const response = buildResponse({ nextManualReminderAt: '2027-01-11T06:00:00Z' });
     await renderAsAdmin({}, { [REMINDER_ROUTE]: response });

@@ -10,7 +10,7 @@ def find_unreachable_user_ids(group_id: UUID) -> set[UUID]:
         {
             recipient.user_id
             for recipient in load_recipients(group_id, notification_type, None)
-            if not (recipient.receives_push or recipient.receives_email)
+            if not recipient.is_reachable
         }
         for notification_type in (NotificationType.RSVP_OPENED, NotificationType.REMINDER)
     )

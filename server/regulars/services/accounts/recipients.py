@@ -89,6 +89,10 @@ class Recipient:
     def receives_email(self) -> bool:
         return self.accepts_email and self.channels.is_email_on
 
+    @property
+    def is_reachable(self) -> bool:
+        return self.receives_push or self.receives_email
+
     def accepts_channel(self, channel: DeliveryChannel) -> bool:
         return self.accepts_push if channel is DeliveryChannel.PUSH else self.accepts_email
 

@@ -17,7 +17,10 @@ from regulars.models import Occurrence, Rsvp, db
 from regulars.schemas.occurrences import OccurrenceDetailView, OccurrencePage, OccurrenceView
 from regulars.schemas.rsvps import RsvpView
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
-from regulars.services.occurrences.manual_reminders import compute_next_manual_reminder_at
+from regulars.services.occurrences.manual_reminders import (
+    compute_next_manual_reminder_at,
+    list_unreachable_user_ids,
+)
 from regulars.services.occurrences.roster_views import list_roster
 from regulars.services.pagination import decode_cursor, encode_cursor
 
@@ -122,6 +125,7 @@ def build_occurrence_view(
 def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
     occurrence = access.occurrence
     now = get_now()
+    roster = list_roster(occurrence)
     return OccurrenceDetailView(
         **dict(build_occurrence_view(access, occurrence, access.rsvp, now)),
         role=access.role,
@@ -130,7 +134,8 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
         next_manual_reminder_at=compute_next_manual_reminder_at(occurrence, now)
         if access.is_admin
         else None,
-        roster=list_roster(occurrence),
+        unreachable_user_ids=list_unreachable_user_ids(access, roster),
+        roster=roster,
     )
 
 

@@ -108,7 +108,7 @@ def test_one_off_appears_in_the_agenda(group, admin_client, member_client):
     [(timedelta(hours=11, minutes=59), 409), (timedelta(hours=12), 200)],
 )
 def test_manual_reminder_is_allowed_once_in_12_hours(
-    admin_client, path, clock, interval, expected_status_code
+    admin_client, member, path, clock, interval, expected_status_code
 ):
     admin_client.post(f"{path}/manual-reminders")
     clock.now += interval

@@ -2,8 +2,8 @@
 
 from alembic import op
 
-revision = "9001"
-down_revision = "0013"
+revision = "0015"
+down_revision = "0014"
 
 
 def upgrade() -> None:
