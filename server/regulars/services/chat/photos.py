@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, delete, func, select
 from regulars.context import get_now
 from regulars.domain.errors import NotFoundError, RefusalError
 from regulars.domain.limits import PHOTO_QUOTA_BYTES
-from regulars.models import Photo, ReportedMessage, User, db
+from regulars.models import Membership, Photo, ReportedMessage, User, db
 from regulars.schemas.media import PhotoView
 from regulars.services.authorization import GroupAccess
 from regulars.services.chat.channels import lock_channel
@@ -26,9 +26,15 @@ def create_photo(access: GroupAccess, upload: IO[bytes]) -> Photo:
 
 
 def check_photo_quota(user_id: UUID) -> None:
-    """The upload that crosses the quota is still accepted: its stored size is not known yet."""
+    """The upload that crosses the quota is still accepted: its stored size is not known yet.
+
+    Photos in a former group are not counted, because their uploader can no longer delete them.
+    """
+    group_ids = select(Membership.group_id).where(Membership.user_id == user_id)
     stored_bytes = db.session.scalar(
-        select(func.sum(Photo.byte_count)).where(Photo.uploader_id == user_id)
+        select(func.sum(Photo.byte_count)).where(
+            Photo.uploader_id == user_id, Photo.group_id.in_(group_ids)
+        )
     )
     if (stored_bytes or 0) >= PHOTO_QUOTA_BYTES:
         raise RefusalError(

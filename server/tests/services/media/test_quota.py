@@ -37,3 +37,20 @@ def test_deleting_a_photo_frees_its_storage(group, member_client, quota_sized_me
     member_client.delete(f"/messages/{quota_sized_message['id']}")
 
     assert post_photo(member_client, group).status_code == 201
+
+
+def test_photos_in_a_former_group_are_not_counted(
+    builder, group, member, member_client, quota_sized_message
+):
+    member_client.post(f"/groups/{group.id}/leave")
+    new_group = builder.create_group()
+    builder.create_membership(new_group, member)
+
+    assert post_photo(member_client, new_group).status_code == 201
+
+
+def test_photos_are_counted_again_after_rejoining(group, member_client, quota_sized_message):
+    member_client.post(f"/groups/{group.id}/leave")
+    member_client.post("/groups/join", json={"inviteCode": group.invite_code})
+
+    assert post_photo(member_client, group).json["error"]["code"] == "photo_quota_reached"
