@@ -3,13 +3,17 @@ import { i18n } from '../i18n';
 // Timeout, outdated app and rate limit. A request refused with 426 succeeds after an update.
 const TRANSIENT_STATUSES = [408, 426, 429];
 
-/** A failed request. `message` is text for the user; `status` is null without a response. */
+/**
+ * A failed request. `message` is text for the user, `status` is null without a response, and
+ * `details` holds the members of the response body other than `error`.
+ */
 export class ApiError extends Error {
-  constructor({ code, message, fieldErrors, status = null }) {
+  constructor({ code, message, fieldErrors, details = {}, status = null }) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.fieldErrors = fieldErrors ?? {};
+    this.details = details;
     this.status = status;
   }
 
@@ -25,7 +29,8 @@ export const createOfflineError = () =>
 /** Converts an axios error. A response without our error body came from a proxy, not the server. */
 export function createApiError({ response }) {
   if (response?.data?.error?.code) {
-    return new ApiError({ ...response.data.error, status: response.status });
+    const { error, ...details } = response.data;
+    return new ApiError({ ...error, details, status: response.status });
   }
   if (response?.status === 413) {
     return new ApiError({ code: 'too_large', message: i18n.t('app:errors.tooLarge'), status: 413 });

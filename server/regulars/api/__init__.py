@@ -23,6 +23,7 @@ from regulars.api import (
 from regulars.api.app_versions import refuse_outdated_app
 from regulars.api.description import configure_description
 from regulars.api.errors import register_error_handlers
+from regulars.api.idempotency import register_idempotency
 from regulars.api.requests import ApiRequest
 from regulars.api.responses import PydanticJSONProvider
 
@@ -51,6 +52,7 @@ def register_api(app: APIFlask) -> None:
     app.before_request(refuse_outdated_app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint, url_prefix=API_PREFIX)
+    register_idempotency(app, API_PREFIX)
     app.register_blueprint(health.blueprint)
     app.register_blueprint(media_files.blueprint)
     register_error_handlers(app)

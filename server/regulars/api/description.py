@@ -7,8 +7,9 @@ from typing import Any
 from apiflask import APIFlask
 from pydantic.json_schema import models_json_schema
 
+from regulars.api.idempotency import KEY_HEADER, KEY_PATTERN
 from regulars.schemas.app_versions import UpdateRequiredResponse
-from regulars.schemas.base import ErrorResponse, Schema
+from regulars.schemas.base import AlreadySavedResponse, ErrorResponse, Schema
 from regulars.schemas.chat import MessageEvent
 from regulars.schemas.events import GroupEvent, OccurrenceEvent
 from regulars.schemas.location_shares import LocationEvent
@@ -16,6 +17,7 @@ from regulars.schemas.location_shares import LocationEvent
 REFERENCE_PREFIX = "#/components/schemas/"
 # Models that no route names: the error bodies and the socket payloads.
 EXTRA_MODELS: list[type[Schema]] = [
+    AlreadySavedResponse,
     ErrorResponse,
     GroupEvent,
     LocationEvent,
@@ -26,6 +28,12 @@ EXTRA_MODELS: list[type[Schema]] = [
 ERROR_RESPONSE = {
     "description": "A refusal or a failure",
     "content": {"application/json": {"schema": {"$ref": f"{REFERENCE_PREFIX}ErrorResponse"}}},
+}
+IDEMPOTENCY_KEY_PARAMETER = {
+    "name": KEY_HEADER,
+    "in": "header",
+    "description": "A random value. For a day, a retry with it gets the first successful response.",
+    "schema": {"type": "string", "pattern": KEY_PATTERN},
 }
 
 
@@ -43,7 +51,11 @@ def process_description(generated: object) -> dict[str, Any]:
         ref_template=REFERENCE_PREFIX + "{model}",
     )
     schemas.update(extra_schemas["$defs"])
+    description["components"]["parameters"] = {"IdempotencyKey": IDEMPOTENCY_KEY_PARAMETER}
     for path_item in description["paths"].values():
+        if "post" in path_item:
+            reference = {"$ref": "#/components/parameters/IdempotencyKey"}
+            path_item["post"].setdefault("parameters", []).append(reference)
         for operation in path_item.values():
             responses = operation["responses"].items()
             operation["responses"] = {code: body for code, body in responses if code < "400"}

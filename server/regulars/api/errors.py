@@ -36,7 +36,9 @@ def register_error_handlers(app: APIFlask) -> None:
 
 
 def handle_refusal(error: RefusalError) -> Response:
-    return build_error_response(error.status_code, error.code, error.message, error.field_errors)
+    return build_error_response(
+        error.status_code, error.code, error.message, error.field_errors, **error.details
+    )
 
 
 def handle_rate_limit(error: RateLimitExceeded) -> Response:
@@ -78,9 +80,9 @@ def describe_size_limit() -> str:
 
 
 def build_error_response(
-    status_code: int, code: str, message: str, field_errors: dict[str, str]
+    status_code: int, code: str, message: str, field_errors: dict[str, str], **details: object
 ) -> Response:
     detail = ErrorDetail(code=code, message=message, field_errors=field_errors)
-    response = jsonify(ErrorResponse(error=detail).model_dump())
+    response = jsonify(ErrorResponse(error=detail).model_dump() | details)
     response.status_code = status_code
     return response

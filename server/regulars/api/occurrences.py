@@ -8,7 +8,7 @@ from regulars.schemas.base import PageQuery
 from regulars.schemas.occurrences import (
     CancellationInput,
     OccurrenceDetailView,
-    OccurrenceInput,
+    OccurrenceEditInput,
     OccurrencePage,
     OccurrenceQuery,
     OccurrenceView,
@@ -70,9 +70,9 @@ def get_occurrence(occurrence_id: UUID) -> OccurrenceDetailView:
 
 @blueprint.put("/occurrences/<uuid:occurrence_id>")
 @blueprint.auth_required(auth)
-@blueprint.input(OccurrenceInput)
+@blueprint.input(OccurrenceEditInput)
 @blueprint.output(OccurrenceDetailView)
-def edit_occurrence(occurrence_id: UUID, json_data: OccurrenceInput) -> OccurrenceDetailView:
+def edit_occurrence(occurrence_id: UUID, json_data: OccurrenceEditInput) -> OccurrenceDetailView:
     access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
     occurrences.edit_occurrence(access, json_data)
     return build_occurrence_detail(access)

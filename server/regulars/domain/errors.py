@@ -1,5 +1,7 @@
 """Refusals. Their `message` is shown to the user as it stands."""
 
+from typing import Any
+
 
 class RefusalError(Exception):
     status_code = 409
@@ -9,6 +11,14 @@ class RefusalError(Exception):
         self.code = code
         self.message = message
         self.field_errors = field_errors or {}
+        # Further members of the response body, beside `error`.
+        self.details: dict[str, Any] = {}
+
+
+class AlreadySavedError(RefusalError):
+    def __init__(self, first_result: object) -> None:
+        super().__init__("already_saved", "This was already saved, without your latest changes")
+        self.details = {"firstResult": first_result}
 
 
 class UnauthenticatedError(RefusalError):

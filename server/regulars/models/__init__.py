@@ -19,6 +19,7 @@ from regulars.models.chat import (
     Reaction,
 )
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
+from regulars.models.idempotency import StoredResponse
 from regulars.models.media import MediaDeletion
 from regulars.models.moderation import MessageReport, ReportedMessage, SuspendedAddress
 from regulars.models.notifications import (
@@ -81,6 +82,7 @@ __all__ = [
     "Session",
     "SignInLink",
     "SocketConnection",
+    "StoredResponse",
     "SuspendedAddress",
     "User",
     "VerificationCode",

@@ -46,3 +46,9 @@ class ErrorDetail(Schema):
 
 class ErrorResponse(Schema):
     error: ErrorDetail
+
+
+class AlreadySavedResponse(ErrorResponse):
+    """The body of `already_saved`: the `Idempotency-Key` has succeeded with another body."""
+
+    first_result: Any

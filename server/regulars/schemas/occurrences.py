@@ -20,6 +20,9 @@ from regulars.schemas.fields import (
 from regulars.schemas.local_time import WallClockDateTime
 from regulars.schemas.rsvps import RosterEntry, RsvpView
 
+RsvpLeadDays = Annotated[int, Field(ge=1, le=14)]
+ReminderLeadHours = Annotated[int, Field(ge=0, le=14 * 24, description="0 means none.")]
+
 
 class DetailsInput(InputSchema):
     """The fields that a series and a single occurrence have in common."""
@@ -50,14 +53,21 @@ class DetailsInput(InputSchema):
 
 
 class LeadTimesInput(InputSchema):
-    rsvp_lead_days: Annotated[int, Field(ge=1, le=14)]
-    reminder_lead_hours: Annotated[int, Field(ge=0, le=14 * 24, description="0 means none.")]
+    rsvp_lead_days: RsvpLeadDays
+    reminder_lead_hours: ReminderLeadHours
 
 
 class OccurrenceInput(DetailsInput):
     local_date: LocalDate
     start_local: LocalTime
     note: Annotated[Text, Field(max_length=500)] = ""
+
+
+class OccurrenceEditInput(OccurrenceInput):
+    rsvp_lead_days: RsvpLeadDays | None = Field(default=None, description="Kept if omitted.")
+    reminder_lead_hours: ReminderLeadHours | None = Field(
+        default=None, description="Kept if omitted."
+    )
 
 
 class OneOffInput(OccurrenceInput, LeadTimesInput):

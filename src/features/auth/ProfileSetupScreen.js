@@ -1,3 +1,4 @@
+import { useIdempotentCreate } from '../../api/idempotency';
 import { useApiForm } from '../../api/useApiForm';
 import { useSession } from '../../contexts/session';
 import { register } from './api';
@@ -11,10 +12,11 @@ import { useUnknownCredentials } from './unknown-credentials';
 export function ProfileSetupScreen() {
   const { startSession } = useSession();
   const [unknownCredentials] = useUnknownCredentials();
+  const registerOnce = useIdempotentCreate(register);
   const form = useApiForm({
     schema: registrationSchema,
     defaultValues: { displayName: '', email: '', password: '', ...unknownCredentials },
-    onSubmit: async (values) => startSession(await register(values)),
+    onSubmit: async (values) => startSession(await registerOnce(values)),
   });
 
   return (

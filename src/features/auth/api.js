@@ -3,7 +3,7 @@ import { apiClient } from '../../api/client';
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @type {(body: Schemas['RegistrationInput']) => Promise<Schemas['SessionView']>} */
-export const register = (body) => apiClient.post('/auth/register', body);
+export const register = (body, options) => apiClient.post('/auth/register', body, options);
 
 /** @type {(body: Schemas['SignInInput']) => Promise<Schemas['SessionView']>} */
 export const signIn = (body) => apiClient.post('/auth/sign-in', body);

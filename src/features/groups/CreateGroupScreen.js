@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '../../components/ui';
-import { createGroup } from './api';
+import { useCreateGroup } from './api';
 import { GroupForm } from './components/GroupForm';
 import { getNewSeriesPath } from './routes';
 
 export function CreateGroupScreen() {
   const { t } = useTranslation('groups');
+  const createGroup = useCreateGroup();
   const timeZone = getCalendars()[0].timeZone ?? '';
 
   return (

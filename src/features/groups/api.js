@@ -2,6 +2,7 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tansta
 
 import { apiClient } from '../../api/client';
 import { invalidateGroup } from '../../api/group-cache';
+import { useIdempotentCreate } from '../../api/idempotency';
 import { queryKeys } from '../../api/query-keys';
 import { useOccurrencePages, useOccurrenceSelector } from '../occurrences/api';
 import { groupListShape, groupOccurrencesShape, groupShape } from './query-shapes';
@@ -45,11 +46,15 @@ export function useGroupOccurrences(groupId, { period = 'upcoming', cursor = nul
   });
 }
 
-/** @type {(body: Schemas['GroupInput']) => Promise<Schemas['GroupDetailView']>} */
-export const createGroup = (body) => apiClient.post('/groups', body);
-
 /** @type {(id: string, body: Schemas['GroupInput']) => Promise<Schemas['GroupDetailView']>} */
 export const updateGroup = (groupId, body) => apiClient.put(`/groups/${groupId}`, body);
+
+/** @type {() => (body: Schemas['GroupInput']) => Promise<Schemas['GroupDetailView']>} */
+export const useCreateGroup = () =>
+  useIdempotentCreate(
+    (body, options) => apiClient.post('/groups', body, options),
+    (group, body) => updateGroup(group.id, body),
+  );
 
 /** A mutation whose response is a group. It is cached, so that its screen opens with content. */
 export function useGroupMutation(mutationFn) {

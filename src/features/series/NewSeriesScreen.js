@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useGroup } from '../groups/api';
-import { createSeries } from './api';
+import { useCreateSeries } from './api';
 import { EditorLoader, EditorScreen, getRoleRefusal } from './components/EditorScreen';
 import { SeriesFields } from './components/SeriesFields';
 import { buildNewSeriesValues } from './form-values';
@@ -17,7 +17,7 @@ function NewSeriesForm({ group }) {
     groupId: group.id,
     schema: seriesSchema,
     defaultValues: buildNewSeriesValues(group),
-    save: (values) => createSeries(group.id, values),
+    save: useCreateSeries(group.id),
     savedMessage: t('newSeries.saved'),
     leave: openGroup,
   });

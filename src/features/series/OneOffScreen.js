@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useGroup } from '../groups/api';
-import { createOneOff } from './api';
+import { useCreateOneOff } from './api';
 import { EditorLoader, EditorScreen, getRoleRefusal } from './components/EditorScreen';
 import { OccurrenceFields } from './components/OccurrenceFields';
 import { buildOneOffValues } from './form-values';
@@ -15,7 +15,7 @@ function OneOffForm({ group }) {
     groupId: group.id,
     schema: occurrenceSchema,
     defaultValues: buildOneOffValues(group),
-    save: (values) => createOneOff(group.id, values),
+    save: useCreateOneOff(group.id),
     savedMessage: t('oneOff.saved'),
     leave: () => router.dismissTo(`/groups/${group.id}`),
   });

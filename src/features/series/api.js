@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
+import { useIdempotentCreate } from '../../api/idempotency';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 /**
@@ -51,19 +52,36 @@ export const useSeriesPlan = (seriesId, edit) =>
     refetchOnMount: false,
   });
 
-/** @type {(id: string, series: Schemas['SeriesInput']) => Promise<Schemas['SeriesDetailView']>} */
-export const createSeries = (groupId, series) =>
-  apiClient.post(`/groups/${groupId}/series`, series);
-
 /** @type {(id: string, edit: Schemas['SeriesEditInput']) => Promise<Schemas['SeriesDetailView']>} */
 export const updateSeries = (seriesId, edit) => apiClient.put(`/series/${seriesId}`, edit);
 
 export const endSeries = (seriesId) => apiClient.post(`/series/${seriesId}/end`);
 
-/** @param {Schemas['OneOffInput']} oneOff */
-export const createOneOff = (groupId, oneOff) =>
-  apiClient.post(`/groups/${groupId}/occurrences`, oneOff);
-
-/** @param {Schemas['OccurrenceInput']} occurrence */
+/** @param {Schemas['OccurrenceEditInput']} occurrence */
 export const updateOccurrence = (occurrenceId, occurrence) =>
   apiClient.put(`/occurrences/${occurrenceId}`, occurrence);
+
+/** Applies `values` to every date of a series that was just created, answered or not. */
+async function updateWholeSeries(series, values) {
+  const { occurrences } = await apiClient.post(`/series/${series.id}/preview`, values);
+  const ids = occurrences.map(({ id }) => id);
+  return updateSeries(series.id, {
+    ...values,
+    fromOccurrenceId: ids[0],
+    updatedOccurrenceIds: ids,
+  });
+}
+
+/** @type {(groupId: string) => (series: Schemas['SeriesInput']) => Promise<unknown>} */
+export const useCreateSeries = (groupId) =>
+  useIdempotentCreate(
+    (series, options) => apiClient.post(`/groups/${groupId}/series`, series, options),
+    updateWholeSeries,
+  );
+
+/** @type {(groupId: string) => (oneOff: Schemas['OneOffInput']) => Promise<unknown>} */
+export const useCreateOneOff = (groupId) =>
+  useIdempotentCreate(
+    (oneOff, options) => apiClient.post(`/groups/${groupId}/occurrences`, oneOff, options),
+    (occurrence, oneOff) => updateOccurrence(occurrence.id, oneOff),
+  );

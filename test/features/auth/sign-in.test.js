@@ -145,6 +145,21 @@ describe('Profile setup', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  test('repeats a failed registration with the same idempotency key', async () => {
+    const app = await renderSignedOut({
+      'POST /auth/sign-in': UNKNOWN_USER,
+      'POST /auth/register': buildErrorResponse(503, 'unavailable', 'Try again'),
+    });
+    await submitCredentials();
+    await fillField('Your name', 'Sam Okafor');
+    await pressButton('Create account');
+
+    await pressButton('Create account');
+
+    expect(app.server.listIdempotencyKeys('POST /auth/register')).toEqual([expect.any(String)]);
+    expect(app.server.getRequests('POST /auth/register')).toHaveLength(2);
+  });
+
   test('requires a name', async () => {
     await renderSignedOut();
     await pressButton('Create an account');

@@ -13,6 +13,19 @@ class ErrorResponse {
 export const buildErrorResponse = (status, code, message, fieldErrors = {}) =>
   new ErrorResponse(status, { error: { code, message, fieldErrors } });
 
+/** A handler result: the request's idempotency key has succeeded with another body. */
+export const buildAlreadySavedResponse = (firstResult) =>
+  new ErrorResponse(409, {
+    error: { code: 'already_saved', message: 'This was already saved', fieldErrors: {} },
+    firstResult,
+  });
+
+/** A handler that returns `results` one after another, and then repeats the last. */
+export const respondInOrder =
+  (...results) =>
+  () =>
+    results.length > 1 ? results.shift() : results[0];
+
 /** A handler result: the app is too old for the server. */
 export const buildUpdateRequiredResponse = (storeUrls = { ios: null, android: null }) =>
   new ErrorResponse(426, {
@@ -41,6 +54,11 @@ export class FakeServer {
   /** Returns the `{ method, path, params, body, headers }` received so far for `route`. */
   getRequests(route) {
     return this.requests.filter(({ method, path }) => matchesPath(route, `${method} ${path}`));
+  }
+
+  /** Returns the distinct `Idempotency-Key` headers received so far for `route`. */
+  listIdempotencyKeys(route) {
+    return [...new Set(this.getRequests(route).map(({ headers }) => headers['Idempotency-Key']))];
   }
 
   /** The axios adapter. A request without a handler gets a 404. */

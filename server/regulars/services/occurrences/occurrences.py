@@ -21,7 +21,12 @@ from regulars.domain.status import (
     is_in_location_window,
 )
 from regulars.models import Membership, Occurrence, Rsvp, RsvpLinkToken, Series, db
-from regulars.schemas.occurrences import OccurrenceInput, OneOffInput
+from regulars.schemas.occurrences import (
+    LeadTimesInput,
+    OccurrenceEditInput,
+    OccurrenceInput,
+    OneOffInput,
+)
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
@@ -130,10 +135,11 @@ def create_one_off(access: GroupAccess, one_off: OneOffInput) -> Occurrence:
     return occurrence
 
 
-def edit_occurrence(access: OccurrenceAccess, edit: OccurrenceInput) -> None:
+def edit_occurrence(access: OccurrenceAccess, edit: OccurrenceEditInput) -> None:
     occurrence = access.occurrence
     check_not_closed(occurrence)
-    values = edit.model_dump(exclude={"local_date", "start_local"})
+    values = edit.model_dump(exclude={"local_date", "start_local", *LeadTimesInput.model_fields})
+    values |= edit.model_dump(include=set(LeadTimesInput.model_fields), exclude_none=True)
     local_start = convert_to_local(occurrence.starts_at, access.group.time_zone)
     if (edit.local_date, edit.start_local) != (local_start.date(), local_start.time()):
         values["starts_at"] = compute_future_start(edit, access.group.time_zone)

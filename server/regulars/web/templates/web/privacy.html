@@ -13,6 +13,7 @@
     <li><strong>Location:</strong> only your latest position, and only while you share it with the app open, from 30 minutes before an event until its end. It is deleted when you stop sharing, answer Out or sign out, after 15 minutes without an update, and when the event ends or is cancelled.</li>
     <li><strong>Notifications:</strong> your preferences, the groups you muted, which changes to upcoming events you made or have seen, your device’s push token and platform, a record of the last three weeks’ notifications, and hashes of the codes and links we send you.</li>
     <li><strong>Premium:</strong> your plan, the store’s purchase number and receipt, with which we check for renewals and refunds, when Premium ends, and your calendar link. We never see your payment details.</li>
+    <li><strong>Retries:</strong> for a day, an encrypted copy of our reply when you create something, so that trying again doesn’t create it twice. Only your app has the key.</li>
     <li><strong>Abuse prevention:</strong> counts of recent attempts for your IP address and account, and of recent emails to a hash of your address. They expire by themselves, also after you delete your account.</li>
   </ul>
   <p>The app keeps a copy of your groups on your phone so that it works offline, and clears it when you sign out. Answering from an email sets one cookie, which makes later answers a single tap.</p>
