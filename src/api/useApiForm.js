@@ -2,20 +2,29 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { setFormErrors } from './errors';
+import { useEditConflict } from './useEditConflict';
 
 /**
  * Returns a react-hook-form form with a `submit` function, which validates against the zod
  * `schema`, awaits `onSubmit(values)`, and shows what it throws through `setFormErrors`.
+ *
+ * A form that edits stored values passes `loadedValues` instead of `defaultValues`. `onSubmit` then
+ * also receives `baseValues`, and an `edit_conflict` refusal becomes `conflict`.
  */
-export function useApiForm({ schema, onSubmit, ...formOptions }) {
-  const form = useForm({ resolver: zodResolver(schema), ...formOptions });
+export function useApiForm({ schema, onSubmit, loadedValues, ...formOptions }) {
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: loadedValues,
+    ...formOptions,
+  });
+  const { prepareRequest, ...editConflict } = useEditConflict(form, loadedValues);
   const { isSubmitting } = form.formState;
 
   async function submitValues(values) {
     try {
-      await onSubmit(values);
+      await onSubmit(prepareRequest(values));
     } catch (error) {
-      setFormErrors(form, error);
+      if (!editConflict.handleSaveError(error, values)) setFormErrors(form, error);
     }
   }
 
@@ -24,5 +33,5 @@ export function useApiForm({ schema, onSubmit, ...formOptions }) {
     if (!isSubmitting) await form.handleSubmit(submitValues)();
   };
 
-  return { ...form, isSubmitting, submit };
+  return { ...form, ...editConflict, isSubmitting, submit };
 }

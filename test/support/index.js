@@ -1,6 +1,7 @@
 export * from './builders';
 export {
   buildAlreadySavedResponse,
+  buildEditConflictResponse,
   buildErrorResponse,
   buildUpdateRequiredResponse,
   NETWORK_ERROR,

@@ -11,6 +11,7 @@ from regulars.api.idempotency import KEY_HEADER, KEY_PATTERN
 from regulars.schemas.app_versions import UpdateRequiredResponse
 from regulars.schemas.base import AlreadySavedResponse, ErrorResponse, Schema
 from regulars.schemas.chat import MessageEvent
+from regulars.schemas.edits import EditConflictResponse
 from regulars.schemas.events import GroupEvent, OccurrenceEvent
 from regulars.schemas.location_shares import LocationEvent
 
@@ -18,6 +19,7 @@ REFERENCE_PREFIX = "#/components/schemas/"
 # Models that no route names: the error bodies and the socket payloads.
 EXTRA_MODELS: list[type[Schema]] = [
     AlreadySavedResponse,
+    EditConflictResponse,
     ErrorResponse,
     GroupEvent,
     LocationEvent,

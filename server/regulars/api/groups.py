@@ -7,6 +7,7 @@ from regulars.api.rate_limit_keys import get_user_key
 from regulars.rate_limits import FAILED_ATTEMPT_LIMIT, limiter
 from regulars.schemas.groups import (
     GroupDetailView,
+    GroupEditInput,
     GroupInput,
     GroupListView,
     InvitationView,
@@ -69,9 +70,9 @@ def get_group(group_id: UUID) -> GroupDetailView:
 
 @blueprint.put("/groups/<uuid:group_id>")
 @blueprint.auth_required(auth)
-@blueprint.input(GroupInput)
+@blueprint.input(GroupEditInput)
 @blueprint.output(GroupDetailView)
-def edit_group(group_id: UUID, json_data: GroupInput) -> GroupDetailView:
+def edit_group(group_id: UUID, json_data: GroupEditInput) -> GroupDetailView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
     groups.edit_group(access, json_data)
     return build_group_detail(access)

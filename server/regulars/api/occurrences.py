@@ -14,7 +14,7 @@ from regulars.schemas.occurrences import (
     OccurrenceView,
     OneOffInput,
 )
-from regulars.schemas.rsvps import RsvpInput
+from regulars.schemas.rsvps import MemberRsvpInput, RsvpInput
 from regulars.services.authorization import (
     Permission,
     authorize_group,
@@ -118,10 +118,10 @@ def record_own_rsvp(occurrence_id: UUID, json_data: RsvpInput) -> OccurrenceView
 
 @blueprint.put("/occurrences/<uuid:occurrence_id>/rsvps/<uuid:user_id>")
 @blueprint.auth_required(auth)
-@blueprint.input(RsvpInput)
+@blueprint.input(MemberRsvpInput)
 @blueprint.output(OccurrenceDetailView)
 def record_member_rsvp(
-    occurrence_id: UUID, user_id: UUID, json_data: RsvpInput
+    occurrence_id: UUID, user_id: UUID, json_data: MemberRsvpInput
 ) -> OccurrenceDetailView:
     access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
     rsvps.record_member_rsvp(access, user_id, json_data)

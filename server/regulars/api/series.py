@@ -50,7 +50,7 @@ def get_series(series_id: UUID) -> SeriesDetailView:
 @blueprint.output(SeriesDetailView)
 def edit_series(series_id: UUID, json_data: SeriesEditInput) -> SeriesDetailView:
     access = authorize_series(get_user(), series_id, Permission.ADMIN_WRITE, lock=True)
-    editing.edit_series(access, json_data)
+    editing.edit_series(access, editing.merge_series_edit(access.series, json_data))
     return series.build_series_detail(access, access.series)
 
 
@@ -60,7 +60,8 @@ def edit_series(series_id: UUID, json_data: SeriesEditInput) -> SeriesDetailView
 @blueprint.output(SeriesPlanView)
 def preview_series_edit(series_id: UUID, json_data: SeriesEditInput) -> SeriesPlanView:
     access = authorize_series(get_user(), series_id, Permission.ADMIN_READ, lock=True)
-    return review.review_series_edit(access, json_data, count_notified_members(access, json_data))
+    edit = editing.merge_series_edit(access.series, json_data)
+    return review.review_series_edit(access, edit, count_notified_members(access, edit))
 
 
 @blueprint.post("/series/<uuid:series_id>/end")

@@ -1,5 +1,6 @@
 """Refusals. Their `message` is shown to the user as it stands."""
 
+from collections.abc import Iterable, Mapping
 from typing import Any
 
 
@@ -19,6 +20,15 @@ class AlreadySavedError(RefusalError):
     def __init__(self, first_result: object) -> None:
         super().__init__("already_saved", "This was already saved, without your latest changes")
         self.details = {"firstResult": first_result}
+
+
+class EditConflictError(RefusalError):
+    def __init__(self, current_values: Mapping[str, object], field_names: Iterable[str]) -> None:
+        super().__init__("edit_conflict", "This was changed while you were editing")
+        self.details = {
+            "currentValues": dict(current_values),
+            "conflictingFields": sorted(field_names),
+        }
 
 
 class UnauthenticatedError(RefusalError):

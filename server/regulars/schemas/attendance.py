@@ -5,6 +5,7 @@ from pydantic import Field
 
 from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.edits import EditInput
 from regulars.schemas.local_time import WallClockDateTime
 from regulars.schemas.members import AttendanceRateView, UserSummary
 
@@ -14,7 +15,9 @@ class AttendanceRecordInput(InputSchema):
     attended: bool
 
 
-class AttendanceInput(InputSchema):
+class AttendanceInput(EditInput):
+    """`baseValues` holds `attended` by user id."""
+
     records: list[AttendanceRecordInput] = Field(
         min_length=1,
         max_length=MAX_MEMBERS_PER_GROUP,

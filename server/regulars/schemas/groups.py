@@ -5,6 +5,7 @@ from pydantic import Field
 
 from regulars.domain.enums import Role
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import Name, Text, Threshold, TimeZone
 from regulars.schemas.occurrences import OccurrenceView
 from regulars.schemas.rsvps import RosterEntry
@@ -17,6 +18,10 @@ class GroupInput(InputSchema):
     description: Annotated[Text, Field(max_length=500)] = ""
     time_zone: TimeZone
     default_threshold: Threshold = 0
+
+
+class GroupEditInput(GroupInput, EditInput):
+    pass
 
 
 class JoinInput(InputSchema):

@@ -7,6 +7,7 @@ from pydantic import Field, ValidationInfo, field_validator
 from regulars.domain.enums import Role, Status
 from regulars.domain.limits import MAX_DURATION_DAYS
 from regulars.schemas.base import InputSchema, PageQuery, Schema
+from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import (
     Capacity,
     Latitude,
@@ -63,7 +64,7 @@ class OccurrenceInput(DetailsInput):
     note: Annotated[Text, Field(max_length=500)] = ""
 
 
-class OccurrenceEditInput(OccurrenceInput):
+class OccurrenceEditInput(OccurrenceInput, EditInput):
     rsvp_lead_days: RsvpLeadDays | None = Field(default=None, description="Kept if omitted.")
     reminder_lead_hours: ReminderLeadHours | None = Field(
         default=None, description="Kept if omitted."

@@ -7,6 +7,7 @@ from pydantic import Field
 from regulars.domain.enums import Answer
 from regulars.domain.limits import MAX_GUESTS
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import Text
 
 MAX_MUTATION_IDS = 20
@@ -35,6 +36,10 @@ class RsvpInput(InputSchema):
         "This answer wins over them, in whichever order they arrive.",
     )
     queue_age_ms: QueueAgeMs = 0
+
+
+class MemberRsvpInput(RsvpInput, EditInput):
+    """`baseValues` holds the `answer` and `guests` that the admin saw."""
 
 
 class RsvpView(Schema):

@@ -7,6 +7,7 @@ from pydantic import Field, ValidationInfo, field_validator
 from regulars.domain.enums import Frequency, MonthlyMode
 from regulars.domain.series_plan import PlanAction, StayReason
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import LocalDate, LocalTime
 from regulars.schemas.local_time import WallClockDateTime, WallClockTime
 from regulars.schemas.occurrences import DetailsInput, LeadTimesInput
@@ -40,7 +41,7 @@ class SeriesInput(DetailsInput, LeadTimesInput, ScheduleInput):
         return duration_min
 
 
-class SeriesEditInput(SeriesInput):
+class SeriesEditInput(SeriesInput, EditInput):
     from_occurrence_id: UUID | None = Field(
         default=None,
         description="The first occurrence that the edit applies to. By default it is the one "

@@ -22,13 +22,27 @@ export const useAttendanceSheet = (occurrenceId) =>
     queryFn: () => apiClient.get(getSheetPath(occurrenceId)),
   });
 
-/** The mutation's variables are the `records` of `AttendanceInput`. */
+const applyStoredValues = (sheet, attendedByUserId) => ({
+  ...sheet,
+  isSaved: true,
+  entries: sheet.entries.map((entry) => ({
+    ...entry,
+    attended: attendedByUserId[entry.userId] ?? null,
+  })),
+});
+
+/** The mutation's variable is a `Schemas['AttendanceInput']`. */
 export function useAttendanceSave({ occurrenceId, groupId }) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (records) => apiClient.put(getSheetPath(occurrenceId), { records }),
+    mutationFn: (body) => apiClient.put(getSheetPath(occurrenceId), body),
     onSuccess: (sheet) => queryClient.setQueryData(getSheetKey(occurrenceId), sheet),
-    onError: showErrorToast,
+    onError: (error) => {
+      if (error.code !== 'edit_conflict') return showErrorToast(error);
+      queryClient.setQueryData(getSheetKey(occurrenceId), (sheet) =>
+        applyStoredValues(sheet, error.details.currentValues),
+      );
+    },
     // Not awaited, so that the screen closes as soon as the records are saved.
     onSettled: () => {
       invalidateGroup(queryClient, groupId);

@@ -43,9 +43,7 @@ export function EditGroupScreen() {
     <GroupForm
       header={header}
       group={group}
-      // The cached group may be outdated, so each refetch resets the fields that are not dirty.
-      values={{ name, description, timeZone, defaultThreshold }}
-      resetOptions={{ keepDirtyValues: true }}
+      loadedValues={{ name, description, timeZone, defaultThreshold }}
       submitLabel={t('common:actions.save')}
       sendRequest={(values) => updateGroup(groupId, values)}
       onSaved={handleSaved}

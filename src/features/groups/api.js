@@ -46,7 +46,7 @@ export function useGroupOccurrences(groupId, { period = 'upcoming', cursor = nul
   });
 }
 
-/** @type {(id: string, body: Schemas['GroupInput']) => Promise<Schemas['GroupDetailView']>} */
+/** @type {(id: string, body: Schemas['GroupEditInput']) => Promise<Schemas['GroupDetailView']>} */
 export const updateGroup = (groupId, body) => apiClient.put(`/groups/${groupId}`, body);
 
 /** @type {() => (body: Schemas['GroupInput']) => Promise<Schemas['GroupDetailView']>} */

@@ -38,7 +38,7 @@ export const useSendManualReminder = (occurrenceId, options) =>
     options,
   );
 
-/** The mutation's variables are `userId` and a `Schemas['RsvpInput']`. */
+/** The mutation's variables are `userId` and a `Schemas['MemberRsvpInput']`. */
 export const useRecordMemberRsvp = (occurrenceId) =>
   useOccurrenceMutation(({ userId, ...rsvp }) =>
     apiClient.put(`/occurrences/${occurrenceId}/rsvps/${userId}`, rsvp),

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/ui';
@@ -17,10 +18,12 @@ const getRefusal = (occurrence) =>
 function EditOccurrenceForm({ occurrence }) {
   const { t } = useTranslation('series');
   const { id, groupId, seriesId } = occurrence;
+  // Following a refetch field by field could mix two venues, so only the server merges.
+  const [loadedValues] = useState(() => buildOccurrenceValues(occurrence));
   const form = useEditorForm({
     groupId,
     schema: occurrenceSchema,
-    defaultValues: buildOccurrenceValues(occurrence),
+    loadedValues,
     save: (values) => updateOccurrence(id, values),
     savedMessage: t('editOccurrence.saved'),
     leave: () => router.dismissTo(`/events/${id}`),

@@ -30,15 +30,22 @@ function EditSeriesForm({ series }) {
     setReviewedValues(values);
   }
 
+  // Following a refetch field by field could mix two schedules, so only the server merges.
+  const [loadedValues] = useState(() => buildSeriesValues(series));
   const form = useEditorForm({
     groupId: series.groupId,
     schema: seriesSchema,
-    defaultValues: buildSeriesValues(series),
+    loadedValues,
     onSubmit: openReview,
     onBack: reviewedValues && closeReview,
     // The screen underneath may show an occurrence that the change has deleted.
     leave: () => router.dismissTo(`/groups/${series.groupId}`),
   });
+
+  function handleReviewError(error) {
+    const isConflict = form.handleSaveError(error, reviewedValues);
+    if (isConflict) closeReview();
+  }
 
   const ending = useMutation({
     mutationFn: () => endSeries(series.id),
@@ -63,6 +70,7 @@ function EditSeriesForm({ series }) {
         series={series}
         values={reviewedValues}
         onBack={closeReview}
+        onError={handleReviewError}
         onSaved={() => form.finish(t('editSeries.saved'))}
       />
     );

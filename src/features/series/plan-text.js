@@ -25,6 +25,7 @@ const FORMATTER_BY_FIELD = {
   rsvpLeadDays: (count) => translate('daysBefore', { count }),
   reminderLeadHours: (count) => translate('hoursBefore', { count }),
   endDate: formatDay,
+  note: String,
 };
 
 /** Returns a line such as "Venue: Astro pitch" for each detail that `values` changes. */

@@ -12,16 +12,15 @@ import { showToast, useDiscardGuard } from '../../components/ui';
  */
 export function useEditorForm({
   groupId,
-  schema,
-  defaultValues,
   save,
   savedMessage,
   leave,
   onSubmit,
   onBack,
+  ...formOptions
 }) {
   const queryClient = useQueryClient();
-  const form = useApiForm({ schema, defaultValues, onSubmit: onSubmit ?? saveAndFinish });
+  const form = useApiForm({ ...formOptions, onSubmit: onSubmit ?? saveAndFinish });
   const allowLeave = useDiscardGuard(form.formState.isDirty, onBack);
 
   function finish(message) {

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import {
+  buildEditConflictResponse,
   buildErrorResponse,
   buildId,
   fillField,
@@ -9,6 +10,7 @@ import {
   OCCURRENCE_ID,
   pressButton,
   renderApp,
+  respondInOrder,
 } from '../../support';
 
 const SHEET_ROUTE = 'GET /occurrences/{id}/attendance';
@@ -136,4 +138,51 @@ test('shows the refusal for an occurrence that has not ended', async () => {
   await renderSheet(buildErrorResponse(409, 'event_not_ended', 'The event has not ended'));
 
   expect(await screen.findByText('The event has not ended')).toBeOnTheScreen();
+});
+
+describe('another admin’s newer records', () => {
+  const getLastBody = (app) => app.server.getRequests(SAVE_ROUTE).at(-1).body;
+
+  /** The admin unticks Ana, while another has saved Ana as attended and Leo as a no-show. */
+  async function saveIntoConflict() {
+    const newerSheet = buildSheet([true, false]);
+    const userIds = [buildId(0), buildId(1)];
+    const conflict = buildEditConflictResponse(
+      { [userIds[0]]: true, [userIds[1]]: false },
+      userIds,
+    );
+    const app = await renderSheet(buildSheet([null, null]), {
+      [SAVE_ROUTE]: respondInOrder(conflict, newerSheet),
+    });
+    await toggleMember('Ana Ruiz');
+    app.server.on(SHEET_ROUTE, newerSheet);
+    await pressButton('Save attendance');
+    return app;
+  }
+
+  test('are listed', async () => {
+    await saveIntoConflict();
+
+    expect(screen.getByText('Ana Ruiz: attended')).toBeOnTheScreen();
+    expect(screen.getByText('Leo Kim: no-show')).toBeOnTheScreen();
+  });
+
+  test('are replaced only for the members that the admin marked', async () => {
+    const app = await saveIntoConflict();
+
+    await pressButton('Save attendance');
+
+    expect(getLastBody(app)).toMatchObject({
+      records: [{ attended: false }, { attended: false }],
+      baseValues: { [buildId(0)]: true, [buildId(1)]: false },
+    });
+  });
+
+  test('can be accepted', async () => {
+    await saveIntoConflict();
+
+    await pressButton('Use the newer version');
+
+    expect(await findCheckbox('Ana Ruiz')).toBeChecked();
+  });
 });

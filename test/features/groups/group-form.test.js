@@ -137,6 +137,7 @@ describe('Edit group', () => {
       description: '',
       timeZone: 'Europe/London',
       defaultThreshold: 11,
+      baseValues: expect.objectContaining({ defaultThreshold: 10 }),
     });
   });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  buildEditConflictResponse,
   buildErrorResponse,
   buildId,
   buildOccurrenceDetail,
@@ -204,6 +205,32 @@ describe('answering for a member', () => {
       { path: expect.stringContaining(buildId(1)), body: { answer: 'in', guests: 1 } },
     ]);
     expect(screen.getByText('Member 1 is in')).toBeOnTheScreen();
+  });
+
+  async function markInAfterNewGuest() {
+    const newerAnswer = { answer: 'in', guests: 1, waitlistPosition: null };
+    const conflict = buildEditConflictResponse(newerAnswer, ['answer', 'guests']);
+    const app = await renderAsAdmin({}, { [MEMBER_RSVP_ROUTE]: conflict });
+    await openMemberSheet();
+    await pressButton('Mark as in');
+    return app;
+  }
+
+  test('shows an answer that the member gave meanwhile', async () => {
+    await markInAfterNewGuest();
+
+    expect(screen.getByText(/has just changed to in, with 1 guest/)).toBeOnTheScreen();
+  });
+
+  test('keeps a guest that the member added meanwhile', async () => {
+    const app = await markInAfterNewGuest();
+
+    await pressButton('Mark as in');
+
+    expect(app.server.getRequests(MEMBER_RSVP_ROUTE).map(({ body }) => body)).toEqual([
+      { answer: 'in', guests: 0, baseValues: { answer: null, guests: 0 } },
+      { answer: 'in', guests: 1, baseValues: { answer: 'in', guests: 1 } },
+    ]);
   });
 
   test('states the current answer and the effect', async () => {

@@ -20,6 +20,14 @@ export const buildAlreadySavedResponse = (firstResult) =>
     firstResult,
   });
 
+/** A handler result: the edit would overwrite `conflictingFields` of `currentValues`. */
+export const buildEditConflictResponse = (currentValues, conflictingFields) =>
+  new ErrorResponse(409, {
+    error: { code: 'edit_conflict', message: 'This was changed', fieldErrors: {} },
+    currentValues,
+    conflictingFields,
+  });
+
 /** A handler that returns `results` one after another, and then repeats the last. */
 export const respondInOrder =
   (...results) =>

@@ -7,6 +7,7 @@ from sqlalchemy import delete, insert, select
 
 from regulars.context import get_now
 from regulars.domain.attendance import is_flaky
+from regulars.domain.edit_merge import find_outdated_fields
 from regulars.domain.enums import Status
 from regulars.domain.errors import RefusalError
 from regulars.domain.local_time import convert_to_local
@@ -57,13 +58,29 @@ def save_attendance(occurrence: Occurrence, attendance_input: AttendanceInput) -
         raise RefusalError(
             "attendance_sheet_changed", "The list of people has changed. Check it and save again."
         )
+    attended_by_user_id = merge_records(occurrence, attendance_input)
     db.session.execute(delete(Attendance).where(Attendance.occurrence_id == occurrence.id))
     db.session.execute(
-        insert(Attendance), [{"occurrence_id": occurrence.id, **dict(record)} for record in records]
+        insert(Attendance),
+        [
+            {"occurrence_id": occurrence.id, "user_id": UUID(user_id), "attended": attended}
+            for user_id, attended in attended_by_user_id.items()
+        ],
     )
     occurrence.attendance_saved_at = get_now()
     recompute_flaky_flags(occurrence.group_id, user_ids)
     emit_group_changed(occurrence.group_id)
+
+
+def merge_records(occurrence: Occurrence, attendance_input: AttendanceInput) -> dict[str, bool]:
+    """Return `attended` by user id, with the records that another admin has saved meanwhile."""
+    edited = {str(record.user_id): record.attended for record in attendance_input.records}
+    stored_records = db.session.execute(
+        select(Attendance.user_id, Attendance.attended).filter_by(occurrence_id=occurrence.id)
+    )
+    current = {str(user_id): attended for user_id, attended in stored_records}
+    outdated_user_ids = find_outdated_fields(attendance_input.base_values, edited, current)
+    return edited | {user_id: current[user_id] for user_id in outdated_user_ids}
 
 
 def recompute_flaky_flags(group_id: UUID, user_ids: Collection[UUID]) -> None:

@@ -5,9 +5,10 @@ from sqlalchemy import select
 from regulars.context import get_now
 from regulars.domain.enums import Role
 from regulars.models import Group, Series, User, db
-from regulars.schemas.groups import GroupInput
+from regulars.schemas.groups import GroupEditInput, GroupInput
 from regulars.services.accounts.sessions import lock_user
 from regulars.services.authorization import GroupAccess
+from regulars.services.edit_conflicts import merge_edit
 from regulars.services.groups.memberships import add_membership, check_group_limit
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import emit_group_changed
@@ -24,11 +25,12 @@ def create_group(user: User, group_input: GroupInput) -> Group:
     return group
 
 
-def edit_group(access: GroupAccess, group_input: GroupInput) -> None:
+def edit_group(access: GroupAccess, edit: GroupEditInput) -> None:
     """A new time zone counts as an edit of every active series."""
     group = access.group
     previous_zone = group.time_zone
-    for name, value in group_input:
+    edit = merge_edit(edit, {name: getattr(group, name) for name in GroupInput.model_fields})
+    for name, value in edit.model_dump().items():
         setattr(group, name, value)
     if group.time_zone != previous_zone:
         lock_upcoming_occurrences(group.id)

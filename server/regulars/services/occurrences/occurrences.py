@@ -22,12 +22,14 @@ from regulars.domain.status import (
 )
 from regulars.models import Membership, Occurrence, Rsvp, RsvpLinkToken, Series, db
 from regulars.schemas.occurrences import (
+    DetailsInput,
     LeadTimesInput,
     OccurrenceEditInput,
     OccurrenceInput,
     OneOffInput,
 )
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
+from regulars.services.edit_conflicts import merge_edit
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.revisions import build_snapshot, record_revision
@@ -138,9 +140,14 @@ def create_one_off(access: GroupAccess, one_off: OneOffInput) -> Occurrence:
 def edit_occurrence(access: OccurrenceAccess, edit: OccurrenceEditInput) -> None:
     occurrence = access.occurrence
     check_not_closed(occurrence)
+    local_start = convert_to_local(occurrence.starts_at, access.group.time_zone)
+    stored_values = {
+        name: getattr(occurrence, name) for name in [*DetailsInput.model_fields, "note"]
+    }
+    stored_values |= {"local_date": local_start.date(), "start_local": local_start.time()}
+    edit = merge_edit(edit, stored_values)
     values = edit.model_dump(exclude={"local_date", "start_local", *LeadTimesInput.model_fields})
     values |= edit.model_dump(include=set(LeadTimesInput.model_fields), exclude_none=True)
-    local_start = convert_to_local(occurrence.starts_at, access.group.time_zone)
     if (edit.local_date, edit.start_local) != (local_start.date(), local_start.time()):
         values["starts_at"] = compute_future_start(edit, access.group.time_zone)
     if find_changed_fields(occurrence, values):

@@ -5,11 +5,12 @@ from uuid import UUID
 
 from regulars.context import get_now
 from regulars.domain.date_labels import format_date
+from regulars.domain.edit_merge import Values, check_unchanged
 from regulars.domain.enums import Answer, RsvpSource, Status
 from regulars.domain.errors import RefusalError
 from regulars.domain.status import compute_status, is_accepting_rsvps
 from regulars.models import Rsvp, User, db
-from regulars.schemas.rsvps import RsvpInput
+from regulars.schemas.rsvps import MemberRsvpInput, RsvpInput
 from regulars.services.authorization import (
     OccurrenceAccess,
     Permission,
@@ -35,11 +36,29 @@ def check_answer_permission(access: OccurrenceAccess, answer: Answer) -> None:
         check_permission(access, Permission.WRITE)
 
 
-def record_member_rsvp(access: OccurrenceAccess, user_id: UUID, rsvp_input: RsvpInput) -> Rsvp:
+def record_member_rsvp(
+    access: OccurrenceAccess, user_id: UUID, rsvp_input: MemberRsvpInput
+) -> Rsvp:
     """Record an admin's answer for a member. `access` holds the lock on the occurrence."""
     member, _ = load_member(access, user_id)
     rsvp = db.session.get(Rsvp, (access.occurrence.id, user_id))
+    check_answer_unchanged(rsvp, rsvp_input)
     return record_rsvp(access, member, rsvp, rsvp_input)
+
+
+def check_answer_unchanged(rsvp: Rsvp | None, rsvp_input: MemberRsvpInput) -> None:
+    """An answer is not merged: the admin means all of it, also the part that equals the base."""
+    current: Values = {
+        "answer": rsvp.answer if rsvp else None,
+        "guests": rsvp.guests if rsvp else 0,
+        "waitlistPosition": rsvp.waitlist_position if rsvp else None,
+    }
+    guests = 0 if rsvp_input.answer is Answer.OUT else rsvp_input.guests
+    edited = {
+        "answer": rsvp_input.answer,
+        "guests": current["guests"] if guests is None else guests,
+    }
+    check_unchanged(rsvp_input.base_values, edited, current)
 
 
 def record_rsvp(

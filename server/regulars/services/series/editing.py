@@ -13,6 +13,7 @@ from regulars.domain.series_plan import PlanAction, SeriesEdit, SeriesPlan, plan
 from regulars.models import TEMPLATE_FIELDS, Occurrence, Series, db
 from regulars.schemas.series import SeriesEditInput, SeriesInput
 from regulars.services.authorization import SeriesAccess
+from regulars.services.edit_conflicts import merge_edit
 from regulars.services.occurrences.occurrences import (
     cancel_occurrence,
     remove_occurrence,
@@ -26,6 +27,12 @@ from regulars.services.series.generation import (
 )
 
 SCHEDULE_CHANGED_REASON = "The schedule has changed"
+
+
+def merge_series_edit(series: Series, edit_input: SeriesEditInput) -> SeriesEditInput:
+    return merge_edit(
+        edit_input, {name: getattr(series, name) for name in SeriesInput.model_fields}
+    )
 
 
 def edit_series(access: SeriesAccess, edit_input: SeriesEditInput) -> None:

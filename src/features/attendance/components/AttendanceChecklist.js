@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConflictNotice } from '../../../components/ConflictNotice';
 import {
   Banner,
   Button,
@@ -36,7 +37,8 @@ export function AttendanceChecklist({ sheet, onRefresh }) {
   const noShowCount = entries.length - draft.attendedCount;
 
   function saveAttendance() {
-    save.mutate(draft.getRecords(), {
+    save.mutate(draft.buildRequest(), {
+      onError: draft.handleSaveError,
       onSuccess: () => {
         showToast(t('saved'), { tone: 'success' });
         allowLeave();
@@ -44,6 +46,10 @@ export function AttendanceChecklist({ sheet, onRefresh }) {
       },
     });
   }
+
+  const conflictLines = draft.conflictingEntries.map(({ displayName, attended }) =>
+    t(attended ? 'savedAsAttended' : 'savedAsNoShow', { name: displayName }),
+  );
 
   const renderRow = (entry) =>
     isReadOnly ? (
@@ -83,6 +89,9 @@ export function AttendanceChecklist({ sheet, onRefresh }) {
       <UserList users={matches} renderRow={renderRow} header={header} onRefresh={onRefresh} />
       {!isReadOnly && (
         <ScreenFooter>
+          {conflictLines.length > 0 && (
+            <ConflictNotice lines={conflictLines} onAccept={draft.acceptNewerValues} />
+          )}
           <Button label={t('save')} loading={save.isPending} onPress={saveAttendance} />
         </ScreenFooter>
       )}

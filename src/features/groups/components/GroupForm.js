@@ -1,6 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ConflictNotice } from '../../../components/ConflictNotice';
 import { FormError } from '../../../components/FormError';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import {
@@ -12,10 +13,30 @@ import {
   ListCard,
   StepperRow,
 } from '../../../components/ui';
+import { formatZoneName } from '../../../lib/dates';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
 import { GROUP_LIMITS, groupSchema } from '../schemas';
 import { useGroupForm } from '../useGroupForm';
 import { TimeZoneField } from './TimeZoneField';
+
+const LABEL_KEY_BY_FIELD = {
+  name: 'name',
+  description: 'description',
+  timeZone: 'timeZone',
+  defaultThreshold: 'threshold',
+};
+
+function GroupConflictNotice({ conflict: { currentValues, conflictingFields }, onAccept }) {
+  const { t } = useTranslation('groups');
+  const values = { ...currentValues, timeZone: formatZoneName(currentValues.timeZone) };
+  const lines = conflictingFields.map((name) =>
+    t('app:conflict.line', {
+      label: t(`form.${LABEL_KEY_BY_FIELD[name]}`),
+      value: values[name] === '' ? t('app:conflict.noValue') : values[name],
+    }),
+  );
+  return <ConflictNotice lines={lines} onAccept={onAccept} />;
+}
 
 /** The Create and Edit group screen. `group` is given when editing. */
 export function GroupForm({ header, group, submitLabel, ...formOptions }) {
@@ -29,6 +50,9 @@ export function GroupForm({ header, group, submitLabel, ...formOptions }) {
       header={header}
       footer={
         <>
+          {form.conflict && (
+            <GroupConflictNotice conflict={form.conflict} onAccept={form.acceptNewerValues} />
+          )}
           <FormError control={control} />
           <Button
             label={submitLabel}

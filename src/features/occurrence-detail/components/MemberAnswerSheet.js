@@ -10,10 +10,13 @@ import { computeMaxGuests, getListName } from '../../occurrences/rsvp-rules';
 import { GuestStepper } from './GuestStepper';
 
 /** Lets an admin answer for the member of the roster `entry`. */
-export function MemberAnswerSheet({ occurrence, entry, visible, onClose }) {
+export function MemberAnswerSheet({ occurrence, entry: loadedEntry, visible, onClose }) {
   const { t } = useTranslation('occurrences');
   const mutation = useRecordMemberRsvp(occurrence.id);
   const [editedGuests, setEditedGuests] = useState(null);
+  const [newerAnswer, setNewerAnswer] = useState(null);
+  const entry = { ...loadedEntry, ...newerAnswer };
+  const isConflict = mutation.error?.code === 'edit_conflict';
   const { userId, displayName: name } = entry;
   const guests = editedGuests ?? entry.guests;
   const joinsWaitlist =
@@ -25,7 +28,21 @@ export function MemberAnswerSheet({ occurrence, entry, visible, onClose }) {
     showToast(t(`memberAnswer.saved.${getListName(savedEntry)}`, { name }), { tone: 'success' });
   }
 
+  function saveAnswer(answer) {
+    const baseValues = { answer: entry.answer, guests: entry.guests };
+    mutation.mutate(
+      { userId, answer, guests, baseValues },
+      {
+        onSuccess: announceAnswer,
+        onError: (error) => {
+          if (error.code === 'edit_conflict') setNewerAnswer(error.details.currentValues);
+        },
+      },
+    );
+  }
+
   function resetSheet() {
+    setNewerAnswer(null);
     setEditedGuests(null);
     mutation.reset();
   }
@@ -36,7 +53,7 @@ export function MemberAnswerSheet({ occurrence, entry, visible, onClose }) {
       className: 'flex-1',
       loading: isSending,
       disabled: mutation.isPending && !isSending,
-      onPress: () => mutation.mutate({ userId, answer, guests }, { onSuccess: announceAnswer }),
+      onPress: () => saveAnswer(answer),
     };
   }
 
@@ -66,7 +83,14 @@ export function MemberAnswerSheet({ occurrence, entry, visible, onClose }) {
           onChange={setEditedGuests}
         />
       </Card>
-      {mutation.isError && <Banner tone="danger" message={getErrorMessage(mutation.error)} />}
+      {isConflict && (
+        <Banner
+          message={t(`memberAnswer.conflict.${getListName(entry)}`, { name, count: entry.guests })}
+        />
+      )}
+      {mutation.isError && !isConflict && (
+        <Banner tone="danger" message={getErrorMessage(mutation.error)} />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ConflictNotice } from '../../../components/ConflictNotice';
 import { FormError } from '../../../components/FormError';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { QueryContent } from '../../../components/QueryContent';
@@ -15,6 +16,7 @@ import {
   useGoBack,
 } from '../../../components/ui';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
+import { describeConflict } from '../conflict-text';
 
 /**
  * Renders `children(query.data)`, or a screen that says why there is nothing to edit.
@@ -60,6 +62,12 @@ export function EditorScreen({ form, saveLabel, isReadOnly, children, ...headerP
       header={<ScreenHeader {...headerProps} />}
       footer={
         <>
+          {form.conflict && (
+            <ConflictNotice
+              lines={describeConflict(form.conflict, form.getValues())}
+              onAccept={form.acceptNewerValues}
+            />
+          )}
           {hasFieldErrors && <Banner tone="danger" message={t('validation.summary')} />}
           <FormError control={form.control} />
           <Button

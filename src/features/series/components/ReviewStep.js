@@ -1,27 +1,42 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listChangedFields, pickFields } from '../../../api/base-values';
 import { getErrorMessage } from '../../../api/errors';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { QueryContent } from '../../../components/QueryContent';
 import { Banner, Button, ScreenHeader, ScrollScreen, SkeletonList } from '../../../components/ui';
-import { updateSeries, useSeriesPlan } from '../api';
+import { updateSeries, useSeries, useSeriesPlan } from '../api';
 import { ChangeCard } from './ChangeCard';
 import { PlanSections } from './PlanSections';
 
 /** Shows what saving `values` does to each date of `series`, and saves exactly that. */
-export function ReviewStep({ series, values, onBack, onSaved }) {
+export function ReviewStep({ series, values, onBack, onSaved, onError }) {
   const { t } = useTranslation('series');
   const [edit, setEdit] = useState(values);
   const query = useSeriesPlan(series.id, edit);
+  // Mounting refetches `series`, which another admin may have changed since the form opened.
+  const seriesQuery = useSeries(series.id);
+  const refetchQueries = () => Promise.all([query.refetch(), seriesQuery.refetch()]);
   const saving = useMutation({
     mutationFn: () => updateSeries(series.id, { ...edit, planDigest: query.data.planDigest }),
     onSuccess: onSaved,
     onError: (error) => {
-      if (error.code === 'plan_outdated') query.refetch();
+      if (error.code === 'plan_outdated') refetchQueries();
+      onError(error);
     },
   });
+
+  const reportPlanError = useEffectEvent(onError);
+  useEffect(() => {
+    if (query.error?.code === 'edit_conflict') reportPlanError(query.error);
+  }, [query.error]);
+
+  const mergedValues = {
+    ...series,
+    ...pickFields(values, listChangedFields(values.baseValues, values)),
+  };
 
   // Another start pairs the dates differently, so an accepted move could become a cancellation.
   const selectFrom = (fromOccurrenceId) => setEdit({ ...values, fromOccurrenceId });
@@ -29,7 +44,7 @@ export function ReviewStep({ series, values, onBack, onSaved }) {
   return (
     <ScrollScreen
       header={<ScreenHeader overline={series.title} title={t('review.title')} onBack={onBack} />}
-      onRefresh={query.refetch}
+      onRefresh={refetchQueries}
       footer={
         <>
           {saving.isError && <Banner tone="danger" message={getErrorMessage(saving.error)} />}
@@ -46,7 +61,12 @@ export function ReviewStep({ series, values, onBack, onSaved }) {
       <QueryContent query={query} skeleton={<SkeletonList leading="tile" />}>
         {(plan) => (
           <>
-            <ChangeCard series={series} values={values} plan={plan} onSelectFrom={selectFrom} />
+            <ChangeCard
+              series={series}
+              values={mergedValues}
+              plan={plan}
+              onSelectFrom={selectFrom}
+            />
             <PlanSections
               plan={plan}
               acceptedIds={edit.updatedOccurrenceIds ?? []}
