@@ -53,11 +53,9 @@ def process_description(generated: object) -> dict[str, Any]:
         ref_template=REFERENCE_PREFIX + "{model}",
     )
     schemas.update(extra_schemas["$defs"])
-    description["components"]["parameters"] = {"IdempotencyKey": IDEMPOTENCY_KEY_PARAMETER}
     for path_item in description["paths"].values():
         if "post" in path_item:
-            reference = {"$ref": "#/components/parameters/IdempotencyKey"}
-            path_item["post"].setdefault("parameters", []).append(reference)
+            path_item["post"].setdefault("parameters", []).append(IDEMPOTENCY_KEY_PARAMETER)
         for operation in path_item.values():
             responses = operation["responses"].items()
             operation["responses"] = {code: body for code, body in responses if code < "400"}
