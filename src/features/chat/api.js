@@ -1,6 +1,7 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
+import { buildIdempotentOptions } from '../../api/idempotency';
 import { invalidateAllGroups } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
 import { showErrorToast } from '../../components/show-error-toast';
@@ -33,10 +34,11 @@ export const postMessage = (groupId, body) => apiClient.post(`/groups/${groupId}
  * `onProgress` receives the fraction sent.
  * @returns {Promise<Schemas['PhotoView']>}
  */
-export function uploadPhoto(groupId, file, onProgress) {
+export function uploadPhoto(groupId, file, { idempotencyKey, onProgress }) {
   const form = new FormData();
   form.append('file', file);
   return apiClient.post(`/groups/${groupId}/photos`, form, {
+    ...buildIdempotentOptions(idempotencyKey),
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
   });

@@ -49,7 +49,8 @@ async function deliverMessage(groupId, store, { clientId, text, replyTo, image, 
   const body = { clientId, text, replyToId: replyTo?.id, gifId: gif?.id, photoId };
   if (image && !photoId) {
     const onProgress = (progress) => store.update(clientId, { progress });
-    body.photoId = (await uploadPhoto(groupId, image.file, onProgress)).id;
+    const photo = await uploadPhoto(groupId, image.file, { idempotencyKey: clientId, onProgress });
+    body.photoId = photo.id;
     store.update(clientId, { photoId: body.photoId, progress: 1 });
   }
   return postMessage(groupId, body);

@@ -151,6 +151,16 @@ test('an uploading photo shows its progress', async () => {
   expect(screen.getByRole('progressbar', { name: 'Uploading photo' })).toBeOnTheScreen();
 });
 
+test('Retry repeats a failed upload with the same idempotency key', async () => {
+  const app = await renderChat({ handlers: { [UPLOAD_PHOTO]: SERVER_ERROR } });
+  await sendPhoto();
+
+  await pressButton('Retry');
+
+  expect(app.server.listIdempotencyKeys(UPLOAD_PHOTO)).toEqual([expect.any(String)]);
+  expect(app.server.getRequests(UPLOAD_PHOTO)).toHaveLength(2);
+});
+
 test('Retry does not upload a photo twice', async () => {
   const app = await renderChat({
     handlers: { [UPLOAD_PHOTO]: PHOTO, [SEND_MESSAGE]: SERVER_ERROR },
