@@ -2,12 +2,12 @@
 
 from uuid import uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.exc import IntegrityError
 
 from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import InvalidFieldError
-from regulars.models import RsvpLinkToken, Session, User, db
+from regulars.models import ReportedMessage, RsvpLinkToken, Session, User, db
 from regulars.schemas.accounts import EmailChangeInput, EmailChangeRequestInput
 from regulars.services.accounts.accounts import (
     check_current_password,
@@ -54,6 +54,10 @@ def change_email(session: Session, change: EmailChangeInput) -> None:
     except IntegrityError as error:
         raise build_email_taken_error() from error
     mark_email_verified(user)
+    # The operator suspends a reported sender by `sender_email`.
+    db.session.execute(
+        update(ReportedMessage).filter_by(sender_id=user.id).values(sender_email=user.email)
+    )
 
 
 def check_email_available(email: str) -> None:

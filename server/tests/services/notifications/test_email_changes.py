@@ -6,6 +6,7 @@ from regulars.models import SuspendedAddress, db
 from regulars.services.accounts.sign_in_links import create_sign_in_url
 from regulars.services.tokens import hash_token
 from tests.support.builders import PASSWORD
+from tests.support.chat import send_message
 from tests.support.clients import get_error_code
 from tests.support.smtp_server import get_body
 
@@ -119,3 +120,12 @@ def test_only_a_verified_old_address_is_told(
     run_worker()
 
     assert [message["To"] for message in smtp_server.list_messages()] == expected_recipients
+
+
+def test_operator_sees_the_new_address_of_a_reported_sender(app, group, admin_client, client, code):
+    client.post("/groups/join", json={"inviteCode": group.invite_code})
+    admin_client.post(f"/messages/{send_message(client, group)['id']}/reports")
+
+    confirm_change(client, code)
+
+    assert f"<{NEW_EMAIL}>" in app.test_cli_runner().invoke(args=["reports", "list"]).output
