@@ -6,6 +6,7 @@ export const fakeSharing = {
   async shareText(message) {
     await clipboard.copyText(message);
     showToast(`Shared: ${message}`);
+    return true;
   },
 
   async shareFile({ fileName, content, mimeType }) {

@@ -3,7 +3,11 @@ import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
 export const sharing = {
-  shareText: (message) => Share.share({ message }),
+  /** Resolves with false if the user dismissed the share sheet, which only iOS reports. */
+  async shareText(message) {
+    const { action } = await Share.share({ message });
+    return action === Share.sharedAction;
+  },
 
   /** Saves the string `content` as UTF-8 in the cache directory, and opens the share sheet. */
   async shareFile({ fileName, content, mimeType }) {

@@ -18,6 +18,7 @@ import occurrences from './en/occurrences.json';
 import premium from './en/premium.json';
 import series from './en/series.json';
 import settings from './en/settings.json';
+import sharing from './en/sharing.json';
 
 const en = {
   account,
@@ -36,6 +37,7 @@ const en = {
   premium,
   series,
   settings,
+  sharing,
 };
 
 export const i18n = createInstance();

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { sharing } from '../../src/adapters/sharing';
 
@@ -25,4 +26,13 @@ test('replaces an earlier file of the same name', async () => {
   await shareCsv('a');
 
   expect(await readSharedBytes()).toEqual([0x61]);
+});
+
+test.each([
+  [Share.sharedAction, true],
+  [Share.dismissedAction, false],
+])('shareText maps the action %s to %s', async (action, expectedResult) => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action });
+
+  await expect(sharing.shareText('Hello')).resolves.toBe(expectedResult);
 });

@@ -20,6 +20,6 @@ export const createTestAdapters = () => ({
   network: createFakeNetwork(),
   notifications: createMemoryNotifications(),
   secureStore: createFakeSecureStore(),
-  sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+  sharing: { shareText: jest.fn(async () => true), shareFile: jest.fn(async () => {}) },
   socketAuthentication,
 });

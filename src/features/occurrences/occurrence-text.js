@@ -7,7 +7,7 @@ import {
   formatTimeRange,
   formatZoneLabel,
 } from '../../lib/dates';
-import { computeShortfall, formatRosterLabel } from './roster';
+import { computeShortfall } from './roster';
 import { hasFinalStatus } from './timing';
 
 const t = i18n.getFixedT(null, 'occurrences');
@@ -59,19 +59,4 @@ export function formatRosterSummary(occurrence) {
   const thresholdText = t(status === 'confirmed' ? 'summary.confirmed' : 'summary.thresholdMet');
   const summary = joinParts([threshold > 0 && thresholdText, formatCapacity(occurrence)]);
   return summary || t('summary.attending', { count: rosterCount });
-}
-
-/** Returns the title, schedule, venue, roster label and `shareUrl`, one a line. */
-export function formatShareMessage(occurrence) {
-  const stateLine =
-    occurrence.status === 'cancelled'
-      ? joinParts([t('status.cancelled'), occurrence.cancelReason])
-      : joinParts([formatRosterLabel(occurrence), formatRosterSummary(occurrence)]);
-  return [
-    joinParts([occurrence.title, occurrence.groupName]),
-    formatSchedule(occurrence),
-    occurrence.venueName,
-    stateLine,
-    occurrence.shareUrl,
-  ].join('\n');
 }

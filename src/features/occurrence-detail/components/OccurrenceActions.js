@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast } from '../../../components/show-error-toast';
 import { ActionSheet, IconButton } from '../../../components/ui';
-import { useAdapters } from '../../../contexts/adapters';
 import { canManageGroup } from '../../groups/permissions';
-import { formatShareMessage } from '../../occurrences/occurrence-text';
 import { openAttendance } from '../../occurrences/routes';
 import { hasFinalStatus } from '../../occurrences/timing';
+import { useShareOccurrence } from '../../occurrences/useShareOccurrence';
 import { useManualReminder } from '../useManualReminder';
 import { useUndoCancellation } from '../useUndoCancellation';
 import { CancellationSheet } from './CancellationSheet';
@@ -77,26 +75,21 @@ function AdminMenu({ occurrence, groupAction }) {
 /** The buttons in the Event screen's header. */
 export function OccurrenceActions({ occurrence }) {
   const { t } = useTranslation('occurrences');
-  const { sharing } = useAdapters();
+  const { shareOccurrence, isLoadingRoster } = useShareOccurrence(occurrence);
   const groupAction = {
     icon: 'users',
     label: t('menu.openGroup'),
     onPress: () => router.dismissTo(`/groups/${occurrence.groupId}`),
   };
 
-  async function shareOccurrence() {
-    try {
-      await sharing.shareText(formatShareMessage(occurrence));
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
-
   return (
     <>
-      {occurrence.shareUrl && (
-        <IconButton icon="share" label={t('share')} onPress={shareOccurrence} />
-      )}
+      <IconButton
+        icon="share"
+        label={t('share')}
+        loading={isLoadingRoster}
+        onPress={() => shareOccurrence()}
+      />
       {canManageGroup(occurrence) ? (
         <AdminMenu occurrence={occurrence} groupAction={groupAction} />
       ) : (
