@@ -2,6 +2,7 @@ import which from 'which';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const NARROW_VIEWPORT = { width: 320, height: 693 };
+export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 

@@ -4,7 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/runner/environment.mjs';
-import { NARROW_VIEWPORT } from './browser.js';
+import { DESKTOP_VIEWPORT, NARROW_VIEWPORT } from './browser.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const FAILING_IMPACTS = ['serious', 'critical'];
@@ -45,11 +45,18 @@ async function captureTheme(page, name, colorScheme, fullPage) {
   return image;
 }
 
+async function captureViewport(page, fileName, viewport, fullPage) {
+  const previousViewport = page.viewportSize();
+  await page.setViewportSize(viewport);
+  await saveStableScreenshot(page, fileName, fullPage);
+  await page.setViewportSize(previousViewport);
+}
+
 /** Saves `page` in both themes, and reports its serious accessibility violations as failures. */
 export async function capturePage(
   page,
   name,
-  { includeNarrow = false, fullPage = false, isThemed = true } = {},
+  { includeNarrow = false, includeDesktop = false, fullPage = false, isThemed = true } = {},
 ) {
   const darkImage = await captureTheme(page, name, 'dark', fullPage);
   const lightImage = await captureTheme(page, name, 'light', fullPage);
@@ -57,9 +64,9 @@ export async function capturePage(
     expect.soft(darkImage.equals(lightImage), `${name} is identical in both themes`).toBe(false);
   }
   if (includeNarrow) {
-    const viewport = page.viewportSize();
-    await page.setViewportSize(NARROW_VIEWPORT);
-    await saveStableScreenshot(page, `${name}.narrow.png`, fullPage);
-    await page.setViewportSize(viewport);
+    await captureViewport(page, `${name}.narrow.png`, NARROW_VIEWPORT, fullPage);
+  }
+  if (includeDesktop) {
+    await captureViewport(page, `${name}.desktop.png`, DESKTOP_VIEWPORT, fullPage);
   }
 }

@@ -12,6 +12,7 @@ FAILED_SIGN_IN_LIMIT = "100 per hour"
 CHAT_LIMIT = "120 per minute"
 # A reported photo is retained outside its uploader's control, so this also bounds that storage.
 REPORT_LIMIT = "50 per day"
+EXPORT_LIMIT = "10 per 15 minutes"
 UPLOAD_LIMIT = "60 per 10 minutes"
 
 # Without swallow_errors, the requests in flight when Redis fails would return 500.

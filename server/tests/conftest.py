@@ -22,6 +22,7 @@ from regulars.rate_limits import limiter
 from regulars.services.accounts.sessions import create_session, encode_session_token
 from regulars.services.status import build_redis_key, connect_to_redis
 from regulars.settings import Settings
+from regulars.tasks.notifications import process_outbox
 from regulars.tasks.status import record_heartbeat
 from tests.support.browser import Browser
 from tests.support.builders import PASSWORD, Builder, build_series_body
@@ -30,6 +31,7 @@ from tests.support.clients import ApiClient, SocketClient
 from tests.support.concurrency import run_until_blocked
 from tests.support.database import APPLICATION_TABLES, create_temporary_database
 from tests.support.fake_clock import FakeClock
+from tests.support.smtp_server import SmtpServer
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -124,6 +126,26 @@ def celery_keys(app, run_task):
     with keys.redis:
         yield keys
         keys.redis.delete(keys.heartbeat, keys.queue)
+
+
+@pytest.fixture
+def smtp_server(app, settings):
+    server = SmtpServer()
+    server.start()
+    app.extensions["settings"] = settings.model_copy(update={"mail_port": server.port})
+    yield server
+    server.stop()
+
+
+@pytest.fixture
+def run_worker(run_task, smtp_server):
+    """Return a function that processes everything in the outbox that is due."""
+
+    def process_due_items():
+        while run_task(process_outbox):
+            pass
+
+    return process_due_items
 
 
 @pytest.fixture

@@ -2,11 +2,9 @@ from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
-from regulars.rate_limits import limiter
+from regulars.rate_limits import EXPORT_LIMIT, limiter
 from regulars.schemas.account_export import AccountExport
 from regulars.services.personal_data import account_deletion, account_export
-
-EXPORT_LIMIT = "10 per 15 minutes"
 
 blueprint = APIBlueprint("account_data", __name__)
 

@@ -78,6 +78,7 @@ class OutboxKind(StrEnum):
     """What an outbox event reports."""
 
     SIGN_IN_LINK = "sign_in_link"
+    JOIN_LINK = "join_link"
     VERIFICATION_CODE = "verification_code"
     EMAIL_CHANGE_CODE = "email_change_code"
     EMAIL_CHANGED = "email_changed"

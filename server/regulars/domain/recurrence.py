@@ -67,7 +67,13 @@ def build_rule(schedule: Schedule) -> rrule:
         # The last existing candidate is the anchor day, or the end of a shorter month.
         candidate_days = range(min(anchor.day, SHORTEST_MONTH_DAYS), anchor.day + 1)
         return rrule(MONTHLY, dtstart=anchor, bymonthday=candidate_days, bysetpos=-1)
-    # Most months have no fifth weekday, so an anchor on one repeats as the last.
-    is_last = schedule.monthly_mode is MonthlyMode.LAST_WEEKDAY or anchor.day > SHORTEST_MONTH_DAYS
-    ordinal = -1 if is_last else (anchor.day - 1) // 7 + 1
+    ordinal = compute_weekday_ordinal(schedule)
     return rrule(MONTHLY, dtstart=anchor, byweekday=weekday(anchor.weekday(), ordinal))
+
+
+def compute_weekday_ordinal(schedule: Schedule) -> int:
+    """Return 1 to 4, or -1 for the last such weekday of a month."""
+    day = schedule.anchor_date.day
+    # Most months have no fifth weekday, so an anchor on one repeats as the last.
+    is_last = schedule.monthly_mode is MonthlyMode.LAST_WEEKDAY or day > SHORTEST_MONTH_DAYS
+    return -1 if is_last else (day - 1) // 7 + 1

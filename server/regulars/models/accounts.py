@@ -50,6 +50,12 @@ class SignInLink(Base):
 
     token_hash: Mapped[str] = mapped_column(primary_key=True)
     email: Mapped[str] = mapped_column(index=True)
+    # The page that follows the sign-in. Null for a link that the app requested.
+    next_path: Mapped[str | None]
+    # The name of the account, if the link creates one.
+    display_name: Mapped[str | None]
+    # The code of the group that the link joins.
+    invite_code: Mapped[str | None]
     expires_at: Mapped[datetime]
 
 

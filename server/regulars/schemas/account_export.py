@@ -78,6 +78,12 @@ class ExportedSession(Schema):
     expires_at: datetime
 
 
+class ExportedSignInLink(Schema):
+    display_name: str | None
+    next_path: str | None
+    expires_at: datetime
+
+
 class ExportedDevice(Schema):
     platform: Platform
 
@@ -97,4 +103,5 @@ class AccountExport(Schema):
     notifications: list[ExportedNotification]
     seen_changes: list[ExportedOccurrenceRecord]
     sessions: list[ExportedSession]
+    sign_in_links: list[ExportedSignInLink]
     devices: list[ExportedDevice]

@@ -3,16 +3,32 @@
 from flask import Blueprint, Flask
 
 from regulars.settings import Settings
-from regulars.web import account_deletion, app_links, calendar, legal, rsvp_links, unsubscribe
+from regulars.web import (
+    account,
+    account_deletion,
+    app_links,
+    calendar,
+    invitations,
+    legal,
+    occurrences,
+    rsvp_links,
+    sign_in,
+    unsubscribe,
+)
 from regulars.web.browser_sessions import check_csrf_token, configure_sessions, csrf
+from regulars.web.filters import register_filters
 from regulars.web.responses import add_security_headers, render_error_page
 
 BLUEPRINTS = [
+    account.blueprint,
     account_deletion.blueprint,
     app_links.blueprint,
     calendar.blueprint,
+    invitations.blueprint,
     legal.blueprint,
+    occurrences.blueprint,
     rsvp_links.blueprint,
+    sign_in.blueprint,
     unsubscribe.blueprint,
 ]
 # These never act on the browser's session: their only credential is the token in the URL.
@@ -21,6 +37,7 @@ CSRF_EXEMPT_BLUEPRINTS = [account_deletion.blueprint, rsvp_links.blueprint, unsu
 
 def register_web(app: Flask, settings: Settings) -> None:
     configure_sessions(app, settings)
+    register_filters(app)
     web = Blueprint(
         "web",
         __name__,

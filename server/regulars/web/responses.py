@@ -10,8 +10,8 @@ SECURITY_HEADERS = {
     "Cache-Control": "no-store",
     "X-Content-Type-Options": "nosniff",
 }
-ERROR_HEADINGS = {404: "Page not found", 429: "One moment"}
-NOT_FOUND_MESSAGE = "Check that the whole link was copied, or find what you need in the app."
+ERROR_HEADINGS = {401: "You’re signed out", 404: "Page not found", 429: "One moment"}
+NOT_FOUND_MESSAGE = "Check that the whole link was copied."
 
 
 def is_web_request() -> bool:

@@ -167,10 +167,8 @@ OUTCOME_BY_SESSIONLESS_ROUTE = {
     "GET /assets/{filename}": 404,
     "GET /.well-known/apple-app-site-association": 404,
     "GET /.well-known/assetlinks.json": 404,
-    "GET /sign-in-link/{token}": OK,
-    "GET /join/{invite_code}": OK,
-    "GET /events/{occurrence_id}": OK,
-    "GET /groups/{group_id}": OK,
+    "GET /sign-in-link/{token}": 410,
+    "GET /continue/{token}": 410,
     "GET /calendar/{calendar_token}.ics": 404,
     "GET /rsvp/{token}/{answer}": 410,
     "POST /rsvp/{token}/{answer}": 410,
@@ -184,4 +182,33 @@ OUTCOME_BY_SESSIONLESS_ROUTE = {
     "GET /media/{directory}/{photo_id}.webp": "link_expired",
     "GET /media/reported/{photo_id}.webp": "link_expired",
     "GET /media/gifs/{gif_id}.gif": OK,
+}
+
+SIGNED_IN = PUBLIC._replace(anonymous=401)
+MEMBERS = SIGNED_IN._replace(non_member=404)
+# An anonymous visitor gets the sign-in form.
+MEMBERS_OR_FORM = MEMBERS._replace(anonymous=OK)
+
+# The pages that read the session cookie. `body` is the form, and a redirect counts as OK.
+PAGE_ROUTES = {
+    "GET /sign-in": Route(PUBLIC),
+    "POST /sign-in": Route(PUBLIC, {"email": "new@example.com", "nextPath": "/account"}),
+    "POST /sign-in-link/{token}": Route(expect_for_everyone(410)),
+    "POST /continue/{token}": Route(expect_for_everyone(410)),
+    "POST /sign-out": Route(PUBLIC),
+    "GET /join/{invite_code}": Route(PUBLIC),
+    "POST /join/{invite_code}": Route(PUBLIC._replace(anonymous=422)),
+    "GET /groups/{group_id}": Route(MEMBERS_OR_FORM),
+    "GET /events/{occurrence_id}": Route(MEMBERS_OR_FORM),
+    "POST /events/{occurrence_id}": Route(
+        MEMBERS._replace(lapsed_member=403, lapsed_admin=403), {"answer": "out"}
+    ),
+    "GET /account": Route(PUBLIC),
+    "POST /account": Route(SIGNED_IN, {"displayName": "Pat"}),
+    "POST /account/emails": Route(SIGNED_IN),
+    "GET /account/groups/{group_id}/leave": Route(MEMBERS),
+    "POST /account/groups/{group_id}/leave": Route(MEMBERS),
+    "GET /account/export": Route(SIGNED_IN),
+    "GET /account/delete": Route(SIGNED_IN),
+    "POST /account/delete": Route(SIGNED_IN),
 }

@@ -6,10 +6,11 @@ from regulars.api import API_PREFIX
 from regulars.domain.enums import NotificationType, Role
 from regulars.models import Occurrence, User, db
 from regulars.services.accounts.deletion_links import create_deletion_url
+from regulars.services.accounts.sign_in_links import create_sign_in_url
 from regulars.services.media.storage import build_signed_url
 from regulars.services.notifications.unsubscribe import build_unsubscribe_url
 from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
-from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE
+from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE, PAGE_ROUTES
 from tests.support.chat import post_photo, put_avatar
 
 # A route that refuses the placeholder values is requested with a valid URL from `issue_url`.
@@ -46,6 +47,10 @@ def issue_url(app, client, premium_admin, group, open_occurrence):
     create_url_by_route = {
         "GET /assets/{filename}": lambda: "/assets/styles.css",
         "GET /calendar/{calendar_token}.ics": lambda: client.get("/me/calendar-feed").json["url"],
+        "GET /sign-in-link/{token}": lambda: create_sign_in_url(premium_admin.email),
+        "GET /continue/{token}": lambda: create_sign_in_url(
+            "new@example.com", next_path="/account", invite_code=group.invite_code
+        ),
         "GET /rsvp/{token}/{answer}": create_rsvp_url,
         "GET /unsubscribe/{token}": lambda: build_unsubscribe_url(
             premium_admin.id, NotificationType.REMINDER
@@ -99,3 +104,17 @@ def test_sessionless_route_only_reads(create_path_values, issue_url, request_url
         url = issue_url(route_name)
 
     assert request_url(url) == (outcome if route_name in ROUTES_WITHOUT_URL else 200, [])
+
+
+@pytest.mark.parametrize("route_name", list_get_routes(PAGE_ROUTES))
+def test_page_only_reads(
+    premium_admin, create_browser, create_path_values, record_queries, route_name
+):
+    url = route_name.removeprefix("GET ").format_map(create_path_values())
+    browser = create_browser(premium_admin)
+
+    with record_queries() as statements:
+        response = browser.get(url, follow_redirects=True)
+
+    assert response.status_code == 200
+    assert [sql for sql in statements if not sql.startswith("SELECT")] == []

@@ -19,6 +19,9 @@ class Browser(FlaskClient):
         with self.session_transaction() as cookie:
             cookie["session_id"] = session_id
 
+    def fetch_csrf_token(self):
+        return self.visit("/sign-in").page.select_one("[name=csrf_token]")["value"]
+
     def visit(self, url, **options):
         self.response = self.open(url, follow_redirects=True, **options)
         self.page = BeautifulSoup(self.response.text, "html.parser")
@@ -31,6 +34,10 @@ class Browser(FlaskClient):
     @property
     def text(self):
         return " ".join(self.page.body.get_text(" ").split())
+
+    @property
+    def heading(self):
+        return self.page.h1.get_text()
 
     def list_controls(self):
         """Return the enabled buttons and the links, by accessible name."""

@@ -7,9 +7,10 @@ from sqlalchemy import delete, select
 
 from regulars.context import build_public_url, get_now
 from regulars.domain.enums import OutboxKind
-from regulars.domain.errors import RefusalError
+from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.models import RsvpLinkToken, Session, SignInLink, User, VerificationCode, db
 from regulars.schemas.accounts import LinkRedemptionInput, LinkRedemptionView
+from regulars.schemas.validation_messages import REQUIRED_MESSAGE
 from regulars.services.accounts.accounts import create_user
 from regulars.services.accounts.email_limits import consume_account_email_allowance
 from regulars.services.accounts.email_verification import mark_email_verified
@@ -21,18 +22,59 @@ from regulars.services.tokens import generate_token, hash_token
 LINK_LIFETIME = timedelta(minutes=15)
 
 
-def request_sign_in_link(email: str) -> None:
-    consume_account_email_allowance(OutboxKind.SIGN_IN_LINK, email)
-    enqueue_event(OutboxKind.SIGN_IN_LINK, str(uuid4()), payload={"email": email})
+class SignInLinkExpiredError(RefusalError):
+    def __init__(self) -> None:
+        super().__init__("link_expired", "This sign-in link has expired or was already used")
 
 
-def create_sign_in_url(email: str) -> str:
+def request_sign_in_link(
+    email: str,
+    *,
+    next_path: str | None = None,
+    display_name: str | None = None,
+    invite_code: str | None = None,
+) -> None:
+    """The keyword arguments are columns of `SignInLink`."""
+    # With a kind of its own, requests to join cannot use up an address's plain sign-in links.
+    kind = OutboxKind.JOIN_LINK if invite_code else OutboxKind.SIGN_IN_LINK
+    consume_account_email_allowance(kind, email)
+    payload = {
+        "email": email,
+        "next_path": next_path,
+        "display_name": display_name,
+        "invite_code": invite_code,
+    }
+    enqueue_event(kind, str(uuid4()), payload=payload)
+
+
+def create_sign_in_url(email: str, **columns: str | None) -> str:
     """Create a link. Called at send time, so that the outbox never holds a token."""
     token = generate_token()
-    db.session.add(
-        SignInLink(token_hash=hash_token(token), email=email, expires_at=get_now() + LINK_LIFETIME)
+    link = SignInLink(
+        token_hash=hash_token(token), email=email, expires_at=get_now() + LINK_LIFETIME, **columns
     )
-    return build_public_url(f"/sign-in-link/{token}")
+    db.session.add(link)
+    # A phone opens /sign-in-link/ in the app, which would ignore `next_path`.
+    return build_public_url(f"/continue/{token}" if link.next_path else f"/sign-in-link/{token}")
+
+
+def find_sign_in_link(token: str) -> SignInLink | None:
+    link = db.session.get(SignInLink, hash_token(token))
+    return link if link is not None and link.expires_at > get_now() else None
+
+
+def redeem_link_in_browser(
+    token: str, display_name: str | None, current_session: Session | None
+) -> tuple[SignInLink, Session]:
+    """`display_name` is required if the address has no account and the link has no name."""
+    link, user = lock_link(token)
+    if user is None:
+        display_name = display_name or link.display_name
+        if display_name is None:
+            raise InvalidFieldError("displayName", REQUIRED_MESSAGE)
+        user = create_user(link.email, display_name, password_hash=None)
+    db.session.delete(link)
+    return link, sign_in_mailbox_owner(user, current_session)
 
 
 def redeem_sign_in_link(
@@ -84,7 +126,7 @@ def lock_link(token: str) -> tuple[SignInLink, User | None]:
     )
     link = db.session.scalar(select(SignInLink).where(has_token).with_for_update())
     if link is None or link.expires_at <= get_now():
-        raise RefusalError("link_expired", "This sign-in link has expired or was already used")
+        raise SignInLinkExpiredError
     return link, user
 
 

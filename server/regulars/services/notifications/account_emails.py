@@ -9,7 +9,7 @@ from sqlalchemy import delete, select
 from regulars.adapters.mail import Email, Mailer
 from regulars.context import get_now, get_settings
 from regulars.domain.enums import OutboxKind
-from regulars.models import OutboxEvent, User, db
+from regulars.models import Group, OutboxEvent, User, db
 from regulars.services.accounts.deletion_links import (
     DELETION_LINK_LIFETIME,
     create_deletion_url,
@@ -81,14 +81,35 @@ def compose_email_change_notice(payload: dict[str, Any]) -> Email | None:
     return render_email(payload["email"], content)
 
 
+def create_requested_url(payload: dict[str, Any]) -> str:
+    columns = {name: payload.get(name) for name in ("next_path", "display_name", "invite_code")}
+    return create_sign_in_url(payload["email"], **columns)
+
+
 def compose_sign_in_email(payload: dict[str, Any]) -> Email:
     content = EmailContent(
         subject="Your sign-in link for Regulars",
         heading="Sign in to Regulars",
-        introduction="Open this on the phone that has the app. "
+        introduction="Open this on the phone or computer where you want to be signed in. "
         f"The link works once, for {LINK_LIFETIME.seconds // 60} minutes.",
-        buttons=[EmailButton("Sign in", create_sign_in_url(payload["email"]))],
+        buttons=[EmailButton("Sign in", create_requested_url(payload))],
         footer="If you didn’t ask for this link, ignore this email and don’t forward it.",
+    )
+    return render_email(payload["email"], content)
+
+
+def compose_join_email(payload: dict[str, Any]) -> Email | None:
+    group = db.session.scalar(select(Group).where(Group.invite_code == payload["invite_code"]))
+    if group is None:
+        return None
+    content = EmailContent(
+        subject=f"Join {group.name} on Regulars",
+        heading=f"Join {group.name}",
+        introduction="Confirm that this is your address, and you’re in the group. "
+        f"The link works once, for {LINK_LIFETIME.seconds // 60} minutes.",
+        buttons=[EmailButton("Confirm and join", create_requested_url(payload))],
+        footer="If you didn’t ask to join, ignore this email. The link signs you in, "
+        "so don’t forward it.",
     )
     return render_email(payload["email"], content)
 
@@ -111,6 +132,7 @@ def compose_deletion_email(payload: dict[str, Any]) -> Email | None:
 # A composer receives the event's payload, and returns None if the email no longer applies.
 COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
     OutboxKind.SIGN_IN_LINK: compose_sign_in_email,
+    OutboxKind.JOIN_LINK: compose_join_email,
     OutboxKind.VERIFICATION_CODE: compose_verification_email,
     OutboxKind.EMAIL_CHANGE_CODE: compose_email_change_code,
     OutboxKind.EMAIL_CHANGED: compose_email_change_notice,
@@ -121,6 +143,7 @@ COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
 # A request that could not be sent within the lifetime of its link or code is dropped.
 LIFETIME_BY_KIND = {
     OutboxKind.SIGN_IN_LINK: LINK_LIFETIME,
+    OutboxKind.JOIN_LINK: LINK_LIFETIME,
     OutboxKind.VERIFICATION_CODE: CODE_LIFETIME,
     OutboxKind.EMAIL_CHANGE_CODE: CODE_LIFETIME,
     OutboxKind.ACCOUNT_DELETION: DELETION_LINK_LIFETIME,

@@ -36,6 +36,17 @@ def check_answer_permission(access: OccurrenceAccess, answer: Answer) -> None:
         check_permission(access, Permission.WRITE)
 
 
+def is_forfeit(access: OccurrenceAccess, rsvp_input: RsvpInput) -> bool:
+    """Return whether an acceptable answer gives up something that the member may not get back."""
+    rsvp, is_out = access.rsvp, rsvp_input.answer is Answer.OUT
+    if rsvp is None or not is_accepting_rsvps(access.occurrence, get_now()):
+        return False
+    if access.is_read_only:
+        return is_out and rsvp.answer is Answer.IN
+    frees_capacity = is_out or (rsvp_input.guests is not None and rsvp_input.guests < rsvp.guests)
+    return rsvp.is_on_roster and frees_capacity and access.occurrence.waitlist_count > 0
+
+
 def record_member_rsvp(
     access: OccurrenceAccess, user_id: UUID, rsvp_input: MemberRsvpInput
 ) -> Rsvp:

@@ -22,6 +22,7 @@ from regulars.models import (
     Rsvp,
     SeenRevision,
     Session,
+    SignInLink,
     User,
     db,
 )
@@ -50,6 +51,7 @@ def build_account_export(user: User) -> AccountExport:
         notifications=list_notifications(user),
         seen_changes=list_seen_changes(user),
         sessions=list_user_rows(Session, user),
+        sign_in_links=db.session.scalars(select(SignInLink).filter_by(email=user.email)).all(),
         devices=list_user_rows(DeviceToken, user),
     )
 

@@ -17,7 +17,8 @@
 }
 
 .row.top { align-items: flex-start; }
-.venue { display: flex; align-items: center; gap: 8px; }
+.venue, .facts p { display: flex; align-items: center; gap: 8px; }
+.facts { display: grid; gap: 6px; }
 
 .date-tile {
   display: grid;
@@ -37,6 +38,9 @@
 .date-tile strong { font-size: 1.375rem; }
 
 .chip {
+  display: flex;
+  align-items: center;
+  gap: 4px;
   flex: none;
   padding: 4px 10px;
   border-radius: 999px;
@@ -46,10 +50,13 @@
   font-weight: 700;
 }
 
-.chip.confirmed { background: var(--success-soft); color: var(--success); }
+.chip .icon { width: 0.8125rem; }
+.chip.unanswered { background: var(--accent); color: var(--text-on-accent); }
+.chip.waitlist { background: var(--warning-soft); color: var(--warning); }
+.chip.confirmed, .chip.in { background: var(--success-soft); color: var(--success); }
 .chip.cancelled { background: var(--danger-soft); color: var(--danger); }
 
-.count, .invite-code {
+.count {
   font-size: 1.6875rem;
   font-variant-numeric: tabular-nums;
   font-weight: 700;
@@ -57,7 +64,6 @@
 }
 
 .count { margin-right: 4px; }
-.invite-code { letter-spacing: 0.12em; user-select: all; }
 
 progress {
   width: 100%;
@@ -73,4 +79,5 @@ progress::-webkit-progress-bar { background: var(--surface-muted); }
 progress::-webkit-progress-value { border-radius: 4px; background: var(--accent-text); }
 progress::-moz-progress-bar { border-radius: 4px; background: var(--accent-text); }
 
-.stores { display: grid; gap: 12px; margin-top: 24px; }
+.stores { display: flex; gap: 12px; }
+.stores .button { padding: 8px 12px; }

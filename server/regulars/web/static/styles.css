@@ -30,6 +30,10 @@
   --success-soft: #e2f2e4;
   --danger: #b42318;
   --danger-soft: #fde7e4;
+  --warning: #7a5200;
+  --warning-soft: #fff0c7;
+  --selected: #1d2418;
+  --text-on-selected: #f6f4ee;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -47,6 +51,10 @@
     --success-soft: #17321f;
     --danger: #ff9c90;
     --danger-soft: #3d1b17;
+    --warning: #f5cd6b;
+    --warning-soft: #3a2e10;
+    --selected: #f2f2ea;
+    --text-on-selected: #1d2418;
   }
 }
 
@@ -58,7 +66,7 @@
 body {
   max-width: 30rem;
   margin: 0 auto;
-  padding: 24px 16px 48px;
+  padding: 16px 16px 48px;
   background: var(--background);
   color: var(--text-primary);
   font: 500 1rem/1.4 Manrope, system-ui, sans-serif;
@@ -67,6 +75,7 @@ body {
 
 main, form, .card, .introduction {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 12px;
 }
 
@@ -89,15 +98,17 @@ a { color: var(--accent-text); font-weight: 700; }
   display: flex;
   align-items: center;
   gap: 10px;
-  margin-bottom: 32px;
+  min-height: 44px;
+  margin-bottom: 12px;
   font-size: 1.25rem;
   font-weight: 700;
   letter-spacing: -0.02em;
 }
 
-.introduction { margin-bottom: 12px; }
+.introduction { margin: 20px 0 12px; }
 .secondary, .caption { color: var(--text-secondary); }
 .caption { font-size: 0.8125rem; }
+.caption a { color: inherit; font-weight: inherit; }
 .centered { text-align: center; text-wrap: balance; }
 .multiline { white-space: pre-line; }
 
@@ -137,50 +148,25 @@ a { color: var(--accent-text); font-weight: 700; }
 }
 
 .icon-circle .icon { width: 28px; }
+.icon-circle.small { flex: none; width: 40px; height: 40px; margin: 0; }
+.icon-circle.small .icon { width: 18px; }
 
-.button {
-  display: grid;
-  place-items: center;
-  width: 100%;
-  min-height: 52px;
-  padding: 8px 24px;
-  border: 0;
-  border-radius: 999px;
-  background: var(--surface-muted);
-  color: var(--text-primary);
-  font: inherit;
-  font-weight: 700;
-  text-align: center;
-  text-decoration: none;
-  cursor: pointer;
+.notice {
+  display: flex;
+  align-items: flex-start;
+  gap: 10px;
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: var(--warning-soft);
+  color: var(--warning);
 }
 
-.button:active { opacity: 0.7; }
-.button.primary { background: var(--accent); color: var(--text-on-accent); }
-.button.danger { background: var(--danger-soft); color: var(--danger); }
-.button.large { min-height: 64px; font-size: 1.25rem; }
-
-.field {
-  display: grid;
-  gap: 4px;
-  font-size: 0.8125rem;
-  font-weight: 700;
-}
-
-.field input {
-  width: 100%;
-  min-height: 48px;
-  padding: 0 16px;
-  border: 1px solid var(--border);
-  border-radius: 14px;
-  background: var(--surface);
-  color: inherit;
-  font: 500 1rem Manrope, system-ui, sans-serif;
-}
-
-.field-error { color: var(--danger); font-size: 0.8125rem; }
+.notice .icon { height: 1.4rem; }
+.notice.success { background: var(--success-soft); color: var(--success); }
+.notice.danger { background: var(--danger-soft); color: var(--danger); }
 
 body.document { max-width: 44rem; line-height: 1.55; }
+.document main { margin-top: 32px; }
 .document h2 { margin-top: 16px; }
 .document ul { padding-left: 20px; }
 .document li + li { margin-top: 8px; }

@@ -7,10 +7,8 @@ import pytest
 from dev.fake_push import FakePushSender
 from regulars.adapters import Adapters
 from regulars.domain.revisions import ANNOUNCEMENT_DELAY
-from regulars.tasks.notifications import process_outbox
 from regulars.tasks.schedules import process_due_occurrences
 from tests.support.builders import build_occurrence_body
-from tests.support.smtp_server import SmtpServer
 
 
 @pytest.fixture
@@ -21,26 +19,6 @@ def push_sender():
 @pytest.fixture
 def adapters(clock, push_sender):
     return Adapters(clock=clock, push_sender=push_sender)
-
-
-@pytest.fixture
-def smtp_server(app, settings):
-    server = SmtpServer()
-    server.start()
-    app.extensions["settings"] = settings.model_copy(update={"mail_port": server.port})
-    yield server
-    server.stop()
-
-
-@pytest.fixture
-def run_worker(run_task, smtp_server):
-    """Return a function that processes everything in the outbox that is due."""
-
-    def process_due_items():
-        while run_task(process_outbox):
-            pass
-
-    return process_due_items
 
 
 @pytest.fixture

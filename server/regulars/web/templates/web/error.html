@@ -1,7 +1,8 @@
 {% extends "web/base.html" %}
-{% from "web/components.html" import app_button, introduction %}
+{% from "web/components.html" import app_offer, introduction %}
 {% block title %}{{ heading }}{% endblock %}
 {% block content %}
   {{ introduction("alert", heading, message) }}
-  {{ app_button("") }}
+  <a class="button primary" href="{{ url_for('web.account.show_account') }}">Go to your events</a>
+  {{ app_offer("", "Open it") }}
 {% endblock %}

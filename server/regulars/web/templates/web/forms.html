@@ -1,6 +1,6 @@
-{% macro csrf_field() %}
-  <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
-{% endmacro %}
+{% macro hidden_field(name, value) %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endmacro %}
+
+{% macro csrf_field() %}{{ hidden_field("csrf_token", csrf_token()) }}{% endmacro %}
 
 {# Further keyword arguments become attributes of the input. #}
 {% macro text_field(name, label, value, error) %}

@@ -1,23 +1,38 @@
-{% extends "web/landing.html" %}
-{% from "web/components.html" import app_button %}
-{% block title %}Join {{ group.name }}{% endblock %}
+{% extends "web/base.html" %}
+{% from "web/components.html" import app_offer, invitation_card, notice %}
+{% from "web/forms.html" import csrf_field, email_field, legal_links, name_field %}
+{% block title %}Join {{ invitation.group_name }}{% endblock %}
 {% block head %}
-  <meta property="og:title" content="Join {{ group.name }} on Regulars">
+  <meta property="og:title" content="Join {{ invitation.group_name }} on Regulars">
   <meta property="og:description" content="See what’s coming up and answer with one tap.">
 {% endblock %}
-{% block destination %}
-  <section class="card inverse">
-    <div>
-      <p class="overline">You’re invited to</p>
-      <h1>{{ group.name }}</h1>
-      <p class="secondary">{{ member_count }} {{ "member" if member_count == 1 else "members" }}</p>
-    </div>
-    {% if group.description %}<p class="multiline" dir="auto">{{ group.description }}</p>{% endif %}
-  </section>
-  <section class="card centered">
-    <p class="overline">Invite code</p>
-    <p class="invite-code">{{ group.invite_code[:4] }}-{{ group.invite_code[4:] }}</p>
-  </section>
-  {{ app_button("join/" ~ group.invite_code, "Join in the app") }}
+{% block content %}
+  {{ invitation_card(invitation, invitation.inviter_name ~ " invites you to" if invitation.inviter_name else "You’re invited to") }}
+  {% if not user %}
+    <form class="card" method="post">
+      {{ csrf_field() }}
+      {{ name_field(form.displayName, errors.displayName) }}
+      {{ email_field(form.email, errors.email) }}
+      <button class="button primary">Join the group</button>
+      <p class="caption centered">No app or password needed. By joining you accept {{ legal_links() }}.</p>
+    </form>
+  {% elif not refusal %}
+    <form class="card" method="post">
+      {{ csrf_field() }}
+      <button class="button primary">Join the group</button>
+      <p class="caption centered">You’re joining as {{ user.display_name }}, {{ user.email }}.</p>
+    </form>
+  {% elif refusal.code == "premium_required" %}
+    <section class="card">
+      <h2>The free plan includes one group</h2>
+      <p class="secondary">
+        You haven’t joined yet, because you’re already in {{ joined_groups | map(attribute="name") | join(", ") }}.
+        Leave {{ "it" if joined_groups | length == 1 else "them" }} and open this invitation again, or get Premium in the app to be in as many groups as you like.
+      </p>
+      <a class="button" href="{{ url_for('web.account.show_account', _anchor='groups') }}">See your groups</a>
+    </section>
+  {% else %}
+    {{ notice(refusal.message) }}
+  {% endif %}
+  {{ app_offer("join/" ~ invitation.invite_code, "Open it, or enter " ~ invitation.invite_code[:4] ~ "-" ~ invitation.invite_code[4:]) }}
 {% endblock %}
-{% block installation_hint %}No app yet? Install Regulars, choose “Join by code” and enter the code above.{% endblock %}

@@ -1,0 +1,80 @@
+import { buildEmail } from '../support/interactions.js';
+import { test } from '../support/web-capture.js';
+import { buildPageUrl, fillJoinForm, findEmailedLink, signInOnPage } from '../support/web-pages.js';
+
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+test('joining and answering', async ({ api, mailbox, openApp, captureWebPage }) => {
+  const { admin, members, group, occurrence } = await api.createOpenOccurrence({
+    memberCount: 3,
+    threshold: 4,
+    capacity: 5,
+  });
+  await api.putRsvp(admin, occurrence, { guests: 1 });
+  await api.putRsvp(members[0], occurrence, { note: 'Running 10 minutes late' });
+  const email = buildEmail();
+
+  const page = await openApp(null, group.inviteUrl);
+  await captureWebPage(page, 'join', group.name);
+  await fillJoinForm(page, 'Noor Haddad', 'noor@example');
+  await pressButton(page, 'Join the group');
+  await captureWebPage(page, 'join-invalid', group.name);
+  await fillJoinForm(page, 'Noor Haddad', email);
+  await pressButton(page, 'Join the group');
+  await captureWebPage(page, 'link-sent', 'Check your email');
+  const linkUrl = await findEmailedLink(mailbox, email, /^Join/);
+  await page.goto(linkUrl);
+  await captureWebPage(page, 'join-confirm', group.name);
+  await pressButton(page, 'Confirm and join');
+  await captureWebPage(page, 'event-unanswered', 'Five-a-side');
+  await pressButton(page, 'I’m in');
+  await captureWebPage(page, 'event-in', 'Five-a-side');
+
+  await api.putRsvp(members[1], occurrence);
+  await api.putRsvp(members[2], occurrence);
+  await pressButton(page, 'Add a guest');
+  await captureWebPage(page, 'event-refused', 'Five-a-side');
+  await pressButton(page, 'Out');
+  await captureWebPage(page, 'event-forfeit', 'Give up your spot?');
+  await pressButton(page, 'Give it up');
+  await captureWebPage(page, 'event-full', 'Five-a-side');
+  await pressButton(page, 'Join the waitlist');
+  await captureWebPage(page, 'event-waitlist', 'Five-a-side');
+
+  await page.goto(linkUrl);
+  await captureWebPage(page, 'link-expired', 'Link expired');
+});
+
+test('closed events and the account', async ({ api, mailbox, openApp, captureWebPage }) => {
+  const { admin, members, group, occurrence } = await api.createOpenOccurrence({
+    memberCount: 1,
+    isVerified: true,
+  });
+  const [, scheduled, cancelled] = await api.listOccurrences(admin, group);
+  await api.post(admin, `/occurrences/${cancelled.id}/cancel`, { reason: 'The pitch is flooded' });
+  const otherGroup = await api.createGroup(await api.createUser(), { name: 'Sunday Padel' });
+
+  const page = await openApp(null, buildPageUrl(`/events/${occurrence.id}`));
+  await captureWebPage(page, 'event-signed-out', 'Sign in to see this event');
+  await signInOnPage(page, mailbox, members[0]);
+  for (const [name, path, heading] of [
+    ['event-scheduled', `/events/${scheduled.id}`, 'Not open yet'],
+    ['event-cancelled', `/events/${cancelled.id}`, 'This event is cancelled'],
+    ['event-unavailable', `/events/${crypto.randomUUID()}`, 'This event isn’t available'],
+    ['join-tier-limit', `/join/${otherGroup.inviteCode}`, 'The free plan includes one group'],
+    ['account', '/account', 'Your account'],
+    ['account-deletion', '/account/delete', 'Delete for good?'],
+    ['leave', `/account/groups/${group.id}/leave`, 'Leave Tuesday Football?'],
+  ]) {
+    await page.goto(buildPageUrl(path));
+    await captureWebPage(page, name, heading);
+  }
+  await pressButton(page, 'Leave the group');
+  await captureWebPage(page, 'account-empty', 'Your account');
+  await page.goto(otherGroup.inviteUrl);
+  await captureWebPage(page, 'join-signed-in', 'Sunday Padel');
+
+  await api.post(null, '/auth/sign-in-links', { email: admin.email });
+  await page.goto(await findEmailedLink(mailbox, admin.email, /sign-in link/));
+  await captureWebPage(page, 'sign-in-link', 'Finish signing in');
+});

@@ -1,0 +1,29 @@
+{% extends "web/base.html" %}
+{% from "web/components.html" import app_offer, directions, list_row, notice, occurrence_header, roster_count %}
+{% from "web/roster.html" import roster_lists %}
+{% block title %}{{ card.title }}, {{ card.date_label }}{% endblock %}
+{% block content %}
+  {% if refusal %}{{ notice("Not saved. " ~ refusal.field_errors.get("answer", refusal.message), "danger") }}{% endif %}
+  {{ occurrence_header(card, "h1") }}
+  {% if card.status == "cancelled" %}
+    <section class="card">
+      <h2>This event is cancelled</h2>
+      {% if occurrence.cancel_reason %}<p class="secondary multiline" dir="auto">{{ occurrence.cancel_reason }}</p>{% endif %}
+    </section>
+  {% elif card.status == "scheduled" %}
+    <section class="card">
+      <h2>Not open yet</h2>
+      <p class="secondary">RSVP opens {{ occurrence.rsvp_opens_at | format_date(occurrence.time_zone) }} at {{ occurrence.rsvp_opens_at | format_time(occurrence.time_zone) }}.</p>
+    </section>
+  {% else %}
+    <section class="card">
+      {{ roster_count(card) }}
+      {% include "web/answer_form.html" %}
+    </section>
+  {% endif %}
+  {{ directions(card) }}
+  {% if card.status not in ("cancelled", "scheduled") %}{{ roster_lists(occurrence.roster, user.id) }}{% endif %}
+  <h2 class="list-heading overline">More</h2>
+  <section class="card list">{{ list_row("calendar", "Other dates", "And your email settings", url_for("web.account.show_account")) }}</section>
+  {{ app_offer("events/" ~ occurrence.id, "Open this event there") }}
+{% endblock %}
