@@ -14,6 +14,7 @@ from regulars.domain.enums import Answer, Role
 from regulars.domain.local_time import convert_to_instant, convert_to_local
 from regulars.domain.recurrence import build_rule
 from regulars.models import Attendance, Group, Membership, Occurrence, Series, User, db
+from regulars.services.accounts.member_names import assign_member_name
 from regulars.services.occurrences.occurrences import add_occurrence
 from regulars.services.occurrences.roster import add_empty_rsvp, set_party
 from regulars.services.series.generation import build_schedule, extend_series
@@ -73,6 +74,8 @@ def add_group(name: str, members: Sequence[User], *, age: timedelta, **fields: A
         )
         for index, member in enumerate(members)
     )
+    for member in members:
+        assign_member_name(group.id, member)
     return group
 
 

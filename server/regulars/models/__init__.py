@@ -21,6 +21,7 @@ from regulars.models.chat import (
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
 from regulars.models.idempotency import StoredResponse
 from regulars.models.media import MediaDeletion
+from regulars.models.member_names import MemberName
 from regulars.models.moderation import MessageReport, ReportedMessage, SuspendedAddress
 from regulars.models.notifications import (
     Delivery,
@@ -61,6 +62,7 @@ __all__ = [
     "JoinAnnouncement",
     "LocationShare",
     "MediaDeletion",
+    "MemberName",
     "Membership",
     "Message",
     "MessageReport",

@@ -142,11 +142,6 @@ class Rsvp(Base):
         return self.source == RsvpSource.ADMIN
 
     @property
-    def admin_name(self) -> str | None:
-        admin = self.answered_by if self.is_answered_by_admin else None
-        return admin.display_name if admin else None
-
-    @property
     def roster_size(self) -> int:
         """What this RSVP adds to the roster count."""
         return compute_party_size(self.guests) if self.is_on_roster else 0

@@ -37,6 +37,11 @@ class ExportedMembership(Schema):
     last_read_sequence: int
 
 
+class ExportedMemberName(Schema):
+    group_name: str
+    suffix: str
+
+
 class ExportedOccurrenceRecord(Schema):
     group_name: str
     title: str
@@ -93,6 +98,7 @@ class AccountExport(Schema):
     profile: ExportedProfile
     purchases: list[ExportedPurchase]
     memberships: list[ExportedMembership]
+    member_names: list[ExportedMemberName]
     created_group_names: list[str]
     removed_from_group_names: list[str]
     rsvps: list[ExportedRsvp]

@@ -16,6 +16,7 @@ from regulars.domain.date_labels import format_move_labels
 from regulars.domain.enums import Answer
 from regulars.domain.errors import RefusalError
 from regulars.schemas.notifications import RsvpLinkInput
+from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import OccurrenceAccess
 from regulars.services.occurrences.occurrence_cards import build_occurrence_card
 from regulars.services.occurrences.rsvp_links import (
@@ -41,7 +42,7 @@ def show_answer_form(token: str, answer: str) -> str:
         "web/rsvp_form.html",
         answer=answer,
         card=build_occurrence_card(access.group, access.occurrence, get_now()),
-        display_name=access.user.display_name,
+        display_name=load_member_names(access.group.id).get_name(access.user),
         # Makes a double tap on the button a replay, which shows the result again.
         client_mutation_id=uuid4(),
         has_spot=has_spot(access),
@@ -90,7 +91,7 @@ def show_change(error: OccurrenceChangedError) -> tuple[str, int]:
         card=build_occurrence_card(access.group, access.occurrence, get_now()),
         previous_label=previous_label,
         current_label=current_label,
-        display_name=access.user.display_name,
+        display_name=load_member_names(access.group.id).get_name(access.user),
         client_mutation_id=uuid4(),
         has_spot=has_spot(access),
         digest=current.compute_digest(),

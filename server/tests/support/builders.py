@@ -6,6 +6,7 @@ from itertools import count
 from regulars.domain.enums import Answer, Role
 from regulars.domain.status import compute_status
 from regulars.models import Group, Membership, Occurrence, Rsvp, User, db
+from regulars.services.accounts.member_names import assign_member_name
 from regulars.services.accounts.passwords import hash_password
 from regulars.services.occurrences.occurrences import add_occurrence
 
@@ -45,6 +46,9 @@ class Builder:
 
     def create_membership(self, group, user, **fields):
         defaults = {"role": Role.MEMBER, "joined_at": self.clock.now}
+        with self.app.app_context():
+            assign_member_name(group.id, user)
+            db.session.commit()
         return self.save(Membership(group_id=group.id, user_id=user.id, **defaults | fields))
 
     def create_member(self, group, role=Role.MEMBER, **user_fields):

@@ -57,10 +57,19 @@ export class ChangeLog {
 
   isOutdated = (occurrence) => this.getChangesAfter(occurrence).length > 0;
 
-  /** Returns the roster `rows` of `occurrence`. Unchanged rows keep their index and identity. */
+  /**
+   * Returns the roster `rows` of `occurrence`. Unchanged rows keep their index and identity.
+   * A row keeps its `displayName`: the entry made from a response has the account's name, which
+   * lacks the group's suffix.
+   */
   applyToRows = (occurrence, rows) => {
     const entries = this.getChangesAfter(occurrence).flatMap((change) => change.entries);
-    return [...new Map([...rows, ...entries].map((row) => [row.userId, row])).values()];
+    const rowByUserId = new Map(rows.map((row) => [row.userId, row]));
+    for (const entry of entries) {
+      const { displayName } = rowByUserId.get(entry.userId) ?? entry;
+      rowByUserId.set(entry.userId, { ...entry, displayName });
+    }
+    return [...rowByUserId.values()];
   };
 
   applyToOccurrence = (occurrence) => {

@@ -112,6 +112,18 @@ test('takes the other rows from an event whose version a response had delivered'
   ]);
 });
 
+test('keeps the suffix of the user’s name after a response without a roster', () => {
+  const roster = [buildRosterEntry({ displayName: 'Sam #2' })];
+  queryClient.setQueryData(DETAIL_KEY, buildDetail({ roster }));
+  const response = buildOccurrence({ version: 2, myRsvp: buildRsvp({ answer: 'out' }) });
+
+  cache.publishChange(createChangeFromResponse(response, buildUser({ displayName: 'Sam' })));
+
+  expect(queryClient.getQueryData(DETAIL_KEY).roster).toMatchObject([
+    { displayName: 'Sam #2', answer: 'out' },
+  ]);
+});
+
 test('keeps the identity of unchanged roster rows', () => {
   const detail = buildDetail();
 

@@ -13,8 +13,14 @@ from regulars.schemas.accounts import (
     SignInInput,
 )
 from regulars.services.accounts.email_verification import request_verification_code
+from regulars.services.accounts.member_names import update_member_names
 from regulars.services.accounts.passwords import hash_password, is_password_correct
-from regulars.services.accounts.sessions import create_session, lock_session, revoke_sessions
+from regulars.services.accounts.sessions import (
+    create_session,
+    lock_session,
+    lock_user,
+    revoke_sessions,
+)
 from regulars.services.accounts.suspensions import check_address_not_suspended
 from regulars.services.realtime import emit_group_changed
 
@@ -95,11 +101,13 @@ def revoke_emailed_links(user: User) -> None:
 
 
 def update_profile(user: User, profile: ProfileInput) -> None:
+    if profile.display_name is not None:
+        lock_user(user)
+        user.display_name = profile.display_name
+        update_member_names(user)
+        announce_profile_change(user)
     if profile.theme is not None:
         user.theme = profile.theme
-    if profile.display_name is not None:
-        user.display_name = profile.display_name
-        announce_profile_change(user)
 
 
 def announce_profile_change(user: User) -> None:

@@ -9,6 +9,7 @@ from regulars.schemas.attendance import (
     MemberRate,
     OccurrenceAttendance,
 )
+from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.groups.member_views import build_user_summary, list_members
 from regulars.services.occurrences.attendance_history import (
     RecentAttendance,
@@ -20,6 +21,7 @@ from regulars.services.occurrences.attendance_history import (
 def build_analytics(group: Group) -> AnalyticsView:
     recent_attendance = load_recent_attendance(group.id)
     members = list_members(group.id)
+    names = load_member_names(group.id)
     occurrences = [
         OccurrenceAttendance(
             id=occurrence.id,
@@ -35,19 +37,19 @@ def build_analytics(group: Group) -> AnalyticsView:
             [occurrence.attended_count for occurrence in occurrences]
         ),
         occurrences=occurrences,
-        flagged_members=list_flagged_members(group, members),
-        member_rates=list_member_rates(recent_attendance, members),
+        flagged_members=list_flagged_members(group, members, names),
+        member_rates=list_member_rates(recent_attendance, members, names),
     )
 
 
 def list_flagged_members(
-    group: Group, members: list[tuple[User, Membership]]
+    group: Group, members: list[tuple[User, Membership]], names: MemberNames
 ) -> list[FlaggedMember]:
     users = [user for user, membership in members if membership.flaky]
     records_by_user_id = load_latest_records(group.id, [user.id for user in users])
     return [
         FlaggedMember(
-            **dict(build_user_summary(user)),
+            **dict(build_user_summary(user, names)),
             no_show_count=records_by_user_id[user.id].count(False),
             record_count=len(records_by_user_id[user.id]),
         )
@@ -56,10 +58,10 @@ def list_flagged_members(
 
 
 def list_member_rates(
-    recent_attendance: RecentAttendance, members: list[tuple[User, Membership]]
+    recent_attendance: RecentAttendance, members: list[tuple[User, Membership]], names: MemberNames
 ) -> list[MemberRate]:
     member_rates = [
-        MemberRate(**dict(build_user_summary(user)), attendance_rate=rate)
+        MemberRate(**dict(build_user_summary(user, names)), attendance_rate=rate)
         for user, membership in members
         if (rate := recent_attendance.compute_rate(membership))
     ]

@@ -14,8 +14,9 @@ from regulars.domain.local_time import convert_to_local
 from regulars.domain.status import compute_status
 from regulars.models import Attendance, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.attendance import AttendanceEntry, AttendanceInput, AttendanceSheetView
+from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import OccurrenceAccess
-from regulars.services.groups.member_views import NAME_ORDER, build_user_summary
+from regulars.services.groups.member_views import build_name_order, build_user_summary
 from regulars.services.occurrences.attendance_history import (
     IS_ATTENDANCE_OF_RSVP,
     load_latest_records,
@@ -31,8 +32,9 @@ def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
         .join(Rsvp, Rsvp.user_id == User.id)
         .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
         .where(Rsvp.occurrence_id == occurrence.id, Rsvp.is_on_roster)
-        .order_by(*NAME_ORDER)
+        .order_by(*build_name_order(occurrence.group_id))
     )
+    names = load_member_names(occurrence.group_id)
     return AttendanceSheetView(
         occurrence_id=occurrence.id,
         group_id=occurrence.group_id,
@@ -41,7 +43,9 @@ def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
         is_saved=occurrence.attendance_saved_at is not None,
         is_read_only=access.is_read_only,
         entries=[
-            AttendanceEntry(**dict(build_user_summary(user)), guests=guests, attended=attended)
+            AttendanceEntry(
+                **dict(build_user_summary(user, names)), guests=guests, attended=attended
+            )
             for user, guests, attended in rows
         ],
     )

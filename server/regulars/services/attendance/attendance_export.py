@@ -9,8 +9,9 @@ from regulars.context import get_now
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.spreadsheets import Cell, format_csv
 from regulars.models import Attendance, Group, Occurrence, Rsvp, User, db
+from regulars.models.member_names import build_member_name_column
 from regulars.schemas.attendance import AttendanceExportView
-from regulars.services.groups.member_views import NAME_ORDER
+from regulars.services.groups.member_views import build_name_order
 from regulars.services.occurrences.attendance_history import (
     IS_ATTENDANCE_OF_RSVP,
     build_completed_condition,
@@ -34,7 +35,7 @@ def generate_rows(group: Group) -> Iterator[list[Cell]]:
             Occurrence.starts_at,
             Occurrence.title,
             Occurrence.venue_name,
-            User.display_name,
+            build_member_name_column(group.id),
             Rsvp.guests,
             Attendance.attended,
         )
@@ -42,7 +43,7 @@ def generate_rows(group: Group) -> Iterator[list[Cell]]:
         .join(User, User.id == Rsvp.user_id)
         .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
         .where(build_completed_condition(group.id), Rsvp.is_on_roster)
-        .order_by(Occurrence.starts_at, Occurrence.id, *NAME_ORDER)
+        .order_by(Occurrence.starts_at, Occurrence.id, *build_name_order(group.id))
     )
     for starts_at, title, venue_name, display_name, guests, attended in rows:
         local_starts_at = convert_to_local(starts_at, group.time_zone)

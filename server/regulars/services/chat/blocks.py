@@ -8,8 +8,9 @@ from sqlalchemy.dialects.postgresql import insert
 
 from regulars.context import get_now
 from regulars.domain.errors import NotFoundError, RefusalError
-from regulars.models import Block, Membership, Message, User, db
+from regulars.models import Block, MemberName, Membership, Message, User, db
 from regulars.schemas.chat import BlockListView
+from regulars.services.accounts.member_names import MemberNames
 from regulars.services.chat.message_views import build_chat_user_view
 
 
@@ -47,5 +48,18 @@ def list_blocked_users(blocker: User) -> Sequence[User]:
 
 
 def build_block_list(blocker: User) -> BlockListView:
-    items = [build_chat_user_view(user) for user in list_blocked_users(blocker)]
+    names = load_blocked_names(blocker)
+    items = [build_chat_user_view(user, names) for user in list_blocked_users(blocker)]
     return BlockListView(items=items, next_cursor=None)
+
+
+def load_blocked_names(blocker: User) -> MemberNames:
+    """A block spans groups, so a name is the one in the blocker's earliest group that has it."""
+    rows = db.session.execute(
+        select(MemberName.user_id, MemberName.suffix)
+        .join(Block, Block.blocked_id == MemberName.user_id)
+        .join(Membership, Membership.group_id == MemberName.group_id)
+        .where(Block.blocker_id == blocker.id, Membership.user_id == blocker.id)
+        .order_by(Membership.joined_at.desc())
+    )
+    return MemberNames(dict(rows.all()))

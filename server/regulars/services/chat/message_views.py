@@ -17,6 +17,7 @@ from regulars.schemas.chat import (
     QuoteView,
     ReactionView,
 )
+from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.chat.gifs import build_gif_view
 from regulars.services.chat.join_views import load_new_members
@@ -47,9 +48,10 @@ def publish_message(message: Message) -> MessageView:
 
 
 def build_message_views(messages: Sequence[Message], group: Group) -> list[MessageView]:
-    """Costs at most two queries if `messages` were loaded with SELECT_MESSAGES."""
+    """Costs at most three queries if `messages` were loaded with SELECT_MESSAGES."""
     reactions = load_reactions([message.id for message in messages])
-    new_members = load_new_members(messages)
+    new_members = load_new_members(messages, group.id)
+    names = load_member_names(group.id)
     return [
         MessageView(
             id=message.id,
@@ -58,13 +60,13 @@ def build_message_views(messages: Sequence[Message], group: Group) -> list[Messa
             version=message.version,
             kind=message.kind,
             client_id=message.client_id,
-            sender=build_chat_user_view(message.sender) if message.sender else None,
+            sender=build_chat_user_view(message.sender, names) if message.sender else None,
             text=message.text,
             photo=build_photo_view(message.photo) if message.photo else None,
             gif=build_gif_view(message.gif) if message.gif else None,
             announcement=build_announcement_view(message, group.time_zone),
             new_members=new_members.get(message.id),
-            reply_to=build_quote_view(message.reply_to) if message.reply_to else None,
+            reply_to=build_quote_view(message.reply_to, names) if message.reply_to else None,
             reactions=reactions[message.id],
             is_deleted=message.is_deleted,
             created_at=message.created_at,
@@ -89,18 +91,18 @@ def load_reactions(message_ids: Sequence[UUID]) -> dict[UUID, list[ReactionView]
     return views
 
 
-def build_chat_user_view(user: User) -> ChatUserView:
+def build_chat_user_view(user: User, names: MemberNames) -> ChatUserView:
     return ChatUserView(
-        id=user.id, display_name=user.display_name, avatar_url=build_avatar_url(user.avatar_key)
+        id=user.id, display_name=names.get_name(user), avatar_url=build_avatar_url(user.avatar_key)
     )
 
 
-def build_quote_view(message: Message) -> QuoteView:
+def build_quote_view(message: Message, names: MemberNames) -> QuoteView:
     return QuoteView(
         id=message.id,
         sequence=message.sequence,
         kind=message.kind,
-        sender=build_chat_user_view(message.sender) if message.sender else None,
+        sender=build_chat_user_view(message.sender, names) if message.sender else None,
         text=message.text[:QUOTE_LENGTH],
         is_deleted=message.is_deleted,
     )

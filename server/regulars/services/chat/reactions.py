@@ -7,6 +7,7 @@ from regulars.domain.errors import RefusalError
 from regulars.domain.limits import MAX_EMOJIS_PER_MESSAGE
 from regulars.models import Message, Reaction, User, db
 from regulars.schemas.chat import ReactionEvent, ReactionInput, ReactorListView, ReactorView
+from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import MessageAccess
 from regulars.services.chat.channels import lock_message, record_change
 from regulars.services.chat.message_views import build_chat_user_view, load_reactions
@@ -68,8 +69,9 @@ def build_reactor_list(message: Message) -> ReactorListView:
     emojis_by_user = defaultdict(list)
     for user, emoji in rows:
         emojis_by_user[user].append(emoji)
+    names = load_member_names(message.group_id)
     items = [
-        ReactorView(user=build_chat_user_view(user), emojis=emojis)
+        ReactorView(user=build_chat_user_view(user, names), emojis=emojis)
         for user, emojis in emojis_by_user.items()
     ]
     return ReactorListView(items=items, next_cursor=None)

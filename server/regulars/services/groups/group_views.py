@@ -116,7 +116,7 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
         is_last_admin=is_last_admin(access),
         occurrences=page.items,
         next_cursor=page.next_cursor,
-        next_occurrence_attendees=list_first_attendees(next_occurrence.id)
+        next_occurrence_attendees=list_first_attendees(next_occurrence.id, next_occurrence.group_id)
         if next_occurrence
         else [],
         series=[SeriesView.model_validate(series) for series in active_series],

@@ -1,25 +1,30 @@
 """Builds the member list for one user's access."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import SQLColumnExpression, func, select
 
 from regulars.domain.enums import Role
 from regulars.models import Membership, User, db
+from regulars.models.member_names import build_member_name_column
 from regulars.schemas.members import MemberListView, MemberView, UserSummary
+from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.accounts.reachability import find_unreachable_user_ids
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.authorization import GroupAccess
 from regulars.services.groups.members import can_promote
 from regulars.services.occurrences.attendance_history import load_recent_attendance
 
-NAME_ORDER = (func.lower(User.display_name), User.id)
+
+def build_name_order(group_id: UUID) -> tuple[SQLColumnExpression[Any], ...]:
+    return func.lower(build_member_name_column(group_id)), User.id
 
 
-def build_user_summary(user: User) -> UserSummary:
+def build_user_summary(user: User, names: MemberNames) -> UserSummary:
     return UserSummary(
         user_id=user.id,
-        display_name=user.display_name,
+        display_name=names.get_name(user),
         avatar_url=build_avatar_url(user.avatar_key),
     )
 
@@ -29,7 +34,7 @@ def list_members(group_id: UUID) -> list[tuple[User, Membership]]:
         select(User, Membership)
         .join(Membership, Membership.user_id == User.id)
         .where(Membership.group_id == group_id)
-        .order_by(*NAME_ORDER)
+        .order_by(*build_name_order(group_id))
     )
     return [(user, membership) for user, membership in rows]
 
@@ -38,9 +43,10 @@ def build_member_list(access: GroupAccess) -> MemberListView:
     group_id = access.group.id
     recent_attendance = load_recent_attendance(group_id) if access.is_admin else None
     unreachable_ids = find_unreachable_user_ids(group_id) if access.is_admin else set()
+    names = load_member_names(group_id)
     items = [
         MemberView(
-            **dict(build_user_summary(user)),
+            **dict(build_user_summary(user, names)),
             role=membership.role,
             joined_at=membership.joined_at,
             flaky=membership.flaky if access.is_admin else None,

@@ -13,6 +13,7 @@ from regulars.domain.status import is_in_location_window
 from regulars.domain.tier import can_add_group
 from regulars.models import Group, Membership, Rsvp, RsvpLinkToken, SocketConnection, User, db
 from regulars.schemas.events import GroupEvent
+from regulars.services.accounts.member_names import assign_member_name
 from regulars.services.chat.channels import get_last_sequence
 from regulars.services.occurrences.attendance_history import load_latest_records
 from regulars.services.occurrences.location_shares import delete_location_shares
@@ -57,6 +58,7 @@ def add_membership(user: User, group: Group, role: Role) -> None:
             last_read_sequence=get_last_sequence(group.id),
         )
     )
+    assign_member_name(group.id, user)
     subscribe_user(user.id, group.id)
     if count_recent_joins(group.id) <= MAX_JOIN_REFETCH_COUNT:
         emit_group_changed(group.id)

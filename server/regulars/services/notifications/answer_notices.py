@@ -3,6 +3,7 @@
 from regulars.domain.enums import Answer, NotificationType, OutboxKind
 from regulars.domain.status import is_accepting_rsvps
 from regulars.models import Rsvp, db
+from regulars.services.accounts.member_names import load_member_names
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.notices import Notice, NoticeContext, Rule, cache_per_context
 from regulars.services.notifications.occurrence_notices import (
@@ -29,7 +30,7 @@ def compose_admin_answer(context: NoticeContext, recipient: Recipient) -> Notice
     if rsvp.waitlist_position is not None:
         state = "on the waitlist"
     guests = f" with {format_count(rsvp.guests, 'guest')}" if rsvp.guests > 0 else ""
-    admin_name = rsvp.admin_name or "An admin"
+    admin_name = load_member_names(context.group.id).get_admin_name(rsvp) or "An admin"
     body = f"{admin_name} put you {state}{guests} for {format_time_and_venue(context)}."
     notice = build_notice(context, recipient, f"{admin_name} answered for you", body)
     can_answer = is_accepting_rsvps(context.occurrence, context.now) and not recipient.is_read_only

@@ -7,6 +7,7 @@ from sqlalchemy.orm import joinedload
 
 from regulars.domain.enums import MessageKind, NotificationType, OutboxKind
 from regulars.models import IS_UNREAD, Membership, Message, MessageReport, db
+from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.digests import is_in_digest_hour
 from regulars.services.notifications.notices import (
@@ -28,7 +29,7 @@ def is_message_recipient(context: NoticeContext, member: Recipient) -> bool:
 
 
 def compose_message(context: NoticeContext, recipient: Recipient) -> Notice:
-    row = build_row(load_message(context))
+    row = build_row(context, load_message(context))
     return Notice(
         title=context.group.name,
         heading="New message",
@@ -60,7 +61,7 @@ def compose_digest(context: NoticeContext, recipient: Recipient) -> Notice:
         heading=heading,
         body=f"Here’s the latest from {context.group.name}.",
         path=build_chat_path(context),
-        rows=[build_row(message) for message in reversed(latest_messages)],
+        rows=[build_row(context, message) for message in reversed(latest_messages)],
     )
 
 
@@ -80,7 +81,7 @@ def compose_report(context: NoticeContext, recipient: Recipient) -> Notice:
         heading="A message was reported",
         body="Open the group to delete the message or dismiss the report.",
         path=build_chat_path(context),
-        rows=[build_row(load_message(context))],
+        rows=[build_row(context, load_message(context))],
     )
 
 
@@ -125,10 +126,16 @@ def load_unread_counts(context: NoticeContext, condition: ColumnElement[bool]) -
     return dict(rows.all())
 
 
-def build_row(message: Message) -> EmailRow:
+@cache_per_context
+def load_names(context: NoticeContext) -> MemberNames:
+    return load_member_names(context.group.id)
+
+
+def build_row(context: NoticeContext, message: Message) -> EmailRow:
     text = message.text or ATTACHMENT_LABELS.get(message.kind, "")
     excerpt = text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH]}…"
-    return EmailRow(message.sender.display_name if message.sender else "A former member", excerpt)
+    name = load_names(context).get_name(message.sender) if message.sender else "A former member"
+    return EmailRow(name, excerpt)
 
 
 def build_chat_path(context: NoticeContext) -> str:

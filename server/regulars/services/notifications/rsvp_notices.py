@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, select
 from regulars.domain.enums import NotificationType, OutboxKind, Status
 from regulars.domain.status import ANSWERABLE_STATUSES
 from regulars.models import Occurrence, Rsvp, User, db
+from regulars.models.member_names import build_member_name_column
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.digests import is_in_digest_hour
 from regulars.services.notifications.notices import (
@@ -94,7 +95,7 @@ def load_digest_rsvps(context: NoticeContext) -> list[NamedRsvp]:
 
 def load_rsvps(*conditions: ColumnElement[bool]) -> list[NamedRsvp]:
     rows = db.session.execute(
-        select(Occurrence, Rsvp, User.display_name)
+        select(Occurrence, Rsvp, build_member_name_column(Occurrence.group_id))
         .join(Rsvp, Rsvp.occurrence_id == Occurrence.id)
         .join(User, User.id == Rsvp.user_id)
         .where(*conditions)

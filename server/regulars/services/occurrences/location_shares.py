@@ -16,6 +16,7 @@ from regulars.schemas.location_shares import (
     LocationShareView,
 )
 from regulars.services.accounts.location_share_deletion import delete_matching_shares
+from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.authorization import OccurrenceAccess
 from regulars.services.realtime import emit_event
@@ -41,7 +42,8 @@ def list_location_shares(occurrence: Occurrence) -> LocationShareListView:
         )
         .order_by(User.display_name, User.id)
     )
-    items = [build_share_view(share, user) for share, user in rows]
+    names = load_member_names(occurrence.group_id)
+    items = [build_share_view(share, user, names) for share, user in rows]
     return LocationShareListView(items=items, next_cursor=None)
 
 
@@ -55,7 +57,7 @@ def start_location_share(
         share = LocationShare(occurrence_id=access.occurrence.id, user_id=access.user.id)
         db.session.add(share)
     elif not is_update_due(share):
-        return build_share_view(share, access.user)
+        return build_share_view(share, access.user, load_member_names(access.group.id))
     return store_location(access, session_id, share, location)
 
 
@@ -92,7 +94,7 @@ def store_location(
 ) -> LocationShareView:
     share.lat, share.lng, share.updated_at = location.lat, location.lng, get_now()
     share.session_id = session_id
-    view = build_share_view(share, access.user)
+    view = build_share_view(share, access.user, load_member_names(access.group.id))
     event = LocationEvent(occurrence_id=access.occurrence.id, shares=[view], removed_user_ids=[])
     emit_event(access.group.id, "location.changed", event)
     return view
@@ -114,10 +116,10 @@ def check_location_window(occurrence: Occurrence) -> None:
         )
 
 
-def build_share_view(share: LocationShare, user: User) -> LocationShareView:
+def build_share_view(share: LocationShare, user: User, names: MemberNames) -> LocationShareView:
     return LocationShareView(
         user_id=user.id,
-        display_name=user.display_name,
+        display_name=names.get_name(user),
         avatar_url=build_avatar_url(user.avatar_key),
         lat=share.lat,
         lng=share.lng,

@@ -15,13 +15,12 @@ from regulars.domain.roster import compute_remaining_capacity
 from regulars.domain.status import LOCATION_LEAD_TIME, compute_status, is_accepting_rsvps
 from regulars.models import Occurrence, Rsvp, db
 from regulars.schemas.occurrences import OccurrenceDetailView, OccurrencePage, OccurrenceView
-from regulars.schemas.rsvps import RsvpView
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.occurrences.manual_reminders import (
     compute_next_manual_reminder_at,
     list_unreachable_user_ids,
 )
-from regulars.services.occurrences.roster_views import list_roster
+from regulars.services.occurrences.roster_views import build_rsvp_view, list_roster
 from regulars.services.pagination import decode_cursor, encode_cursor
 
 PAGE_SIZE = 50
@@ -113,7 +112,7 @@ def build_occurrence_view(
         remaining_capacity=compute_remaining_capacity(occurrence.capacity, occurrence.roster_count),
         waitlist_count=occurrence.waitlist_count,
         version=occurrence.version,
-        my_rsvp=RsvpView.model_validate(rsvp) if rsvp else None,
+        my_rsvp=build_rsvp_view(rsvp, occurrence.group_id) if rsvp else None,
         can_rsvp=is_accepting_rsvps(occurrence, now) and not access.is_read_only,
         is_read_only=access.is_read_only,
         is_attendance_missing=access.is_admin

@@ -16,6 +16,7 @@ from regulars.domain.roster import check_guests_fit, compute_party_size, has_cap
 from regulars.domain.status import is_accepting_rsvps, is_in_location_window
 from regulars.models import IS_EARLIEST_MEMBERSHIP, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import MAX_MUTATION_IDS, RosterEntry
+from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import is_read_only
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
@@ -58,7 +59,8 @@ def set_answer(
     has_new_party = previous_party != (rsvp.answer, rsvp.guests)
     rsvp.changed_at = get_now() if has_new_party else rsvp.changed_at
     if has_new_party or previous_annotation != (rsvp.note, rsvp.source, rsvp.answered_by_id):
-        entries = [build_roster_entry(member, rsvp), *advance_waitlist(occurrence, actor_id)]
+        entry = build_roster_entry(member, rsvp, load_member_names(occurrence.group_id))
+        entries = [entry, *advance_waitlist(occurrence, actor_id)]
         publish_change(occurrence, actor_id=actor_id, entries=entries)
     if has_new_party:
         enqueue_event(
@@ -135,6 +137,7 @@ def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> li
         .order_by(Rsvp.waitlist_position)
     ).all()
     can_promote = is_accepting_rsvps(occurrence, get_now())
+    names = load_member_names(occurrence.group_id)
     changed_entries = []
     occurrence.waitlist_count = 0
     for rsvp, user, is_earliest_membership in rows:
@@ -145,7 +148,7 @@ def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> li
         else:
             append_to_waitlist(occurrence, rsvp)
         if rsvp.waitlist_position != previous_position:
-            changed_entries.append(build_roster_entry(user, rsvp))
+            changed_entries.append(build_roster_entry(user, rsvp, names))
     return changed_entries
 
 

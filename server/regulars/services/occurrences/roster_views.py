@@ -8,7 +8,9 @@ from sqlalchemy import Select, bindparam, case, func, select, union
 from sqlalchemy.orm import aliased
 
 from regulars.models import Membership, Occurrence, Rsvp, User, db
-from regulars.schemas.rsvps import RosterEntry
+from regulars.models.member_names import build_member_name_column
+from regulars.schemas.rsvps import RosterEntry, RsvpView
+from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.accounts.user_views import build_avatar_url
 
 ATTENDEE_PREVIEW_COUNT = 4
@@ -23,13 +25,16 @@ ADMIN = aliased(User)
 ADMIN_NAME = case(
     (
         Rsvp.is_answered_by_admin,
-        select(ADMIN.display_name).where(ADMIN.id == Rsvp.answered_by_id).scalar_subquery(),
+        select(build_member_name_column(bindparam("group_id"), ADMIN))
+        .where(ADMIN.id == Rsvp.answered_by_id)
+        .scalar_subquery(),
     )
 )
+MEMBER_NAME = build_member_name_column(bindparam("group_id"))
 SELECT_ENTRIES = (
     select(
         User.id.label("user_id"),
-        User.display_name,
+        MEMBER_NAME.label("display_name"),
         User.avatar_key,
         Rsvp.answer,
         func.coalesce(Rsvp.guests, 0).label("guests"),
@@ -40,7 +45,7 @@ SELECT_ENTRIES = (
         Rsvp.updated_at,
     )
     .outerjoin(Rsvp, (Rsvp.user_id == User.id) & (Rsvp.occurrence_id == bindparam("occurrence_id")))
-    .order_by(Rsvp.updated_at, func.lower(User.display_name), User.id)
+    .order_by(Rsvp.updated_at, func.lower(MEMBER_NAME), User.id)
 )
 SELECT_ROSTER = SELECT_ENTRIES.where(User.id.in_(LISTED_USER_IDS))
 SELECT_FIRST_ATTENDEES = SELECT_ENTRIES.where(Rsvp.is_on_roster).limit(ATTENDEE_PREVIEW_COUNT)
@@ -50,21 +55,28 @@ def list_roster(occurrence: Occurrence) -> list[RosterEntry]:
     return load_entries(SELECT_ROSTER, occurrence_id=occurrence.id, group_id=occurrence.group_id)
 
 
-def list_first_attendees(occurrence_id: UUID) -> list[RosterEntry]:
-    return load_entries(SELECT_FIRST_ATTENDEES, occurrence_id=occurrence_id)
+def list_first_attendees(occurrence_id: UUID, group_id: UUID) -> list[RosterEntry]:
+    return load_entries(SELECT_FIRST_ATTENDEES, occurrence_id=occurrence_id, group_id=group_id)
 
 
-def build_roster_entry(user: User, rsvp: Rsvp) -> RosterEntry:
+def build_rsvp_view(rsvp: Rsvp, group_id: UUID) -> RsvpView:
+    view = RsvpView.model_validate(rsvp)
+    if rsvp.is_answered_by_admin:
+        view.admin_name = load_member_names(group_id).get_admin_name(rsvp)
+    return view
+
+
+def build_roster_entry(user: User, rsvp: Rsvp, names: MemberNames) -> RosterEntry:
     return RosterEntry(
         user_id=user.id,
-        display_name=user.display_name,
+        display_name=names.get_name(user),
         avatar_url=build_avatar_url(user.avatar_key),
         answer=rsvp.answer,
         guests=rsvp.guests,
         note=rsvp.note,
         waitlist_position=rsvp.waitlist_position,
         is_answered_by_admin=rsvp.is_answered_by_admin,
-        admin_name=rsvp.admin_name,
+        admin_name=names.get_admin_name(rsvp),
         updated_at=rsvp.updated_at,
     )
 

@@ -12,6 +12,7 @@ from regulars.models import (
     DeviceToken,
     Group,
     LocationShare,
+    MemberName,
     Membership,
     NotificationPref,
     Occurrence,
@@ -39,6 +40,7 @@ def build_account_export(user: User) -> AccountExport:
         profile=build_profile(user),
         purchases=list_user_rows(Purchase, user),
         memberships=list_group_records(Membership, user),
+        member_names=list_group_records(MemberName, user),
         created_group_names=db.session.scalars(
             select(Group.name).where(Group.created_by == user.id)
         ).all(),
@@ -76,7 +78,7 @@ def list_user_rows(
     return db.session.scalars(select(model).where(model.user_id == user.id)).all()
 
 
-def list_group_records(model: type[Membership | Removal], user: User) -> Sequence[Any]:
+def list_group_records(model: type[MemberName | Membership | Removal], user: User) -> Sequence[Any]:
     return db.session.execute(
         select(model.__table__, GROUP_NAME)
         .join(Group, Group.id == model.group_id)

@@ -25,6 +25,7 @@ EXPORT_PATH_BY_TABLE = {
     "groups": "createdGroupNames",
     "join_announcements": "chat.joinedGroupNames",
     "location_shares": "locationShares",
+    "member_names": "memberNames",
     "memberships": "memberships",
     "message_reports": "chat.reports",
     "messages": "chat.messages",
@@ -205,5 +206,5 @@ def test_export_has_nothing_of_another_user(client, builder, create_client, grou
     export = create_client(builder.create_member(group)).get("/me/export").json
 
     populated_keys = {key for key, value in export.items() if isinstance(value, list) and value}
-    assert populated_keys == {"memberships", "sessions"}
+    assert populated_keys == {"memberNames", "memberships", "sessions"}
     assert not any(export["chat"].values())

@@ -1,0 +1,70 @@
+"""The names under which a group sees its members: "Sam", and "Sam #2" for a later Sam.
+
+A suffix changes only when its own user changes their name.
+"""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from regulars.domain.member_names import choose_name_suffix, compute_name_key
+from regulars.models import MemberName, Rsvp, User, db
+from regulars.models.member_names import HAS_SUFFIX
+
+
+@dataclass(frozen=True)
+class MemberNames:
+    suffix_by_user_id: dict[UUID, str]
+
+    def get_name(self, user: User) -> str:
+        return user.display_name + self.suffix_by_user_id.get(user.id, "")
+
+    def get_admin_name(self, rsvp: Rsvp) -> str | None:
+        """Return the name of the admin who answered for the member, if one did."""
+        admin = rsvp.answered_by if rsvp.is_answered_by_admin else None
+        return self.get_name(admin) if admin else None
+
+
+def load_member_names(group_id: UUID) -> MemberNames:
+    """Costs one query, which reads only the names that have a suffix."""
+    rows = db.session.execute(
+        select(MemberName.user_id, MemberName.suffix).where(
+            MemberName.group_id == group_id, HAS_SUFFIX
+        )
+    )
+    return MemberNames(dict(rows.all()))
+
+
+def assign_member_name(group_id: UUID, user: User) -> None:
+    """A returning member keeps their name. The caller holds the lock on `user`."""
+    similar_keys = select(MemberName.name_key).where(
+        MemberName.group_id == group_id,
+        MemberName.name_key.startswith(compute_name_key(user.display_name), autoescape=True),
+    )
+    # The insert does nothing if a concurrent transaction took the key, and the loop repeats.
+    while db.session.get(MemberName, (group_id, user.id)) is None:
+        suffix = choose_name_suffix(user.display_name, set(db.session.scalars(similar_keys)))
+        db.session.execute(
+            insert(MemberName)
+            .values(
+                group_id=group_id,
+                user_id=user.id,
+                suffix=suffix,
+                name_key=compute_name_key(user.display_name + suffix),
+            )
+            .on_conflict_do_nothing()
+        )
+
+
+def update_member_names(user: User) -> None:
+    """Reassign the names that no longer match `user.display_name`, also in former groups."""
+    member_names = db.session.scalars(
+        select(MemberName).filter_by(user_id=user.id).order_by(MemberName.group_id)
+    ).all()
+    for member_name in member_names:
+        if member_name.name_key != compute_name_key(user.display_name + member_name.suffix):
+            db.session.delete(member_name)
+            db.session.flush()
+            assign_member_name(member_name.group_id, user)
