@@ -72,6 +72,7 @@ export async function renderApp({
     'GET /groups': buildGroupList(),
     'GET /agenda': buildPage([]),
     'POST /auth/sign-out': null,
+    'PUT /me/locale': null,
     ...handlers,
   });
   if (user) await adapters.secureStore.setItem(SESSION_TOKEN_KEY, SESSION_TOKEN);

@@ -31,6 +31,7 @@ from regulars.schemas.accounts import (
     UserView,
     VerificationInput,
 )
+from regulars.schemas.locales import LocaleInput
 from regulars.services.accounts import accounts, email_changes, email_verification, sign_in_links
 from regulars.services.accounts.sessions import revoke_sessions
 from regulars.services.accounts.user_views import build_session_view, build_user_view
@@ -120,6 +121,16 @@ def get_profile() -> UserView:
 def update_profile(json_data: ProfileInput) -> UserView:
     accounts.update_profile(get_user(), json_data)
     return build_user_view(get_session())
+
+
+@blueprint.put("/me/locale")
+@blueprint.auth_required(auth)
+@blueprint.input(LocaleInput)
+@blueprint.output(EmptySchema, 204)
+def update_locale(json_data: LocaleInput) -> str:
+    """Set the date order and clock of the user's emails, pushes and web pages."""
+    accounts.update_locale(get_user(), json_data)
+    return ""
 
 
 @blueprint.put("/me/password")

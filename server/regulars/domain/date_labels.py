@@ -3,52 +3,74 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from babel.dates import format_datetime
+
+from regulars.domain.date_styles import DateStyle
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.revisions import TimeAndVenue
 
 
-def format_month(instant: datetime, time_zone: str) -> str:
-    return f"{convert_to_local(instant, time_zone):%b}"
+def format_instant(instant: datetime, pattern: str, style: DateStyle) -> str:
+    return format_datetime(instant, pattern, tzinfo=ZoneInfo(style.time_zone), locale="en")
 
 
-def format_date(instant: datetime, time_zone: str) -> str:
-    """For example "Tue 12 Jan"."""
-    local = convert_to_local(instant, time_zone)
-    return f"{local:%a} {local.day} {format_month(instant, time_zone)}"
+def format_month(instant: datetime, style: DateStyle) -> str:
+    return format_instant(instant, "MMM", style)
 
 
-def format_time(instant: datetime, time_zone: str) -> str:
-    return f"{convert_to_local(instant, time_zone):%H:%M}"
+def format_date(instant: datetime, style: DateStyle) -> str:
+    """For example "Tue 12 Jan" or "Tue, Jan 12"."""
+    return format_instant(instant, "E, MMM d" if style.is_month_first else "E d MMM", style)
 
 
-def format_time_range(starts_at: datetime, ends_at: datetime, time_zone: str) -> str:
-    return f"{format_time(starts_at, time_zone)}–{format_time(ends_at, time_zone)}"
+def format_time(instant: datetime, style: DateStyle) -> str:
+    """For example "19:00" or "7:00 PM"."""
+    return format_instant(instant, "HH:mm" if style.uses_24_hour_clock else "h:mm a", style)
 
 
-def format_zone(instant: datetime, time_zone: str) -> str:
+def format_time_range(
+    starts_at: datetime, ends_at: datetime, style: DateStyle, *, includes_zone: bool = False
+) -> str:
+    """The end includes its date if that differs from the date of `starts_at`."""
+    start, end = format_time(starts_at, style), format_time(ends_at, style)
+    if includes_zone:
+        start_zone, end_zone = format_zone(starts_at, style), format_zone(ends_at, style)
+        start = start if start_zone == end_zone else f"{start} {start_zone}"
+        end = f"{end} {end_zone}"
+    if count_days_between(starts_at, ends_at, style) == 0:
+        return f"{start}–{end}"
+    return f"{start} – {format_date(ends_at, style)}, {end}"
+
+
+def count_days_between(starts_at: datetime, ends_at: datetime, style: DateStyle) -> int:
+    start_day = convert_to_local(starts_at, style.time_zone).date()
+    return (convert_to_local(ends_at, style.time_zone).date() - start_day).days
+
+
+def format_zone(instant: datetime, style: DateStyle) -> str:
     """A zone without an abbreviation has a name such as "+04"."""
-    name = f"{instant.astimezone(ZoneInfo(time_zone)):%Z}"
+    name = f"{instant.astimezone(ZoneInfo(style.time_zone)):%Z}"
     return name if name.isalpha() else f"UTC{name}"
 
 
-def format_schedule(value: TimeAndVenue, time_zone: str) -> str:
-    time_range = format_time_range(value.starts_at, value.ends_at, time_zone)
-    return f"{format_date(value.starts_at, time_zone)}, {time_range}"
+def format_schedule(value: TimeAndVenue, style: DateStyle) -> str:
+    time_range = format_time_range(value.starts_at, value.ends_at, style)
+    return f"{format_date(value.starts_at, style)}, {time_range}"
 
 
-def format_time_and_venue(value: TimeAndVenue, time_zone: str) -> str:
-    return f"{format_schedule(value, time_zone)}, {value.venue_name}"
+def format_time_and_venue(value: TimeAndVenue, style: DateStyle) -> str:
+    return f"{format_schedule(value, style)}, {value.venue_name}"
 
 
 def format_move_labels(
-    previous: TimeAndVenue, current: TimeAndVenue, time_zone: str
+    previous: TimeAndVenue, current: TimeAndVenue, style: DateStyle
 ) -> tuple[str, str]:
     """The labels include the venue only if it differs."""
     has_new_venue = previous.venue_name != current.venue_name
     format_value = format_time_and_venue if has_new_venue else format_schedule
-    return format_value(previous, time_zone), format_value(current, time_zone)
+    return format_value(previous, style), format_value(current, style)
 
 
-def format_move(previous: TimeAndVenue, current: TimeAndVenue, time_zone: str) -> str:
-    previous_label, current_label = format_move_labels(previous, current, time_zone)
+def format_move(previous: TimeAndVenue, current: TimeAndVenue, style: DateStyle) -> str:
+    previous_label, current_label = format_move_labels(previous, current, style)
     return f"Was: {previous_label}\nNow: {current_label}"

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from regulars.domain.date_styles import LocalePreference
 from regulars.domain.enums import Theme
 from regulars.domain.tier import is_entitlement_active
 from regulars.models.base import Base, UserId, UuidKey
@@ -22,12 +23,19 @@ class User(Base):
     is_suspended: Mapped[bool] = mapped_column(default=False, server_default=false())
     avatar_key: Mapped[str | None]
     theme: Mapped[Theme] = mapped_column(default=Theme.SYSTEM)
+    # As the user's phone last reported them.
+    language_tag: Mapped[str | None]
+    uses_24_hour_clock: Mapped[bool | None]
     premium: Mapped[bool] = mapped_column(default=False)
     premium_until: Mapped[datetime | None]
     calendar_token: Mapped[str] = mapped_column(
         unique=True, default=lambda: secrets.token_urlsafe(32)
     )
     created_at: Mapped[datetime]
+
+    @property
+    def locale_preference(self) -> LocalePreference:
+        return LocalePreference(self.language_tag, self.uses_24_hour_clock)
 
     def has_premium(self, now: datetime) -> bool:
         return is_entitlement_active(self.premium, self.premium_until, now)

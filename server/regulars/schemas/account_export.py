@@ -16,6 +16,8 @@ class ExportedProfile(Schema):
     display_name: str
     avatar_url: str | None
     theme: Theme
+    language_tag: str | None
+    uses_24_hour_clock: bool | None
     premium: bool
     premium_until: datetime | None
     created_at: datetime

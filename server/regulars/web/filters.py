@@ -4,11 +4,13 @@ import regex
 from flask import Flask
 
 from regulars.domain.date_labels import format_date, format_time
+from regulars.web.date_styles import build_page_date_style
 
 
 def register_filters(app: Flask) -> None:
     for function in (format_date, format_time, format_initials):
         app.add_template_filter(function)
+    app.add_template_global(build_page_date_style)
 
 
 def format_initials(display_name: str) -> str:

@@ -19,6 +19,7 @@ from regulars.services.groups.invitations import (
 )
 from regulars.services.groups.memberships import check_group_limit
 from regulars.web.browser_sessions import find_user
+from regulars.web.date_styles import build_page_date_style
 from regulars.web.link_requests import submit_link_request
 
 blueprint = Blueprint("invitations", __name__)
@@ -93,7 +94,7 @@ def build_invitation_path(group: Group) -> str:
 def render_invitation(group: Group, user: User | None, errors: dict[str, str]) -> str:
     return render_template(
         "web/invitation.html",
-        invitation=build_invitation_card(group),
+        invitation=build_invitation_card(group, build_page_date_style(group.time_zone, user)),
         user=user,
         refusal=find_join_refusal(user, group) if user else None,
         joined_groups=[access.group for access in list_group_accesses(user)] if user else [],

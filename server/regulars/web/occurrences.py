@@ -20,7 +20,6 @@ from regulars.services.authorization import (
     authorize_group,
     authorize_occurrence,
 )
-from regulars.services.occurrences.occurrence_cards import build_occurrence_card
 from regulars.services.occurrences.occurrence_views import (
     build_occurrence_detail,
     get_next_occurrences,
@@ -28,6 +27,7 @@ from regulars.services.occurrences.occurrence_views import (
 )
 from regulars.services.occurrences.rsvps import is_forfeit, record_own_rsvp
 from regulars.web.browser_sessions import find_user
+from regulars.web.date_styles import build_page_card
 from regulars.web.link_requests import render_sign_in_page
 
 blueprint = Blueprint("occurrences", __name__)
@@ -112,7 +112,7 @@ def render_occurrence(access: OccurrenceAccess, refusal: RefusalError | None = N
         "web/occurrence.html",
         user=access.user,
         occurrence=build_occurrence_detail(access),
-        card=build_occurrence_card(access.group, occurrence, now),
+        card=build_page_card(access),
         is_accepting_rsvps=is_accepting_rsvps(occurrence, now),
         max_guests=compute_max_guests(access),
         shown_digest=occurrence.time_and_venue.compute_digest(),
@@ -124,7 +124,7 @@ def render_forfeit(access: OccurrenceAccess, rsvp_input: RsvpInput) -> str:
     return render_template(
         "web/forfeit.html",
         user=access.user,
-        card=build_occurrence_card(access.group, access.occurrence, get_now()),
+        card=build_page_card(access),
         rsvp=access.rsvp,
         rsvp_input=rsvp_input,
         is_read_only=access.is_read_only,

@@ -11,20 +11,20 @@ from flask import Blueprint, Response, make_response, render_template, request
 from itsdangerous import Signer
 from pydantic import ValidationError
 
-from regulars.context import get_now, get_settings
+from regulars.context import get_settings
 from regulars.domain.date_labels import format_move_labels
 from regulars.domain.enums import Answer
 from regulars.domain.errors import RefusalError
 from regulars.schemas.notifications import RsvpLinkInput
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import OccurrenceAccess
-from regulars.services.occurrences.occurrence_cards import build_occurrence_card
 from regulars.services.occurrences.rsvp_links import (
     LinkExpiredError,
     OccurrenceChangedError,
     preview_rsvp_link,
     redeem_rsvp_link,
 )
+from regulars.web.date_styles import build_page_card, build_page_date_style
 
 blueprint = Blueprint("rsvp_links", __name__, url_prefix="/rsvp")
 
@@ -41,7 +41,7 @@ def show_answer_form(token: str, answer: str) -> str:
     return render_template(
         "web/rsvp_form.html",
         answer=answer,
-        card=build_occurrence_card(access.group, access.occurrence, get_now()),
+        card=build_page_card(access),
         display_name=load_member_names(access.group.id).get_name(access.user),
         # Makes a double tap on the button a replay, which shows the result again.
         client_mutation_id=uuid4(),
@@ -65,7 +65,7 @@ def record_answer(token: str, answer: str) -> Response:
     page = render_template(
         "web/rsvp_result.html",
         rsvp=rsvp,
-        card=build_occurrence_card(access.group, access.occurrence, get_now()),
+        card=build_page_card(access),
     )
     response = make_response(page)
     response.set_cookie(
@@ -84,11 +84,12 @@ def record_answer(token: str, answer: str) -> Response:
 def show_change(error: OccurrenceChangedError) -> tuple[str, int]:
     """Ask again. This page never submits itself."""
     access = error.access
-    current, time_zone = access.occurrence.time_and_venue, access.group.time_zone
-    previous_label, current_label = format_move_labels(error.previous, current, time_zone)
+    current = access.occurrence.time_and_venue
+    style = build_page_date_style(access.group.time_zone, access.user)
+    previous_label, current_label = format_move_labels(error.previous, current, style)
     page = render_template(
         "web/rsvp_changed.html",
-        card=build_occurrence_card(access.group, access.occurrence, get_now()),
+        card=build_page_card(access),
         previous_label=previous_label,
         current_label=current_label,
         display_name=load_member_names(access.group.id).get_name(access.user),

@@ -16,6 +16,7 @@ from regulars.services.accounts.sign_in_links import (
 )
 from regulars.services.groups.invitation_cards import build_invitation_card
 from regulars.web.browser_sessions import end_session, find_session, find_user, start_session
+from regulars.web.date_styles import build_page_date_style
 from regulars.web.invitations import join_and_redirect, load_invited_group
 from regulars.web.link_requests import render_sign_in_page, submit_link_request
 
@@ -81,13 +82,19 @@ def render_link_page(token: str, errors: dict[str, str]) -> str:
     if link is None:
         raise SignInLinkExpiredError
     group = load_invited_group(link.invite_code) if link.invite_code else None
+    link_user = accounts.find_user(link.email)
+    invitation = (
+        build_invitation_card(group, build_page_date_style(group.time_zone, link_user))
+        if group
+        else None
+    )
     return render_template(
         "web/sign_in_link.html",
         token=token,
         link=link,
-        link_user=accounts.find_user(link.email),
+        link_user=link_user,
         current_user=find_user(),
-        invitation=build_invitation_card(group) if group else None,
+        invitation=invitation,
         form=request.form,
         errors=errors,
     )

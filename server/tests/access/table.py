@@ -77,6 +77,7 @@ API_ROUTES = {
     "GET /me": Route(USERS),
     "PATCH /me": Route(USERS, {"theme": "dark"}),
     "DELETE /me": Route(USERS),
+    "PUT /me/locale": Route(USERS, {"languageTag": "en-US"}),
     "PUT /me/password": Route(expect_for_users("wrong_password"), {"newPassword": PASSWORD}),
     "POST /me/email-codes": Route(expect_for_users("wrong_password"), {"email": "new@example.com"}),
     "PUT /me/email": Route(

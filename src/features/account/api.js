@@ -7,6 +7,9 @@ const SLOW_REQUEST_OPTIONS = { timeout: 60_000 };
 /** @type {(body: Schemas['ProfileInput']) => Promise<Schemas['UserView']>} */
 export const updateProfile = (body) => apiClient.patch('/me', body);
 
+/** @type {(body: Schemas['LocaleInput']) => Promise<void>} */
+export const updateLocale = (body) => apiClient.put('/me/locale', body);
+
 /** @returns {Promise<Schemas['UserView']>} */
 export function uploadAvatar(file) {
   const formData = new FormData();

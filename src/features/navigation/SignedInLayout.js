@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
+import { useLocaleSync } from '../account/useLocaleSync';
 import { useImageRecovery } from '../account/usePickImage';
 import { agendaShape } from '../agenda/api';
 import { useLiveUnreadCounts } from '../chat/unread-counts';
@@ -42,6 +43,7 @@ function SignedInNavigator() {
   useLiveUnreadCounts();
   useImageRecovery();
   useEntitlementSync();
+  useLocaleSync();
   usePendingLink(useIsFocused());
 
   return <Stack screenOptions={{ headerShown: false }} />;

@@ -12,6 +12,7 @@ from regulars.schemas.accounts import (
     RegistrationInput,
     SignInInput,
 )
+from regulars.schemas.locales import LocaleInput
 from regulars.services.accounts.email_verification import request_verification_code
 from regulars.services.accounts.member_names import update_member_names
 from regulars.services.accounts.passwords import hash_password, is_password_correct
@@ -108,6 +109,11 @@ def update_profile(user: User, profile: ProfileInput) -> None:
         announce_profile_change(user)
     if profile.theme is not None:
         user.theme = profile.theme
+
+
+def update_locale(user: User, locale: LocaleInput) -> None:
+    lock_user(user)
+    user.language_tag, user.uses_24_hour_clock = locale.language_tag, locale.uses_24_hour_clock
 
 
 def announce_profile_change(user: User) -> None:

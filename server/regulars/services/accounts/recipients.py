@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import Row, and_, bindparam, exists, select
 
 from regulars.context import get_adapters, get_now
+from regulars.domain.date_styles import LocalePreference
 from regulars.domain.enums import Answer, NotificationType, Role
 from regulars.domain.notifications import ChannelRules, DeliveryChannel
 from regulars.domain.tier import is_entitlement_active, is_membership_read_only
@@ -26,6 +27,8 @@ SELECT_USERS = (
         User.id,
         User.email,
         User.is_email_verified,
+        User.language_tag,
+        User.uses_24_hour_clock,
         User.premium,
         User.premium_until,
         NotificationPref.push.label("push_preference"),
@@ -61,6 +64,7 @@ class Recipient:
     email: str
     is_email_verified: bool
     channels: ChannelRules
+    locale_preference: LocalePreference
     is_admin: bool = False
     is_read_only: bool = False
     is_muted: bool = False
@@ -117,6 +121,7 @@ def load_recipients(
                 email=row.email,
                 is_email_verified=row.is_email_verified,
                 channels=channels,
+                locale_preference=LocalePreference(row.language_tag, row.uses_24_hour_clock),
                 is_admin=row.role is Role.ADMIN,
                 is_read_only=is_membership_read_only(
                     channels.has_premium, row.is_earliest_membership
@@ -136,7 +141,11 @@ def load_former_member(user_id: UUID, notification_type: NotificationType) -> li
     )
     return [
         Recipient(
-            row.id, row.email, row.is_email_verified, build_channel_rules(row, notification_type)
+            row.id,
+            row.email,
+            row.is_email_verified,
+            build_channel_rules(row, notification_type),
+            LocalePreference(row.language_tag, row.uses_24_hour_clock),
         )
         for row in rows
     ]

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from regulars.context import get_now
 from regulars.domain.date_labels import format_schedule
+from regulars.domain.date_styles import DateStyle
 from regulars.domain.enums import Role, Status
 from regulars.domain.recurrence_labels import format_recurrence
 from regulars.models import Group, Membership, Occurrence, Series, User, db
@@ -27,7 +28,7 @@ class InvitationCard:
     schedule_labels: list[str]
 
 
-def build_invitation_card(group: Group) -> InvitationCard:
+def build_invitation_card(group: Group, style: DateStyle) -> InvitationCard:
     inviter_name = db.session.scalar(
         select(User.display_name)
         .join(Membership, Membership.user_id == User.id)
@@ -41,11 +42,11 @@ def build_invitation_card(group: Group) -> InvitationCard:
         invite_code=group.invite_code,
         inviter_name=inviter_name,
         member_count=count_members(group.id),
-        schedule_labels=list_schedule_labels(group),
+        schedule_labels=list_schedule_labels(group, style),
     )
 
 
-def list_schedule_labels(group: Group) -> list[str]:
+def list_schedule_labels(group: Group, style: DateStyle) -> list[str]:
     """Describe the series that have a future occurrence, or else the next one-off."""
     future_occurrences = select(Occurrence).where(
         Occurrence.group_id == group.id,
@@ -62,11 +63,13 @@ def list_schedule_labels(group: Group) -> list[str]:
     if running_series:
         return [
             format_recurrence(
-                build_schedule(series, group.time_zone), timedelta(minutes=series.duration_min)
+                build_schedule(series, group.time_zone),
+                timedelta(minutes=series.duration_min),
+                style,
             )
             for series in running_series
         ]
     occurrence = db.session.scalar(future_occurrences.order_by(Occurrence.starts_at).limit(1))
     if occurrence is None:
         return []
-    return [f"Next: {format_schedule(occurrence.time_and_venue, group.time_zone)}"]
+    return [f"Next: {format_schedule(occurrence.time_and_venue, style)}"]

@@ -31,7 +31,7 @@ def compose_admin_answer(context: NoticeContext, recipient: Recipient) -> Notice
         state = "on the waitlist"
     guests = f" with {format_count(rsvp.guests, 'guest')}" if rsvp.guests > 0 else ""
     admin_name = load_member_names(context.group.id).get_admin_name(rsvp) or "An admin"
-    body = f"{admin_name} put you {state}{guests} for {format_time_and_venue(context)}."
+    body = f"{admin_name} put you {state}{guests} for {format_time_and_venue(context, recipient)}."
     notice = build_notice(context, recipient, f"{admin_name} answered for you", body)
     can_answer = is_accepting_rsvps(context.occurrence, context.now) and not recipient.is_read_only
     return notice._replace(requests_rsvp=can_answer)

@@ -60,7 +60,8 @@ def build_answer_buttons(addressed_notice: AddressedNotice) -> list[EmailButton]
     out_button = EmailButton("Out", f"{url}/out", is_primary=False)
     if addressed_notice.recipient.is_read_only:
         return [out_button]
-    in_label = "Join the waitlist" if addressed_notice.context.card.is_full else "I’m in"
+    card = addressed_notice.context.build_card(addressed_notice.recipient)
+    in_label = "Join the waitlist" if card.is_full else "I’m in"
     return [out_button, EmailButton(in_label, f"{url}/in")]
 
 

@@ -25,7 +25,7 @@ def is_former_member(context: NoticeContext, member: Recipient) -> bool:
 
 
 def compose_group_deletion(context: NoticeContext, recipient: Recipient) -> Notice:
-    group = context.group
+    group, style = context.group, context.get_date_style(recipient)
     return Notice(
         title=f"Cancelled: all events of {group.name}",
         heading="Cancelled",
@@ -34,7 +34,7 @@ def compose_group_deletion(context: NoticeContext, recipient: Recipient) -> Noti
         rows=[
             EmailRow(
                 f"Cancelled: {item['title']}",
-                format_time_and_venue(TimeAndVenue(**item["time_and_venue"]), group.time_zone),
+                format_time_and_venue(TimeAndVenue(**item["time_and_venue"]), style),
             )
             for item in context.event.payload["occurrences"]
         ],

@@ -3,10 +3,12 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cached_property, lru_cache
+from functools import lru_cache
 from typing import NamedTuple
 
-from regulars.domain.enums import NotificationType, OutboxKind
+from regulars.domain.date_styles import DateStyle, build_date_style
+from regulars.domain.enums import NotificationType, OutboxKind, Status
+from regulars.domain.status import compute_status
 from regulars.models import Group, Occurrence, OutboxEvent
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.occurrences.occurrence_cards import OccurrenceCard, build_occurrence_card
@@ -33,9 +35,19 @@ class NoticeContext:
             raise ValueError(f"An event of kind {self.event.kind} requires occurrence_id")
         return self.optional_occurrence
 
-    @cached_property
-    def card(self) -> OccurrenceCard:
-        return build_occurrence_card(self.group, self.occurrence, self.now)
+    @property
+    def status(self) -> Status:
+        return compute_status(self.occurrence, self.now)
+
+    def get_date_style(self, recipient: Recipient) -> DateStyle:
+        return build_date_style(recipient.locale_preference, self.group.time_zone)
+
+    def build_card(
+        self, recipient: Recipient, occurrence: Occurrence | None = None
+    ) -> OccurrenceCard:
+        """`occurrence` defaults to the event's."""
+        style = self.get_date_style(recipient)
+        return build_occurrence_card(self.group, occurrence or self.occurrence, self.now, style)
 
 
 class EmailRow(NamedTuple):

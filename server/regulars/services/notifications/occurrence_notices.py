@@ -36,12 +36,12 @@ def was_invited(context: NoticeContext, member: Recipient) -> bool:
 
 
 def compose_invitation(context: NoticeContext, recipient: Recipient) -> Notice:
-    body = f"RSVP is open for {format_time_and_venue(context)}."
+    body = f"RSVP is open for {format_time_and_venue(context, recipient)}."
     return build_notice(context, recipient, "Are you in?", body)
 
 
 def compose_rsvp_request(context: NoticeContext, recipient: Recipient) -> Notice:
-    body = f"You haven’t answered for {format_time_and_venue(context)}."
+    body = f"You haven’t answered for {format_time_and_venue(context, recipient)}."
     if compute_shortfall(context) > 0:
         body += f" It needs {compute_shortfall(context)} more to go ahead."
     return build_notice(context, recipient, "Can you make it?", body)
@@ -62,7 +62,7 @@ def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
         return compose_rsvp_request(context, recipient)
     position = recipient.waitlist_position
     state = "in" if position is None else f"number {position} on the waitlist"
-    body = f"You’re {state} for {format_time_and_venue(context)}."
+    body = f"You’re {state} for {format_time_and_venue(context, recipient)}."
     notice = build_notice(context, recipient, "Coming up", body)
     # A read-only member's email has only the Out button.
     return notice._replace(requests_rsvp=recipient.is_read_only)
@@ -72,26 +72,27 @@ def is_status_current(context: NoticeContext, member: Recipient) -> bool:
     """Removing the threshold also ends the confirmed status, and is not announced."""
     if member.is_muted and member.answer is not Answer.IN:
         return False
-    status = context.card.status
+    status = context.status
     is_current = status == context.event.payload["status"]
     return is_current and (status is Status.CONFIRMED or compute_shortfall(context) > 0)
 
 
 def compose_status_change(context: NoticeContext, recipient: Recipient) -> Notice:
     occurrence = context.occurrence
-    if context.card.status is Status.CONFIRMED:
-        body = f"Enough people are in for {format_time_and_venue(context)}."
+    if context.status is Status.CONFIRMED:
+        body = f"Enough people are in for {format_time_and_venue(context, recipient)}."
         return build_notice(context, recipient, "It’s on", body)
     if recipient.is_admin and is_late_change(
         occurrence.starts_at, occurrence.reminder_lead_hours, context.event.created_at
     ):
         return compose_shortfall_warning(context, recipient, "Short after a late change")
-    body = f"It now needs {compute_shortfall(context)} more for {format_time_and_venue(context)}."
+    time_and_venue = format_time_and_venue(context, recipient)
+    body = f"It now needs {compute_shortfall(context)} more for {time_and_venue}."
     return build_notice(context, recipient, "No longer confirmed", body)
 
 
 def is_not_final(context: NoticeContext, member: Recipient) -> bool:
-    return context.card.status not in FINAL_STATUSES
+    return context.status not in FINAL_STATUSES
 
 
 def is_promoted_member(context: NoticeContext, member: Recipient) -> bool:
@@ -101,26 +102,28 @@ def is_promoted_member(context: NoticeContext, member: Recipient) -> bool:
 
 
 def compose_promotion(context: NoticeContext, recipient: Recipient) -> Notice:
-    body = f"You’re off the waitlist and in for {format_time_and_venue(context)}."
+    body = f"You’re off the waitlist and in for {format_time_and_venue(context, recipient)}."
     return build_notice(context, recipient, "You got a spot", body)
 
 
 def compose_shortfall_warning(context: NoticeContext, recipient: Recipient, heading: str) -> Notice:
+    time_and_venue = format_time_and_venue(context, recipient)
     body = (
-        f"You need {compute_shortfall(context)} more for {format_time_and_venue(context)}. "
+        f"You need {compute_shortfall(context)} more for {time_and_venue}. "
         "In the app you can remind those who haven’t answered, or cancel."
     )
     return build_notice(context, recipient, heading, body)
 
 
 def build_notice(context: NoticeContext, recipient: Recipient, heading: str, body: str) -> Notice:
+    card = context.build_card(recipient)
     separator = " " if heading.endswith("?") else ": "
     return Notice(
-        title=f"{heading}{separator}{context.card.title}, {context.card.date_label}",
+        title=f"{heading}{separator}{card.title}, {card.date_label}",
         heading=heading,
         body=body,
         path=f"/events/{context.occurrence.id}",
-        card=context.card,
+        card=card,
         requests_rsvp=can_request_rsvp(context, recipient),
     )
 
@@ -129,8 +132,9 @@ def compute_shortfall(context: NoticeContext) -> int:
     return context.occurrence.threshold - context.occurrence.roster_count
 
 
-def format_time_and_venue(context: NoticeContext) -> str:
-    return f"{context.card.date_label} at {context.card.start_label}, {context.card.venue_name}"
+def format_time_and_venue(context: NoticeContext, recipient: Recipient) -> str:
+    card = context.build_card(recipient)
+    return f"{card.date_label} at {card.start_label}, {card.venue_name}"
 
 
 EVENT_STATUS = NotificationType.EVENT_STATUS

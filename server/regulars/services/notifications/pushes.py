@@ -50,6 +50,7 @@ def render_notice_push(addressed_notice: AddressedNotice) -> PushPayload:
         notice.rows or not occurrence_id
     )
     subject_id = context.event.id if is_standalone else occurrence_id or context.group.id
+    card = context.build_card(recipient) if rsvp_token else None
     data = {
         "type": context.type,
         "userId": recipient.user_id,
@@ -57,7 +58,7 @@ def render_notice_push(addressed_notice: AddressedNotice) -> PushPayload:
         "occurrenceId": occurrence_id,
         "path": notice.path or "/",
         "rsvpToken": rsvp_token,
-        "occurrenceName": rsvp_token and f"{context.card.title}, {context.card.date_label}",
+        "occurrenceName": f"{card.title}, {card.date_label}" if card else None,
     }
     return PushPayload(
         title=notice.title,

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from regulars.domain.date_styles import DateStyle
 from regulars.domain.enums import Answer, NotificationType, OutboxKind, Status
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.revisions import ChangeKind, OccurrenceChange, is_threshold_crossed
@@ -22,7 +23,6 @@ from regulars.services.notifications.notices import (
 )
 from regulars.services.notifications.preferences import load_disabled_types
 from regulars.services.notifications.revision_announcements import load_announced_changes
-from regulars.services.occurrences.occurrence_cards import build_occurrence_card
 
 # A message of these kinds tells a member who has answered that the answer was kept.
 REPEATS_ANSWER_KINDS = (ChangeKind.MOVED, ChangeKind.RESTORED)
@@ -51,20 +51,20 @@ def compose_revisions(context: NoticeContext, recipient: Recipient) -> Notice:
 def compose_single_change(
     context: NoticeContext, recipient: Recipient, item: AnnouncedChange
 ) -> Notice:
-    change, occurrence, time_zone = item.change, item.occurrence, context.group.time_zone
+    change, occurrence, style = item.change, item.occurrence, context.get_date_style(recipient)
     heading = revision_text.format_heading([change])
     requests_rsvp = can_request_rsvp(context, recipient, item)
-    lines = [describe_item(item, time_zone)]
+    lines = [describe_item(item, style)]
     if requests_rsvp:
         lines.append("Can you make it?")
     elif recipient.user_id in item.answer_by_user_id and change.kind in REPEATS_ANSWER_KINDS:
         lines.append("Your answer still stands.")
     return Notice(
-        title=f"{heading}: {revision_text.format_label(change, time_zone)}",
+        title=f"{heading}: {revision_text.format_label(change, style)}",
         heading=heading,
         body="\n".join(lines),
         path=f"/events/{occurrence.id}" if occurrence else f"/groups/{context.group.id}",
-        card=build_occurrence_card(context.group, occurrence, context.now) if occurrence else None,
+        card=context.build_card(recipient, occurrence) if occurrence else None,
         requests_rsvp=requests_rsvp,
         occurrence=occurrence,
     )
@@ -74,20 +74,18 @@ def compose_multiple_changes(
     context: NoticeContext, recipient: Recipient, items: Sequence[AnnouncedChange]
 ) -> Notice:
     """The In and Out buttons answer the first of the occurrences that request an RSVP."""
-    changes, time_zone = [item.change for item in items], context.group.time_zone
+    changes, style = [item.change for item in items], context.get_date_style(recipient)
     heading = revision_text.format_heading(changes)
     titles = {change.previous.title for change in changes}
     subject = titles.pop() if len(titles) == 1 else context.group.name
     rows = [
-        EmailRow(
-            revision_text.format_row_label(item.change, time_zone), describe_item(item, time_zone)
-        )
+        EmailRow(revision_text.format_row_label(item.change, style), describe_item(item, style))
         for item in items
     ]
     occurrence = next(
         (item.occurrence for item in items if can_request_rsvp(context, recipient, item)), None
     )
-    card = build_occurrence_card(context.group, occurrence, context.now) if occurrence else None
+    card = context.build_card(recipient, occurrence) if occurrence else None
     question = [f"Can you make {card.date_label} at {card.start_label}?"] if card else []
     return Notice(
         title=f"{heading}: {subject}, {len(changes)} dates",
@@ -104,10 +102,10 @@ def compose_multiple_changes(
     )
 
 
-def describe_item(item: AnnouncedChange, time_zone: str) -> str:
+def describe_item(item: AnnouncedChange, style: DateStyle) -> str:
     """The status after a new threshold is read at send time, since RSVPs may have changed it."""
     change, occurrence = item.change, item.occurrence
-    text = revision_text.describe_change(change, time_zone)
+    text = revision_text.describe_change(change, style)
     if occurrence is None or not is_threshold_crossed(change.previous, change.current):
         return text
     if occurrence.status is Status.CONFIRMED:

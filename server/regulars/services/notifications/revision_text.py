@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from regulars.domain.date_labels import format_date, format_move, format_time_and_venue
+from regulars.domain.date_styles import DateStyle
 from regulars.domain.revisions import ChangeKind, OccurrenceChange
 
 HEADING_BY_KIND: dict[ChangeKind | None, str] = {
@@ -18,7 +19,7 @@ def format_heading(changes: Sequence[OccurrenceChange]) -> str:
     return HEADING_BY_KIND[kinds.pop() if len(kinds) == 1 else ChangeKind.EDITED]
 
 
-def format_label(change: OccurrenceChange, time_zone: str) -> str:
+def format_label(change: OccurrenceChange, style: DateStyle) -> str:
     """A cancelled occurrence is named by the title and date that members knew."""
     snapshots = (
         [change.previous]
@@ -26,16 +27,16 @@ def format_label(change: OccurrenceChange, time_zone: str) -> str:
         else [change.previous, change.current]
     )
     date_labels = dict.fromkeys(
-        format_date(snapshot.time_and_venue.starts_at, time_zone) for snapshot in snapshots
+        format_date(snapshot.time_and_venue.starts_at, style) for snapshot in snapshots
     )
     return f"{snapshots[-1].title}, {' → '.join(date_labels)}"
 
 
-def format_row_label(change: OccurrenceChange, time_zone: str) -> str:
-    return f"{format_heading([change])}: {format_label(change, time_zone)}"
+def format_row_label(change: OccurrenceChange, style: DateStyle) -> str:
+    return f"{format_heading([change])}: {format_label(change, style)}"
 
 
-def describe_change(change: OccurrenceChange, time_zone: str) -> str:
+def describe_change(change: OccurrenceChange, style: DateStyle) -> str:
     previous, current = change.previous, change.current
     if change.kind is ChangeKind.CANCELLED:
         reason = current.cancel_reason
@@ -46,9 +47,9 @@ def describe_change(change: OccurrenceChange, time_zone: str) -> str:
     if change.kind is ChangeKind.EDITED:
         lines.append("The details changed.")
     if change.has_new_time_or_venue:
-        lines.append(format_move(previous.time_and_venue, current.time_and_venue, time_zone))
+        lines.append(format_move(previous.time_and_venue, current.time_and_venue, style))
     else:
-        lines.append(f"It’s {format_time_and_venue(current.time_and_venue, time_zone)}.")
+        lines.append(f"It’s {format_time_and_venue(current.time_and_venue, style)}.")
     if current.pin != previous.pin and not change.has_new_time_or_venue:
         lines.append("The pin on the map changed.")
     if current.venue_address and current.venue_address != previous.venue_address:

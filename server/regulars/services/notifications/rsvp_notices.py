@@ -19,7 +19,7 @@ from regulars.services.notifications.notices import (
     Rule,
     cache_per_context,
 )
-from regulars.services.occurrences.occurrence_cards import build_occurrence_card, format_count
+from regulars.services.occurrences.occurrence_cards import OccurrenceCard, format_count
 
 MAX_NAMES_PER_LINE = 20
 ANSWER_LABELS = ("in", "on the waitlist", "out")
@@ -33,7 +33,7 @@ class NamedRsvp(NamedTuple):
 
 def is_rsvp_recipient(context: NoticeContext, member: Recipient) -> bool:
     is_own_rsvp = str(member.user_id) == context.event.payload["user_id"]
-    is_current = context.card.status in ANSWERABLE_STATUSES and load_event_rsvps(context) != []
+    is_current = context.status in ANSWERABLE_STATUSES and load_event_rsvps(context) != []
     return is_current and not is_own_rsvp
 
 
@@ -42,7 +42,7 @@ def compose_rsvp(context: NoticeContext, recipient: Recipient) -> Notice:
     title = f"{format_party(entry)} is {format_answer(entry.rsvp)}"
     path = f"/events/{context.occurrence.id}"
     return Notice(
-        title=title, heading=title, body=format_summary(context, context.occurrence), path=path
+        title=title, heading=title, body=format_summary(context.build_card(recipient)), path=path
     )
 
 
@@ -56,7 +56,10 @@ def compose_digest(context: NoticeContext, recipient: Recipient) -> Notice:
         entry for entry in load_digest_rsvps(context) if is_by_other_user(entry.rsvp, recipient)
     ]
     rows = [
-        EmailRow(format_summary(context, occurrence), format_names(list(occurrence_entries)))
+        EmailRow(
+            format_summary(context.build_card(recipient, occurrence)),
+            format_names(list(occurrence_entries)),
+        )
         for occurrence, occurrence_entries in groupby(entries, lambda entry: entry.occurrence)
     ]
     heading = format_count(len(entries), "new answer")
@@ -105,8 +108,7 @@ def load_rsvps(*conditions: ColumnElement[bool]) -> list[NamedRsvp]:
     return [NamedRsvp(*row) for row in rows]
 
 
-def format_summary(context: NoticeContext, occurrence: Occurrence) -> str:
-    card = build_occurrence_card(context.group, occurrence, context.now)
+def format_summary(card: OccurrenceCard) -> str:
     return f"{card.title}, {card.date_label} · {card.roster_label} in"
 
 

@@ -8,8 +8,8 @@ from regulars.domain.date_labels import (
     format_month,
     format_time,
     format_time_range,
-    format_zone,
 )
+from regulars.domain.date_styles import DateStyle
 from regulars.domain.enums import Status
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.roster import compute_remaining_capacity, format_roster_label
@@ -40,9 +40,10 @@ class OccurrenceCard:
     progress_percent: int | None
 
 
-def build_occurrence_card(group: Group, occurrence: Occurrence, now: datetime) -> OccurrenceCard:
-    time_zone, starts_at = group.time_zone, occurrence.starts_at
-    time_range = format_time_range(starts_at, occurrence.ends_at, time_zone)
+def build_occurrence_card(
+    group: Group, occurrence: Occurrence, now: datetime, style: DateStyle
+) -> OccurrenceCard:
+    starts_at = occurrence.starts_at
     status = compute_status(occurrence, now)
     roster_count, threshold = occurrence.roster_count, occurrence.threshold
     return OccurrenceCard(
@@ -55,11 +56,13 @@ def build_occurrence_card(group: Group, occurrence: Occurrence, now: datetime) -
             occurrence.lat, occurrence.lng, occurrence.venue_address
         ),
         note=occurrence.note,
-        month=format_month(starts_at, time_zone),
-        day=convert_to_local(starts_at, time_zone).day,
-        date_label=format_date(starts_at, time_zone),
-        start_label=format_time(starts_at, time_zone),
-        time_range_label=f"{time_range} {format_zone(starts_at, time_zone)}",
+        month=format_month(starts_at, style),
+        day=convert_to_local(starts_at, style.time_zone).day,
+        date_label=format_date(starts_at, style),
+        start_label=format_time(starts_at, style),
+        time_range_label=format_time_range(
+            starts_at, occurrence.ends_at, style, includes_zone=True
+        ),
         status=status,
         roster_label=format_roster_label(roster_count, threshold),
         roster_hint=describe_roster(occurrence, status),

@@ -7,6 +7,7 @@ from sqlalchemy import insert, select
 
 from regulars.context import get_now
 from regulars.domain.date_labels import format_move
+from regulars.domain.date_styles import build_date_style
 from regulars.domain.enums import Answer, Status
 from regulars.domain.errors import NotFoundError, RefusalError
 from regulars.domain.revisions import TimeAndVenue
@@ -38,7 +39,8 @@ class OccurrenceChangedError(RefusalError):
 
     def __init__(self, access: OccurrenceAccess, previous: TimeAndVenue) -> None:
         current = access.occurrence.time_and_venue
-        super().__init__("event_changed", format_move(previous, current, access.group.time_zone))
+        style = build_date_style(access.user.locale_preference, access.group.time_zone)
+        super().__init__("event_changed", format_move(previous, current, style))
         self.access = access
         self.previous = previous
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from regulars.context import get_now
 from regulars.domain.date_labels import format_date
+from regulars.domain.date_styles import build_date_style
 from regulars.domain.edit_merge import Values, check_unchanged
 from regulars.domain.enums import Answer, RsvpSource, Status
 from regulars.domain.errors import RefusalError
@@ -102,7 +103,8 @@ def check_accepting_rsvps(access: OccurrenceAccess, now: datetime) -> None:
         return
     status = compute_status(occurrence, now)
     if status is Status.SCHEDULED:
-        date_label = format_date(occurrence.rsvp_opens_at, access.group.time_zone)
+        style = build_date_style(access.user.locale_preference, access.group.time_zone)
+        date_label = format_date(occurrence.rsvp_opens_at, style)
         raise RefusalError("rsvp_not_open", f"RSVP opens on {date_label}")
     is_cancelled = status is Status.CANCELLED
     field_errors = {"answer": CANCELLED_MESSAGE} if is_cancelled else {}

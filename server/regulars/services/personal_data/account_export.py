@@ -66,6 +66,8 @@ def build_profile(user: User) -> ExportedProfile:
         display_name=user.display_name,
         avatar_url=build_avatar_url(user.avatar_key),
         theme=user.theme,
+        language_tag=user.language_tag,
+        uses_24_hour_clock=user.uses_24_hour_clock,
         premium=user.has_premium(get_now()),
         premium_until=user.premium_until,
         created_at=user.created_at,

@@ -24,7 +24,7 @@ def group(builder):
 def test_email_shows_the_groups_local_time_and_the_count(receive_invitation, subtype):
     body = get_body(receive_invitation(threshold=10), subtype)
 
-    assert "14:00–15:30 EST" in body
+    assert "2:00 PM–3:30 PM EST" in body
     assert "0/10" in body
 
 
@@ -49,7 +49,7 @@ def test_in_and_out_share_one_token(receive_invitation):
 def test_title_is_literal_text_in_the_subject(receive_invitation, title, expected_text):
     message = receive_invitation(title=title)
 
-    assert message["Subject"] == f"Are you in? {expected_text}, Tue 12 Jan"
+    assert message["Subject"] == f"Are you in? {expected_text}, Tue, Jan 12"
     assert message["Bcc"] is None
 
 

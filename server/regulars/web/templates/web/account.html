@@ -18,7 +18,8 @@
         <span class="grow">
           {{ occurrence.title }}
           <span class="caption">
-            {{ occurrence.starts_at | format_date(occurrence.time_zone) }} · {{ occurrence.starts_at | format_time(occurrence.time_zone) }}
+            {% set style = build_page_date_style(occurrence.time_zone, user) %}
+            {{ occurrence.starts_at | format_date(style) }} · {{ occurrence.starts_at | format_time(style) }}
             {% if accesses | length > 1 %}· {{ occurrence.group_name }}{% endif %}
           </span>
         </span>

@@ -13,7 +13,8 @@
   {% elif card.status == "scheduled" %}
     <section class="card">
       <h2>Not open yet</h2>
-      <p class="secondary">RSVP opens {{ occurrence.rsvp_opens_at | format_date(occurrence.time_zone) }} at {{ occurrence.rsvp_opens_at | format_time(occurrence.time_zone) }}.</p>
+      {% set style = build_page_date_style(occurrence.time_zone, user) %}
+      <p class="secondary">RSVP opens {{ occurrence.rsvp_opens_at | format_date(style) }} at {{ occurrence.rsvp_opens_at | format_time(style) }}.</p>
     </section>
   {% else %}
     <section class="card">

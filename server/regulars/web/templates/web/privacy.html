@@ -5,7 +5,7 @@
 
   <h2>What we store</h2>
   <ul>
-    <li><strong>Account:</strong> your email address and whether it is confirmed, a new address until you confirm it, your name, a hash of your password, your theme, your profile photo if you add one, when you signed up, and your signed-in sessions and their open connections.</li>
+    <li><strong>Account:</strong> your email address and whether it is confirmed, a new address until you confirm it, your name, a hash of your password, your theme, your phone’s language, region and 12- or 24-hour setting, with which we write dates to you, your profile photo if you add one, when you signed up, and your signed-in sessions and their open connections.</li>
     <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, the number after your name if someone in the group had it first, and the events that admins set up.</li>
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
     <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>

@@ -8,8 +8,8 @@ from alembic import op
 
 from regulars.domain.member_names import choose_name_suffix, compute_name_key
 
-revision = "0015"
-down_revision = "0014"
+revision = "0018"
+down_revision = "0017"
 
 # Members in the order of joining, then the former members whom the group can still see.
 SELECT_NAMED_USERS = """
