@@ -1,5 +1,7 @@
 """Registration, password sign-in and the profile."""
 
+from contextlib import suppress
+
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -13,6 +15,7 @@ from regulars.schemas.accounts import (
     SignInInput,
 )
 from regulars.schemas.locales import LocaleInput
+from regulars.services.accounts.email_limits import EmailLimitError
 from regulars.services.accounts.email_verification import request_verification_code
 from regulars.services.accounts.member_names import update_member_names
 from regulars.services.accounts.passwords import hash_password, is_password_correct
@@ -53,7 +56,9 @@ def create_user(email: str, display_name: str, password_hash: str | None) -> Use
 def register_user(registration: RegistrationInput) -> Session:
     password_hash = hash_password(registration.password)
     user = create_user(registration.email, registration.display_name, password_hash)
-    request_verification_code(user)
+    # Other people can use up the limit, so the account is created without a code.
+    with suppress(EmailLimitError):
+        request_verification_code(user)
     return create_session(user)
 
 

@@ -19,6 +19,7 @@ from regulars.services.tokens import hash_token
 BURST_SIZE = 5
 # At most a sign-in link's lifetime, so the latest link is valid while requests are refused.
 REFILL_INTERVAL = timedelta(minutes=15)
+ACCOUNT_ACCESS_KINDS = {OutboxKind.SIGN_IN_LINK, OutboxKind.VERIFICATION_CODE}
 
 
 class EmailLimitError(RefusalError):
@@ -35,13 +36,14 @@ class EmailLimitError(RefusalError):
 def consume_account_email_allowance(kind: OutboxKind, email: str) -> None:
     """Raise `EmailLimitError` if no email of `kind` may be sent to `email` now.
 
-    All kinds and spellings of a mailbox share one bucket, except a verified address and sign-in
-    links to the canonical spelling. Those have a bucket per kind, and each request that consumes
-    from it sends the owner a valid link, so other users cannot lock the owner out.
+    All kinds and spellings of a mailbox share one bucket, except a verified address and the
+    ACCOUNT_ACCESS_KINDS to the canonical spelling. Those have a bucket per kind, so that other
+    users cannot lock the owner out: each request for a link sends the owner a valid one, and only
+    the account itself requests its codes.
     """
     mailbox = compute_mailbox(email)
     is_verified = db.session.scalar(select(User.is_email_verified).where(User.email == email))
-    has_own_bucket = is_verified or (kind is OutboxKind.SIGN_IN_LINK and email == mailbox)
+    has_own_bucket = is_verified or (kind in ACCOUNT_ACCESS_KINDS and email == mailbox)
     if not consume_allowance(f"{kind}:{email}" if has_own_bucket else mailbox):
         raise EmailLimitError
 
