@@ -1,3 +1,4 @@
+import { findAnswerUrl } from '../support/emails.js';
 import { expect, test } from '../support/fixtures.js';
 import { buildEmail } from '../support/interactions.js';
 import { buildPageUrl, fillJoinForm, findEmailedLink, signInOnPage } from '../support/web-pages.js';
@@ -56,4 +57,23 @@ test('a member drops out from another browser, and the waitlist moves up', async
   await expect(page.getByRole('button', { name: 'You’re out' })).toBeVisible();
   const { myRsvp } = await api.get(admin, `/occurrences/${occurrence.id}`);
   expect(myRsvp.waitlistPosition).toBeNull();
+});
+
+test('a member who answered by email drops out from the used link', async ({
+  api,
+  mailbox,
+  openApp,
+}) => {
+  const { admin, occurrence } = await api.createOpenOccurrence({ isVerified: true });
+  const inUrl = findAnswerUrl(await mailbox.waitForMessage(admin.email, /^Are you in/), 'in');
+  const page = await openApp(null, inUrl, WITHOUT_JAVASCRIPT);
+  await page.getByRole('button', { name: 'I’m in' }).tap();
+  await expect(page.getByRole('heading', { name: 'You’re in' })).toBeVisible();
+
+  await page.goto(inUrl);
+  await page.getByRole('button', { name: 'Change to Out' }).tap();
+  await page.getByRole('button', { name: 'I’m out' }).tap();
+
+  await expect(page.getByRole('heading', { name: 'You’re out' })).toBeVisible();
+  expect((await api.get(admin, `/occurrences/${occurrence.id}`)).myRsvp.answer).toBe('out');
 });

@@ -25,6 +25,9 @@ test('RSVP pages', async ({ api, mailbox, openApp, captureWebPage }) => {
   await page.goto(findAnswerUrl(messages[0], 'in'));
   await captureWebPage(page, 'rsvp-expired', 'Link expired');
 
+  await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+  await captureWebPage(page, 'rsvp-link-sent', 'Check your email');
+
   await page.goto(findAnswerUrl(messages[1], 'in'));
   await page.getByRole('button').click();
   await captureWebPage(page, 'rsvp-waitlist', 'You’re on the waitlist');

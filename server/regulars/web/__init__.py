@@ -6,6 +6,7 @@ from regulars.settings import Settings
 from regulars.web import (
     account,
     account_deletion,
+    answer_changes,
     app_links,
     calendar,
     invitations,
@@ -22,6 +23,7 @@ from regulars.web.responses import add_security_headers, render_error_page
 BLUEPRINTS = [
     account.blueprint,
     account_deletion.blueprint,
+    answer_changes.blueprint,
     app_links.blueprint,
     calendar.blueprint,
     invitations.blueprint,

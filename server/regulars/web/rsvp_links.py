@@ -4,18 +4,17 @@ Mail scanners fetch links and run their scripts, so only a POST answers. The pag
 only in a browser whose cookie shows that this user has pressed the button there before.
 """
 
-from datetime import timedelta
-from uuid import UUID, uuid4
+from dataclasses import replace
+from uuid import uuid4
 
 from flask import Blueprint, Response, make_response, render_template, request
-from itsdangerous import Signer
 from pydantic import ValidationError
 
-from regulars.context import get_settings
 from regulars.domain.date_labels import format_move_labels
 from regulars.domain.enums import Answer
 from regulars.domain.errors import RefusalError
 from regulars.schemas.notifications import RsvpLinkInput
+from regulars.schemas.rsvps import RsvpInput
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import OccurrenceAccess
 from regulars.services.occurrences.rsvp_links import (
@@ -24,20 +23,18 @@ from regulars.services.occurrences.rsvp_links import (
     preview_rsvp_link,
     redeem_rsvp_link,
 )
+from regulars.services.occurrences.rsvps import is_forfeit
+from regulars.web.answer_changes import build_change_offer, find_change_offer
+from regulars.web.answering_cookie import has_user_cookie, set_user_cookie
 from regulars.web.date_styles import build_page_card, build_page_date_style
 
 blueprint = Blueprint("rsvp_links", __name__, url_prefix="/rsvp")
-
-COOKIE_NAME = "rsvp_user"
-COOKIE_LIFETIME = timedelta(days=365)
 
 
 @blueprint.get("/<token>/<any(in,out):answer>")
 def show_answer_form(token: str, answer: str) -> str:
     access = preview_rsvp_link(token, Answer(answer))
-    forfeits_spot = (
-        answer == Answer.OUT and has_spot(access) and access.occurrence.waitlist_count > 0
-    )
+    forfeits_spot = is_forfeit(access, RsvpInput(answer=Answer(answer)))
     return render_template(
         "web/rsvp_form.html",
         answer=answer,
@@ -47,6 +44,7 @@ def show_answer_form(token: str, answer: str) -> str:
         client_mutation_id=uuid4(),
         has_spot=has_spot(access),
         forfeits_spot=forfeits_spot,
+        is_read_only=access.is_read_only,
         submits_itself=has_user_cookie(access.user.id) and not forfeits_spot,
     )
 
@@ -65,18 +63,11 @@ def record_answer(token: str, answer: str) -> Response:
     page = render_template(
         "web/rsvp_result.html",
         rsvp=rsvp,
+        offer=build_change_offer(token, replace(access, rsvp=rsvp), has_answered_here=True),
         card=build_page_card(access),
     )
     response = make_response(page)
-    response.set_cookie(
-        COOKIE_NAME,
-        create_signer().sign(str(access.user.id)).decode(),
-        max_age=COOKIE_LIFETIME,
-        path=blueprint.url_prefix,
-        secure=get_settings().public_url.startswith("https:"),
-        httponly=True,
-        samesite="Lax",
-    )
+    set_user_cookie(response, access.user.id)
     return response
 
 
@@ -102,17 +93,9 @@ def show_change(error: OccurrenceChangedError) -> tuple[str, int]:
 
 @blueprint.errorhandler(RefusalError)
 def show_refusal(error: RefusalError) -> tuple[str, int]:
-    return render_template("web/rsvp_refusal.html", error=error), error.status_code
+    offer = find_change_offer((request.view_args or {})["token"])
+    return render_template("web/rsvp_refusal.html", error=error, offer=offer), error.status_code
 
 
 def has_spot(access: OccurrenceAccess) -> bool:
     return access.rsvp is not None and access.rsvp.is_on_roster
-
-
-def create_signer() -> Signer:
-    return Signer(get_settings().secret_key, salt=COOKIE_NAME)
-
-
-def has_user_cookie(user_id: UUID) -> bool:
-    cookie = request.cookies.get(COOKIE_NAME, "")
-    return cookie.startswith(f"{user_id}.") and create_signer().validate(cookie)

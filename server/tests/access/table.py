@@ -196,6 +196,7 @@ PAGE_ROUTES = {
     "POST /sign-in": Route(PUBLIC, {"email": "new@example.com", "nextPath": "/account"}),
     "POST /sign-in-link/{token}": Route(expect_for_everyone(410)),
     "POST /continue/{token}": Route(expect_for_everyone(410)),
+    "POST /rsvp/{token}/change": Route(expect_for_everyone(410)),
     "POST /sign-out": Route(PUBLIC),
     "GET /join/{invite_code}": Route(PUBLIC),
     "POST /join/{invite_code}": Route(PUBLIC._replace(anonymous=422)),

@@ -93,7 +93,7 @@ def compose_notices(
         (recipient, compose_notice(context, recipient))
         for recipient in select_recipients(context, members)
     ]
-    token_by_user_id = create_notice_tokens(context, notices)
+    token_by_user_id = create_notice_tokens(context, notices, channel)
     return {
         member.user_id: AddressedNotice(
             replace(context, optional_occurrence=notice.occurrence)
@@ -108,11 +108,11 @@ def compose_notices(
 
 
 def create_notice_tokens(
-    context: NoticeContext, notices: Sequence[tuple[Recipient, Notice]]
+    context: NoticeContext, notices: Sequence[tuple[Recipient, Notice]], channel: DeliveryChannel
 ) -> dict[UUID, str]:
     user_ids_by_occurrence = defaultdict(list)
     for recipient, notice in notices:
-        if notice.requests_rsvp:
+        if notice.requests_rsvp or (notice.offers_out and channel is DeliveryChannel.EMAIL):
             user_ids_by_occurrence[notice.occurrence or context.occurrence].append(
                 recipient.user_id
             )

@@ -37,8 +37,8 @@ class EmailContent:
 
 def render_notice_email(addressed_notice: AddressedNotice) -> Email:
     context, recipient, notice, rsvp_token = addressed_notice
-    app_buttons = (
-        [EmailButton("Open in the app", build_public_url(notice.path))] if notice.path else []
+    open_buttons = (
+        [EmailButton("Open in Regulars", build_public_url(notice.path))] if notice.path else []
     )
     content = EmailContent(
         subject=notice.title,
@@ -46,8 +46,8 @@ def render_notice_email(addressed_notice: AddressedNotice) -> Email:
         introduction=notice.body,
         card=notice.card,
         rows=notice.rows,
-        buttons=build_answer_buttons(addressed_notice) if rsvp_token else app_buttons,
-        link=app_buttons[0] if rsvp_token else None,
+        buttons=build_answer_buttons(addressed_notice) if rsvp_token else open_buttons,
+        link=open_buttons[0] if rsvp_token else None,
         footer=f"You get {LABEL_BY_TYPE[context.type]} by email as a member of "
         f"{context.group.name} on Regulars.",
         unsubscribe_url=build_unsubscribe_url(recipient.user_id, context.type),
@@ -58,7 +58,7 @@ def render_notice_email(addressed_notice: AddressedNotice) -> Email:
 def build_answer_buttons(addressed_notice: AddressedNotice) -> list[EmailButton]:
     url = build_public_url(f"/rsvp/{addressed_notice.rsvp_token}")
     out_button = EmailButton("Out", f"{url}/out", is_primary=False)
-    if addressed_notice.recipient.is_read_only:
+    if addressed_notice.recipient.is_read_only or addressed_notice.notice.offers_out:
         return [out_button]
     card = addressed_notice.context.build_card(addressed_notice.recipient)
     in_label = "Join the waitlist" if card.is_full else "I’m in"

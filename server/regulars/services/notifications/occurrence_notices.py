@@ -64,8 +64,7 @@ def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
     state = "in" if position is None else f"number {position} on the waitlist"
     body = f"You’re {state} for {format_time_and_venue(context, recipient)}."
     notice = build_notice(context, recipient, "Coming up", body)
-    # A read-only member's email has only the Out button.
-    return notice._replace(requests_rsvp=recipient.is_read_only)
+    return notice._replace(requests_rsvp=recipient.is_read_only, offers_out=True)
 
 
 def is_status_current(context: NoticeContext, member: Recipient) -> bool:
@@ -103,7 +102,8 @@ def is_promoted_member(context: NoticeContext, member: Recipient) -> bool:
 
 def compose_promotion(context: NoticeContext, recipient: Recipient) -> Notice:
     body = f"You’re off the waitlist and in for {format_time_and_venue(context, recipient)}."
-    return build_notice(context, recipient, "You got a spot", body)
+    notice = build_notice(context, recipient, "You got a spot", body)
+    return notice._replace(offers_out=is_accepting_rsvps(context.occurrence, context.now))
 
 
 def compose_shortfall_warning(context: NoticeContext, recipient: Recipient, heading: str) -> Notice:

@@ -62,6 +62,21 @@ def create_rsvp_tokens(occurrence: Occurrence, user_ids: Sequence[UUID]) -> dict
     return token_by_user_id
 
 
+def reissue_rsvp_token(link: RsvpLinkToken) -> str:
+    """Return an unused token with the scope, expiry and shown values of `link`."""
+    token = generate_token()
+    db.session.add(
+        RsvpLinkToken(
+            token_hash=hash_token(token),
+            occurrence_id=link.occurrence_id,
+            user_id=link.user_id,
+            time_and_venue=link.time_and_venue,
+            expires_at=link.expires_at,
+        )
+    )
+    return token
+
+
 def preview_rsvp_link(token: str, answer: Answer) -> OccurrenceAccess:
     """Return the access that `token` grants, or raise the refusal that redeeming it would raise."""
     link = load_link(token)

@@ -19,7 +19,7 @@ def test_reminder_requests_an_rsvp_from_a_member_with_no_reply(
     assert find_path(message, r"/rsvp/\S+/in") is not None
 
 
-def test_reminder_has_no_rsvp_links_for_a_member_who_is_in(
+def test_reminder_has_no_in_link_for_a_member_who_is_in(
     builder, member, open_occurrence, advance_to_reminder_time, run_worker, smtp_server
 ):
     builder.create_rsvp(open_occurrence, member)
@@ -29,7 +29,7 @@ def test_reminder_has_no_rsvp_links_for_a_member_who_is_in(
 
     [message] = smtp_server.list_messages(member)
     assert message["Subject"] == "Coming up: Five-a-side, Tue 12 Jan"
-    assert find_path(message, r"/rsvp/\S+") is None
+    assert find_path(message, r"/rsvp/\S+/in") is None
 
 
 def test_reminder_skips_a_member_who_is_out(

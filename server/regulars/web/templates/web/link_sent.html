@@ -6,5 +6,5 @@
   <section class="card">
     <p><strong>Nothing there?</strong> <span class="secondary">Look in spam. We send an inbox only a few emails in a row, so after several tries use the latest one, or wait {{ refill_minutes }} minutes and ask again.</span></p>
   </section>
-  <a class="button" href="{{ next_path }}">Use another address</a>
+  {% if email %}<a class="button" href="{{ next_path }}">Use another address</a>{% endif %}
 {% endblock %}

@@ -5,7 +5,7 @@
 
   <h2>What we store</h2>
   <ul>
-    <li><strong>Account:</strong> your email address and whether it is confirmed, a new address until you confirm it, your name, a hash of your password, your theme, your phone’s language, region and 12- or 24-hour setting, with which we write dates to you, your profile photo if you add one, when you signed up, and your signed-in sessions and their open connections.</li>
+    <li><strong>Account:</strong> your email address and whether it is confirmed, a new address until you confirm it, your name, a hash of your password, your theme, your phone’s language, region and 12- or 24-hour setting, with which we write dates to you, your profile photo if you add one, when you signed up, and your signed-in sessions, in the app or a browser, and their open connections. When you ask for a link to join or sign in, we keep the address, the name you typed and the page it leads to until the link is used or has expired.</li>
     <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, the number after your name if someone in the group had it first, and the events that admins set up.</li>
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
     <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
@@ -16,11 +16,12 @@
     <li><strong>Retries:</strong> for a day, an encrypted copy of our reply when you create something, so that trying again doesn’t create it twice. Only your app has the key.</li>
     <li><strong>Abuse prevention:</strong> counts of recent attempts for your IP address and account, and of recent emails to a hash of your address. They expire by themselves, also after you delete your account.</li>
   </ul>
-  <p>The app keeps a copy of your groups on your phone so that it works offline, and clears it when you sign out. Answering from an email sets one cookie, which makes later answers a single tap.</p>
+  <p>The app keeps a copy of your groups on your phone so that it works offline, and clears it when you sign out. This site sets two cookies, each for up to a year and neither for tracking: one protects its forms and keeps you signed in, and one, after you answer from an email, makes later answers a single tap.</p>
 
   <h2>Who sees it</h2>
   <ul>
     <li>Members of your groups see your name, photo, role, answers, messages and any location you share. They never see your email address.</li>
+    <li>Anyone who has a group’s invite link sees its name, description, schedule and size, and the name of one admin.</li>
     <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages.</li>
     <li>Anyone who has your calendar link can see your groups’ events, and which ones you are out of or waiting for. You can replace the link in Settings.</li>
     <li>We read messages that are reported to us. Nobody in the group sees who reported one.</li>
@@ -29,8 +30,8 @@
 
   <h2>Your choices</h2>
   <ul>
-    <li><strong>Get a copy:</strong> Settings → Export my data.</li>
-    <li><strong>Correct it:</strong> change your name, email address, photo and notifications in Settings.</li>
+    <li><strong>Get a copy:</strong> choose Export my data in the app’s Settings or on <a href="{{ url_for('web.account.show_account') }}">your account page</a>.</li>
+    <li><strong>Correct it:</strong> change your name, email address, photo and notifications in Settings. Your account page has your name and email settings too.</li>
     <li><strong>Delete it:</strong> we keep your data until you delete your account, in Settings or <a href="{{ url_for('web.account_deletion.show_request_form') }}">on this site</a>. It is then erased at once, apart from what we keep under Reports above. Reports that you made stay, without your name. Groups and events that you set up stay with their other members, without your name.</li>
   </ul>
 {% endblock %}

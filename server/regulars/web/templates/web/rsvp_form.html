@@ -6,7 +6,10 @@
 {% endblock %}
 {% block content %}
   {% set identity = "You’re answering as " ~ display_name ~ "." %}
-  {% if forfeits_spot %}
+  {% if forfeits_spot and is_read_only %}
+    {% set label = "I’m out" %}
+    {{ introduction(none, "Can’t make it?", "You can’t answer In again until you renew Premium. " ~ identity) }}
+  {% elif forfeits_spot %}
     {% set label = "Give up my spot" %}
     {{ introduction(none, "Give up your spot?", "Others are waiting for it, so you may not get it back. " ~ identity) }}
   {% elif answer == "out" %}
@@ -19,12 +22,13 @@
     {% set label = "I’m in" %}
     {{ introduction(none, "Count you in?", identity) }}
   {% endif %}
-  {{ occurrence_card(card) }}
-  <form method="post">
-    <input type="hidden" name="clientMutationId" value="{{ client_mutation_id }}">
-    <button class="button primary large">{{ label }}</button>
-  </form>
-  {% if not forfeits_spot %}
-    <p class="caption centered">Next time, the button in the email is all it takes in this browser.</p>
-  {% endif %}
+  {% call occurrence_card(card) %}
+    <form method="post">
+      <input type="hidden" name="clientMutationId" value="{{ client_mutation_id }}">
+      <button class="button primary large">{{ label }}</button>
+    </form>
+    {% if not forfeits_spot %}
+      <p class="caption centered">Next time, the button in the email is all it takes in this browser.</p>
+    {% endif %}
+  {% endcall %}
 {% endblock %}

@@ -1,5 +1,5 @@
 {% extends "web/base.html" %}
-{% from "web/components.html" import app_button, introduction %}
+{% from "web/components.html" import introduction %}
 {% block title %}{{ error.message }}{% endblock %}
 {% block content %}
   {# Only a cancellation sets a field error on these two codes. #}
@@ -8,11 +8,11 @@
   {% elif error.code == "link_expired" and error.field_errors %}
     {{ introduction("x", "This event was cancelled", error.message ~ ".") }}
   {% elif error.code == "link_expired" %}
-    {{ introduction("clock", error.message, "An email’s buttons work once, until the event starts. You can see or change your answer in the app.") }}
+    {{ introduction("clock", error.message, "An email’s buttons work once, until the event starts. Nothing was changed.") }}
   {% elif error.code == "account_suspended" %}
     {{ introduction("alert", "Your answer wasn’t saved", error.message) }}
   {% else %}
-    {{ introduction("alert", error.field_errors.get("answer", error.message), "Nothing was changed. The app has the latest on this event.") }}
+    {{ introduction("alert", error.field_errors.get("answer", error.message), "Nothing was changed.") }}
   {% endif %}
-  {{ app_button("") }}
+  {% include "web/change_offer.html" %}
 {% endblock %}
