@@ -28,6 +28,17 @@ async function createAnsweredOccurrence(api, seriesFields) {
   return arranged;
 }
 
+test('reminder with unreachable members', async ({ api, openApp, capture }) => {
+  const { admin, group, occurrence } = await api.createOpenOccurrence({ memberCount: 5 });
+  await api.joinGroup(await api.createUser({ displayName: 'Ada Lowe', isVerified: true }), group);
+  const page = await openApp(admin, `/events/${occurrence.id}`);
+  await page.getByRole('tab', { name: /^No reply/ }).click();
+  await capture('event-reminder-unreachable');
+
+  await page.getByRole('button', { name: /^Remind/ }).click();
+  await capture('event-reminder-unreachable-dialog');
+});
+
 test('event for an admin', async ({ api, openApp, capture }) => {
   const page = await openSeededOccurrence({ api, openApp }, LOGINS.admin, 'Tuesday Football');
   await capture('event-unanswered');

@@ -39,6 +39,42 @@ export function PaywallScreen() {
     </View>
   );
 
+  function renderOffer() {
+    if (user.premium) {
+      return (
+        <EmptyState
+          icon="check"
+          iconTone="accent"
+          title={t('paywall.activeTitle')}
+          message={describeEntitlement(user)}
+        />
+      );
+    }
+    if (hasStore && hasUnconfirmedPurchase) {
+      return (
+        <EmptyState
+          icon="clock"
+          title={t('paywall.unconfirmedTitle')}
+          message={t(isTransactionPending ? 'paywall.confirming' : 'outcomes.unconfirmed')}
+        />
+      );
+    }
+    return (
+      <>
+        {hasStore && (
+          <PlanPicker
+            query={plansQuery}
+            plans={plans}
+            selectedPlan={selectedPlan}
+            disabled={isTransactionPending}
+            onSelect={setSelectedPlanId}
+          />
+        )}
+        <Alternatives isAddingGroup={isAddingGroup} hasStore={hasStore} />
+      </>
+    );
+  }
+
   function renderFooter() {
     if (user.premium) return <Button label={t('common:actions.done')} onPress={goBack} />;
     return hasStore ? (
@@ -53,27 +89,7 @@ export function PaywallScreen() {
       <Stack.Screen options={SCREEN_OPTIONS} />
       {isAddingGroup && !user.premium && <GroupLimitBanner inviteCode={inviteCode} />}
       <PremiumBenefits />
-      {user.premium ? (
-        <EmptyState
-          icon="check"
-          iconTone="accent"
-          title={t('paywall.activeTitle')}
-          message={describeEntitlement(user)}
-        />
-      ) : (
-        <>
-          {hasStore && (
-            <PlanPicker
-              query={plansQuery}
-              plans={plans}
-              selectedPlan={selectedPlan}
-              disabled={isTransactionPending || hasUnconfirmedPurchase}
-              onSelect={setSelectedPlanId}
-            />
-          )}
-          <Alternatives isAddingGroup={isAddingGroup} hasStore={hasStore} />
-        </>
-      )}
+      {renderOffer()}
     </ScrollScreen>
   );
 }

@@ -62,9 +62,10 @@ test('Continue is disabled after a purchase that awaits approval', async () => {
 });
 
 describe('an unconfirmed purchase', () => {
-  test('removes Continue', async () => {
+  test('removes the plans and Continue', async () => {
     await purchaseDuringOutage();
 
+    expect(screen.queryByRole('radio')).toBeNull();
     expect(screen.queryByRole('button', { name: CONTINUE })).toBeNull();
   });
 

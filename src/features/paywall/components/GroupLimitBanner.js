@@ -6,7 +6,7 @@ import { extractInviteCode, useInvitation } from '../../invitations/api';
 function LimitBanner({ groupName }) {
   const { t } = useTranslation('premium', { keyPrefix: 'groupLimit' });
   const message = groupName ? t('joining', { groupName }) : t('adding');
-  return <Banner tone="info" icon="users" message={message} />;
+  return <Banner tone="info" icon="users" message={message} className="-mb-1 mt-1" />;
 }
 
 function InvitationBanner({ inviteCode }) {

@@ -24,13 +24,14 @@ export function PurchaseFooter({ plan, onActivated }) {
   const isBusy = useIsTransactionPending();
   const isUnconfirmed = useHasUnconfirmedPurchase() && !purchase.isPending;
   const [isAwaitingApproval, setIsAwaitingApproval] = useState(false);
-  const [resultNotice, setResultNotice] = useState(null);
-  const notice = resultNotice ?? (isUnconfirmed && !isBusy && describeOutcome('unconfirmed'));
+  const [notice, setNotice] = useState(null);
 
   function handleOutcome(outcome) {
+    // PaywallScreen renders this outcome in place of the plans.
+    if (outcome === 'unconfirmed') return;
     if (outcome === 'pending') setIsAwaitingApproval(true);
     if (outcome !== 'active') {
-      setResultNotice(describeOutcome(outcome));
+      setNotice(describeOutcome(outcome));
       return;
     }
     haptics.playSuccess();
@@ -40,10 +41,10 @@ export function PurchaseFooter({ plan, onActivated }) {
 
   // Callbacks passed to `mutate` do not run if the user has closed the Paywall in the meantime.
   function startTransaction(transaction, planId) {
-    setResultNotice(null);
+    setNotice(null);
     transaction.mutate(planId, {
       onSuccess: handleOutcome,
-      onError: (error) => setResultNotice(describeFailure(error)),
+      onError: (error) => setNotice(describeFailure(error)),
     });
   }
 
