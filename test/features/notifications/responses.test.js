@@ -16,6 +16,7 @@ import {
   settleApp,
 } from '../../support';
 import { createMemoryNotifications } from '../../support/fakes/notifications';
+import { buildMessagePage, LIST_MESSAGES } from '../chat/builders';
 import { signIn } from '../navigation/support';
 import { buildPush, buildRedeemResult } from './builders';
 
@@ -83,7 +84,7 @@ describe('a push that arrives while a conversation is open', () => {
   ])('%s', async (_, data, expectedCount) => {
     const app = await renderApp({
       route: `/groups/${GROUP_ID}?tab=chat`,
-      handlers: { 'GET /groups/{id}': buildGroupDetail() },
+      handlers: { 'GET /groups/{id}': buildGroupDetail(), [LIST_MESSAGES]: buildMessagePage([]) },
     });
 
     await app.adapters.notifications.present(buildPush(data));
