@@ -2,15 +2,15 @@
  * @typedef {'monthly' | 'yearly' | 'lifetime'} PlanId
  * @typedef {{ id: PlanId, price: number, localizedPrice: string }} Plan
  * @typedef {{ planId: PlanId, receipt: string }} Entitlement
- *   What the store reports. Only the server decides whether `receipt` grants Premium.
+ *   The store's record of a purchase. Only the server determines whether `receipt` grants Premium.
  *
  * @typedef {object} Billing Each method rejects when the store fails.
- * @property {() => Promise<Plan[]>} getPlans Empty when nothing can be bought.
+ * @property {() => Promise<Plan[]>} getPlans Empty if no plan is for sale.
  * @property {(planId: PlanId, options: { userId: string }) => Promise<{
  *   status: 'purchased' | 'cancelled' | 'pending', entitlement?: Entitlement }>} purchase
  *   The store records `userId` (a UUID) as the buyer, which the server reads from the receipt.
  *   `pending` awaits an approval or a payment, after which `getEntitlement` has the result.
- * @property {() => Promise<Entitlement | null>} restore May ask for the store's password.
+ * @property {() => Promise<Entitlement | null>} restore May prompt for a password.
  * @property {() => Promise<Entitlement | null>} getEntitlement Never prompts.
  */
 

@@ -22,7 +22,7 @@ const ANSWERS = ['in', 'out'];
 const isAndroid = Platform.OS === 'android';
 
 // iOS starts React Native only when a scene connects, and expo-notifications ends an action's
-// background time at once. An answer from a background action could therefore be lost silently.
+// background task immediately. An answer from a background action could therefore be lost silently.
 const isAppOpenedByAction = !isAndroid;
 
 /** @returns {Permission} */
@@ -103,7 +103,7 @@ function filterForegroundNotifications(shouldPresent) {
 export const notifications = {
   /**
    * Must be called while the entry module loads: an Android action starts the app unrendered.
-   * `onResponse(response)` can run more than once for one tap. `shouldPresent(data)` decides on a
+   * `onResponse(response)` can run more than once for one tap. `shouldPresent(data)` filters each
    * notification that arrives in the foreground.
    */
   async start({ onResponse, shouldPresent }) {

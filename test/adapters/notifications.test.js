@@ -95,7 +95,7 @@ test('ignores a token event that repeats the previous token', () => {
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
-test('presents a local notification at once, on Android in the channel', async () => {
+test('presents a local notification immediately, on Android in the channel', async () => {
   await notifications.present({ ...PUSH, title: 'Title', body: 'Body', categoryId: 'rsvp' });
 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({

@@ -1,4 +1,4 @@
-"""The periodic task that learns of renewals and refunds."""
+"""The periodic task that applies renewals and refunds."""
 
 from celery import shared_task
 
@@ -9,7 +9,7 @@ from regulars.services.transaction import commit
 
 @shared_task
 def verify_due_purchases() -> None:
-    """An error ends the run, so that an unreachable store costs each poll one timeout."""
+    """An exception aborts the task, so an unreachable store causes only one timeout per run."""
     verifier = get_adapters().receipt_verifier
     if verifier is None:
         return

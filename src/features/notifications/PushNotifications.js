@@ -24,7 +24,7 @@ function useTapNavigation() {
   }, [pushHandler, userId, isFocused]);
 }
 
-/** The part of push that needs a signed-in user. Mounted once, beside the navigator. */
+/** Runs the push hooks that require a session. Mounted once, as a sibling of the navigator. */
 export function PushNotifications() {
   useDeviceTokenSync();
   useTapNavigation();

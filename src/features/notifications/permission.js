@@ -5,7 +5,7 @@ import { useAdapters } from '../../contexts/adapters';
 
 const QUERY_KEY = ['notificationPermission'];
 
-/** Undefined until it is read. It is read again on foreground, after the system's settings. */
+/** Undefined until loaded. Refetched on foreground, since the system settings can change it. */
 export function useNotificationPermission() {
   const { notifications } = useAdapters();
   const query = useQuery({

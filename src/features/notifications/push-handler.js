@@ -8,7 +8,7 @@ const logFailure = (error) => console.warn('Notification handling failed', error
 const shouldPresent = ({ type, groupId }) => !(type === 'chat' && isConversationOpen(groupId));
 
 /**
- * Acts on the user's responses to notifications. It is outside React, because an action can
+ * Handles the user's responses to notifications. It is outside React, because an action can
  * start the app in the background, where nothing is rendered.
  */
 export class PushHandler {
@@ -46,11 +46,11 @@ export class PushHandler {
       return;
     }
     await this.rsvpQueue.storePushAnswer(answer, data);
-    // Android keeps a notification after one of its actions.
+    // Android does not dismiss a notification when one of its actions is pressed.
     await Promise.all([this.notifications.dismiss(notificationId), this.rsvpQueue.flush()]);
   }
 
-  /** One id per occurrence, so that the final result replaces the notice of a delay. */
+  /** One id per occurrence, so that the final result replaces the "not sent yet" notification. */
   async presentResult(entry, result) {
     const text = entry.push && describePushResult(entry, result);
     if (!text) return;

@@ -24,7 +24,7 @@ async function removeToken() {
 }
 
 /**
- * Keeps this device's token on the server while notifications are permitted. After a failure the
+ * Registers the device token if the permission is granted, or deletes it. After a failure the
  * server sends email until the next run of `useSyncEffect`.
  */
 export function useDeviceTokenSync() {
@@ -48,9 +48,9 @@ export function useDeviceTokenSync() {
   }, [permission, notifications, syncToken]);
 
   // The server deletes the token with the session, but an offline sign-out does not reach it.
-  const clearDevice = useCallback(() => {
+  const clearPushState = useCallback(() => {
     // Not awaited: FCM needs the network for this, and signing out must not wait for it.
     Promise.allSettled([notifications.invalidateDeviceToken(), notifications.dismissAll()]);
   }, [notifications]);
-  useSignOutCleanup(clearDevice);
+  useSignOutCleanup(clearPushState);
 }

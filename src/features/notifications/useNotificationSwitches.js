@@ -7,7 +7,7 @@ const applyChange = (items, change) =>
 
 /**
  * Loads a list with one item per notification type. `saveChange({ type, ...fields })` resolves
- * with the new list. `items` includes the changes being saved, so a failed one reverts by itself.
+ * with the new list. `items` includes the changes being saved, so a failed one needs no rollback.
  */
 export function useNotificationSwitches(queryOptions, saveChange) {
   const { queryKey } = queryOptions;

@@ -17,7 +17,7 @@ const fetchCalendarFeed = () => apiClient.get('/me/calendar-feed');
 /** @type {() => Promise<Schemas['CalendarFeedView']>} */
 const rotateCalendarFeed = () => apiClient.post('/me/calendar-feed/rotate');
 
-/** The plans that can be bought: none unless the app has a store and the server a verifier. */
+/** `hasStore` is false if the server verifies no receipts or `getPlans()` returns no plan. */
 export function usePlans() {
   const { billing } = useAdapters();
   const { user } = useSession();
@@ -30,7 +30,7 @@ export function usePlans() {
   return { query, hasStore: Boolean(user.isPurchaseAvailable) && query.data?.length !== 0 };
 }
 
-/** The URL is a credential, so it stays out of the persisted cache. */
+/** The URL is a credential, so it is excluded from the persisted cache. */
 export const useCalendarFeed = (options) =>
   useQuery({
     queryKey: CALENDAR_FEED_KEY,

@@ -9,7 +9,7 @@ export const describeOutcome = (outcome) => ({
   tone: TONES[outcome] ?? 'info',
 });
 
-/** The server's refusals are written for users; the store's errors are not. */
+/** Only an `ApiError` has a user-facing `message`, so a store error gets a generic one. */
 export const describeFailure = (error) => ({
   message: error instanceof ApiError ? error.message : i18n.t('premium:outcomes.failed'),
   tone: 'danger',

@@ -10,7 +10,7 @@ export const findPlan = (plans, planId) => plans.find((plan) => plan.id === plan
 export const sortPlans = (plans) =>
   DISPLAY_ORDER.map((planId) => findPlan(plans, planId)).filter(Boolean);
 
-/** Returns the whole percentage that the yearly plan saves over the monthly one, or 0. */
+/** Returns the integer percentage that the yearly plan saves over the monthly one, or 0. */
 export function computeYearlySavingPercent(plans) {
   const monthly = findPlan(plans, 'monthly');
   const yearly = findPlan(plans, 'yearly');
@@ -18,7 +18,7 @@ export function computeYearlySavingPercent(plans) {
   return Math.max(0, Math.floor(100 - (100 * yearly.price) / (monthly.price * monthsInYear)));
 }
 
-/** Returns one line on the user's Premium: lifetime, active until, ended on, or never had. */
+/** Returns the status text of an entitlement: lifetime, active, lapsed or free. */
 export function describeEntitlement({ premium, premiumUntil }) {
   if (!premiumUntil) return i18n.t(premium ? 'premium:status.lifetime' : 'premium:status.free');
   const date = formatDate(toWallClock(premiumUntil));

@@ -9,8 +9,8 @@ import { useSession } from '../../contexts/session';
 import { useRedeemEntitlement } from './purchases';
 
 /**
- * Sends the store's receipt to the server, which picks up renewals and any purchase whose receipt
- * was not delivered. A failure waits for the next run of `useSyncEffect`.
+ * Sends the store's receipt to the server, which applies renewals and any purchase whose receipt
+ * was not delivered. A failure is retried on the next run of `useSyncEffect`.
  */
 export function useEntitlementSync() {
   const { billing } = useAdapters();
@@ -28,7 +28,7 @@ export function useEntitlementSync() {
   });
   useSyncEffect(syncEntitlement);
 
-  // Premium decides which groups are read-only and which notifications are available.
+  // Each group's `isReadOnly` and the notification preferences depend on `user.premium`.
   useEffect(() => {
     if (previousPremiumRef.current === user.premium) return;
     previousPremiumRef.current = user.premium;

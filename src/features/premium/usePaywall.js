@@ -26,7 +26,7 @@ export function usePaywall() {
     useCallback(() => {
       const action = pendingActionRef.current;
       pendingActionRef.current = null;
-      // The cache has the purchase one render before `user` does.
+      // The cached `premium` is updated one render before `user.premium`.
       const hasPremium = queryClient.getQueryData(queryKeys.currentUser)?.premium;
       if (hasPremium || isGroupLimitLifted) action?.();
     }, [queryClient]),

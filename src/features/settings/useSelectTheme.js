@@ -8,7 +8,7 @@ import { updateProfile } from '../account/api';
 
 const MUTATION_KEY = ['theme'];
 
-/** Returns `selectTheme(theme)`, which applies a theme at once and reverts it if saving fails. */
+/** Returns `selectTheme(theme)`, which applies `theme` optimistically and reverts it on failure. */
 export function useSelectTheme() {
   const queryClient = useQueryClient();
   const { user } = useSession();
@@ -16,7 +16,7 @@ export function useSelectTheme() {
   const countPendingSaves = () => queryClient.isMutating({ mutationKey: MUTATION_KEY });
 
   async function applyTheme(theme) {
-    // A response that is in flight still has the previous theme.
+    // An in-flight `GET /me` response would restore the previous theme.
     await queryClient.cancelQueries({ queryKey: queryKeys.currentUser });
     queryClient.setQueryData(queryKeys.currentUser, (cached) => cached && { ...cached, theme });
   }
@@ -31,7 +31,7 @@ export function useSelectTheme() {
     },
     onError: showErrorToast,
     async onSettled() {
-      // The count includes this save. A later selection stays applied until it settles.
+      // The count includes this mutation. A later selection stays applied until it settles.
       if (countPendingSaves() === 1) await applyTheme(savedThemeRef.current);
     },
   });

@@ -21,7 +21,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 let server;
 
-/** Does what the entry module does. Nothing is rendered, and no session is loaded. */
+/** Calls `createApp` as index.js does, without rendering or loading a session. */
 const loadEntryModule = () => createApp({ notifications }, { routeContext: null });
 
 /** Android runs the background task. iOS launches the app with the response stored. */
@@ -75,7 +75,7 @@ test('sends nothing when a later launch reports the same tap', async () => {
   expect(getRequestBodies()).toHaveLength(1);
 });
 
-test('says why an answer was refused, and does not retry it', async () => {
+test('presents the refusal of an RSVP, and does not retry it', async () => {
   server.on(REDEEM_ROUTE, buildErrorResponse(409, 'event_closed', 'This event is closed'));
 
   await pressActionWhileKilled('in');
@@ -96,7 +96,7 @@ test('does not retry an answer of a suspended account', async () => {
   expect(getRequestBodies()).toHaveLength(1);
 });
 
-test('shows the change and asks again if the occurrence has moved', async () => {
+test('presents the change and a new RSVP request if the occurrence was rescheduled', async () => {
   server.on(REDEEM_ROUTE, buildErrorResponse(409, 'event_changed', 'Was: Tue\nNow: Fri'));
 
   await pressActionWhileKilled('in', buildPush({ occurrenceName: 'Five-a-side, Tue 12 Jan' }));
@@ -120,7 +120,7 @@ test('names the occurrence and its cancellation in a refusal', async () => {
   ]);
 });
 
-test('says that an answer landed on the waitlist', async () => {
+test('presents the waitlist position of a waitlisted RSVP', async () => {
   server.on(REDEEM_ROUTE, buildRedeemResult({ waitlistPosition: 2 }));
 
   await pressActionWhileKilled('in');
@@ -133,7 +133,7 @@ test('says that an answer landed on the waitlist', async () => {
 test.each([
   ['no response', NETWORK_ERROR],
   ['status 503', buildErrorResponse(503, 'unavailable', 'Try again')],
-])('says once that an answer is not sent yet after %s', async (_, result) => {
+])('presents one pending notification after %s', async (_, result) => {
   server.on(REDEEM_ROUTE, result);
 
   await pressActionWhileKilled('in');
@@ -142,7 +142,7 @@ test.each([
   expect(getPresentedContents()).toMatchObject([{ title: 'Your answer hasn’t been sent yet' }]);
 });
 
-test('says that an outdated app has to be updated, and keeps the answer', async () => {
+test('presents an update notification on a 426, and keeps the RSVP queued', async () => {
   server.on(REDEEM_ROUTE, buildUpdateRequiredResponse());
 
   await pressActionWhileKilled('in');
@@ -152,7 +152,7 @@ test('says that an outdated app has to be updated, and keeps the answer', async 
   expect(getRequestBodies()).toHaveLength(2);
 });
 
-test('retries with the same clientMutationId and the age of the tap', async () => {
+test('retries with the same clientMutationId and the elapsed queueAgeMs', async () => {
   server.on(REDEEM_ROUTE, NETWORK_ERROR);
 
   await pressActionWhileKilled('in');
@@ -162,7 +162,7 @@ test('retries with the same clientMutationId and the age of the tap', async () =
   expect(secondBody).toEqual({ ...firstBody, queueAgeMs: FIRST_RETRY_DELAY_MS });
 });
 
-test('replaces the notice of a delay once the answer is sent', async () => {
+test('replaces the pending notification once the RSVP is sent', async () => {
   server.on(REDEEM_ROUTE, NETWORK_ERROR);
   await pressActionWhileKilled('in');
   server.on(REDEEM_ROUTE, buildRedeemResult());
@@ -177,7 +177,7 @@ test('replaces the notice of a delay once the answer is sent', async () => {
 });
 
 if (Platform.OS === 'android') {
-  test('ends the task only after the request', async () => {
+  test('completes the task only after the response', async () => {
     loadEntryModule();
     const [, runTask] = TaskManager.defineTask.mock.lastCall;
 

@@ -3,7 +3,7 @@ import { GROUP_ID, OCCURRENCE_ID, USER_ID, validateSchema } from '../../support'
 const TYPES = ['rsvp_opened', 'reminder', 'someone_rsvped', 'chat', 'event_status'];
 const PREMIUM_ONLY_TYPES = ['rsvp_opened', 'reminder', 'someone_rsvped'];
 
-/** Every switch is on, except as `fieldsByType` says. */
+/** Every switch is on, unless `fieldsByType` overrides it. */
 export const buildPreferences = ({ fieldsByType = {}, ...overrides } = {}) =>
   validateSchema('NotificationPreferenceListView', {
     items: TYPES.map((type) => ({

@@ -96,7 +96,7 @@ describe('the permission prompt', () => {
     expect(await queryPromptAfterDelay()).toBeNull();
   });
 
-  test('does not return after Not now', async () => {
+  test('does not reappear after Not now', async () => {
     const app = await renderWithPermission('undetermined');
     await advanceTime(PROMPT_DELAY_MS);
     await pressButton('Not now');
@@ -106,7 +106,7 @@ describe('the permission prompt', () => {
     expect(await queryPromptAfterDelay()).toBeNull();
   });
 
-  test('leads to a registered device token when accepted', async () => {
+  test('registers the device token when accepted', async () => {
     const app = await renderWithPermission('undetermined');
     await advanceTime(PROMPT_DELAY_MS);
 

@@ -45,7 +45,7 @@ describe('the preferences in Settings', () => {
     expect(getSwitch('Chat by email')).not.toBeChecked();
   });
 
-  test('show every change while the server has not answered', async () => {
+  test('show every change while its request is pending', async () => {
     await renderSettings({ handlers: { [PATCH_ROUTE]: () => new Promise(() => {}) } });
 
     await pressSwitch('Chat by push');
@@ -55,7 +55,7 @@ describe('the preferences in Settings', () => {
     expect(getSwitch('Reminder by email')).not.toBeChecked();
   });
 
-  test('revert a change that failed, and say why', async () => {
+  test('revert a change that failed, and show the error', async () => {
     await renderSettings({ handlers: { [PATCH_ROUTE]: SERVER_ERROR } });
 
     await pressSwitch('Chat by push');
@@ -64,7 +64,7 @@ describe('the preferences in Settings', () => {
     expect(screen.getByText('Something broke')).toBeOnTheScreen();
   });
 
-  test('lead a free user from a Premium-only push to the Paywall', async () => {
+  test('open the Paywall from a Premium-only push for a free user', async () => {
     const app = await renderSettings({ user: buildUser({ premium: false }) });
 
     await pressButton('Reminder by push, needs Premium');
@@ -72,7 +72,7 @@ describe('the preferences in Settings', () => {
     expect(app.getPathname()).toBe('/paywall');
   });
 
-  test('give a free user the chat and event status pushes', async () => {
+  test('show only the chat and event status push switches to a free user', async () => {
     await renderSettings({ user: buildUser({ premium: false }) });
 
     const pushSwitches = screen.getAllByRole('switch', { name: /by push/ });
@@ -80,7 +80,7 @@ describe('the preferences in Settings', () => {
     expect(pushSwitches).toEqual([getSwitch('Chat by push'), getSwitch('Event status by push')]);
   });
 
-  test('explain a denied permission and open the system settings', async () => {
+  test('show a banner for a denied permission, which opens the system settings', async () => {
     const app = await renderSettings({ permission: 'denied' });
 
     await pressButton('Open settings');
@@ -119,7 +119,7 @@ describe('the preferences in Settings', () => {
     expect(screen.getByText(/notifications come by email/)).toBeOnTheScreen();
   });
 
-  test('explain that an unverified address gets no email', async () => {
+  test('show a warning for an unverified address', async () => {
     await renderSettings({ user: buildUser({ isEmailVerified: false }) });
 
     expect(screen.getByText(/Reminders can’t reach/)).toBeOnTheScreen();

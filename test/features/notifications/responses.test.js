@@ -34,7 +34,7 @@ async function respondToPush(app, answer, push = buildPush()) {
   await settleApp();
 }
 
-describe('a plain tap', () => {
+describe('a tap without an action', () => {
   test('opens the screen of the notification', async () => {
     const app = await renderApp({ handlers });
 
@@ -76,7 +76,7 @@ describe('a plain tap', () => {
   });
 });
 
-describe('a push that arrives while a conversation is open', () => {
+describe('a push that arrives while a chat is open', () => {
   test.each([
     ['is hidden if it is about that conversation', { type: 'chat' }, 0],
     ['is shown if it is about another conversation', { type: 'chat', groupId: buildId(99) }, 1],
@@ -104,7 +104,7 @@ describe('an action', () => {
     expect(screen.getByRole('button', { name: /You’re in/ })).toBeOnTheScreen();
   });
 
-  test('is sent when the connection returns', async () => {
+  test('is sent on reconnect', async () => {
     const app = await renderApp({ handlers, isOnline: false });
     await respondToPush(app, 'out');
 
@@ -129,7 +129,7 @@ describe('an action', () => {
     expect(app.server.getRequests(REDEEM_ROUTE)).toHaveLength(2);
   });
 
-  test('is replayed at the next start if the app ended during the request', async () => {
+  test('is replayed at the next start if the app was terminated during the request', async () => {
     const app = await renderApp({
       handlers: { ...handlers, [REDEEM_ROUTE]: () => new Promise(() => {}) },
     });

@@ -123,7 +123,7 @@ test.each([
   expect(app.getPathname()).toBe(GROUP_PATH);
 });
 
-test('a last admin is sent to Members instead of being offered Leave', async () => {
+test('a last admin gets a link to Members instead of Leave', async () => {
   const app = await submitInvitation({ role: 'admin', isLastAdmin: true });
 
   await pressButton(/^Hand over Football/);

@@ -34,7 +34,7 @@ test('lists the three plans with their prices, and preselects the yearly one', a
   expect(screen.getByRole('radio', { name: /Lifetime.*£49\.99/ })).not.toBeChecked();
 });
 
-test('states the renewal terms of the selected plan', async () => {
+test('shows the renewal terms of the selected plan', async () => {
   await startPremiumAction();
 
   await userEvent.press(screen.getByRole('radio', { name: /Monthly/ }));
@@ -71,7 +71,7 @@ test('resumes the action after restoring a purchase from another device', async 
   expect(app.action).toHaveBeenCalledTimes(1);
 });
 
-test('drops the action when the Paywall is closed', async () => {
+test('discards the action when the Paywall is closed', async () => {
   const app = await startPremiumAction();
   await pressButton('Close');
   await app.navigate('/paywall');
@@ -81,7 +81,7 @@ test('drops the action when the Paywall is closed', async () => {
   expect(app.action).not.toHaveBeenCalled();
 });
 
-test('runs the action at once for a Premium user', async () => {
+test('runs the action immediately for a Premium user', async () => {
   const app = await startPremiumAction({ user: PREMIUM_USER });
 
   expect(app.getPathname()).toBe('/subject');
@@ -101,7 +101,7 @@ test.each([
   ['cancelled', /haven’t been charged/],
   ['pending', /waiting for approval/],
   ['failed', /store couldn’t finish/],
-])('explains a %s purchase and sends no receipt', async (outcome, expectedText) => {
+])('shows the notice of a %s purchase and sends no receipt', async (outcome, expectedText) => {
   const app = await startPremiumAction({ billing: createMemoryBilling({ outcome }) });
 
   await pressButton(CONTINUE);
@@ -111,9 +111,9 @@ test.each([
 });
 
 test.each([
-  ['finds it expired', LAPSED_USER, /subscription has ended/],
+  ['reports an expired receipt', LAPSED_USER, /subscription has ended/],
   ['is unreachable', NETWORK_ERROR, /purchase is safe/],
-  ['refuses it', buildErrorResponse(409, 'receipt_in_use', 'Not yours'), 'Not yours'],
+  ['refuses the receipt', buildErrorResponse(409, 'receipt_in_use', 'Not yours'), 'Not yours'],
 ])('stays open after a purchase when the server %s', async (_case, result, expectedText) => {
   const app = await startPremiumAction({ handlers: { 'POST /me/receipts': result } });
 
@@ -123,7 +123,7 @@ test.each([
   expect(app.action).not.toHaveBeenCalled();
 });
 
-test('says when there is nothing to restore', async () => {
+test('shows a notice when restore finds no purchase', async () => {
   await startPremiumAction();
 
   await pressButton('Restore purchases');
@@ -149,7 +149,7 @@ test('loads the plans on Retry after the store failed', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });
 
-test('disables buying while offline', async () => {
+test('disables the purchase button while offline', async () => {
   await startPremiumAction({ isOnline: false });
 
   expect(screen.getByRole('button', { name: CONTINUE })).toBeDisabled();

@@ -42,7 +42,7 @@ test('renewing from the read-only banner makes the group writable', async () => 
   expect(await screen.findByText('Writable')).toBeOnTheScreen();
 });
 
-test('picks up a renewal from the store at start', async () => {
+test('syncs a renewal from the store at start', async () => {
   const billing = createMemoryBilling();
   await billing.purchase('monthly');
 
@@ -51,7 +51,7 @@ test('picks up a renewal from the store at start', async () => {
   expect(await screen.findByText('Writable')).toBeOnTheScreen();
 });
 
-test('picks up a renewal from the store on foreground', async () => {
+test('syncs a renewal from the store on foreground', async () => {
   const app = await renderLapsedGroup();
   await act(async () => focusManager.setFocused(false));
   await app.adapters.billing.purchase('monthly');

@@ -3,7 +3,7 @@ import { buildUser } from '../../support';
 export const PREMIUM_USER = buildUser({ premium: true, premiumUntil: '2028-01-10T12:00:00Z' });
 export const LAPSED_USER = buildUser({ premium: false, premiumUntil: '2027-01-05T12:00:00Z' });
 
-/** Returns handlers for a server on which any receipt turns `initialUser` into PREMIUM_USER. */
+/** Returns handlers that respond with `initialUser`, and with PREMIUM_USER after any receipt. */
 export function createUpgradeHandlers(initialUser = buildUser()) {
   let user = initialUser;
   return {

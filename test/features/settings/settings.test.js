@@ -36,7 +36,7 @@ describe('the theme', () => {
     expect(getChip('Dark')).toBeChecked();
   });
 
-  test('is applied before the server answers', async () => {
+  test('is applied before the server responds', async () => {
     await renderSettings({ handlers: { 'PATCH /me': () => new Promise(() => {}) } });
 
     await selectTheme('Dark');
@@ -44,7 +44,7 @@ describe('the theme', () => {
     expect(getChip('Dark')).toBeChecked();
   });
 
-  test('reverts offline, with the reason', async () => {
+  test('reverts offline and shows the error', async () => {
     await renderSettings({ isOnline: false });
 
     await selectTheme('Dark');
@@ -55,8 +55,8 @@ describe('the theme', () => {
 
   test('reverts to the saved value when two overlapping saves fail', async () => {
     const error = buildErrorResponse(500, 'internal_error', 'Something broke');
-    const failSlowly = () => new Promise((resolve) => setTimeout(resolve, 1_000, error));
-    await renderSettings({ handlers: { 'PATCH /me': failSlowly } });
+    const failAfterDelay = () => new Promise((resolve) => setTimeout(resolve, 1_000, error));
+    await renderSettings({ handlers: { 'PATCH /me': failAfterDelay } });
 
     await selectTheme('Dark');
     await selectTheme('Light');

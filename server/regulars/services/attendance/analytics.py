@@ -1,4 +1,4 @@
-"""A group's attendance figures."""
+"""A group's attendance statistics."""
 
 from regulars.domain.attendance import compute_average_attendance
 from regulars.domain.local_time import convert_to_local

@@ -52,7 +52,7 @@ def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
 
 
 def save_attendance(occurrence: Occurrence, attendance_input: AttendanceInput) -> None:
-    """Replace the records. The caller holds the lock on the group: flags span its occurrences."""
+    """Replace the records. The caller locks the group, since `flaky` spans its occurrences."""
     check_completed(occurrence)
     records = attendance_input.records
     user_ids = db.session.scalars(

@@ -17,12 +17,12 @@ from regulars.services.tokens import generate_token
 
 FEED_HISTORY = timedelta(days=90)
 REFRESH_INTERVAL = timedelta(hours=1)
-# RFC 5545 text has no escape for these. Tab, line feed and carriage return are not among them.
+# RFC 5545 text cannot escape control characters other than tab, line feed and carriage return.
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
 
 
 class LiteralText(vText):
-    """Text that a user typed. vText alone would read a backslash before N as a line break."""
+    """User-supplied text. `vText` would encode a backslash before N as a line break."""
 
     def to_ical(self) -> bytes:
         parts = CONTROL_CHARACTERS.sub("", self).split("\\")
@@ -97,7 +97,7 @@ def build_utc_time_zone() -> Timezone:
 
 
 def get_absence_label(occurrence: Occurrence, rsvp: Rsvp | None) -> str | None:
-    """Return why the user will not attend, or None if they are in or have not answered."""
+    """Return the title prefix for a cancellation, an Out or a waitlisted `rsvp`, or else None."""
     if occurrence.status is Status.CANCELLED:
         return "Cancelled"
     if rsvp is None or rsvp.is_on_roster:
@@ -108,7 +108,7 @@ def get_absence_label(occurrence: Occurrence, rsvp: Rsvp | None) -> str | None:
 def build_event(occurrence: Occurrence, group_name: str, rsvp: Rsvp | None) -> Event:
     is_cancelled = occurrence.status is Status.CANCELLED
     absence_label = get_absence_label(occurrence, rsvp)
-    # Some clients ignore STATUS and TRANSP, so the title says it too.
+    # Some clients ignore STATUS and TRANSP, so SUMMARY repeats them as a prefix.
     title = f"{absence_label}: {occurrence.title}" if absence_label else occurrence.title
     url = build_public_url(f"/events/{occurrence.id}")
     location = format_location(occurrence.venue_name, occurrence.venue_address)

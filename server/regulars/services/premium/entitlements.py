@@ -1,4 +1,4 @@
-"""Granting and ending Premium. Only the clock, a refund and an operator shorten it."""
+"""Extends and revokes entitlements. One ends only by expiry, refund or operator command."""
 
 from datetime import datetime, timedelta
 
@@ -25,7 +25,7 @@ class ReceiptInUseError(RefusalError):
 
 
 def redeem_receipt(user: User, receipt: str) -> None:
-    """Apply a purchase, renewal or restore. Repeating a receipt changes nothing."""
+    """Apply a purchase, renewal or restore. It is idempotent for one `receipt`."""
     verifier = get_adapters().receipt_verifier
     if verifier is None:
         raise RefusalError("purchases_unavailable", "Purchases aren’t available at the moment")
@@ -66,7 +66,7 @@ def claim_purchase(user: User, receipt: str, verified_receipt: VerifiedReceipt) 
 
 
 def lease_due_purchase() -> Purchase | None:
-    """Postpone one due purchase and return it. A verification that fails is thereby retried."""
+    """Return a due purchase, with `verification_due_at` postponed so that a failure is retried."""
     now = get_now()
     purchase = db.session.scalar(
         select(Purchase)
@@ -81,14 +81,14 @@ def lease_due_purchase() -> Purchase | None:
 
 
 def verify_purchase(verifier: ReceiptVerifier, leased_purchase: Purchase) -> None:
-    """Apply a renewal or a refund. No lock is held while the store answers."""
+    """Apply a renewal or a refund. No lock is held during `verify_receipt`."""
     receipt = leased_purchase.receipt
     verified_receipt = verifier.verify_receipt(receipt)
     user = db.session.get(
         User, leased_purchase.user_id, with_for_update={"key_share": True}, populate_existing=True
     )
     purchase = db.session.get(Purchase, leased_purchase.id, populate_existing=True)
-    # Meanwhile the account may have been deleted, or its app may have sent a newer receipt.
+    # During `verify_receipt` the user may have been deleted, or `purchase.receipt` replaced.
     if user is None or purchase is None or purchase.receipt != receipt:
         return
     if verified_receipt is None:
@@ -105,7 +105,7 @@ def record_verification(user: User, purchase: Purchase, verified_receipt: Verifi
 
 
 def delete_refunded_purchase(user: User, purchase: Purchase) -> None:
-    """If the entitlement rests on `purchase`, reduce it to that of the user's other purchases."""
+    """If `premium_until` is the expiry of `purchase`, recompute it from the other purchases."""
     db.session.delete(purchase)
     if user.premium_until == purchase.expires_at:
         revoke_entitlement(user)
@@ -127,7 +127,7 @@ def extend_entitlement(user: User, expires_at: datetime | None) -> None:
 
 
 def revoke_entitlement(user: User) -> None:
-    """End Premium now, as a lapse does. The caller holds the lock on `user`."""
+    """Set an active `premium_until` to now. The caller holds the lock on `user`."""
     now = get_now()
     if user.has_premium(now):
         user.premium_until = now

@@ -9,7 +9,7 @@ def get_analytics(group, admin_client):
     return lambda: admin_client.get(f"/groups/{group.id}/analytics").json
 
 
-def test_new_group_has_no_figures(open_occurrence, get_analytics):
+def test_new_group_has_empty_analytics(open_occurrence, get_analytics):
     assert get_analytics() == {
         "averageAttendance": None,
         "occurrences": [],
@@ -50,7 +50,7 @@ def test_average_counts_an_occurrence_without_attendance_as_zero(
     assert get_analytics()["averageAttendance"] == 0.5
 
 
-def test_average_keeps_former_members(builder, group, admin_client, member, get_analytics):
+def test_average_includes_former_members(builder, group, admin_client, member, get_analytics):
     record_history(builder, group, admin_client, member, [True])
 
     admin_client.delete(f"/groups/{group.id}/members/{member.id}")
@@ -58,7 +58,7 @@ def test_average_keeps_former_members(builder, group, admin_client, member, get_
     assert get_analytics()["averageAttendance"] == 1
 
 
-def test_attendance_is_missing_only_where_someone_was_in(builder, group, member, get_analytics):
+def test_attendance_is_missing_only_with_an_in_rsvp(builder, group, member, get_analytics):
     create_past_occurrence(builder, group, [member], days_ago=1, title="Answered")
     create_past_occurrence(builder, group, days_ago=2, title="Unanswered")
 
@@ -81,7 +81,7 @@ def test_rate_skips_occurrences_without_attendance(
     assert rate == {"attendedCount": 1, "occurrenceCount": 1}
 
 
-def test_rates_start_at_joining_and_are_sorted_highest_first(
+def test_rates_start_at_joined_at_and_are_sorted_descending(
     builder, group, admin, admin_client, member, get_analytics
 ):
     record_history(builder, group, admin_client, member, [True])

@@ -78,7 +78,7 @@ def test_correction_replaces_the_record(builder, group, admin_client, member):
     assert get_sheet(admin_client, occurrence).json["entries"][0]["attended"] is True
 
 
-def test_saving_clears_the_missing_attendance_mark(builder, group, admin_client, member):
+def test_saving_clears_is_attendance_missing(builder, group, admin_client, member):
     occurrence = create_past_occurrence(builder, group, [member])
 
     put_attendance(admin_client, occurrence, {member: True})
@@ -113,7 +113,7 @@ def test_correction_clears_the_flag(builder, group, admin_client, member):
     assert get_member(admin_client, group, member)["flaky"] is False
 
 
-def test_flag_orders_records_by_start_and_not_by_saving(builder, group, admin_client, member):
+def test_flag_orders_records_by_starts_at_not_saved_at(builder, group, admin_client, member):
     record_history(builder, group, admin_client, member, [False] * 2 + [True] * 8)
     oldest_occurrence = create_past_occurrence(builder, group, [member], days_ago=30)
 
@@ -135,7 +135,7 @@ def test_no_shows_in_another_group_do_not_count(builder, group, create_client, m
     assert get_member(client, group, member)["flaky"] is False
 
 
-def test_simultaneously_saved_sheets_set_the_flag(builder, group, admin, member, create_client):
+def test_concurrently_saved_sheets_set_the_flag(builder, group, admin, member, create_client):
     occurrences = [create_past_occurrence(builder, group, [member]) for _ in range(3)]
 
     run_simultaneously(

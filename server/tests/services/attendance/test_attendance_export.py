@@ -24,7 +24,7 @@ def test_content_starts_with_the_utf8_byte_order_mark(group, admin_client):
 
 
 @pytest.mark.parametrize("delimiter", [",", ";"])
-def test_row_has_the_local_time_and_intact_text(builder, group, admin_client, delimiter):
+def test_row_has_the_local_time_and_unmodified_text(builder, group, admin_client, delimiter):
     user = builder.create_member(group, display_name="Zoë Łęcka 李")
     occurrence = builder.create_occurrence(
         group, starts_at=datetime(2026, 7, 1, 23, 30, tzinfo=UTC), title='<b>"A"; b,\nc'
@@ -83,7 +83,7 @@ def test_only_in_answers_of_the_groups_completed_occurrences_are_exported(
         ("読書会", "attendance_2027-01-10.csv"),
     ],
 )
-def test_file_name_is_safe(builder, create_client, group_name, expected):
+def test_file_name_is_sanitized(builder, create_client, group_name, expected):
     group = builder.create_group(name=group_name)
     client = create_client(builder.create_member(group, Role.ADMIN))
 

@@ -151,7 +151,7 @@ def test_cancelled_occurrence_keeps_its_uid_with_a_higher_sequence(
         "a" * 65 + "🏃‍♀️",
     ],
 )
-def test_title_survives_as_literal_text(builder, group, fetch_events, title):
+def test_title_round_trips_as_literal_text(builder, group, fetch_events, title):
     builder.create_occurrence(group, title=title)
 
     assert [event.summary.value for event in fetch_events()] == [title]
@@ -172,7 +172,9 @@ def test_control_characters_are_removed(builder, group, fetch_events):
     assert fetch_events()[0].summary.value == "Final"
 
 
-def test_etag_matches_after_time_and_rsvps(subscriber_client, open_occurrence, fetch_feed, clock):
+def test_etag_matches_after_a_clock_advance_and_an_rsvp(
+    subscriber_client, open_occurrence, fetch_feed, clock
+):
     etag = fetch_feed().headers["ETag"]
     clock.advance(hours=1)
     put_rsvp(subscriber_client, open_occurrence, answer="in")
@@ -199,13 +201,13 @@ def test_free_user_gets_no_feed_url(member_client):
     assert get_error_code(member_client.get("/me/calendar-feed")) == "premium_required"
 
 
-def test_rotation_ends_the_previous_url(subscriber_client, fetch_feed):
+def test_rotation_invalidates_the_previous_url(subscriber_client, fetch_feed):
     subscriber_client.post("/me/calendar-feed/rotate")
 
     assert fetch_feed().status_code == 404
 
 
-def test_rotation_returns_a_working_url(app, subscriber_client, open_occurrence):
+def test_rotation_returns_a_valid_url(app, subscriber_client, open_occurrence):
     url = subscriber_client.post("/me/calendar-feed/rotate").json["url"]
 
     assert len(parse_events(app.test_client().get(url))) == 1

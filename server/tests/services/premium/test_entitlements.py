@@ -84,7 +84,7 @@ def test_receipt_never_shortens_an_entitlement(
     assert get_entitlement(client) == expected_entitlement
 
 
-def test_repeated_receipt_is_accepted_and_adds_no_time(member_client, store):
+def test_repeated_receipt_is_idempotent(member_client, store):
     receipt = store.issue_receipt(NEXT_MONTH)
     post_receipt(member_client, receipt)
 
@@ -158,7 +158,7 @@ def test_purchase_of_a_deleted_account_can_be_restored(member_client, store):
     assert get_entitlement(member_client) == (True, None)
 
 
-def test_one_of_two_simultaneous_claims_succeeds(admin_client, member_client, store):
+def test_one_of_two_concurrent_claims_succeeds(admin_client, member_client, store):
     receipt = store.issue_receipt(None)
 
     responses = run_simultaneously(
@@ -178,7 +178,7 @@ def test_renewal_makes_a_read_only_group_writable(
     assert put_rsvp(client, open_occurrence, answer="in").status_code == 200
 
 
-def test_renewal_counts_without_the_app(member_client, store, clock, run_task):
+def test_verification_task_applies_a_renewal(member_client, store, clock, run_task):
     receipt = store.issue_receipt(NEXT_MONTH)
     post_receipt(member_client, receipt)
     store.renew_receipt(receipt, NEXT_YEAR)
@@ -227,7 +227,7 @@ def test_refund_keeps_a_longer_grant(builder, create_client, store, clock, run_t
 
 @pytest.fixture
 def failed_receipt(member_client, store, clock, run_task):
-    """A receipt whose verification has just met an unreachable store."""
+    """A receipt whose last verification raised `ConnectionError`."""
     receipt = store.issue_receipt(NEXT_MONTH)
     post_receipt(member_client, receipt)
     clock.advance(days=1)

@@ -10,22 +10,22 @@ import { useNotificationPermission, useRequestPermission } from '../permission';
 import { PermissionSheet } from './PermissionSheet';
 
 const STORAGE_KEY = 'wasNotificationPromptShown';
-/** Groups and the Group screen, where joining and creating a group end. Neither is a form. */
+/** The routes shown after joining or creating a group. Neither contains a form. */
 const PROMPT_ROUTES = ['(app)/(tabs)', '(app)/groups/[groupId]'];
-/** Lets a screen transition, or one sheet that follows another, finish first. */
+/** Longer than a screen transition or the interval between two consecutive sheets. */
 const PROMPT_DELAY_MS = 1_000;
 
-/** True when the user could be asked, and has something to be notified of. */
+/** True if the permission is undetermined, the user has a group and `isPushAvailable` is set. */
 function useIsPermissionNeeded(isEnabled) {
   const permission = useNotificationPermission();
-  const canAsk = isEnabled && permission === 'undetermined';
-  const groupsQuery = useGroups({ enabled: canAsk });
-  const canAskMember = canAsk && groupsQuery.data?.items.length > 0;
-  const preferencesQuery = useQuery({ ...preferencesQueryOptions, enabled: canAskMember });
-  return canAskMember && preferencesQuery.data?.isPushAvailable === true;
+  const canRequestPermission = isEnabled && permission === 'undetermined';
+  const groupsQuery = useGroups({ enabled: canRequestPermission });
+  const isPromptEligible = canRequestPermission && groupsQuery.data?.items.length > 0;
+  const preferencesQuery = useQuery({ ...preferencesQueryOptions, enabled: isPromptEligible });
+  return isPromptEligible && preferencesQuery.data?.isPushAvailable === true;
 }
 
-/** Explains notifications and asks for the permission, once, when the user first has a group. */
+/** Shows `PermissionSheet` once, when the user first has a group. */
 export function PermissionPrompt() {
   const requestPermission = useRequestPermission();
   const route = useSegments().join('/');

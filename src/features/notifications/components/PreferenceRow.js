@@ -14,7 +14,7 @@ function PremiumLock({ label, onPress }) {
   );
 }
 
-/** One notification type, with a switch for each of `channels`. */
+/** Renders `preference` with a switch for each of `channels`. */
 export function PreferenceRow({ preference, channels, isPushLocked, onChange, onUnlock }) {
   const { t } = useTranslation('notifications');
   const { type } = preference;

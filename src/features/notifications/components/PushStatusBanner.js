@@ -4,7 +4,7 @@ import { Banner } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
 import { useNotificationPermission, useRequestPermission } from '../permission';
 
-/** Says why this phone gets no pushes, and what to do about it. Nothing when it gets them. */
+/** Renders a banner if `isPushAvailable` is false or the permission is not granted. */
 export function PushStatusBanner({ isPushAvailable }) {
   const { t } = useTranslation('notifications', { keyPrefix: 'status' });
   const { notifications } = useAdapters();

@@ -14,7 +14,7 @@ function selectGroupsToLeave(groups, isAddingGroup) {
   return [groups.filter((group) => hasReadOnlyGroup && !group.isReadOnly), 'leaveFirstHint'];
 }
 
-/** The options other than a purchase: leaving a group and, without a store, the operator. */
+/** Renders a `LeaveGroupRow` for each limiting group, and `OperatorRow` unless `hasStore`. */
 export function Alternatives({ isAddingGroup, hasStore }) {
   const { t } = useTranslation('premium', { keyPrefix: 'alternatives' });
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ function InvitationBanner({ inviteCode }) {
   return <LimitBanner groupName={invitation?.groupName} />;
 }
 
-/** States the free tier's group limit, and names the group of `inviteCode` if there is one. */
+/** Renders the free tier's group limit, and names the group of `inviteCode` if there is one. */
 export function GroupLimitBanner({ inviteCode }) {
   return inviteCode ? <InvitationBanner inviteCode={inviteCode} /> : <LimitBanner />;
 }

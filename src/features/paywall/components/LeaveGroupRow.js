@@ -6,7 +6,7 @@ import { useGroup } from '../../groups/api';
 import { isAdmin } from '../../groups/permissions';
 import { useDeleteGroup, useLeaveGroup } from '../../members/useGroupExit';
 
-/** A last admin cannot leave `group`: they appoint another admin, or delete it if they are alone. */
+/** Leaves `group`, deletes it if `memberCount` is 1, or opens Members if `isLastAdmin`. */
 export function LeaveGroupRow({ group, hint, onLeft }) {
   const { t } = useTranslation('premium', { keyPrefix: 'alternatives' });
   const { data: groupDetail } = useGroup(group.id, { enabled: isAdmin(group) });
