@@ -17,15 +17,7 @@ function selectTone(key) {
 }
 
 /** Decorative. The initials stay under the photo, and show while it loads or if it fails. */
-export function Avatar({
-  name,
-  initials = getInitials(name),
-  id,
-  imageUrl,
-  size = 40,
-  tone,
-  className,
-}) {
+export function Avatar({ name, initials = getInitials(name), id, imageUrl, size = 40, tone }) {
   const fill = FILLS[tone ?? selectTone(id ?? name)];
   return (
     <View
@@ -33,7 +25,6 @@ export function Avatar({
       className={joinClassNames(
         'items-center justify-center overflow-hidden rounded-full',
         fill.className,
-        className,
       )}
       style={{ width: size, height: size }}
     >
@@ -53,28 +44,6 @@ export function Avatar({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-    </View>
-  );
-}
-
-export function AvatarStack({ users, max = 4, size = 32, className }) {
-  const borderWidth = 2;
-  return (
-    <View className={joinClassNames('flex-row', className)}>
-      {users.slice(0, max).map((user, index) => (
-        <View
-          key={user.id}
-          className={joinClassNames('rounded-full bg-surface', index > 0 && '-ml-1.5')}
-          style={{ padding: borderWidth }}
-        >
-          <Avatar
-            id={user.id}
-            name={user.displayName}
-            imageUrl={user.avatarUrl}
-            size={size - 2 * borderWidth}
-          />
-        </View>
-      ))}
     </View>
   );
 }

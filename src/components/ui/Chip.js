@@ -4,7 +4,6 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
 import { CountBadge } from './Badge';
-import { Icon } from './Icon';
 import { Text } from './Text';
 import { FILLS } from './tones';
 import { Touchable } from './Touchable';
@@ -14,9 +13,7 @@ export function Chip({
   label,
   selected,
   role = selected === undefined ? 'button' : 'checkbox',
-  icon,
   badgeCount,
-  className,
   ...touchableProps
 }) {
   const { t } = useTranslation();
@@ -26,7 +23,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-label={badgeCount ? t('labelWithUnread', { label, count: badgeCount }) : label}
-      className={joinClassNames('max-w-full py-[3px]', className)}
+      className="max-w-full py-[3px]"
       {...stateProps}
       {...touchableProps}
     >
@@ -37,7 +34,6 @@ export function Chip({
           fill.className,
         )}
       >
-        {icon ? <Icon name={icon} size={14} tone={fill.tone} /> : null}
         <Text variant="caption" weight="semibold" tone={fill.tone} className="shrink">
           {label}
         </Text>
@@ -75,7 +71,7 @@ function TabList({ label, selectedLayout, children }) {
 }
 
 /** A single choice. Tabs scroll to the screen's edges; radio options wrap. */
-export function ChipGroup({ label, options, value, onChange, kind = 'tabs', disabled, className }) {
+export function ChipGroup({ label, options, value, onChange, kind = 'tabs', className }) {
   const [layoutByValue, setLayoutByValue] = useState({});
 
   function saveLayout(optionValue, { layout }) {
@@ -87,7 +83,6 @@ export function ChipGroup({ label, options, value, onChange, kind = 'tabs', disa
       key={optionValue}
       role={kind === 'tabs' ? 'tab' : 'radio'}
       selected={optionValue === value}
-      disabled={disabled}
       onPress={() => onChange(optionValue)}
       onLayout={(event) => saveLayout(optionValue, event.nativeEvent)}
       {...chipProps}

@@ -4,14 +4,13 @@ import { joinClassNames } from '../../lib/class-names';
 import { Text } from './Text';
 import { FILLS } from './tones';
 
-export function DateTile({ label, day, tone = 'muted', className }) {
+export function DateTile({ label, day, tone = 'muted' }) {
   const fill = FILLS[tone];
   return (
     <View
       className={joinClassNames(
         'min-h-14 min-w-[52px] items-center justify-center rounded-2xl px-1.5 py-1',
         fill.className,
-        className,
       )}
     >
       <Text

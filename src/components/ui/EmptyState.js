@@ -25,7 +25,7 @@ export function EmptyState({ icon, iconTone, title, message, className, children
   );
 }
 
-export function ErrorState({ title, message, onRetry, isRetrying = false, className }) {
+export function ErrorState({ title, message, onRetry, isRetrying = false }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -33,7 +33,6 @@ export function ErrorState({ title, message, onRetry, isRetrying = false, classN
       iconTone="danger"
       title={title ?? t('errorState.title')}
       message={message ?? t('errorState.message')}
-      className={className}
     >
       {onRetry && (
         <Button

@@ -5,10 +5,10 @@ import { joinClassNames } from '../../lib/class-names';
 import { FILLS, useToneColor } from './tones';
 
 /** A decorative glyph: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'primary', className }) {
+export function Icon({ name, size = 20, tone = 'primary' }) {
   const color = useToneColor(tone);
   return (
-    <View aria-hidden className={className}>
+    <View aria-hidden>
       <Feather name={name} size={size} color={color} />
     </View>
   );

@@ -1,20 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinClassNames } from '../../lib/class-names';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-export function SearchField({ value, onChangeText, placeholder, className, ...inputProps }) {
+export function SearchField({ value, onChangeText, placeholder, ...inputProps }) {
   const { t } = useTranslation();
   return (
-    <View
-      className={joinClassNames(
-        'flex-row items-center gap-2.5 rounded-full bg-surface pl-4 pr-1',
-        className,
-      )}
-    >
+    <View className="flex-row items-center gap-2.5 rounded-full bg-surface pl-4 pr-1">
       <Icon name="search" size={18} tone="secondary" />
       <Input
         role="searchbox"

@@ -66,9 +66,9 @@ export function SkeletonList({ rowCount = 4, leading = 'avatar', className }) {
   );
 }
 
-export function SkeletonCard({ className }) {
+export function SkeletonCard() {
   return (
-    <SkeletonGroup className={className}>
+    <SkeletonGroup>
       <Card className="gap-3">
         <SkeletonRow leading="tile" />
         <Skeleton className="h-2 rounded-full" />

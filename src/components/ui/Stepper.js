@@ -12,7 +12,7 @@ const MAX_FONT_SCALE = 1.5;
 const INPUT_WIDTH = 44;
 
 /** Reports each keystroke, clamped, because a form can be submitted while the input has focus. */
-function NumberInput({ label, value, min, max, onChange, disabled }) {
+function NumberInput({ label, value, min, max, onChange }) {
   const { fontScale } = useWindowDimensions();
   // A prefix such as "" or "1" may be under `min`; it stays visible while it stands for `value`.
   const [draft, setDraft] = useState(null);
@@ -29,7 +29,6 @@ function NumberInput({ label, value, min, max, onChange, disabled }) {
       aria-label={label}
       inputMode="numeric"
       selectTextOnFocus
-      readOnly={disabled}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       value={isDraftCurrent ? draft : String(value)}
       onChangeText={handleChangeText}
@@ -52,29 +51,20 @@ export function Stepper({
   max = Number.MAX_SAFE_INTEGER,
   step = 1,
   editable = false,
-  disabled = false,
-  className,
 }) {
   const { t } = useTranslation();
   return (
-    <View className={joinClassNames('-mr-1 flex-row items-center', className)}>
+    <View className="-mr-1 flex-row items-center">
       <IconButton
         variant="muted"
         size={36}
         icon="minus"
         label={t('stepper.decrease', { label })}
-        disabled={disabled || value <= min}
+        disabled={value <= min}
         onPress={() => onChange(Math.max(value - step, min))}
       />
       {editable ? (
-        <NumberInput
-          label={label}
-          value={value}
-          min={min}
-          max={max}
-          onChange={onChange}
-          disabled={disabled}
-        />
+        <NumberInput label={label} value={value} min={min} max={max} onChange={onChange} />
       ) : (
         <Text
           variant="subheading"
@@ -91,7 +81,7 @@ export function Stepper({
         size={36}
         icon="plus"
         label={t('stepper.increase', { label })}
-        disabled={disabled || value >= max}
+        disabled={value >= max}
         onPress={() => onChange(Math.min(value + step, max))}
       />
     </View>

@@ -7,7 +7,7 @@ import { useAnimatedTarget } from './useAnimatedTarget';
 
 const THUMB_TRAVEL = 20;
 
-export function Switch({ label, value, onChange, className, ...touchableProps }) {
+export function Switch({ label, value, onChange, ...touchableProps }) {
   const thumbOffset = useAnimatedTarget(value ? THUMB_TRAVEL : 0);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbOffset.get() }] }));
   return (
@@ -16,7 +16,7 @@ export function Switch({ label, value, onChange, className, ...touchableProps })
       aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      className={joinClassNames('h-11 w-12 justify-center', className)}
+      className="h-11 w-12 justify-center"
       {...touchableProps}
     >
       <View

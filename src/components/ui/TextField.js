@@ -16,19 +16,12 @@ export function TextField({
   icon,
   secureTextEntry = false,
   multiline = false,
-  onFocus,
   onBlur,
-  className,
   ...inputProps
 }) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -36,7 +29,7 @@ export function TextField({
   }
 
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field label={label} error={error} hint={hint}>
       <View className={getFieldFrameClassName({ hasError: Boolean(error), isFocused })}>
         {icon ? <Icon name={icon} size={18} /> : null}
         <Input
@@ -49,7 +42,7 @@ export function TextField({
           autoCorrect={!secureTextEntry}
           multiline={multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           className={joinClassNames(
             'flex-1 py-3',

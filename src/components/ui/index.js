@@ -1,5 +1,5 @@
 export { ActionSheet } from './ActionSheet';
-export { Avatar, AvatarStack } from './Avatar';
+export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BrandMark } from './BrandMark';

@@ -134,7 +134,8 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
   );
 }
 
-function Chat({ group }) {
+/** Fills the space under the group's header. Its parent is keyed by `group.id`. */
+export function ChatTab({ group }) {
   const bottomInset = useBottomInset();
   const query = useConversation(group.id);
 
@@ -160,9 +161,4 @@ function Chat({ group }) {
       </View>
     </KeyboardAvoidingView>
   );
-}
-
-/** Fills the space under the group's header. `key` resets the draft when `group.id` changes. */
-export function ChatTab({ group }) {
-  return <Chat key={group.id} group={group} />;
 }

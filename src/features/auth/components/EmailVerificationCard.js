@@ -7,7 +7,7 @@ import { EmailChangeSheet } from './EmailChangeSheet';
 import { EmailVerificationSheet } from './EmailVerificationSheet';
 
 /** Asks for the emailed code. Shows nothing once the user's address is verified. */
-export function EmailVerificationCard({ className }) {
+export function EmailVerificationCard() {
   const { t } = useTranslation('auth');
   const { user } = useSession();
   const [visibleSheet, setVisibleSheet] = useState(null);
@@ -16,7 +16,7 @@ export function EmailVerificationCard({ className }) {
   return (
     <>
       {!user.isEmailVerified && (
-        <ListCard className={className}>
+        <ListCard>
           <ListRow
             icon="mail"
             title={t('verification.cardTitle')}

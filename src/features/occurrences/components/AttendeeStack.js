@@ -1,7 +1,19 @@
-import { AvatarStack } from '../../../components/ui';
+import { View } from 'react-native';
+
+import { Avatar } from '../../../components/ui';
+
+const MAX_AVATAR_COUNT = 4;
 
 /** `attendees` are roster entries. */
 export function AttendeeStack({ attendees }) {
   if (attendees.length === 0) return null;
-  return <AvatarStack users={attendees.map((entry) => ({ ...entry, id: entry.userId }))} />;
+  return (
+    <View className="flex-row pl-1.5">
+      {attendees.slice(0, MAX_AVATAR_COUNT).map(({ userId, displayName, avatarUrl }) => (
+        <View key={userId} className="-ml-1.5 rounded-full bg-surface p-0.5">
+          <Avatar id={userId} name={displayName} imageUrl={avatarUrl} size={28} />
+        </View>
+      ))}
+    </View>
+  );
 }

@@ -1,9 +1,9 @@
 import { Text } from '../../../components/ui';
 import { formatRosterLabel } from '../roster';
 
-export function RosterLabel({ occurrence, variant = 'heading', className }) {
+export function RosterLabel({ occurrence, variant = 'heading' }) {
   return (
-    <Text variant={variant} tabular className={className}>
+    <Text variant={variant} tabular>
       {formatRosterLabel(occurrence)}
     </Text>
   );

@@ -13,7 +13,7 @@ const BADGE_PROPS = {
 const INITIAL_SCALE = 0.8;
 
 /** Scales in when `status` changes. Reanimated skips the animation under Reduce Motion. */
-export function StatusChip({ status, isOnInverse = false, className }) {
+export function StatusChip({ status, isOnInverse = false }) {
   const { t } = useTranslation('occurrences');
   const scale = useSharedValue(1);
   const previousStatusRef = useRef(status);
@@ -27,14 +27,12 @@ export function StatusChip({ status, isOnInverse = false, className }) {
   }, [scale, status]);
 
   return (
-    <View className={className}>
-      <Animated.View style={scaleStyle}>
-        <Badge
-          label={t(`status.${status}`)}
-          tone={isOnInverse ? 'surface' : 'neutral'}
-          {...BADGE_PROPS[status]}
-        />
-      </Animated.View>
-    </View>
+    <Animated.View style={scaleStyle}>
+      <Badge
+        label={t(`status.${status}`)}
+        tone={isOnInverse ? 'surface' : 'neutral'}
+        {...BADGE_PROPS[status]}
+      />
+    </Animated.View>
   );
 }

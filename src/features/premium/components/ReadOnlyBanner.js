@@ -4,7 +4,7 @@ import { Banner } from '../../../components/ui';
 import { usePlans } from '../api';
 import { usePaywall } from '../usePaywall';
 
-export function ReadOnlyBanner({ className }) {
+export function ReadOnlyBanner() {
   const { t } = useTranslation('premium');
   const { openPaywall } = usePaywall();
   const { hasStore } = usePlans();
@@ -15,7 +15,6 @@ export function ReadOnlyBanner({ className }) {
       message={t('readOnly.message')}
       actionLabel={t(hasStore ? 'readOnly.renew' : 'readOnly.options')}
       onAction={() => openPaywall()}
-      className={className}
     />
   );
 }
