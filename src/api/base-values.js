@@ -1,11 +1,10 @@
+import pick from 'lodash/pick';
+
 /** Helpers for the `baseValues` of an edit: the values that its form loaded. */
 
 /** Returns the names of the fields in which `values` differs from `baseValues`. */
 export const listChangedFields = (baseValues, values) =>
   Object.keys(baseValues).filter((name) => values[name] !== baseValues[name]);
-
-export const pickFields = (values, names) =>
-  Object.fromEntries(names.map((name) => [name, values[name]]));
 
 /**
  * Returns the `baseValues` to send with `values`. The server may have saved `unacknowledgedValues`,
@@ -15,5 +14,5 @@ export function buildBaseValues(baseValues, values, unacknowledgedValues) {
   const revertedFields = Object.keys(baseValues).filter(
     (name) => name in unacknowledgedValues && values[name] === baseValues[name],
   );
-  return { ...baseValues, ...pickFields(unacknowledgedValues, revertedFields) };
+  return { ...baseValues, ...pick(unacknowledgedValues, revertedFields) };
 }

@@ -1,7 +1,8 @@
+import pick from 'lodash/pick';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { buildBaseValues, listChangedFields, pickFields } from './base-values';
+import { buildBaseValues, listChangedFields } from './base-values';
 
 /**
  * Keeps a react-hook-form `form` from undoing a newer change. Its default values are the base of
@@ -19,7 +20,7 @@ export function useEditConflict(form, loadedValues) {
   }
 
   function rebase(newBaseValues, keptFields) {
-    const keptValues = pickFields(form.getValues(), keptFields);
+    const keptValues = pick(form.getValues(), keptFields);
     form.reset(newBaseValues, { keepErrors: true });
     setValues(keptValues);
   }
@@ -28,7 +29,7 @@ export function useEditConflict(form, loadedValues) {
   const followLoadedValues = useEffectEvent(() => {
     if (!loadedValues || listChangedFields(baseValues, loadedValues).length === 0) return;
     const typedFields = listChangedFields(baseValues, form.getValues());
-    rebase({ ...loadedValues, ...pickFields(baseValues, typedFields) }, typedFields);
+    rebase({ ...loadedValues, ...pick(baseValues, typedFields) }, typedFields);
   });
   const serializedValues = JSON.stringify(loadedValues);
   useEffect(() => followLoadedValues(), [serializedValues]);
@@ -46,10 +47,7 @@ export function useEditConflict(form, loadedValues) {
     if (error.code !== 'edit_conflict') return false;
     const { currentValues, conflictingFields } = error.details;
     const typedFields = listChangedFields(baseValues, form.getValues());
-    rebase(pickFields(currentValues, Object.keys(baseValues)), [
-      ...typedFields,
-      ...conflictingFields,
-    ]);
+    rebase(pick(currentValues, Object.keys(baseValues)), [...typedFields, ...conflictingFields]);
     setUnacknowledgedValues({});
     setConflict(error.details);
     Keyboard.dismiss();
@@ -57,7 +55,7 @@ export function useEditConflict(form, loadedValues) {
   }
 
   function acceptNewerValues() {
-    setValues(pickFields(conflict.currentValues, conflict.conflictingFields));
+    setValues(pick(conflict.currentValues, conflict.conflictingFields));
     setConflict(null);
   }
 

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +10,7 @@ import { FILLS } from './tones';
 const AVATAR_TONES = ['muted', 'inverse', 'soft'];
 
 function selectTone(key) {
-  const checksum = Array.from(String(key)).reduce(
-    (sum, character) => sum + character.codePointAt(0),
-    0,
-  );
+  const checksum = sumBy(Array.from(String(key)), (character) => character.codePointAt(0));
   return AVATAR_TONES[checksum % AVATAR_TONES.length];
 }
 

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -21,7 +22,7 @@ function NumberInput({ label, value, min, max, onChange }) {
   function handleChangeText(text) {
     const digits = text.replace(/\D/g, '');
     setDraft(digits);
-    onChange(Math.min(Math.max(Number(digits), min), max));
+    onChange(clamp(Number(digits), min, max));
   }
 
   return (
@@ -35,7 +36,7 @@ function NumberInput({ label, value, min, max, onChange }) {
       onBlur={() => setDraft(null)}
       className="min-h-11 py-0"
       style={{
-        width: INPUT_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+        width: INPUT_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE),
         textAlign: 'center',
         fontSize: 16,
       }}

@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import { isAttending, needsAnswer } from '../occurrences/roster';
 
 export const FILTERS = {
@@ -11,12 +13,8 @@ const getMonth = (date) => date.slice(0, 'YYYY-MM'.length);
 
 /** Local dates are sorted again, because groups in different zones can interleave them. */
 function groupByLocalDate(occurrences) {
-  const occurrencesByDate = new Map();
-  for (const occurrence of occurrences) {
-    const date = getLocalDate(occurrence);
-    occurrencesByDate.set(date, [...(occurrencesByDate.get(date) ?? []), occurrence]);
-  }
-  return [...occurrencesByDate].sort(([left], [right]) => left.localeCompare(right));
+  const occurrencesByDate = groupBy(occurrences, getLocalDate);
+  return sortBy(Object.entries(occurrencesByDate), ([date]) => date);
 }
 
 /** Flattens `occurrences` into the list's items: month headings, day headings and rows. */

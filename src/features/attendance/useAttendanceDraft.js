@@ -1,6 +1,7 @@
+import pick from 'lodash/pick';
 import { useState } from 'react';
 
-import { buildBaseValues, pickFields } from '../../api/base-values';
+import { buildBaseValues } from '../../api/base-values';
 
 // An unsaved sheet starts as attended, so that a careless save flags nobody.
 const getInitialValue = (entry) => entry.attended ?? true;
@@ -38,7 +39,7 @@ export function useAttendanceDraft(entries) {
     if (error.isTransient) setUnacknowledgedValues(attendedByUserId);
     if (error.code !== 'edit_conflict') return;
     const { currentValues, conflictingFields } = error.details;
-    setBaseByUserId((values) => ({ ...values, ...pickFields(currentValues, conflictingFields) }));
+    setBaseByUserId((values) => ({ ...values, ...pick(currentValues, conflictingFields) }));
     setUnacknowledgedValues({});
     setConflictingUserIds(conflictingFields);
   }

@@ -1,10 +1,5 @@
 import { minutesInHour } from 'date-fns/constants';
 
-export const moveSelectedZoneFirst = (timeZones, selectedId) => [
-  ...timeZones.filter(({ id }) => id === selectedId),
-  ...timeZones.filter(({ id }) => id !== selectedId),
-];
-
 /** "GMT", "GMT−5" or "GMT+5:30" */
 export function formatUtcOffset(utcOffsetMin) {
   if (utcOffsetMin === 0) return 'GMT';

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { useMemo, useState } from 'react';
 
 import { useSession } from '../../contexts/session';
@@ -6,10 +7,7 @@ import { splitRoster } from '../occurrences/roster';
 
 const COLLAPSED_ROW_COUNT = 12;
 
-function moveUserToFront(entries, userId) {
-  const isOwnEntry = (entry) => entry.userId === userId;
-  return [...entries.filter(isOwnEntry), ...entries.filter((entry) => !isOwnEntry(entry))];
-}
+const moveUserToFront = (entries, userId) => partition(entries, { userId }).flat();
 
 /**
  * The state of the roster's tabs. A long list starts collapsed, so that the venue card needs no long

@@ -1,7 +1,9 @@
+import sortBy from 'lodash/sortBy';
 import inputLimits from '../../api/inputLimits.json';
 
 export const MAX_GUESTS = inputLimits.RsvpInput.guests.maximum;
 
+const isOut = (rsvp) => rsvp.answer === 'out';
 const isWaitlisted = (rsvp) => rsvp.waitlistPosition !== null;
 
 /** Whether an RSVP or roster row counts toward the roster. */
@@ -20,17 +22,14 @@ export const computeShortfall = ({ rosterCount, threshold }) =>
 
 export const needsAnswer = ({ canRsvp, myRsvp }) => canRsvp && !myRsvp;
 
-const compareByUpdateTime = (left, right) =>
-  Date.parse(left.updatedAt) - Date.parse(right.updatedAt);
+const getUpdateTime = (rsvp) => Date.parse(rsvp.updatedAt);
 
 /** Splits the `roster` of an occurrence into its four lists, each in display order. */
 export function splitRoster(roster) {
   return {
-    in: roster.filter(isAttending).sort(compareByUpdateTime),
-    waitlist: roster
-      .filter(isWaitlisted)
-      .sort((left, right) => left.waitlistPosition - right.waitlistPosition),
-    out: roster.filter(({ answer }) => answer === 'out').sort(compareByUpdateTime),
+    in: sortBy(roster.filter(isAttending), getUpdateTime),
+    waitlist: sortBy(roster.filter(isWaitlisted), 'waitlistPosition'),
+    out: sortBy(roster.filter(isOut), getUpdateTime),
     noReply: roster.filter(({ answer }) => answer === null),
   };
 }

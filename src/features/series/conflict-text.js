@@ -1,4 +1,4 @@
-import { pickFields } from '../../api/base-values';
+import pick from 'lodash/pick';
 import { i18n } from '../../i18n';
 import { formatDay, formatTime } from '../../lib/dates';
 import { describeChangedDetails } from './plan-text';
@@ -19,7 +19,7 @@ const describeStart = (values) =>
 
 /** Returns a line for each newer value of a series or occurrence that `formValues` would replace. */
 export function describeConflict({ currentValues, conflictingFields }, formValues) {
-  const newerValues = { ...formValues, ...pickFields(currentValues, conflictingFields) };
+  const newerValues = { ...formValues, ...pick(currentValues, conflictingFields) };
   const details = describeChangedDetails(formValues, newerValues);
   const hasNewerStart = conflictingFields.some((name) => START_FIELDS.includes(name));
   return hasNewerStart ? [describeStart(currentValues), ...details] : details;

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
@@ -26,9 +27,6 @@ const DETAIL_FIELDS = [
   'threshold',
   'capacity',
 ];
-
-const pickDetails = (source) =>
-  Object.fromEntries(DETAIL_FIELDS.map((name) => [name, source[name]]));
 
 const buildDefaults = (group) => ({
   title: '',
@@ -59,16 +57,11 @@ export const buildOneOffValues = (group) => ({
   note: '',
 });
 
-export const pickSchedule = ({ anchorDate, startLocal, frequency, monthlyMode, endDate }) => ({
-  anchorDate,
-  startLocal,
-  frequency,
-  monthlyMode,
-  endDate,
-});
+export const pickSchedule = (values) =>
+  pick(values, ['anchorDate', 'startLocal', 'frequency', 'monthlyMode', 'endDate']);
 
 export const buildSeriesValues = (series) => ({
-  ...pickDetails(series),
+  ...pick(series, DETAIL_FIELDS),
   ...pickSchedule(series),
   rsvpLeadDays: series.rsvpLeadDays,
   reminderLeadHours: series.reminderLeadHours,
@@ -77,5 +70,5 @@ export const buildSeriesValues = (series) => ({
 export function buildOccurrenceValues(occurrence) {
   const [localDate, localTime] = occurrence.localStartsAt.split('T');
   const startLocal = localTime.slice(0, 'HH:mm'.length);
-  return { ...pickDetails(occurrence), localDate, startLocal, note: occurrence.note };
+  return { ...pick(occurrence, DETAIL_FIELDS), localDate, startLocal, note: occurrence.note };
 }

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import {
 } from '../../../components/ui';
 import { joinParts } from '../../occurrences/occurrence-text';
 import { useTimeZones } from '../api';
-import { formatUtcOffset, moveSelectedZoneFirst } from '../time-zones';
+import { formatUtcOffset } from '../time-zones';
 
 const MAX_SEARCH_LENGTH = 120;
 
@@ -41,7 +42,8 @@ export function TimeZoneList({ initialZone, selectedZone, onSelect }) {
   const term = searchText.trim();
   const query = useTimeZones(initialZone, term);
   const items = query.data?.items ?? [];
-  const timeZones = term ? items : moveSelectedZoneFirst(items, selectedZone);
+  // Without a search, `selectedZone` is listed first.
+  const timeZones = term ? items : partition(items, { id: selectedZone }).flat();
 
   return (
     <>

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -28,8 +29,7 @@ export function DurationField({ control, className }) {
   const minutes = field.value % minutesInHour;
   const closeSheet = () => setIsSheetOpen(false);
 
-  const addMinutes = (deltaMin) =>
-    field.onChange(Math.min(Math.max(field.value + deltaMin, minimum), maximum));
+  const addMinutes = (deltaMin) => field.onChange(clamp(field.value + deltaMin, minimum, maximum));
 
   return (
     <>

@@ -3,7 +3,6 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { getCalendars } from 'expo-localization';
@@ -14,8 +13,7 @@ import { View } from 'react-native';
 import { IconButton, Text, Touchable } from '../../../components/ui';
 import { joinClassNames } from '../../../lib/class-names';
 import { formatLongDay, formatMonthYear, formatWeekday, getDayOfMonth } from '../../../lib/dates';
-
-const toDateString = (date) => formatISO(date, { representation: 'date' });
+import { toDateString } from '../form-values';
 
 /** Return the weeks that cover the month beginning at `start`, as rows of seven date strings. */
 function listWeeks(start) {

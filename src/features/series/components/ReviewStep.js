@@ -1,8 +1,9 @@
+import pick from 'lodash/pick';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listChangedFields, pickFields } from '../../../api/base-values';
+import { listChangedFields } from '../../../api/base-values';
 import { getErrorMessage } from '../../../api/errors';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { QueryContent } from '../../../components/QueryContent';
@@ -35,7 +36,7 @@ export function ReviewStep({ series, values, onBack, onSaved, onError }) {
 
   const mergedValues = {
     ...series,
-    ...pickFields(values, listChangedFields(values.baseValues, values)),
+    ...pick(values, listChangedFields(values.baseValues, values)),
   };
 
   // Another start pairs the dates differently, so an accepted move could become a cancellation.

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +18,10 @@ function useVenue(control) {
     lat: useController({ control, name: 'lat' }).field,
     lng: useController({ control, name: 'lng' }).field,
   };
-  const entries = Object.entries(fields);
   return {
-    venue: Object.fromEntries(entries.map(([key, field]) => [key, field.value])),
-    setVenue: (venue) => entries.forEach(([key, field]) => field.onChange(venue[key])),
+    venue: mapValues(fields, 'value'),
+    setVenue: (venue) =>
+      Object.entries(fields).forEach(([key, field]) => field.onChange(venue[key])),
     nameError: fieldState.error?.message,
   };
 }
