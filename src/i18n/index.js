@@ -53,3 +53,11 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, never as markup, so this replaces the HTML escaping.
   interpolation: { escape: isolateRightToLeftText },
 });
+
+/** Returns the text props of a confirm dialog, from the entries under `key`. */
+export const translateDialog = (key, values) => ({
+  title: i18n.t(`${key}.title`, values),
+  message: i18n.t(`${key}.message`, values),
+  confirmLabel: i18n.t(`${key}.confirm`),
+  cancelLabel: i18n.t([`${key}.cancel`, 'actions.cancel']),
+});

@@ -1,23 +1,14 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translateDialog } from '../../i18n';
 import { useConfirm } from './Overlay';
 
 /** Return a function that asks whether to discard unsaved input, and resolves to the answer. */
 function useConfirmDiscard() {
-  const { t } = useTranslation();
   const confirm = useConfirm();
-  return function confirmDiscard() {
-    return confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    });
-  };
+  return () => confirm({ ...translateDialog('discard'), destructive: true });
 }
 
 /** Return a function that closes a sheet through `onClose`, and asks first while `isDirty`. */

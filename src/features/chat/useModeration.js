@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast, useConfirm } from '../../components/ui';
+import { translateDialog } from '../../i18n';
 import { useDeleteMessage, useReportMessage, useSetBlocked } from './api';
 
 /** Returns the actions on a message that ask for confirmation first. */
@@ -12,12 +13,7 @@ export function useModeration(groupId) {
   const block = useSetBlocked();
 
   const confirmAction = (action, values) =>
-    confirm({
-      title: t(`${action}.title`, values),
-      message: t(`${action}.message`, values),
-      confirmLabel: t(`${action}.confirm`),
-      destructive: true,
-    });
+    confirm({ ...translateDialog(`chat:${action}`, values), destructive: true });
 
   return {
     async deleteMessage(message) {

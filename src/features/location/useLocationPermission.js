@@ -1,11 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { userStorage } from '../../api/user-storage';
 import { useConfirm } from '../../components/ui';
 import { useAdapters } from '../../contexts/adapters';
+import { translateDialog } from '../../i18n';
 
 const PERMISSION_QUERY_KEY = ['locationPermission'];
 const PROMPTED_OCCURRENCE_KEY = 'locationPromptedOccurrenceId';
@@ -16,7 +16,6 @@ const PROMPTED_OCCURRENCE_KEY = 'locationPromptedOccurrenceId';
  * the app returns from the phone's settings.
  */
 export function useLocationPermission(occurrence) {
-  const { t } = useTranslation('location');
   const { location } = useAdapters();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
@@ -38,9 +37,7 @@ export function useLocationPermission(occurrence) {
   const promptOnce = useEffectEvent(async () => {
     if ((await userStorage.getItem(PROMPTED_OCCURRENCE_KEY)) === occurrence.id) return;
     const isAccepted = await confirm({
-      title: t('prompt.title'),
-      message: t('prompt.message'),
-      confirmLabel: t('prompt.confirm'),
+      ...translateDialog('location:prompt'),
       isCancellable: false,
     });
     if (!isAccepted) return;

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { showErrorToast } from '../../components/show-error-toast';
-import { Button, Card, Sheet, showToast, Text } from '../../components/ui';
+import { Button, Card, Sheet, Text } from '../../components/ui';
+import { useCopyText } from '../../components/useCopyText';
 import { useAdapters } from '../../contexts/adapters';
 import { formatInviteCode, InviteCode } from './components/InviteCode';
 import { QrCode } from './components/QrCode';
 
 export function InviteSheet({ group, visible, onClose }) {
   const { t } = useTranslation('members', { keyPrefix: 'invite' });
-  const { clipboard, sharing } = useAdapters();
+  const { sharing } = useAdapters();
+  const copyText = useCopyText();
   const { name, inviteCode, inviteUrl } = group;
   // An admin can be demoted while the sheet is open.
   if (!inviteCode) return null;
@@ -17,12 +19,6 @@ export function InviteSheet({ group, visible, onClose }) {
   function shareInvitation() {
     const message = t('shareMessage', { name, url: inviteUrl, code: formatInviteCode(inviteCode) });
     sharing.shareText(message).catch(showErrorToast);
-  }
-
-  function copyText(text, successMessage) {
-    clipboard
-      .copyText(text)
-      .then(() => showToast(successMessage, { tone: 'success' }), showErrorToast);
   }
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { dropGroup } from '../../api/group-cache';
 import { showErrorToast } from '../../components/show-error-toast';
 import { showToast, useConfirm } from '../../components/ui';
+import { translateDialog } from '../../i18n';
 import { deleteGroup, leaveGroup } from './api';
 
 /**
@@ -27,13 +28,8 @@ function useGroupExit(group, keyPrefix, sendRequest, onExited = () => router.dis
   });
 
   return async function confirmExit() {
-    const isConfirmed = await confirm({
-      title: t('title', { name: group.name }),
-      message: t('message'),
-      confirmLabel: t('confirm'),
-      destructive: true,
-    });
-    if (isConfirmed) mutate(group);
+    const texts = translateDialog(`members:${keyPrefix}`, { name: group.name });
+    if (await confirm({ ...texts, destructive: true })) mutate(group);
   };
 }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '../../components/show-error-toast';
 import { Button, useConfirm } from '../../components/ui';
+import { translateDialog } from '../../i18n';
 import { useGroup } from '../groups/api';
 import { buildPlanQuery, endSeries, useSeries } from './api';
 import { EditorLoader, EditorScreen } from './components/EditorScreen';
@@ -54,14 +55,8 @@ function EditSeriesForm({ series }) {
   });
 
   async function confirmEnd() {
-    const isConfirmed = await confirm({
-      title: t('end.title', { title: series.title }),
-      message: t('end.message'),
-      confirmLabel: t('end.confirm'),
-      cancelLabel: t('end.cancel'),
-      destructive: true,
-    });
-    if (isConfirmed) ending.mutate();
+    const texts = translateDialog('series:end', { title: series.title });
+    if (await confirm({ ...texts, destructive: true })) ending.mutate();
   }
 
   if (reviewedValues) {

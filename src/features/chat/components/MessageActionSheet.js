@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, showToast, Text } from '../../../components/ui';
-import { useAdapters } from '../../../contexts/adapters';
+import { ActionSheet, Text } from '../../../components/ui';
+import { useCopyText } from '../../../components/useCopyText';
 import { useSession } from '../../../contexts/session';
 import { hasReacted } from '../conversation';
 import { getSenderName, summarizeMessage } from '../message-text';
@@ -22,7 +22,7 @@ export function MessageActionSheet({
 }) {
   const { t } = useTranslation('chat');
   const { user } = useSession();
-  const { clipboard } = useAdapters();
+  const copyText = useCopyText();
   const { deleteMessage, reportMessage, blockSender } = useModeration(group.id);
   if (!message) return null;
 
@@ -30,11 +30,6 @@ export function MessageActionSheet({
   const isOwn = message.sender?.id === user.id;
   const hasFailed = Boolean(unsent?.errorMessage);
   const canWrite = !group.isReadOnly && !unsent;
-
-  async function copyText() {
-    await clipboard.copyText(message.text);
-    showToast(t('menu.copied'), { tone: 'success' });
-  }
 
   function reactAndClose(emoji) {
     onReact(message, emoji);
@@ -71,7 +66,8 @@ export function MessageActionSheet({
         canWrite && buildAction('reply', 'corner-up-left', () => onReply(message)),
         message.reactions.length > 0 &&
           buildAction('reactors', 'smile', () => onShowReactors(message)),
-        message.text !== '' && buildAction('copy', 'copy', copyText),
+        message.text !== '' &&
+          buildAction('copy', 'copy', () => copyText(message.text, t('menu.copied'))),
         !isOwn && buildAction('report', 'flag', () => reportMessage(message)),
         !isOwn && buildAction('block', 'slash', () => blockSender(message), true),
         canWrite &&

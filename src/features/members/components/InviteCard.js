@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, IconButton, showToast, Text, useConfirm } from '../../../components/ui';
+import { translateDialog } from '../../../i18n';
 import { useInviteCodeRegeneration } from '../api';
 import { InviteCode } from './InviteCode';
 
@@ -11,13 +12,7 @@ export function InviteCard({ group, onInvite }) {
   const regeneration = useInviteCodeRegeneration(group.id);
 
   async function confirmRegeneration() {
-    const isConfirmed = await confirm({
-      title: t('regenerate.title'),
-      message: t('regenerate.message'),
-      confirmLabel: t('regenerate.confirm'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirm({ ...translateDialog('members:regenerate'), destructive: true }))) return;
     regeneration.mutate(undefined, {
       onSuccess: () => showToast(t('regenerate.success'), { tone: 'success' }),
     });

@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { ListRow, showToast } from '../../../components/ui';
-import { useAdapters } from '../../../contexts/adapters';
+import { ListRow } from '../../../components/ui';
+import { useCopyText } from '../../../components/useCopyText';
 import { useSession } from '../../../contexts/session';
 
 /** Opens an email to the operator, or copies the address on a phone without a mail app. */
 export function OperatorRow() {
   const { t } = useTranslation('premium', { keyPrefix: 'operator' });
-  const { clipboard } = useAdapters();
+  const copyText = useCopyText();
   const { email, operatorEmail } = useSession().user;
 
-  async function copyAddress() {
-    await clipboard.copyText(operatorEmail);
-    showToast(t('copied'), { tone: 'success' });
-  }
+  const copyAddress = () => copyText(operatorEmail, t('copied'));
 
   function composeEmail() {
     const subject = encodeURIComponent(t('subject'));

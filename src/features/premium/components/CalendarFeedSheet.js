@@ -15,24 +15,19 @@ import {
   Text,
   useConfirm,
 } from '../../../components/ui';
-import { useAdapters } from '../../../contexts/adapters';
+import { useCopyText } from '../../../components/useCopyText';
 import { useCalendarFeed, useRotateCalendarFeed } from '../api';
 
 function CalendarFeedActions({ url }) {
   const { t } = useTranslation('premium');
-  const { clipboard } = useAdapters();
+  const copyText = useCopyText();
   const confirm = useConfirm();
   const rotation = useRotateCalendarFeed();
-
-  async function copyUrl(message) {
-    await clipboard.copyText(url);
-    showToast(message, { tone: 'success' });
-  }
 
   // Android has no handler for webcal: unless the user has installed one.
   const subscribeToFeed = () =>
     Linking.openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
-      copyUrl(t('feed.copiedForSubscription')),
+      copyText(url, t('feed.copiedForSubscription')),
     );
 
   async function confirmRotation() {
@@ -62,7 +57,7 @@ function CalendarFeedActions({ url }) {
           icon="copy"
           title={t('feed.copy')}
           showChevron={false}
-          onPress={() => copyUrl(t('feed.copied'))}
+          onPress={() => copyText(url, t('feed.copied'))}
         />
         <ListRow
           icon="rotate-ccw"
