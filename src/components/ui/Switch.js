@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { joinClassNames } from '../../lib/class-names';
+import { ListRow } from './List';
 import { Touchable } from './Touchable';
 import { useAnimatedTarget } from './useAnimatedTarget';
 
@@ -36,4 +37,10 @@ export function Switch({ label, value, onChange, ...touchableProps }) {
       </View>
     </Touchable>
   );
+}
+
+/** A `ListRow` whose `title` is also the label of its switch. */
+export function SwitchRow({ icon, title, subtitle, ...switchProps }) {
+  const trailing = <Switch label={title} {...switchProps} />;
+  return <ListRow icon={icon} title={title} subtitle={subtitle} trailing={trailing} />;
 }

@@ -20,13 +20,14 @@ export { ModalFrame, OverlayProvider, useConfirm, useIsModalOpen } from './Overl
 export { ProgressBar } from './ProgressBar';
 export { FormScreen, Screen, ScreenFooter, ScrollContent, ScrollScreen } from './Screen';
 export { ScreenHeader, useGoBack } from './ScreenHeader';
+export { ScreenList } from './ScreenList';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonCard, SkeletonForm, SkeletonGroup, SkeletonList } from './Skeleton';
 export { Spinner } from './Spinner';
 export { Stepper, StepperRow } from './Stepper';
-export { Switch } from './Switch';
+export { Switch, SwitchRow } from './Switch';
 export { TabBar } from './TabBar';
 export { selectTitleVariant, Text } from './Text';
 export { FormTextField, TextField } from './TextField';

@@ -6,11 +6,10 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import {
   ListCard,
-  ListRow,
   ScreenHeader,
   ScrollScreen,
   SkeletonList,
-  Switch,
+  SwitchRow,
   Text,
 } from '../../components/ui';
 import { useGroup } from '../groups/api';
@@ -21,21 +20,15 @@ import { useNotificationSwitches } from './useNotificationSwitches';
 
 function SettingRow({ setting: { type, isEnabled }, disabled, onChange }) {
   const { t } = useTranslation('notifications');
-  const title = t(`types.${type}`);
 
   return (
-    <ListRow
+    <SwitchRow
       icon={ICON_BY_NOTIFICATION_TYPE[type]}
-      title={title}
+      title={t(`types.${type}`)}
       subtitle={t(`group.descriptions.${type}`)}
-      trailing={
-        <Switch
-          label={title}
-          value={isEnabled}
-          disabled={disabled}
-          onChange={(value) => onChange({ type, isEnabled: value })}
-        />
-      }
+      value={isEnabled}
+      disabled={disabled}
+      onChange={(value) => onChange({ type, isEnabled: value })}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useIsFocused } from 'expo-router';
 import isEqual from 'lodash/isEqual';
 import union from 'lodash/union';
@@ -8,14 +7,7 @@ import { View } from 'react-native';
 
 import { getPagingState } from '../../../api/paging';
 import { NextPageFooter } from '../../../components/NextPageFooter';
-import {
-  Button,
-  EmptyState,
-  ListItem,
-  SectionLabel,
-  useContentPadding,
-  useRefreshControl,
-} from '../../../components/ui';
+import { Button, EmptyState, ListItem, ScreenList, SectionLabel } from '../../../components/ui';
 import { formatMonthYear } from '../../../lib/dates';
 import { needsAnswer } from '../../occurrences/roster';
 import { buildAgendaItems, FILTERS } from '../agenda-items';
@@ -75,8 +67,6 @@ function EmptyAgenda({ filterName, onClearFilter }) {
 }
 
 export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
-  const contentPadding = useContentPadding({ hasTabBar: true });
-  const refreshControl = useRefreshControl(query.refetch);
   const pinnedIds = usePinnedIds(occurrences);
   const items = useMemo(() => {
     const isPinned = ({ id }) => pinnedIds.includes(id);
@@ -86,7 +76,8 @@ export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
   const paging = getPagingState(query);
 
   return (
-    <FlashList
+    <ScreenList
+      hasTabBar
       data={items}
       extraData={pinnedIds}
       keyExtractor={getItemKey}
@@ -94,8 +85,7 @@ export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
       renderItem={renderItem}
       ListEmptyComponent={<EmptyAgenda filterName={filterName} onClearFilter={onClearFilter} />}
       ListFooterComponent={<NextPageFooter {...paging} leading="none" />}
-      contentContainerStyle={contentPadding}
-      refreshControl={refreshControl}
+      onRefresh={query.refetch}
       onEndReached={paging.loadNextPage}
     />
   );

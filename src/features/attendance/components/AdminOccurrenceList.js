@@ -1,24 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getPageItems, getPagingState } from '../../../api/paging';
 import { NextPageFooter } from '../../../components/NextPageFooter';
-import {
-  Badge,
-  Button,
-  EmptyState,
-  ListItem,
-  SectionLabel,
-  useContentPadding,
-  useRefreshControl,
-} from '../../../components/ui';
-import { buildMonthItems } from '../../groups/month-items';
+import { Badge, Button, EmptyState } from '../../../components/ui';
+import { MonthList } from '../../groups/components/MonthList';
 import { canManageGroup } from '../../groups/permissions';
 import { getNewSeriesPath } from '../../groups/routes';
-import { useLocalTime } from '../../groups/useLocalTime';
 import { OccurrenceRow } from '../../occurrences/components/OccurrenceRow';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 
@@ -32,19 +21,10 @@ function MissingAttendanceStatus({ status }) {
   );
 }
 
-function renderItem({ item, index }) {
-  if (item.type === 'month') {
-    return <SectionLabel className={index > 0 ? 'my-3' : 'mb-3'}>{item.label}</SectionLabel>;
-  }
-  const { isAttendanceMissing, status } = item.occurrence;
-  return (
-    <ListItem index={item.index} count={item.count}>
-      <OccurrenceRow
-        occurrence={item.occurrence}
-        trailing={isAttendanceMissing ? <MissingAttendanceStatus status={status} /> : null}
-      />
-    </ListItem>
-  );
+function renderRow(occurrence) {
+  const { isAttendanceMissing, status } = occurrence;
+  const trailing = isAttendanceMissing ? <MissingAttendanceStatus status={status} /> : null;
+  return <OccurrenceRow occurrence={occurrence} trailing={trailing} />;
 }
 
 function EmptyPeriod({ group, period }) {
@@ -63,24 +43,16 @@ function EmptyPeriod({ group, period }) {
 
 /** `query` is the infinite query of the `period`; `group` is undefined until it has loaded. */
 export function AdminOccurrenceList({ group, period, query }) {
-  const localTime = useLocalTime();
-  const items = useMemo(
-    () => buildMonthItems(getPageItems(query.data), localTime),
-    [query.data, localTime],
-  );
   const paging = getPagingState(query);
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={renderItem}
+    <MonthList
+      occurrences={getPageItems(query.data)}
+      renderRow={renderRow}
       ListEmptyComponent={<EmptyPeriod group={group} period={period} />}
       ListFooterComponent={<NextPageFooter {...paging} />}
       onEndReached={paging.loadNextPage}
-      contentContainerStyle={useContentPadding()}
-      refreshControl={useRefreshControl(query.refetch)}
+      onRefresh={query.refetch}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '../../../api/useApiForm';
-import { FormError } from '../../../components/FormError';
-import { Button, Sheet, showToast, useGuardedClose } from '../../../components/ui';
+import { FormSheet } from '../../../components/FormSheet';
+import { showToast } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { changePassword } from '../api';
 import { passwordChangeSchema, passwordResetSchema } from '../schemas';
@@ -23,17 +23,14 @@ export function PasswordChangeSheet({ visible, onClose }) {
       showToast(t('password.done'), { tone: 'success' });
     },
   });
-  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       visible={visible}
-      onClose={requestClose}
-      onClosed={() => form.reset()}
       title={t(requiresCurrentPassword ? 'password.changeTitle' : 'password.setTitle')}
-      footer={
-        <Button label={t('password.submit')} loading={form.isSubmitting} onPress={form.submit} />
-      }
+      submitButton={{ label: t('password.submit') }}
+      onClose={onClose}
     >
       {requiresCurrentPassword && (
         <PasswordField
@@ -53,7 +50,6 @@ export function PasswordChangeSheet({ visible, onClose }) {
         label={t('fields.newPassword')}
         onSubmitEditing={form.submit}
       />
-      <FormError control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

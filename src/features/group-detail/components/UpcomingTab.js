@@ -1,32 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NextPageFooter } from '../../../components/NextPageFooter';
-import {
-  Card,
-  LinkedText,
-  ListItem,
-  SectionLabel,
-  useContentPadding,
-  useRefreshControl,
-} from '../../../components/ui';
-import { buildMonthItems } from '../../groups/month-items';
-import { useLocalTime } from '../../groups/useLocalTime';
+import { Card, LinkedText, SectionLabel } from '../../../components/ui';
+import { MonthList } from '../../groups/components/MonthList';
 import { OccurrenceRow } from '../../occurrences/components/OccurrenceRow';
 import { hasFinalStatus } from '../../occurrences/timing';
 import { useUpcomingOccurrences } from '../useUpcomingOccurrences';
 import { UpcomingHeader } from './UpcomingHeader';
-
-function renderItem({ item }) {
-  if (item.type === 'month') return <SectionLabel className="my-3">{item.label}</SectionLabel>;
-  return (
-    <ListItem index={item.index} count={item.count}>
-      <OccurrenceRow occurrence={item.occurrence} />
-    </ListItem>
-  );
-}
 
 function GroupDescription({ description }) {
   const { t } = useTranslation('groups');
@@ -42,26 +23,13 @@ function GroupDescription({ description }) {
 }
 
 export function UpcomingTab({ group, onRefresh, onInvite }) {
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(onRefresh);
-  const localTime = useLocalTime();
   const { occurrences, ...paging } = useUpcomingOccurrences(group);
   const nextOccurrence = group.occurrences.find((occurrence) => !hasFinalStatus(occurrence));
-  const items = useMemo(
-    () =>
-      buildMonthItems(
-        occurrences.filter((occurrence) => occurrence !== nextOccurrence),
-        localTime,
-      ),
-    [occurrences, nextOccurrence, localTime],
-  );
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={renderItem}
+    <MonthList
+      occurrences={occurrences.filter((occurrence) => occurrence !== nextOccurrence)}
+      renderRow={(occurrence) => <OccurrenceRow occurrence={occurrence} />}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <UpcomingHeader group={group} nextOccurrence={nextOccurrence} onInvite={onInvite} />
@@ -73,8 +41,7 @@ export function UpcomingTab({ group, onRefresh, onInvite }) {
         </>
       }
       onEndReached={paging.loadNextPage}
-      contentContainerStyle={contentPadding}
-      refreshControl={refreshControl}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../../api/errors';
-import { Button, ListRow, showToast, Switch } from '../../../components/ui';
+import { Button, showToast, SwitchRow } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
 import { formatEndTime, toWallClock } from '../../../lib/dates';
 import { applyOwnShareChange, startShare } from '../api';
@@ -55,20 +55,15 @@ export function ShareToggleRow({ occurrence, ownShare, permission, requestPermis
 
   return (
     <>
-      <ListRow
+      <SwitchRow
         icon="navigation"
         title={t('toggle.label')}
         subtitle={getSubtitle()}
-        trailing={
-          <Switch
-            label={t('toggle.label')}
-            value={start.isPending || isSharing}
-            onChange={(shouldShare) => (shouldShare ? start.mutate() : stopSharing(id))}
-            loading={start.isPending || isStopping}
-            // An existing share can always be switched off.
-            disabled={(isDenied || isReadOnly) && !isSharing}
-          />
-        }
+        value={start.isPending || isSharing}
+        onChange={(shouldShare) => (shouldShare ? start.mutate() : stopSharing(id))}
+        loading={start.isPending || isStopping}
+        // An existing share can always be switched off.
+        disabled={(isDenied || isReadOnly) && !isSharing}
       />
       {isDenied && !isReadOnly && (
         <Button

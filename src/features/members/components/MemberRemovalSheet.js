@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListCard, ListRow, Sheet, showToast, Switch, Text } from '../../../components/ui';
+import { Button, ListCard, Sheet, showToast, SwitchRow, Text } from '../../../components/ui';
 import { useMemberRemoval } from '../api';
 
 export function MemberRemovalSheet({ group, member, visible, onClose }) {
@@ -41,16 +41,11 @@ export function MemberRemovalSheet({ group, member, visible, onClose }) {
     >
       <Text tone="secondary">{t('message')}</Text>
       <ListCard>
-        <ListRow
+        <SwitchRow
           title={t('replaceCode')}
           subtitle={t(`${codeKey}.hint`)}
-          trailing={
-            <Switch
-              label={t('replaceCode')}
-              value={!keepInviteCode}
-              onChange={(shouldReplace) => setKeepInviteCode(!shouldReplace)}
-            />
-          }
+          value={!keepInviteCode}
+          onChange={(shouldReplace) => setKeepInviteCode(!shouldReplace)}
         />
       </ListCard>
     </Sheet>

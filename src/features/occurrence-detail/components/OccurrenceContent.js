@@ -1,17 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  Card,
-  ListItem,
-  SearchField,
-  Text,
-  useContentPadding,
-  useRefreshControl,
-} from '../../../components/ui';
+import { Button, Card, ListItem, ScreenList, SearchField, Text } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { canManageGroup } from '../../groups/permissions';
 import { LocationSection } from '../../location/components/LocationSection';
@@ -41,8 +32,6 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
   const { t } = useTranslation('occurrences');
   const { user } = useSession();
   const listRef = useRef(null);
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(onRefresh);
   const { canRsvp, roster } = occurrence;
   const rosterLists = useRosterLists(roster ?? NO_ENTRIES);
   const { lists, listName, visibleEntries, isExpanded, isSearching, searchText } = rosterLists;
@@ -121,7 +110,7 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
 
   return (
     <>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={visibleEntries}
         keyExtractor={getEntryKey}
@@ -129,8 +118,7 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
         ListHeaderComponent={header}
         ListEmptyComponent={roster ? emptyList : rosterFallback}
         ListFooterComponent={footer}
-        contentContainerStyle={contentPadding}
-        refreshControl={refreshControl}
+        onRefresh={onRefresh}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         // The note sheet is a descendant, and its Save button must work with the keyboard open.
         keyboardShouldPersistTaps="handled"

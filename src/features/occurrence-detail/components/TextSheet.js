@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { useApiForm } from '../../../api/useApiForm';
-import { FormError } from '../../../components/FormError';
-import { Button, Card, FormTextField, Sheet, useGuardedClose } from '../../../components/ui';
+import { FormSheet } from '../../../components/FormSheet';
+import { Card, FormTextField } from '../../../components/ui';
 
 /**
  * A sheet with one optional text field, which closes once `onSubmit(text)` resolves.
  * `field.name` is the API's name for it, so that a server error appears under the field.
  */
-export function TextSheet({ visible, onClose, title, field, submitButton, onSubmit, children }) {
+export function TextSheet({ field, onSubmit, onClose, children, ...sheetProps }) {
   const { t } = useTranslation('occurrences');
   const { name, maxLength, initialValue = '', ...fieldProps } = field;
 
@@ -21,16 +21,9 @@ export function TextSheet({ visible, onClose, title, field, submitButton, onSubm
       onClose();
     },
   });
-  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   return (
-    <Sheet
-      visible={visible}
-      title={title}
-      onClose={requestClose}
-      onClosed={() => form.reset()}
-      footer={<Button {...submitButton} loading={form.isSubmitting} onPress={form.submit} />}
-    >
+    <FormSheet form={form} onClose={onClose} {...sheetProps}>
       {children}
       <Card>
         <FormTextField
@@ -42,7 +35,6 @@ export function TextSheet({ visible, onClose, title, field, submitButton, onSubm
           {...fieldProps}
         />
       </Card>
-      <FormError control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

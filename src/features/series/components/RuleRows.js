@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Field, ListRow, StepperRow, Switch } from '../../../components/ui';
+import { Banner, Field, StepperRow, SwitchRow } from '../../../components/ui';
 import { toDateString } from '../form-values';
 import { LIMITS } from '../schemas';
 import { DateTimeField } from './DateTimeField';
@@ -50,19 +50,13 @@ function OptionalRow({ control, name, initialValue, children }) {
   const { t } = useTranslation('series');
   const { field } = useController({ control, name });
   const isOn = field.value !== null;
-  const label = t(`options.${name}.label`);
   return (
     <>
-      <ListRow
-        title={label}
+      <SwitchRow
+        title={t(`options.${name}.label`)}
         subtitle={t(`options.${name}.hint`)}
-        trailing={
-          <Switch
-            label={label}
-            value={isOn}
-            onChange={() => field.onChange(isOn ? null : initialValue)}
-          />
-        }
+        value={isOn}
+        onChange={() => field.onChange(isOn ? null : initialValue)}
       />
       {isOn && children}
     </>
