@@ -1,4 +1,7 @@
+import partition from 'lodash/partition';
 import { minutesInHour } from 'date-fns/constants';
+
+export const moveSelectedZoneFirst = (timeZones, id) => partition(timeZones, { id }).flat();
 
 /** "GMT", "GMT−5" or "GMT+5:30" */
 export function formatUtcOffset(utcOffsetMin) {

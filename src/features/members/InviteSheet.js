@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { showErrorToast } from '../../components/show-error-toast';
 import { Button, Card, Sheet, Text } from '../../components/ui';
-import { useCopyText } from '../../components/useCopyText';
 import { useAdapters } from '../../contexts/adapters';
+import { useCopyText } from '../../contexts/useCopyText';
 import { formatInviteCode, InviteCode } from './components/InviteCode';
 import { QrCode } from './components/QrCode';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, Text } from '../../../components/ui';
-import { useCopyText } from '../../../components/useCopyText';
 import { useSession } from '../../../contexts/session';
+import { useCopyText } from '../../../contexts/useCopyText';
 import { hasReacted } from '../conversation';
 import { getSenderName, summarizeMessage } from '../message-text';
 import { useModeration } from '../useModeration';

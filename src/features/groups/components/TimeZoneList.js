@@ -1,4 +1,3 @@
-import partition from 'lodash/partition';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ import {
 } from '../../../components/ui';
 import { joinParts } from '../../occurrences/occurrence-text';
 import { useTimeZones } from '../api';
-import { formatUtcOffset } from '../time-zones';
+import { formatUtcOffset, moveSelectedZoneFirst } from '../time-zones';
 
 const MAX_SEARCH_LENGTH = 120;
 
@@ -42,8 +41,7 @@ export function TimeZoneList({ initialZone, selectedZone, onSelect }) {
   const term = searchText.trim();
   const query = useTimeZones(initialZone, term);
   const items = query.data?.items ?? [];
-  // Without a search, `selectedZone` is listed first.
-  const timeZones = term ? items : partition(items, { id: selectedZone }).flat();
+  const timeZones = term ? items : moveSelectedZoneFirst(items, selectedZone);
 
   return (
     <>

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { ListRow } from '../../../components/ui';
-import { useCopyText } from '../../../components/useCopyText';
 import { useSession } from '../../../contexts/session';
+import { useCopyText } from '../../../contexts/useCopyText';
 
 /** Opens an email to the operator, or copies the address on a phone without a mail app. */
 export function OperatorRow() {

@@ -15,7 +15,7 @@ import {
   Text,
   useConfirm,
 } from '../../../components/ui';
-import { useCopyText } from '../../../components/useCopyText';
+import { useCopyText } from '../../../contexts/useCopyText';
 import { useCalendarFeed, useRotateCalendarFeed } from '../api';
 
 function CalendarFeedActions({ url }) {

@@ -1,6 +1,6 @@
-import { useAdapters } from '../contexts/adapters';
-import { showErrorToast } from './show-error-toast';
-import { showToast } from './ui';
+import { showErrorToast } from '../components/show-error-toast';
+import { showToast } from '../components/ui';
+import { useAdapters } from './adapters';
 
 /** Returns `copyText(text, successMessage)`, which reports its result in a toast. */
 export function useCopyText() {
