@@ -1,8 +1,8 @@
 """JSON logs on standard output, without tokens or coordinates."""
 
 import logging
-import logging.config
 import re
+import sys
 from time import perf_counter
 
 from flask import Flask, Response, g, request
@@ -31,32 +31,15 @@ class RedactingFormatter(JsonFormatter):
 
 
 def configure_logging(level: str) -> None:
-    logging.config.dictConfig(
-        {
-            "version": 1,
-            "disable_existing_loggers": False,
-            "formatters": {
-                "json": {
-                    "()": RedactingFormatter,
-                    "fmt": ["levelname", "name", "process", "message"],
-                    "timestamp": True,
-                }
-            },
-            "handlers": {
-                "stdout": {
-                    "class": "logging.StreamHandler",
-                    "formatter": "json",
-                    "stream": "ext://sys.stdout",
-                }
-            },
-            "root": {"level": level, "handlers": ["stdout"]},
-            "loggers": {
-                # At INFO, Celery reports every poll.
-                "celery": {"level": "WARNING"},
-                "gunicorn.error": {"handlers": [], "propagate": True},
-            },
-        }
+    handler = logging.StreamHandler(sys.stdout)
+    handler.setFormatter(
+        RedactingFormatter(["levelname", "name", "process", "message"], timestamp=True)
     )
+    logging.basicConfig(level=level, handlers=[handler], force=True)
+    # At INFO, Celery reports every poll.
+    logging.getLogger("celery").setLevel(logging.WARNING)
+    gunicorn_logger = logging.getLogger("gunicorn.error")
+    gunicorn_logger.handlers, gunicorn_logger.propagate = [], True
 
 
 def register_request_log(app: Flask) -> None:

@@ -13,18 +13,12 @@ MIN_REMINDER_INTERVAL = timedelta(hours=12)
 
 
 class OccurrenceState(Protocol):
-    @property
-    def status(self) -> Status: ...
-    @property
-    def rsvp_opens_at(self) -> datetime: ...
-    @property
-    def starts_at(self) -> datetime: ...
-    @property
-    def ends_at(self) -> datetime: ...
-    @property
-    def threshold(self) -> int: ...
-    @property
-    def roster_count(self) -> int: ...
+    status: Status
+    rsvp_opens_at: datetime
+    starts_at: datetime
+    ends_at: datetime
+    threshold: int
+    roster_count: int
 
 
 def compute_status(occurrence: OccurrenceState, now: datetime) -> Status:

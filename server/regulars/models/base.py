@@ -36,6 +36,10 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 UuidKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 UserId = Annotated[uuid.UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+# The row remains, with null, when the user is deleted.
+OptionalUserId = Annotated[
+    uuid.UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+]
 GroupId = Annotated[uuid.UUID, mapped_column(ForeignKey("groups.id", ondelete="CASCADE"))]
 SessionId = Annotated[uuid.UUID, mapped_column(ForeignKey("sessions.id", ondelete="CASCADE"))]
 OccurrenceId = Annotated[uuid.UUID, mapped_column(ForeignKey("occurrences.id", ondelete="CASCADE"))]

@@ -4,7 +4,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from regulars.models.base import Base, UuidKey
+from regulars.models.base import Base, OptionalUserId, UuidKey
 
 
 class ReportedMessage(Base):
@@ -20,9 +20,7 @@ class ReportedMessage(Base):
         ForeignKey("groups.id", ondelete="SET NULL"), index=True
     )
     group_name: Mapped[str]
-    sender_id: Mapped[uuid.UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    sender_id: Mapped[OptionalUserId]
     sender_name: Mapped[str]
     sender_email: Mapped[str]
     text: Mapped[str]
@@ -44,9 +42,7 @@ class MessageReport(Base):
         ForeignKey("reported_messages.message_id", ondelete="CASCADE")
     )
     # Null after the reporter's account is deleted.
-    reporter_id: Mapped[uuid.UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    reporter_id: Mapped[OptionalUserId]
     # Hides the report from the group's admins, but not from the operator.
     is_dismissed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import BigInteger, ForeignKey, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
-from regulars.models.base import Base, UserId
+from regulars.models.base import Base, OptionalUserId, UserId
 
 
 class OccurrenceRevision(Base):
@@ -17,9 +17,7 @@ class OccurrenceRevision(Base):
     # Not a foreign key, whose check would lock the group after the occurrence.
     group_id: Mapped[uuid.UUID] = mapped_column(index=True)
     occurrence_id: Mapped[uuid.UUID]
-    actor_id: Mapped[uuid.UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    actor_id: Mapped[OptionalUserId]
     # Both are an `OccurrenceSnapshot`.
     previous: Mapped[dict[str, Any]]
     current: Mapped[dict[str, Any]]

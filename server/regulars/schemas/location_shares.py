@@ -3,6 +3,7 @@ from uuid import UUID
 
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.fields import Latitude, Longitude
+from regulars.schemas.members import UserSummary
 
 
 class LocationInput(InputSchema):
@@ -10,10 +11,7 @@ class LocationInput(InputSchema):
     lng: Longitude
 
 
-class LocationShareView(Schema):
-    user_id: UUID
-    display_name: str
-    avatar_url: str | None
+class LocationShareView(UserSummary):
     lat: float
     lng: float
     updated_at: datetime

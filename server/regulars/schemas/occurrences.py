@@ -83,17 +83,25 @@ class OccurrenceQuery(PageQuery):
     period: Literal["upcoming", "past"] = "upcoming"
 
 
-class OccurrenceView(Schema):
-    id: UUID
-    group_id: UUID
-    group_name: str
-    series_id: UUID | None
+class DetailsView(Schema):
+    """The stored values of `DetailsInput`."""
+
     title: str
     venue_name: str
     venue_address: str
     arrival_notes: str
     lat: float | None
     lng: float | None
+    duration_min: int
+    threshold: int
+    capacity: int | None
+
+
+class OccurrenceView(DetailsView):
+    id: UUID
+    group_id: UUID
+    group_name: str
+    series_id: UUID | None
     note: str
     starts_at: datetime
     ends_at: datetime
@@ -103,11 +111,8 @@ class OccurrenceView(Schema):
     local_rsvp_opens_at: WallClockDateTime
     utc_offset_min: int
     time_zone: str
-    duration_min: int
     status: Status
     cancel_reason: str
-    threshold: int
-    capacity: int | None
     roster_count: int
     remaining_capacity: int | None
     waitlist_count: int

@@ -10,7 +10,7 @@ from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import LocalDate, LocalTime
 from regulars.schemas.local_time import WallClockDateTime, WallClockTime
-from regulars.schemas.occurrences import DetailsInput, LeadTimesInput
+from regulars.schemas.occurrences import DetailsInput, DetailsView, LeadTimesInput
 
 MAX_UPDATED_OCCURRENCE_IDS = 200
 
@@ -91,25 +91,16 @@ class SeriesPlanView(Schema):
     plan_digest: str
 
 
-class SeriesView(Schema):
+class SeriesView(DetailsView):
     id: UUID
     group_id: UUID
-    title: str
-    venue_name: str
-    venue_address: str
-    arrival_notes: str
-    lat: float | None
-    lng: float | None
     anchor_date: date
     start_local: WallClockTime
-    duration_min: int
     frequency: Frequency
     monthly_mode: MonthlyMode
     end_date: date | None
     rsvp_lead_days: int
     reminder_lead_hours: int
-    threshold: int
-    capacity: int | None
     active: bool
 
 

@@ -3,7 +3,6 @@
 from uuid import UUID
 
 from sqlalchemy import select, update
-from sqlalchemy.dialects.postgresql import insert
 
 from regulars.context import get_adapters, get_now
 from regulars.domain.enums import NotificationType
@@ -78,30 +77,16 @@ def update_preference(
         push = True if channels.is_push_on and channels.can_receive_push else None
     if preference.push not in (None, channels.is_push_on) and email is None:
         email = channels.is_email_switch_on
-    store_preference(
-        user,
-        notification_type,
-        {"push": push, "email": email} | preference.model_dump(exclude_none=True),
-    )
+    values = {"push": push, "email": email} | preference.model_dump(exclude_none=True)
+    db.session.merge(NotificationPref(user_id=user.id, type=notification_type, **values))
 
 
 def unsubscribe_from_email(user: User, notification_type: NotificationType) -> None:
     """Unlike the switch in Settings, this also holds after Premium lapses."""
     lock_user(user)
     push = load_channel_rules(user)[notification_type].push_preference
-    store_preference(user, notification_type, {"push": None if push else push, "email": False})
-
-
-def store_preference(
-    user: User, notification_type: NotificationType, values: dict[str, bool | None]
-) -> None:
-    db.session.execute(
-        insert(NotificationPref)
-        .values(user_id=user.id, type=notification_type, **values)
-        .on_conflict_do_update(
-            index_elements=[NotificationPref.user_id, NotificationPref.type], set_=values
-        )
-    )
+    values = {"push": None if push else push, "email": False}
+    db.session.merge(NotificationPref(user_id=user.id, type=notification_type, **values))
 
 
 def load_disabled_types(group_id: UUID) -> set[NotificationType]:
