@@ -34,7 +34,7 @@ export function createFakeNotifications({ permissionStore, getDeviceToken, openS
     dismiss: async (notificationId) => setPresented(omitNotification(notificationId)),
     dismissAll: async () => setPresented([]),
 
-    // The members below are the user's side of the notification centre.
+    // The members below simulate the user's actions in the notification centre.
     getPresented: () => presented,
     subscribeToPresented(listener) {
       listeners.add(listener);

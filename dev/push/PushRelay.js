@@ -24,7 +24,7 @@ function RelayConnection({ sessionToken }) {
   return null;
 }
 
-/** Stands in for APNs and FCM: shows the dev server's pushes as local notifications. */
+/** A fake of APNs and FCM: shows the dev server's pushes as local notifications. */
 export function PushRelay() {
   const { token } = useSession();
   return token ? <RelayConnection sessionToken={token} /> : null;

@@ -24,7 +24,7 @@ export async function runDevCommand(commandArguments, variables = {}) {
   }
 }
 
-/** Returns the variables that place one server's URL, mail catcher and files. */
+/** Returns the environment variables for one server's URL, mail catcher and files. */
 export function buildServerVariables({ serverUrl, mailPort, dataDirectory }) {
   return {
     PUBLIC_URL: serverUrl,

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures.js';
 
 /** Returns the admin and the group of an occurrence with two In members, one with a guest. */
-async function arrangeRoster(api) {
+async function createRoster(api) {
   const { admin, members, group, occurrence } = await api.createOpenOccurrence({
     memberCount: 2,
     threshold: 0,
@@ -12,7 +12,7 @@ async function arrangeRoster(api) {
 }
 
 test('the group screen shows "3" for two members and a guest', async ({ api, openApp }) => {
-  const { admin, group } = await arrangeRoster(api);
+  const { admin, group } = await createRoster(api);
 
   const page = await openApp(admin, `/groups/${group.id}`);
 
@@ -24,7 +24,7 @@ test('the group screen shows "3" for two members and a guest', async ({ api, ope
 });
 
 test('the admin event list shows "3" for two members and a guest', async ({ api, openApp }) => {
-  const { admin, group } = await arrangeRoster(api);
+  const { admin, group } = await createRoster(api);
 
   const page = await openApp(admin, `/groups/${group.id}/events`);
 

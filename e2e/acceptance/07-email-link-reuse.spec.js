@@ -35,7 +35,7 @@ test('a scanner that runs scripts records nothing', async ({ api, mailbox, openA
   expect(myRsvp).toBeNull();
 });
 
-test('after one press, a link answers by itself in that browser', async ({
+test('after one press, a link submits automatically in that browser', async ({
   api,
   mailbox,
   openApp,

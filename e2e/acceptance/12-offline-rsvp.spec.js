@@ -46,9 +46,9 @@ test('an answer whose request is cut off by a restart is delivered afterwards', 
   const { admin, occurrence } = await api.createOpenOccurrence();
   const page = await openOccurrence(openApp, admin, occurrence);
   await page.route(RSVP_URL, () => {}, { times: 1 });
-  const heldRequest = page.waitForRequest(RSVP_URL);
+  const pendingRequest = page.waitForRequest(RSVP_URL);
   await getButton(page, 'Out').click();
-  await heldRequest;
+  await pendingRequest;
   expect(await fetchAnswer(api, admin, occurrence)).toBeUndefined();
 
   await page.reload();

@@ -56,7 +56,7 @@ test('a link of the signed-in account keeps its password', async ({ api, mailbox
   expect((await api.signIn(user)).isEmailVerified).toBe(true);
 });
 
-test('the successor of a deleted admin is told and can manage', async ({
+test('the successor of a deleted admin is notified and can manage the group', async ({
   api,
   mailbox,
   openApp,

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures.js';
 import { findLinks } from '../support/mailbox.js';
 
-test('the last admin deletes their account in the app, and a member takes over', async ({
+test('the last admin deletes their account in the app, and a member is promoted', async ({
   api,
   openApp,
 }) => {

@@ -99,7 +99,7 @@ test('a member who mutes the group is not counted for a move', async ({ api, ope
   expect(await previewMove()).toMatchObject({ notifiedCount: 0 });
 });
 
-test('someone who joins while RSVP is open is invited', async ({ api, mailbox }) => {
+test('a member who joins while RSVP is open is invited', async ({ api, mailbox }) => {
   const { admin, group } = await createOccurrence(api);
   await mailbox.waitForMessage(admin.email, /^Are you in/);
 

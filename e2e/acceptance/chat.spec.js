@@ -207,7 +207,7 @@ test('a reader at the end follows new messages', async ({ chat: { group, ana }, 
   await expect.poll(() => getUnreadCount(api, ana, group)).toBe(0);
 });
 
-test('a reader further up stays there and gets a count', async ({
+test('a scrolled-up list keeps its offset and shows an unread count', async ({
   chat: { group, ana, leo },
   api,
   openApp,

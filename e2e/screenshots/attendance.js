@@ -65,7 +65,7 @@ test('saved attendance', async ({ api, openApp, capture }) => {
   await capture('attendance-offline');
 });
 
-test('attendance with nobody in', async ({ api, openApp, capture }) => {
+test('attendance with an empty roster', async ({ api, openApp, capture }) => {
   const { admin, occurrence } = await api.createOpenOccurrence();
   await completeOccurrence(occurrence);
   const page = await openApp(admin, `/events/${occurrence.id}/attendance`);

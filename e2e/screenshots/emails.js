@@ -38,7 +38,7 @@ test('invitation and reminders', async ({ api, captureEmail }) => {
 
   await captureEmail('reminder-in', members[0], /^Coming up/);
   await captureEmail('reminder-no-reply', members[1], /^Can you make it/);
-  await captureEmail('shortage-warning', admin, /^Still short/);
+  await captureEmail('shortfall-warning', admin, /^Still short/);
 });
 
 test('status emails', async ({ api, captureEmail, skipDelaysUntil }) => {

@@ -73,12 +73,12 @@ test('members loading and failed', async ({ api, openApp, capture }) => {
   const admin = await api.signIn(LOGINS.admin);
   const group = await api.findGroup(admin, 'Tuesday Football');
   const page = await openApp(admin, `/groups/${group.id}`);
-  const heldRoute = new Promise((resolve) => page.route(MEMBERS_URL, resolve));
+  const pendingRoute = new Promise((resolve) => page.route(MEMBERS_URL, resolve));
   await page.getByRole('tab', { name: 'Members' }).click();
   await capture('members-loading');
 
   await page.context().setOffline(true);
-  await (await heldRoute).abort('internetdisconnected');
+  await (await pendingRoute).abort('internetdisconnected');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('members-error');
 });

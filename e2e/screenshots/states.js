@@ -1,4 +1,4 @@
-// The states that the features' own files leave out.
+// The states that no feature's screenshot file captures.
 import { setPremium } from '../support/commands.js';
 import { expect, test } from '../support/fixtures.js';
 import { waitForContent } from '../support/interactions.js';

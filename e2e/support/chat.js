@@ -18,7 +18,7 @@ export async function sendText(page, text) {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
-/** Returns a PNG file of a black ring on a transparent ground, for a file chooser. */
+/** Returns a PNG file of a black ring on a transparent background, for a file chooser. */
 export async function buildTransparentPng(page) {
   const bytes = await page.evaluate(() => {
     const canvas = new OffscreenCanvas(400, 400);

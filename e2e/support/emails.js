@@ -10,11 +10,11 @@ export function findAnswerUrl(message, answer) {
 
 /** A digest's row exists only once the worker has expanded its event, hence the polling. */
 export async function waitForDelayedMessage(mailbox, user, subjectPattern) {
-  async function skipDelaysAndFind() {
+  async function findDelayedMessage() {
     await runServerCommand('skip-delays');
     const messages = await mailbox.listMessages(user.email);
     return messages.some(({ subject }) => subjectPattern.test(subject));
   }
-  await expect.poll(skipDelaysAndFind, { timeout: 60_000 }).toBe(true);
+  await expect.poll(findDelayedMessage, { timeout: 60_000 }).toBe(true);
   return mailbox.waitForMessage(user.email, subjectPattern);
 }

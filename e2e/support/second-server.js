@@ -35,7 +35,7 @@ export async function switchServer(page, port) {
     ([oldHost, newHost]) => {
       const rewriteUrl = (url) => String(url).replace(oldHost, newHost);
       const { open } = globalThis.XMLHttpRequest.prototype;
-      globalThis.XMLHttpRequest.prototype.open = function openRewritten(method, url, ...rest) {
+      globalThis.XMLHttpRequest.prototype.open = function openRewrittenUrl(method, url, ...rest) {
         open.call(this, method, rewriteUrl(url), ...rest);
       };
       globalThis.WebSocket = class extends globalThis.WebSocket {

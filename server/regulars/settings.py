@@ -74,7 +74,7 @@ class ProductionSettings(Settings):
     # No default is safe: too low a count gives all clients the proxy's address and rate limits,
     # and too high a count lets a client choose its address.
     trusted_proxy_count: int = Field(ge=0)
-    # Members are told that the operator reviews their reports.
+    # Required, because the operator is emailed about members' reports.
     operator_email: EmailStr
 
     @field_validator("secret_key")

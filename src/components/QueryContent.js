@@ -5,8 +5,8 @@ import { NotFoundState } from './NotFoundState';
 import { ErrorState, SkeletonList } from './ui';
 
 /**
- * Renders `children(query.data)`, or the state that stands in for it. Cached data wins over a
- * failed refetch, except over a 404. `className` applies to the stand-in states only.
+ * Renders `children(query.data)`, or a loading, error or 404 state. Cached data is rendered
+ * after a failed refetch, except after a 404. `className` applies to the fallback states only.
  */
 export function QueryContent({
   query,

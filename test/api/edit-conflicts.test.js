@@ -72,21 +72,21 @@ describe.each([GROUP_FORM, OCCURRENCE_FORM, SERIES_FORM])(
   (form) => {
     const newerValues = { [form.textField]: 'Tennis', [form.numberField]: 3 };
 
-    async function submitIntoConflict() {
+    async function submitConflictingEdit() {
       const app = await renderForm(form, respondWithConflict(newerValues, [form.textField]));
       await submitText(form, 'Padel');
       return app;
     }
 
     test('shows the newer value and keeps the typed one', async () => {
-      await submitIntoConflict();
+      await submitConflictingEdit();
 
       expect(screen.getByText(`${form.label}: Tennis`)).toBeOnTheScreen();
       expect(screen.getByLabelText(form.label)).toHaveDisplayValue('Padel');
     });
 
     test('is followed by a request that replaces only the typed field', async () => {
-      const app = await submitIntoConflict();
+      const app = await submitConflictingEdit();
 
       await pressButton(form.submitLabel);
 
@@ -98,7 +98,7 @@ describe.each([GROUP_FORM, OCCURRENCE_FORM, SERIES_FORM])(
     });
 
     test('can be resolved with the newer value', async () => {
-      await submitIntoConflict();
+      await submitConflictingEdit();
 
       await pressButton('Use the newer version');
 

@@ -22,7 +22,7 @@ afterEach(() => {
   expect(servers.splice(0).flatMap((server) => server.contractErrors)).toEqual([]);
 });
 
-/** Advances the fake clock by `durationMs`, and lets the app react. */
+/** Advances the fake clock by `durationMs`, and flushes the resulting renders. */
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Runs chains such as storage, session, request and navigation, which take a tick per step. */

@@ -110,8 +110,8 @@ def add_past_game(
     occurrence: Occurrence, week_index: int, core_players: list[User], others: list[User]
 ) -> None:
     marks = {user: HISTORY_BY_NAME[user.display_name][week_index] for user in core_players}
-    missing_count = ATTENDEE_COUNTS[week_index] - list(marks.values()).count("A")
-    marks |= dict.fromkeys(Random(week_index).sample(others, missing_count), "A")
+    shortfall = ATTENDEE_COUNTS[week_index] - list(marks.values()).count("A")
+    marks |= dict.fromkeys(Random(week_index).sample(others, shortfall), "A")
 
     attended_by_user = {user: mark == "A" for user, mark in marks.items() if mark != "-"}
     *players, last_player = attended_by_user

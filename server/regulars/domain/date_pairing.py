@@ -1,4 +1,4 @@
-"""Which date of an edited schedule each existing occurrence stands for."""
+"""Pairs each existing occurrence with a recurrence date of the edited schedule."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
@@ -29,7 +29,7 @@ class OccurrenceDate:
 class Pairing:
     from_id: UUID | None
     earlier_ids: set[UUID]
-    # The new `recurrence_date` of each occurrence that has a partner.
+    # The new `recurrence_date` of each paired occurrence.
     date_by_id: dict[UUID, date | None]
     # The new dates without an occurrence.
     unpaired_dates: list[date]
@@ -138,7 +138,7 @@ def pair_with_new_pattern(
 
 
 def find_nearest_date(dates: Iterable[date], target_date: date) -> date:
-    """A tie goes to the earlier date."""
+    """Of two equally near dates, return the earlier."""
     return min(dates, key=lambda day: (abs(day - target_date), day))
 
 

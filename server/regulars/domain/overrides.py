@@ -1,4 +1,4 @@
-"""The fields that an occurrence has of its own, which an edit of its series does not change."""
+"""The overridden fields of an occurrence, which an edit of its series does not change."""
 
 from collections.abc import Collection, Mapping
 from typing import Any
@@ -7,7 +7,7 @@ VENUE_FIELDS = {"venue_name", "venue_address", "arrival_notes", "lat", "lng"}
 
 
 def find_differing_fields(values: Mapping[str, Any], reference: Mapping[str, Any]) -> set[str]:
-    """Return the names in `values` that differ in `reference`. A venue differs as a whole."""
+    """Return the names in `values` that differ in `reference`. VENUE_FIELDS count as one field."""
     names = {name for name, value in values.items() if reference[name] != value}
     return names | VENUE_FIELDS if names & VENUE_FIELDS else names
 

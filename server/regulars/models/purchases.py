@@ -7,14 +7,14 @@ from regulars.models.base import Base, UserId
 
 
 class Purchase(Base):
-    """Ties a store purchase to the one account that may use it."""
+    """Associates a store purchase with the one account that may use it."""
 
     __tablename__ = "purchases"
 
     id: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(index=True)
     plan: Mapped[Plan]
-    # The last one that the app sent. With it the server asks the store for renewals and refunds.
+    # The latest receipt from the app, which is verified again to detect renewals and refunds.
     receipt: Mapped[str]
     # Null for a lifetime purchase.
     expires_at: Mapped[datetime | None]

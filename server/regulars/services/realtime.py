@@ -34,7 +34,7 @@ def emit_event(
 
 
 def emit_group_changed(group_id: UUID) -> None:
-    """Tell members to refetch the group, after a change that has no event of its own."""
+    """Make clients refetch the group, after a change that has no event of its own."""
     emit_event(group_id, "group.changed", GroupEvent(group_id=group_id))
 
 

@@ -1,4 +1,4 @@
-"""Commit first, and only then send."""
+"""Commits the session, and then runs the callbacks that send events."""
 
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager

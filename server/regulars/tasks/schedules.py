@@ -11,8 +11,8 @@ from regulars.services.series import due_work
 from regulars.services.transaction import commit, roll_back
 
 
-def process_each(item_ids: Sequence[UUID], process_item: Callable[[UUID], None]) -> None:
-    """Use one transaction an item. One that fails stays due, and the others go on."""
+def process_items(item_ids: Sequence[UUID], process_item: Callable[[UUID], None]) -> None:
+    """Commit each of `item_ids` separately. A failed item stays due, and blocks no other."""
     for item_id in item_ids:
         try:
             process_item(item_id)
@@ -24,12 +24,12 @@ def process_each(item_ids: Sequence[UUID], process_item: Callable[[UUID], None])
 
 @shared_task
 def process_due_occurrences() -> None:
-    process_each(due_work.list_due_occurrence_ids(), due_work.process_due_occurrence)
+    process_items(due_work.list_due_occurrence_ids(), due_work.process_due_occurrence)
 
 
 @shared_task
 def generate_due_occurrences() -> None:
-    process_each(due_work.list_due_series_ids(), due_work.extend_due_series)
+    process_items(due_work.list_due_series_ids(), due_work.extend_due_series)
 
 
 @shared_task

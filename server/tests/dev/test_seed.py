@@ -8,12 +8,12 @@ from regulars.models import Occurrence, OutboxEvent, Rsvp, db
 
 @pytest.fixture
 def run_seed(app):
-    def seed_and_commit():
+    def commit_seed_data():
         with app.app_context():
             seed_database()
             db.session.commit()
 
-    return seed_and_commit
+    return commit_seed_data
 
 
 @pytest.mark.parametrize(

@@ -15,7 +15,7 @@ from regulars.domain.invite_codes import INVITE_CODE_ALPHABET, parse_invite_code
         "Join us: https://regulars.example/join/K7MQ4TXD?from=chat. See you!",
     ],
 )
-def test_code_is_read_as_people_type_or_paste_it(text):
+def test_code_is_parsed_from_typed_or_pasted_text(text):
     assert parse_invite_code(text) == "K7MQ4TXD"
 
 

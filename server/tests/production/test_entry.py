@@ -26,7 +26,7 @@ def deployment(release):
 
 
 @pytest.mark.parametrize("path", ["/health", "/ready"])
-def test_probe_answers(deployment, path):
+def test_probe_returns_200(deployment, path):
     assert send_request(deployment, "GET", path).status_code == 200
 
 

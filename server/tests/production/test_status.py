@@ -31,11 +31,11 @@ def smtp_server(change_settings):
 
 @pytest.fixture
 def send_sign_in_link(anonymous_client, run_task):
-    def enqueue_and_send():
+    def deliver_test_email():
         anonymous_client.post("/auth/sign-in-links", json={"email": RECIPIENT})
         run_task(process_outbox)
 
-    return enqueue_and_send
+    return deliver_test_email
 
 
 def list_failing_checks(app):

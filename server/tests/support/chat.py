@@ -16,7 +16,7 @@ def build_image_file(image_format="JPEG", size=(400, 300), mode="RGB", color="gr
 
 
 def build_transparent_artwork(color, **options):
-    """Return a PNG with a square of `color` in the middle of a transparent black ground."""
+    """Return a PNG with a square of `color` in the middle of a transparent black background."""
     image, output = Image.new("RGBA", (64, 64)), BytesIO()
     image.paste(color, (16, 16, 48, 48))
     image.save(output, "PNG", **options)

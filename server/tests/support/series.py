@@ -58,7 +58,7 @@ class SeriesClient:
         assert response.status_code == 200
 
     def edit_occurrence(self, day, **fields):
-        """Edit one date alone, and return its id."""
+        """Edit a single occurrence, and return its id."""
         occurrence = self.get_occurrence(day)
         local_date, start_local = occurrence["localStartsAt"].split("T")
         body = {name: occurrence[name] for name in OCCURRENCE_INPUT_FIELDS}

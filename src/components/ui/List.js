@@ -36,7 +36,7 @@ export function ListCard({ className, children }) {
   );
 }
 
-/** `badges` stand at the end of the row like `trailing`, but move under the text when it is large. */
+/** `badges` render at the end of the row like `trailing`, or under the text at a large font scale. */
 export function ListRow({
   title,
   subtitle,

@@ -15,7 +15,7 @@ const INPUT_WIDTH = 44;
 /** Reports each keystroke, clamped, because a form can be submitted while the input has focus. */
 function NumberInput({ label, value, min, max, onChange }) {
   const { fontScale } = useWindowDimensions();
-  // A prefix such as "" or "1" may be under `min`; it stays visible while it stands for `value`.
+  // A prefix such as "" or "1" may be under `min`; it is displayed while it clamps to `value`.
   const [draft, setDraft] = useState(null);
   const isDraftCurrent = draft !== null && Math.max(Number(draft), min) === value;
 

@@ -26,7 +26,7 @@ const TABULAR_STYLE = { fontVariant: ['tabular-nums'] };
 
 const MAX_TITLE_VARIANT_LENGTH = 20;
 
-/** Return the variant for a title that a user typed: a long one is set smaller. */
+/** Return the variant for a title that a user typed: a long one gets a smaller size. */
 export function selectTitleVariant(title) {
   return title.length > MAX_TITLE_VARIANT_LENGTH ? 'heading' : 'title';
 }

@@ -67,7 +67,7 @@ export function hideToast() {
   ToastMessage.hide();
 }
 
-/** A toast clears the tab bar or the pinned button, and is at the top while the keyboard is open. */
+/** A toast is above the tab bar or the pinned button, or at the top while the keyboard is open. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
   const bottomOffset = useBottomInset() + TAB_BAR_HEIGHT + GUTTER;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { buildBaseValues } from '../../api/base-values';
 
-// An unsaved sheet starts as attended, so that a careless save flags nobody.
+// An unsaved entry defaults to attended, so that an unedited save flags no member.
 const getInitialValue = (entry) => entry.attended ?? true;
 
 const mapByUserId = (entries, getValue) =>

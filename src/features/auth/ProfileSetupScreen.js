@@ -12,11 +12,11 @@ import { useUnknownCredentials } from './unknown-credentials';
 export function ProfileSetupScreen() {
   const { startSession } = useSession();
   const [unknownCredentials] = useUnknownCredentials();
-  const registerOnce = useIdempotentCreate(register);
+  const registerAccount = useIdempotentCreate(register);
   const form = useApiForm({
     schema: registrationSchema,
     defaultValues: { displayName: '', email: '', password: '', ...unknownCredentials },
-    onSubmit: async (values) => startSession(await registerOnce(values)),
+    onSubmit: async (values) => startSession(await registerAccount(values)),
   });
 
   return (

@@ -80,7 +80,7 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
     inputRef.current?.focus();
   }
 
-  function sendAndScroll(content) {
+  function submitMessage(content) {
     sendMessage(content);
     // The list would otherwise return to the first unread message.
     unreadProps.onSeen(Infinity);
@@ -116,7 +116,7 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
           draft={{ ...draft, replyTo }}
           isReady={isReady}
           onChange={updateDraft}
-          onSend={sendAndScroll}
+          onSend={submitMessage}
         />
       )}
       <MessageActionSheet

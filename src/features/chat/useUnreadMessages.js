@@ -45,9 +45,14 @@ function useMarkerSequence(groupId, unreadMessages, isOpen) {
   });
 
   const isBacklog = unreadMessages.length >= MIN_BACKLOG_SIZE;
-  const lastMissed = unreadMessages.findLast(({ id }) => isBacklog || !liveMessageIds.includes(id));
-  if (lastMissed && lastMissed.sequence > marker.lastMissedSequence) {
-    setMarker({ sequence: unreadMessages[0].sequence, lastMissedSequence: lastMissed.sequence });
+  const lastMissedMessage = unreadMessages.findLast(
+    ({ id }) => isBacklog || !liveMessageIds.includes(id),
+  );
+  if (lastMissedMessage && lastMissedMessage.sequence > marker.lastMissedSequence) {
+    setMarker({
+      sequence: unreadMessages[0].sequence,
+      lastMissedSequence: lastMissedMessage.sequence,
+    });
   }
   return marker.sequence;
 }

@@ -5,17 +5,17 @@ export function predictRsvp(
   { myRsvp, remainingCapacity, waitlistCount },
   { rsvp, queuedAt, isDelayed },
 ) {
-  const keptRsvp = myRsvp?.answer === rsvp.answer ? myRsvp : null;
-  const guests = rsvp.answer === 'in' ? (rsvp.guests ?? keptRsvp?.guests ?? 0) : 0;
+  const retainedRsvp = myRsvp?.answer === rsvp.answer ? myRsvp : null;
+  const guests = rsvp.answer === 'in' ? (rsvp.guests ?? retainedRsvp?.guests ?? 0) : 0;
   const joinsWaitlist =
-    !keptRsvp && rsvp.answer === 'in' && 1 + guests > (remainingCapacity ?? Infinity);
+    !retainedRsvp && rsvp.answer === 'in' && 1 + guests > (remainingCapacity ?? Infinity);
   return {
     answer: rsvp.answer,
     guests,
-    note: rsvp.note ?? keptRsvp?.note ?? '',
-    waitlistPosition: joinsWaitlist ? waitlistCount + 1 : (keptRsvp?.waitlistPosition ?? null),
+    note: rsvp.note ?? retainedRsvp?.note ?? '',
+    waitlistPosition: joinsWaitlist ? waitlistCount + 1 : (retainedRsvp?.waitlistPosition ?? null),
     isAnsweredByAdmin: false,
-    updatedAt: keptRsvp?.updatedAt ?? new Date(queuedAt).toISOString(),
+    updatedAt: retainedRsvp?.updatedAt ?? new Date(queuedAt).toISOString(),
     isPending: true,
     isDelayed,
   };

@@ -8,6 +8,6 @@ export const getListName = ({ answer, waitlistPosition }) =>
 export function computeMaxGuests({ capacity, remainingCapacity }, rsvp) {
   if (capacity === null) return MAX_GUESTS;
   // An RSVP that is not on the roster can be waitlisted, so only `capacity` limits its guests.
-  const fittingGuests = isAttending(rsvp) ? rsvp.guests + remainingCapacity : capacity - 1;
-  return Math.min(MAX_GUESTS, Math.max(rsvp.guests, fittingGuests));
+  const maxGuestCount = isAttending(rsvp) ? rsvp.guests + remainingCapacity : capacity - 1;
+  return Math.min(MAX_GUESTS, Math.max(rsvp.guests, maxGuestCount));
 }

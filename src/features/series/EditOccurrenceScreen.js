@@ -18,7 +18,7 @@ const getRefusal = (occurrence) =>
 function EditOccurrenceForm({ occurrence }) {
   const { t } = useTranslation('series');
   const { id, groupId, seriesId } = occurrence;
-  // Following a refetch field by field could mix two venues, so only the server merges.
+  // `loadedValues` ignores refetches, because merging by field could mix two venues.
   const [loadedValues] = useState(() => buildOccurrenceValues(occurrence));
   const form = useEditorForm({
     groupId,

@@ -31,7 +31,7 @@ function EditSeriesForm({ series }) {
     setReviewedValues(values);
   }
 
-  // Following a refetch field by field could mix two schedules, so only the server merges.
+  // `loadedValues` ignores refetches, because merging by field could mix two schedules.
   const [loadedValues] = useState(() => buildSeriesValues(series));
   const form = useEditorForm({
     groupId: series.groupId,
@@ -39,7 +39,7 @@ function EditSeriesForm({ series }) {
     loadedValues,
     onSubmit: openReview,
     onBack: reviewedValues && closeReview,
-    // The screen underneath may show an occurrence that the change has deleted.
+    // The previous screen in the stack may show an occurrence that the change has deleted.
     leave: () => router.dismissTo(`/groups/${series.groupId}`),
   });
 

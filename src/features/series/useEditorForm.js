@@ -20,7 +20,7 @@ export function useEditorForm({
   ...formOptions
 }) {
   const queryClient = useQueryClient();
-  const form = useApiForm({ ...formOptions, onSubmit: onSubmit ?? saveAndFinish });
+  const form = useApiForm({ ...formOptions, onSubmit: onSubmit ?? submitValues });
   const allowLeave = useDiscardGuard(form.formState.isDirty, onBack);
 
   function finish(message) {
@@ -30,7 +30,7 @@ export function useEditorForm({
     leave();
   }
 
-  async function saveAndFinish(values) {
+  async function submitValues(values) {
     await save(values);
     finish(savedMessage);
   }

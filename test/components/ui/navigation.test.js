@@ -66,7 +66,7 @@ test('Discard leaves a dirty form', async () => {
   expect(screen.queryByText('New series')).not.toBeOnTheScreen();
 });
 
-test('a saved form is left without a question', async () => {
+test('a saved form closes without a confirmation', async () => {
   await openDirtyForm();
 
   await pressButton('Save');

@@ -128,7 +128,7 @@ test('offers no editing in a read-only group', async () => {
   expect(screen.queryByRole('button', { name: 'Save attendance' })).toBeNull();
 });
 
-test('says when nobody answered In', async () => {
+test('shows the empty state for an empty roster', async () => {
   await renderSheet(buildSheet([]));
 
   expect(await screen.findByText('Nobody said they were in')).toBeOnTheScreen();
@@ -144,7 +144,7 @@ describe('another admin’s newer records', () => {
   const getLastBody = (app) => app.server.getRequests(SAVE_ROUTE).at(-1).body;
 
   /** The admin unticks Ana, while another has saved Ana as attended and Leo as a no-show. */
-  async function saveIntoConflict() {
+  async function saveConflictingRecords() {
     const newerSheet = buildSheet([true, false]);
     const userIds = [buildId(0), buildId(1)];
     const conflict = buildEditConflictResponse(
@@ -161,14 +161,14 @@ describe('another admin’s newer records', () => {
   }
 
   test('are listed', async () => {
-    await saveIntoConflict();
+    await saveConflictingRecords();
 
     expect(screen.getByText('Ana Ruiz: attended')).toBeOnTheScreen();
     expect(screen.getByText('Leo Kim: no-show')).toBeOnTheScreen();
   });
 
   test('are replaced only for the members that the admin marked', async () => {
-    const app = await saveIntoConflict();
+    const app = await saveConflictingRecords();
 
     await pressButton('Save attendance');
 
@@ -179,7 +179,7 @@ describe('another admin’s newer records', () => {
   });
 
   test('can be accepted', async () => {
-    await saveIntoConflict();
+    await saveConflictingRecords();
 
     await pressButton('Use the newer version');
 

@@ -85,7 +85,7 @@ describe('the newest page', () => {
     });
   });
 
-  test('replaces the history when someone has been blocked', () => {
+  test('replaces the history when blockedUserIds has changed', () => {
     const fields = { nextCursor: '3', changes: [], blockedUserIds: [ANA.id] };
 
     const conversation = applyNewestPage(cached, buildMessagePage(buildMessages(3), fields));

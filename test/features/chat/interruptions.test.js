@@ -32,7 +32,7 @@ const renderChatTab = () =>
   });
 
 describe('a send that fails after leaving the chat', () => {
-  async function sendAndLeave() {
+  async function sendMessageThenUnmount() {
     const app = await renderChatTab();
     await fillField('Message', 'On my way');
     await pressButton('Send');
@@ -43,13 +43,13 @@ describe('a send that fails after leaving the chat', () => {
   }
 
   test('shows a toast that names the group', async () => {
-    await sendAndLeave();
+    await sendMessageThenUnmount();
 
     expect(screen.getByText(/Your message to Football wasn’t sent/)).toBeOnTheScreen();
   });
 
   test('leads back to the message', async () => {
-    await sendAndLeave();
+    await sendMessageThenUnmount();
 
     await pressButton('Open chat');
 
@@ -57,7 +57,7 @@ describe('a send that fails after leaving the chat', () => {
   });
 
   test('shows on the Groups list after a restart', async () => {
-    const app = await sendAndLeave();
+    const app = await sendMessageThenUnmount();
 
     await app.restart({ route: '/' });
 

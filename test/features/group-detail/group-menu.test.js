@@ -81,7 +81,7 @@ test('leaving returns to Groups', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
-test('Leave opens Members for the last admin, who has to promote someone first', async () => {
+test('Leave opens Members for the last admin, who has to promote a member first', async () => {
   const app = await renderGroup({ role: 'admin', isLastAdmin: true });
   await pressButton('More options');
 

@@ -60,11 +60,11 @@ describe('an RSVP that gets status 401', () => {
 test('a profile response that arrives after sign-out stores nothing', async () => {
   function SaveAndSignOutButton() {
     const { setUser, signOut } = useSession();
-    const saveAndSignOut = () => Promise.all([updateProfile({}).then(setUser), signOut()]);
-    return <Button label="Save and sign out" onPress={saveAndSignOut} />;
+    const saveProfileThenSignOut = () => Promise.all([updateProfile({}).then(setUser), signOut()]);
+    return <Button label="Save and sign out" onPress={saveProfileThenSignOut} />;
   }
-  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 3_000, buildUser()));
-  await renderInApp(<SaveAndSignOutButton />, { handlers: { 'PATCH /me': respondSlowly } });
+  const delayResponse = () => new Promise((resolve) => setTimeout(resolve, 3_000, buildUser()));
+  await renderInApp(<SaveAndSignOutButton />, { handlers: { 'PATCH /me': delayResponse } });
 
   await pressButton('Save and sign out');
   await advanceTime(6_000);
@@ -76,11 +76,11 @@ test('a group that is saved after sign-out does not reach the next user', async 
   function CreateAndSignOutButton() {
     const { signOut } = useSession();
     const { mutate } = useGroupMutation(createGroup);
-    const createAndSignOut = () => {
+    const createGroupThenSignOut = () => {
       mutate({ name: 'Private club', timeZone: 'UTC' });
       return signOut();
     };
-    return <Button label="Create and sign out" onPress={createAndSignOut} />;
+    return <Button label="Create and sign out" onPress={createGroupThenSignOut} />;
   }
   const group = buildGroupDetail({ name: 'Private club' });
   const user = buildUser({ id: buildId(2) });

@@ -109,8 +109,8 @@ describe('live updates', () => {
   });
 
   test('keeps an event that arrived before a slow response', async () => {
-    const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 500, buildDetail()));
-    const app = await renderScreen({ [DETAIL_ROUTE]: respondSlowly });
+    const delayResponse = () => new Promise((resolve) => setTimeout(resolve, 500, buildDetail()));
+    const app = await renderScreen({ [DETAIL_ROUTE]: delayResponse });
 
     await app.emitSocketEvent('rsvp.changed', buildOccurrenceEvent({ rosterCount: 4 }));
     await advanceTime(1_000);
@@ -168,8 +168,8 @@ describe('live updates', () => {
 describe('a slow server', () => {
   async function startSlowRefetch() {
     const app = await renderScreen();
-    const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 6_000, buildDetail()));
-    app.server.on(DETAIL_ROUTE, respondSlowly);
+    const delayResponse = () => new Promise((resolve) => setTimeout(resolve, 6_000, buildDetail()));
+    app.server.on(DETAIL_ROUTE, delayResponse);
     await app.emitSocketEvent('group.changed', { groupId: GROUP_ID });
   }
 

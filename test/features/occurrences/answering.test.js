@@ -96,11 +96,11 @@ describe('guests', () => {
   });
 
   test('sends the last value of taps made during a slow request', async () => {
-    const respondSlowly = (request) =>
+    const delayResponse = (request) =>
       new Promise((resolve) => setTimeout(() => resolve(acceptRsvp(request)), 2_000));
     const app = await renderOccurrenceScreen(
       { myRsvp: buildRsvp() },
-      { handlers: { [RSVP_ROUTE]: respondSlowly } },
+      { handlers: { [RSVP_ROUTE]: delayResponse } },
     );
 
     await pressButton('Increase Guests');

@@ -195,7 +195,7 @@ test('asks before discarding what was entered', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('tells a member that only admins can add a series', async () => {
+test('refuses the editor to a member', async () => {
   await renderEditor({ handlers: { 'GET /groups/{id}': buildGroupDetail({ role: 'member' }) } });
 
   expect(screen.getByText('Only admins can do this')).toBeOnTheScreen();

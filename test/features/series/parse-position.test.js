@@ -54,7 +54,7 @@ test.each([
 });
 
 test.each(['', 'Pitch 2, Leeds', '12, 5', '53,7965', 'LS6 2NG', '91.5, 10.5', 'St. Mary’s'])(
-  'takes %j for a name',
+  'parses %j as a name',
   (text) => {
     expect(parsePosition(text)).toBeNull();
   },

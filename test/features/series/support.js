@@ -23,7 +23,7 @@ export const buildPreview = (overrides) => ({
   ...overrides,
 });
 
-/** An unanswered Tuesday that the edit leaves alone. `day` is its day of January. */
+/** An occurrence without RSVPs that the edit keeps. `day` is its day of January. */
 export const buildOccurrencePlan = (day, overrides) => ({
   id: `00000000-0000-4000-8000-0000000000${day}`,
   title: 'Five-a-side',

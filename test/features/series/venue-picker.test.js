@@ -55,7 +55,7 @@ test('saves a typed address and arrival notes', async () => {
 });
 
 describe('reopening a pinned venue', () => {
-  async function reopenSportsHall() {
+  async function reopenPinnedVenue() {
     const app = await renderWithPlaces(buildPlaces({ venues: [SPORTS_HALL] }));
     await pressButton(/^Venue,/);
     await pressButton(/Sports hall/);
@@ -65,7 +65,7 @@ describe('reopening a pinned venue', () => {
   }
 
   test('keeps its pin and details when it is renamed', async () => {
-    const app = await reopenSportsHall();
+    const app = await reopenPinnedVenue();
 
     await fillField('Venue name', 'Main hall');
     await pressButton('Confirm pin');
@@ -74,7 +74,7 @@ describe('reopening a pinned venue', () => {
   });
 
   test('drops its pin and details for another venue', async () => {
-    const app = await reopenSportsHall();
+    const app = await reopenPinnedVenue();
     await pressButton('Search for another venue');
 
     await fillField('Name and town, or a map link', 'The Bell');
@@ -141,7 +141,7 @@ describe('a map that starts at a town', () => {
     expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeDisabled();
   });
 
-  test('does not take the center that it reports after layout for a drag', async () => {
+  test('does not treat the center reported after layout as a drag', async () => {
     await openMap();
 
     await moveMap({ lat: LEEDS.lat + 0.00001, lng: LEEDS.lng });

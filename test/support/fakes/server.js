@@ -52,7 +52,7 @@ export class FakeServer {
   contractErrors = [];
 
   /**
-   * Sets the result of `route`, such as 'GET /groups/{id}'. The latest matching handler wins.
+   * Sets the result of `route`, such as 'GET /groups/{id}'. The latest matching handler is used.
    * `handler` is a result, or a function of the request that returns or resolves with one.
    */
   on(route, handler) {

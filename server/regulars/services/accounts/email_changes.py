@@ -42,7 +42,7 @@ def change_email(session: Session, change: EmailChangeInput) -> None:
         return
     consume_verification_code(user, change.email, change.verification_code)
     check_email_available(change.email)
-    # The old mailbox may belong to someone else, so its links must stop working.
+    # The old mailbox may belong to another person, so its links are revoked.
     revoke_emailed_links(user)
     db.session.execute(delete(RsvpLinkToken).where(RsvpLinkToken.user_id == user.id))
     if user.is_email_verified:

@@ -45,14 +45,14 @@ def list_unseen_changes(
 def load_unseen_revisions(user_id: UUID) -> Sequence[tuple[OccurrenceRevision, bool]]:
     """Return each revision with whether its occurrence still exists."""
     revision, other, now = OccurrenceRevision, aliased(Occurrence), get_now()
-    has_met_since = exists().where(
+    has_later_completed = exists().where(
         other.group_id == revision.group_id,
         other.status != Status.CANCELLED,
         other.ends_at.between(revision.created_at, now),
     )
     # Otherwise a series edit would be shown again for each later date, week after week.
     is_outdated = (
-        has_met_since
+        has_later_completed
         & ~revision.previous["has_opened"].as_boolean()
         & (revision.previous["is_cancelled"] == revision.current["is_cancelled"])
         & ~revision.current["is_cancelled"].as_boolean()

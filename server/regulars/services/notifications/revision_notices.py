@@ -24,7 +24,7 @@ from regulars.services.notifications.notices import (
 from regulars.services.notifications.preferences import load_disabled_types
 from regulars.services.notifications.revision_announcements import load_announced_changes
 
-# A message of these kinds tells a member who has answered that the answer was kept.
+# A notice of these kinds states that the recipient's RSVP is retained.
 REPEATS_ANSWER_KINDS = (ChangeKind.MOVED, ChangeKind.RESTORED)
 MAX_PUSH_ROW_COUNT = 3
 

@@ -26,7 +26,7 @@ def search_places(group: Group, query: str) -> PlaceSearchView:
     return PlaceSearchView(
         venues=matching_venues[:MAX_VENUE_COUNT],
         towns=[build_town_view(match.town) for match in matches],
-        map_center=choose_map_center(group, matches, origin),
+        map_center=select_map_center(group, matches, origin),
     )
 
 
@@ -40,7 +40,7 @@ def build_search_origin(group: Group, venues: list[VenueView]) -> SearchOrigin:
     return replace(origin, pin=pin) if pin_town and not origin.is_foreign(pin_town) else origin
 
 
-def choose_map_center(
+def select_map_center(
     group: Group, matches: list[TownMatch], origin: SearchOrigin
 ) -> CoordinatesView | None:
     matches = [match for match in matches if not match.is_unrequested_foreign(origin)]

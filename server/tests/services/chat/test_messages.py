@@ -61,7 +61,7 @@ def test_refused_message_leaves_no_gap(group, member_client):
     [("x" * 4000, 201), ("🙌" * 4000, 201), ("x" * 4001, 422), (" \n ", 422), ("a\0b", 422)],
     ids=["longest", "longest in emojis", "too long", "blank", "NUL"],
 )
-def test_text_limits(group, member_client, text, expected_status):
+def test_text_length_is_validated(group, member_client, text, expected_status):
     assert post_message(member_client, group, text=text).status_code == expected_status
 
 

@@ -10,11 +10,11 @@ from tests.support.chat import post_photo, put_avatar, send_photo
 
 @pytest.fixture
 def clean_up_after(run_task, clock):
-    def advance_and_clean_up(**duration):
+    def run_cleanup_after(**duration):
         clock.advance(**duration)
         run_task(delete_expired_data)
 
-    return advance_and_clean_up
+    return run_cleanup_after
 
 
 @pytest.fixture

@@ -7,12 +7,12 @@ from tests.support.smtp_server import find_path, get_body
 
 @pytest.fixture
 def receive_invitation(member, open_rsvp, run_worker, smtp_server):
-    def open_and_receive(**fields):
+    def receive_email(**fields):
         open_rsvp(**fields)
         run_worker()
         return smtp_server.list_messages(member)[-1]
 
-    return open_and_receive
+    return receive_email
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ LEEDS = {"lat": 53.8, "lng": -1.55}
 KESWICK_ONTARIO = {"lat": 44.25, "lng": -79.47}
 
 
-def approximate(point):
+def approximate_point(point):
     return pytest.approx(point, abs=0.05)
 
 
@@ -33,7 +33,9 @@ def approximate(point):
     ],
 )
 def test_map_starts_at_the_town_of_the_query(search_in_zone, time_zone, query, lat, lng):
-    assert search_in_zone(time_zone, query)["mapCenter"] == approximate({"lat": lat, "lng": lng})
+    assert search_in_zone(time_zone, query)["mapCenter"] == approximate_point(
+        {"lat": lat, "lng": lng}
+    )
 
 
 @pytest.mark.parametrize(
@@ -51,7 +53,9 @@ def test_map_starts_at_the_town_of_the_query(search_in_zone, time_zone, query, l
     ],
 )
 def test_region_after_the_town_narrows_the_match(search_in_zone, time_zone, query, lat, lng):
-    assert search_in_zone(time_zone, query)["mapCenter"] == approximate({"lat": lat, "lng": lng})
+    assert search_in_zone(time_zone, query)["mapCenter"] == approximate_point(
+        {"lat": lat, "lng": lng}
+    )
 
 
 @pytest.mark.parametrize("query", ["The Royal Oak", "Royal Oak", "Paris", "Albany in town"])
@@ -60,11 +64,13 @@ def test_map_does_not_start_abroad_without_a_region(search_in_zone, query):
 
 
 def test_latest_pin_in_another_country_is_ignored(search_in_zone):
-    assert search_in_zone(BRITAIN, pin=KESWICK_ONTARIO)["mapCenter"] == approximate(LONDON)
+    assert search_in_zone(BRITAIN, pin=KESWICK_ONTARIO)["mapCenter"] == approximate_point(LONDON)
 
 
 def test_named_town_takes_precedence_over_the_latest_pin(search_in_zone):
-    assert search_in_zone(BRITAIN, "Arena, Leeds", pin=LONDON)["mapCenter"] == approximate(LEEDS)
+    assert search_in_zone(BRITAIN, "Arena, Leeds", pin=LONDON)["mapCenter"] == approximate_point(
+        LEEDS
+    )
 
 
 def test_latest_pin_takes_precedence_over_a_town_inside_the_name(search_in_zone):
@@ -74,11 +80,13 @@ def test_latest_pin_takes_precedence_over_a_town_inside_the_name(search_in_zone)
 def test_town_near_the_latest_pin_precedes_a_larger_namesake(search_in_zone):
     center = search_in_zone(BRITAIN, "Newport", pin={"lat": 50.73, "lng": -1.16})["mapCenter"]
 
-    assert center == approximate({"lat": 50.7, "lng": -1.29})
+    assert center == approximate_point({"lat": 50.7, "lng": -1.29})
 
 
 def test_map_center_without_a_pin_is_the_largest_town_of_the_zone(search_in_zone):
-    assert search_in_zone("Europe/Paris")["mapCenter"] == approximate({"lat": 48.85, "lng": 2.35})
+    assert search_in_zone("Europe/Paris")["mapCenter"] == approximate_point(
+        {"lat": 48.85, "lng": 2.35}
+    )
 
 
 def test_zone_without_towns_has_no_map_center(search_in_zone):

@@ -13,7 +13,7 @@ def test_date_edited_alone_takes_only_the_changed_field(series):
     assert {name for name in final if final[name] != previous[name]} == {"threshold", "version"}
 
 
-def test_date_moved_alone_stays_in_place_of_its_partner(series):
+def test_overridden_start_replaces_its_paired_date(series):
     series.edit_occurrence("01-26", localDate="2027-01-30")
 
     series.save_edit(anchorDate="2027-01-14")

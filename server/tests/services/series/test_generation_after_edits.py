@@ -3,7 +3,7 @@
 THURSDAY = "2027-01-14"
 
 
-def test_partner_of_a_date_that_stayed_is_not_generated(series, advance_days):
+def test_paired_date_of_a_kept_occurrence_is_not_generated(series, advance_days):
     series.record_answer("01-12")
     series.save_edit(anchorDate=THURSDAY)
 

@@ -39,7 +39,7 @@ def test_unanswered_dates_move_and_keep_their_ids(series):
     assert series.list_dates()[:2] == ["01-14", "01-21"]
 
 
-def test_answered_date_stays_and_its_partner_is_not_created(series):
+def test_answered_occurrence_is_kept_and_its_paired_date_is_not_created(series):
     series.record_answer("01-12")
 
     series.save_edit(anchorDate=THURSDAY)
@@ -112,7 +112,7 @@ def test_higher_frequency_adds_the_dates_between(create_series):
     assert series.get_id("01-26") == second_id
 
 
-def test_date_left_without_a_partner_does_not_shift_later_pairs(series):
+def test_unpaired_occurrence_does_not_shift_later_pairs(series):
     series.record_answer("01-19")
     series.save_edit(frequency="biweekly")
     third_id = series.get_id("01-26")
@@ -122,7 +122,7 @@ def test_date_left_without_a_partner_does_not_shift_later_pairs(series):
     assert series.get_id("01-28") == third_id
 
 
-def test_date_left_without_a_partner_rejoins_a_schedule_that_has_its_day(series):
+def test_unpaired_occurrence_is_paired_with_a_schedule_that_has_its_date(series):
     answered_id = series.record_answer("01-19")
     series.save_edit(frequency="biweekly")
     series.save_edit(frequency="weekly")

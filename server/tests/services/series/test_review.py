@@ -53,7 +53,7 @@ def test_cancelling_an_answered_date_after_the_end_date_is_offered(series):
     ]
 
 
-def test_cancelling_a_date_edited_alone_without_a_partner_is_offered(series):
+def test_cancelling_an_unpaired_occurrence_with_overrides_is_offered(series):
     series.edit_occurrence("01-19", note="Bring boots")
 
     assert series.preview_occurrence("01-19", frequency="biweekly")["offer"] == "cancel"

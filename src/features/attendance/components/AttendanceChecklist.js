@@ -22,7 +22,7 @@ import { useAttendanceDraft } from '../useAttendanceDraft';
 import { AttendanceRow } from './AttendanceRow';
 import { AttendanceTotals } from './AttendanceTotals';
 
-// A shorter list fits the screen, where a search field would only push it down.
+// A list with fewer entries fits the screen, and needs no search field.
 const MIN_SEARCHABLE_COUNT = 7;
 
 export function AttendanceChecklist({ sheet, onRefresh }) {

@@ -31,7 +31,7 @@ export function MessageActionSheet({
   const hasFailed = Boolean(unsent?.errorMessage);
   const canWrite = !group.isReadOnly && !unsent;
 
-  function reactAndClose(emoji) {
+  function selectReaction(emoji) {
     onReact(message, emoji);
     onClose();
   }
@@ -56,7 +56,7 @@ export function MessageActionSheet({
           {canWrite && (
             <ReactionPicker
               isSelected={(emoji) => hasReacted(message, user.id, emoji)}
-              onSelect={reactAndClose}
+              onSelect={selectReaction}
             />
           )}
         </>

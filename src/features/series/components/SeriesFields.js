@@ -9,7 +9,7 @@ import { ScheduleCard } from './ScheduleCard';
 export function SeriesFields({ form, groupId, timeZone, hasPreview = false }) {
   const { t } = useTranslation('series');
   const { control } = form;
-  const [areOptionsShown, setAreOptionsShown] = useState(() =>
+  const [areOptionsVisible, setAreOptionsShown] = useState(() =>
     form.getValues(['capacity', 'endDate']).some((value) => value !== null),
   );
 
@@ -27,7 +27,7 @@ export function SeriesFields({ form, groupId, timeZone, hasPreview = false }) {
         <NumberRow control={control} name="rsvpLeadDays" />
         <ReminderRow control={control} />
       </ListCard>
-      {areOptionsShown ? (
+      {areOptionsVisible ? (
         <ListCard>
           <CapacityRow control={control} />
           <EndDateRow control={control} />

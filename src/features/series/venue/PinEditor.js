@@ -17,7 +17,7 @@ const isDragged = (region, { lat, lng }) =>
   Math.abs(lng - region.lng) > region.lngSpan * MIN_DRAG_FRACTION;
 
 /**
- * The map moves under a fixed pin, so a thumb never covers the pin. Unless `isRegionOnVenue` is
+ * The map moves under a fixed pin, so a touch never covers the pin. Unless `isRegionOnVenue` is
  * true, `initialRegion` is only a starting point, and the pin cannot be confirmed before a drag.
  */
 export function PinEditor({

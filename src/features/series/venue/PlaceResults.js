@@ -14,7 +14,7 @@ import { hasPin } from '../../location/geometry';
 import { joinParts } from '../../occurrences/occurrence-text';
 
 /** "lee" is completed to "Leeds", whereas "Chemic Tavern Leeds" is the venue's name as typed. */
-const chooseVenueName = (typedName, town) =>
+const selectVenueName = (typedName, town) =>
   normalizeForSearch(town.name).includes(normalizeForSearch(typedName)) ? town.name : typedName;
 
 /** The choices for a typed `name`. `onOpenMap(name, town)` is null in a build without a map. */
@@ -73,7 +73,7 @@ export function PlaceResults({ name, search, onSelectVenue, onSelectName, onOpen
                 icon="map"
                 title={town.name}
                 subtitle={town.region}
-                onPress={() => onOpenMap(chooseVenueName(name, town), town)}
+                onPress={() => onOpenMap(selectVenueName(name, town), town)}
               />
             ))}
           </ListCard>

@@ -12,7 +12,7 @@ const COORDINATES_PATTERN = new RegExp(
   'i',
 );
 
-// A link can have both the position of a place and the center of the viewport. The place wins.
+// PLACE_PATTERNS take precedence over VIEWPORT_PATTERNS, because a link can match both.
 const POSITION_PARAMETERS = ['coordinate', 'q', 'query', 'destination', 'daddr', 'll', 'center'];
 const PLACE_PATTERNS = [
   String.raw`.*!3d(${NUMBER})!4d(${NUMBER})`, // Google Maps; earlier pairs are previous searches
