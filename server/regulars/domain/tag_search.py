@@ -1,7 +1,7 @@
 """Matches an English query against tags, without ever returning its opposite.
 
 A tag is a word, a phrase or an emoji. It matches if the query has all of its words, in any form and
-order, and the same polarity. A match excludes the tags that are subsets of it, so that "thumbs down"
+order, and the same polarity. A match excludes the tags that are its subsets, so that "thumbs down"
 does not find "thumbs".
 """
 

@@ -20,7 +20,7 @@ def select_later_expiry(first: datetime | None, second: datetime | None) -> date
 
 
 def compute_verification_due_at(expires_at: datetime | None, now: datetime) -> datetime | None:
-    """Return when to verify a purchase with the store again, or None if it cannot renew any more."""
+    """Return when to verify a purchase again, or None if it cannot renew any more."""
     if expires_at is None or expires_at - now > VERIFICATION_INTERVAL:
         return now + VERIFICATION_INTERVAL
     if now < expires_at:
