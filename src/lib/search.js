@@ -14,12 +14,15 @@ const splitSearchWords = (searchText) =>
     .split(/[\s,]+/)
     .filter(Boolean);
 
-/** Return the `users` whose `displayName` has every word of `searchText`, ignoring case and accents. */
-export function filterByDisplayName(users, searchText) {
+/** Return the `items` whose `getText(item)` has every word of `searchText`, ignoring case and accents. */
+export function filterByWords(items, searchText, getText) {
   const words = splitSearchWords(searchText);
-  if (words.length === 0) return users;
-  return users.filter((user) => {
-    const text = normalizeForSearch(user.displayName);
+  if (words.length === 0) return items;
+  return items.filter((item) => {
+    const text = normalizeForSearch(getText(item));
     return words.every((word) => text.includes(word));
   });
 }
+
+export const filterByDisplayName = (users, searchText) =>
+  filterByWords(users, searchText, (user) => user.displayName);
