@@ -38,4 +38,6 @@ def discard_changes() -> Iterator[None]:
         yield
     finally:
         savepoint.rollback()
+        # The rollback expires only changed entities, not those loaded after a change.
+        db.session.expire_all()
         db.session.info[CALLBACKS_KEY] = callbacks
