@@ -14,5 +14,5 @@ def register_filters(app: Flask) -> None:
 
 
 def format_initials(display_name: str) -> str:
-    """Return the first grapheme of each of the first two words."""
-    return "".join(regex.findall(r"(?<!\S)\X", display_name)[:2]).upper()
+    """Return the first grapheme of each of the first two words: "S2" for "Sam #2"."""
+    return "".join(regex.findall(r"(?<!\S)#?(\X)", display_name)[:2]).upper()
