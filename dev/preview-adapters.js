@@ -5,6 +5,7 @@ import './preview.css';
 export { clipboard } from '../src/adapters/clipboard';
 export { fakeBilling as billing } from './fakes/billing';
 export { fakeDateTimePicker as dateTimePicker } from './fakes/date-time-picker';
+export { fakeDocumentPicker as documentPicker } from './fakes/document-picker';
 export { fakeHaptics as haptics } from './fakes/haptics';
 export { fakeImagePicker as imagePicker } from './fakes/image-picker';
 export { fakeLocation as location } from './fakes/location';

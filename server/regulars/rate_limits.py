@@ -13,6 +13,8 @@ CHAT_LIMIT = "120 per minute"
 # A reported photo is retained outside its uploader's control, so this also bounds that storage.
 REPORT_LIMIT = "50 per day"
 EXPORT_LIMIT = "10 per 15 minutes"
+# The app requests a preview at each pause in typing.
+IMPORT_LIMIT = "300 per 10 minutes"
 UPLOAD_LIMIT = "60 per 10 minutes"
 
 # Without swallow_errors, the requests in flight when Redis fails would return 500.

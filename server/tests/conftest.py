@@ -285,6 +285,7 @@ def create_path_values(builder, group, admin_client, create_client):
             "series_id": series["id"],
             "message_id": send_message(create_client(author), group)["id"],
             "invite_code": builder.create_group().invite_code,
+            "invitation_id": builder.create_invitation(group).id,
             "notification_type": "reminder",
             "answer": "in",
             "directory": "photos",

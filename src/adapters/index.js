@@ -2,6 +2,7 @@
 export { unavailableBilling as billing } from './billing';
 export { clipboard } from './clipboard';
 export { dateTimePicker } from './date-time-picker';
+export { documentPicker } from './document-picker';
 export { haptics } from './haptics';
 export { imagePicker } from './image-picker';
 export { location } from './location';

@@ -1,6 +1,7 @@
 import { socketAuthentication } from '../../src/adapters/socket-authentication';
 import { createMemoryBilling } from './fakes/billing';
 import { fakeDateTimePicker } from './fakes/date-time-picker';
+import { createFakeDocumentPicker } from './fakes/document-picker';
 import { createFakeImagePicker } from './fakes/image-picker';
 import { createFakeLocation } from './fakes/location';
 import { createFakeMap } from './fakes/map';
@@ -13,6 +14,7 @@ export const createTestAdapters = () => ({
   billing: createMemoryBilling(),
   clipboard: { copyText: jest.fn(async () => true) },
   dateTimePicker: fakeDateTimePicker,
+  documentPicker: createFakeDocumentPicker(),
   haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
   imagePicker: createFakeImagePicker(),
   location: createFakeLocation(),

@@ -49,7 +49,9 @@ const JSON_SCHEMA_POINTER = ['content', 'application/json', 'schema'];
 
 export function validateRequest({ method, path, body }) {
   const { operation, pointer } = findOperation(method, path);
-  if (!operation.requestBody?.content['application/json']) return;
+  const content = operation.requestBody?.content ?? {};
+  const isUpload = body instanceof FormData && 'multipart/form-data' in content;
+  if (isUpload || !content['application/json']) return;
   const description = `the request body of ${method} ${path}`;
   assertMatches([...pointer, 'requestBody', ...JSON_SCHEMA_POINTER], body, description);
 }

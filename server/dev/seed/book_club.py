@@ -8,6 +8,8 @@ from dev.seed.accounts import Accounts
 from dev.seed.builders import (
     add_attendance,
     add_group,
+    add_invitation,
+    add_placeholder_member,
     add_rsvp,
     add_rsvps,
     add_series,
@@ -31,6 +33,9 @@ def seed_book_club(accounts: Accounts) -> Group:
         description="One novel a month. Finishing it is optional.",
         invite_code="BK8R3ADS",
     )
+    placeholder = add_placeholder_member(group, "Walter Finch")
+    add_invitation(group, accounts.admin, "Elena Voss", "elena.voss@example.com")
+    add_invitation(group, accounts.admin, "", "j.adeyemi@example.com")
     (*earlier, latest), (upcoming, *_) = add_series(
         group,
         title="Book night",
@@ -46,8 +51,8 @@ def seed_book_club(accounts: Accounts) -> Group:
         threshold=0,
     )
     for occurrence in earlier:
-        add_rsvps(occurrence, members, Answer.IN)
-        add_attendance(occurrence, dict.fromkeys(members, True))
+        add_rsvps(occurrence, [*members, placeholder], Answer.IN)
+        add_attendance(occurrence, dict.fromkeys([*members, placeholder], True))
     add_rsvps(latest, members[:-1], Answer.IN)
 
     upcoming.note = "This month: Middlemarch, books one to four."

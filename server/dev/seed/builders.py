@@ -11,13 +11,25 @@ from sqlalchemy import select
 
 from regulars.context import get_now
 from regulars.domain.enums import Answer, Role
+from regulars.domain.limits import INVITATION_LIFETIME_DAYS
 from regulars.domain.local_time import convert_to_instant, convert_to_local
 from regulars.domain.recurrence import build_rule
-from regulars.models import Attendance, Group, Membership, Occurrence, Series, User, db
+from regulars.models import (
+    Attendance,
+    EmailInvitation,
+    Group,
+    Membership,
+    Occurrence,
+    Series,
+    User,
+    db,
+)
 from regulars.services.accounts.member_names import assign_member_name
+from regulars.services.groups.placeholder_members import add_placeholder_members
 from regulars.services.occurrences.occurrences import add_occurrence
 from regulars.services.occurrences.roster import add_empty_rsvp, set_party
 from regulars.services.series.generation import build_schedule, extend_series
+from regulars.services.tokens import hash_token
 
 TIME_ZONE = "Europe/London"
 
@@ -77,6 +89,30 @@ def add_group(name: str, members: Sequence[User], *, age: timedelta, **fields: A
     for member in members:
         assign_member_name(group.id, member)
     return group
+
+
+def add_placeholder_member(group: Group, display_name: str) -> User:
+    [user] = add_placeholder_members(group, [display_name])
+    get_membership(group, user).joined_at = group.created_at
+    return user
+
+
+def add_invitation(group: Group, admin: User, display_name: str, email: str) -> None:
+    """Add a pending invitation without sending its email."""
+    invited_at = get_now() - timedelta(days=2)
+    db.session.add(
+        EmailInvitation(
+            id=derive_id(email),
+            group_id=group.id,
+            email=email,
+            email_hash=hash_token(email),
+            display_name=display_name,
+            email_count=1,
+            invited_by_id=admin.id,
+            invited_at=invited_at,
+            expires_at=invited_at + timedelta(days=INVITATION_LIFETIME_DAYS),
+        )
+    )
 
 
 def get_membership(group: Group, user: User) -> Membership:

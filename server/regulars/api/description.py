@@ -5,28 +5,40 @@ import re
 from typing import Any
 
 from apiflask import APIFlask
+from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from regulars.api.idempotency import KEY_HEADER, KEY_PATTERN
 from regulars.schemas.app_versions import UpdateRequiredResponse
-from regulars.schemas.base import AlreadySavedResponse, ErrorResponse, Schema
+from regulars.schemas.base import AlreadySavedResponse, ErrorResponse
 from regulars.schemas.chat import MessageEvent
 from regulars.schemas.edits import EditConflictResponse
 from regulars.schemas.events import GroupEvent, OccurrenceEvent
 from regulars.schemas.location_shares import LocationEvent
+from regulars.schemas.media import UploadInput
+from regulars.schemas.member_imports import MemberListInput
 
 REFERENCE_PREFIX = "#/components/schemas/"
-# Models that no route names: the error bodies and the socket payloads.
-EXTRA_MODELS: list[type[Schema]] = [
+# Models that no route names: the error bodies, the socket payloads and IMPORT_PREVIEW_BODY.
+EXTRA_MODELS: list[type[BaseModel]] = [
     AlreadySavedResponse,
     EditConflictResponse,
     ErrorResponse,
     GroupEvent,
     LocationEvent,
+    MemberListInput,
     MessageEvent,
     OccurrenceEvent,
     UpdateRequiredResponse,
 ]
+# APIFlask cannot declare a body that has two forms.
+IMPORT_PREVIEW_PATH = "/api/v1/groups/{group_id}/member-imports/preview"
+IMPORT_PREVIEW_BODY = {
+    "content": {
+        "application/json": {"schema": {"$ref": f"{REFERENCE_PREFIX}{MemberListInput.__name__}"}},
+        "multipart/form-data": {"schema": {"$ref": f"{REFERENCE_PREFIX}{UploadInput.__name__}"}},
+    }
+}
 ERROR_RESPONSE = {
     "description": "A refusal or a failure",
     "content": {"application/json": {"schema": {"$ref": f"{REFERENCE_PREFIX}ErrorResponse"}}},
@@ -53,6 +65,7 @@ def process_description(generated: object) -> dict[str, Any]:
         ref_template=REFERENCE_PREFIX + "{model}",
     )
     schemas.update(extra_schemas["$defs"])
+    description["paths"][IMPORT_PREVIEW_PATH]["post"]["requestBody"] = IMPORT_PREVIEW_BODY
     for path_item in description["paths"].values():
         if "post" in path_item:
             path_item["post"].setdefault("parameters", []).append(IDEMPOTENCY_KEY_PARAMETER)

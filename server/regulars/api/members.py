@@ -3,10 +3,11 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
+from regulars.schemas.attendance import AttendanceExportQuery, AttendanceExportView
 from regulars.schemas.groups import GroupDetailView
 from regulars.schemas.members import MemberListView, RemovalQuery, RoleInput
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.groups import group_deletion, members
+from regulars.services.groups import group_deletion, member_export, members
 from regulars.services.groups.group_views import build_group_detail
 from regulars.services.groups.member_views import build_member_list
 
@@ -18,6 +19,15 @@ blueprint = APIBlueprint("members", __name__)
 @blueprint.output(MemberListView)
 def list_members(group_id: UUID) -> MemberListView:
     return build_member_list(authorize_group(get_user(), group_id, Permission.READ))
+
+
+@blueprint.get("/groups/<uuid:group_id>/member-export")
+@blueprint.auth_required(auth)
+@blueprint.input(AttendanceExportQuery, location="query")
+@blueprint.output(AttendanceExportView)
+def export_members(group_id: UUID, query_data: AttendanceExportQuery) -> AttendanceExportView:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
+    return member_export.export_members(access, query_data.delimiter)
 
 
 @blueprint.patch("/groups/<uuid:group_id>/members/<uuid:user_id>")

@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from shutil import copyfileobj
 from tempfile import SpooledTemporaryFile
 from typing import IO, Any, cast
@@ -40,6 +41,17 @@ class ApiRequest(Request):
     def on_json_loading_failed(self, error: ValueError | None) -> Any:
         """Read an empty body as no fields, so that a body of optional fields may be omitted."""
         return super().on_json_loading_failed(error) if self.data else {}
+
+
+def accept_body_size(max_bytes: int) -> Callable[[Callable[..., Any]], Callable[..., Any]]:
+    """Return a decorator that replaces the MAX_CONTENT_LENGTH setting for one route."""
+
+    def set_limit(route: Callable[..., Any]) -> Callable[..., Any]:
+        # `wraps` copies the attribute to the outer decorators.
+        vars(route)["max_content_length"] = max_bytes
+        return route
+
+    return set_limit
 
 
 def buffer_request_body() -> None:

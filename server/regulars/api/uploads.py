@@ -4,6 +4,7 @@ from typing import Any
 
 from regulars.api.authentication import get_user
 from regulars.api.rate_limit_keys import get_user_key
+from regulars.api.requests import accept_body_size
 from regulars.domain.limits import MAX_PHOTO_BYTES
 from regulars.rate_limits import UPLOAD_LIMIT, limiter
 from regulars.services.media.upload_slot import acquire_upload_slot
@@ -15,6 +16,7 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 def accept_upload(route: Callable[..., Any]) -> Callable[..., Any]:
     """Prepare for a photo-sized body. Declare it between `auth_required` and `input`."""
 
+    @accept_body_size(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)
     @wraps(route)
     def prepare_request(*args: Any, **kwargs: Any) -> Any:
         # Waiting for the slot, parsing and decoding are slow, and need no connection.
@@ -22,8 +24,6 @@ def accept_upload(route: Callable[..., Any]) -> Callable[..., Any]:
         with acquire_upload_slot(get_user().id):
             return route(*args, **kwargs)
 
-    # `buffer_request_body` reads this attribute, which `wraps` copies to the outer decorators.
-    vars(prepare_request)["max_content_length"] = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
     return limiter.shared_limit(UPLOAD_LIMIT, scope="upload", key_func=get_user_key)(
         prepare_request
     )

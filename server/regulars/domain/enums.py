@@ -83,6 +83,7 @@ class OutboxKind(StrEnum):
     EMAIL_CHANGE_CODE = "email_change_code"
     EMAIL_CHANGED = "email_changed"
     ACCOUNT_DELETION = "account_deletion"
+    EMAIL_INVITATION = "email_invitation"
     ADMIN_ROLE_GRANTED = "admin_role_granted"
     RSVP_OPENED = "rsvp_opened"
     LATE_INVITATION = "late_invitation"

@@ -20,6 +20,12 @@ from regulars.models.chat import (
 )
 from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
 from regulars.models.idempotency import StoredResponse
+from regulars.models.invitations import (
+    ClaimLink,
+    EmailInvitation,
+    InvitationOptOut,
+    InvitationQuota,
+)
 from regulars.models.media import MediaDeletion
 from regulars.models.member_names import MemberName
 from regulars.models.moderation import MessageReport, ReportedMessage, SuspendedAddress
@@ -54,11 +60,15 @@ __all__ = [
     "Base",
     "Block",
     "Channel",
+    "ClaimLink",
     "Delivery",
     "DeviceToken",
     "DisabledNotificationType",
     "EmailAllowance",
+    "EmailInvitation",
     "Group",
+    "InvitationOptOut",
+    "InvitationQuota",
     "JoinAnnouncement",
     "LocationShare",
     "MediaDeletion",

@@ -2,7 +2,8 @@ import secrets
 import uuid
 from datetime import datetime
 
-from sqlalchemy import Index, false, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from regulars.domain.date_styles import LocalePreference
@@ -13,10 +14,20 @@ from regulars.models.base import Base, UserId, UuidKey
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (Index(None, "avatar_key", postgresql_where=text("avatar_key IS NOT NULL")),)
+    __table_args__ = (
+        Index(None, "avatar_key", postgresql_where=text("avatar_key IS NOT NULL")),
+        CheckConstraint(
+            "(email IS NULL) = (placeholder_group_id IS NOT NULL)", name="placeholder_has_no_email"
+        ),
+    )
 
     id: Mapped[UuidKey]
-    email: Mapped[str] = mapped_column(unique=True)
+    # Null only for a placeholder member, which can have no session and is never verified.
+    email: Mapped[str] = mapped_column(unique=True, nullable=True)
+    # Set for a placeholder member: a name without an account, which belongs to this one group.
+    placeholder_group_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("groups.id", ondelete="CASCADE", use_alter=True), index=True
+    )
     display_name: Mapped[str]
     password_hash: Mapped[str | None]
     is_email_verified: Mapped[bool] = mapped_column(default=False)
@@ -36,6 +47,11 @@ class User(Base):
     @property
     def locale_preference(self) -> LocalePreference:
         return LocalePreference(self.language_tag, self.uses_24_hour_clock)
+
+    @hybrid_property
+    def is_placeholder(self) -> bool:
+        # `is not None` has no SQL form; this expression serves Python and SQL.
+        return self.placeholder_group_id != None  # noqa: E711
 
     def has_premium(self, now: datetime) -> bool:
         return is_entitlement_active(self.premium, self.premium_until, now)

@@ -44,6 +44,17 @@ class ExportedMemberName(Schema):
     suffix: str
 
 
+class ExportedSentInvitation(Schema):
+    """The invitee's name and address are their data, and are omitted."""
+
+    group_name: str
+    invited_at: datetime
+
+
+class ExportedReceivedInvitation(ExportedSentInvitation):
+    display_name: str
+
+
 class ExportedOccurrenceRecord(Schema):
     group_name: str
     title: str
@@ -103,6 +114,8 @@ class AccountExport(Schema):
     member_names: list[ExportedMemberName]
     created_group_names: list[str]
     removed_from_group_names: list[str]
+    received_invitations: list[ExportedReceivedInvitation]
+    sent_invitations: list[ExportedSentInvitation]
     rsvps: list[ExportedRsvp]
     attendance: list[ExportedAttendance]
     location_shares: list[ExportedLocationShare]

@@ -8,7 +8,12 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field, StringConstraints, WithJsonSchema
 
 from regulars.domain.email_addresses import parse_email_address
-from regulars.domain.limits import MAX_PASSWORD_BYTES, MAX_ROSTER_COUNT, MIN_PASSWORD_LENGTH
+from regulars.domain.limits import (
+    MAX_NAME_LENGTH,
+    MAX_PASSWORD_BYTES,
+    MAX_ROSTER_COUNT,
+    MIN_PASSWORD_LENGTH,
+)
 from regulars.domain.text import clean_line, clean_text
 
 EARLIEST_YEAR = 2000
@@ -59,7 +64,7 @@ NewPassword = Annotated[
     StringConstraints(strip_whitespace=False, min_length=MIN_PASSWORD_LENGTH),
     AfterValidator(check_password_size),
 ]
-Name = Annotated[Line, Field(min_length=1, max_length=60)]
+Name = Annotated[Line, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
 Token = Annotated[str, Field(min_length=1, max_length=128)]
 TimeZone = Annotated[str, AfterValidator(check_time_zone)]
 LocalDate = Annotated[date, AfterValidator(check_year)]

@@ -71,6 +71,7 @@ class GroupListView(Schema):
 
 class GroupDetailView(GroupView):
     is_last_admin: bool = Field(description="The user can then neither leave nor step down.")
+    is_only_account: bool = Field(description="The other members, if any, are placeholders.")
     occurrences: list[OccurrenceView] = Field(description="The first page of upcoming ones.")
     next_cursor: str | None
     next_occurrence_attendees: list[RosterEntry] = Field(

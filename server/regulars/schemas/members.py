@@ -5,6 +5,7 @@ from pydantic import Field
 
 from regulars.domain.enums import Role
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.member_imports import PendingInvitationView
 
 
 class RoleInput(InputSchema):
@@ -28,6 +29,7 @@ class AttendanceRateView(Schema):
 
 class MemberView(UserSummary):
     role: Role
+    is_placeholder: bool = Field(description="A name without an account.")
     joined_at: datetime
     flaky: bool | None = Field(description="For admins.")
     is_unreachable: bool | None = Field(
@@ -41,4 +43,5 @@ class MemberView(UserSummary):
 class MemberListView(Schema):
     items: list[MemberView] = Field(description="All members: admins first, then by name.")
     next_cursor: None
+    pending_invitations: list[PendingInvitationView] = Field(description="Empty except for admins.")
     can_promote: bool = Field(description="Also true for the last admin of a read-only group.")

@@ -58,6 +58,7 @@ class RosterEntry(Schema):
     user_id: UUID
     display_name: str
     avatar_url: str | None
+    is_placeholder: bool
     answer: Answer | None
     guests: int
     note: str

@@ -83,6 +83,10 @@ def join_and_redirect(user: User, group: Group) -> ResponseReturnValue:
         join_group(user, group.invite_code)
     except RefusalError:
         return redirect(build_invitation_path(group), 303)
+    return redirect_new_member(group)
+
+
+def redirect_new_member(group: Group) -> ResponseReturnValue:
     flash(f"Welcome to {group.name}", "success")
     return redirect(url_for("web.occurrences.show_group", group_id=group.id), 303)
 

@@ -1,7 +1,7 @@
 from flask import Blueprint, render_template
 
 from regulars.context import get_settings
-from regulars.domain.limits import REPORT_RETENTION_DAYS
+from regulars.domain.limits import INVITATION_LIFETIME_DAYS, REPORT_RETENTION_DAYS
 
 blueprint = Blueprint("legal", __name__)
 
@@ -12,6 +12,7 @@ def get_legal_context() -> dict[str, object]:
     return {
         "operator_name": settings.operator_name,
         "operator_email": settings.operator_email,
+        "invitation_lifetime_days": INVITATION_LIFETIME_DAYS,
         "report_retention_days": REPORT_RETENTION_DAYS,
     }
 

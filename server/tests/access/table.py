@@ -112,6 +112,16 @@ API_ROUTES = {
     "GET /groups/{group_id}/members": Route(READERS),
     "PATCH /groups/{group_id}/members/{user_id}": Route(ADMIN_WRITERS, {"role": "admin"}),
     "DELETE /groups/{group_id}/members/{user_id}": Route(ADMIN_WRITERS),
+    "POST /groups/{group_id}/members/{user_id}/claim-link": Route(
+        ADMIN_WRITERS._replace(admin="has_account")
+    ),
+    "GET /groups/{group_id}/member-export": Route(ADMIN_READERS),
+    "POST /groups/{group_id}/member-imports/preview": Route(ADMIN_WRITERS, {"text": "Pat"}),
+    "POST /groups/{group_id}/member-imports": Route(
+        ADMIN_WRITERS, {"items": [{"email": "new@example.com"}]}
+    ),
+    "POST /groups/{group_id}/email-invitations/{invitation_id}/resend": Route(ADMIN_WRITERS),
+    "DELETE /groups/{group_id}/email-invitations/{invitation_id}": Route(ADMIN_WRITERS),
     "GET /groups/{group_id}/analytics": Route(ADMIN_READERS),
     "GET /groups/{group_id}/attendance-export": Route(ADMIN_READERS),
     "GET /groups/{group_id}/notification-settings": Route(ADMIN_READERS),
@@ -175,6 +185,10 @@ OUTCOME_BY_SESSIONLESS_ROUTE = {
     "POST /rsvp/{token}/{answer}": 410,
     "GET /unsubscribe/{token}": 404,
     "POST /unsubscribe/{token}": 404,
+    "GET /invitation/{token}": 410,
+    "GET /claim/{token}": 410,
+    "GET /stop-invitations/{token}": 404,
+    "POST /stop-invitations/{token}": 404,
     "GET /delete-account": OK,
     "POST /delete-account": 422,
     "GET /delete-account/{token}": 410,
@@ -197,6 +211,8 @@ PAGE_ROUTES = {
     "POST /sign-in-link/{token}": Route(expect_for_everyone(410)),
     "POST /continue/{token}": Route(expect_for_everyone(410)),
     "POST /rsvp/{token}/change": Route(expect_for_everyone(410)),
+    "POST /invitation/{token}": Route(expect_for_everyone(410)),
+    "POST /claim/{token}": Route(expect_for_everyone(410)),
     "POST /sign-out": Route(PUBLIC),
     "GET /join/{invite_code}": Route(PUBLIC),
     "POST /join/{invite_code}": Route(PUBLIC._replace(anonymous=422)),

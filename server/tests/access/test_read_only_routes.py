@@ -7,11 +7,14 @@ from regulars.domain.enums import NotificationType, Role
 from regulars.models import Occurrence, User, db
 from regulars.services.accounts.deletion_links import create_deletion_url
 from regulars.services.accounts.sign_in_links import create_sign_in_url
+from regulars.services.groups.email_invitations import build_invitation_url
+from regulars.services.groups.invitation_limits import build_opt_out_url
 from regulars.services.media.storage import build_signed_url
 from regulars.services.notifications.unsubscribe import build_unsubscribe_url
 from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
 from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE, PAGE_ROUTES
 from tests.support.chat import post_photo, put_avatar
+from tests.support.member_imports import create_claim_path, find_member, post_import
 
 # A route that refuses the placeholder values is requested with a valid URL from `issue_url`.
 # No URL makes these routes succeed, so the access table gives their expected status.
@@ -37,12 +40,16 @@ def client(create_client, premium_admin):
 
 
 @pytest.fixture
-def issue_url(app, client, premium_admin, group, open_occurrence):
+def issue_url(app, builder, client, premium_admin, group, open_occurrence):
     """Return a function that issues a valid URL for a route name."""
 
     def create_rsvp_url():
         occurrence = db.session.get_one(Occurrence, open_occurrence.id)
         return f"/rsvp/{create_rsvp_tokens(occurrence, [premium_admin.id])[premium_admin.id]}/in"
+
+    def create_claim_url():
+        post_import(client, group, "Pat")
+        return create_claim_path(client, group, find_member(client, group, "Pat")["userId"])
 
     create_url_by_route = {
         "GET /assets/{filename}": lambda: "/assets/styles.css",
@@ -51,6 +58,9 @@ def issue_url(app, client, premium_admin, group, open_occurrence):
         "GET /continue/{token}": lambda: create_sign_in_url(
             "new@example.com", next_path="/account", invite_code=group.invite_code
         ),
+        "GET /invitation/{token}": lambda: build_invitation_url(builder.create_invitation(group)),
+        "GET /claim/{token}": create_claim_url,
+        "GET /stop-invitations/{token}": lambda: build_opt_out_url("new@example.com"),
         "GET /rsvp/{token}/{answer}": create_rsvp_url,
         "GET /unsubscribe/{token}": lambda: build_unsubscribe_url(
             premium_admin.id, NotificationType.REMINDER

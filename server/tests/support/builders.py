@@ -2,10 +2,11 @@
 
 from datetime import timedelta
 from itertools import count
+from uuid import uuid4
 
 from regulars.domain.enums import Answer, Role
 from regulars.domain.status import compute_status
-from regulars.models import Group, Membership, Occurrence, Rsvp, User, db
+from regulars.models import EmailInvitation, Group, Membership, Occurrence, Rsvp, User, db
 from regulars.services.accounts.member_names import assign_member_name
 from regulars.services.accounts.passwords import hash_password
 from regulars.services.occurrences.occurrences import add_occurrence
@@ -65,6 +66,17 @@ class Builder:
         )
         self.create_membership(group, user, role=role)
         return user
+
+    def create_invitation(self, group, **fields):
+        defaults = {
+            "email": "invitee@example.com",
+            "email_hash": uuid4().hex,
+            "display_name": "Invitee",
+            "email_count": 1,
+            "invited_at": self.clock.now,
+            "expires_at": self.clock.now + timedelta(days=1),
+        }
+        return self.save(EmailInvitation(group_id=group.id, **defaults | fields))
 
     def create_occurrence(self, group, starts_in=timedelta(days=2), **fields):
         """Create a one-off whose stored status is current; by default it is open."""

@@ -1,15 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
 
 import { apiClient } from '../../api/client';
 import { invalidateGroup } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
 import { showErrorToast } from '../../components/show-error-toast';
-import { useAdapters } from '../../contexts/adapters';
+import { useCsvExport } from '../groups/useCsvExport';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
-
-const EXPORT_TIMEOUT_MS = 60_000;
 
 const getSheetKey = (occurrenceId) => [...queryKeys.occurrence(occurrenceId), 'attendance'];
 const getSheetPath = (occurrenceId) =>
@@ -57,20 +54,5 @@ export const useAnalytics = (groupId) =>
     queryFn: () => apiClient.get(`/groups/${groupId}/analytics`),
   });
 
-/** Excel splits columns at semicolons in regions that write decimals with a comma. */
-const getCsvDelimiter = () => (getLocales()[0].decimalSeparator === ',' ? ';' : ',');
-
-export function useAttendanceExport(groupId) {
-  const { sharing } = useAdapters();
-  return useMutation({
-    mutationFn: async () => {
-      /** @type {Schemas['AttendanceExportView']} */
-      const file = await apiClient.get(`/groups/${groupId}/attendance-export`, {
-        params: { delimiter: getCsvDelimiter() },
-        timeout: EXPORT_TIMEOUT_MS,
-      });
-      await sharing.shareFile({ ...file, mimeType: 'text/csv' });
-    },
-    onError: showErrorToast,
-  });
-}
+export const useAttendanceExport = (groupId) =>
+  useCsvExport(`/groups/${groupId}/attendance-export`);

@@ -8,3 +8,5 @@ export const replaceWithGroup = (groupId) => router.replace(`/groups/${groupId}`
 export const getNewSeriesPath = (groupId) => `/groups/${groupId}/series/new`;
 
 export const getOneOffPath = (groupId) => `/groups/${groupId}/one-off`;
+
+export const getAddPeoplePath = (groupId) => `/groups/${groupId}/add-people`;

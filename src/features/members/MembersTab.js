@@ -1,18 +1,21 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
 import { QueryContent } from '../../components/QueryContent';
-import { Button, EmptyState, SearchField, SkeletonList } from '../../components/ui';
-import { filterByDisplayName } from '../../lib/search';
+import { Button, ChipGroup, EmptyState, SearchField, SkeletonList } from '../../components/ui';
 import { isAdmin } from '../groups/permissions';
 import { useMembers } from './api';
 import { InviteCard } from './components/InviteCard';
 import { MemberActionSheet } from './components/MemberActionSheet';
 import { MemberRow } from './components/MemberRow';
+import { MemberTools } from './components/MemberTools';
 import { NoMatchState } from './components/NoMatchState';
+import { PendingInvitationRow } from './components/PendingInvitationRow';
+import { PendingInvitationSheet } from './components/PendingInvitationSheet';
 import { UserList } from './components/UserList';
 import { InviteSheet } from './InviteSheet';
+import { useMemberFilter } from './useMemberFilter';
 
 function InvitePrompt({ onInvite }) {
   const { t } = useTranslation('members', { keyPrefix: 'alone' });
@@ -23,38 +26,44 @@ function InvitePrompt({ onInvite }) {
   );
 }
 
+/** `item` is not cleared on close, so the sheet keeps its content while it animates. */
+function useItemSheet() {
+  const [item, setItem] = useState(null);
+  const [visible, setVisible] = useState(false);
+  function open(nextItem) {
+    setItem(nextItem);
+    setVisible(true);
+  }
+  return { item, open, props: { visible, onClose: () => setVisible(false) } };
+}
+
 function MemberList({ group, memberList, onRefresh }) {
   const { t } = useTranslation('members');
   const [searchText, setSearchText] = useState('');
   const [isInviteVisible, setIsInviteVisible] = useState(false);
-  // `selectedMember` is not cleared on close, so the sheet keeps its content while it animates.
-  const [selectedMember, setSelectedMember] = useState(null);
-  const [areActionsVisible, setAreActionsVisible] = useState(false);
-  const members = useMemo(
-    () => filterByDisplayName(memberList.items, searchText),
-    [memberList, searchText],
-  );
-  const isOnlyMember = memberList.items.length === 1 && searchText === '';
+  const memberSheet = useItemSheet();
+  const invitationSheet = useItemSheet();
+  const { filter, setFilter, options, rows } = useMemberFilter(memberList, searchText);
+  const hasInvitations = options.some(({ value }) => value === 'invited');
+  const isOnlyMember = memberList.items.length === 1 && !hasInvitations && searchText === '';
   const showInvite = () => setIsInviteVisible(true);
 
-  function showActions(member) {
-    setSelectedMember(member);
-    setAreActionsVisible(true);
-  }
+  const renderRow = (row) =>
+    filter === 'invited' ? (
+      <PendingInvitationRow invitation={row} onPress={() => invitationSheet.open(row)} />
+    ) : (
+      <MemberRow member={row} onPress={isAdmin(group) ? () => memberSheet.open(row) : undefined} />
+    );
 
   return (
     <>
       <UserList
-        users={members}
-        renderRow={(member) => (
-          <MemberRow
-            member={member}
-            onPress={isAdmin(group) ? () => showActions(member) : undefined}
-          />
-        )}
+        users={rows}
+        renderRow={renderRow}
         header={
           <>
             {isAdmin(group) && <InviteCard group={group} onInvite={showInvite} />}
+            {isAdmin(group) && <MemberTools group={group} />}
             {!isOnlyMember && (
               <SearchField
                 placeholder={t('search')}
@@ -62,7 +71,16 @@ function MemberList({ group, memberList, onRefresh }) {
                 onChangeText={setSearchText}
               />
             )}
-            {members.length === 0 && <NoMatchState searchText={searchText} />}
+            {!isOnlyMember && options.length > 1 && (
+              <ChipGroup
+                kind="radio"
+                label={t('filters.label')}
+                options={options}
+                value={filter}
+                onChange={setFilter}
+              />
+            )}
+            {rows.length === 0 && <NoMatchState searchText={searchText} />}
           </>
         }
         footer={isOnlyMember ? <InvitePrompt onInvite={showInvite} /> : null}
@@ -76,9 +94,13 @@ function MemberList({ group, memberList, onRefresh }) {
       <MemberActionSheet
         group={group}
         memberList={memberList}
-        member={selectedMember}
-        visible={areActionsVisible}
-        onClose={() => setAreActionsVisible(false)}
+        member={memberSheet.item}
+        {...memberSheet.props}
+      />
+      <PendingInvitationSheet
+        group={group}
+        invitation={invitationSheet.item}
+        {...invitationSheet.props}
       />
     </>
   );

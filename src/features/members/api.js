@@ -4,6 +4,7 @@ import { apiClient } from '../../api/client';
 import { invalidateGroup } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
 import { showErrorToast } from '../../components/show-error-toast';
+import { useCsvExport } from '../groups/useCsvExport';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -37,6 +38,23 @@ export const useMemberRemoval = (groupId) =>
 
 export const useInviteCodeRegeneration = (groupId) =>
   useAdminMutation(groupId, () => apiClient.post(`/groups/${groupId}/invite-code`));
+
+/** The variable of both mutations is the invitation's id. */
+export const useInvitationResend = (groupId) =>
+  useAdminMutation(groupId, (id) =>
+    apiClient.post(`/groups/${groupId}/email-invitations/${id}/resend`),
+  );
+
+export const useInvitationWithdrawal = (groupId) =>
+  useAdminMutation(groupId, (id) => apiClient.delete(`/groups/${groupId}/email-invitations/${id}`));
+
+/** The mutation's variable is `userId`, and its result is a `ClaimLinkView`. */
+export const useClaimLinkCreation = (groupId) =>
+  useAdminMutation(groupId, (userId) =>
+    apiClient.post(`/groups/${groupId}/members/${userId}/claim-link`),
+  );
+
+export const useMemberExport = (groupId) => useCsvExport(`/groups/${groupId}/member-export`);
 
 export const leaveGroup = (groupId) => apiClient.post(`/groups/${groupId}/leave`);
 

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { showErrorToast } from '../../components/show-error-toast';
 import { showToast, useConfirm } from '../../components/ui';
+import { useAdapters } from '../../contexts/adapters';
 import { useSession } from '../../contexts/session';
-import { useRoleChange } from './api';
+import { useClaimLinkCreation, useMemberRemoval, useRoleChange } from './api';
 import { useLeaveGroup } from './useGroupExit';
 
 /** Returns the `ActionSheet` actions that an admin has for `member`, who may be null. */
@@ -11,6 +13,9 @@ export function useMemberActions(group, memberList, member, onRemove) {
   const { user } = useSession();
   const confirm = useConfirm();
   const roleChange = useRoleChange(group.id);
+  const claimLinkCreation = useClaimLinkCreation(group.id);
+  const removal = useMemberRemoval(group.id);
+  const { sharing } = useAdapters();
   const leaveGroup = useLeaveGroup(group);
   if (!member) return [];
 
@@ -37,6 +42,29 @@ export function useMemberActions(group, memberList, member, onRemove) {
     );
   }
 
+  function shareClaimLink() {
+    claimLinkCreation.mutate(userId, {
+      onSuccess: ({ url }) =>
+        sharing
+          .shareText(t('claimLink.message', { name, groupName: group.name, url }))
+          .catch(showErrorToast),
+    });
+  }
+
+  async function confirmPlaceholderRemoval() {
+    const isConfirmed = await confirm({
+      title: t('remove.title', { name }),
+      message: t('nameOnly.removalMessage'),
+      confirmLabel: t('remove.confirm'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    removal.mutate(
+      { userId },
+      { onSuccess: () => showToast(t('remove.keptCode.success', { name }), { tone: 'success' }) },
+    );
+  }
+
   const buildAction = (key, disabledReason, actionProps) => ({
     label: t(`${key}.label`),
     hint: disabledReason,
@@ -59,14 +87,22 @@ export function useMemberActions(group, memberList, member, onRemove) {
       }),
     ];
   }
+  const buildRemovalAction = (onPress) =>
+    buildAction('remove', readOnlyReason, { icon: 'user-x', destructive: true, onPress });
+  if (member.isPlaceholder) {
+    return [
+      buildAction('claimLink', readOnlyReason, {
+        icon: 'link',
+        hint: readOnlyReason ?? t('claimLink.hint'),
+        onPress: shareClaimLink,
+      }),
+      buildRemovalAction(confirmPlaceholderRemoval),
+    ];
+  }
   return [
     member.role === 'admin'
       ? buildRoleAction('demote', readOnlyReason, 'member')
       : buildRoleAction('promote', memberList.canPromote ? null : readOnlyReason, 'admin'),
-    buildAction('remove', readOnlyReason, {
-      icon: 'user-x',
-      destructive: true,
-      onPress: onRemove,
-    }),
+    buildRemovalAction(onRemove),
   ];
 }

@@ -9,6 +9,7 @@ export const buildMember = (overrides) =>
     displayName: 'Leo Kim',
     avatarUrl: null,
     role: 'member',
+    isPlaceholder: false,
     joinedAt: NOW,
     flaky: false,
     isUnreachable: false,
@@ -20,4 +21,20 @@ export const buildOwnMember = (overrides) =>
   buildMember({ userId: USER_ID, displayName: 'Sam Okafor', role: 'admin', ...overrides });
 
 export const buildMemberList = (items, overrides) =>
-  validateSchema('MemberListView', { items, nextCursor: null, canPromote: true, ...overrides });
+  validateSchema('MemberListView', {
+    items,
+    pendingInvitations: [],
+    nextCursor: null,
+    canPromote: true,
+    ...overrides,
+  });
+
+export const buildPendingInvitation = (overrides) =>
+  validateSchema('PendingInvitationView', {
+    id: buildId(2),
+    displayName: 'Uma Roy',
+    email: 'uma@example.org',
+    invitedAt: NOW,
+    canResend: true,
+    ...overrides,
+  });

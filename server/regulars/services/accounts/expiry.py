@@ -7,7 +7,10 @@ from sqlalchemy import delete
 from regulars.context import get_now
 from regulars.models import (
     AccountDeletionLink,
+    ClaimLink,
     EmailAllowance,
+    EmailInvitation,
+    InvitationQuota,
     OccurrenceRevision,
     RsvpLinkToken,
     Session,
@@ -33,6 +36,9 @@ def delete_expired_rows() -> None:
         RsvpLinkToken,
         AccountDeletionLink,
         EmailAllowance,
+        EmailInvitation,
+        InvitationQuota,
+        ClaimLink,
         OccurrenceRevision,
     ):
         db.session.execute(delete(model).where(model.expires_at <= now))

@@ -3,6 +3,7 @@
 A suffix changes only when its own user changes their name.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -56,6 +57,27 @@ def assign_member_name(group_id: UUID, user: User) -> None:
             )
             .on_conflict_do_nothing()
         )
+
+
+def assign_member_names(group_id: UUID, users: Sequence[User]) -> None:
+    """Like `assign_member_name` for many new users, with one statement for the unused names."""
+    assigned_ids = set(
+        db.session.scalars(
+            insert(MemberName).on_conflict_do_nothing().returning(MemberName.user_id),
+            [
+                {
+                    "group_id": group_id,
+                    "user_id": user.id,
+                    "suffix": "",
+                    "name_key": compute_name_key(user.display_name),
+                }
+                for user in users
+            ],
+        )
+    )
+    for user in users:
+        if user.id not in assigned_ids:
+            assign_member_name(group_id, user)
 
 
 def update_member_names(user: User) -> None:

@@ -12,7 +12,7 @@ from regulars.schemas.events import GroupEvent
 from regulars.services.authorization import GroupAccess, Permission, check_permission
 from regulars.services.chat.channels import lock_channel
 from regulars.services.chat.photo_cleanup import delete_group_media
-from regulars.services.groups.memberships import count_members
+from regulars.services.groups.members import is_only_account
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import NAMESPACE, emit_event, get_socket_server
@@ -22,9 +22,10 @@ MAX_LISTED_OCCURRENCES = 5
 
 
 def check_can_delete_group(access: GroupAccess) -> None:
-    """The only member may delete a read-only group, because the last admin cannot leave."""
-    is_only_member = count_members(access.group.id) == 1
-    check_permission(access, Permission.ADMIN_READ if is_only_member else Permission.ADMIN_WRITE)
+    """The only account may delete a read-only group, because the last admin cannot leave."""
+    check_permission(
+        access, Permission.ADMIN_READ if is_only_account(access) else Permission.ADMIN_WRITE
+    )
 
 
 def delete_group(group: Group, actor_id: UUID) -> None:

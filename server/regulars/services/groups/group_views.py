@@ -19,7 +19,7 @@ from regulars.services.chat.message_reports import (
     count_reported_messages_by_group,
 )
 from regulars.services.chat.read_markers import count_unread, count_unread_by_group
-from regulars.services.groups.members import is_last_admin
+from regulars.services.groups.members import is_last_admin, is_only_account
 from regulars.services.groups.unseen_changes import list_unseen_changes
 from regulars.services.occurrences.occurrence_views import (
     get_next_occurrences,
@@ -114,6 +114,7 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
     return GroupDetailView(
         **dict(group_view),
         is_last_admin=is_last_admin(access),
+        is_only_account=is_only_account(access),
         occurrences=page.items,
         next_cursor=page.next_cursor,
         next_occurrence_attendees=list_first_attendees(next_occurrence.id, next_occurrence.group_id)

@@ -18,6 +18,16 @@ from regulars.services.groups.memberships import (
 )
 
 
+class PersonalLinkExpiredError(RefusalError):
+    status_code = 410
+
+    def __init__(self) -> None:
+        super().__init__(
+            "link_expired",
+            "It was already used, was withdrawn or has expired. Ask your organiser for a new one.",
+        )
+
+
 def find_invited_group(invite_text: str, *, lock: bool = False) -> Group:
     statement = select(Group).where(Group.invite_code == parse_invite_code(invite_text))
     group = db.session.scalar(statement.with_for_update(key_share=True) if lock else statement)
@@ -50,20 +60,34 @@ def join_group(user: User, invite_text: str) -> Group:
     group = find_invited_group(invite_text, lock=True)
     if is_member(user, group):
         return group
-    check_can_join(user, group)
+    check_not_removed(user, group)
+    admit_user(user, group)
+    return group
+
+
+def admit_user(user: User, group: Group) -> None:
+    """The last step of every way to join. The caller has locked `user` and `group`."""
+    check_group_size(group)
     check_group_limit(user)
     add_membership(user, group, Role.MEMBER)
     enqueue_late_invitations(user.id, group.id)
     announce_join(group.id, user.id)
-    return group
 
 
 def check_can_join(user: User, group: Group) -> None:
+    check_not_removed(user, group)
+    check_group_size(group)
+
+
+def check_not_removed(user: User, group: Group) -> None:
     removal = db.session.get(Removal, (group.id, user.id))
     if removal is not None and removal.invite_code == group.invite_code:
         raise ForbiddenError(
             "removed_from_group", "You were removed from this group. Ask an admin for a new code."
         )
+
+
+def check_group_size(group: Group) -> None:
     if count_members(group.id) >= MAX_MEMBERS_PER_GROUP:
         raise RefusalError(
             "limit_reached", f"This group has reached its {MAX_MEMBERS_PER_GROUP:,} members"

@@ -13,6 +13,7 @@ from regulars.services.accounts.member_names import MemberNames, load_member_nam
 from regulars.services.accounts.reachability import find_unreachable_user_ids
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.authorization import GroupAccess
+from regulars.services.groups.email_invitations import list_pending_invitations
 from regulars.services.groups.members import can_promote
 from regulars.services.occurrences.attendance_history import load_recent_attendance
 
@@ -48,6 +49,7 @@ def build_member_list(access: GroupAccess) -> MemberListView:
         MemberView(
             **dict(build_user_summary(user, names)),
             role=membership.role,
+            is_placeholder=user.is_placeholder,
             joined_at=membership.joined_at,
             flaky=membership.flaky if access.is_admin else None,
             is_unreachable=user.id in unreachable_ids if access.is_admin else None,
@@ -58,4 +60,9 @@ def build_member_list(access: GroupAccess) -> MemberListView:
         for user, membership in list_members(group_id)
     ]
     items.sort(key=lambda member: member.role is not Role.ADMIN)
-    return MemberListView(items=items, next_cursor=None, can_promote=can_promote(access))
+    return MemberListView(
+        items=items,
+        next_cursor=None,
+        pending_invitations=list_pending_invitations(group_id) if access.is_admin else [],
+        can_promote=can_promote(access),
+    )

@@ -7,7 +7,8 @@ from regulars.domain.errors import RefusalError
 from regulars.domain.invite_codes import generate_invite_code
 from regulars.models import Group, Membership, Removal, db
 from regulars.services.authorization import GroupAccess, Permission, check_permission, load_member
-from regulars.services.groups.memberships import count_members, end_membership
+from regulars.services.groups.memberships import end_membership
+from regulars.services.groups.placeholder_members import discard_placeholder_member
 from regulars.services.groups.succession import find_successor, grant_admin_role
 from regulars.services.realtime import emit_group_changed
 
@@ -20,6 +21,11 @@ def is_last_admin(access: GroupAccess) -> bool:
     return successor is None or successor.role is not Role.ADMIN
 
 
+def is_only_account(access: GroupAccess) -> bool:
+    """Return whether every other member is a placeholder member."""
+    return access.is_admin and find_successor(access.group.id, access.user.id) is None
+
+
 def can_promote(access: GroupAccess) -> bool:
     """The last admin of a read-only group may promote, so that the group gets a writable admin."""
     return access.is_admin and (not access.is_read_only or is_last_admin(access))
@@ -28,9 +34,11 @@ def can_promote(access: GroupAccess) -> bool:
 def change_role(access: GroupAccess, user_id: UUID, role: Role) -> None:
     if not (role is Role.ADMIN and can_promote(access)):
         check_permission(access, Permission.ADMIN_WRITE)
-    _, membership = load_member(access, user_id)
+    user, membership = load_member(access, user_id)
     if membership.role is role:
         return
+    if user.is_placeholder:
+        raise RefusalError("no_account", "A name-only member can’t be an admin")
     if role is Role.ADMIN:
         grant_admin_role(membership, is_automatic=False)
         return
@@ -46,9 +54,11 @@ def remove_member(access: GroupAccess, user_id: UUID, *, keep_invite_code: bool)
         leave_group(access)
         return
     group = access.group
-    _, membership = load_member(access, user_id)
+    user, membership = load_member(access, user_id)
     end_membership(membership, access.user.id)
-    if keep_invite_code:
+    if user.is_placeholder:
+        discard_placeholder_member(user)
+    elif keep_invite_code:
         db.session.merge(Removal(group_id=group.id, user_id=user_id, invite_code=group.invite_code))
     else:
         regenerate_invite_code(group)
@@ -69,8 +79,8 @@ def regenerate_invite_code(group: Group) -> None:
 def check_not_last_admin(access: GroupAccess) -> None:
     if not is_last_admin(access):
         return
-    if count_members(access.group.id) == 1:
-        raise RefusalError("last_admin", "You’re the only member. Delete the group instead.")
+    if is_only_account(access):
+        raise RefusalError("last_admin", "Nobody else could take over. Delete the group instead.")
     raise RefusalError(
         "last_admin", "No other admin can manage this group. Make someone else an admin first."
     )

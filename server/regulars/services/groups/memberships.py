@@ -15,6 +15,7 @@ from regulars.models import Group, Membership, Rsvp, RsvpLinkToken, SocketConnec
 from regulars.schemas.events import GroupEvent
 from regulars.services.accounts.member_names import assign_member_name
 from regulars.services.chat.channels import get_last_sequence
+from regulars.services.groups.email_invitations import delete_user_invitation
 from regulars.services.occurrences.attendance_history import load_latest_records
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
@@ -59,6 +60,7 @@ def add_membership(user: User, group: Group, role: Role) -> None:
         )
     )
     assign_member_name(group.id, user)
+    delete_user_invitation(group.id, user.id)
     subscribe_user(user.id, group.id)
     if count_recent_joins(group.id) <= MAX_JOIN_REFETCH_COUNT:
         emit_group_changed(group.id)
@@ -80,6 +82,8 @@ def end_membership(membership: Membership, actor_id: UUID) -> None:
     now = get_now()
     occurrences = lock_upcoming_occurrences(group_id)
     db.session.delete(membership)
+    # A member who changed their address to an invited one could otherwise rejoin with its link.
+    delete_user_invitation(group_id, user_id)
     emit_event(user_id, "membership.ended", GroupEvent(group_id=group_id))
     revoke_sockets(SocketConnection.user_id == user_id)
 

@@ -15,13 +15,15 @@ from regulars.services.realtime import emit_group_changed
 def find_successor(group_id: UUID, admin_id: UUID) -> Membership | None:
     """Return the best membership to manage the group without `admin_id`, which may be an admin's.
 
-    A member who is suspended, or for whom the group is read-only, is only a fallback.
+    A member who is suspended, or for whom the group is read-only, is only a fallback. A
+    placeholder member is never chosen.
     """
     has_premium = User.premium & (User.premium_until.is_(None) | (User.premium_until > get_now()))
     return db.session.scalar(
         select(Membership)
         .join(User)
         .where(Membership.group_id == group_id, Membership.user_id != admin_id)
+        .where(~User.is_placeholder)
         .order_by(
             User.is_suspended,
             (has_premium | IS_EARLIEST_MEMBERSHIP).desc(),

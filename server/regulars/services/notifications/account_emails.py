@@ -22,6 +22,7 @@ from regulars.services.notifications.emails import (
     render_email,
     send_email,
 )
+from regulars.services.notifications.invitation_emails import compose_invitation_email
 from regulars.services.notifications.operator_emails import compose_open_reports_email
 from regulars.services.notifications.queue import (
     is_lease_expiring,
@@ -137,6 +138,7 @@ COMPOSER_BY_KIND: dict[OutboxKind, Callable[[dict[str, Any]], Email | None]] = {
     OutboxKind.EMAIL_CHANGE_CODE: compose_email_change_code,
     OutboxKind.EMAIL_CHANGED: compose_email_change_notice,
     OutboxKind.ACCOUNT_DELETION: compose_deletion_email,
+    OutboxKind.EMAIL_INVITATION: compose_invitation_email,
     OutboxKind.ADMIN_ROLE_GRANTED: compose_admin_role_email,
     OutboxKind.OPERATOR_REVIEW: compose_open_reports_email,
 }
@@ -156,7 +158,10 @@ def send_next_account_emails(mailer: Mailer) -> bool:
         OutboxEvent,
         select(OutboxEvent)
         .where(OutboxEvent.kind.in_(COMPOSER_BY_KIND))
-        .order_by(OutboxEvent.due_at, OutboxEvent.id)
+        # Invitations come by the hundred, and must not delay a sign-in link.
+        .order_by(
+            OutboxEvent.kind == OutboxKind.EMAIL_INVITATION, OutboxEvent.due_at, OutboxEvent.id
+        )
         .limit(BATCH_SIZE),
     )
     for event in events:

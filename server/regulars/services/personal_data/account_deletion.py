@@ -7,6 +7,7 @@ from sqlalchemy import delete, select, union, update
 from regulars.context import get_now
 from regulars.domain.enums import Role
 from regulars.models import (
+    EmailInvitation,
     Group,
     Membership,
     Occurrence,
@@ -19,6 +20,7 @@ from regulars.models import (
 from regulars.services.accounts.accounts import revoke_emailed_links
 from regulars.services.accounts.sessions import lock_user, revoke_sessions
 from regulars.services.chat.channels import lock_channel
+from regulars.services.groups.email_invitations import erase_invited_addresses
 from regulars.services.groups.group_deletion import delete_group
 from regulars.services.groups.memberships import end_membership
 from regulars.services.groups.succession import find_successor, grant_admin_role
@@ -39,6 +41,8 @@ def delete_account(user: User) -> None:
     erase_outbox_references(user)
     revoke_sessions(Session.user_id == user.id)
     revoke_emailed_links(user)
+    if user.is_email_verified:
+        erase_invited_addresses(EmailInvitation.email == user.email)
     db.session.execute(delete(User).where(User.id == user.id))
 
 

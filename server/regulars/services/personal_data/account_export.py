@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import SQLColumnExpression, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, select
 
 from regulars.context import get_now
 from regulars.models import (
     Attendance,
     Delivery,
     DeviceToken,
+    EmailInvitation,
     Group,
     LocationShare,
     MemberName,
@@ -45,6 +46,11 @@ def build_account_export(user: User) -> AccountExport:
             select(Group.name).where(Group.created_by == user.id)
         ).all(),
         removed_from_group_names=[row.group_name for row in list_group_records(Removal, user)],
+        # Anyone can register an address, so only its verified owner sees its invitations.
+        received_invitations=list_invitations(EmailInvitation.email == user.email)
+        if user.is_email_verified
+        else [],
+        sent_invitations=list_invitations(EmailInvitation.invited_by_id == user.id),
         rsvps=list_occurrence_records(Rsvp, user, Rsvp.is_answered_by_admin),
         attendance=list_occurrence_records(Attendance, user),
         location_shares=list_occurrence_records(LocationShare, user),
@@ -98,6 +104,15 @@ def list_occurrence_records(
         .join(Group, Group.id == Occurrence.group_id)
         .where(model.user_id == user.id)
         .order_by(Occurrence.starts_at)
+    ).all()
+
+
+def list_invitations(condition: ColumnElement[bool]) -> Sequence[Any]:
+    return db.session.execute(
+        select(EmailInvitation.__table__, GROUP_NAME)
+        .join(Group, Group.id == EmailInvitation.group_id)
+        .where(condition)
+        .order_by(EmailInvitation.invited_at)
     ).all()
 
 

@@ -22,6 +22,7 @@ EXPORT_PATH_BY_TABLE = {
     "blocks": "chat.blockedNames",
     "deliveries": "notifications",
     "device_tokens": "devices",
+    "email_invitations": "receivedInvitations",
     "groups": "createdGroupNames",
     "join_announcements": "chat.joinedGroupNames",
     "location_shares": "locationShares",
@@ -43,6 +44,7 @@ EXPORT_PATH_BY_TABLE = {
 # These hold credentials and work in progress, which are deleted but not exported.
 UNEXPORTED_TABLES = {
     "account_deletion_links",
+    "claim_links",
     "occurrence_revisions",
     "outbox_events",
     "rsvp_link_tokens",
@@ -106,6 +108,7 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
     fields_by_model = {
         models.AccountDeletionLink: {"token_hash": SECRET, "expires_at": now},
         models.Attendance: {"occurrence_id": past_occurrence.id, "attended": False},
+        models.ClaimLink: {"token_hash": SECRET, "expires_at": now},
         models.Delivery: {
             "event_id": event.id,
             "channel": DeliveryChannel.EMAIL,
@@ -146,6 +149,9 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
     }
     for model, fields in fields_by_model.items():
         builder.save(model(user_id=user.id, **fields))
+    builder.create_invitation(
+        former_group, email=user.email, display_name=user.display_name, invited_by_id=user.id
+    )
     builder.save(models.SignInLink(token_hash=SECRET, email=user.email, expires_at=now))
     return client
 

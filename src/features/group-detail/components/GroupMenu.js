@@ -19,7 +19,7 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
   const muteAction = useMuteAction(group);
   const groupPath = `/groups/${group.id}`;
   const canManage = canManageGroup(group);
-  const isOnlyMember = group.memberCount === 1;
+  const isOnlyMember = group.memberCount === 1 || group.isOnlyAccount;
 
   const addSeriesAction = createLink(t('addSeries'), 'plus', getNewSeriesPath(group.id));
   const listSeriesAction = {

@@ -16,7 +16,10 @@ function MemberSummary({ member }) {
         <MemberRow member={member} />
       </ListCard>
       {member.flaky && <Banner icon="flag" message={t('flakyExplanation')} />}
-      {member.isUnreachable && (
+      {member.isPlaceholder && (
+        <Banner tone="info" icon="user" message={t('nameOnly.explanation')} />
+      )}
+      {member.isUnreachable && !member.isPlaceholder && (
         <Banner
           icon="bell-off"
           message={t(isOwnRow ? 'unreachable.ownExplanation' : 'unreachable.explanation')}

@@ -10,7 +10,7 @@ import { UserRow } from './UserRow';
 export function MemberRow({ member, onPress }) {
   const { t } = useTranslation('members');
   const { user } = useSession();
-  const { displayName, attendanceRate, flaky } = member;
+  const { displayName, attendanceRate, flaky, isPlaceholder } = member;
   const isAdmin = member.role === 'admin';
 
   return (
@@ -23,9 +23,10 @@ export function MemberRow({ member, onPress }) {
           : t('joined', { date: formatDate(toWallClock(member.joinedAt)) })
       }
       badges={
-        (isAdmin || flaky) && (
+        (isAdmin || flaky || isPlaceholder) && (
           <View className="items-end gap-1">
             {isAdmin && <Badge tone="soft" label={t('badges.admin')} />}
+            {isPlaceholder && <Badge label={t('badges.nameOnly')} />}
             {flaky && <FlakyBadge />}
           </View>
         )

@@ -6,12 +6,12 @@ import { ListItem, useContentPadding, useRefreshControl } from '../../../compone
 // FlashList would otherwise keep a row in position when a search changes the rows above it.
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
-/** A virtualized card with one `renderRow(user)` per user, which scrolls together with `header`. */
+/** A virtualized card with one `renderRow(user)` per user or invitee, which scrolls together with `header`. */
 export function UserList({ users, renderRow, header, footer, onRefresh }) {
   return (
     <FlashList
       data={users}
-      keyExtractor={(user) => user.userId}
+      keyExtractor={(user) => user.userId ?? user.id}
       renderItem={({ item, index }) => (
         <ListItem index={index} count={users.length}>
           {renderRow(item)}

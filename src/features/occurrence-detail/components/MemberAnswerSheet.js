@@ -74,7 +74,8 @@ export function MemberAnswerSheet({ occurrence, entry: loadedEntry, visible, onC
       }
     >
       <Text tone="secondary" className="px-1">
-        {t(`memberAnswer.message.${getListName(entry)}`)}
+        {t(`memberAnswer.message.${getListName(entry)}`)}{' '}
+        {t(entry.isPlaceholder ? 'memberAnswer.nameOnlyEffect' : 'memberAnswer.effect')}
       </Text>
       <Card>
         <GuestStepper

@@ -14,7 +14,7 @@ export function LeaveGroupRow({ group, hint, onLeft }) {
   const deleteGroup = useDeleteGroup(group, onLeft);
   const { name } = group;
 
-  if (group.memberCount === 1) {
+  if (group.memberCount === 1 || groupDetail?.isOnlyAccount) {
     return (
       <ListRow
         icon="trash-2"

@@ -7,6 +7,8 @@
   <ul>
     <li><strong>Account:</strong> your email address and whether it is confirmed, a new address until you confirm it, your name, a hash of your password, your theme, your phone’s language, region and 12- or 24-hour setting, with which we write dates to you, your profile photo if you add one, when you signed up, and your signed-in sessions, in the app or a browser, and their open connections. When you ask for a link to join or sign in, we keep the address, the name you typed and the page it leads to until the link is used or has expired.</li>
     <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, the number after your name if someone in the group had it first, and the events that admins set up.</li>
+    <li><strong>Invitations:</strong> when an admin invites you by email, your address, the name they entered, who invited you and when. We erase your name and address when you join, when the invitation is withdrawn, or after {{ invitation_lifetime_days }} days. If you stop invitations with the link in one, we keep a hash of your address so that we send no more. We don’t keep the list or file that an admin adds people from.</li>
+    <li><strong>Name-only members:</strong> a name that an admin added, with the answers and attendance that admins record for it, until the group is deleted. If that’s you, ask an admin for your personal link: it moves the record to an account of yours, which you can export or delete.</li>
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
     <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
     <li><strong>Reports:</strong> a copy of each reported message, with its photo, its group’s name and its sender’s name and email address. We keep it for {{ report_retention_days }} days after the last report, even if the message, the account or the group is deleted. If we suspend an account, we keep a hash of its email address until we lift the suspension.</li>
@@ -22,7 +24,8 @@
   <ul>
     <li>Members of your groups see your name, photo, role, answers, messages and any location you share. They never see your email address.</li>
     <li>Anyone who has a group’s invite link sees its name, description, schedule and size, and the name of one admin.</li>
-    <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages.</li>
+    <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages. They can export the member list, which has no email addresses.</li>
+    <li>Admins see the addresses that their group has invited, until those people join. When an admin enters an address that a member of their group uses, we say that it’s already in the group, but not whose it is. We never tell them about other accounts.</li>
     <li>Anyone who has your calendar link can see your groups’ events, and which ones you are out of or waiting for. You can replace the link in Settings.</li>
     <li>We read messages that are reported to us. Nobody in the group sees who reported one.</li>
     <li>Notifications pass through our email provider and your phone’s push service. Maps come from Apple or Google, and your app store handles payments.</li>

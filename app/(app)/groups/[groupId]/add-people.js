@@ -1,0 +1,1 @@
+export { AddPeopleScreen as default } from '../../../../src/features/members/add-people/AddPeopleScreen';

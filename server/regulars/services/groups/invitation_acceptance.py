@@ -1,0 +1,28 @@
+"""Joining a group by an emailed invitation."""
+
+from regulars.models import EmailInvitation, Group, User, db
+from regulars.services.accounts.sessions import lock_user
+from regulars.services.authorization import LOCK_GROUP
+from regulars.services.groups.email_invitations import find_invitation_by_token
+from regulars.services.groups.invitations import PersonalLinkExpiredError, admit_user, is_member
+
+
+def load_invitation(token: str) -> tuple[EmailInvitation, str]:
+    """Return the pending invitation and its address."""
+    invitation = find_invitation_by_token(token)
+    if invitation is None or invitation.email is None:
+        raise PersonalLinkExpiredError
+    return invitation, invitation.email
+
+
+def accept_invitation(user: User, token: str) -> Group:
+    """`user` has the invited address. An admin chose it, so an earlier removal does not apply."""
+    lock_user(user)
+    db.session.execute(LOCK_GROUP, {"group_id": load_invitation(token)[0].group_id})
+    # Loaded again, because an admin may have withdrawn it before the lock was granted.
+    invitation, _ = load_invitation(token)
+    group = db.session.get_one(Group, invitation.group_id)
+    db.session.delete(invitation)
+    if not is_member(user, group):
+        admit_user(user, group)
+    return group

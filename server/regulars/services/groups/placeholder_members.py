@@ -1,0 +1,46 @@
+"""Members without an account. Every change needs the lock on the group.
+
+A placeholder member is a User without an address, so rosters and attendance need no special case.
+"""
+
+from collections.abc import Sequence
+from uuid import uuid4
+
+from sqlalchemy import delete, exists, insert
+
+from regulars.context import get_now
+from regulars.domain.errors import RefusalError
+from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
+from regulars.models import ClaimLink, Group, Membership, Rsvp, User, db
+from regulars.services.accounts.member_names import assign_member_names
+from regulars.services.groups.memberships import count_members
+
+
+def add_placeholder_members(group: Group, display_names: Sequence[str]) -> list[User]:
+    remaining_count = MAX_MEMBERS_PER_GROUP - count_members(group.id)
+    if len(display_names) > remaining_count:
+        raise RefusalError(
+            "limit_reached",
+            f"A group can have {MAX_MEMBERS_PER_GROUP:,} members. "
+            f"This one has room for {remaining_count:,} more.",
+        )
+    now = get_now()
+    users = [
+        User(id=uuid4(), display_name=name, placeholder_group_id=group.id, created_at=now)
+        for name in display_names
+    ]
+    db.session.add_all(users)
+    db.session.execute(
+        insert(Membership),
+        [{"group_id": group.id, "user_id": user.id, "joined_at": now} for user in users],
+    )
+    assign_member_names(group.id, users)
+    return users
+
+
+def discard_placeholder_member(user: User) -> None:
+    """Delete what remains after the membership has ended, except the name on past rosters."""
+    db.session.execute(delete(ClaimLink).filter_by(user_id=user.id))
+    db.session.execute(
+        delete(User).where(User.id == user.id, ~exists().where(Rsvp.user_id == user.id))
+    )
