@@ -1,3 +1,5 @@
+import { completeOccurrence } from '../support/attendance.js';
+import { setPremium } from '../support/commands.js';
 import { buildEmail } from '../support/interactions.js';
 import { test } from '../support/web-capture.js';
 import { buildPageUrl, fillJoinForm, findEmailedLink, signInOnPage } from '../support/web-pages.js';
@@ -77,4 +79,47 @@ test('closed events and the account', async ({ api, mailbox, openApp, captureWeb
   await api.post(null, '/auth/sign-in-links', { email: admin.email });
   await page.goto(await findEmailedLink(mailbox, admin.email, /sign-in link/));
   await captureWebPage(page, 'sign-in-link', 'Finish signing in');
+});
+
+test('a lapsed member', async ({ api, mailbox, openApp, captureWebPage }) => {
+  const { group, occurrence } = await api.createOpenOccurrence({ threshold: 20 });
+  const user = await api.createUser({ displayName: 'Mia Lund', isVerified: true });
+  const ownGroup = await api.createGroup(user, { name: 'Book Club' });
+  await setPremium(user, 'active');
+  await api.joinGroup(user, group);
+  await api.putRsvp(user, occurrence);
+  await setPremium(user, 'lapsed');
+
+  const page = await openApp(null, buildPageUrl(`/events/${occurrence.id}`));
+  await signInOnPage(page, mailbox, user);
+  await captureWebPage(page, 'event-read-only', 'Five-a-side');
+  await completeOccurrence(occurrence);
+  await page.reload();
+  await captureWebPage(page, 'event-completed', 'Five-a-side');
+  await page.goto(buildPageUrl(`/account/groups/${ownGroup.id}/leave`));
+  await captureWebPage(page, 'leave-last-admin', 'You can’t leave yet');
+});
+
+test('a new address and a removed member', async ({ api, mailbox, openApp, captureWebPage }) => {
+  const { admin, group } = await api.createOpenOccurrence();
+  const email = buildEmail();
+  await api.post(null, '/auth/sign-in-links', { email });
+
+  const page = await openApp(null, await findEmailedLink(mailbox, email, /sign-in link/));
+  await captureWebPage(page, 'sign-in-link-new-address', 'Finish signing in');
+  await page.getByLabel('Your name').fill('Noor Haddad');
+  await pressButton(page, 'Continue in this browser');
+  await page.goto(group.inviteUrl);
+  await pressButton(page, 'Join the group');
+  await page.waitForURL(/events/);
+  const { items } = await api.get(admin, `/groups/${group.id}/members`);
+  const { userId } = items.find(({ displayName }) => displayName === 'Noor Haddad');
+  await api.delete(admin, `/groups/${group.id}/members/${userId}?keepInviteCode=true`);
+  await page.goto(group.inviteUrl);
+  await captureWebPage(page, 'join-removed', group.name);
+
+  await page.goto(buildPageUrl('/account'));
+  await page.context().clearCookies();
+  await pressButton(page, 'Save name');
+  await captureWebPage(page, 'form-expired', 'That didn’t work');
 });

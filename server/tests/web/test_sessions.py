@@ -71,7 +71,7 @@ def test_switching_accounts_is_announced_and_ends_the_first_session(
 ):
     other_user = builder.create_user()
     member_browser.visit(request_link(other_user.email))
-    assert f"This signs {member.email} out" in member_browser.text
+    assert f"Continuing here signs {member.email} out" in member_browser.text
 
     member_browser.press("Continue")
 

@@ -33,6 +33,8 @@ class OccurrenceCard:
     start_label: str
     time_range_label: str
     status: Status
+    roster_count: int
+    threshold: int
     roster_label: str
     roster_hint: str
     is_full: bool
@@ -64,6 +66,8 @@ def build_occurrence_card(
             starts_at, occurrence.ends_at, style, includes_zone=True
         ),
         status=status,
+        roster_count=roster_count,
+        threshold=threshold,
         roster_label=format_roster_label(roster_count, threshold),
         roster_hint=describe_roster(occurrence, status),
         is_full=compute_remaining_capacity(occurrence.capacity, roster_count) == 0,

@@ -18,6 +18,7 @@
 
 .row.top { align-items: flex-start; }
 .venue, .facts p { display: flex; align-items: center; gap: 8px; }
+.schedule { margin-top: -12px; }
 .facts { display: grid; gap: 6px; }
 
 .date-tile {
@@ -64,6 +65,10 @@
 }
 
 .count { margin-right: 4px; }
+
+.segments { display: flex; gap: 3px; }
+.segments span { flex: 1; height: 8px; border-radius: 4px; background: var(--surface-muted); }
+.segments .filled { background: var(--accent-text); }
 
 progress {
   width: 100%;

@@ -37,8 +37,17 @@
 .field input[aria-invalid] { border-color: var(--danger); }
 .field-error { margin-top: -6px; color: var(--danger); font-size: 0.8125rem; }
 
-.answers { display: flex; gap: 10px; }
-.answers .button { display: flex; justify-content: center; gap: 8px; padding: 8px 12px; }
+.answers { display: flex; flex-wrap: wrap; gap: 10px; }
+
+.answers .button {
+  display: flex;
+  flex: 1 1 0;
+  justify-content: center;
+  gap: 8px;
+  min-width: max-content;
+  padding: 8px 16px;
+}
+
 .answers .button.selected { background: var(--selected); color: var(--text-on-selected); }
 
 .selected .icon {

@@ -71,7 +71,7 @@
     </ul>
   {% endif %}
 
-  <h2 class="list-heading overline">You</h2>
+  <h2 class="list-heading overline">Profile and data</h2>
   <form class="card" method="post">
     {{ csrf_field() }}
     {{ name_field(form.get("displayName", user.display_name), errors.displayName) }}

@@ -18,7 +18,7 @@
     {% else %}
       <button class="button {{ 'primary' if not offer.other_answer }}">Email me a sign-in link</button>
     {% endif %}
-    <p class="caption centered">On the event’s page you can change your answer, add guests and see who’s in. No app needed.</p>
+    <p class="caption centered">The event’s page has your answer, your guests and who’s in. No app needed.</p>
   </form>
   {{ app_offer("events/" ~ offer.occurrence_id, "Open this event there") }}
 {% endif %}

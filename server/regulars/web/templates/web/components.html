@@ -85,10 +85,10 @@
       <div>
         <p class="overline">{{ card.group_name }}</p>
         <{{ heading_tag }}>{{ card.title }}</{{ heading_tag }}>
-        <p class="secondary">{{ card.date_label }} · {{ card.time_range_label }}</p>
       </div>
       <p class="date-tile" aria-hidden="true">{{ card.month }}<strong>{{ card.day }}</strong></p>
     </div>
+    <p class="secondary schedule">{{ card.date_label }} · {{ card.time_range_label }}</p>
     <div class="row">
       <p class="venue">{{ icon("map-pin") }}{{ card.venue_name }}</p>
       <p class="chip {{ card.status }}">{% if card.status == "confirmed" %}{{ icon("check") }}{% endif %}{{ card.status | capitalize }}</p>
@@ -99,13 +99,18 @@
 
 {% macro roster_count(card) %}
   <p><strong class="count">{{ card.roster_label }}</strong> <span class="caption">{{ card.roster_hint }}</span></p>
-  {% if card.progress_percent is not none %}
+  {% set max_segment_count = 16 %}
+  {% if 0 < card.threshold <= max_segment_count %}
+    <div class="segments" aria-hidden="true">
+      {% for index in range(card.threshold) %}<span class="{{ 'filled' if index < card.roster_count }}"></span>{% endfor %}
+    </div>
+  {% elif card.progress_percent is not none %}
     <progress max="100" value="{{ card.progress_percent }}" aria-hidden="true"></progress>
   {% endif %}
 {% endmacro %}
 
 {% macro directions(card) %}
-  {% set hint = [card.venue_address, card.arrival_notes] | select | join(" · ") %}
+  {% set hint = [card.venue_address, card.arrival_notes] | select | join("\n") %}
   {% if card.status != "cancelled" and (card.directions_url or hint) %}
     <section class="card list">
       {{ list_row("navigation", "Directions" if card.directions_url else "Getting there", hint or card.venue_name, card.directions_url) }}

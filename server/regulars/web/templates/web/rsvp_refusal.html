@@ -8,7 +8,7 @@
   {% elif error.code == "link_expired" and error.field_errors %}
     {{ introduction("x", "This event was cancelled", error.message ~ ".") }}
   {% elif error.code == "link_expired" %}
-    {{ introduction("clock", error.message, "An email’s buttons work once, until the event starts. Nothing was changed.") }}
+    {{ introduction("clock", error.message, "An email’s buttons work once, until the event starts, so nothing was changed. No app? Carry on below.") }}
   {% elif error.code == "account_suspended" %}
     {{ introduction("alert", "Your answer wasn’t saved", error.message) }}
   {% else %}

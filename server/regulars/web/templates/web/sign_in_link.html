@@ -15,7 +15,7 @@
   <form class="card" method="post">
     {{ csrf_field() }}
     {% if current_user and current_user != link_user %}
-      {{ notice("This signs " ~ current_user.email ~ " out of this browser.") }}
+      {{ notice("Continuing here signs " ~ current_user.email ~ " out of this browser.") }}
     {% endif %}
     {% if link_user and not link_user.is_email_verified %}
       {{ notice("This address wasn’t confirmed yet, so continuing here removes its password and signs out its other devices.") }}
