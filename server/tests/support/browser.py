@@ -10,7 +10,7 @@ from regulars.services.accounts.sessions import create_session
 
 
 class Browser(FlaskClient):
-    """`response` and `page` are those of the latest navigation."""
+    """`response` and `page` are those of the latest navigation. `page` omits aria-hidden parts."""
 
     def sign_in(self, user):
         with self.application.app_context():
@@ -25,6 +25,8 @@ class Browser(FlaskClient):
     def visit(self, url, **options):
         self.response = self.open(url, follow_redirects=True, **options)
         self.page = BeautifulSoup(self.response.text, "html.parser")
+        for decoration in self.page.select("[aria-hidden=true]"):
+            decoration.extract()
         return self
 
     @property

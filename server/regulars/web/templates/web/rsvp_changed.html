@@ -7,11 +7,12 @@
     <p><span class="overline">Was</span><br><s class="secondary">{{ previous_label }}</s></p>
     <p><span class="overline">Now</span><br><strong>{{ current_label }}</strong></p>
   </section>
-  {{ occurrence_card(card) }}
-  <form method="post">
-    <input type="hidden" name="clientMutationId" value="{{ client_mutation_id }}">
-    <input type="hidden" name="confirmedDigest" value="{{ digest }}">
-    <button class="button primary large">{{ "Join the waitlist" if card.is_full and not has_spot else "I’m in" }}</button>
-  </form>
-  <a class="button" href="out">I’m out</a>
+  {% call occurrence_card(card) %}
+    <form method="post">
+      <input type="hidden" name="clientMutationId" value="{{ client_mutation_id }}">
+      <input type="hidden" name="confirmedDigest" value="{{ digest }}">
+      <button class="button primary large">{{ "Join the waitlist" if card.is_full and not has_spot else "I’m in" }}</button>
+    </form>
+    <a class="button" href="out">I’m out</a>
+  {% endcall %}
 {% endblock %}
