@@ -10,13 +10,7 @@ from regulars.api.rate_limit_keys import (
     get_user_key,
 )
 from regulars.models import Session
-from regulars.rate_limits import (
-    FAILED_ATTEMPT_LIMIT,
-    FAILED_SIGN_IN_LIMIT,
-    IP_ADDRESS_LIMIT,
-    is_refusal,
-    limiter,
-)
+from regulars.rate_limits import FAILED_ATTEMPT_LIMIT, IP_ADDRESS_LIMIT, is_refusal, limiter
 from regulars.schemas.accounts import (
     EmailChangeInput,
     EmailChangeRequestInput,
@@ -38,6 +32,9 @@ from regulars.services.accounts.user_views import build_session_view, build_user
 
 # Counts every request, since each either tests the password or emails a new address.
 EMAIL_CHANGE_LIMIT = "10 per hour"
+NETWORK_PASSWORD_LIMIT = f"{FAILED_ATTEMPT_LIMIT}; 20 per day"
+# For all networks together. It takes 50 networks to reach it, because of NETWORK_PASSWORD_LIMIT.
+ACCOUNT_PASSWORD_LIMIT = "1000 per day"
 
 blueprint = APIBlueprint("accounts", __name__)
 
@@ -60,8 +57,8 @@ def register_user(json_data: RegistrationInput) -> SessionView:
 @blueprint.input(SignInInput)
 @blueprint.output(SessionView)
 @limiter.limit(IP_ADDRESS_LIMIT, deduct_when=is_refusal)
-@limit_wrong_passwords(FAILED_ATTEMPT_LIMIT, key_func=get_password_and_network_key)
-@limit_wrong_passwords(FAILED_SIGN_IN_LIMIT, key_func=get_password_key)
+@limit_wrong_passwords(NETWORK_PASSWORD_LIMIT, key_func=get_password_and_network_key)
+@limit_wrong_passwords(ACCOUNT_PASSWORD_LIMIT, key_func=get_password_key)
 def sign_in(json_data: SignInInput) -> SessionView:
     return build_session_view(accounts.sign_in_with_password(json_data))
 

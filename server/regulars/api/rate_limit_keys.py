@@ -10,8 +10,8 @@ from regulars.schemas.accounts import SignInInput
 from regulars.services.accounts.accounts import find_user
 from regulars.services.tokens import hash_token
 
-# One IPv6 client can use any address of its subnet.
-IPV6_PREFIX_LENGTH = 64
+# One IPv6 site can be assigned a whole /48, and use any address in it.
+IPV6_PREFIX_LENGTH = 48
 
 
 def get_user_key() -> str:

@@ -8,6 +8,7 @@ from tests.support.clients import get_error_code
 EMAIL = "pat@example.com"
 NEW_PASSWORD = "a new password"
 OWNER_IP_ADDRESS = "192.0.2.200"
+ACCOUNT_LIMIT_IP_ADDRESSES = [f"192.0.2.{number}" for number in range(100)] * 10
 
 
 @pytest.fixture(autouse=True)
@@ -57,14 +58,21 @@ def test_ten_failures_block_their_ip_address(sign_in, fail_sign_ins):
     "ip_addresses",
     [
         ["192.0.2.1"] * 150,
-        [f"2001:db8::{number}" for number in range(150)],
+        [f"2001:db8:0:{number}::1" for number in range(150)],
+        [f"192.0.2.{number}" for number in range(20)] * 10,
     ],
-    ids=["ipv4_address", "ipv6_subnet"],
+    ids=["ipv4_address", "ipv6_site", "twenty_networks"],
 )
-def test_failures_from_another_network_do_not_block_the_owner(sign_in, fail_sign_ins, ip_addresses):
+def test_failures_from_other_networks_do_not_block_the_owner(sign_in, fail_sign_ins, ip_addresses):
     fail_sign_ins(ip_addresses)
 
     assert sign_in(OWNER_IP_ADDRESS).status_code == 200
+
+
+def test_subnets_of_one_ipv6_site_share_a_limit(sign_in, fail_sign_ins):
+    fail_sign_ins(f"2001:db8:0:{number}::1" for number in range(10))
+
+    assert get_error_code(sign_in("2001:db8:0:ffff::1")) == "rate_limited"
 
 
 def test_ipv4_mapped_addresses_are_separate_networks(sign_in, fail_sign_ins):
@@ -74,7 +82,7 @@ def test_ipv4_mapped_addresses_are_separate_networks(sign_in, fail_sign_ins):
 
 
 def test_failures_from_all_networks_are_limited_together(sign_in, fail_sign_ins):
-    fail_sign_ins(f"192.0.2.{number}" for number in range(100))
+    fail_sign_ins(ACCOUNT_LIMIT_IP_ADDRESSES)
 
     assert get_error_code(sign_in("192.0.2.101")) == "rate_limited"
 
@@ -86,7 +94,7 @@ def test_rate_limit_message_names_the_sign_in_link(sign_in, fail_sign_ins):
 
 
 def test_password_reset_clears_both_counters(sign_in, fail_sign_ins, reset_password):
-    fail_sign_ins([OWNER_IP_ADDRESS] * 10 + [f"192.0.2.{number}" for number in range(90)])
+    fail_sign_ins([OWNER_IP_ADDRESS] * 10 + ACCOUNT_LIMIT_IP_ADDRESSES)
 
     reset_password()
 
