@@ -103,3 +103,12 @@ test.each([
   expect(app.server.getRequests(route)).toMatchObject([{ body: { isMuted: !isMuted } }]);
   expect(screen.getByText(expectedToast)).toBeOnTheScreen();
 });
+
+test.each([
+  ['admin', 'Only hear about reports, and changes to events you’re in'],
+  ['member', 'Only hear about changes to events you’re in'],
+])('the mute action says what the role %s still receives', async (role, expectedHint) => {
+  await openMenu({ role });
+
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+});

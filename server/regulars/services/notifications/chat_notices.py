@@ -155,6 +155,7 @@ RULES = {
         compose_report,
         is_emailed_by_default=True,
         ignores_group_switch=True,
+        ignores_mute=True,
         is_rate_limited=True,
     ),
 }

@@ -89,6 +89,7 @@ class Rule(NamedTuple):
     # Emailed unless the user switched the type's email off, even where its default is off.
     is_emailed_by_default: bool = False
     ignores_group_switch: bool = False
+    ignores_mute: bool = False
     # For a kind that any member can cause repeatedly. Those over the limit are not sent.
     is_rate_limited: bool = False
 

@@ -1,6 +1,7 @@
 """Looks up the rule of an event, and applies it to the current state."""
 
 from collections.abc import Collection, Sequence
+from dataclasses import replace
 from uuid import UUID
 
 from regulars.context import get_now
@@ -49,6 +50,8 @@ def load_context(
     if group is None or is_switched_off:
         return None
     members = load_recipients(group_id, rule.type, event.occurrence_id, user_ids)
+    if rule.ignores_mute:
+        members = [replace(member, is_muted=False) for member in members]
     return NoticeContext(event, rule.type, group, occurrence, members, now)
 
 

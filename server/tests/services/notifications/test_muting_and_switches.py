@@ -57,6 +57,17 @@ def test_muted_member_gets_no_chat_push(
     assert len(push_sender.pushes) == 0
 
 
+def test_muted_admin_is_notified_of_a_report(
+    builder, group, admin, admin_client, member_client, create_client, flush_headings
+):
+    admin_client.put(f"/groups/{group.id}/mute", json={"isMuted": True})
+    message = send_message(member_client, group)
+
+    create_client(builder.create_member(group)).post(f"/messages/{message['id']}/reports")
+
+    assert flush_headings(admin) == ["A message was reported in Football"]
+
+
 @pytest.mark.parametrize(("answer", "expected_count"), [(Answer.IN, 1), (Answer.OUT, 0), (None, 0)])
 @pytest.mark.parametrize("change", ["move", "cancellation", "confirmation", "group deletion"])
 def test_muted_member_is_notified_only_of_occurrences_that_they_are_in(
