@@ -117,3 +117,13 @@ def test_ended_series_has_no_preview(series, admin_client):
     response = admin_client.post(f"{series.path}/preview", json=series.body)
 
     assert get_error_code(response) == "series_ended"
+
+
+def test_accepted_cancellation_is_reviewed_and_saved_with_its_digest(series):
+    fields = {"endDate": "2027-01-13", "updatedOccurrenceIds": [series.record_answer("01-19")]}
+    plan = series.preview_edit(**fields)
+
+    series.save_edit(**fields, planDigest=plan["planDigest"])
+
+    assert plan["occurrences"][1]["action"] == "cancel"
+    assert series.get_occurrence("01-19")["status"] == "cancelled"
