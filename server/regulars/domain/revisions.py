@@ -14,6 +14,8 @@ from regulars.domain.enums import Answer
 ANNOUNCEMENT_DELAY = timedelta(minutes=2)
 # Continuous editing postpones the announcement only until the first revision is this old.
 MAX_ANNOUNCEMENT_DELAY = timedelta(minutes=5)
+# A cancellation, restoration or move this close to the start is announced without a delay.
+URGENT_LEAD_TIME = timedelta(minutes=30)
 
 
 class TimeAndVenue(BaseModel, frozen=True):
@@ -96,6 +98,11 @@ class OccurrenceChange:
     def ends_at(self) -> datetime:
         """After this instant, neither the previous nor the current time is upcoming."""
         return max(self.previous.time_and_venue.ends_at, self.current.time_and_venue.ends_at)
+
+    def is_urgent(self, now: datetime) -> bool:
+        starts_at = min(item.time_and_venue.starts_at for item in (self.previous, self.current))
+        is_imminent = starts_at - URGENT_LEAD_TIME <= now < self.ends_at
+        return is_imminent and self.kind not in (None, ChangeKind.EDITED)
 
     def concerns_member(self, answer: Answer | None, *, is_muted: bool, is_read_only: bool) -> bool:
         if is_muted:

@@ -1,7 +1,7 @@
 """Collects a group's recent revisions into one announcement.
 
 Each revision enqueues a delayed event. The event of the latest revision takes all unannounced
-revisions, and the others have no recipients.
+revisions, and the others have no recipients. The event of an urgent revision has no delay.
 """
 
 from collections.abc import Sequence
@@ -19,8 +19,9 @@ def claim_due_revisions(event: OutboxEvent, group_id: UUID) -> None:
     revisions = lock_unannounced_revisions(group_id)
     if not revisions:
         return
-    times = [revision.created_at for revision in revisions]
-    if max(times) <= event.created_at or min(times) + MAX_ANNOUNCEMENT_DELAY <= get_now():
+    now, times = get_now(), [revision.created_at for revision in revisions]
+    is_due = max(times) <= event.created_at or min(times) + MAX_ANNOUNCEMENT_DELAY <= now
+    if is_due or any(change.is_urgent(now) for change in merge_revisions(revisions)):
         assign_revisions(revisions, event)
 
 
@@ -68,4 +69,21 @@ def load_announced_changes(event: OutboxEvent, group_id: UUID) -> list[Occurrenc
         and revision.previous == previous_by_occurrence_id.get(revision.occurrence_id)
     }
     occurrence_ids = previous_by_occurrence_id.keys() - repeated_ids
-    return merge_revisions(row for row in revisions if row.occurrence_id in occurrence_ids)
+    rows = [row for row in revisions if row.occurrence_id in occurrence_ids]
+    return merge_revisions(omit_revisions_before_invitation(rows))
+
+
+def omit_revisions_before_invitation(
+    revisions: Sequence[OccurrenceRevision],
+) -> list[OccurrenceRevision]:
+    """An invitation sent between two revisions has shown the members the first one's result."""
+    first_opened_ids = {
+        row.occurrence_id: row.id for row in reversed(revisions) if row.previous["has_opened"]
+    }
+    return [
+        row
+        for row in revisions
+        if row.id >= first_opened_ids.get(row.occurrence_id, 0)
+        or row.previous["is_cancelled"]
+        or row.current["is_cancelled"]
+    ]

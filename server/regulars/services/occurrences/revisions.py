@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from datetime import timedelta
 from uuid import UUID, uuid4
 
 from regulars.context import get_now
@@ -42,22 +43,22 @@ def record_revision(occurrence: Occurrence, previous: OccurrenceSnapshot, actor_
     if is_threshold_crossed(previous, current):
         # The revision's message reports the status, which cancels the separate announcement.
         occurrence.announced_status = occurrence.status
-    db.session.add(
-        OccurrenceRevision(
-            group_id=occurrence.group_id,
-            occurrence_id=occurrence.id,
-            actor_id=actor_id,
-            previous=previous.model_dump(mode="json"),
-            current=current.model_dump(mode="json"),
-            created_at=now,
-            expires_at=max(previous.time_and_venue.ends_at, occurrence.ends_at),
-        )
+    revision = OccurrenceRevision(
+        group_id=occurrence.group_id,
+        occurrence_id=occurrence.id,
+        actor_id=actor_id,
+        previous=previous.model_dump(mode="json"),
+        current=current.model_dump(mode="json"),
+        created_at=now,
+        expires_at=max(previous.time_and_venue.ends_at, occurrence.ends_at),
     )
+    db.session.add(revision)
+    [change] = merge_revisions([revision])
     enqueue_event(
         OutboxKind.OCCURRENCES_REVISED,
         str(uuid4()),
         payload={"group_id": str(occurrence.group_id)},
-        delay=ANNOUNCEMENT_DELAY,
+        delay=timedelta() if change.is_urgent(now) else ANNOUNCEMENT_DELAY,
     )
 
 
