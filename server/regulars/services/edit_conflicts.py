@@ -38,6 +38,14 @@ def merge_edit(edit: Edit, stored_values: Mapping[str, Any]) -> Edit:
         raise EditConflictError(current, outdated_fields) from error
 
 
+def keep_omitted_venue_details(edit: Edit, stored_values: Mapping[str, Any]) -> Edit:
+    """Fill in the stored details that `edit` omits, unless it names another venue."""
+    if edit.model_dump()["venue_name"] != stored_values["venue_name"]:
+        return edit
+    omitted_fields = {"venue_address", "arrival_notes"} - edit.model_fields_set
+    return edit.model_copy(update={name: stored_values[name] for name in omitted_fields})
+
+
 def convert_to_form_values(values: Mapping[str, Any]) -> dict[str, FieldValue]:
     return {to_camel(name): convert_to_form_value(value) for name, value in values.items()}
 

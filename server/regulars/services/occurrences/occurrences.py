@@ -13,6 +13,7 @@ from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.domain.limits import MAX_UPCOMING_ONE_OFFS_PER_GROUP
 from regulars.domain.local_time import convert_to_instant, convert_to_local
 from regulars.domain.overrides import compute_overridden_fields
+from regulars.domain.revisions import ANNOUNCEMENT_DELAY
 from regulars.domain.status import (
     FINAL_STATUSES,
     MIN_REMINDER_INTERVAL,
@@ -29,7 +30,7 @@ from regulars.schemas.occurrences import (
     OneOffInput,
 )
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
-from regulars.services.edit_conflicts import merge_edit
+from regulars.services.edit_conflicts import keep_omitted_venue_details, merge_edit
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.revisions import build_snapshot, record_revision
@@ -89,7 +90,9 @@ def revise_times(
     if not changed_fields & {"starts_at", "rsvp_lead_days", "reminder_lead_hours"}:
         occurrence.reminder_due_at = previous_reminder_due_at
     elif was_open and previous_reminder_due_at and is_past_reminder_time(occurrence, now):
-        occurrence.reminder_due_at = now
+        # A move can still be undone unannounced, so its reminder must not precede its message.
+        is_moved = "starts_at" in changed_fields
+        occurrence.reminder_due_at = now + ANNOUNCEMENT_DELAY if is_moved else now
     due_at, sent_at = occurrence.reminder_due_at, occurrence.reminder_sent_at
     if due_at and sent_at and due_at - sent_at < MIN_REMINDER_INTERVAL:
         occurrence.reminder_due_at = None
@@ -145,7 +148,7 @@ def edit_occurrence(access: OccurrenceAccess, edit: OccurrenceEditInput) -> None
         name: getattr(occurrence, name) for name in [*DetailsInput.model_fields, "note"]
     }
     stored_values |= {"local_date": local_start.date(), "start_local": local_start.time()}
-    edit = merge_edit(edit, stored_values)
+    edit = merge_edit(keep_omitted_venue_details(edit, stored_values), stored_values)
     values = edit.model_dump(exclude={"local_date", "start_local", *LeadTimesInput.model_fields})
     values |= edit.model_dump(include=set(LeadTimesInput.model_fields), exclude_none=True)
     if (edit.local_date, edit.start_local) != (local_start.date(), local_start.time()):

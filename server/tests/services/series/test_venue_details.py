@@ -1,5 +1,9 @@
 """A venue's street address and arrival notes."""
 
+import pytest
+
+from tests.support.builders import build_occurrence_body, build_series_body
+
 DETAILS = {"venueAddress": "1 High St, Leeds", "arrivalNotes": "Side door.\nRing twice."}
 
 
@@ -37,3 +41,26 @@ def test_earlier_venue_is_offered_with_its_details(create_series, admin_client, 
     [venue] = admin_client.get(f"/groups/{group.id}/places").json["venues"]
 
     assert (venue["address"], venue["arrivalNotes"]) == tuple(DETAILS.values())
+
+
+def test_series_edit_that_omits_the_details_keeps_them(create_series, admin_client):
+    series = create_series(**DETAILS)
+
+    response = admin_client.put(series.path, json=build_series_body(title="Seven-a-side"))
+
+    assert pick_details(response.json) == DETAILS
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [({"note": "Bibs"}, DETAILS), ({"venueName": "The Bell"}, dict.fromkeys(DETAILS, ""))],
+)
+def test_occurrence_edit_that_omits_the_details_keeps_them_for_the_same_venue(
+    create_series, admin_client, fields, expected
+):
+    occurrence_id = create_series(**DETAILS).get_id("01-12")
+
+    body = build_occurrence_body(**fields)
+    response = admin_client.put(f"/occurrences/{occurrence_id}", json=body)
+
+    assert pick_details(response.json) == expected
