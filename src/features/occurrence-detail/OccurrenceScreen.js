@@ -7,6 +7,7 @@ import { NotFoundState } from '../../components/NotFoundState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen, ScreenHeader } from '../../components/ui';
+import { useMarkOccurrenceSeen } from '../groups/unseen-changes';
 import { useOccurrence } from '../occurrences/api';
 import { useClockPhase } from '../occurrences/timing';
 import { OccurrenceActions } from './components/OccurrenceActions';
@@ -34,6 +35,7 @@ export function OccurrenceScreen() {
   const query = { ...detailQuery, ...useListedOccurrence(occurrenceId, detailQuery) };
   useRefetchWhileVisible(query);
   useRefetchOnPhaseChange(query);
+  useMarkOccurrenceSeen(query.data);
 
   const isAvailable = query.data !== undefined && query.error?.status !== 404;
   const actions = isAvailable && <OccurrenceActions key={occurrenceId} occurrence={query.data} />;

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   buildGroupCard,
@@ -8,6 +9,7 @@ import {
   OCCURRENCE_ID,
   pressButton,
   renderApp,
+  settleApp,
 } from '../../support';
 
 const SEEN_ROUTE = `POST /groups/${GROUP_ID}/seen-revisions`;
@@ -68,6 +70,29 @@ test('opening a change marks it as seen', async () => {
 
   expect(app.getPathname()).toBe(`/events/${OCCURRENCE_ID}`);
   expect(app.server.getRequests(SEEN_ROUTE)).toMatchObject([{ body: { revisionIds: [7] } }]);
+});
+
+async function openOccurrenceByLink() {
+  await act(() => router.push(`/events/${OCCURRENCE_ID}`));
+  await settleApp();
+}
+
+test('reaching the occurrence another way marks its change as seen', async () => {
+  const { startsAt, localEndsAt, venueName } = buildOccurrenceDetail();
+  const current = { ...buildChange().current, startsAt, localEndsAt, venueName };
+  const app = await renderChanges([buildChange({ current })]);
+
+  await openOccurrenceByLink();
+
+  expect(app.server.getRequests(SEEN_ROUTE)).toMatchObject([{ body: { revisionIds: [7] } }]);
+});
+
+test('an occurrence that is shown without its change leaves the change unseen', async () => {
+  const app = await renderChanges([buildChange()]);
+
+  await openOccurrenceByLink();
+
+  expect(app.server.getRequests(SEEN_ROUTE)).toEqual([]);
 });
 
 test('dismissing includes the changes that have no row', async () => {

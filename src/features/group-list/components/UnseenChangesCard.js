@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { IconButton, IconCircle, ListCard, ListRow, Text } from '../../../components/ui';
 import { openGroup } from '../../groups/routes';
+import { useMarkChangesSeen } from '../../groups/unseen-changes';
 import { formatSchedule, joinParts } from '../../occurrences/occurrence-text';
 import { openOccurrence } from '../../occurrences/routes';
-import { useMarkChangesSeen } from '../useMarkChangesSeen';
 
 const MAX_ROW_COUNT = 3;
 const ICON_BY_KIND = {

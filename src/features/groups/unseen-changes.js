@@ -1,7 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { apiClient } from '../../api/client';
 import { queryKeys } from '../../api/query-keys';
+import { useGroups } from './api';
 
 const omitChanges = (groupList, revisionIds) => ({
   ...groupList,
@@ -12,6 +15,12 @@ const omitChanges = (groupList, revisionIds) => ({
     ),
   })),
 });
+
+// A cached occurrence can be older than the change.
+const isResultOfChange = (occurrence, { occurrenceId, kind, current }) =>
+  occurrence.id === occurrenceId &&
+  (occurrence.status === 'cancelled') === (kind === 'cancelled') &&
+  ['startsAt', 'localEndsAt', 'venueName'].every((name) => occurrence[name] === current[name]);
 
 /** Returns `markSeen(changes)`. If the request fails, the next fetch lists the changes again. */
 export function useMarkChangesSeen(groupId) {
@@ -35,4 +44,17 @@ export function useMarkChangesSeen(groupId) {
   });
 
   return (changes) => mutation.mutate(changes.map(({ revisionId }) => revisionId));
+}
+
+/** Marks the change that Groups lists for `occurrence` as seen, once the screen shows its result. */
+export function useMarkOccurrenceSeen(occurrence) {
+  const isFocused = useIsFocused();
+  const markSeen = useEffectEvent(useMarkChangesSeen(occurrence?.groupId));
+  const revisionId = useGroups({ enabled: false })
+    .data?.items.flatMap((group) => group.unseenChanges ?? [])
+    .find((change) => occurrence && isResultOfChange(occurrence, change))?.revisionId;
+
+  useEffect(() => {
+    if (isFocused && revisionId) markSeen([{ revisionId }]);
+  }, [isFocused, revisionId]);
 }
