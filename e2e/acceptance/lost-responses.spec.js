@@ -1,12 +1,12 @@
 import { expect, test } from '../support/fixtures.js';
 import { pressButton } from '../support/interactions.js';
 import { loseNextResponse } from '../support/lost-responses.js';
-import { fillDetails, pickDateTime } from '../support/series-editor.js';
+import { fillDetails, pickDateTime, shiftDate } from '../support/series-editor.js';
 
 test.use({ expectedConsoleError: /Failed to load resource/ });
 
-async function submitWithoutResponse(page, path, label) {
-  await loseNextResponse(page, path);
+async function submitWithoutResponse(page, path, label, method) {
+  await loseNextResponse(page, path, method);
   await pressButton(page, label);
   await expect(page.getByText(/We can’t reach Regulars/)).toBeVisible();
 }
@@ -41,4 +41,25 @@ test('a series that is edited before the retry is saved once, with the edit', as
   const { series, occurrences } = await api.get(member, `/groups/${group.id}`);
   expect(series).toMatchObject([{ startLocal: '20:00' }]);
   expect(occurrences.filter(({ localStartsAt }) => !localStartsAt.includes('T20:00'))).toEqual([]);
+});
+
+test('an edit that cancels an answered date can be retried', async ({ api, openApp }) => {
+  const { admin, members, group, series } = await api.createOpenOccurrence({
+    memberCount: 1,
+    rsvpLeadDays: 14,
+  });
+  const [, second] = await api.listOccurrences(admin, group);
+  await api.putRsvp(members[0], second);
+  const page = await openApp(admin, `/series/${series.id}`);
+  await pressButton(page, 'Limit spots or set an end date');
+  await page.getByRole('switch', { name: 'End date' }).click();
+  await pickDateTime(page, 'Last date', shiftDate(series.anchorDate, 1));
+  await pressButton(page, 'Review changes');
+  await page.getByRole('switch', { name: /^Cancel/ }).click();
+  await submitWithoutResponse(page, `/series/${series.id}`, 'Save changes', 'PUT');
+
+  await pressButton(page, 'Save changes');
+
+  await page.waitForURL((url) => url.pathname === `/groups/${group.id}`);
+  expect((await api.get(members[0], `/occurrences/${second.id}`)).status).toBe('cancelled');
 });

@@ -122,6 +122,7 @@ test('review of a move', async ({ api, openApp, capture }) => {
 
   await pressButton(page, 'Switch all');
   await expect(page.getByText('5 people are told')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save changes' })).toBeEnabled();
   await capture('series-review-switched');
 
   await pressButton(page, 'Change the date to start from');
@@ -131,6 +132,14 @@ test('review of a move', async ({ api, openApp, capture }) => {
   await page.getByRole('radio').nth(1).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('series-review-error');
+});
+
+test('review of a distant first date', async ({ api, openApp, capture }) => {
+  const { page, series } = await openAnsweredSeries(api, openApp);
+  await pickDateTime(page, 'First date', shiftDate(series.anchorDate, 114));
+  await pressButton(page, 'Review changes');
+  await expect(page.getByText(/^There are no dates between/)).toBeVisible();
+  await capture('series-review-gap');
 });
 
 test('review of an end date', async ({ api, openApp, capture }) => {
@@ -144,6 +153,7 @@ test('review of an end date', async ({ api, openApp, capture }) => {
     .first()
     .click();
   await expect(page.getByText('5 people are told')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save changes' })).toBeEnabled();
   await capture('series-review-cancel');
 });
 

@@ -1,4 +1,4 @@
-"""A POST with an `Idempotency-Key` takes effect once."""
+"""A POST or PUT with an `Idempotency-Key` takes effect once."""
 
 from datetime import timedelta
 from io import BytesIO
@@ -12,6 +12,7 @@ from regulars.tasks.cleanup import delete_expired_data
 from tests.support.builders import PASSWORD, build_occurrence_body, build_series_body
 from tests.support.chat import build_image_file, send_message
 from tests.support.clients import get_error_code
+from tests.support.series import SeriesClient
 
 HEADERS = {"Idempotency-Key": "0b9f6a3e-5c1d-4e7a-9f20-6d8c4b2a1e57"}
 GROUP_BODY = {"name": "Padel", "timeZone": "Europe/London"}
@@ -189,3 +190,16 @@ def test_response_is_kept_for_a_day(free_client, clock, run_task, load_rows, age
     run_task(delete_expired_data)
 
     assert len(load_rows(StoredResponse)) == row_count
+
+
+def test_retry_of_a_reviewed_series_edit_returns_the_first_response(
+    admin_client, member_client, group
+):
+    series = SeriesClient(admin_client, member_client, group)
+    fields = {"endDate": "2027-01-13", "fromOccurrenceId": series.get_id("01-19")}
+    body = series.body | fields | {"planDigest": series.preview_edit(**fields)["planDigest"]}
+    first = admin_client.put(series.path, json=body, headers=HEADERS)
+
+    retry = admin_client.put(series.path, json=body, headers=HEADERS)
+
+    assert (retry.status_code, retry.json) == (200, first.json)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
-/** Returns the request options with which the server runs a POST once for each `key`. */
+/** Returns the request options with which the server runs a POST or PUT once for each `key`. */
 export const buildIdempotentOptions = (key) => ({ headers: { 'Idempotency-Key': key } });
 
 /**

@@ -45,7 +45,7 @@ function getDeviceOffsetMin(instant) {
   return -new Date(instant).getTimezoneOffset();
 }
 
-function getEpochDay(wallClock) {
+export function getEpochDay(wallClock) {
   return Math.floor(parseWallClock(wallClock).getTime() / millisecondsInDay);
 }
 

@@ -8,7 +8,7 @@ from apiflask import APIFlask
 from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
-from regulars.api.idempotency import KEY_HEADER, KEY_PATTERN
+from regulars.api.idempotency import KEY_HEADER, KEY_PATTERN, KEYED_METHODS
 from regulars.schemas.app_versions import UpdateRequiredResponse
 from regulars.schemas.base import AlreadySavedResponse, ErrorResponse
 from regulars.schemas.chat import MessageEvent
@@ -67,9 +67,9 @@ def process_description(generated: object) -> dict[str, Any]:
     schemas.update(extra_schemas["$defs"])
     description["paths"][IMPORT_PREVIEW_PATH]["post"]["requestBody"] = IMPORT_PREVIEW_BODY
     for path_item in description["paths"].values():
-        if "post" in path_item:
-            path_item["post"].setdefault("parameters", []).append(IDEMPOTENCY_KEY_PARAMETER)
-        for operation in path_item.values():
+        for method, operation in path_item.items():
+            if method.upper() in KEYED_METHODS:
+                operation.setdefault("parameters", []).append(IDEMPOTENCY_KEY_PARAMETER)
             responses = operation["responses"].items()
             operation["responses"] = {code: body for code, body in responses if code < "400"}
             operation["responses"]["default"] = ERROR_RESPONSE

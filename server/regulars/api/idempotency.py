@@ -1,4 +1,4 @@
-"""Makes every POST of the API idempotent for a client that sends an `Idempotency-Key`.
+"""Makes every POST and PUT of the API idempotent for a client that sends an `Idempotency-Key`.
 
 No lock is held while a route runs, because an upload releases its connection. Concurrent attempts
 all run; the one that stores its response commits, and the others roll back and return that one.
@@ -17,13 +17,15 @@ from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.services.idempotency import RequestIdentity, find_response, store_response
 from regulars.services.transaction import release_connection, roll_back
 
+# A repeated PUT would otherwise be refused by the preconditions that its first attempt changed.
+KEYED_METHODS = {"POST", "PUT"}
 KEY_HEADER = "Idempotency-Key"
 KEY_PATTERN = r"^[!-~]{16,128}$"
 
 
 def register_idempotency(app: Flask, path_prefix: str) -> None:
     for rule in app.url_map.iter_rules():
-        if rule.rule.startswith(path_prefix) and "POST" in (rule.methods or ()):
+        if rule.rule.startswith(path_prefix) and KEYED_METHODS & set(rule.methods or ()):
             app.view_functions[rule.endpoint] = make_idempotent(app.view_functions[rule.endpoint])
 
 
@@ -46,7 +48,7 @@ def identify_request(key: str) -> RequestIdentity:
     session = find_session()
     # Without a session, only the sender of the same body, with its password, gets the response.
     sender = session.user_id if session else body_digest
-    return RequestIdentity(f"{sender} {request.path} {key}", body_digest)
+    return RequestIdentity(f"{sender} {request.method} {request.path} {key}", body_digest)
 
 
 def run_once(identity: RequestIdentity, run_route: Callable[[], Response]) -> Response:

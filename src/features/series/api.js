@@ -52,8 +52,20 @@ export const useSeriesPlan = (seriesId, edit) =>
     refetchOnMount: false,
   });
 
-/** @type {(id: string, edit: Schemas['SeriesEditInput']) => Promise<Schemas['SeriesDetailView']>} */
-export const updateSeries = (seriesId, edit) => apiClient.put(`/series/${seriesId}`, edit);
+/** @param {Schemas['SeriesEditInput']} edit */
+const updateSeries = (seriesId, edit, options) =>
+  apiClient.put(`/series/${seriesId}`, edit, options);
+
+/**
+ * Returns the function that saves one review. After an attempt whose response was lost, the series
+ * has the edit's values, so a retry has nothing left to change even if its body differs.
+ * @type {(seriesId: string) => (edit: Schemas['SeriesEditInput']) => Promise<unknown>}
+ */
+export const useSaveReviewedEdit = (seriesId) =>
+  useIdempotentCreate(
+    (edit, options) => updateSeries(seriesId, edit, options),
+    (savedSeries) => savedSeries,
+  );
 
 export const endSeries = (seriesId) => apiClient.post(`/series/${seriesId}/end`);
 

@@ -6,6 +6,7 @@ import {
   formatShortDate,
   formatTime,
   formatWeekday,
+  getEpochDay,
 } from '../../lib/dates';
 import { joinParts } from '../occurrences/occurrence-text';
 
@@ -13,6 +14,9 @@ const translate = (key, values) => i18n.t(`series:review.${key}`, values);
 const getDate = (start) => start.localStartsAt.slice(0, 'YYYY-MM-DD'.length);
 const hasNewDate = ({ start, newStart }) => newStart && getDate(newStart) !== getDate(start);
 const formatDates = (starts) => starts.map((start) => formatShortDate(getDate(start))).join(', ');
+
+// Two intervals of each frequency.
+const MIN_GAP_DAYS_BY_FREQUENCY = { weekly: 14, biweekly: 28, monthly: 62 };
 
 const FORMATTER_BY_FIELD = {
   title: String,
@@ -157,4 +161,20 @@ export function summarizeOtherDates(plan) {
       title: translate(`summary.${key}`, { count: starts.length, target }),
       subtitle: formatDates(starts),
     }));
+}
+
+/** Describes a long gap after the dates that stay, which a distant first date causes. */
+export function describeGap(plan, previousFrequency) {
+  const lastEarlier = plan.occurrences.findLast((item) => item.stayReason === 'earlier');
+  const [nextDate] = plan.occurrences
+    .filter((item) => item.stayReason !== 'earlier' && ['keep', 'update'].includes(item.action))
+    .map((item) => (item.action === 'update' && item.newStart) || item.start)
+    .concat(plan.newStarts)
+    .map(getDate)
+    .sort();
+  if (!lastEarlier || !nextDate) return null;
+  const lastDate = getDate(lastEarlier.start);
+  const dayCount = getEpochDay(nextDate) - getEpochDay(lastDate);
+  if (dayCount <= MIN_GAP_DAYS_BY_FREQUENCY[previousFrequency]) return null;
+  return translate('gap', { from: formatShortDate(lastDate), to: formatShortDate(nextDate) });
 }

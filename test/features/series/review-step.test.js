@@ -1,10 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buildErrorResponse, GROUP_ID, pressButton, settleApp } from '../../support';
+import {
+  buildAlreadySavedResponse,
+  buildErrorResponse,
+  GROUP_ID,
+  NETWORK_ERROR,
+  pressButton,
+  respondInOrder,
+  settleApp,
+} from '../../support';
 import {
   buildOccurrencePlan,
   buildPlan,
+  buildSeriesDetail,
   buildStart,
   pickDateTime,
   pressControl,
@@ -174,4 +183,25 @@ test('shows the current plan when the reviewed one is outdated', async () => {
 
   expect(screen.getByText('These dates have just changed.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Switch all' })).toBeOnTheScreen();
+});
+
+test('a retry succeeds if the attempt whose response was lost was saved', async () => {
+  const respond = respondInOrder(NETWORK_ERROR, buildAlreadySavedResponse(buildSeriesDetail()));
+  const app = await renderReview(buildPlan(ANSWERED), { [SAVE_ROUTE]: respond });
+  await pressButton('Save changes');
+
+  await pressButton('Save changes');
+
+  expect(app.getPathname()).toBe(`/groups/${GROUP_ID}`);
+});
+
+test.each([
+  ['2027-05-06', 1],
+  ['2027-01-21', 0],
+])('a first date on %s shows %i warnings of a gap', async (date, expectedCount) => {
+  const earlier = buildOccurrencePlan(12, { stayReason: 'earlier' });
+
+  await renderReview(buildPlan([earlier, buildMove(19, { newStart: buildStart(date) })]));
+
+  expect(screen.queryAllByText(/^There are no dates between/)).toHaveLength(expectedCount);
 });

@@ -8,7 +8,8 @@ import { getErrorMessage } from '../../../api/errors';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { QueryContent } from '../../../components/QueryContent';
 import { Banner, Button, ScreenHeader, ScrollScreen, SkeletonList } from '../../../components/ui';
-import { updateSeries, useSeries, useSeriesPlan } from '../api';
+import { useSaveReviewedEdit, useSeries, useSeriesPlan } from '../api';
+import { describeGap } from '../plan-text';
 import { ChangeCard } from './ChangeCard';
 import { PlanSections } from './PlanSections';
 
@@ -20,8 +21,9 @@ export function ReviewStep({ series, values, onBack, onSaved, onError }) {
   // Mounting refetches `series`, which another admin may have changed since the form opened.
   const seriesQuery = useSeries(series.id);
   const refetchQueries = () => Promise.all([query.refetch(), seriesQuery.refetch()]);
+  const saveEdit = useSaveReviewedEdit(series.id);
   const saving = useMutation({
-    mutationFn: () => updateSeries(series.id, { ...edit, planDigest: query.data.planDigest }),
+    mutationFn: () => saveEdit({ ...edit, planDigest: query.data.planDigest }),
     onSuccess: onSaved,
     onError: (error) => {
       if (error.code === 'plan_outdated') refetchQueries();
@@ -38,6 +40,8 @@ export function ReviewStep({ series, values, onBack, onSaved, onError }) {
     ...series,
     ...pick(values, listChangedFields(values.baseValues, values)),
   };
+
+  const gapText = query.data && describeGap(query.data, series.frequency);
 
   // Another start pairs the dates differently, so an accepted move could become a cancellation.
   const selectFrom = (fromOccurrenceId) => setEdit({ ...values, fromOccurrenceId });
@@ -68,6 +72,7 @@ export function ReviewStep({ series, values, onBack, onSaved, onError }) {
               plan={plan}
               onSelectFrom={selectFrom}
             />
+            {gapText && <Banner icon="calendar" message={gapText} />}
             <PlanSections
               plan={plan}
               acceptedIds={edit.updatedOccurrenceIds ?? []}
