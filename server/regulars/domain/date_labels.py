@@ -8,6 +8,7 @@ from babel.dates import format_datetime
 from regulars.domain.date_styles import DateStyle
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.revisions import TimeAndVenue
+from regulars.domain.venues import compute_relocation_km
 
 
 def format_instant(instant: datetime, pattern: str, style: DateStyle) -> str:
@@ -66,9 +67,11 @@ def format_move_labels(
     previous: TimeAndVenue, current: TimeAndVenue, style: DateStyle
 ) -> tuple[str, str]:
     """The labels include the venue only if it differs."""
-    has_new_venue = previous.venue_name != current.venue_name
-    format_value = format_time_and_venue if has_new_venue else format_schedule
-    return format_value(previous, style), format_value(current, style)
+    has_new_name = previous.venue_name != current.venue_name
+    distance_km = None if has_new_name else compute_relocation_km(previous.pin, current.pin)
+    format_value = format_time_and_venue if has_new_name or distance_km else format_schedule
+    suffix = f" (a new place, {distance_km:.1f} km away)" if distance_km else ""
+    return format_value(previous, style), format_value(current, style) + suffix
 
 
 def format_move(previous: TimeAndVenue, current: TimeAndVenue, style: DateStyle) -> str:

@@ -9,6 +9,7 @@ from uuid import UUID
 from pydantic import BaseModel
 
 from regulars.domain.enums import Answer
+from regulars.domain.venues import Pin, compute_relocation_km
 
 # A group's revisions are announced together, once none has been added for this long.
 ANNOUNCEMENT_DELAY = timedelta(minutes=2)
@@ -24,16 +25,23 @@ class TimeAndVenue(BaseModel, frozen=True):
     starts_at: datetime
     ends_at: datetime
     venue_name: str
+    pin: Pin | None = None
 
     def compute_digest(self) -> str:
-        values = (self.starts_at.timestamp(), self.ends_at.timestamp(), self.venue_name)
+        values = (self.starts_at.timestamp(), self.ends_at.timestamp(), self.venue_name, self.pin)
         return sha256(repr(values).encode()).hexdigest()
+
+    def differs_from(self, other: "TimeAndVenue") -> bool:
+        return (
+            (self.starts_at, self.ends_at) != (other.starts_at, other.ends_at)
+            or self.venue_name != other.venue_name
+            or compute_relocation_km(other.pin, self.pin) is not None
+        )
 
 
 class OccurrenceSnapshot(BaseModel, frozen=True):
     title: str
     time_and_venue: TimeAndVenue
-    pin: tuple[float | None, float | None]
     venue_address: str = ""
     arrival_notes: str = ""
     threshold: int
@@ -57,7 +65,7 @@ class ChangeKind(StrEnum):
     RESTORED = "restored"
     # The day, time or venue.
     MOVED = "moved"
-    # The pin, address, arrival notes, threshold or note.
+    # The pin within its venue, or the address, arrival notes, threshold or note.
     EDITED = "edited"
 
 
@@ -82,7 +90,7 @@ class OccurrenceChange:
         if self.has_new_time_or_venue:
             return ChangeKind.MOVED
         is_edited = (
-            previous.pin != current.pin
+            previous.time_and_venue.pin != current.time_and_venue.pin
             or previous.venue_address != current.venue_address
             or previous.arrival_notes != current.arrival_notes
             or previous.threshold != current.threshold
@@ -92,7 +100,7 @@ class OccurrenceChange:
 
     @property
     def has_new_time_or_venue(self) -> bool:
-        return self.previous.time_and_venue != self.current.time_and_venue
+        return self.current.time_and_venue.differs_from(self.previous.time_and_venue)
 
     @property
     def ends_at(self) -> datetime:

@@ -99,8 +99,9 @@ class Occurrence(OccurrenceTemplate, Base):
 
     @property
     def time_and_venue(self) -> TimeAndVenue:
+        pin = None if self.lat is None or self.lng is None else (self.lat, self.lng)
         return TimeAndVenue(
-            starts_at=self.starts_at, ends_at=self.ends_at, venue_name=self.venue_name
+            starts_at=self.starts_at, ends_at=self.ends_at, venue_name=self.venue_name, pin=pin
         )
 
     @property

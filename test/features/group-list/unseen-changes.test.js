@@ -55,6 +55,18 @@ test('a move shows the new and the old values', async () => {
   expect(screen.getByText(/^Was Tue.*12.*Riverside Park$/)).toBeOnTheScreen();
 });
 
+test('a move of the pin alone says so', async () => {
+  await renderChanges([buildChange({ current: buildChange().previous })]);
+
+  expect(screen.getByText('It’s at a new place on the map')).toBeOnTheScreen();
+});
+
+test('the greeting does not call the member caught up', async () => {
+  await renderChanges([buildChange()]);
+
+  expect(screen.getByText('Plans have changed.')).toBeOnTheScreen();
+});
+
 test('a cancellation shows its reason, also after a restart', async () => {
   const app = await renderChanges([buildChange({ kind: 'cancelled', cancelReason: 'Flooded' })]);
 

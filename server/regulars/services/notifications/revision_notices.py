@@ -134,7 +134,8 @@ def can_request_rsvp(context: NoticeContext, member: Recipient, item: AnnouncedC
     if occurrence is None or member.is_read_only or not is_accepting_rsvps(occurrence, context.now):
         return False
     # After a revision that is still unannounced, the buttons would not match the message's text.
-    if change.current.is_cancelled or occurrence.time_and_venue != change.current.time_and_venue:
+    is_outdated = occurrence.time_and_venue.differs_from(change.current.time_and_venue)
+    if change.current.is_cancelled or is_outdated:
         return False
     previous_day, current_day = (
         convert_to_local(snapshot.time_and_venue.starts_at, context.group.time_zone).date()

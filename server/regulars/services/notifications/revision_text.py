@@ -50,7 +50,8 @@ def describe_change(change: OccurrenceChange, style: DateStyle) -> str:
         lines.append(format_move(previous.time_and_venue, current.time_and_venue, style))
     else:
         lines.append(f"It’s {format_time_and_venue(current.time_and_venue, style)}.")
-    if current.pin != previous.pin and not change.has_new_time_or_venue:
+    has_new_pin = current.time_and_venue.pin != previous.time_and_venue.pin
+    if has_new_pin and not change.has_new_time_or_venue:
         lines.append("The pin on the map changed.")
     if current.venue_address and current.venue_address != previous.venue_address:
         lines.append(f"Address: {current.venue_address}")

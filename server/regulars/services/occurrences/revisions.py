@@ -21,7 +21,6 @@ def build_snapshot(occurrence: Occurrence) -> OccurrenceSnapshot:
     return OccurrenceSnapshot(
         title=occurrence.title,
         time_and_venue=occurrence.time_and_venue,
-        pin=(occurrence.lat, occurrence.lng),
         venue_address=occurrence.venue_address,
         arrival_notes=occurrence.arrival_notes,
         threshold=occurrence.threshold,

@@ -141,8 +141,13 @@ def check_redeemable(
     check_answer_permission(access, answer)
     check_accepting_rsvps(access, get_now())
     previous = TimeAndVenue.model_validate(link.time_and_venue)
-    shown_digest = confirmed_digest or previous.compute_digest()
-    if answer is Answer.IN and shown_digest != access.occurrence.time_and_venue.compute_digest():
+    current = access.occurrence.time_and_venue
+    is_outdated = (
+        confirmed_digest != current.compute_digest()
+        if confirmed_digest
+        else current.differs_from(previous)
+    )
+    if answer is Answer.IN and is_outdated:
         raise OccurrenceChangedError(access, previous)
 
 

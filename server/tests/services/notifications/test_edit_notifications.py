@@ -215,3 +215,12 @@ def test_reminder_is_repeated_only_after_a_large_move(
     run_task(process_due_occurrences)
 
     assert flush_headings(member).count("Coming up") == expected_count
+
+
+def test_distant_pin_reaches_an_invited_member_as_a_move(member, edit_occurrence, flush_emails):
+    edit_occurrence(lat=51.5, lng=-0.1)
+    flush_emails()
+
+    edit_occurrence(lat=51.6, lng=-0.1)
+
+    assert "Riverside Park (a new place, 11.1 km away)" in get_body(flush_emails(member)[-1])

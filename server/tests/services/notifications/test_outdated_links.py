@@ -128,3 +128,15 @@ def test_link_to_a_removed_date_says_cancelled(
     admin_client.post(f"{series.path}/end")
 
     assert "This event was cancelled" in browser.get(find_path(invitation, r"/rsvp/\S+/in")).text
+
+
+@pytest.mark.parametrize(("lat", "expected_status"), [(51.501, 200), (51.6, 409)])
+def test_in_is_asked_again_only_for_a_distant_pin(
+    builder, group, create_token, edit_occurrence, anonymous_client, lat, expected_status
+):
+    occurrence = builder.create_occurrence(group, lat=51.5, lng=-0.1)
+    body = {"token": create_token(occurrence), "answer": "in"}
+
+    edit_occurrence(occurrence, lat=lat, lng=-0.1)
+
+    assert anonymous_client.post("/rsvp-links/redeem", json=body).status_code == expected_status

@@ -31,17 +31,19 @@ export function Greeting({ groupList }) {
         <Text role="heading" variant="display">
           {t(groupCount === 0 ? 'welcome' : getDayPeriod(localTime), { name: firstName })}
         </Text>
-        {groupCount > 0 && <UnansweredCount occurrences={listOpenOccurrences(groupList)} />}
+        {groupCount > 0 && <Summary groupList={groupList} />}
       </View>
     </View>
   );
 }
 
-function UnansweredCount({ occurrences }) {
-  const { t } = useTranslation('groups');
+function Summary({ groupList }) {
+  const { t } = useTranslation('groups', { keyPrefix: 'greeting' });
+  const count = listOpenOccurrences(groupList).filter(needsAnswer).length;
+  const hasUnseenChanges = groupList.items.some((group) => group.unseenChanges?.length > 0);
   return (
     <Text variant="display" weight="light">
-      {t('greeting.unanswered', { count: occurrences.filter(needsAnswer).length })}
+      {count === 0 && hasUnseenChanges ? t('changed') : t('unanswered', { count })}
     </Text>
   );
 }

@@ -24,7 +24,9 @@ function ChangeRow({ change: { kind, title, cancelReason, previous, current }, o
   const currentText = formatValue(current);
   const isCancelled = kind === 'cancelled';
   const isMoved = !isCancelled && previousText !== currentText;
-  const detail = isMoved ? t('previous', { value: previousText }) : cancelReason;
+  // A move with the same time and venue name is one of the pin.
+  const fallbackDetail = kind === 'moved' ? t('newPin') : cancelReason;
+  const detail = isMoved ? t('previous', { value: previousText }) : fallbackDetail;
 
   return (
     <ListRow
