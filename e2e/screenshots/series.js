@@ -60,7 +60,7 @@ test('venue sheet', async ({ api, openApp, capture }) => {
   await capture('venue-search');
 
   await page.getByRole('searchbox').fill('Roundhay Park, Leeds');
-  await pressButton(page, /^Leeds/);
+  await pressButton(page, /^Leeds England/);
   await expect(page.getByText('Near Leeds')).toBeVisible();
   await capture('venue-pin', { includeNarrow: true });
 
@@ -168,7 +168,7 @@ test('edit one date', async ({ api, openApp, capture }) => {
   const { admin, occurrence } = await api.createOpenOccurrence({ threshold: 10 });
   const page = await openApp(admin, `/events/${occurrence.id}/edit`);
   await page
-    .getByRole('textbox', { name: 'Note' })
+    .getByRole('textbox', { name: 'Note', exact: true })
     .fill('The main gate is shut: use the side one.');
   await capture('occurrence-edit', { includeNarrow: true });
 
