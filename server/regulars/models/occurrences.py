@@ -12,7 +12,14 @@ from regulars.domain.limits import MAX_GUESTS
 from regulars.domain.revisions import TimeAndVenue
 from regulars.domain.roster import compute_party_size
 from regulars.models.accounts import User
-from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId, UuidKey
+from regulars.models.base import (
+    Base,
+    GroupId,
+    OccurrenceId,
+    SessionId,
+    UserId,
+    UuidKey,
+)
 
 
 class OccurrenceTemplate:

@@ -49,6 +49,7 @@ SELECT_RECIPIENTS = (
         IS_EARLIEST_MEMBERSHIP.label("is_earliest_membership"),
         Rsvp.answer,
         Rsvp.waitlist_position,
+        Rsvp.is_on_roster.is_(True).label("is_on_roster"),
     )
     .join(Membership, Membership.user_id == User.id)
     .outerjoin(
@@ -71,6 +72,7 @@ class Recipient:
     # None for no reply, and if `occurrence_id` is None.
     answer: Answer | None = None
     waitlist_position: int | None = None
+    is_on_roster: bool = False
 
     @property
     def is_type_muted(self) -> bool:
@@ -129,6 +131,7 @@ def load_recipients(
                 is_muted=row.is_muted,
                 answer=row.answer,
                 waitlist_position=row.waitlist_position,
+                is_on_roster=row.is_on_roster,
             )
         )
     return recipients

@@ -1,7 +1,7 @@
 """Tells a member that an admin answered for them."""
 
 from regulars.domain.enums import Answer, NotificationType, OutboxKind
-from regulars.domain.status import is_accepting_rsvps
+from regulars.domain.status import FINAL_STATUSES, is_accepting_rsvps
 from regulars.models import Rsvp, db
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.accounts.recipients import Recipient
@@ -9,7 +9,6 @@ from regulars.services.notifications.notices import Notice, NoticeContext, Rule,
 from regulars.services.notifications.occurrence_notices import (
     build_notice,
     format_time_and_venue,
-    is_not_final,
 )
 from regulars.services.occurrences.occurrence_cards import format_count
 
@@ -21,7 +20,7 @@ def is_answered_member(context: NoticeContext, member: Recipient) -> bool:
         return False
     rsvp = load_rsvp(context)
     is_current = rsvp.is_answered_by_admin and rsvp.guests == payload["guests"]
-    return is_current and is_not_final(context, member)
+    return is_current and context.status not in FINAL_STATUSES
 
 
 def compose_admin_answer(context: NoticeContext, recipient: Recipient) -> Notice:

@@ -90,14 +90,9 @@ def compose_status_change(context: NoticeContext, recipient: Recipient) -> Notic
     return build_notice(context, recipient, "No longer confirmed", body)
 
 
-def is_not_final(context: NoticeContext, member: Recipient) -> bool:
-    return context.status not in FINAL_STATUSES
-
-
 def is_promoted_member(context: NoticeContext, member: Recipient) -> bool:
     is_promoted = str(member.user_id) == context.event.payload["user_id"]
-    is_on_roster = member.answer is Answer.IN and member.waitlist_position is None
-    return is_promoted and is_on_roster and is_not_final(context, member)
+    return is_promoted and member.is_on_roster and context.status not in FINAL_STATUSES
 
 
 def compose_promotion(context: NoticeContext, recipient: Recipient) -> Notice:
