@@ -41,7 +41,7 @@ function EditOccurrenceForm({ occurrence }) {
         tone="info"
         message={t(seriesId ? 'editOccurrence.seriesHint' : 'editOccurrence.oneOffHint')}
       />
-      <OccurrenceFields control={form.control} groupId={groupId} timeZone={occurrence.timeZone} />
+      <OccurrenceFields groupId={groupId} timeZone={occurrence.timeZone} />
     </EditorScreen>
   );
 }

@@ -79,7 +79,7 @@ function EditSeriesForm({ series }) {
       saveLabel={t('editSeries.review')}
       isReadOnly={isReadOnly}
     >
-      <SeriesFields form={form} groupId={series.groupId} timeZone={series.timeZone} />
+      <SeriesFields groupId={series.groupId} timeZone={series.timeZone} />
       <Button
         variant="danger"
         label={t('end.open')}

@@ -31,7 +31,7 @@ function NewSeriesForm({ group }) {
       isReadOnly={group.isReadOnly}
       onBack={openGroup}
     >
-      <SeriesFields form={form} groupId={group.id} timeZone={group.timeZone} hasPreview />
+      <SeriesFields groupId={group.id} timeZone={group.timeZone} hasPreview />
     </EditorScreen>
   );
 }

@@ -28,12 +28,7 @@ function OneOffForm({ group }) {
       saveLabel={t('oneOff.save')}
       isReadOnly={group.isReadOnly}
     >
-      <OccurrenceFields
-        control={form.control}
-        groupId={group.id}
-        timeZone={group.timeZone}
-        hasLeadTimes
-      />
+      <OccurrenceFields groupId={group.id} timeZone={group.timeZone} hasLeadTimes />
     </EditorScreen>
   );
 }

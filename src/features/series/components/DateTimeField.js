@@ -20,20 +20,12 @@ function formatValue(mode, value) {
  * A date or time field that opens the platform's picker. Its parent shows its error.
  * A change also revalidates the field `dependentName`.
  */
-export function DateTimeField({
-  control,
-  name,
-  dependentName,
-  label,
-  mode,
-  minimumDate,
-  className,
-}) {
+export function DateTimeField({ name, dependentName, label, mode, minimumDate, className }) {
   const { t } = useTranslation();
   const { dateTimePicker } = useAdapters();
   const { openDialog, InlinePicker } =
     mode === 'time' || isDeviceCalendarGregorian() ? dateTimePicker : { InlinePicker: MonthGrid };
-  const { field } = useController({ control, name, rules: { deps: dependentName } });
+  const { field } = useController({ name, rules: { deps: dependentName } });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pickerOptions = {
     mode,

@@ -20,9 +20,9 @@ const PRESET_DURATIONS_MIN = [30, 45, 60, 90, 120, 150, 180, 240, minutesInDay, 
 const MINUTE_STEP = 5;
 const { minimum, maximum } = LIMITS.durationMin;
 
-export function DurationField({ control, className }) {
+export function DurationField({ className }) {
   const { t } = useTranslation('series');
-  const { field } = useController({ control, name: 'durationMin' });
+  const { field } = useController({ name: 'durationMin' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const days = Math.floor(field.value / minutesInDay);
   const hours = Math.floor((field.value % minutesInDay) / minutesInHour);

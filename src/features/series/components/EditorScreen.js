@@ -1,4 +1,4 @@
-import { useFormState } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConflictNotice } from '../../../components/ConflictNotice';
@@ -51,7 +51,10 @@ export function EditorLoader({ query, title, getRefusal, children }) {
 
 export const getRoleRefusal = ({ role }) => (role === 'admin' ? null : 'notAdmin');
 
-/** The frame of an editor. Errors are repeated by the button, as their field may be off screen. */
+/**
+ * The frame of an editor, whose fields read `form` from context. Errors are repeated by the button,
+ * as their field may be off screen.
+ */
 export function EditorScreen({ form, saveLabel, isReadOnly, children, ...headerProps }) {
   const { t } = useTranslation('series');
   const { errors } = useFormState({ control: form.control });
@@ -81,7 +84,7 @@ export function EditorScreen({ form, saveLabel, isReadOnly, children, ...headerP
     >
       <OfflineBanner />
       {isReadOnly && <ReadOnlyBanner />}
-      {children}
+      <FormProvider {...form}>{children}</FormProvider>
     </FormScreen>
   );
 }

@@ -7,20 +7,18 @@ import { CapacityRow, NumberRow, ReminderRow } from './RuleRows';
 import { StartFields } from './StartFields';
 
 /** The fields of one date. Lead times can be set only when it is created. */
-export function OccurrenceFields({ control, groupId, timeZone, hasLeadTimes = false }) {
+export function OccurrenceFields({ groupId, timeZone, hasLeadTimes = false }) {
   const { t } = useTranslation('series');
   return (
     <>
-      <DetailsCard control={control} groupId={groupId} />
+      <DetailsCard groupId={groupId} />
       <Card className="gap-3">
         <StartFields
-          control={control}
           dateName="localDate"
           timeZone={timeZone}
           label={t('fields.when', { zone: formatZoneName(timeZone) })}
         />
         <FormTextField
-          control={control}
           name="note"
           label={t('fields.note')}
           placeholder={t('fields.notePlaceholder')}
@@ -28,10 +26,10 @@ export function OccurrenceFields({ control, groupId, timeZone, hasLeadTimes = fa
         />
       </Card>
       <ListCard>
-        <NumberRow control={control} name="threshold" />
-        {hasLeadTimes && <NumberRow control={control} name="rsvpLeadDays" />}
-        {hasLeadTimes && <ReminderRow control={control} />}
-        <CapacityRow control={control} />
+        <NumberRow name="threshold" />
+        {hasLeadTimes && <NumberRow name="rsvpLeadDays" />}
+        {hasLeadTimes && <ReminderRow />}
+        <CapacityRow />
       </ListCard>
     </>
   );

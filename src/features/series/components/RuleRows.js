@@ -14,10 +14,10 @@ const DEFAULT_CAPACITY = 10;
 const DEFAULT_SERIES_MONTH_COUNT = 3;
 
 /** A stepper for the number field `name`. Its hint can have a `_zero` form. */
-export function NumberRow({ control, name }) {
+export function NumberRow({ name }) {
   const { t } = useTranslation('series');
   const deps = name === 'threshold' ? 'capacity' : undefined;
-  const { field, fieldState } = useController({ control, name, rules: { deps } });
+  const { field, fieldState } = useController({ name, rules: { deps } });
   return (
     <StepperRow
       label={t(`rules.${name}.label`)}
@@ -32,12 +32,12 @@ export function NumberRow({ control, name }) {
   );
 }
 
-export function ReminderRow({ control }) {
+export function ReminderRow() {
   const { t } = useTranslation('series');
-  const [leadDays, leadHours] = useWatch({ control, name: ['rsvpLeadDays', 'reminderLeadHours'] });
+  const [leadDays, leadHours] = useWatch({ name: ['rsvpLeadDays', 'reminderLeadHours'] });
   return (
     <>
-      <NumberRow control={control} name="reminderLeadHours" />
+      <NumberRow name="reminderLeadHours" />
       {leadHours >= leadDays * HOURS_PER_DAY && (
         <Banner message={t('rules.reminderTooEarly')} className="mb-4" />
       )}
@@ -46,9 +46,9 @@ export function ReminderRow({ control }) {
 }
 
 /** A switch that sets the field `name` to `initialValue` or null, and shows `children` when on. */
-function OptionalRow({ control, name, initialValue, children }) {
+function OptionalRow({ name, initialValue, children }) {
   const { t } = useTranslation('series');
-  const { field } = useController({ control, name });
+  const { field } = useController({ name });
   const isOn = field.value !== null;
   return (
     <>
@@ -63,28 +63,27 @@ function OptionalRow({ control, name, initialValue, children }) {
   );
 }
 
-export function CapacityRow({ control }) {
-  const threshold = useWatch({ control, name: 'threshold' });
+export function CapacityRow() {
+  const threshold = useWatch({ name: 'threshold' });
   return (
-    <OptionalRow control={control} name="capacity" initialValue={threshold || DEFAULT_CAPACITY}>
-      <NumberRow control={control} name="capacity" />
+    <OptionalRow name="capacity" initialValue={threshold || DEFAULT_CAPACITY}>
+      <NumberRow name="capacity" />
     </OptionalRow>
   );
 }
 
-export function EndDateRow({ control }) {
+export function EndDateRow() {
   const { t } = useTranslation('series');
-  const { fieldState } = useController({ control, name: 'endDate' });
-  const anchorDate = useWatch({ control, name: 'anchorDate' });
+  const { fieldState } = useController({ name: 'endDate' });
+  const anchorDate = useWatch({ name: 'anchorDate' });
   const initialDate = addMonths(
     max([parseISO(anchorDate), new Date()]),
     DEFAULT_SERIES_MONTH_COUNT,
   );
   return (
-    <OptionalRow control={control} name="endDate" initialValue={toDateString(initialDate)}>
+    <OptionalRow name="endDate" initialValue={toDateString(initialDate)}>
       <Field error={fieldState.error?.message} className="pb-4">
         <DateTimeField
-          control={control}
           name="endDate"
           mode="date"
           label={t('fields.endDate')}

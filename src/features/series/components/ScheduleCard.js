@@ -31,15 +31,15 @@ function SchedulePreview({ groupId, schedule, timeZone }) {
   );
 }
 
-export function ScheduleCard({ control, groupId, timeZone, hasPreview }) {
+export function ScheduleCard({ groupId, timeZone, hasPreview }) {
   const { t } = useTranslation('series');
-  const { field: frequencyField } = useController({ control, name: 'frequency' });
-  const { field: monthlyModeField } = useController({ control, name: 'monthlyMode' });
-  const schedule = pickSchedule(useWatch({ control }));
+  const { field: frequencyField } = useController({ name: 'frequency' });
+  const { field: monthlyModeField } = useController({ name: 'monthlyMode' });
+  const schedule = pickSchedule(useWatch());
 
   return (
     <Card className="gap-2.5">
-      <StartFields control={control} dateName="anchorDate" timeZone={timeZone} />
+      <StartFields dateName="anchorDate" timeZone={timeZone} />
       <ChipGroup
         kind="radio"
         label={t('frequency.label')}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListCard } from '../../../components/ui';
@@ -6,31 +7,26 @@ import { DetailsCard } from './DetailsCard';
 import { CapacityRow, EndDateRow, NumberRow, ReminderRow } from './RuleRows';
 import { ScheduleCard } from './ScheduleCard';
 
-export function SeriesFields({ form, groupId, timeZone, hasPreview = false }) {
+export function SeriesFields({ groupId, timeZone, hasPreview = false }) {
   const { t } = useTranslation('series');
-  const { control } = form;
+  const form = useFormContext();
   const [areOptionsVisible, setAreOptionsShown] = useState(() =>
     form.getValues(['capacity', 'endDate']).some((value) => value !== null),
   );
 
   return (
     <>
-      <DetailsCard control={control} groupId={groupId} />
-      <ScheduleCard
-        control={control}
-        groupId={groupId}
-        timeZone={timeZone}
-        hasPreview={hasPreview}
-      />
+      <DetailsCard groupId={groupId} />
+      <ScheduleCard groupId={groupId} timeZone={timeZone} hasPreview={hasPreview} />
       <ListCard>
-        <NumberRow control={control} name="threshold" />
-        <NumberRow control={control} name="rsvpLeadDays" />
-        <ReminderRow control={control} />
+        <NumberRow name="threshold" />
+        <NumberRow name="rsvpLeadDays" />
+        <ReminderRow />
       </ListCard>
       {areOptionsVisible ? (
         <ListCard>
-          <CapacityRow control={control} />
-          <EndDateRow control={control} />
+          <CapacityRow />
+          <EndDateRow />
         </ListCard>
       ) : (
         <Button

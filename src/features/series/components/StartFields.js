@@ -8,16 +8,15 @@ import { DateTimeField } from './DateTimeField';
 import { DurationField } from './DurationField';
 
 /** The date, stored in the field `dateName`, with the start time and the duration. */
-export function StartFields({ control, dateName, timeZone, label }) {
+export function StartFields({ dateName, timeZone, label }) {
   const { t } = useTranslation('series');
-  const { errors } = useFormState({ control });
+  const { errors } = useFormState();
   const error = errors[dateName] ?? errors.startLocal ?? errors.durationMin;
 
   return (
     <Field label={label} error={error?.message}>
       <View className="flex-row flex-wrap gap-2">
         <DateTimeField
-          control={control}
           name={dateName}
           dependentName={dateName === 'anchorDate' ? 'endDate' : undefined}
           mode="date"
@@ -27,14 +26,13 @@ export function StartFields({ control, dateName, timeZone, label }) {
         />
         <View className="max-w-full grow flex-row flex-wrap gap-2">
           <DateTimeField
-            control={control}
             name="startLocal"
             dependentName={dateName}
             mode="time"
             label={t('fields.startLocal')}
             className="grow"
           />
-          <DurationField control={control} className="grow" />
+          <DurationField className="grow" />
         </View>
       </View>
     </Field>

@@ -9,14 +9,14 @@ import { hasPin } from '../../location/geometry';
 import { VenuePicker } from './VenuePicker';
 
 /** Returns the form's venue as the place search describes one, and a function that replaces it. */
-function useVenue(control) {
-  const { field: name, fieldState } = useController({ control, name: 'venueName' });
+function useVenue() {
+  const { field: name, fieldState } = useController({ name: 'venueName' });
   const fields = {
     name,
-    address: useController({ control, name: 'venueAddress' }).field,
-    arrivalNotes: useController({ control, name: 'arrivalNotes' }).field,
-    lat: useController({ control, name: 'lat' }).field,
-    lng: useController({ control, name: 'lng' }).field,
+    address: useController({ name: 'venueAddress' }).field,
+    arrivalNotes: useController({ name: 'arrivalNotes' }).field,
+    lat: useController({ name: 'lat' }).field,
+    lng: useController({ name: 'lng' }).field,
   };
   return {
     venue: mapValues(fields, 'value'),
@@ -27,9 +27,9 @@ function useVenue(control) {
 }
 
 /** The venue's picker and, once there is a venue, its address and arrival notes. */
-export function VenueFields({ control, groupId }) {
+export function VenueFields({ groupId }) {
   const { t } = useTranslation('series', { keyPrefix: 'venue' });
-  const { venue, setVenue, nameError } = useVenue(control);
+  const { venue, setVenue, nameError } = useVenue();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [hasTypedText, setHasTypedText] = useState(false);
   const requestClose = useGuardedClose(hasTypedText, () => setIsSheetOpen(false));
@@ -59,7 +59,6 @@ export function VenueFields({ control, groupId }) {
       {venue.name !== '' && (
         <>
           <FormTextField
-            control={control}
             name="venueAddress"
             label={t('address')}
             placeholder={t('addressPlaceholder')}
@@ -69,7 +68,6 @@ export function VenueFields({ control, groupId }) {
             returnKeyType="done"
           />
           <FormTextField
-            control={control}
             name="arrivalNotes"
             label={t('arrivalNotes')}
             placeholder={t('arrivalNotesPlaceholder')}
