@@ -17,7 +17,7 @@ QUOTED_TEXT_PATTERN = regex.compile(r"'[^']*'")
 
 
 class LocalePreference(NamedTuple):
-    """What a phone or a browser reported. None means unknown."""
+    """The locale settings that a phone or a browser reported. None means unknown."""
 
     language_tag: str | None = None
     uses_24_hour_clock: bool | None = None
@@ -31,7 +31,7 @@ class DateStyle(NamedTuple):
 
 @lru_cache(maxsize=1024)
 def build_date_style(preference: LocalePreference, time_zone: str) -> DateStyle:
-    """Whatever `preference` leaves unknown follows the country of `time_zone`."""
+    """Each None in `preference` defaults to the convention of the country of `time_zone`."""
     locale = find_locale(preference.language_tag or "", time_zone)
     date_pattern = QUOTED_TEXT_PATTERN.sub("", locale.datetime_skeletons["MMMd"].pattern)
     time_pattern = QUOTED_TEXT_PATTERN.sub("", locale.time_formats["short"].pattern)

@@ -12,14 +12,7 @@ from regulars.domain.limits import MAX_GUESTS
 from regulars.domain.revisions import TimeAndVenue
 from regulars.domain.roster import compute_party_size
 from regulars.models.accounts import User
-from regulars.models.base import (
-    Base,
-    GroupId,
-    OccurrenceId,
-    SessionId,
-    UserId,
-    UuidKey,
-)
+from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId, UuidKey
 
 
 class OccurrenceTemplate:
@@ -75,8 +68,8 @@ class Occurrence(OccurrenceTemplate, Base):
     id: Mapped[UuidKey]
     group_id: Mapped[GroupId]
     series_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("series.id", ondelete="CASCADE"))
-    # The date of the series' schedule that this occurrence stands for, even if it starts on
-    # another day. Null for a one-off, and for an occurrence that an edit left without a partner.
+    # The date in the series' schedule that is paired with this occurrence, even if it starts on
+    # another day. Null for a one-off, and for an occurrence that an edit left unpaired.
     recurrence_date: Mapped[date | None]
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
@@ -87,7 +80,7 @@ class Occurrence(OccurrenceTemplate, Base):
     manual_reminder_sent_at: Mapped[datetime | None]
     attendance_saved_at: Mapped[datetime | None]
     status: Mapped[Status] = mapped_column(default=Status.SCHEDULED)
-    # Whether members were last told that it is confirmed. Null until a change is enqueued.
+    # The status of the latest status notification. Null until a change is enqueued.
     announced_status: Mapped[Status | None]
     note: Mapped[str] = mapped_column(default="")
     cancel_reason: Mapped[str] = mapped_column(default="")

@@ -8,7 +8,7 @@ from regulars.services.occurrences.occurrence_cards import OccurrenceCard, build
 
 
 def build_page_date_style(time_zone: str, user: User | None) -> DateStyle:
-    """The report of the user's phone precedes Accept-Language, so that pages match their emails."""
+    """`user.locale_preference` overrides Accept-Language, so that pages match the emails."""
     if user is not None and user.language_tag is not None:
         return build_date_style(user.locale_preference, time_zone)
     return build_date_style(LocalePreference(request.accept_languages.best), time_zone)

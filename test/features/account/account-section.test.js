@@ -12,14 +12,21 @@ function buildExport() {
   const { requiresCurrentPassword: _omitted, ...profile } = buildUser();
   return {
     exportedAt: '2027-01-10T18:00:00Z',
-    profile: { ...profile, createdAt: '2026-06-01T09:00:00Z' },
+    profile: {
+      ...profile,
+      languageTag: null,
+      uses24HourClock: null,
+      createdAt: '2026-06-01T09:00:00Z',
+    },
     purchases: [],
     memberships: [],
+    memberNames: [],
     createdGroupNames: ['Football'],
     removedFromGroupNames: [],
     rsvps: [],
     attendance: [],
     locationShares: [],
+    seenChanges: [],
     chat: {
       messages: [],
       reactions: [],
@@ -31,6 +38,7 @@ function buildExport() {
     notificationPreferences: [],
     notifications: [],
     sessions: [],
+    signInLinks: [],
     devices: [],
   };
 }

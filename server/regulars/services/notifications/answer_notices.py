@@ -1,4 +1,4 @@
-"""Tells a member that an admin answered for them."""
+"""Notifies a member of an RSVP that an admin recorded for them."""
 
 from regulars.domain.enums import Answer, NotificationType, OutboxKind
 from regulars.domain.status import FINAL_STATUSES, is_accepting_rsvps

@@ -70,7 +70,7 @@ class Notice(NamedTuple):
     rows: Sequence[EmailRow] = ()
     # Adds the In and Out buttons.
     requests_rsvp: bool = False
-    # Adds the Out button to the email, whose page asks before a spot is given away. A push cannot.
+    # Adds the Out button to the email, whose page asks for confirmation. A push cannot.
     offers_out: bool = False
     # The occurrence of `card` and of the buttons, if the event has no `occurrence_id`.
     occurrence: Occurrence | None = None

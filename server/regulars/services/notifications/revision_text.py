@@ -20,7 +20,7 @@ def format_heading(changes: Sequence[OccurrenceChange]) -> str:
 
 
 def format_label(change: OccurrenceChange, style: DateStyle) -> str:
-    """A cancelled occurrence is named by the title and date that members knew."""
+    """A cancelled occurrence is labelled with its previous title and date."""
     snapshots = (
         [change.previous]
         if change.kind is ChangeKind.CANCELLED
