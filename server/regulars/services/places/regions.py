@@ -31,6 +31,19 @@ def load_region_names() -> dict[str, str]:
 
 
 @cache
+def load_region_abbreviations() -> dict[str, str]:
+    """Return the postal abbreviations of regions whose GeoNames code is a number."""
+    return read_data_file("region_abbreviations.tsv")
+
+
+@cache
+def load_native_country_names() -> dict[str, list[str]]:
+    """Return each country's names in its official languages, such as Deutschland."""
+    rows = read_data_file("native_country_names.tsv").items()
+    return {country_code: names.split("|") for country_code, names in rows}
+
+
+@cache
 def load_county_names() -> dict[int, str]:
     """Return counties by GeoNames town id for the UK and Ireland, whose addresses name them."""
     counties = read_data_file("counties.tsv").items()
@@ -45,6 +58,13 @@ def get_region_name(country_code: str, region_code: str) -> str:
     return load_region_names().get(f"{country_code}.{region_code}", "")
 
 
+def get_region_abbreviation(country_code: str, region_code: str) -> str:
+    """Some GeoNames codes are the abbreviation, such as OR for Oregon."""
+    if region_code.isalpha() and len(region_code) > 1:
+        return region_code
+    return load_region_abbreviations().get(f"{country_code}.{region_code}", "")
+
+
 def get_country_name(country_code: str | None) -> str:
     return str(Locale(LOCALE).territories.get(country_code, ""))
 
@@ -56,9 +76,8 @@ def build_county_search_names(name: str) -> frozenset[str]:
 
 @cache
 def build_region_search_names(country_code: str, region_code: str) -> frozenset[str]:
-    """Include `region_code` if it is an abbreviation, such as OR for Oregon."""
-    abbreviation = region_code if region_code.isalpha() and len(region_code) > 1 else ""
-    return normalize_names([get_region_name(country_code, region_code), abbreviation])
+    name = get_region_name(country_code, region_code)
+    return normalize_names([name, get_region_abbreviation(country_code, region_code)])
 
 
 @cache
@@ -71,6 +90,7 @@ def build_country_search_names(country: Country) -> frozenset[str]:
     # The top-level domain supplies "uk".
     codes = [country["iso"], country["iso3"], country["tld"]]
     names = [country["name"], get_country_name(country["iso"])]
+    names += load_native_country_names().get(country["iso"], [])
     return normalize_names(codes + names + COUNTRY_ALIASES.get(country["iso"], []))
 
 

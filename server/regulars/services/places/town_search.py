@@ -6,7 +6,7 @@ from enum import IntEnum, auto
 from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from regulars.domain.place_query import Phrase, list_phrases, split_parts
+from regulars.domain.place_query import Phrase, build_initials, list_phrases, split_parts
 from regulars.models import Place, db
 from regulars.schemas.places import CoordinatesView
 from regulars.services.places.regions import (
@@ -21,7 +21,7 @@ MAX_INEXACT_MATCH_COUNT = 8
 MIN_SIMILARITY = 0.4
 # A large city has so many alternate names that a shorter prefix would match most cities.
 MIN_ALTERNATE_PREFIX_LENGTH = 4
-# Alternates include former names: Richmond, Virginia, is also listed as Manchester.
+# Alternates other than initials can be former names: Richmond, Virginia, lists Manchester.
 ALTERNATE_NAME_DIVISOR = 10
 
 
@@ -69,8 +69,10 @@ class TownMatch:
 
     @property
     def weight(self) -> int:
-        population = self.town.population
-        return population // ALTERNATE_NAME_DIVISOR if self.town.is_alternate else population
+        town = self.town
+        if town.is_alternate and town.search_name != build_initials(town.name).lower():
+            return town.population // ALTERNATE_NAME_DIVISOR
+        return town.population
 
     def is_unrequested_foreign(self, origin: SearchOrigin) -> bool:
         return self.area_count == 0 and origin.is_foreign(self.town)

@@ -23,6 +23,8 @@ def approximate_point(point):
         (BRITAIN, "Oxford Road, Manchester", 53.48, -2.24),
         (BRITAIN, "Village Hall, Hebden Bridge", 53.74, -2.01),
         (BRITAIN, "Ilkley Lido", 53.92, -1.82),
+        (BRITAIN, "Perth Leisure Pool", 56.4, -3.43),
+        (BRITAIN, "The Bear Inn, Street", 51.12, -2.74),
         (BRITAIN, "The Plough, Ely, Cambs", 52.4, 0.26),
         (BRITAIN, "Kesswick", 54.6, -3.13),
         (CENTRAL_US, "Lincoln Park, Chicago", 41.85, -87.65),
@@ -50,6 +52,9 @@ def test_map_starts_at_the_town_of_the_query(search_in_zone, time_zone, query, l
         (CENTRAL_US, "Portland, Oregon", 45.52, -122.68),
         (CENTRAL_US, "Portland ME 04101", 43.66, -70.26),
         ("Australia/Sydney", "The Oval, Richmond, Victoria", -37.82, 145.0),
+        ("Australia/Sydney", "Bowls Club, Maitland SA 5573", -34.37, 137.67),
+        ("America/Toronto", "Arena, Windsor, NS", 44.98, -64.13),
+        (BRITAIN, "Valencia, España", 39.47, -0.38),
     ],
 )
 def test_region_after_the_town_narrows_the_match(search_in_zone, time_zone, query, lat, lng):
@@ -61,6 +66,11 @@ def test_region_after_the_town_narrows_the_match(search_in_zone, time_zone, quer
 @pytest.mark.parametrize("query", ["The Royal Oak", "Royal Oak", "Paris", "Albany in town"])
 def test_map_does_not_start_abroad_without_a_region(search_in_zone, query):
     assert search_in_zone(BRITAIN, query, pin=LEEDS)["mapCenter"] == LEEDS
+
+
+@pytest.mark.parametrize("query", ["10 High Street", "Parish Church", "Leisure Pool"])
+def test_venue_word_is_not_matched_as_a_town(search_in_zone, query):
+    assert search_in_zone(BRITAIN, query, pin=LONDON)["mapCenter"] == LONDON
 
 
 def test_latest_pin_in_another_country_is_ignored(search_in_zone):
