@@ -21,6 +21,19 @@ def test_invisible_series_field_is_refused_as_empty(admin_client, group, field):
     assert response.json["error"]["fieldErrors"] == {field: "This is required"}
 
 
+@pytest.mark.parametrize("field", ["title", "venueName", "venueAddress", "arrivalNotes"])
+def test_series_field_loses_control_characters(admin_client, group, field):
+    body = build_series_body(**{field: "Gate\x07 \u202e2"})
+
+    assert admin_client.post(f"/groups/{group.id}/series", json=body).json[field] == "Gate 2"
+
+
+def test_unpaired_surrogate_is_refused(member_client):
+    body = '{"displayName": "Pat\\ud83d"}'
+
+    assert member_client.patch("/me", data=body, content_type="application/json").status_code == 422
+
+
 def test_display_name_is_stored_on_one_line(member_client):
     response = member_client.patch("/me", json={"displayName": "Pat\n\u202eLee"})
 

@@ -1,7 +1,7 @@
 """Email addresses as users type or paste them. A ValueError's text is shown to the user."""
 
+import re
 import unicodedata
-from email.utils import getaddresses
 from urllib.parse import unquote
 
 from email_validator import EmailNotValidError, validate_email
@@ -9,6 +9,9 @@ from email_validator import EmailNotValidError, validate_email
 from regulars.domain.text import clean_line
 
 MAILTO_SCHEME = "mailto:"
+# Splits at a label's colon and at paired brackets, whose content it captures. A space, a comma or
+# an unpaired bracket can be a typo inside an address, so none of them is a delimiter.
+DELIMITER_PATTERN = re.compile(r": |<(.*?)>|\((.*?)\)|\[(.*?)\]")
 
 
 def parse_email_address(text: str) -> str:
@@ -28,14 +31,19 @@ def parse_email_address(text: str) -> str:
 
 
 def extract_address(text: str) -> str:
-    """Remove a display name, a mailto: scheme and the punctuation of a list or sentence."""
+    """Remove a display name, a label, a mailto: scheme and the surrounding punctuation."""
     # NFKC converts the full-width characters of East Asian keyboards.
-    address = unicodedata.normalize("NFKC", clean_line(text))
-    if "<" in address:
-        mailboxes = getaddresses([address.replace(f"<{MAILTO_SCHEME}", "<")])
-        address = ", ".join(dict.fromkeys(mailbox for _, mailbox in mailboxes if "@" in mailbox))
-    elif address.lower().startswith(MAILTO_SCHEME):
-        address = unquote(address[len(MAILTO_SCHEME) :].partition("?")[0])
-    if address.count("@") > 1:
+    segments = DELIMITER_PATTERN.split(unicodedata.normalize("NFKC", clean_line(text)))
+    candidates = (unwrap_address(segment) for segment in segments if segment)
+    addresses = {candidate for candidate in candidates if "@" in candidate}
+    if sum(address.count("@") for address in addresses) > 1:
         raise ValueError("Enter one email address, with a single @")
-    return address.strip(' ,;."“”()')
+    return next(iter(addresses), "")
+
+
+def unwrap_address(segment: str) -> str:
+    address = segment.strip(' ,;."“”‘’').lower()
+    if address.startswith(MAILTO_SCHEME):
+        return unquote(address.removeprefix(MAILTO_SCHEME).partition("?")[0])
+    # An apostrophe can start an address, but cannot end one.
+    return address.strip("'") if address.endswith("'") else address

@@ -20,6 +20,11 @@ from regulars.domain.email_addresses import parse_email_address
         "pat@example.com<mailto:pat@example.com>",
         "<pat@example.com>",
         "pat@example.com,",
+        "Pat Lee (pat@example.com)",
+        "pat@example.com (Pat Lee)",
+        "'pat@example.com'",
+        "[Pat@example.com](mailto:pat@example.com)",
+        "Email: pat@example.com",
         "(pat@example.com).",
         "ｐａｔ＠ｅｘａｍｐｌｅ．ｃｏｍ",
     ],
@@ -29,7 +34,9 @@ def test_address_is_extracted_from_pasted_text(text):
     assert parse_email_address(text) == "pat@example.com"
 
 
-@pytest.mark.parametrize("address", ["o'neill+club@example.com", "pat@bücher.de"])
+@pytest.mark.parametrize(
+    "address", ["o'neill+club@example.com", "'t.hart@example.com", "pat@bücher.de"]
+)
 def test_unusual_valid_address_is_unchanged(address):
     assert parse_email_address(address) == address
 
@@ -42,6 +49,8 @@ def test_unusual_valid_address_is_unchanged(address):
         ("pat@example.com, sam@example.com", "one email address"),
         ("pat@example.com, Sam <sam@example.com>", "one email address"),
         ("pat lee@example.com", "like name@example.com"),
+        ("pat,lee@example.com", "like name@example.com"),
+        ("pat(lee@example.com", "like name@example.com"),
         ("pat@example", "like name@example.com"),
         ("Pat <>", "like name@example.com"),
         ("mailto://[", "like name@example.com"),

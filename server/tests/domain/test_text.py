@@ -2,7 +2,18 @@ import pytest
 
 from regulars.domain.text import clean_line, clean_text
 
-BLANK_TEXTS = ["\u200b", "\u3164", "\u2800", "\uffa0\u115f", "\u2060 \ufeff", "\u200d", "\xad\n"]
+BLANK_TEXTS = [
+    "\u200b",
+    "\u3164",
+    "\u2800",
+    "\uffa0\u115f",
+    "\u2060 \ufeff",
+    "\u200d",
+    "\xad\n",
+    "\ufffc",
+    "\U0001d159",
+    "\u0301",
+]
 INTACT_TEXTS = [
     "👨\u200d👩\u200d👧",
     "❤\ufe0f\u200d🔥",
@@ -40,6 +51,7 @@ def test_joined_emoji_and_scripts_are_unchanged(clean, text):
         "\ufeffZo\u200bë Lee\x07",
         "\u3164 Zoë Lee\u2800",
         "Zoe\u0308 Lee",
+        "Zoë Lee\ufffc",
     ],
     ids=ascii,
 )
