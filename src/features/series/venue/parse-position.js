@@ -1,6 +1,13 @@
 // Reads a position from pasted coordinates or a map link. It makes no request.
 
-const LINK_PATTERN = /(?:https?:\/\/|geo:|(?:www\.|maps\.)\w+\.|goo\.gl\/|osm\.org\/)\S+/i;
+const LINK_PATTERN =
+  /(?:https?:\/\/|geo:|(?:www\.|maps\.)\w+\.|(?:google|goo|openstreetmap|osm)\.[a-z.]+\/)\S+/i;
+// Copying from a page can add invisible format characters, such as direction marks.
+const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
+const LABEL_PATTERN = /\b(?:lat(?:itude)?|lon(?:g|gitude)?|lng|loc)\b[:=]?/gi;
+// GPS devices write "N 53° 47.790 W 001° 32.874".
+const UNMARKED_MINUTES_PATTERN = /°\s*\d{1,2}[.,]\d+(?=[,;\s]|$)/g;
+const LEADING_HEMISPHERES_PATTERN = /^([NS])\s*(.+?)[,;\s]+([EW])\s*(.+)$/i;
 const NUMBER = String.raw`-?\d{1,3}(?:\.\d+)?`;
 const UNSIGNED = String.raw`\d{1,3}(?:[.,]\d+)?`;
 const MINUTES_AND_SECONDS = String.raw`(?:(${UNSIGNED})'\s*)?(?:(${UNSIGNED})"\s*)?`;
@@ -18,6 +25,7 @@ const PLACE_PATTERNS = [
   String.raw`.*!3d(${NUMBER})!4d(${NUMBER})`, // Google Maps; earlier pairs are previous searches
   String.raw`[?&]mlat=(${NUMBER})&mlon=(${NUMBER})`, // OpenStreetMap
   String.raw`/maps/(?:place|search)/(${NUMBER}),\s*(${NUMBER})`, // Google Maps
+  String.raw`/maps/dir/.*/(${NUMBER}),\s*(${NUMBER})/?(?:@|\?|$)`, // A route's destination
 ].map((source) => new RegExp(source));
 const VIEWPORT_PATTERNS = [
   String.raw`/maps/(?!dir/).*@(${NUMBER}),(${NUMBER})`, // Google Maps, except a route's overview
@@ -38,9 +46,20 @@ function computeDegrees([sign, degrees, minutes, seconds, hemisphere]) {
   return sign === '-' || /[SW]/i.test(hemisphere) ? -magnitude : magnitude;
 }
 
+const normalizeCoordinates = (text) =>
+  text
+    .replace(FORMAT_CHARACTER_PATTERN, '')
+    .replace(LABEL_PATTERN, '')
+    .replace(/[−–]/g, '-')
+    .replace(/[′’]/g, "'")
+    .replace(/[″”]/g, '"')
+    .replace(UNMARKED_MINUTES_PATTERN, "$&'")
+    .trim()
+    .replace(LEADING_HEMISPHERES_PATTERN, '$2$1 $4$3');
+
 /** Accepts "53.8, -1.55", "53,8 -1,55", "53.8° N, 1.55° W" and 53°47'47"N 1°32'52"W. */
 function parseCoordinates(text) {
-  const plainText = text.trim().replace(/[−–]/g, '-').replace(/[′’]/g, "'").replace(/[″”]/g, '"');
+  const plainText = normalizeCoordinates(text);
   const match = COORDINATES_PATTERN.exec(plainText);
   // Two whole numbers, as in "12, 5", are part of an address.
   if (!match || !/\d[.,]\d.*\d[.,]\d|°/.test(plainText)) return null;
