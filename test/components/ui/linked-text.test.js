@@ -21,6 +21,7 @@ const renderGroup = (fields) =>
 test.each([
   ['a group description', () => renderGroup({ description: TEXT })],
   ['an occurrence note', () => renderOccurrenceScreen({ note: TEXT })],
+  ['arrival notes', () => renderOccurrenceScreen({ arrivalNotes: TEXT })],
   ['a cancel reason', () => renderOccurrenceScreen({ status: 'cancelled', cancelReason: TEXT })],
   [
     'an RSVP note',

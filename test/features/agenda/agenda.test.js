@@ -41,6 +41,17 @@ test('names the last day of an occurrence that lasts several', async () => {
   expect(screen.getByText(/^Until Thu.+14/)).toBeOnTheScreen();
 });
 
+test('lists an occurrence that started on an earlier day as happening now', async () => {
+  const trip = buildOccurrence({
+    startsAt: '2027-01-08T17:00:00Z',
+    endsAt: '2027-01-11T17:00:00Z',
+  });
+
+  await renderAgenda([trip]);
+
+  expect(screen.getByText('Happening now')).toBeOnTheScreen();
+});
+
 test('puts occurrences of different zones under one heading per local date', () => {
   const occurrences = [
     buildOccurrence({ id: buildId(1), startsAt: '2027-01-12T20:00:00Z', utcOffsetMin: 660 }),
