@@ -133,8 +133,12 @@ class ReportListView(Schema):
     next_cursor: None
 
 
+class BlockedUserView(ChatUserView):
+    group_name: str | None = Field(description="The group that `displayName` is unique in.")
+
+
 class BlockListView(Schema):
-    items: list[ChatUserView]
+    items: list[BlockedUserView]
     next_cursor: None
 
 

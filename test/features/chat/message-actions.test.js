@@ -21,6 +21,8 @@ import {
   renderChat,
 } from './builders';
 
+const BLOCKED_ANA = { ...ANA, groupName: 'Book club' };
+
 const SET_REACTION = 'PUT /messages/{id}/reactions';
 
 const listButtonNames = (names) => names.filter((name) => screen.queryByRole('button', { name }));
@@ -128,7 +130,7 @@ test('a report is acknowledged', async () => {
 });
 
 test('blocking hides the messages of the sender', async () => {
-  const app = await renderChat({ handlers: { 'PUT /me/blocks/{id}': buildPage([ANA]) } });
+  const app = await renderChat({ handlers: { 'PUT /me/blocks/{id}': buildPage([BLOCKED_ANA]) } });
   await openMenu(/Message 1/);
   await pressButton('Block Ana Ruiz');
   app.server.on(LIST_MESSAGES, buildMessagePage([], { version: 1, blockedUserIds: [ANA.id] }));
@@ -150,9 +152,22 @@ test('a quote of a blocked person is hidden', async () => {
   expect(screen.queryByLabelText(/Rude/)).not.toBeOnTheScreen();
 });
 
+test('the block list names the group of a person', async () => {
+  await renderInApp(<BlockedUsersRow />, {
+    handlers: { 'GET /me/blocks': buildPage([BLOCKED_ANA]) },
+  });
+
+  await pressButton('Blocked people');
+
+  expect(screen.getByText('Book club')).toBeOnTheScreen();
+});
+
 test('a blocked person is unblocked from Settings', async () => {
   await renderInApp(<BlockedUsersRow />, {
-    handlers: { 'GET /me/blocks': buildPage([ANA]), 'DELETE /me/blocks/{id}': buildPage([]) },
+    handlers: {
+      'GET /me/blocks': buildPage([BLOCKED_ANA]),
+      'DELETE /me/blocks/{id}': buildPage([]),
+    },
   });
   await pressButton('Blocked people');
 

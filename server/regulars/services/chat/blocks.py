@@ -4,12 +4,12 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import distinct_on, insert
 
 from regulars.context import get_now
 from regulars.domain.errors import NotFoundError, RefusalError
-from regulars.models import Block, MemberName, Membership, Message, User, db
-from regulars.schemas.chat import BlockListView
+from regulars.models import Block, Group, MemberName, Membership, Message, User, db
+from regulars.schemas.chat import BlockedUserView, BlockListView
 from regulars.services.accounts.member_names import MemberNames
 from regulars.services.chat.message_views import build_chat_user_view
 
@@ -48,18 +48,22 @@ def list_blocked_users(blocker: User) -> Sequence[User]:
 
 
 def build_block_list(blocker: User) -> BlockListView:
-    names = load_blocked_names(blocker)
-    items = [build_chat_user_view(user, names) for user in list_blocked_users(blocker)]
-    return BlockListView(items=items, next_cursor=None)
-
-
-def load_blocked_names(blocker: User) -> MemberNames:
-    """A block spans groups, so a name is the one in the blocker's earliest group that has it."""
+    """A block spans groups, so each user has their name in the blocker's earliest common group."""
     rows = db.session.execute(
-        select(MemberName.user_id, MemberName.suffix)
+        select(MemberName.user_id, MemberName.suffix, Group.name)
         .join(Block, Block.blocked_id == MemberName.user_id)
         .join(Membership, Membership.group_id == MemberName.group_id)
+        .join(Group, Group.id == MemberName.group_id)
         .where(Block.blocker_id == blocker.id, Membership.user_id == blocker.id)
-        .order_by(Membership.joined_at.desc())
-    )
-    return MemberNames(dict(rows.all()))
+        .ext(distinct_on(MemberName.user_id))
+        .order_by(MemberName.user_id, Membership.joined_at, Group.id)
+    ).all()
+    names = MemberNames({user_id: suffix for user_id, suffix, _ in rows})
+    group_name_by_user_id = {user_id: group_name for user_id, _, group_name in rows}
+    items = [
+        BlockedUserView(
+            **dict(build_chat_user_view(user, names)), group_name=group_name_by_user_id.get(user.id)
+        )
+        for user in list_blocked_users(blocker)
+    ]
+    return BlockListView(items=items, next_cursor=None)

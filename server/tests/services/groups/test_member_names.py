@@ -226,6 +226,22 @@ def test_block_list_has_suffixes(admin_client, sams):
     assert set(list_display_names(admin_client.get("/me/blocks"))) == {"Sam", "Sam #2"}
 
 
+def test_block_list_names_the_group_of_each_user(builder, create_client):
+    blocker = builder.create_user()
+    client = create_client(blocker)
+    for group_name in ("Choir", "Chess"):
+        group = builder.create_group(name=group_name)
+        builder.create_membership(group, blocker)
+        client.put(f"/me/blocks/{builder.create_member(group, display_name='Sam').id}")
+
+    users = client.get("/me/blocks").json["items"]
+
+    assert {(user["displayName"], user["groupName"]) for user in users} == {
+        ("Sam", "Choir"),
+        ("Sam", "Chess"),
+    }
+
+
 def test_location_share_has_the_suffix(builder, second_client, group):
     path = f"/occurrences/{builder.create_occurrence(group, starts_in=timedelta(0)).id}"
 

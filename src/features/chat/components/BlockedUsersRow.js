@@ -19,6 +19,7 @@ function BlockedUser({ user }) {
   return (
     <ListRow
       title={user.displayName}
+      subtitle={user.groupName}
       leading={<Avatar id={user.id} name={user.displayName} imageUrl={user.avatarUrl} />}
       trailing={
         <Button
