@@ -93,6 +93,12 @@ def test_ambiguous_row_has_its_number_and_cause(line, expected_cause):
     assert expected_cause in entry.problem
 
 
+def test_heading_inside_a_messenger_list_is_not_taken_for_a_person():
+    entries = parse_member_list("Players:\n1. Ola Reed\nReserves:\n1. Uma Roy")
+
+    assert [entry.display_name for entry in entries if not entry.problem] == ["Ola Reed", "Uma Roy"]
+
+
 def test_email_cell_without_an_address_is_a_problem():
     [entry] = parse_member_list("Name,Email\nOla Reed,ola at example")
 

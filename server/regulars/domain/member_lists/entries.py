@@ -44,7 +44,7 @@ def parse_member_list(text: str) -> list[Entry]:
     if header is not None:
         rows = [r for r in rows if r.number > header.row.number and r.cells != header.row.cells]
     check_row_count(len(rows))
-    if header is not None and header.has_name_column:
+    if header is not None and header.has_name_column and len(header.row.cells) > 1:
         entries = [parse_row_by_header(row, header) for row in rows]
     else:
         entries = list(parse_rows_by_content(rows))
@@ -84,7 +84,7 @@ def parse_rows_by_content(rows: Sequence[Row]) -> Iterator[Entry]:
     title_row_count = count_title_rows(rows)
     for index, row in enumerate(rows):
         names, addresses = find_names(row.cells), find_addresses(row.cells)
-        if index < title_row_count:
+        if index < title_row_count or (row.source_text.endswith(":") and not addresses):
             problem = "This looks like a title. If it’s a person, write it like the other rows."
             yield Entry(row.number, clean_line(row.source_text)[:MAX_NAME_LENGTH], problem=problem)
         elif any("\n" in cell for cell in row.cells):

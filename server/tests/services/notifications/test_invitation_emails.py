@@ -130,6 +130,16 @@ def test_button_creates_a_verified_member_on_the_next_occurrence(
     assert list_invitation_paths(admin_client, group) == []
 
 
+def test_new_member_is_asked_once_about_an_open_occurrence(
+    page_path, open_occurrence, create_browser, flush_emails
+):
+    create_browser().visit(page_path).press(JOIN_BUTTON)
+
+    subjects = [email["Subject"] for email in flush_emails() if email["To"] == EMAIL]
+
+    assert sum("Five-a-side" in subject for subject in subjects) == 1
+
+
 def test_missing_name_is_asked_for(page_path, create_browser):
     browser = create_browser().visit(page_path).press(JOIN_BUTTON, displayName=" ")
 
