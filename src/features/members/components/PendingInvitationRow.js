@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Badge, ListRow } from '../../../components/ui';
+import { Avatar, ListRow, Text } from '../../../components/ui';
 import { formatShortDate, toWallClock } from '../../../lib/dates';
 
 export function PendingInvitationRow({ invitation, onPress }) {
@@ -12,8 +12,12 @@ export function PendingInvitationRow({ invitation, onPress }) {
       leading={<Avatar id={id} name={displayName || email} />}
       title={displayName || email}
       subtitle={displayName ? email : null}
-      badges={<Badge label={t(canResend ? 'invitedOn' : 'resentOn', { date })} />}
+      showChevron={false}
       onPress={onPress}
-    />
+    >
+      <Text variant="caption" tone="secondary">
+        {t(canResend ? 'invitedOn' : 'resentOn', { date })}
+      </Text>
+    </ListRow>
   );
 }
