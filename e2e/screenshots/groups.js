@@ -78,6 +78,7 @@ test('group, new with a long name', async ({ api, openApp, capture }) => {
   const admin = await api.createUser();
   const group = await api.createGroup(admin, { name: LONG_NAME });
   const page = await openApp(admin, `/groups/${group.id}`);
+  await page.getByRole('button', { name: 'Hide these steps' }).click();
   await waitForText(page, 'Nothing planned yet');
   await capture('group-empty', { includeNarrow: true });
   await api.delete(admin, `/groups/${group.id}`);

@@ -207,5 +207,6 @@ export const buildGroupDetail = (overrides) =>
     isOnlyAccount: false,
     nextOccurrenceAttendees: [],
     series: [],
+    setupGuide: null,
     ...overrides,
   });

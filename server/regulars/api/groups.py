@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
@@ -14,7 +14,7 @@ from regulars.schemas.groups import (
     JoinInput,
 )
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.groups import groups, invitations
+from regulars.services.groups import groups, invitations, setup_guide
 from regulars.services.groups.group_views import build_group_detail, build_group_list
 
 blueprint = APIBlueprint("groups", __name__)
@@ -76,3 +76,12 @@ def edit_group(group_id: UUID, json_data: GroupEditInput) -> GroupDetailView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
     groups.edit_group(access, json_data)
     return build_group_detail(access)
+
+
+@blueprint.delete("/groups/<uuid:group_id>/setup-guide")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+def end_setup_guide(group_id: UUID) -> str:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
+    setup_guide.end_setup_guide(access.group)
+    return ""

@@ -22,6 +22,8 @@ class Group(Base):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     created_at: Mapped[datetime]
+    # Null once the guide has been finished or hidden.
+    setup_guide_expires_at: Mapped[datetime | None]
 
 
 class Membership(Base):

@@ -69,6 +69,10 @@ class GroupListView(Schema):
     can_add_group: bool
 
 
+class SetupGuideView(Schema):
+    has_people: bool = Field(description="The group has a second member or a pending invitation.")
+
+
 class GroupDetailView(GroupView):
     is_last_admin: bool = Field(description="The user can then neither leave nor step down.")
     is_only_account: bool = Field(description="The other members, if any, are placeholders.")
@@ -78,3 +82,4 @@ class GroupDetailView(GroupView):
         description="The first few In members of the first occurrence that is not cancelled."
     )
     series: list[SeriesView] = Field(description="The active ones.")
+    setup_guide: SetupGuideView | None = Field(description="For the creator of a new group.")

@@ -107,6 +107,7 @@ API_ROUTES = {
     "GET /groups/{group_id}": Route(READERS),
     "PUT /groups/{group_id}": Route(ADMIN_WRITERS, GROUP),
     "DELETE /groups/{group_id}": Route(ADMIN_WRITERS),
+    "DELETE /groups/{group_id}/setup-guide": Route(ADMIN_WRITERS),
     "POST /groups/{group_id}/leave": Route(READERS),
     "POST /groups/{group_id}/invite-code": Route(ADMIN_WRITERS),
     "GET /groups/{group_id}/members": Route(READERS),

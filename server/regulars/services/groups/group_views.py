@@ -20,6 +20,7 @@ from regulars.services.chat.message_reports import (
 )
 from regulars.services.chat.read_markers import count_unread, count_unread_by_group
 from regulars.services.groups.members import is_last_admin, is_only_account
+from regulars.services.groups.setup_guide import build_setup_guide
 from regulars.services.groups.unseen_changes import list_unseen_changes
 from regulars.services.occurrences.occurrence_views import (
     get_next_occurrences,
@@ -121,4 +122,5 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
         if next_occurrence
         else [],
         series=[SeriesView.model_validate(series) for series in active_series],
+        setup_guide=build_setup_guide(access, group_view.member_count),
     )

@@ -10,6 +10,7 @@ from regulars.services.accounts.sessions import lock_user
 from regulars.services.authorization import GroupAccess
 from regulars.services.edit_conflicts import merge_edit
 from regulars.services.groups.memberships import add_membership, check_group_limit
+from regulars.services.groups.setup_guide import start_setup_guide
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import emit_group_changed
 from regulars.services.series.editing import change_time_zone
@@ -19,6 +20,7 @@ def create_group(user: User, group_input: GroupInput) -> Group:
     lock_user(user)
     check_group_limit(user)
     group = Group(**group_input.model_dump(), created_by=user.id, created_at=get_now())
+    start_setup_guide(group)
     db.session.add(group)
     db.session.flush()
     add_membership(user, group, Role.ADMIN)

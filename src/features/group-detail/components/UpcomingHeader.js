@@ -7,6 +7,7 @@ import { EmailVerificationCard } from '../../auth/components/EmailVerificationCa
 import { canManageGroup } from '../../groups/permissions';
 import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
 import { NextUpCard } from './NextUpCard';
+import { SetupGuide } from './SetupGuide';
 
 function EmptyUpcoming({ group }) {
   const { t } = useTranslation('groups');
@@ -38,6 +39,7 @@ export function UpcomingHeader({ group, nextOccurrence, onInvite }) {
   return (
     <View className="gap-3">
       <EmailVerificationCard />
+      {group.setupGuide && <SetupGuide group={group} nextOccurrence={nextOccurrence} />}
       {nextOccurrence && (
         <NextUpCard
           key={nextOccurrence.id}
@@ -45,8 +47,8 @@ export function UpcomingHeader({ group, nextOccurrence, onInvite }) {
           attendees={hasOutdatedAttendees ? [] : group.nextOccurrenceAttendees}
         />
       )}
-      {group.occurrences.length === 0 && <EmptyUpcoming group={group} />}
-      {group.memberCount === 1 && canManageGroup(group) && (
+      {!group.setupGuide && group.occurrences.length === 0 && <EmptyUpcoming group={group} />}
+      {!group.setupGuide && group.memberCount === 1 && canManageGroup(group) && (
         <ListCard>
           <ListRow
             icon="user-plus"
