@@ -20,6 +20,14 @@ UPLOAD_LIMIT = "60 per 10 minutes"
 # Without swallow_errors, the requests in flight when Redis fails would return 500.
 limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 
+# One counter per IP address for every route that resolves an invite code without a session.
+# Only unknown codes count, so a whole club can open its invitation from one network.
+limit_unknown_codes = limiter.shared_limit(
+    "60 per 10 minutes",
+    scope="unknown_invite_codes",
+    deduct_when=lambda response: response.status_code == 404,
+)
+
 
 def is_refusal(response: Response) -> bool:
     return 400 <= response.status_code < 429

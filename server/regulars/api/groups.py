@@ -4,18 +4,23 @@ from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
-from regulars.rate_limits import FAILED_ATTEMPT_LIMIT, limiter
+from regulars.domain.date_styles import LocalePreference, build_date_style
+from regulars.domain.errors import InvalidFieldError, NotFoundError
+from regulars.rate_limits import FAILED_ATTEMPT_LIMIT, limit_unknown_codes, limiter
 from regulars.schemas.groups import (
     GroupDetailView,
     GroupEditInput,
     GroupInput,
     GroupListView,
+    InvitationCardView,
     InvitationView,
     JoinInput,
 )
+from regulars.schemas.locales import LocaleInput
 from regulars.services.authorization import Permission, authorize_group
 from regulars.services.groups import groups, invitations, setup_guide
 from regulars.services.groups.group_views import build_group_detail, build_group_list
+from regulars.services.groups.invitation_cards import build_invitation_card
 
 blueprint = APIBlueprint("groups", __name__)
 
@@ -59,6 +64,20 @@ def join_group(json_data: JoinInput) -> GroupDetailView:
 @limit_unknown_invite_codes
 def preview_invitation(invite_code: str) -> InvitationView:
     return invitations.preview_invitation(get_user(), invite_code)
+
+
+@blueprint.get("/invitations/<invite_code>/card")
+@blueprint.input(LocaleInput, location="query")
+@blueprint.output(InvitationCardView)
+@limit_unknown_codes
+def get_invitation_card(invite_code: str, query_data: LocaleInput) -> InvitationCardView:
+    try:
+        group = invitations.find_invited_group(invite_code)
+    except InvalidFieldError as error:
+        raise NotFoundError from error
+    preference = LocalePreference(query_data.language_tag, query_data.uses_24_hour_clock)
+    card = build_invitation_card(group, build_date_style(preference, group.time_zone))
+    return InvitationCardView.model_validate(card)
 
 
 @blueprint.get("/groups/<uuid:group_id>")

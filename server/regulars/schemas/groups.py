@@ -37,6 +37,15 @@ class InvitationView(Schema):
     joined_group_id: UUID | None = Field(description="Set if the user is already a member.")
 
 
+class InvitationCardView(Schema):
+    """What the invitation's web page shows to anyone who has the code."""
+
+    group_name: str
+    inviter_name: str | None
+    member_count: int
+    schedule_labels: list[str] = Field(description="When the group meets, in words.")
+
+
 class GroupView(Schema):
     id: UUID
     name: str

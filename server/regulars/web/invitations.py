@@ -6,7 +6,7 @@ from pydantic import ValidationError
 
 from regulars.domain.errors import InvalidFieldError, NotFoundError, RefusalError
 from regulars.models import Group, User
-from regulars.rate_limits import IP_ADDRESS_LIMIT, limiter
+from regulars.rate_limits import IP_ADDRESS_LIMIT, limit_unknown_codes, limiter
 from regulars.schemas.validation_messages import describe_field_errors
 from regulars.schemas.web_forms import JoinForm
 from regulars.services.authorization import list_group_accesses
@@ -23,13 +23,6 @@ from regulars.web.date_styles import build_page_date_style
 from regulars.web.link_requests import submit_link_request
 
 blueprint = Blueprint("invitations", __name__)
-
-# Only unknown codes count, so a whole club can open its invitation from one network.
-limit_unknown_codes = limiter.shared_limit(
-    "60 per 10 minutes",
-    scope="unknown_invite_codes",
-    deduct_when=lambda response: response.status_code == 404,
-)
 
 
 class UnknownInvitationError(NotFoundError):

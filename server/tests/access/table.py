@@ -101,6 +101,7 @@ API_ROUTES = {
     "GET /places/nearest": Route(USERS, query={"lat": 53.8, "lng": -1.5}),
     "GET /time-zones": Route(USERS),
     "GET /invitations/{invite_code}": Route(USERS),
+    "GET /invitations/{invite_code}/card": Route(PUBLIC, query={"languageTag": "en-GB"}),
     "GET /groups": Route(USERS),
     "POST /groups": Route(WITHIN_TIER, GROUP),
     "POST /groups/join": Route(WITHIN_TIER, lambda values: {"inviteCode": values["invite_code"]}),

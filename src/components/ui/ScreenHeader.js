@@ -18,13 +18,24 @@ export function useGoBack() {
   };
 }
 
-export function ScreenHeader({ title, overline, actions, showBack = true, onBack }) {
+export function ScreenHeader({
+  title,
+  overline,
+  actions,
+  showBack = true,
+  backIcon = 'chevron-left',
+  onBack,
+}) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
     <View className="flex-row items-center gap-2.5 px-4 pb-3 pt-2.5">
       {showBack && (
-        <IconButton icon="chevron-left" label={t('actions.back')} onPress={onBack ?? goBack} />
+        <IconButton
+          icon={backIcon}
+          label={t(backIcon === 'x' ? 'actions.close' : 'actions.back')}
+          onPress={onBack ?? goBack}
+        />
       )}
       <View className={joinClassNames('flex-1', !showBack && 'pl-1')}>
         {overline ? (

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { getCalendars, getLocales } from 'expo-localization';
 import { useRef } from 'react';
 
 import { useSyncEffect } from '../../api/useSyncEffect';
+import { getDeviceLocale } from '../../lib/device-locale';
 import { updateLocale } from './api';
 
 /**
@@ -15,10 +15,7 @@ export function useLocaleSync() {
   const { mutate: syncLocale } = useMutation({
     scope: { id: 'locale' },
     async mutationFn() {
-      const locale = {
-        languageTag: getLocales()[0].languageTag,
-        uses24HourClock: getCalendars()[0].uses24hourClock,
-      };
+      const locale = getDeviceLocale();
       const json = JSON.stringify(locale);
       if (json === reportedJsonRef.current) return;
       await updateLocale(locale);

@@ -4,28 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
-import {
-  Button,
-  EmptyState,
-  ScreenHeader,
-  ScrollScreen,
-  Skeleton,
-  SkeletonGroup,
-} from '../../components/ui';
+import { Button, EmptyState, ScreenHeader, ScrollScreen } from '../../components/ui';
+import { useIsAccepted } from './acceptance';
 import { isUnknownCode, useInvitation } from './api';
 import { InvitationActions } from './components/InvitationActions';
 import { InvitationDetails } from './components/InvitationDetails';
+import { InvitationSkeleton } from './components/InvitationSkeleton';
 
 const REFUSAL_CODES = ['removed_from_group', 'limit_reached'];
-
-function InvitationSkeleton() {
-  return (
-    <SkeletonGroup className="gap-3">
-      <Skeleton className="h-56 rounded-header" />
-      <Skeleton className="h-44 rounded-card" />
-    </SkeletonGroup>
-  );
-}
 
 function RefusedInvitation({ error }) {
   const { t } = useTranslation('invitations', { keyPrefix: 'invitation' });
@@ -41,6 +27,7 @@ export function InvitationScreen() {
   const { t } = useTranslation('invitations');
   const { inviteCode } = useLocalSearchParams();
   const query = useInvitation(inviteCode);
+  const isAccepted = useIsAccepted(inviteCode);
   const isRefused = isUnknownCode(query.error) || REFUSAL_CODES.includes(query.error?.code);
   const invitation = isRefused ? undefined : query.data;
 
@@ -49,7 +36,12 @@ export function InvitationScreen() {
       header={<ScreenHeader title={t('invitation.title')} />}
       footer={
         invitation && (
-          <InvitationActions key={inviteCode} inviteCode={inviteCode} invitation={invitation} />
+          <InvitationActions
+            key={inviteCode}
+            inviteCode={inviteCode}
+            invitation={invitation}
+            isAccepted={isAccepted}
+          />
         )
       }
       onRefresh={isUnknownCode(query.error) ? undefined : query.refetch}

@@ -1,14 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
+import { getDeviceLocale } from '../../lib/device-locale';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @type {(body: Schemas['JoinInput']) => Promise<Schemas['GroupDetailView']>} */
 export const joinGroup = (body) => apiClient.post('/groups/join', body);
 
+/** Returns the code of an invitation link in `text`, if there is one. */
+export const findInviteCode = (text) => text.match(/\/join\/([a-z\d-]+)/i)?.[1];
+
 /** Returns the code of an invitation link in `text`, or else `text`. */
-export const extractInviteCode = (text) => text.match(/\/join\/([a-z\d-]+)/i)?.[1] ?? text;
+export const extractInviteCode = (text) => findInviteCode(text) ?? text;
 
 export const isUnknownCode = (error) => error?.code === 'unknown_invite_code';
 
@@ -22,6 +26,24 @@ export function useInvitation(inviteCode) {
     queryFn: () => apiClient.get(`/invitations/${encodeURIComponent(inviteCode)}`),
     // Each request with an unknown code counts toward the user's limit of wrong codes.
     enabled: (query) => !isUnknownCode(query.state.error),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+/**
+ * Needs no session. An unknown code has the status 404.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['InvitationCardView']>}
+ */
+export function useInvitationCard(inviteCode) {
+  return useQuery({
+    queryKey: ['invitationCard', inviteCode],
+    queryFn: () =>
+      apiClient.get(`/invitations/${encodeURIComponent(inviteCode)}/card`, {
+        params: getDeviceLocale(),
+      }),
+    // Each request with an unknown code counts toward the network's limit of wrong codes.
+    enabled: (query) => query.state.error?.status !== 404,
     gcTime: 0,
     meta: { persist: false },
   });

@@ -1,12 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router, Stack, useIsFocused, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { Stack, useIsFocused } from 'expo-router';
+import { useState } from 'react';
 
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
 import { useLocaleSync } from '../account/useLocaleSync';
 import { useImageRecovery } from '../account/usePickImage';
 import { agendaShape } from '../agenda/api';
+import { usePendingLink } from '../auth/pending-link';
 import { useLiveUnreadCounts } from '../chat/unread-counts';
 import { groupListShape, groupOccurrencesShape, groupShape } from '../groups/query-shapes';
 import { LocationSenderProvider } from '../location/location-sender';
@@ -17,8 +18,8 @@ import { RsvpNotice } from '../occurrences/components/RsvpNotice';
 import { useRsvpQueueSync } from '../occurrences/rsvp-queue-context';
 import { useLiveUpdates } from '../occurrences/useLiveUpdates';
 import { useEntitlementSync } from '../premium/useEntitlementSync';
-import { savePendingLink, usePendingLink } from './pending-link';
 import { UserLoadingScreen } from './UserLoadingScreen';
+import { useSignInRedirect } from './useSignInRedirect';
 
 /** Every kind of query that holds occurrences. */
 const QUERY_SHAPES = [
@@ -47,21 +48,6 @@ function SignedInNavigator() {
   usePendingLink(useIsFocused());
 
   return <Stack screenOptions={{ headerShown: false }} />;
-}
-
-/** Redirects a signed-out user to Sign in, and saves the requested `href`. */
-function useSignInRedirect(isSignedIn) {
-  const href = useUnstableGlobalHref();
-  const isFocused = useIsFocused();
-  // After a sign-out, `href` is the previous screen rather than a deep link.
-  const shouldSaveLinkRef = useRef(!isSignedIn);
-
-  useEffect(() => {
-    if (isSignedIn || !isFocused) return;
-    if (shouldSaveLinkRef.current && href !== '/') savePendingLink(href);
-    shouldSaveLinkRef.current = false;
-    router.dismissTo('/sign-in');
-  }, [isSignedIn, isFocused, href]);
 }
 
 export function SignedInLayout() {

@@ -8,24 +8,14 @@ import {
   GROUP_ID,
   pressButton,
   renderApp,
-  validateSchema,
 } from '../../support';
 import { GROUP_PATH, PREMIUM_REQUIRED } from '../groups/fixtures';
 import { createUpgradeHandlers } from '../premium/fixtures';
+import { buildInvitation, JOIN_ROUTE } from './fixtures';
 
-const JOIN_ROUTE = 'POST /groups/join';
 const UNKNOWN_CODE = buildErrorResponse(422, 'unknown_invite_code', 'No group has this code.', {
   inviteCode: 'No group has this code.',
 });
-
-const buildInvitation = (overrides) =>
-  validateSchema('InvitationView', {
-    groupName: 'Tuesday Football',
-    description: '',
-    memberCount: 24,
-    joinedGroupId: null,
-    ...overrides,
-  });
 
 const renderRoute = (route, { joinResult, invitation, ...options } = {}) =>
   renderApp({

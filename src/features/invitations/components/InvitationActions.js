@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormError } from '../../../components/FormError';
@@ -5,12 +6,18 @@ import { Banner, Button, useGoBack } from '../../../components/ui';
 import { replaceWithGroup } from '../../groups/routes';
 import { useJoinForm } from '../useJoinForm';
 
-export function InvitationActions({ inviteCode, invitation }) {
+/** With `isAccepted`, it joins without a further tap. */
+export function InvitationActions({ inviteCode, invitation, isAccepted }) {
   const { t } = useTranslation('invitations');
   const form = useJoinForm(inviteCode);
   const goBack = useGoBack();
   const { joinedGroupId } = invitation;
   const inviteCodeError = form.formState.errors.inviteCode;
+
+  const submitForm = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (isAccepted) submitForm();
+  }, [isAccepted]);
 
   if (joinedGroupId) {
     return <Button label={t('invitation.open')} onPress={() => replaceWithGroup(joinedGroupId)} />;

@@ -1,49 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  Avatar,
-  Card,
-  Icon,
-  LinkedText,
-  ListCard,
-  ListRow,
-  selectTitleVariant,
-  Text,
-} from '../../../components/ui';
+import { Avatar, LinkedText, ListCard, ListRow } from '../../../components/ui';
 import { getGroupInitials } from '../../../lib/initials';
+import { InvitationCard } from './InvitationCard';
 
 const BENEFIT_ICONS = { rsvp: 'check', roster: 'users', chat: 'message-circle' };
 
 export function InvitationDetails({ invitation }) {
   const { t } = useTranslation('invitations');
-  const { groupName, description, memberCount, joinedGroupId } = invitation;
+  const { groupName, description, joinedGroupId } = invitation;
 
   return (
     <>
-      <Card variant="inverse">
-        <View className="gap-4 p-1">
-          <Avatar initials={getGroupInitials(groupName)} size={56} tone="accent" />
-          <View className="gap-1">
-            <Text variant="overline" tone="highlight">
-              {t(joinedGroupId ? 'invitation.alreadyMember' : 'invitation.invited')}
-            </Text>
-            <Text
-              role="heading"
-              variant={selectTitleVariant(groupName)}
-              className="text-left"
-              tone="onInverse"
-            >
-              {groupName}
-            </Text>
-            {description ? <LinkedText tone="onInverseSecondary">{description}</LinkedText> : null}
-          </View>
-          <View className="flex-row items-center gap-2">
-            <Icon name="users" size={16} tone="onInverse" />
-            <Text tone="onInverse">{t('groups:memberCount', { count: memberCount })}</Text>
-          </View>
-        </View>
-      </Card>
+      <InvitationCard
+        invitation={invitation}
+        overline={t(joinedGroupId ? 'invitation.alreadyMember' : 'invitation.invited')}
+        leading={<Avatar initials={getGroupInitials(groupName)} size={56} tone="accent" />}
+      >
+        {description ? <LinkedText tone="onInverseSecondary">{description}</LinkedText> : null}
+      </InvitationCard>
       {!joinedGroupId && (
         <ListCard>
           {Object.entries(BENEFIT_ICONS).map(([name, icon]) => (

@@ -8,10 +8,14 @@ const STORAGE_KEY = 'pendingLink';
 /** Stores an `href` that was opened while signed out. */
 export const savePendingLink = (href) => AsyncStorage.setItem(STORAGE_KEY, href);
 
+export const loadPendingLink = () => AsyncStorage.getItem(STORAGE_KEY);
+
+export const clearPendingLink = () => AsyncStorage.removeItem(STORAGE_KEY);
+
 async function openPendingLink() {
-  const href = await AsyncStorage.getItem(STORAGE_KEY);
+  const href = await loadPendingLink();
   if (!href) return;
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await clearPendingLink();
   router.navigate(href);
 }
 

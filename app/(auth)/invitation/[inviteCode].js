@@ -1,0 +1,1 @@
+export { SignedOutInvitationScreen as default } from '../../../src/features/invitations/SignedOutInvitationScreen';

@@ -1,0 +1,12 @@
+import { validateSchema } from '../../support';
+
+export const JOIN_ROUTE = 'POST /groups/join';
+
+export const buildInvitation = (overrides) =>
+  validateSchema('InvitationView', {
+    groupName: 'Tuesday Football',
+    description: '',
+    memberCount: 24,
+    joinedGroupId: null,
+    ...overrides,
+  });
