@@ -13,7 +13,9 @@ import { joinParts } from '../occurrences/occurrence-text';
 const translate = (key, values) => i18n.t(`series:review.${key}`, values);
 const getDate = (start) => start.localStartsAt.slice(0, 'YYYY-MM-DD'.length);
 const hasNewDate = ({ start, newStart }) => newStart && getDate(newStart) !== getDate(start);
-const formatDates = (starts) => starts.map((start) => formatShortDate(getDate(start))).join(', ');
+// No-break spaces keep each date on one line.
+const formatDates = (starts) =>
+  starts.map((start) => formatShortDate(getDate(start)).replaceAll(' ', '\u00a0')).join(', ');
 
 // Two intervals of each frequency.
 const MIN_GAP_DAYS_BY_FREQUENCY = { weekly: 14, biweekly: 28, monthly: 62 };
