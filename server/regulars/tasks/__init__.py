@@ -13,6 +13,7 @@ from regulars.tasks import cleanup, notifications, purchases, schedules, status
 GENERATION_POLL_SECONDS = 60
 PURCHASE_POLL_SECONDS = 60
 LOCATION_POLL_SECONDS = 60
+WAITLIST_POLL_SECONDS = 60
 CLEANUP_INTERVAL_SECONDS = 3600
 OUTBOX_POLL_SECONDS = 1
 HEARTBEAT_INTERVAL_SECONDS = 10
@@ -32,6 +33,7 @@ def register_tasks(app: Flask, settings: Settings) -> None:
         (notifications.process_outbox, OUTBOX_POLL_SECONDS),
         (schedules.process_due_occurrences, settings.poll_interval_seconds),
         (schedules.generate_due_occurrences, GENERATION_POLL_SECONDS),
+        (schedules.advance_blocked_waitlists, WAITLIST_POLL_SECONDS),
         (schedules.delete_stale_location_shares, LOCATION_POLL_SECONDS),
         (purchases.verify_due_purchases, PURCHASE_POLL_SECONDS),
         (cleanup.delete_expired_data, CLEANUP_INTERVAL_SECONDS),

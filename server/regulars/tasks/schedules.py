@@ -1,4 +1,4 @@
-"""Periodic tasks for occurrences, series and location shares."""
+"""Periodic tasks for occurrences, series, waitlists and location shares."""
 
 from collections.abc import Callable, Sequence
 from uuid import UUID
@@ -6,7 +6,7 @@ from uuid import UUID
 from celery import shared_task
 from flask import current_app
 
-from regulars.services.occurrences import location_shares
+from regulars.services.occurrences import location_shares, waitlists
 from regulars.services.series import due_work
 from regulars.services.transaction import commit, roll_back
 
@@ -30,6 +30,11 @@ def process_due_occurrences() -> None:
 @shared_task
 def generate_due_occurrences() -> None:
     process_items(due_work.list_due_series_ids(), due_work.extend_due_series)
+
+
+@shared_task
+def advance_blocked_waitlists() -> None:
+    process_items(waitlists.list_blocked_waitlist_ids(), waitlists.advance_blocked_waitlist)
 
 
 @shared_task

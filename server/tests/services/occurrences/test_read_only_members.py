@@ -4,6 +4,7 @@ import pytest
 
 from regulars.models import User, db
 from regulars.services.premium.entitlements import extend_entitlement
+from regulars.tasks.schedules import advance_blocked_waitlists
 from tests.support.clients import get_error_code, put_rsvp
 
 
@@ -88,6 +89,34 @@ def test_renewal_promotes_them_to_a_free_spot(
         db.session.commit()
 
     assert get_rsvp(create_client(member), occurrence)["waitlistPosition"] is None
+
+
+def test_leaving_the_earlier_group_promotes_them_to_a_free_spot(
+    occurrence, answer_and_lapse, create_client, admin_client, run_task
+):
+    put_rsvp(admin_client, occurrence, answer="in")
+    client = create_client(answer_and_lapse())
+    put_rsvp(admin_client, occurrence, answer="out")
+    groups = client.get("/groups").json["items"]
+    [earlier_group] = [group for group in groups if not group["isReadOnly"]]
+    client.post(f"/groups/{earlier_group['id']}/leave")
+
+    run_task(advance_blocked_waitlists)
+
+    assert get_rsvp(client, occurrence)["waitlistPosition"] is None
+
+
+def test_periodic_task_leaves_a_skipped_member_unchanged(
+    occurrence, answer_and_lapse, admin_client, run_task
+):
+    put_rsvp(admin_client, occurrence, answer="in")
+    answer_and_lapse()
+    version = put_rsvp(admin_client, occurrence, answer="out").json["version"]
+
+    run_task(advance_blocked_waitlists)
+
+    detail = admin_client.get(f"/occurrences/{occurrence.id}").json
+    assert (detail["version"], detail["waitlistCount"]) == (version, 1)
 
 
 def test_waitlist_skips_a_suspended_member(app, occurrence, member, member_client, admin_client):
