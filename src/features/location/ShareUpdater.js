@@ -10,7 +10,7 @@ import { updateShare } from './api';
 const UPDATE_INTERVAL_MS = 30_000;
 
 /** Updates the user's share until `endsAt`, a refusal, or the loss of the permission. */
-export function ShareUpdater({ occurrenceId, endsAt, startedAtMs, onEnded }) {
+export function ShareUpdater({ occurrenceId, groupId, endsAt, startedAtMs, onEnded }) {
   const { location } = useAdapters();
 
   useEffect(() => {
@@ -31,14 +31,14 @@ export function ShareUpdater({ occurrenceId, endsAt, startedAtMs, onEnded }) {
 
     async function runUpdate() {
       if (Date.now() >= Date.parse(endsAt)) {
-        onEnded(occurrenceId);
+        onEnded({ id: occurrenceId, groupId });
         return;
       }
       const endReason = await sendPosition();
       if (!isMounted) return;
       if (endReason) {
         showToast(i18n.t(`location:ended.${endReason}`));
-        onEnded(occurrenceId);
+        onEnded({ id: occurrenceId, groupId });
       } else {
         timer = setTimeout(runUpdate, UPDATE_INTERVAL_MS);
       }
@@ -48,7 +48,7 @@ export function ShareUpdater({ occurrenceId, endsAt, startedAtMs, onEnded }) {
       isMounted = false;
       clearTimeout(timer);
     };
-  }, [location, occurrenceId, endsAt, startedAtMs, onEnded]);
+  }, [location, occurrenceId, groupId, endsAt, startedAtMs, onEnded]);
 
   return null;
 }

@@ -47,8 +47,8 @@ function createActions(setShares) {
         ...shares,
         [id]: { groupId, startedAtMs: Date.now(), ...shares[id], endsAt },
       })),
-    stopSharing: (id) =>
-      setShares((shares) => ({ ...shares, [id]: { ...shares[id], isStopping: true } })),
+    stopSharing: ({ id, groupId }) =>
+      setShares((shares) => ({ ...shares, [id]: { ...shares[id], groupId, isStopping: true } })),
     removeShare: (id) => setShares(({ [id]: removedShare, ...shares }) => shares),
   };
 }
@@ -84,6 +84,7 @@ export function LocationSenderProvider({ children }) {
         <ShareUpdater
           key={id}
           occurrenceId={id}
+          groupId={groupId}
           endsAt={endsAt}
           startedAtMs={startedAtMs}
           onEnded={actions.stopSharing}
@@ -100,5 +101,5 @@ export function LocationSenderProvider({ children }) {
   );
 }
 
-/** Returns `{ shares, startSending(occurrence), stopSharing(occurrenceId) }`, or null at launch. */
+/** Returns `{ shares, startSending(occurrence), stopSharing(occurrence) }`, or null at launch. */
 export const useLocationSender = () => useContext(LocationSenderContext);

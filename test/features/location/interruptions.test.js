@@ -104,3 +104,34 @@ describe('a revoked permission', () => {
     expect(screen.getByText(/Location sharing stopped/)).toBeOnTheScreen();
   });
 });
+
+describe('a share that another phone started', () => {
+  const renderSecondPhone = () => renderOccurrence({ shares: [buildOwnShare()] });
+
+  test('is not updated by this phone', async () => {
+    const app = await renderSecondPhone();
+
+    await advanceTime(31_000);
+
+    expect(countRequests(app, UPDATE_ROUTE)).toBe(0);
+    expect(screen.getByText(/This phone isn’t updating it/)).toBeOnTheScreen();
+  });
+
+  test('is not deleted when this phone lacks the permission', async () => {
+    const app = await renderSecondPhone();
+    app.adapters.location.permission = 'denied';
+
+    await advanceTime(31_000);
+
+    expect(countRequests(app, DELETE_ROUTE)).toBe(0);
+  });
+
+  test('can be switched off', async () => {
+    const app = await renderSecondPhone();
+
+    await pressToggle();
+
+    expect(countRequests(app, DELETE_ROUTE)).toBe(1);
+    expect(queryToggle()).not.toBeChecked();
+  });
+});

@@ -11,7 +11,7 @@ import { useLocationSender } from '../location-sender';
 import { formatAge, isStale } from '../share-text';
 import { useCurrentTime } from '../useCurrentTime';
 
-/** `ownShare` is the user's share on the server, which another phone may have started. */
+/** `ownShare` is the user's share on the server, which only the phone that started it updates. */
 export function ShareToggleRow({ occurrence, ownShare, permission, requestPermission }) {
   const { t } = useTranslation('location');
   const { location } = useAdapters();
@@ -19,14 +19,15 @@ export function ShareToggleRow({ occurrence, ownShare, permission, requestPermis
   const now = useCurrentTime();
   const { shares, startSending, stopSharing } = useLocationSender();
   const { id, groupId, endsAt, isReadOnly } = occurrence;
-  const hasOwnShare = Boolean(ownShare);
+  const isOnThisPhone = id in shares;
   const isStopping = Boolean(shares[id]?.isStopping);
-  const isSharing = hasOwnShare && !isStopping;
+  const isSharing = Boolean(ownShare) && !isStopping;
   const isDenied = permission === 'denied';
 
+  // An edit of the occurrence can change `endsAt` during a share.
   useEffect(() => {
-    if (hasOwnShare) startSending({ id, groupId, endsAt });
-  }, [hasOwnShare, id, groupId, endsAt, startSending]);
+    if (isOnThisPhone) startSending({ id, groupId, endsAt });
+  }, [isOnThisPhone, id, groupId, endsAt, startSending]);
 
   const start = useMutation({
     async mutationFn() {
@@ -43,6 +44,7 @@ export function ShareToggleRow({ occurrence, ownShare, permission, requestPermis
 
   function getSubtitle() {
     if (isStopping) return t('toggle.stopping');
+    if (isSharing && !isOnThisPhone) return t('toggle.otherPhone');
     if (isReadOnly) return t('toggle.readOnly');
     if (isDenied) return t('toggle.denied');
     if (start.isPending) return t('toggle.locating');
@@ -60,7 +62,7 @@ export function ShareToggleRow({ occurrence, ownShare, permission, requestPermis
         title={t('toggle.label')}
         subtitle={getSubtitle()}
         value={start.isPending || isSharing}
-        onChange={(shouldShare) => (shouldShare ? start.mutate() : stopSharing(id))}
+        onChange={(shouldShare) => (shouldShare ? start.mutate() : stopSharing(occurrence))}
         loading={start.isPending || isStopping}
         // An existing share can always be switched off.
         disabled={(isDenied || isReadOnly) && !isSharing}
