@@ -21,6 +21,7 @@ import { Greeting } from './components/Greeting';
 import { GroupRow } from './components/GroupRow';
 import { UnseenChangesCard } from './components/UnseenChangesCard';
 import { listOpenOccurrences } from './open-occurrences';
+import { useCurrentGroupList } from './useCurrentGroupList';
 
 function GroupListContent({ groupList }) {
   const { t } = useTranslation('groups');
@@ -67,12 +68,13 @@ function GroupListContent({ groupList }) {
 
 export function GroupListScreen() {
   const query = useGroups();
+  const groupList = useCurrentGroupList(query.data);
   useRefetchWhileVisible(query);
 
   return (
     <ScrollScreen hasTabBar header={<BrandRow />} onRefresh={query.refetch}>
       <OfflineBanner query={query} />
-      <Greeting groupList={query.data} />
+      <Greeting groupList={groupList} />
       <QueryContent
         query={query}
         className="gap-3"
@@ -83,7 +85,7 @@ export function GroupListScreen() {
           </>
         }
       >
-        {(groupList) => <GroupListContent groupList={groupList} />}
+        {() => <GroupListContent groupList={groupList} />}
       </QueryContent>
     </ScrollScreen>
   );

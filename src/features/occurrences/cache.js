@@ -1,3 +1,5 @@
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
 import { createContext, useContext } from 'react';
 
 import { ChangeLog } from './change-log';
@@ -37,6 +39,14 @@ export class OccurrenceCache {
         .filter(({ id }) => id === occurrenceId)
         .map((occurrence) => ({ occurrence, dataUpdatedAt: query.state.dataUpdatedAt })),
     );
+  }
+
+  /** Returns the newest cached version of each of a group's occurrences. */
+  listGroupOccurrences(groupId) {
+    const copies = this.getQueries()
+      .flatMap((query) => this.listOccurrences(query))
+      .filter((occurrence) => occurrence.groupId === groupId);
+    return uniqBy(orderBy(copies, 'version', 'desc'), 'id');
   }
 
   /** After `updateQuery`, this is true only of a query with a version gap. */

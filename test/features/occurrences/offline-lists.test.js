@@ -110,7 +110,20 @@ describe('after days offline', () => {
     },
   );
 
-  test('Groups shows an ended occurrence as completed', async () => {
+  test('Groups requests an answer for the next occurrence that Agenda has cached', async () => {
+    const app = await renderApp({ handlers: HANDLERS });
+    await app.navigate('/agenda');
+    await advanceTime(PERSIST_THROTTLE_MS);
+    await app.setOnline(false);
+    jest.setSystemTime(new Date(now));
+
+    await app.restart({ route: '/' });
+
+    expect(screen.queryByText('Completed')).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'I’m in' })).toBeOnTheScreen();
+  });
+
+  test('Groups shows an ended occurrence as completed if no later one is cached', async () => {
     await restartOffline('/', { now });
 
     expect(screen.getByText('Completed')).toBeOnTheScreen();
