@@ -19,6 +19,7 @@ import { AnswerRequestSection } from './components/AnswerRequestSection';
 import { BrandRow } from './components/BrandRow';
 import { Greeting } from './components/Greeting';
 import { GroupRow } from './components/GroupRow';
+import { PromotionBanner } from './components/PromotionBanner';
 import { UnseenChangesCard } from './components/UnseenChangesCard';
 import { listOpenOccurrences } from './open-occurrences';
 import { useCurrentGroupList } from './useCurrentGroupList';
@@ -45,6 +46,9 @@ function GroupListContent({ groupList }) {
 
   return (
     <>
+      {items.map((group) => (
+        <PromotionBanner key={group.id} group={group} />
+      ))}
       {items.map((group) => (
         <UnseenChangesCard key={group.id} group={group} />
       ))}
