@@ -11,6 +11,7 @@ import { RootOverlayContext } from '../../contexts/root-overlay';
 import { SessionProvider, useSession } from '../../contexts/session';
 import { ThemeProvider } from '../../contexts/theme';
 import { useAppFonts } from '../../theme/fonts';
+import { SignedOutRsvpQueueSync } from '../occurrences/rsvp-queue-context';
 import { UpdateRequiredScreen } from './UpdateRequiredScreen';
 
 SplashScreen.preventAutoHideAsync();
@@ -41,6 +42,7 @@ function RootNavigator() {
             </Stack.Protected>
           </Stack>
         )}
+        {!isSignedIn && <SignedOutRsvpQueueSync />}
         {rootOverlay}
       </OverlayProvider>
     </ThemeProvider>

@@ -50,3 +50,9 @@ export function useRsvpQueueSync() {
 
   useSyncEffect(queue.flush);
 }
+
+/** Replaces `useRsvpQueueSync` while signed out: an answer on a notification needs no session. */
+export function SignedOutRsvpQueueSync() {
+  useSyncEffect(useRsvpQueue().flush);
+  return null;
+}

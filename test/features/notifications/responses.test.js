@@ -7,7 +7,6 @@ import {
   buildOccurrenceDetail,
   buildRsvp,
   buildSession,
-  buildUser,
   fillField,
   GROUP_ID,
   OCCURRENCE_ID,
@@ -17,7 +16,6 @@ import {
 } from '../../support';
 import { createMemoryNotifications } from '../../support/fakes/notifications';
 import { buildMessagePage, LIST_MESSAGES } from '../chat/builders';
-import { signIn } from '../navigation/support';
 import { buildPush, buildRedeemResult } from './builders';
 
 const EVENT_PATH = `/events/${OCCURRENCE_ID}`;
@@ -113,18 +111,15 @@ describe('an action', () => {
     expect(app.server.getRequests(REDEEM_ROUTE)).toMatchObject([{ body: { answer: 'out' } }]);
   });
 
-  test('is sent at the next start after the server ended the session', async () => {
+  test('is sent without a sign-in at the next start after the server ended the session', async () => {
     const app = await renderApp({
       handlers: { ...handlers, [REDEEM_ROUTE]: () => new Promise(() => {}) },
     });
     await respondToPush(app, 'in');
     app.server.on('GET /me', buildErrorResponse(401, 'unauthenticated', 'Sign in again'));
     await app.disconnectSocket();
-    app.server.on('GET /me', buildUser());
-    app.server.on('POST /auth/sign-in', buildSession());
 
     await app.restart();
-    await signIn();
 
     expect(app.server.getRequests(REDEEM_ROUTE)).toHaveLength(2);
   });
