@@ -17,7 +17,7 @@ import { ReactorsSheet } from './components/ReactorsSheet';
 import { hasReacted } from './conversation';
 import { buildRows } from './rows';
 import { useConversation } from './useConversation';
-import { useDraft, useDraftQuote } from './useDraft';
+import { useDraft, useDraftQuoteSync } from './useDraft';
 import { useMessageModal } from './useMessageModal';
 import { useUnreadMessages } from './useUnreadMessages';
 import { useUnsentMessages } from './useUnsentMessages';
@@ -34,7 +34,7 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
   const [viewerProps, openPicture] = useMessageModal(conversation);
   const [reactorsProps, openReactors] = useMessageModal(conversation);
   const [draft, updateDraft] = useDraft(group.id);
-  const replyTo = useDraftQuote(group.id, conversation, draft.replyTo);
+  useDraftQuoteSync(group.id, conversation, draft.replyTo, updateDraft);
   const { markerSequence, ...unreadProps } = useUnreadMessages(group.id, conversation, fetchedAt);
   const { mutate: setReaction } = useSetReaction(group.id);
   const { unsentMessages, isReady, sendMessage, retryMessage, discardMessage } = useUnsentMessages(
@@ -113,7 +113,7 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
         <Composer
           groupId={group.id}
           inputRef={inputRef}
-          draft={{ ...draft, replyTo }}
+          draft={draft}
           isReady={isReady}
           onChange={updateDraft}
           onSend={submitMessage}

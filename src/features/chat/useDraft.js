@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { userStorage } from '../../api/user-storage';
@@ -32,12 +33,18 @@ export function useDraft(groupId) {
   return [draft, updateDraft];
 }
 
-/** Returns the quote of a draft's reply. Its original is loaded, so that a deletion reaches it. */
-export function useDraftQuote(groupId, conversation, quote) {
+/** Loads the original of a draft's `quote`, and erases the stored quote once that is deleted. */
+export function useDraftQuoteSync(groupId, conversation, quote, updateDraft) {
   const { mutate: loadOlderMessages } = useOlderMessages(groupId);
   const sequence = quote?.sequence;
+  const original = findMessage(conversation, quote?.id);
+
   useEffect(() => {
     if (sequence) loadOlderMessages(sequence);
   }, [sequence, loadOlderMessages]);
-  return eraseDeletedQuote(quote, findMessage(conversation, quote?.id));
+
+  useEffect(() => {
+    const replyTo = eraseDeletedQuote(quote, original);
+    if (!isEqual(replyTo, quote)) updateDraft({ replyTo });
+  }, [quote, original, updateDraft]);
 }

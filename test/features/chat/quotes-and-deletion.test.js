@@ -1,6 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { advanceTime, buildErrorResponse, buildPage, pressButton, settleApp } from '../../support';
+import {
+  advanceTime,
+  buildErrorResponse,
+  buildPage,
+  GROUP_ID,
+  pressButton,
+  settleApp,
+} from '../../support';
 import {
   ANA,
   buildMessage,
@@ -60,6 +68,17 @@ describe('a deleted message', () => {
     await app.emitSocketEvent('message', DELETION_EVENT);
 
     expect(screen.queryByText('Message 1')).not.toBeOnTheScreen();
+  });
+
+  test('is erased from the stored draft', async () => {
+    const app = await renderChat();
+    await openMenu(/Message 1/);
+    await pressButton('Reply');
+
+    await app.emitSocketEvent('message', DELETION_EVENT);
+
+    const { replyTo } = JSON.parse(await AsyncStorage.getItem(`user:chatDraft:${GROUP_ID}`));
+    expect(replyTo).toMatchObject({ text: '', isDeleted: true });
   });
 
   test('closes its menu', async () => {
