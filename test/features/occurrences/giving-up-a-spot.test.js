@@ -66,6 +66,7 @@ describe('in a read-only group', () => {
   test('a waitlisted member is shown that they are skipped', async () => {
     await renderOccurrenceScreen({ isReadOnly: true, myRsvp: buildRsvp({ waitlistPosition: 1 }) });
 
+    expect(screen.getByText(/You joined the waitlist/)).toBeOnTheScreen();
     expect(screen.getByText('The waitlist skips you until you renew')).toBeOnTheScreen();
   });
 
