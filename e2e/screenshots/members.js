@@ -98,3 +98,14 @@ test('new members and the last admin', async ({ api, openApp, capture }) => {
   await page.getByText(/Existing ones keep/).scrollIntoViewIfNeeded();
   await capture('group-edit-threshold');
 });
+
+test('a new admin is told on Groups', async ({ api, openApp, capture }) => {
+  const { admin, members } = await api.createOpenOccurrence({ memberCount: 1 });
+  const page = await openApp(members[0], '/');
+  await expect(page.getByRole('button', { name: 'I’m in' })).toBeVisible();
+
+  await api.delete(admin, '/me');
+
+  await expect(page.getByText(/You’re now an admin/)).toBeVisible();
+  await capture('groups-promoted', { includeNarrow: true });
+});
