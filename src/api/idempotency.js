@@ -25,7 +25,7 @@ export function useIdempotentCreate(create, update) {
     }
   }
 
-  return async function createOnce(values) {
+  return async function createResource(values) {
     pendingRef.current ??= { key: randomUUID(), firstResult: null };
     const result = await sendValues(pendingRef.current, values);
     pendingRef.current = null;

@@ -28,7 +28,7 @@ export function validateSchema(schemaName, value) {
   return value;
 }
 
-/** Returns whether `path` fits `template`, in which `{name}` stands for one segment. */
+/** Returns whether `path` matches `template`, in which `{name}` matches one segment. */
 export const matchesPath = (template, path) =>
   new RegExp(`^${template.replace(/\{[^}]+\}/g, '[^/]+')}$`).test(path);
 

@@ -14,7 +14,7 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
 def accept_upload(route: Callable[..., Any]) -> Callable[..., Any]:
-    """Prepare for a photo-sized body. Declare it between `auth_required` and `input`."""
+    """Allow a body of MAX_PHOTO_BYTES. Declare it between `auth_required` and `input`."""
 
     @accept_body_size(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)
     @wraps(route)

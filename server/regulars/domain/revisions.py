@@ -20,7 +20,7 @@ URGENT_LEAD_TIME = timedelta(minutes=30)
 
 
 class TimeAndVenue(BaseModel, frozen=True):
-    """What a member agrees to by answering In."""
+    """The values to which an In answer applies."""
 
     starts_at: datetime
     ends_at: datetime

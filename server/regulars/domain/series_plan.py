@@ -1,4 +1,4 @@
-"""What an edit of a series does to each of its occurrences. The review and the save both use it."""
+"""The effect of a series edit on each occurrence. The review and the save both use it."""
 
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, field, replace

@@ -1,4 +1,4 @@
-"""What the free tier and Premium allow."""
+"""The limits of the free tier and of Premium."""
 
 from datetime import datetime, timedelta
 

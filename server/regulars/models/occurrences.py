@@ -144,7 +144,7 @@ class Rsvp(Base):
 
     @property
     def roster_size(self) -> int:
-        """What this RSVP adds to the roster count."""
+        """The amount that this RSVP adds to `roster_count`."""
         return compute_party_size(self.guests) if self.is_on_roster else 0
 
 

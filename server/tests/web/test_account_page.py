@@ -42,7 +42,7 @@ def test_leaving_ends_the_membership(admin, member, member_browser, load_rows):
     assert [row.user_id for row in load_rows(Membership)] == [admin.id]
 
 
-def test_last_admin_is_told_why_they_cannot_leave(admin, member, create_browser):
+def test_leave_page_shows_the_last_admin_refusal(admin, member, create_browser):
     browser = create_browser(admin).visit("/account").press("Leave Football")
 
     assert browser.heading == "You can’t leave yet"

@@ -60,7 +60,7 @@ def test_link_to_a_new_address_asks_for_a_name(browser, request_link, load_rows)
 
 
 @pytest.mark.parametrize("next_path", ["https://other.example/", "//other.example", "/account\n/"])
-def test_link_cannot_lead_to_another_site(member, browser, next_path):
+def test_link_cannot_redirect_to_another_origin(member, browser, next_path):
     browser.visit("/account").press("Email me a link", email=member.email, nextPath=next_path)
 
     assert browser.response.status_code == 404

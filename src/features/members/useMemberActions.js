@@ -4,6 +4,7 @@ import { showErrorToast } from '../../components/show-error-toast';
 import { showToast, useConfirm } from '../../components/ui';
 import { useAdapters } from '../../contexts/adapters';
 import { useSession } from '../../contexts/session';
+import { translateDialog } from '../../i18n';
 import { useClaimLinkCreation, useMemberRemoval, useRoleChange } from './api';
 import { useLeaveGroup } from './useGroupExit';
 
@@ -27,13 +28,8 @@ export function useMemberActions(group, memberList, member, onRemove) {
     : null;
 
   async function confirmRoleChange(key, role) {
-    const isConfirmed = await confirm({
-      title: t(`${key}.title`, { name }),
-      message: t(`${key}.message`),
-      confirmLabel: t(`${key}.confirm`),
-      destructive: key !== 'promote',
-    });
-    if (!isConfirmed) return;
+    const texts = translateDialog(`members:${key}`, { name });
+    if (!(await confirm({ ...texts, destructive: key !== 'promote' }))) return;
     roleChange.mutate(
       { userId, role },
       {

@@ -9,7 +9,7 @@ import { useIdempotentCreate } from '../../api/idempotency';
  * @typedef {import('@tanstack/react-query').UseQueryResult<Schemas[Name]>} QueryOf
  */
 
-// An editor must start from current data, so nothing here outlives its screen.
+// An editor must start from current data, so its queries are dropped on unmount.
 const UNCACHED = { gcTime: 0, meta: { persist: false } };
 const PLAN_GC_TIME_MS = 5000;
 

@@ -99,7 +99,7 @@ export function describeOfferRow(item, isAccepted) {
   };
 }
 
-/** The same for an occurrence that is cancelled, has overrides or cannot move. */
+/** Returns the row of an occurrence that is cancelled, has overrides or cannot move. */
 export function describeExceptionRow(item) {
   const { start, newStart, title, stayReason } = item;
   const values = getChangeValues(item);

@@ -15,7 +15,7 @@ import {
 import { pressTab } from '../occurrences/render-occurrence';
 import { buildMessagePage, LIST_MESSAGES, SEND_MESSAGE } from './builders';
 
-const failLater = () =>
+const delayFailure = () =>
   new Promise((resolve) => {
     setTimeout(() => resolve(buildErrorResponse(500, 'server_error', 'Failed')), 1_000);
   });
@@ -27,7 +27,7 @@ const renderChatTab = () =>
       'GET /groups': buildGroupList({ items: [buildGroupCard()] }),
       'GET /groups/{id}': buildGroupDetail({ name: 'Football' }),
       [LIST_MESSAGES]: buildMessagePage([]),
-      [SEND_MESSAGE]: failLater,
+      [SEND_MESSAGE]: delayFailure,
     },
   });
 

@@ -106,7 +106,7 @@ test('says why a switched date cannot move', async () => {
   expect(screen.getByText(/Its new day already has an event/)).toBeOnTheScreen();
 });
 
-test('offers to cancel an answered date without a partner', async () => {
+test('offers to cancel an unpaired occurrence that has RSVPs', async () => {
   const app = await renderReview(buildPlan([UNPAIRED]));
 
   await pressControl('switch', /^Cancel .*26/);

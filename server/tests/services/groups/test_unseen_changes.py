@@ -16,7 +16,7 @@ def list_changes(member_client):
 
 
 @pytest.fixture
-def mark_seen(member_client, group):
+def mark_changes_seen(member_client, group):
     def post_revision_ids(changes):
         body = {"revisionIds": [change["revisionId"] for change in changes]}
         member_client.post(f"/groups/{group.id}/seen-revisions", json=body)
@@ -51,21 +51,21 @@ def test_removed_occurrence_is_listed_without_an_id(series, admin_client, list_c
     }
 
 
-def test_seen_change_is_no_longer_listed(series, list_changes, mark_seen):
+def test_seen_change_is_no_longer_listed(series, list_changes, mark_changes_seen):
     series.edit_occurrence("01-12", startLocal="20:00")
     series.edit_occurrence("01-12", startLocal="21:00")
 
-    mark_seen(list_changes())
+    mark_changes_seen(list_changes())
 
     assert list_changes() == []
 
 
-def test_change_after_the_seen_one_is_listed(series, list_changes, mark_seen):
+def test_change_after_the_seen_one_is_listed(series, list_changes, mark_changes_seen):
     series.edit_occurrence("01-12", startLocal="20:00")
     seen_changes = list_changes()
     series.edit_occurrence("01-12", startLocal="19:00")
 
-    mark_seen(seen_changes)
+    mark_changes_seen(seen_changes)
 
     assert format_changes(list_changes()) == [("moved", "01-12 20:00", "01-12 19:00")]
 

@@ -1,4 +1,4 @@
-"""Where the dates of a series are after an edit of its schedule."""
+"""The starts of a series' occurrences after an edit of its schedule."""
 
 from datetime import UTC, datetime
 

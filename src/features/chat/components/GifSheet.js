@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -15,6 +15,7 @@ import {
   SkeletonGroup,
   Touchable,
 } from '../../../components/ui';
+import { useDebouncedValue } from '../../../lib/useDebouncedValue';
 import { useGifSearch } from '../api';
 
 const SEARCH_DELAY_MS = 200;
@@ -53,13 +54,7 @@ function GifSkeleton() {
 function GifSearch({ onSelect }) {
   const { t } = useTranslation('chat');
   const [text, setText] = useState('');
-  const [searchText, setSearchText] = useState('');
-  const query = useGifSearch(searchText);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchText(text.trim()), SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const query = useGifSearch(useDebouncedValue(text.trim(), SEARCH_DELAY_MS));
 
   return (
     <>

@@ -24,7 +24,7 @@ function Instructions() {
   );
 }
 
-/** What stands between the list's source and its rows. The props are those of `useImportPreview`. */
+/** The summary above the preview's rows. The props are those of `useImportPreview`. */
 export function PreviewSummary({ preview, isOutdated, error, refetch }) {
   const { t } = useTranslation('members', { keyPrefix: 'addPeople' });
   const { user } = useSession();

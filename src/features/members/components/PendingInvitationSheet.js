@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, ListCard, showToast, Text, useConfirm } from '../../../components/ui';
+import { translateDialog } from '../../../i18n';
 import { useInvitationResend, useInvitationWithdrawal } from '../api';
 import { PendingInvitationRow } from './PendingInvitationRow';
 
@@ -16,12 +17,8 @@ export function PendingInvitationSheet({ group, invitation, visible, onClose }) 
     mutation.mutate(invitation.id, { onSuccess: () => showToast(message, { tone: 'success' }) });
 
   async function confirmWithdrawal() {
-    const isConfirmed = await confirm({
-      title: t('pending.withdraw.title'),
-      message: t('pending.withdraw.message', { email: invitation.email }),
-      confirmLabel: t('pending.withdraw.confirm'),
-      destructive: true,
-    });
+    const texts = translateDialog('members:pending.withdraw', { email: invitation.email });
+    const isConfirmed = await confirm({ ...texts, destructive: true });
     if (isConfirmed) mutateWithToast(withdrawal, t('pending.withdraw.success'));
   }
 

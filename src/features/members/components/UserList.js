@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
-import { ListItem, useContentPadding, useRefreshControl } from '../../../components/ui';
+import { ListItem, ScreenList } from '../../../components/ui';
 
 // FlashList would otherwise keep a row in position when a search changes the rows above it.
 const FIXED_SCROLL_OFFSET = { disabled: true };
@@ -9,7 +8,7 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 /** A virtualized card with one `renderRow(user)` per user or invitee, which scrolls together with `header`. */
 export function UserList({ users, renderRow, header, footer, onRefresh }) {
   return (
-    <FlashList
+    <ScreenList
       data={users}
       keyExtractor={(user) => user.userId ?? user.id}
       renderItem={({ item, index }) => (
@@ -19,8 +18,7 @@ export function UserList({ users, renderRow, header, footer, onRefresh }) {
       )}
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
       ListFooterComponent={footer}
-      contentContainerStyle={useContentPadding()}
-      refreshControl={useRefreshControl(onRefresh)}
+      onRefresh={onRefresh}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

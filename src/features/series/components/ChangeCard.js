@@ -34,7 +34,7 @@ function FromDateSheet({ plan, visible, onSelect, onClose }) {
   );
 }
 
-/** What `values` changes in `series`, and from which of its dates. */
+/** Shows the differences of `values` from `series`, and the first affected occurrence. */
 export function ChangeCard({ series, values, plan, onSelectFrom }) {
   const { t } = useTranslation('series');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
