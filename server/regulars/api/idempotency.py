@@ -35,9 +35,7 @@ def make_idempotent(route: Callable[..., Any]) -> Callable[..., Any]:
         key = request.headers.get(KEY_HEADER)
         if key is None:
             return route(**path_values)
-        return run_idempotent_request(
-            identify_request(key), lambda: make_response(route(**path_values))
-        )
+        return run_request_once(identify_request(key), lambda: make_response(route(**path_values)))
 
     return handle_request
 
@@ -53,9 +51,7 @@ def identify_request(key: str) -> RequestIdentity:
     return RequestIdentity(f"{sender} {request.method} {request.path} {key}", body_digest)
 
 
-def run_idempotent_request(
-    identity: RequestIdentity, run_route: Callable[[], Response]
-) -> Response:
+def run_request_once(identity: RequestIdentity, run_route: Callable[[], Response]) -> Response:
     if first_response := load_first_response(identity):
         return first_response
     release_connection()

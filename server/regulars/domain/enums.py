@@ -40,7 +40,7 @@ class Answer(StrEnum):
 
 
 class RsvpSource(StrEnum):
-    """What gave the stored answer."""
+    """The origin of the stored answer."""
 
     MEMBER = "member"
     ADMIN = "admin"
@@ -75,7 +75,7 @@ class NotificationType(StrEnum):
 
 
 class OutboxKind(StrEnum):
-    """What an outbox event reports."""
+    """The type of an outbox event."""
 
     SIGN_IN_LINK = "sign_in_link"
     JOIN_LINK = "join_link"

@@ -1,4 +1,4 @@
-"""What every page's response has in common."""
+"""Helpers shared by the responses of all pages."""
 
 from flask import Response, render_template, request
 

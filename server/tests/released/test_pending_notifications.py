@@ -1,4 +1,4 @@
-"""What commit 8acf17b left in its outbox is sent after the migrations, once.
+"""The outbox rows of commit 8acf17b are sent after the migrations, once.
 
 Each kind is pending twice: as an outbox event, and as the deliveries of an expanded event. The
 occurrence's title or the message's text names the stage and the kind, as in "Event reminder".

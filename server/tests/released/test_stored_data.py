@@ -1,4 +1,4 @@
-"""What commit 8acf17b stored opens whole after the migrations."""
+"""The data stored by commit 8acf17b is intact after the migrations."""
 
 import json
 from urllib.parse import urlsplit
@@ -11,7 +11,7 @@ from regulars.models import db
 from regulars.tasks.cleanup import delete_expired_data
 from tests.released.conftest import DATA_DIRECTORY
 
-# What 8acf17b responded to GET requests for the same data.
+# The responses of 8acf17b to GET requests for the same data.
 RELEASED_RESPONSES = json.loads((DATA_DIRECTORY / "responses.json").read_text())
 # Response fields that were removed or changed on purpose. CHANGELOG.md names each of them.
 CHANGED_FIELDS = {"differing"}

@@ -1,4 +1,4 @@
-"""What follows an email's link, for the member and for someone it was forwarded to."""
+"""Changing an answer after an email's link, as the member or from a forwarded email."""
 
 from datetime import timedelta
 

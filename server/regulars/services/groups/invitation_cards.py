@@ -1,4 +1,4 @@
-"""What anyone who has a group's invite code may see of it."""
+"""The group data that is visible to any holder of its invite code."""
 
 from dataclasses import dataclass
 from datetime import timedelta

@@ -102,7 +102,7 @@ def is_own_rsvp_kept(occurrence: Occurrence, own_rsvp: Rsvp, placeholder_rsvp: R
 
 
 def transfer_attendance(placeholder: User, user: User) -> None:
-    """Where both were marked, the person attended if either did."""
+    """Two records of one occurrence merge to attended if either is attended."""
     statement = insert(Attendance).from_select(
         ["occurrence_id", "user_id", "attended"],
         select(Attendance.occurrence_id, literal(user.id), Attendance.attended).where(

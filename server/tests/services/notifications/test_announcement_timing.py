@@ -1,4 +1,4 @@
-"""What members hear within the announcement delay. The clock is at noon on Sun 10 Jan."""
+"""Notifications within the announcement delay. The clock is at noon on Sun 10 Jan."""
 
 from datetime import timedelta
 

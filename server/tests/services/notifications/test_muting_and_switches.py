@@ -1,4 +1,4 @@
-"""What a member's mute and the group's Event status switch stop, and what they do not."""
+"""The notifications that a mute and the group's Event status switch suppress."""
 
 import pytest
 

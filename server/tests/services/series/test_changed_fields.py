@@ -1,4 +1,4 @@
-"""Which fields of an occurrence an edit of its series changes."""
+"""The fields of an occurrence that an edit of its series changes."""
 
 import pytest
 
