@@ -43,9 +43,9 @@ def configure_sessions(app: Flask, settings: Settings) -> None:
     csrf.init_app(app)
 
 
-def check_csrf_token() -> None:
+def check_csrf_token(*, apply_exemptions: bool = True) -> None:
     try:
-        csrf.protect(apply_exemptions=True)
+        csrf.protect(apply_exemptions=apply_exemptions)
     except CSRFError as error:
         raise ForbiddenError(
             "invalid_csrf_token",

@@ -24,6 +24,7 @@ from regulars.web.browser_sessions import find_session, find_user, start_session
 from regulars.web.date_styles import build_page_date_style
 from regulars.web.invitations import redirect_new_member
 from regulars.web.link_requests import submit_link_request
+from regulars.web.link_retries import make_idempotent
 
 blueprint = Blueprint("personal_links", __name__)
 
@@ -34,6 +35,7 @@ def show_invitation(token: str) -> str:
 
 
 @blueprint.post("/invitation/<token>")
+@make_idempotent
 def submit_invitation(token: str) -> ResponseReturnValue:
     """The link lives for weeks and may be forwarded, so it never opens an existing account."""
     invitation, email = load_invitation(token)
@@ -43,7 +45,7 @@ def submit_invitation(token: str) -> ResponseReturnValue:
             form = NameForm.model_validate(request.form.to_dict())
         except ValidationError as error:
             return render_invitation(token, describe_field_errors(error)), 422
-        user = accounts.create_user(email, form.display_name, password_hash=None)
+        user = accounts.create_browser_user(email, form.display_name)
     elif user is not find_user():
         return submit_link_request(email, next_path=request.path)
     elif find_tier_refusal(user, db.session.get_one(Group, invitation.group_id)):
@@ -60,6 +62,7 @@ def show_claim(token: str) -> str:
 
 @blueprint.post("/claim/<token>")
 @limiter.limit(IP_ADDRESS_LIMIT)
+@make_idempotent
 def submit_claim(token: str) -> ResponseReturnValue:
     """The link proves no address, so a visitor signs in first and comes back to the page."""
     _, group = load_claimable_member(token)

@@ -19,6 +19,7 @@ from regulars.web.browser_sessions import end_session, find_session, find_user, 
 from regulars.web.date_styles import build_page_date_style
 from regulars.web.invitations import join_and_redirect, load_invited_group
 from regulars.web.link_requests import render_sign_in_page, submit_link_request
+from regulars.web.link_retries import make_idempotent
 
 blueprint = Blueprint("sign_in", __name__)
 
@@ -52,6 +53,7 @@ def show_link(token: str) -> str:
 
 @blueprint.post("/sign-in-link/<token>")
 @blueprint.post("/continue/<token>")
+@make_idempotent
 def redeem_link(token: str) -> ResponseReturnValue:
     try:
         form = LinkConfirmationForm.model_validate(request.form.to_dict())

@@ -139,6 +139,22 @@ def test_joining_evicts_whoever_registered_the_address(builder, create_client, j
     assert client.get("/me").status_code == 401
 
 
+def test_chat_emails_are_off_for_an_account_created_in_a_browser(join):
+    switches = join().page.select("[name=type][checked]")
+
+    assert {switch["value"] for switch in switches} == {"rsvp_opened", "reminder", "event_status"}
+
+
+def test_unverified_account_is_not_warned_in_its_own_session(
+    builder, browser, submit_form, receive_link
+):
+    user = builder.create_user(PASSWORD, email=EMAIL, is_email_verified=False)
+    submit_form()
+    browser.sign_in(user)
+
+    assert "removes its password" not in browser.visit(receive_link()).text
+
+
 def test_invalid_form_keeps_its_text_and_sends_nothing(submit_form, load_rows):
     browser = submit_form(email="noor@", name="Noor")
 

@@ -6,8 +6,17 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from regulars.context import get_now
+from regulars.domain.enums import NotificationType
 from regulars.domain.errors import InvalidFieldError, NotFoundError, UnauthenticatedError
-from regulars.models import AccountDeletionLink, Membership, Session, SignInLink, User, db
+from regulars.models import (
+    AccountDeletionLink,
+    Membership,
+    NotificationPref,
+    Session,
+    SignInLink,
+    User,
+    db,
+)
 from regulars.schemas.accounts import (
     PasswordChangeInput,
     ProfileInput,
@@ -50,6 +59,13 @@ def create_user(email: str, display_name: str, password_hash: str | None) -> Use
             "email", "This email already has an account. Sign in instead.", "email_taken"
         )
     check_address_not_suspended(email)
+    return user
+
+
+def create_browser_user(email: str, display_name: str) -> User:
+    """The web pages have no chat, so chat emails start switched off. Chat pushes stay on."""
+    user = create_user(email, display_name, password_hash=None)
+    db.session.add(NotificationPref(user_id=user.id, type=NotificationType.CHAT, email=False))
     return user
 
 

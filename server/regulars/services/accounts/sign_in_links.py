@@ -11,7 +11,7 @@ from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.models import RsvpLinkToken, Session, SignInLink, User, VerificationCode, db
 from regulars.schemas.accounts import LinkRedemptionInput, LinkRedemptionView
 from regulars.schemas.validation_messages import REQUIRED_MESSAGE
-from regulars.services.accounts.accounts import create_user
+from regulars.services.accounts.accounts import create_browser_user, create_user
 from regulars.services.accounts.email_limits import consume_account_email_allowance
 from regulars.services.accounts.email_verification import mark_email_verified
 from regulars.services.accounts.sessions import create_session, revoke_sessions
@@ -72,7 +72,7 @@ def redeem_link_in_browser(
         display_name = display_name or link.display_name
         if display_name is None:
             raise InvalidFieldError("displayName", REQUIRED_MESSAGE)
-        user = create_user(link.email, display_name, password_hash=None)
+        user = create_browser_user(link.email, display_name)
     db.session.delete(link)
     return link, sign_in_mailbox_owner(user, current_session)
 

@@ -17,7 +17,7 @@
     {% if current_user and current_user != link_user %}
       {{ notice("Continuing here signs " ~ current_user.email ~ " out of this browser.") }}
     {% endif %}
-    {% if link_user and not link_user.is_email_verified %}
+    {% if link_user and not link_user.is_email_verified and current_user != link_user %}
       {{ notice("This address wasn’t confirmed yet, so continuing here removes its password and signs out its other devices.") }}
     {% endif %}
     {% if not display_name %}
