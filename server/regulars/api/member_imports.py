@@ -10,8 +10,8 @@ from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
 from regulars.api.requests import accept_body_size
 from regulars.domain.limits import MAX_IMPORT_BYTES
+from regulars.domain.member_lists.encodings import decode_file
 from regulars.domain.member_lists.entries import parse_member_list
-from regulars.domain.member_lists.tables import decode_file
 from regulars.rate_limits import IMPORT_LIMIT, limiter
 from regulars.schemas.member_imports import (
     ClaimLinkView,
@@ -29,10 +29,10 @@ blueprint = APIBlueprint("member_imports", __name__)
 limit_imports = limiter.shared_limit(IMPORT_LIMIT, scope="import", key_func=get_user_key)
 
 
-def read_list_text() -> str:
+def read_list_text(language_tag: str | None) -> str:
     """APIFlask accepts JSON or a file, but not either, so description.py declares this body."""
     if "file" in request.files:
-        return run_in_thread(decode_file, request.files["file"].read())
+        return run_in_thread(decode_file, request.files["file"].read(), language_tag)
     body = request.get_json() if request.is_json else request.form.to_dict()
     try:
         return MemberListInput.model_validate(body).text
@@ -47,8 +47,9 @@ def read_list_text() -> str:
 @blueprint.output(ImportPreviewView)
 def preview_member_import(group_id: UUID) -> ImportPreviewView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE)
+    language_tag = access.user.language_tag
     release_connection()
-    entries = run_in_thread(parse_member_list, read_list_text())
+    entries = run_in_thread(parse_member_list, read_list_text(language_tag))
     return member_imports.preview_import(access, entries)
 
 

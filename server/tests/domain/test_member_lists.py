@@ -1,7 +1,8 @@
 import pytest
 
+from regulars.domain.member_lists.encodings import decode_file
 from regulars.domain.member_lists.entries import parse_member_list
-from regulars.domain.member_lists.tables import UnreadableListError, decode_file
+from regulars.domain.member_lists.tables import UnreadableListError
 
 RENEE = ("Renée Muñoz", "renee@example.org")
 BJORN = ("Björn Falk", "bjorn@example.org")
@@ -37,6 +38,15 @@ def list_people(text):
         "Renée Muñoz <renee@example.org>; Björn Falk <bjorn@example.org>; Ola Reed;",
         "Name,Email\nRenée Muñoz,renee@example.org\nName,Email\nBjörn Falk,bjorn@example.org\n"
         "Ola Reed",
+        "Renée Muñoz,Defence,renee@example.org\nBjörn Falk,Goal,bjorn@example.org\n"
+        "Ola Reed,Defence,",
+        "Paid\tRenée Muñoz\trenee@example.org\nPaid\tBjörn Falk\tbjorn@example.org\n"
+        "Owes\tOla Reed\t",
+        "Renée;Muñoz;Red team;renee@example.org\nBjörn;Falk;Red team;bjorn@example.org\n"
+        "Ola;Reed;Blue team;",
+        "Name,Email,Paid\nRenée Muñoz,renee@example.org,5\nBjörn Falk,bjorn@example.org,5\n"
+        "Ola Reed,,5\nTotal,,15",
+        "Renée Muñoz, renee@example.org\nBjörn Falk, bjorn@example.org\nOla Reed\nTotal: 3",
     ],
 )
 def test_list_gives_the_same_people_in_every_form(text):
@@ -114,6 +124,59 @@ def test_title_without_a_header_is_not_taken_for_a_person(text):
 
     assert "title" in title.problem
     assert person.problem is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Sunday run\nRenée Muñoz,renee@example.org\nBjörn Falk,bjorn@example.org\nOla Reed,",
+        "Sunday run,\n,\nRenée Muñoz,renee@example.org\nBjörn Falk,bjorn@example.org\nOla Reed,",
+        "Sunday run\n\nRenée Muñoz\nBjörn Falk\nOla Reed",
+    ],
+)
+def test_title_that_is_set_apart_is_not_taken_for_a_person(text):
+    entries = parse_member_list(text)
+
+    assert [entry.display_name for entry in entries if entry.problem] == ["Sunday run"]
+
+
+def test_empty_rows_between_all_names_make_no_title():
+    assert len(list_people("Ola Reed\n\nUma Roy\n\nIan Poe\n\nKit Moss")) == 4
+
+
+def test_shared_surname_is_not_replaced_by_a_later_column():
+    entries = parse_member_list("Ola,Reed,Goal\nUma,Reed,Left\nIan,Reed,Right")
+
+    assert all(entry.problem for entry in entries)
+
+
+def test_category_is_not_the_name_of_an_address_without_one():
+    people = list_people("Ola Reed,Goal,\nUma Roy,Goal,\n,Goal,ian@example.org")
+
+    assert people[-1] == ("", "ian@example.org")
+
+
+def test_shared_surname_is_kept():
+    people = list_people("Ola,Reed\nUma,Reed\nIan,Reed")
+
+    assert [name for name, _ in people] == ["Ola Reed", "Uma Reed", "Ian Reed"]
+
+
+@pytest.mark.parametrize(
+    ("language_tag", "encoding", "name"),
+    [
+        ("pl-PL", "cp1250", "Łukasz Wąs"),
+        ("uk", "cp1251", "Іван Петренко"),
+        ("el_GR", "cp1253", "Γιώργος Παπάς"),
+        ("ja-JP", "cp932", "山田太郎"),
+        ("pl-PL", "utf-8", "Łukasz Wąs"),
+        ("ja-JP", "utf-8", "山田太郎"),
+    ],
+)
+def test_file_is_decoded_for_the_language_of_its_uploader(language_tag, encoding, name):
+    content = f"{name};ola@example.org\r\n".encode(encoding)
+
+    assert list_people(decode_file(content, language_tag)) == [(name, "ola@example.org")]
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])

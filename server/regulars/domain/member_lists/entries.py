@@ -3,12 +3,13 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from email.utils import parseaddr
-from itertools import takewhile
+from itertools import pairwise, takewhile
 
 import regex
 
 from regulars.domain.email_addresses import parse_email_address
 from regulars.domain.limits import MAX_IMPORT_ROWS, MAX_NAME_LENGTH
+from regulars.domain.member_lists.columns import LETTER_PATTERN, clear_category_columns
 from regulars.domain.member_lists.headers import Column, Header, find_header
 from regulars.domain.member_lists.tables import Row, UnreadableListError, parse_rows
 from regulars.domain.text import clean_line
@@ -21,9 +22,13 @@ FIELD_NAME_PATTERN = regex.compile(r"(?i)^(?:to|b?cc|an|à|para):\s*")
 # The text between two commas that are outside quotation marks.
 MAILBOX_PATTERN = regex.compile(r'(?:"[^"]*"|[^,])+')
 DOMAIN_PATTERN = regex.compile(r"\w\.\p{Ll}{2,}$")
-LETTER_PATTERN = regex.compile(r"\p{Letter}")
 EMPTY_BRACKETS_PATTERN = regex.compile(r"<\s*>|\(\s*\)")
 TITLE_PATTERN = regex.compile(r":$|\b(?:19|20)\d\d\b")
+TOTAL_PATTERN = regex.compile(
+    r"(?i)^\W*(?:(?:grand |sub)?total[se]?|totaal|(?:ins)?gesamt|summe)\b[^@]*$"
+)
+MAX_HEADING_ROW_COUNT = 2
+MIN_TABLE_ROW_COUNT = 3
 SEPARATORS = " ,;:|-–—"
 
 
@@ -39,7 +44,7 @@ class Entry:
 
 
 def parse_member_list(text: str) -> list[Entry]:
-    rows = parse_rows(text)
+    rows = [row for row in parse_rows(text) if not TOTAL_PATTERN.match(row.source_text)]
     header = find_header(rows)
     if header is not None:
         rows = [r for r in rows if r.number > header.row.number and r.cells != header.row.cells]
@@ -47,7 +52,7 @@ def parse_member_list(text: str) -> list[Entry]:
     if header is not None and header.has_name_column and len(header.row.cells) > 1:
         entries = [parse_row_by_header(row, header) for row in rows]
     else:
-        entries = list(parse_rows_by_content(rows))
+        entries = list(parse_rows_by_content(clear_category_columns(rows)))
     check_row_count(len(entries))
     return [entry for entry in entries if entry.display_name or entry.email or entry.problem]
 
@@ -86,7 +91,8 @@ def parse_rows_by_content(rows: Sequence[Row]) -> Iterator[Entry]:
         names, addresses = find_names(row.cells), find_addresses(row.cells)
         if index < title_row_count or (row.source_text.endswith(":") and not addresses):
             problem = "This looks like a title. If it’s a person, write it like the other rows."
-            yield Entry(row.number, clean_line(row.source_text)[:MAX_NAME_LENGTH], problem=problem)
+            title = clean_line(row.source_text).rstrip(",;")
+            yield Entry(row.number, title[:MAX_NAME_LENGTH], problem=problem)
         elif any("\n" in cell for cell in row.cells):
             yield build_line_break_entry(row)
         elif addresses and "\t" not in row.source_text and is_address_list(row, names):
@@ -109,6 +115,7 @@ def is_address_list(row: Row, names: Sequence[str]) -> bool:
 def count_title_rows(rows: Sequence[Row]) -> int:
     """Count the leading rows that read like a title, or that lack the form of the rows below."""
     is_numbered = 2 * sum(map(has_list_marker, rows)) >= len(rows)
+    first_table_row_number = find_table_start(rows)
     # Only cells that were copied from a spreadsheet are sure to line up in columns.
     name_indexes = {
         index
@@ -123,9 +130,28 @@ def count_title_rows(rows: Sequence[Row]) -> int:
             return False
         has_name = any(row.cells[index] for index in name_indexes if index < len(row.cells))
         is_outside_columns = len(name_indexes) > 0 and not has_name
-        return is_numbered or is_outside_columns or bool(TITLE_PATTERN.search(row.cells[0]))
+        return (
+            is_numbered
+            or is_outside_columns
+            or row.number < first_table_row_number
+            or bool(TITLE_PATTERN.search(row.cells[0]))
+        )
 
     return len(list(takewhile(is_title, rows)))
+
+
+def find_table_start(rows: Sequence[Row]) -> int:
+    """Return the number of the first row below a short heading that is set apart, or else 0.
+
+    A heading is set apart by the list's last empty row, or by having no separator.
+    """
+    for index, (heading, row) in enumerate(pairwise(rows[: MAX_HEADING_ROW_COUNT + 1]), start=1):
+        body = rows[index:]
+        has_gap = row.number > heading.number + 1 and body[-1].number - row.number < len(body)
+        starts_columns = len(heading.cells) == 1 and all(len(other.cells) > 1 for other in body)
+        if len(body) >= MIN_TABLE_ROW_COUNT and (has_gap or starts_columns):
+            return row.number
+    return 0
 
 
 def has_list_marker(row: Row) -> bool:

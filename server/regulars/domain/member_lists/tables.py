@@ -1,27 +1,21 @@
-"""From bytes to text, and from text to rows of cells."""
+"""From text to rows of cells."""
 
 import csv
 import io
 from dataclasses import dataclass
 
-from charset_normalizer import from_bytes
 from clevercsv import Detector
 
 from regulars.domain.errors import RefusalError
 from regulars.domain.limits import MAX_IMPORT_ROWS
 from regulars.domain.text import clean_text
 
-# The other single-byte code pages cannot be told from cp1252 by a few names.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ["\t", ";", ","]
 DIALECT_SAMPLE_LENGTH = 8000
 # Non-empty cells plus addresses. It bounds the parsing time.
 MAX_VALUE_COUNT = 25 * MAX_IMPORT_ROWS
 OVERSIZED_LIST_MESSAGE = (
     f"This list is too large. Keep it to {MAX_IMPORT_ROWS:,} rows of names and emails."
-)
-UNREADABLE_FILE_MESSAGE = (
-    "We can’t read this file. Save it as “CSV UTF-8”, or copy its cells and paste them."
 )
 
 
@@ -38,14 +32,6 @@ class Row:
     number: int
     cells: list[str]
     source_text: str
-
-
-def decode_file(content: bytes) -> str:
-    # The default threshold rejects a short text with many accents.
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None or "\0" in str(match):
-        raise UnreadableListError(UNREADABLE_FILE_MESSAGE)
-    return str(match)
 
 
 def parse_rows(text: str) -> list[Row]:
