@@ -7,8 +7,6 @@ from flask_limiter.util import get_remote_address
 # Allows 300 clients that share one IP address to register, with retries.
 IP_ADDRESS_LIMIT = "1000 per 10 minutes"
 FAILED_ATTEMPT_LIMIT = "10 per 15 minutes"
-# For all networks together. One network alone cannot reach it, because of FAILED_ATTEMPT_LIMIT.
-FAILED_SIGN_IN_LIMIT = "100 per hour"
 CHAT_LIMIT = "120 per minute"
 # A reported photo is retained outside its uploader's control, so this also bounds that storage.
 REPORT_LIMIT = "50 per day"
