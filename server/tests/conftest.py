@@ -5,7 +5,6 @@ import secrets
 from contextlib import contextmanager
 from datetime import timedelta
 from threading import Thread, get_ident
-from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
@@ -20,10 +19,7 @@ from regulars.domain.enums import Role
 from regulars.models import User, db
 from regulars.rate_limits import limiter
 from regulars.services.accounts.sessions import create_session, encode_session_token
-from regulars.services.status import build_redis_key, connect_to_redis
 from regulars.settings import Settings
-from regulars.tasks.notifications import process_outbox
-from regulars.tasks.status import record_heartbeat
 from tests.support.browser import Browser
 from tests.support.builders import PASSWORD, Builder, build_series_body
 from tests.support.chat import send_message
@@ -31,7 +27,8 @@ from tests.support.clients import ApiClient, SocketClient
 from tests.support.concurrency import run_until_blocked
 from tests.support.database import APPLICATION_TABLES, create_temporary_database
 from tests.support.fake_clock import FakeClock
-from tests.support.smtp_server import SmtpServer
+
+pytest_plugins = ["tests.support.worker_fixtures"]
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -100,52 +97,6 @@ def load_rows(app):
             return db.session.scalars(select(model).where(*conditions)).all()
 
     return load_matching_rows
-
-
-@pytest.fixture
-def run_task(app):
-    """Return a function that runs a Celery task in this process."""
-
-    def run_in_app_context(task):
-        with app.app_context():
-            return task.run()
-
-    return run_in_app_context
-
-
-@pytest.fixture
-def celery_keys(app, run_task):
-    """The Redis keys of a Celery that is running."""
-    run_task(record_heartbeat)
-    with app.app_context():
-        keys = SimpleNamespace(
-            redis=connect_to_redis(),
-            heartbeat=build_redis_key("heartbeat"),
-            queue=build_redis_key("celery"),
-        )
-    with keys.redis:
-        yield keys
-        keys.redis.delete(keys.heartbeat, keys.queue)
-
-
-@pytest.fixture
-def smtp_server(app, settings):
-    server = SmtpServer()
-    server.start()
-    app.extensions["settings"] = settings.model_copy(update={"mail_port": server.port})
-    yield server
-    server.stop()
-
-
-@pytest.fixture
-def run_worker(run_task, smtp_server):
-    """Return a function that processes everything in the outbox that is due."""
-
-    def process_due_items():
-        while run_task(process_outbox):
-            pass
-
-    return process_due_items
 
 
 @pytest.fixture
