@@ -72,6 +72,9 @@ test('invited and name-only members', async ({ api, openApp, capture }) => {
 
   await page.getByRole('button', { name: /Walter Finch/ }).click();
   await capture('members-name-only-actions');
+
+  await page.getByRole('button', { name: 'Change their name' }).click();
+  await capture('members-name-only-rename');
 });
 
 test('personal link pages', async ({ api, mailbox, openApp, capture }) => {

@@ -5,9 +5,9 @@ from apiflask import APIBlueprint, EmptySchema
 from regulars.api.authentication import auth, get_user
 from regulars.schemas.attendance import AttendanceExportQuery, AttendanceExportView
 from regulars.schemas.groups import GroupDetailView
-from regulars.schemas.members import MemberListView, RemovalQuery, RoleInput
+from regulars.schemas.members import MemberListView, MemberNameInput, RemovalQuery, RoleInput
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.groups import group_deletion, member_export, members
+from regulars.services.groups import group_deletion, member_export, members, placeholder_members
 from regulars.services.groups.group_views import build_group_detail
 from regulars.services.groups.member_views import build_member_list
 
@@ -38,6 +38,16 @@ def change_role(group_id: UUID, user_id: UUID, json_data: RoleInput) -> MemberLi
     access = authorize_group(get_user(), group_id, Permission.ADMIN_READ, lock=True)
     members.change_role(access, user_id, json_data.role)
     return build_member_list(authorize_group(get_user(), group_id, Permission.READ))
+
+
+@blueprint.put("/groups/<uuid:group_id>/members/<uuid:user_id>/name")
+@blueprint.auth_required(auth)
+@blueprint.input(MemberNameInput)
+@blueprint.output(EmptySchema, 204)
+def rename_placeholder_member(group_id: UUID, user_id: UUID, json_data: MemberNameInput) -> str:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
+    placeholder_members.rename_placeholder_member(access, user_id, json_data.display_name)
+    return ""
 
 
 @blueprint.delete("/groups/<uuid:group_id>/members/<uuid:user_id>")

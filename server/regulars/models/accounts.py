@@ -23,7 +23,7 @@ class User(Base):
 
     id: Mapped[UuidKey]
     # Null only for a placeholder member, which can have no session and is never verified.
-    email: Mapped[str] = mapped_column(unique=True, nullable=True)
+    email: Mapped[str | None] = mapped_column(unique=True)
     # Set for a placeholder member: a name without an account, which belongs to this one group.
     placeholder_group_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("groups.id", ondelete="CASCADE", use_alter=True), index=True
@@ -52,6 +52,11 @@ class User(Base):
     def is_placeholder(self) -> bool:
         # `is not None` has no SQL form; this expression serves Python and SQL.
         return self.placeholder_group_id != None  # noqa: E711
+
+    def require_email(self) -> str:
+        if self.email is None:
+            raise ValueError(f"User {self.id} is a placeholder member and has no email")
+        return self.email
 
     def has_premium(self, now: datetime) -> bool:
         return is_entitlement_active(self.premium, self.premium_until, now)

@@ -4,7 +4,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from regulars.models.base import Base, GroupId, UserId, UuidKey
+from regulars.models.base import Base, GroupId, OptionalUserId, UserId, UuidKey
 
 
 class EmailInvitation(Base):
@@ -19,6 +19,8 @@ class EmailInvitation(Base):
     email: Mapped[str | None] = mapped_column(index=True)
     email_hash: Mapped[str]
     display_name: Mapped[str]
+    # The placeholder member that accepting takes over.
+    placeholder_id: Mapped[OptionalUserId]
     email_count: Mapped[int]
     invited_by_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True

@@ -27,7 +27,9 @@ class ImportItemView(Schema):
     display_name: str = Field(description="From the list. Empty if the row has only an address.")
     email: str | None
     action: ImportAction
-    message: str | None = Field(description="The cause of `skip` or `invalid`, for the user.")
+    message: str | None = Field(
+        description="For the user: the cause of `skip` or `invalid`, or a note on `invite`."
+    )
 
 
 class ImportPreviewView(Schema):

@@ -5,11 +5,16 @@ from pydantic import Field
 
 from regulars.domain.enums import Role
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.fields import Name
 from regulars.schemas.member_imports import PendingInvitationView
 
 
 class RoleInput(InputSchema):
     role: Role
+
+
+class MemberNameInput(InputSchema):
+    display_name: Name
 
 
 class RemovalQuery(InputSchema):

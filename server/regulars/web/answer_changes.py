@@ -47,7 +47,7 @@ def start_change(token: str) -> ResponseReturnValue:
             url_for("web.rsvp_links.show_answer_form", token=new_token, answer=answer), 303
         )
     next_path = url_for("web.occurrences.show_occurrence", occurrence_id=access.occurrence.id)
-    return submit_link_request(access.user.email, next_path=next_path, shows_email=False)
+    return submit_link_request(access.user.require_email(), next_path=next_path, shows_email=False)
 
 
 def find_change_offer(token: str) -> ChangeOffer | None:

@@ -12,7 +12,11 @@ from regulars.schemas.web_forms import JoinForm, NameForm
 from regulars.services.accounts import accounts
 from regulars.services.accounts.sign_in_links import sign_in_mailbox_owner
 from regulars.services.authorization import list_group_accesses
-from regulars.services.groups.invitation_acceptance import accept_invitation, load_invitation
+from regulars.services.groups.invitation_acceptance import (
+    accept_invitation,
+    find_invited_placeholder,
+    load_invitation,
+)
 from regulars.services.groups.invitation_cards import build_invitation_card
 from regulars.services.groups.invitations import PersonalLinkExpiredError, is_member
 from regulars.services.groups.memberships import check_group_limit
@@ -93,6 +97,7 @@ def render_invitation(token: str, errors: dict[str, str]) -> str:
         errors,
         email=email,
         display_name=invitation.display_name,
+        placeholder=find_invited_placeholder(invitation),
         has_account=invitee is not None,
         visitor=visitor,
     )

@@ -117,6 +117,9 @@ API_ROUTES = {
     "POST /groups/{group_id}/members/{user_id}/claim-link": Route(
         ADMIN_WRITERS._replace(admin="has_account")
     ),
+    "PUT /groups/{group_id}/members/{user_id}/name": Route(
+        ADMIN_WRITERS._replace(admin="has_account"), {"displayName": "Pat"}
+    ),
     "GET /groups/{group_id}/member-export": Route(ADMIN_READERS),
     "POST /groups/{group_id}/member-imports/preview": Route(ADMIN_WRITERS, {"text": "Pat"}),
     "POST /groups/{group_id}/member-imports": Route(

@@ -40,6 +40,7 @@ def list_people(text):
         "Ola Reed",
         "Renée Muñoz,Defence,renee@example.org\nBjörn Falk,Goal,bjorn@example.org\n"
         "Ola Reed,Defence,",
+        "sep=;\r\nRenée Muñoz;renee@example.org\r\nBjörn Falk;bjorn@example.org\r\nOla Reed;",
         "Paid\tRenée Muñoz\trenee@example.org\nPaid\tBjörn Falk\tbjorn@example.org\n"
         "Owes\tOla Reed\t",
         "Renée;Muñoz;Red team;renee@example.org\nBjörn;Falk;Red team;bjorn@example.org\n"

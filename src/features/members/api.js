@@ -36,6 +36,16 @@ export const useMemberRemoval = (groupId) =>
     apiClient.delete(`/groups/${groupId}/members/${userId}`, { params: { keepInviteCode } }),
   );
 
+/** The caller's form shows the error. */
+export function useMemberRename(groupId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ userId, displayName }) =>
+      apiClient.put(`/groups/${groupId}/members/${userId}/name`, { displayName }),
+    onSettled: () => invalidateGroup(queryClient, groupId),
+  });
+}
+
 export const useInviteCodeRegeneration = (groupId) =>
   useAdminMutation(groupId, () => apiClient.post(`/groups/${groupId}/invite-code`));
 

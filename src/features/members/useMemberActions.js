@@ -9,7 +9,7 @@ import { useClaimLinkCreation, useMemberRemoval, useRoleChange } from './api';
 import { useLeaveGroup } from './useGroupExit';
 
 /** Returns the `ActionSheet` actions that an admin has for `member`, who may be null. */
-export function useMemberActions(group, memberList, member, onRemove) {
+export function useMemberActions(group, memberList, member, { onRename, onRemove }) {
   const { t } = useTranslation('members');
   const { user } = useSession();
   const confirm = useConfirm();
@@ -92,6 +92,7 @@ export function useMemberActions(group, memberList, member, onRemove) {
         hint: readOnlyReason ?? t('claimLink.hint'),
         onPress: shareClaimLink,
       }),
+      buildAction('rename', readOnlyReason, { icon: 'edit-2', onPress: onRename }),
       buildRemovalAction(confirmPlaceholderRemoval),
     ];
   }

@@ -6,6 +6,7 @@ import { buildMember, buildMemberList, buildOwnMember, buildPendingInvitation } 
 const RESEND_ROUTE = 'POST /groups/{id}/email-invitations/{id}/resend';
 const WITHDRAWAL_ROUTE = 'DELETE /groups/{id}/email-invitations/{id}';
 const REMOVAL_ROUTE = 'DELETE /groups/{id}/members/{id}';
+const RENAME_ROUTE = 'PUT /groups/{id}/members/{id}/name';
 const CLAIM_URL = 'https://regulars.example/claim/token';
 const CSV_FILE = { fileName: 'members.csv', content: '"Name"' };
 
@@ -29,6 +30,7 @@ function renderMembers(invitationFields) {
       [RESEND_ROUTE]: '',
       [WITHDRAWAL_ROUTE]: '',
       [REMOVAL_ROUTE]: '',
+      [RENAME_ROUTE]: '',
     },
   });
 }
@@ -91,6 +93,17 @@ test('shares the claim link of a placeholder member', async () => {
   await pressButton(/Share their personal link/);
 
   expect(adapters.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(CLAIM_URL));
+});
+
+test('renames a placeholder member', async () => {
+  const { server } = await renderMembers();
+  await pressButton(/Ola Reed/);
+  await pressButton('Change their name');
+
+  await userEvent.type(await screen.findByDisplayValue('Ola Reed'), 'e');
+  await pressButton('Save');
+
+  expect(server.getRequests(RENAME_ROUTE)).toMatchObject([{ body: { displayName: 'Ola Reede' } }]);
 });
 
 test('offers no admin role to a placeholder member', async () => {

@@ -4,6 +4,7 @@ import csv
 import io
 from dataclasses import dataclass
 
+import regex
 from clevercsv import Detector
 
 from regulars.domain.errors import RefusalError
@@ -11,6 +12,8 @@ from regulars.domain.limits import MAX_IMPORT_ROWS
 from regulars.domain.text import clean_text
 
 DELIMITERS = ["\t", ";", ","]
+# The first line with which some exports tell Excel their delimiter.
+SEPARATOR_HINT_PATTERN = regex.compile(r"^sep=.")
 DIALECT_SAMPLE_LENGTH = 8000
 # Non-empty cells plus addresses. It bounds the parsing time.
 MAX_VALUE_COUNT = 25 * MAX_IMPORT_ROWS
@@ -36,7 +39,8 @@ class Row:
 
 def parse_rows(text: str) -> list[Row]:
     """Return the rows that have a visible cell. Without a delimiter, each line is one cell."""
-    lines = io.StringIO(text.removeprefix("\ufeff"), newline=None).readlines()
+    text = SEPARATOR_HINT_PATTERN.sub("", text.removeprefix("\ufeff"))
+    lines = io.StringIO(text, newline=None).readlines()
     dialect = Detector().detect("".join(lines)[:DIALECT_SAMPLE_LENGTH], delimiters=DELIMITERS)
     reader = csv.reader(
         lines, delimiter=(dialect and dialect.delimiter) or "\t", skipinitialspace=True

@@ -46,7 +46,7 @@ def change_email(session: Session, change: EmailChangeInput) -> None:
     revoke_emailed_links(user)
     db.session.execute(delete(RsvpLinkToken).where(RsvpLinkToken.user_id == user.id))
     if user.is_email_verified:
-        enqueue_address_email(OutboxKind.EMAIL_CHANGED, user, user.email)
+        enqueue_address_email(OutboxKind.EMAIL_CHANGED, user, user.require_email())
     user.email = change.email
     try:
         db.session.flush()

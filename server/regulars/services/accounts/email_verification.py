@@ -23,7 +23,7 @@ MAX_ATTEMPT_COUNT = 5
 
 def request_verification_code(user: User) -> None:
     if not user.is_email_verified:
-        consume_account_email_allowance(OutboxKind.VERIFICATION_CODE, user.email)
+        consume_account_email_allowance(OutboxKind.VERIFICATION_CODE, user.require_email())
         enqueue_event(OutboxKind.VERIFICATION_CODE, str(uuid4()), payload={"user_id": str(user.id)})
 
 
@@ -45,7 +45,7 @@ def create_verification_code(user: User, email: str) -> str:
 def verify_email(user: User, typed_code: str) -> None:
     lock_user(user)
     if not user.is_email_verified:
-        consume_verification_code(user, user.email, typed_code)
+        consume_verification_code(user, user.require_email(), typed_code)
         mark_email_verified(user)
 
 

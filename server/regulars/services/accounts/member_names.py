@@ -11,7 +11,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from regulars.domain.member_names import choose_name_suffix, compute_name_key
-from regulars.models import MemberName, Rsvp, User, db
+from regulars.models import MemberName, Membership, Rsvp, User, db
 from regulars.models.member_names import HAS_SUFFIX
 
 
@@ -36,6 +36,17 @@ def load_member_names(group_id: UUID) -> MemberNames:
         )
     )
     return MemberNames(dict(rows.all()))
+
+
+def load_placeholder_ids_by_name_key(group_id: UUID) -> dict[str, UUID]:
+    """The key includes the name's suffix, so it identifies one member."""
+    rows = db.session.execute(
+        select(MemberName.name_key, MemberName.user_id)
+        .join(User, User.id == MemberName.user_id)
+        .join(Membership, Membership.user_id == User.id)
+        .where(User.placeholder_group_id == group_id)
+    )
+    return dict(rows.all())
 
 
 def assign_member_name(group_id: UUID, user: User) -> None:

@@ -15,8 +15,10 @@ from regulars.context import build_public_url, get_now, get_settings
 from regulars.domain.enums import OutboxKind
 from regulars.domain.errors import NotFoundError, RefusalError
 from regulars.domain.limits import INVITATION_LIFETIME_DAYS
+from regulars.domain.member_names import compute_name_key
 from regulars.models import EmailInvitation, User, db
 from regulars.schemas.member_imports import PendingInvitationView
+from regulars.services.accounts.member_names import load_placeholder_ids_by_name_key
 from regulars.services.authorization import GroupAccess
 from regulars.services.groups.invitation_limits import consume_invitation_allowance, lock_quota
 from regulars.services.outbox import enqueue_event
@@ -70,6 +72,7 @@ def invite_addresses(
         )
     )
     invitation_by_hash = load_invitations_by_hash(group_id)
+    placeholder_id_by_key = load_placeholder_ids_by_name_key(group_id)
     refusals = []
     with db.session.no_autoflush:
         # In one order, so that concurrent imports lock the allowances without a deadlock.
@@ -84,6 +87,7 @@ def invite_addresses(
                 id=uuid4(), group_id=group_id, email_hash=email_hash, email_count=0
             )
             invitation.email, invitation.display_name = email, display_name
+            invitation.placeholder_id = placeholder_id_by_key.get(compute_name_key(display_name))
             db.session.add(invitation)
             enqueue_invitation_email(invitation, access.user)
     return refusals

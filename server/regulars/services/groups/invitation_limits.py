@@ -33,7 +33,7 @@ def hash_mailbox(email: str) -> str:
 
 
 def count_remaining_invitations(admin: User) -> int:
-    quota = db.session.get(InvitationQuota, hash_mailbox(admin.email))
+    quota = db.session.get(InvitationQuota, hash_mailbox(admin.require_email()))
     is_current = quota is not None and quota.expires_at > get_now()
     return DAILY_INVITATION_LIMIT - (quota.email_count if quota and is_current else 0)
 
@@ -45,7 +45,7 @@ def lock_quota(admin: User) -> InvitationQuota:
     now = get_now()
     quota = db.session.scalars(
         insert(InvitationQuota)
-        .values(mailbox_hash=hash_mailbox(admin.email), email_count=0, expires_at=now)
+        .values(mailbox_hash=hash_mailbox(admin.require_email()), email_count=0, expires_at=now)
         # The update changes nothing. It locks the existing row and returns it.
         .on_conflict_do_update(
             index_elements=[InvitationQuota.mailbox_hash],

@@ -11,6 +11,7 @@ from regulars.schemas.member_imports import (
     MemberImportView,
     PersonInput,
 )
+from regulars.services.accounts.member_names import load_placeholder_ids_by_name_key
 from regulars.services.authorization import GroupAccess
 from regulars.services.groups.email_invitations import (
     MAX_EMAIL_COUNT,
@@ -22,6 +23,10 @@ from regulars.services.groups.member_views import list_members
 from regulars.services.groups.placeholder_members import add_placeholder_members
 from regulars.services.realtime import emit_group_changed
 from regulars.services.tokens import hash_token
+
+TAKE_OVER_MESSAGE = (
+    "Already here by name, and keeps that history on joining. Change the name if it’s someone else."
+)
 
 
 def preview_import(access: GroupAccess, entries: Sequence[Entry]) -> ImportPreviewView:
@@ -63,6 +68,7 @@ def classify_entries(access: GroupAccess, entries: Sequence[Entry]) -> list[Impo
     to a member's name.
     """
     reason_by_key = load_skip_reasons(access)
+    placeholder_id_by_key = load_placeholder_ids_by_name_key(access.group.id)
     items = []
     for entry in entries:
         key = hash_token(entry.email) if entry.email else compute_name_key(entry.display_name)
@@ -73,6 +79,8 @@ def classify_entries(access: GroupAccess, entries: Sequence[Entry]) -> list[Impo
             action, message = ImportAction.SKIP, reason_by_key[key]
         else:
             action = ImportAction.INVITE if entry.email else ImportAction.NAME_ONLY
+            if entry.email and compute_name_key(entry.display_name) in placeholder_id_by_key:
+                message = TAKE_OVER_MESSAGE
             reason_by_key[key] = (
                 "Repeats an earlier address"
                 if entry.email
@@ -101,6 +109,6 @@ def load_skip_reasons(access: GroupAccess) -> dict[str, str]:
             reason_by_key[email_hash] = "Was invited twice. Share the group’s link instead."
     for user, _ in list_members(access.group.id):
         reason_by_key[compute_name_key(user.display_name)] = "This name is already in the group"
-        if not user.is_placeholder:
+        if user.email is not None:
             reason_by_key[hash_token(user.email)] = "Already in the group"
     return reason_by_key

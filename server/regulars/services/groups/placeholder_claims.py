@@ -9,13 +9,13 @@ from sqlalchemy.dialects.postgresql import insert
 from regulars.context import build_public_url, get_now
 from regulars.domain.attendance import is_flaky
 from regulars.domain.enums import Answer
-from regulars.domain.errors import RefusalError
 from regulars.domain.limits import INVITATION_LIFETIME_DAYS
 from regulars.models import Attendance, ClaimLink, Group, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.member_imports import ClaimLinkView
 from regulars.services.accounts.sessions import lock_user
-from regulars.services.authorization import LOCK_GROUP, GroupAccess, load_member
+from regulars.services.authorization import LOCK_GROUP, GroupAccess
 from regulars.services.groups.invitations import PersonalLinkExpiredError, admit_user, is_member
+from regulars.services.groups.placeholder_members import load_placeholder
 from regulars.services.occurrences.attendance_history import load_latest_records
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.roster import delete_rsvp
@@ -25,13 +25,11 @@ from regulars.services.tokens import generate_token, hash_token
 
 def create_claim_link(access: GroupAccess, user_id: UUID) -> ClaimLinkView:
     """Replace the member's link, so that one which reached the wrong person can be revoked."""
-    user, _ = load_member(access, user_id)
-    if not user.is_placeholder:
-        raise RefusalError("has_account", "This member already has an account")
+    placeholder = load_placeholder(access, user_id)
     token = generate_token()
     expires_at = get_now() + timedelta(days=INVITATION_LIFETIME_DAYS)
     db.session.merge(
-        ClaimLink(user_id=user_id, token_hash=hash_token(token), expires_at=expires_at)
+        ClaimLink(user_id=placeholder.id, token_hash=hash_token(token), expires_at=expires_at)
     )
     return ClaimLinkView(url=build_public_url(f"/claim/{token}"), expires_at=expires_at)
 
@@ -50,11 +48,19 @@ def load_claimable_member(token: str) -> tuple[User, Group]:
 
 
 def claim_placeholder_member(user: User, token: str) -> Group:
-    """Move the placeholder's records to `user`, who joins the group unless they are in it."""
     lock_user(user)
     db.session.execute(LOCK_GROUP, {"group_id": load_claimable_member(token)[1].id})
     # Loaded again, because another request may have used the link before the lock was granted.
     placeholder, group = load_claimable_member(token)
+    merge_placeholder_member(group, placeholder, user)
+    return group
+
+
+def merge_placeholder_member(group: Group, placeholder: User, user: User) -> None:
+    """Move the records of `placeholder` to `user`, who joins `group` unless they are in it.
+
+    The caller has locked `user` and `group`.
+    """
     placeholder_joined_at = db.session.get_one(Membership, (group.id, placeholder.id)).joined_at
     transfer_rsvps(group, placeholder, user)
     transfer_attendance(placeholder, user)
@@ -66,7 +72,6 @@ def claim_placeholder_member(user: User, token: str) -> Group:
     backdate_membership(membership, placeholder_joined_at)
     membership.flaky = is_flaky(load_latest_records(group.id, [user.id])[user.id])
     emit_group_changed(group.id)
-    return group
 
 
 def transfer_rsvps(group: Group, placeholder: User, user: User) -> None:

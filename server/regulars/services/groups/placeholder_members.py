@@ -4,7 +4,7 @@ A placeholder member is a User without an address, so rosters and attendance nee
 """
 
 from collections.abc import Sequence
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, exists, insert
 
@@ -12,8 +12,10 @@ from regulars.context import get_now
 from regulars.domain.errors import RefusalError
 from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
 from regulars.models import ClaimLink, Group, Membership, Rsvp, User, db
-from regulars.services.accounts.member_names import assign_member_names
+from regulars.services.accounts.member_names import assign_member_names, update_member_names
+from regulars.services.authorization import GroupAccess, load_member
 from regulars.services.groups.memberships import count_members
+from regulars.services.realtime import emit_group_changed
 
 
 def add_placeholder_members(group: Group, display_names: Sequence[str]) -> list[User]:
@@ -36,6 +38,20 @@ def add_placeholder_members(group: Group, display_names: Sequence[str]) -> list[
     )
     assign_member_names(group.id, users)
     return users
+
+
+def load_placeholder(access: GroupAccess, user_id: UUID) -> User:
+    user, _ = load_member(access, user_id)
+    if not user.is_placeholder:
+        raise RefusalError("has_account", "This member already has an account")
+    return user
+
+
+def rename_placeholder_member(access: GroupAccess, user_id: UUID, display_name: str) -> None:
+    user = load_placeholder(access, user_id)
+    user.display_name = display_name
+    update_member_names(user)
+    emit_group_changed(access.group.id)
 
 
 def discard_placeholder_member(user: User) -> None:

@@ -39,7 +39,7 @@ def compose_verification_email(payload: dict[str, Any]) -> Email | None:
     user = db.session.get(User, UUID(payload["user_id"]))
     if user is None or user.is_email_verified:
         return None
-    code = create_verification_code(user, user.email)
+    code = create_verification_code(user, user.require_email())
     content = EmailContent(
         subject=f"{code} is your Regulars verification code",
         heading="Confirm your email",
@@ -48,7 +48,7 @@ def compose_verification_email(payload: dict[str, Any]) -> Email | None:
         code=code,
         footer="If you didn’t sign up for Regulars, ignore this email and don’t share the code.",
     )
-    return render_email(user.email, content)
+    return render_email(user.require_email(), content)
 
 
 def compose_email_change_code(payload: dict[str, Any]) -> Email | None:
@@ -127,7 +127,7 @@ def compose_deletion_email(payload: dict[str, Any]) -> Email | None:
         buttons=[EmailButton("Review and delete", create_deletion_url(user))],
         footer="If you didn’t ask for this, ignore this email and your account stays as it is.",
     )
-    return render_email(user.email, content)
+    return render_email(user.require_email(), content)
 
 
 # A composer receives the event's payload, and returns None if the email no longer applies.

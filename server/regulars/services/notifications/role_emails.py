@@ -14,7 +14,7 @@ from regulars.services.notifications.emails import EmailButton, EmailContent, re
 
 def compose_admin_role_email(payload: dict[str, Any]) -> Email | None:
     row = db.session.execute(
-        select(User.email, Group)
+        select(User, Group)
         .join(Membership, Membership.user_id == User.id)
         .join(Group, Group.id == Membership.group_id)
         .where(
@@ -27,7 +27,7 @@ def compose_admin_role_email(payload: dict[str, Any]) -> Email | None:
     ).first()
     if row is None:
         return None
-    email, group = row
+    user, group = row
     cause = (
         f"The admin of {group.name} can no longer run it, so the role has passed to you."
         if payload["is_automatic"]
@@ -41,4 +41,4 @@ def compose_admin_role_email(payload: dict[str, Any]) -> Email | None:
         buttons=[EmailButton("Open the group", members_url)],
         footer="Don’t want the role? Under Members, make someone else an admin and step down.",
     )
-    return render_email(email, content)
+    return render_email(user.require_email(), content)

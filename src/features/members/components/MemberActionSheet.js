@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, Banner, ListCard } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { useMemberActions } from '../useMemberActions';
+import { MemberNameSheet } from './MemberNameSheet';
 import { MemberRemovalSheet } from './MemberRemovalSheet';
 import { MemberRow } from './MemberRow';
 
@@ -32,7 +33,11 @@ function MemberSummary({ member }) {
 export function MemberActionSheet({ group, memberList, member, visible, onClose }) {
   const { t } = useTranslation('members');
   const [isRemovalVisible, setIsRemovalVisible] = useState(false);
-  const actions = useMemberActions(group, memberList, member, () => setIsRemovalVisible(true));
+  const [isRenameVisible, setIsRenameVisible] = useState(false);
+  const actions = useMemberActions(group, memberList, member, {
+    onRename: () => setIsRenameVisible(true),
+    onRemove: () => setIsRemovalVisible(true),
+  });
 
   return (
     <>
@@ -43,6 +48,14 @@ export function MemberActionSheet({ group, memberList, member, visible, onClose 
         header={member && <MemberSummary member={member} />}
         actions={actions}
       />
+      {member?.isPlaceholder && (
+        <MemberNameSheet
+          group={group}
+          member={member}
+          visible={isRenameVisible}
+          onClose={() => setIsRenameVisible(false)}
+        />
+      )}
       {member && (
         <MemberRemovalSheet
           group={group}

@@ -9,6 +9,9 @@
   {% else %}
     <form class="card" method="post">
       {{ csrf_field() }}
+      {% if placeholder %}
+        <p class="secondary">Your organiser added you as <bdi>{{ placeholder.display_name }}</bdi>. Any answers and attendance so far come with you.</p>
+      {% endif %}
       {% if user %}
         <button class="button primary">Join the group</button>
         <p class="caption centered">You’re joining as {{ user.display_name }}, {{ email }}.</p>
