@@ -51,6 +51,8 @@ def submit_invitation(token: str) -> ResponseReturnValue:
             return render_invitation(token, describe_field_errors(error)), 422
         user = accounts.create_browser_user(email, form.display_name)
     elif user is not find_user():
+        # Raises if a concurrent attempt has just created `user` with this invitation.
+        load_invitation(token)
         return submit_link_request(email, next_path=request.path)
     elif find_tier_refusal(user, db.session.get_one(Group, invitation.group_id)):
         return render_invitation(token, {}), 403

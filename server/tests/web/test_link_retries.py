@@ -1,6 +1,9 @@
+from functools import partial
+
 import pytest
 
 from regulars.models import Session
+from tests.support.concurrency import run_simultaneously
 from tests.support.member_imports import post_import
 from tests.support.smtp_server import find_path
 
@@ -53,6 +56,14 @@ def test_double_tap_lands_on_the_occurrence(browser, submit_form, open_occurrenc
     submit_form(browser)
 
     assert submit_form(browser).path == f"/events/{open_occurrence.id}"
+
+
+def test_simultaneous_attempts_both_land_on_the_occurrence(
+    browser, stale_browser, submit_form, open_occurrence
+):
+    run_simultaneously([partial(submit_form, browser), partial(submit_form, stale_browser)])
+
+    assert browser.path == stale_browser.path == f"/events/{open_occurrence.id}"
 
 
 def test_retry_creates_no_second_session(browser, stale_browser, submit_form, load_rows):

@@ -62,7 +62,8 @@ SELECT_RECIPIENTS = (
 @dataclass(frozen=True)
 class Recipient:
     user_id: UUID
-    email: str
+    # None for a placeholder member, which is never verified and so accepts no email.
+    email: str | None
     is_email_verified: bool
     channels: ChannelRules
     locale_preference: LocalePreference

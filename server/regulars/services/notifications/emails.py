@@ -37,6 +37,8 @@ class EmailContent:
 
 def render_notice_email(addressed_notice: AddressedNotice) -> Email:
     context, recipient, notice, rsvp_token = addressed_notice
+    if recipient.email is None:
+        raise ValueError(f"Recipient {recipient.user_id} has no email")
     open_buttons = (
         [EmailButton("Open in Regulars", build_public_url(notice.path))] if notice.path else []
     )

@@ -39,6 +39,15 @@ def test_preview_gives_each_row_an_action(admin_client, group, member):
     assert items[3]["message"] == "Row 4: Enter an email address like name@example.com"
 
 
+def test_file_is_decoded_for_the_language_of_the_admin(builder, create_client, group):
+    admin = builder.create_member(group, Role.ADMIN, language_tag="pl-PL")
+    data = {"file": (BytesIO("Łukasz Wąs".encode("cp1250")), "a.csv")}
+
+    response = create_client(admin).post(f"/groups/{group.id}/member-imports/preview", data=data)
+
+    assert response.json["items"][0]["displayName"] == "Łukasz Wąs"
+
+
 @pytest.mark.parametrize(
     "build_data",
     [lambda: {"file": (BytesIO("Renée".encode("cp1252")), "a.csv")}, lambda: {"text": "Renée"}],
