@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components/ui';
 import { useSession } from '../../../src/contexts/session';
 import { updateProfile } from '../../../src/features/account/api';
-import { createGroup, useGroupMutation } from '../../../src/features/groups/api';
+import { useCreateGroup, useGroupMutation } from '../../../src/features/groups/api';
 import {
   advanceTime,
   buildErrorResponse,
@@ -75,7 +75,7 @@ test('a profile response that arrives after sign-out stores nothing', async () =
 test('a group that is saved after sign-out does not reach the next user', async () => {
   function CreateAndSignOutButton() {
     const { signOut } = useSession();
-    const { mutate } = useGroupMutation(createGroup);
+    const { mutate } = useGroupMutation(useCreateGroup());
     const createGroupThenSignOut = () => {
       mutate({ name: 'Private club', timeZone: 'UTC' });
       return signOut();
@@ -97,6 +97,7 @@ test('a group that is saved after sign-out does not reach the next user', async 
   await signIn();
   await advanceTime(2_000);
 
+  expect(app.server.getRequests('POST /groups')).toHaveLength(1);
   expect(await AsyncStorage.getItem('user:queryCache')).not.toContain('Private club');
 });
 
