@@ -11,10 +11,12 @@ from unittest.mock import Mock
 
 import psutil
 import pytest
+from flask import Flask
 from kombu.exceptions import OperationalError
 
 from regulars.app import create_app
 from regulars.models import db
+from regulars.tasks import register_tasks
 from tests.support.certificates import create_certificate, create_server_context
 from tests.support.deployment import send_request
 
@@ -78,22 +80,24 @@ def start_tls_server(certificate_path):
             server.shutdown()
 
 
-def connect_to_broker(settings, adapters, redis_url):
-    app = create_app(settings.model_copy(update={"redis_url": redis_url}), adapters)
+def connect_to_broker(settings, redis_url):
+    """`create_app` would also bind the process's rate limiter to `redis_url`."""
+    app = Flask(__name__)
+    register_tasks(app, settings.model_copy(update={"redis_url": redis_url}))
     app.extensions["celery"].connection().ensure_connection(max_retries=0)
 
 
-def test_celery_refuses_an_untrusted_redis_certificate(settings, adapters, tmp_path):
+def test_celery_refuses_an_untrusted_redis_certificate(settings, tmp_path):
     with (
         start_tls_server(create_certificate(tmp_path)) as port,
         pytest.raises(OperationalError, match="CERTIFICATE_VERIFY_FAILED"),
     ):
-        connect_to_broker(settings, adapters, f"rediss://127.0.0.1:{port}/0")
+        connect_to_broker(settings, f"rediss://127.0.0.1:{port}/0")
 
 
-def test_celery_refuses_the_certificate_of_another_host(settings, adapters, tmp_path, monkeypatch):
+def test_celery_refuses_the_certificate_of_another_host(settings, tmp_path, monkeypatch):
     path = create_certificate(tmp_path, "127.0.0.2")
     monkeypatch.setenv("SSL_CERT_FILE", str(path))
 
     with start_tls_server(path) as port, pytest.raises(OperationalError, match="mismatch"):
-        connect_to_broker(settings, adapters, f"rediss://127.0.0.1:{port}/0")
+        connect_to_broker(settings, f"rediss://127.0.0.1:{port}/0")
