@@ -39,6 +39,8 @@ function buildExport() {
     notifications: [],
     sessions: [],
     signInLinks: [],
+    receivedInvitations: [],
+    sentInvitations: [],
     devices: [],
   };
 }
