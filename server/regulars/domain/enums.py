@@ -44,6 +44,16 @@ class RsvpSource(StrEnum):
 
     MEMBER = "member"
     ADMIN = "admin"
+    STANDING = "standing"
+    AWAY = "away"
+
+
+class StandingChoice(StrEnum):
+    """A member's standing answer for a series."""
+
+    ASK = "ask"
+    IN = "in"
+    IF_NEEDED = "if_needed"
 
 
 class MessageKind(StrEnum):
@@ -95,6 +105,9 @@ class OutboxKind(StrEnum):
     STATUS_CHANGED = "status_changed"
     OCCURRENCES_REVISED = "occurrences_revised"
     ANSWERED_BY_ADMIN = "answered_by_admin"
+    AUTOMATICALLY_WAITLISTED = "automatically_waitlisted"
+    STANDING_ANSWER_RESET = "standing_answer_reset"
+    AWAY_SET_BY_ADMIN = "away_set_by_admin"
     GROUP_DELETED = "group_deleted"
     CHAT_MESSAGE = "chat_message"
     CHAT_DIGEST = "chat_digest"

@@ -50,6 +50,7 @@ from regulars.models.occurrences import (
 from regulars.models.places import Place
 from regulars.models.purchases import Purchase
 from regulars.models.revisions import OccurrenceRevision, SeenRevision
+from regulars.models.standing_answers import AwayPeriod, StandingAnswer
 
 __all__ = [
     "IS_EARLIEST_MEMBERSHIP",
@@ -57,6 +58,7 @@ __all__ = [
     "TEMPLATE_FIELDS",
     "AccountDeletionLink",
     "Attendance",
+    "AwayPeriod",
     "Base",
     "Block",
     "Channel",
@@ -94,6 +96,7 @@ __all__ = [
     "Session",
     "SignInLink",
     "SocketConnection",
+    "StandingAnswer",
     "StoredResponse",
     "SuspendedAddress",
     "User",

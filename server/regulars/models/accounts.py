@@ -1,6 +1,6 @@
 import secrets
 import uuid
-from datetime import datetime
+from datetime import date, datetime
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.ext.hybrid import hybrid_property
@@ -42,6 +42,8 @@ class User(Base):
     calendar_token: Mapped[str] = mapped_column(
         unique=True, default=lambda: secrets.token_urlsafe(32)
     )
+    # No away period of the user ends later, so that reads for most users need not load any.
+    away_until: Mapped[date | None]
     created_at: Mapped[datetime]
 
     @property

@@ -1,9 +1,18 @@
 """Everything stored about a user, apart from credentials."""
 
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
-from regulars.domain.enums import Answer, NotificationType, OutboxKind, Plan, Platform, Role, Theme
+from regulars.domain.enums import (
+    Answer,
+    NotificationType,
+    OutboxKind,
+    Plan,
+    Platform,
+    Role,
+    StandingChoice,
+    Theme,
+)
 from regulars.domain.notifications import DeliveryChannel
 from regulars.schemas.base import Schema
 from regulars.schemas.chat_export import ChatExport
@@ -70,6 +79,21 @@ class ExportedRsvp(ExportedOccurrenceRecord):
     updated_at: datetime
 
 
+class ExportedStandingAnswer(Schema):
+    group_name: str
+    title: str
+    answer: StandingChoice
+    updated_at: datetime
+
+
+class ExportedAwayPeriod(Schema):
+    """`groupName` is null for a period that covers all groups."""
+
+    group_name: str | None
+    start_date: date
+    end_date: date
+
+
 class ExportedAttendance(ExportedOccurrenceRecord):
     attended: bool
 
@@ -117,6 +141,8 @@ class AccountExport(Schema):
     received_invitations: list[ExportedReceivedInvitation]
     sent_invitations: list[ExportedSentInvitation]
     rsvps: list[ExportedRsvp]
+    standing_answers: list[ExportedStandingAnswer]
+    away_periods: list[ExportedAwayPeriod]
     attendance: list[ExportedAttendance]
     location_shares: list[ExportedLocationShare]
     chat: ChatExport

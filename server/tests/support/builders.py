@@ -1,12 +1,12 @@
 """Builders, so that a test states only the fields that matter."""
 
-from datetime import timedelta
+from datetime import date, time, timedelta
 from itertools import count
 from uuid import uuid4
 
-from regulars.domain.enums import Answer, Role
+from regulars.domain.enums import Answer, Frequency, Role
 from regulars.domain.status import compute_status
-from regulars.models import EmailInvitation, Group, Membership, Occurrence, Rsvp, User, db
+from regulars.models import EmailInvitation, Group, Membership, Occurrence, Rsvp, Series, User, db
 from regulars.services.accounts.member_names import assign_member_name
 from regulars.services.accounts.passwords import hash_password
 from regulars.services.occurrences.occurrences import add_occurrence
@@ -77,6 +77,22 @@ class Builder:
             "expires_at": self.clock.now + timedelta(days=1),
         }
         return self.save(EmailInvitation(group_id=group.id, **defaults | fields))
+
+    def create_series(self, group, **fields):
+        """Create a weekly series without occurrences."""
+        defaults = {
+            "title": "Five-a-side",
+            "venue_name": "Riverside Park",
+            "anchor_date": date(2027, 1, 12),
+            "start_local": time(19),
+            "frequency": Frequency.WEEKLY,
+            "duration_min": 90,
+            "rsvp_lead_days": 7,
+            "reminder_lead_hours": 24,
+            "threshold": 0,
+            "created_at": self.clock.now,
+        }
+        return self.save(Series(group_id=group.id, **defaults | fields))
 
     def create_occurrence(self, group, starts_in=timedelta(days=2), **fields):
         """Create a one-off whose stored status is current; by default it is open."""

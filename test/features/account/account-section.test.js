@@ -24,6 +24,8 @@ function buildExport() {
     createdGroupNames: ['Football'],
     removedFromGroupNames: [],
     rsvps: [],
+    standingAnswers: [],
+    awayPeriods: [],
     attendance: [],
     locationShares: [],
     seenChanges: [],

@@ -9,18 +9,24 @@ from sqlalchemy import Row, and_, bindparam, exists, select
 
 from regulars.context import get_adapters, get_now
 from regulars.domain.date_styles import LocalePreference
-from regulars.domain.enums import Answer, NotificationType, Role
+from regulars.domain.enums import Answer, NotificationType, Role, StandingChoice
+from regulars.domain.local_time import convert_to_local
 from regulars.domain.notifications import ChannelRules, DeliveryChannel
 from regulars.domain.tier import is_entitlement_active, is_membership_read_only
 from regulars.models import (
     IS_EARLIEST_MEMBERSHIP,
+    AwayPeriod,
     DeviceToken,
+    Group,
     Membership,
     NotificationPref,
+    Occurrence,
     Rsvp,
+    StandingAnswer,
     User,
     db,
 )
+from regulars.models.standing_answers import build_coverage_condition
 
 SELECT_USERS = (
     select(
@@ -42,6 +48,12 @@ SELECT_USERS = (
     )
     .where(~User.is_suspended)
 )
+IS_AWAY = exists().where(
+    AwayPeriod.user_id == User.id,
+    build_coverage_condition(
+        bindparam("group_id"), bindparam("occurrence_id"), bindparam("local_date")
+    ),
+)
 SELECT_RECIPIENTS = (
     SELECT_USERS.add_columns(
         Membership.role,
@@ -50,10 +62,16 @@ SELECT_RECIPIENTS = (
         Rsvp.answer,
         Rsvp.waitlist_position,
         Rsvp.is_on_roster.is_(True).label("is_on_roster"),
+        StandingAnswer.answer.label("standing_answer"),
+        IS_AWAY.label("is_away"),
     )
     .join(Membership, Membership.user_id == User.id)
     .outerjoin(
         Rsvp, and_(Rsvp.user_id == User.id, Rsvp.occurrence_id == bindparam("occurrence_id"))
+    )
+    .outerjoin(
+        StandingAnswer,
+        and_(StandingAnswer.user_id == User.id, StandingAnswer.series_id == bindparam("series_id")),
     )
     .where(Membership.group_id == bindparam("group_id"))
 )
@@ -74,6 +92,9 @@ class Recipient:
     answer: Answer | None = None
     waitlist_position: int | None = None
     is_on_roster: bool = False
+    # For the occurrence's series and date.
+    standing_answer: StandingChoice = StandingChoice.ASK
+    is_away: bool = False
 
     @property
     def is_type_muted(self) -> bool:
@@ -113,7 +134,8 @@ def load_recipients(
     """Return the members among `user_ids`, or all members if it is None."""
     rows = db.session.connection().execute(
         SELECT_RECIPIENTS if user_ids is None else SELECT_RECIPIENTS.where(User.id.in_(user_ids)),
-        {"group_id": group_id, "type": notification_type, "occurrence_id": occurrence_id},
+        {"group_id": group_id, "type": notification_type}
+        | build_occurrence_parameters(occurrence_id),
     )
     recipients = []
     for row in rows:
@@ -133,9 +155,24 @@ def load_recipients(
                 answer=row.answer,
                 waitlist_position=row.waitlist_position,
                 is_on_roster=row.is_on_roster,
+                standing_answer=row.standing_answer or StandingChoice.ASK,
+                is_away=row.is_away,
             )
         )
     return recipients
+
+
+def build_occurrence_parameters(occurrence_id: UUID | None) -> dict[str, Any]:
+    """Callers have loaded the occurrence and its group, so the session needs no query."""
+    if occurrence_id is None:
+        return {"occurrence_id": None, "series_id": None, "local_date": None}
+    occurrence = db.session.get_one(Occurrence, occurrence_id)
+    time_zone = db.session.get_one(Group, occurrence.group_id).time_zone
+    return {
+        "occurrence_id": occurrence_id,
+        "series_id": occurrence.series_id,
+        "local_date": convert_to_local(occurrence.starts_at, time_zone).date(),
+    }
 
 
 def load_former_member(user_id: UUID, notification_type: NotificationType) -> list[Recipient]:

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, select
 from regulars.context import get_now
 from regulars.models import (
     Attendance,
+    AwayPeriod,
     Delivery,
     DeviceToken,
     EmailInvitation,
@@ -23,8 +24,10 @@ from regulars.models import (
     Removal,
     Rsvp,
     SeenRevision,
+    Series,
     Session,
     SignInLink,
+    StandingAnswer,
     User,
     db,
 )
@@ -52,6 +55,8 @@ def build_account_export(user: User) -> AccountExport:
         else [],
         sent_invitations=list_invitations(EmailInvitation.invited_by_id == user.id),
         rsvps=list_occurrence_records(Rsvp, user, Rsvp.is_answered_by_admin),
+        standing_answers=list_standing_answers(user),
+        away_periods=list_away_periods(user),
         attendance=list_occurrence_records(Attendance, user),
         location_shares=list_occurrence_records(LocationShare, user),
         chat=export_user_chat_data(user),
@@ -104,6 +109,25 @@ def list_occurrence_records(
         .join(Group, Group.id == Occurrence.group_id)
         .where(model.user_id == user.id)
         .order_by(Occurrence.starts_at)
+    ).all()
+
+
+def list_standing_answers(user: User) -> Sequence[Any]:
+    return db.session.execute(
+        select(StandingAnswer.__table__, GROUP_NAME, Series.title)
+        .join(Series, Series.id == StandingAnswer.series_id)
+        .join(Group, Group.id == Series.group_id)
+        .where(StandingAnswer.user_id == user.id)
+        .order_by(Group.name, Series.title)
+    ).all()
+
+
+def list_away_periods(user: User) -> Sequence[Any]:
+    return db.session.execute(
+        select(AwayPeriod.__table__, GROUP_NAME)
+        .outerjoin(Group, Group.id == AwayPeriod.group_id)
+        .where(AwayPeriod.user_id == user.id)
+        .order_by(AwayPeriod.start_date)
     ).all()
 
 

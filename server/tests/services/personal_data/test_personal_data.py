@@ -9,7 +9,7 @@ import pytest
 from sqlalchemy import Uuid, select
 
 from regulars import models
-from regulars.domain.enums import NotificationType, Plan, Platform
+from regulars.domain.enums import NotificationType, Plan, Platform, StandingChoice
 from regulars.domain.notifications import DeliveryChannel
 from regulars.models import db
 from tests.support.chat import put_reaction, send_message, send_photo
@@ -19,6 +19,7 @@ from tests.support.database import APPLICATION_TABLES
 # A table that is added here also needs a line on the privacy page.
 EXPORT_PATH_BY_TABLE = {
     "attendances": "attendance",
+    "away_periods": "awayPeriods",
     "blocks": "chat.blockedNames",
     "deliveries": "notifications",
     "device_tokens": "devices",
@@ -39,6 +40,7 @@ EXPORT_PATH_BY_TABLE = {
     "rsvps": "rsvps",
     "seen_revisions": "seenChanges",
     "sessions": "sessions",
+    "standing_answers": "standingAnswers",
     "users": "profile",
 }
 # These hold credentials and work in progress, which are deleted but not exported.
@@ -108,6 +110,7 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
     fields_by_model = {
         models.AccountDeletionLink: {"token_hash": SECRET, "expires_at": now},
         models.Attendance: {"occurrence_id": past_occurrence.id, "attended": False},
+        models.AwayPeriod: {"start_date": now.date(), "end_date": now.date()},
         models.ClaimLink: {"token_hash": SECRET, "expires_at": now},
         models.Delivery: {
             "event_id": event.id,
@@ -144,6 +147,12 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
             "socket_id": "1",
             "session_id": uuid.uuid4(),
             "connected_at": now,
+        },
+        models.StandingAnswer: {
+            "series_id": builder.create_series(group).id,
+            "group_id": group.id,
+            "answer": StandingChoice.IN,
+            "updated_at": now,
         },
         models.VerificationCode: {"email": user.email, "code_hash": SECRET, "expires_at": now},
     }
