@@ -194,6 +194,7 @@ export const buildGroupList = (overrides) =>
   validateSchema('GroupListView', {
     ...buildPage([]),
     openOccurrences: [],
+    todoItems: [],
     canAddGroup: true,
     ...overrides,
   });

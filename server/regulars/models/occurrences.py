@@ -104,9 +104,9 @@ class Occurrence(OccurrenceTemplate, Base):
             starts_at=self.starts_at, ends_at=self.ends_at, venue_name=self.venue_name, pin=pin
         )
 
-    @property
+    @hybrid_property
     def has_unmarked_roster(self) -> bool:
-        return self.roster_count > 0 and self.attendance_saved_at is None
+        return (self.roster_count > 0) & (self.attendance_saved_at == None)  # noqa: E711
 
 
 class Rsvp(Base):

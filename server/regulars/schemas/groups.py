@@ -10,6 +10,7 @@ from regulars.schemas.fields import Name, Text, Threshold, TimeZone
 from regulars.schemas.occurrences import OccurrenceView
 from regulars.schemas.rsvps import RosterEntry
 from regulars.schemas.series import SeriesView
+from regulars.schemas.todo_items import TodoItemView
 from regulars.schemas.unseen_changes import UnseenChangeView
 
 
@@ -75,6 +76,7 @@ class GroupListView(Schema):
     open_occurrences: list[OccurrenceView] = Field(
         description="Those that the user can answer now, answered or not, soonest first."
     )
+    todo_items: list[TodoItemView] = Field(description="For admins: their unfinished work.")
     can_add_group: bool
 
 

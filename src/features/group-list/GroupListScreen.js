@@ -20,8 +20,10 @@ import { BrandRow } from './components/BrandRow';
 import { Greeting } from './components/Greeting';
 import { GroupRow } from './components/GroupRow';
 import { PromotionBanner } from './components/PromotionBanner';
+import { TodoSection } from './components/TodoSection';
 import { UnseenChangesCard } from './components/UnseenChangesCard';
 import { listOpenOccurrences } from './open-occurrences';
+import { listTodoItems } from './todo-items';
 import { useCurrentGroupList } from './useCurrentGroupList';
 
 function GroupListContent({ groupList }) {
@@ -56,6 +58,7 @@ function GroupListContent({ groupList }) {
         occurrences={listOpenOccurrences(groupList)}
         showGroupName={items.length > 1}
       />
+      <TodoSection items={listTodoItems(groupList)} showGroupName={items.length > 1} />
       <EmailVerificationCard />
       <SectionLabel>{t('list.title')}</SectionLabel>
       <ListCard>

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 
 export const openGroup = (groupId) => router.navigate(`/groups/${groupId}`);
 
+export const openGroupChat = (groupId) => router.navigate(`/groups/${groupId}?tab=chat`);
+
 /** Replaces the current screen, so that Back does not return to a submitted form. */
 export const replaceWithGroup = (groupId) => router.replace(`/groups/${groupId}`);
 

@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, func, select
 
 from regulars.context import get_now
 from regulars.domain.attendance import (
@@ -46,11 +46,11 @@ class RecentAttendance:
         return AttendanceRateView.model_validate(rate) if rate else None
 
 
-def build_completed_condition(group_id: UUID) -> ColumnElement[bool]:
+def build_completed_condition(group_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Match by the clock, because the stored status may not have reached `completed` yet."""
     return (
         (Occurrence.group_id == group_id)
-        & (Occurrence.ends_at <= get_now())
+        & (Occurrence.ends_at <= bindparam(None, callable_=get_now))
         & (Occurrence.status != Status.CANCELLED)
     )
 

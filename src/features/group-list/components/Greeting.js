@@ -7,6 +7,7 @@ import { formatLongDay } from '../../../lib/dates';
 import { useLocalTime } from '../../groups/useLocalTime';
 import { needsAnswer } from '../../occurrences/roster';
 import { listOpenOccurrences } from '../open-occurrences';
+import { listTodoItems } from '../todo-items';
 
 function getDayPeriod(wallClock) {
   const [, timeOfDay] = wallClock.split('T');
@@ -39,11 +40,18 @@ export function Greeting({ groupList }) {
 
 function Summary({ groupList }) {
   const { t } = useTranslation('groups', { keyPrefix: 'greeting' });
-  const count = listOpenOccurrences(groupList).filter(needsAnswer).length;
-  const hasUnseenChanges = groupList.items.some((group) => group.unseenChanges?.length > 0);
+
+  function formatSummary() {
+    const unansweredCount = listOpenOccurrences(groupList).filter(needsAnswer).length;
+    if (unansweredCount > 0) return t('unanswered', { count: unansweredCount });
+    if (groupList.items.some((group) => group.unseenChanges?.length > 0)) return t('changed');
+    const todoCount = listTodoItems(groupList).length;
+    return todoCount > 0 ? t('todo', { count: todoCount }) : t('finished');
+  }
+
   return (
     <Text variant="display" weight="light">
-      {count === 0 && hasUnseenChanges ? t('changed') : t('unanswered', { count })}
+      {formatSummary()}
     </Text>
   );
 }

@@ -1,0 +1,30 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from regulars.schemas.base import Schema
+from regulars.schemas.local_time import WallClockDateTime
+
+
+class TodoKind(StrEnum):
+    SHORTFALL = "shortfall"
+    REPORTED_MESSAGES = "reported_messages"
+    UNMARKED_ATTENDANCE = "unmarked_attendance"
+
+
+class TodoOccurrenceView(Schema):
+    id: UUID
+    title: str
+    starts_at: datetime
+    local_starts_at: WallClockDateTime
+
+
+class TodoItemView(Schema):
+    kind: TodoKind
+    group_id: UUID
+    count: int = Field(description="The people missing, or the things of this kind that wait.")
+    occurrence: TodoOccurrenceView | None = Field(
+        default=None, description="The one that is short, or the latest without attendance."
+    )

@@ -1,0 +1,127 @@
+"""The unfinished work of an admin, which the Groups screen lists."""
+
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, bindparam, select, true, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from regulars.context import get_now
+from regulars.domain.attendance import ANALYTICS_OCCURRENCE_COUNT
+from regulars.domain.enums import Status
+from regulars.domain.local_time import convert_to_local
+from regulars.domain.notifications import is_late_change
+from regulars.models import Group, Occurrence, db
+from regulars.schemas.todo_items import TodoItemView, TodoKind, TodoOccurrenceView
+from regulars.services.authorization import GroupAccess
+from regulars.services.occurrences.attendance_history import (
+    LATEST_START_FIRST,
+    build_completed_condition,
+)
+
+GROUP_IDS = any_(bindparam("group_ids", type_=ARRAY(Uuid)))
+NOW = bindparam("now")
+# Only the occurrences that count in the analytics, so that old ones do not accumulate.
+RECENT_OCCURRENCES = (
+    select(Occurrence.id, Occurrence.has_unmarked_roster.label("is_unmarked"))
+    .where(build_completed_condition(Group.id))
+    .order_by(*LATEST_START_FIRST)
+    .limit(ANALYTICS_OCCURRENCE_COUNT)
+    .lateral()
+)
+SELECT_UNMARKED_IDS = (
+    select(RECENT_OCCURRENCES.c.id)
+    .select_from(Group)
+    .join(RECENT_OCCURRENCES, true())
+    .where(Group.id == GROUP_IDS, RECENT_OCCURRENCES.c.is_unmarked)
+)
+SELECT_SHORT_IDS = select(Occurrence.id).where(
+    Occurrence.group_id == GROUP_IDS,
+    Occurrence.ends_at > NOW,
+    Occurrence.starts_at > NOW,
+    Occurrence.rsvp_opens_at <= NOW,
+    Occurrence.status != Status.CANCELLED,
+    Occurrence.roster_count < Occurrence.threshold,
+)
+SELECT_SHORT_AND_UNMARKED = (
+    select(Occurrence)
+    .where(Occurrence.id.in_(union_all(SELECT_UNMARKED_IDS, SELECT_SHORT_IDS)))
+    .order_by(Occurrence.starts_at, Occurrence.id)
+)
+
+
+def list_todo_items(
+    accesses: Sequence[GroupAccess], reported_message_counts: Mapping[UUID, int]
+) -> list[TodoItemView]:
+    """Return the items of the groups that the user can manage, the most urgent kind first."""
+    groups = {
+        access.group.id: access.group
+        for access in accesses
+        if access.is_admin and not access.is_read_only
+    }
+    if not groups:
+        return []
+    occurrences = db.session.scalars(
+        SELECT_SHORT_AND_UNMARKED, {"group_ids": list(groups), "now": get_now()}
+    ).all()
+    return [
+        *list_shortfall_items(groups, occurrences),
+        *list_count_items(TodoKind.REPORTED_MESSAGES, groups, reported_message_counts),
+        *list_attendance_items(groups, occurrences),
+    ]
+
+
+def list_shortfall_items(
+    groups: Mapping[UUID, Group], occurrences: Sequence[Occurrence]
+) -> list[TodoItemView]:
+    now = get_now()
+    return [
+        build_occurrence_item(
+            TodoKind.SHORTFALL,
+            groups[occurrence.group_id],
+            occurrence,
+            occurrence.threshold - occurrence.roster_count,
+        )
+        for occurrence in occurrences
+        if occurrence.starts_at > now
+        and is_late_change(occurrence.starts_at, occurrence.reminder_lead_hours, now)
+    ]
+
+
+def list_count_items(
+    kind: TodoKind, groups: Mapping[UUID, Group], count_by_group_id: Mapping[UUID, int]
+) -> list[TodoItemView]:
+    return [
+        TodoItemView(kind=kind, group_id=group_id, count=count_by_group_id[group_id])
+        for group_id in groups
+        if count_by_group_id.get(group_id)
+    ]
+
+
+def list_attendance_items(
+    groups: Mapping[UUID, Group], occurrences: Sequence[Occurrence]
+) -> list[TodoItemView]:
+    """Return one item for each group, with its latest unmarked occurrence."""
+    now, items = get_now(), []
+    for group in groups.values():
+        unmarked = [row for row in occurrences if row.group_id == group.id and row.ends_at <= now]
+        if unmarked:
+            kind = TodoKind.UNMARKED_ATTENDANCE
+            items.append(build_occurrence_item(kind, group, unmarked[-1], len(unmarked)))
+    return items
+
+
+def build_occurrence_item(
+    kind: TodoKind, group: Group, occurrence: Occurrence, count: int
+) -> TodoItemView:
+    return TodoItemView(
+        kind=kind,
+        group_id=group.id,
+        count=count,
+        occurrence=TodoOccurrenceView(
+            id=occurrence.id,
+            title=occurrence.title,
+            starts_at=occurrence.starts_at,
+            local_starts_at=convert_to_local(occurrence.starts_at, group.time_zone),
+        ),
+    )
