@@ -51,7 +51,7 @@ test('an edit that cancels an answered date can be retried', async ({ api, openA
   const [, second] = await api.listOccurrences(admin, group);
   await api.putRsvp(members[0], second);
   const page = await openApp(admin, `/series/${series.id}`);
-  await pressButton(page, 'Limit spots or set an end date');
+  await pressButton(page, 'More options');
   await page.getByRole('switch', { name: 'End date' }).click();
   await pickDateTime(page, 'Last date', shiftDate(series.anchorDate, 1));
   await pressButton(page, 'Review changes');

@@ -26,7 +26,7 @@ test('new series', async ({ api, openApp, capture }) => {
   await page.getByRole('textbox', { name: 'Reminder' }).fill('200');
   await capture('series-monthly');
 
-  await pressButton(page, 'Limit spots or set an end date');
+  await pressButton(page, 'More options');
   await page.getByRole('switch', { name: 'Limit spots' }).click();
   await page.getByRole('switch', { name: 'End date' }).click();
   await page.getByRole('button', { name: 'Last date' }).scrollIntoViewIfNeeded();
@@ -144,7 +144,7 @@ test('review of a distant first date', async ({ api, openApp, capture }) => {
 
 test('review of an end date', async ({ api, openApp, capture }) => {
   const { page, series } = await openAnsweredSeries(api, openApp);
-  await pressButton(page, 'Limit spots or set an end date');
+  await pressButton(page, 'More options');
   await page.getByRole('switch', { name: 'End date' }).click();
   await pickDateTime(page, 'Last date', shiftDate(series.anchorDate, 1));
   await pressButton(page, 'Review changes');

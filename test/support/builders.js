@@ -102,6 +102,7 @@ export const buildOccurrence = (overrides = {}) =>
     cancelReason: '',
     threshold: 10,
     capacity: null,
+    guestLimit: 5,
     rosterCount: 0,
     remainingCapacity: null,
     waitlistCount: 0,
@@ -162,6 +163,7 @@ export const buildSeries = (overrides) =>
     reminderLeadHours: 24,
     threshold: 10,
     capacity: null,
+    guestLimit: 5,
     active: true,
     ...overrides,
   });

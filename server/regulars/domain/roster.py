@@ -31,5 +31,14 @@ def check_guests_fit(
         raise RefusalError("capacity_reached", "There aren’t enough spots left for more guests")
 
 
+def check_guest_limit(guest_limit: int, current_guests: int, guests: int) -> None:
+    """Refuse an increase beyond `guest_limit`. Guests from before it was lowered can stay."""
+    if guests <= max(guest_limit, current_guests):
+        return
+    if guest_limit == 0:
+        raise RefusalError("guest_limit_reached", "This event doesn’t take guests")
+    raise RefusalError("guest_limit_reached", f"Guests are limited to {guest_limit} per person")
+
+
 def format_roster_label(roster_count: int, threshold: int) -> str:
     return f"{roster_count}/{threshold}" if threshold > 0 else str(roster_count)

@@ -29,6 +29,7 @@ class OccurrenceTemplate:
     reminder_lead_hours: Mapped[int]
     threshold: Mapped[int]
     capacity: Mapped[int | None]
+    guest_limit: Mapped[int] = mapped_column(default=MAX_GUESTS, server_default=str(MAX_GUESTS))
 
     def get_template_values(self) -> dict[str, Any]:
         return {name: getattr(self, name) for name in TEMPLATE_FIELDS}

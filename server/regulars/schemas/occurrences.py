@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, ValidationInfo, field_validator
 
 from regulars.domain.enums import Role, Status
-from regulars.domain.limits import MAX_DURATION_DAYS
+from regulars.domain.limits import MAX_DURATION_DAYS, MAX_GUESTS
 from regulars.schemas.base import InputSchema, PageQuery, Schema
 from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import (
@@ -37,6 +37,10 @@ class DetailsInput(InputSchema):
     duration_min: Annotated[int, Field(ge=5, le=MAX_DURATION_DAYS * 24 * 60)]
     threshold: Threshold
     capacity: Capacity | None = None
+    guest_limit: Annotated[int, Field(ge=0, le=MAX_GUESTS)] = Field(
+        default=MAX_GUESTS,
+        description="Per member. Lowering it removes no guests. An edit that omits it keeps it.",
+    )
 
     @field_validator("lng")
     @classmethod
@@ -95,6 +99,7 @@ class DetailsView(Schema):
     duration_min: int
     threshold: int
     capacity: int | None
+    guest_limit: int
 
 
 class OccurrenceView(DetailsView):

@@ -19,6 +19,9 @@ LINKED_FIELDS = [
     set(map(to_camel, VENUE_FIELDS)),
     {"localDate", "anchorDate", "startLocal", "frequency", "monthlyMode"},
 ]
+# Earlier clients do not send these fields, so an edit that omits one keeps its stored value.
+KEPT_FIELDS = {"guest_limit"}
+KEPT_VENUE_FIELDS = {"venue_address", "arrival_notes"}
 
 
 def merge_edit(edit: Edit, stored_values: Mapping[str, Any]) -> Edit:
@@ -38,11 +41,11 @@ def merge_edit(edit: Edit, stored_values: Mapping[str, Any]) -> Edit:
         raise EditConflictError(current, outdated_fields) from error
 
 
-def keep_omitted_venue_details(edit: Edit, stored_values: Mapping[str, Any]) -> Edit:
-    """Fill in the stored details that `edit` omits, unless it names another venue."""
-    if edit.model_dump()["venue_name"] != stored_values["venue_name"]:
-        return edit
-    omitted_fields = {"venue_address", "arrival_notes"} - edit.model_fields_set
+def keep_omitted_details(edit: Edit, stored_values: Mapping[str, Any]) -> Edit:
+    """Fill in the stored details that `edit` omits; those of a venue only if it is the same."""
+    is_same_venue = edit.model_dump()["venue_name"] == stored_values["venue_name"]
+    kept_fields = KEPT_FIELDS | KEPT_VENUE_FIELDS if is_same_venue else KEPT_FIELDS
+    omitted_fields = (kept_fields & stored_values.keys()) - edit.model_fields_set
     return edit.model_copy(update={name: stored_values[name] for name in omitted_fields})
 
 

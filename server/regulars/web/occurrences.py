@@ -9,7 +9,6 @@ from pydantic import ValidationError
 from regulars.context import get_now
 from regulars.domain.enums import Answer
 from regulars.domain.errors import InvalidFieldError, NotFoundError, RefusalError
-from regulars.domain.limits import MAX_GUESTS
 from regulars.domain.roster import compute_party_size
 from regulars.domain.status import is_accepting_rsvps
 from regulars.models import db
@@ -98,12 +97,12 @@ def check_not_moved(access: OccurrenceAccess, rsvp_input: RsvpInput) -> None:
 
 
 def compute_max_guests(access: OccurrenceAccess) -> int:
-    """A party that is not on the roster can be waitlisted, so only `capacity` limits it."""
+    """A party that is not on the roster can be waitlisted, so the roster does not limit it."""
     occurrence, rsvp = access.occurrence, access.rsvp
     if occurrence.capacity is None:
-        return MAX_GUESTS
+        return occurrence.guest_limit
     others_count = occurrence.roster_count - rsvp.roster_size if rsvp and rsvp.is_on_roster else 0
-    return min(MAX_GUESTS, occurrence.capacity - others_count - compute_party_size(0))
+    return min(occurrence.guest_limit, occurrence.capacity - others_count - compute_party_size(0))
 
 
 def render_occurrence(access: OccurrenceAccess, refusal: RefusalError | None = None) -> str:

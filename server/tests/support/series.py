@@ -12,6 +12,7 @@ OCCURRENCE_INPUT_FIELDS = [
     "durationMin",
     "threshold",
     "capacity",
+    "guestLimit",
     "note",
 ]
 

@@ -4,6 +4,8 @@ import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
+import { MAX_GUESTS } from '../occurrences/roster';
+
 export const toDateString = (date) => formatISO(date, { representation: 'date' });
 
 /** Falls back to the device's zone, because Hermes on iOS rejects some valid zone names. */
@@ -26,6 +28,7 @@ const DETAIL_FIELDS = [
   'durationMin',
   'threshold',
   'capacity',
+  'guestLimit',
 ];
 
 const buildDefaults = (group) => ({
@@ -39,6 +42,7 @@ const buildDefaults = (group) => ({
   durationMin: 90,
   threshold: group.defaultThreshold,
   capacity: null,
+  guestLimit: MAX_GUESTS,
   rsvpLeadDays: 7,
   reminderLeadHours: 24,
 });

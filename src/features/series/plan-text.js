@@ -28,6 +28,7 @@ const FORMATTER_BY_FIELD = {
   durationMin: formatDuration,
   threshold: String,
   capacity: String,
+  guestLimit: String,
   rsvpLeadDays: (count) => translate('daysBefore', { count }),
   reminderLeadHours: (count) => translate('hoursBefore', { count }),
   endDate: formatDay,

@@ -9,5 +9,17 @@ test.each([
   ['a waitlist entry', 4, 0, { waitlistPosition: 1 }, 3],
   ['a waitlist entry over a lowered capacity', 2, 0, { waitlistPosition: 1, guests: 3 }, 3],
 ])('limits the guests for %s', (_, capacity, remainingCapacity, rsvpFields, expected) => {
-  expect(computeMaxGuests({ capacity, remainingCapacity }, buildRsvp(rsvpFields))).toBe(expected);
+  const occurrence = { capacity, remainingCapacity, guestLimit: 5 };
+
+  expect(computeMaxGuests(occurrence, buildRsvp(rsvpFields))).toBe(expected);
+});
+
+test.each([
+  ['without a capacity', null, 0, 2],
+  ['with ample capacity', 20, 0, 2],
+  ['but keeps the guests from before it was lowered', 20, 4, 4],
+])('applies the guest limit %s', (_, capacity, guests, expected) => {
+  const occurrence = { capacity, remainingCapacity: capacity, guestLimit: 2 };
+
+  expect(computeMaxGuests(occurrence, buildRsvp({ guests }))).toBe(expected);
 });

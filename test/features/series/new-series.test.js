@@ -141,7 +141,7 @@ test('saves the optional capacity and end date', async () => {
   const app = await renderEditor();
   await fillDetails();
 
-  await pressButton('Limit spots or set an end date');
+  await pressButton('More options');
   await pressControl('switch', 'Limit spots');
   await fillField('Spots', '14');
   await pressControl('switch', 'End date');
@@ -153,7 +153,7 @@ test('saves the optional capacity and end date', async () => {
 test('refuses fewer spots than people needed', async () => {
   const app = await renderEditor();
   await fillDetails();
-  await pressButton('Limit spots or set an end date');
+  await pressButton('More options');
   await pressControl('switch', 'Limit spots');
 
   await pressButton('Decrease Spots');
@@ -165,7 +165,7 @@ test('refuses fewer spots than people needed', async () => {
 test('clears the error of the spots when fewer people are needed', async () => {
   const app = await renderEditor();
   await fillDetails();
-  await pressButton('Limit spots or set an end date');
+  await pressButton('More options');
   await pressControl('switch', 'Limit spots');
   await pressButton('Decrease Spots');
   await saveSeries(app);

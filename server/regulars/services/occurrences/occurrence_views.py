@@ -108,6 +108,7 @@ def build_occurrence_view(
         cancel_reason=occurrence.cancel_reason,
         threshold=occurrence.threshold,
         capacity=occurrence.capacity,
+        guest_limit=occurrence.guest_limit,
         roster_count=occurrence.roster_count,
         remaining_capacity=compute_remaining_capacity(occurrence.capacity, occurrence.roster_count),
         waitlist_count=occurrence.waitlist_count,

@@ -30,7 +30,7 @@ from regulars.schemas.occurrences import (
     OneOffInput,
 )
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
-from regulars.services.edit_conflicts import keep_omitted_venue_details, merge_edit
+from regulars.services.edit_conflicts import keep_omitted_details, merge_edit
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.revisions import build_snapshot, record_revision
@@ -148,7 +148,7 @@ def edit_occurrence(access: OccurrenceAccess, edit: OccurrenceEditInput) -> None
         name: getattr(occurrence, name) for name in [*DetailsInput.model_fields, "note"]
     }
     stored_values |= {"local_date": local_start.date(), "start_local": local_start.time()}
-    edit = merge_edit(keep_omitted_venue_details(edit, stored_values), stored_values)
+    edit = merge_edit(keep_omitted_details(edit, stored_values), stored_values)
     values = edit.model_dump(exclude={"local_date", "start_local", *LeadTimesInput.model_fields})
     values |= edit.model_dump(include=set(LeadTimesInput.model_fields), exclude_none=True)
     if (edit.local_date, edit.start_local) != (local_start.date(), local_start.time()):

@@ -12,7 +12,12 @@ from sqlalchemy import select
 
 from regulars.context import get_now
 from regulars.domain.enums import Answer, OutboxKind, RsvpSource
-from regulars.domain.roster import check_guests_fit, compute_party_size, has_capacity
+from regulars.domain.roster import (
+    check_guest_limit,
+    check_guests_fit,
+    compute_party_size,
+    has_capacity,
+)
 from regulars.domain.status import is_accepting_rsvps, is_in_location_window
 from regulars.models import IS_EARLIEST_MEMBERSHIP, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import MAX_MUTATION_IDS, RosterEntry
@@ -104,6 +109,7 @@ def set_party(occurrence: Occurrence, rsvp: Rsvp, answer: Answer, guests: int) -
         rsvp.guests, rsvp.waitlist_position = 0, None
     else:
         was_out = rsvp.answer is Answer.OUT
+        check_guest_limit(occurrence.guest_limit, rsvp.guests, guests)
         if was_out or guests > rsvp.guests:
             check_guests_fit(capacity, occurrence.roster_count, previous_size, guests)
         rsvp.guests = guests

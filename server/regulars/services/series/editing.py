@@ -13,7 +13,7 @@ from regulars.domain.series_plan import PlanAction, SeriesEdit, SeriesPlan, plan
 from regulars.models import TEMPLATE_FIELDS, Occurrence, Series, db
 from regulars.schemas.series import SeriesEditInput, SeriesInput
 from regulars.services.authorization import SeriesAccess
-from regulars.services.edit_conflicts import keep_omitted_venue_details, merge_edit
+from regulars.services.edit_conflicts import keep_omitted_details, merge_edit
 from regulars.services.occurrences.occurrences import (
     cancel_occurrence,
     remove_occurrence,
@@ -31,7 +31,7 @@ SCHEDULE_CHANGED_REASON = "The schedule has changed"
 
 def merge_series_edit(series: Series, edit_input: SeriesEditInput) -> SeriesEditInput:
     stored_values = {name: getattr(series, name) for name in SeriesInput.model_fields}
-    return merge_edit(keep_omitted_venue_details(edit_input, stored_values), stored_values)
+    return merge_edit(keep_omitted_details(edit_input, stored_values), stored_values)
 
 
 def edit_series(access: SeriesAccess, edit_input: SeriesEditInput) -> None:

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepperRow } from '../../../components/ui';
-import { MAX_GUESTS } from '../../occurrences/roster';
 
-export function GuestStepper({ value, max, onChange }) {
+export function GuestStepper({ value, max, guestLimit, onChange }) {
   const { t } = useTranslation('occurrences');
-  const isLimitedByCapacity = value >= max && max < MAX_GUESTS;
+  const maxHint = value >= guestLimit ? t('guests.limit', { count: guestLimit }) : t('guests.full');
   return (
     <StepperRow
       label={t('guests.label')}
-      hint={isLimitedByCapacity ? t('guests.full') : undefined}
+      hint={value >= max ? maxHint : undefined}
       value={value}
       max={max}
       onChange={onChange}

@@ -6,7 +6,7 @@ import { getErrorMessage } from '../../../api/errors';
 import { Banner, Button, Card, Sheet, showToast, Text } from '../../../components/ui';
 import { useRecordMemberRsvp } from '../../occurrences/admin-api';
 import { isAttending } from '../../occurrences/roster';
-import { computeMaxGuests, getListName } from '../../occurrences/rsvp-rules';
+import { canChangeGuests, computeMaxGuests, getListName } from '../../occurrences/rsvp-rules';
 import { GuestStepper } from './GuestStepper';
 
 /** Lets an admin answer for the member of the roster `entry`. */
@@ -77,13 +77,16 @@ export function MemberAnswerSheet({ occurrence, entry: loadedEntry, visible, onC
         {t(`memberAnswer.message.${getListName(entry)}`)}{' '}
         {t(entry.isPlaceholder ? 'memberAnswer.nameOnlyEffect' : 'memberAnswer.effect')}
       </Text>
-      <Card>
-        <GuestStepper
-          value={guests}
-          max={computeMaxGuests(occurrence, entry)}
-          onChange={setEditedGuests}
-        />
-      </Card>
+      {canChangeGuests(occurrence, entry) && (
+        <Card>
+          <GuestStepper
+            value={guests}
+            max={computeMaxGuests(occurrence, entry)}
+            guestLimit={occurrence.guestLimit}
+            onChange={setEditedGuests}
+          />
+        </Card>
+      )}
       {isConflict && (
         <Banner
           message={t(`memberAnswer.conflict.${getListName(entry)}`, { name, count: entry.guests })}

@@ -6,7 +6,7 @@ import { AttendeeStack } from '../../occurrences/components/AttendeeStack';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { RosterProgress } from '../../occurrences/components/RosterProgress';
 import { formatRosterSummary } from '../../occurrences/occurrence-text';
-import { computeMaxGuests } from '../../occurrences/rsvp-rules';
+import { canChangeGuests, computeMaxGuests } from '../../occurrences/rsvp-rules';
 import { useSubmitRsvp } from '../../occurrences/useSubmitRsvp';
 import { GuestStepper } from './GuestStepper';
 import { RsvpNoteButton } from './RsvpNoteButton';
@@ -32,10 +32,11 @@ export function RsvpCard({ occurrence, attendees }) {
       <AnswerControl occurrence={occurrence} size="large" />
       {canRsvp && myRsvp && (
         <View className="-mb-2 -mt-1">
-          {myRsvp.answer === 'in' && (
+          {myRsvp.answer === 'in' && canChangeGuests(occurrence, myRsvp) && (
             <GuestStepper
               value={myRsvp.guests}
               max={computeMaxGuests(occurrence, myRsvp)}
+              guestLimit={occurrence.guestLimit}
               onChange={(guests) => updateRsvp({ guests })}
             />
           )}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, FormTextField, ListCard } from '../../../components/ui';
 import { formatZoneName } from '../../../lib/dates';
 import { DetailsCard } from './DetailsCard';
-import { CapacityRow, NumberRow, ReminderRow } from './RuleRows';
+import { MoreOptions } from './MoreOptions';
+import { NumberRow, ReminderRow } from './RuleRows';
 import { StartFields } from './StartFields';
 
 /** The fields of one date. Lead times can be set only when it is created. */
@@ -29,8 +30,8 @@ export function OccurrenceFields({ groupId, timeZone, hasLeadTimes = false }) {
         <NumberRow name="threshold" />
         {hasLeadTimes && <NumberRow name="rsvpLeadDays" />}
         {hasLeadTimes && <ReminderRow />}
-        <CapacityRow />
       </ListCard>
+      <MoreOptions />
     </>
   );
 }

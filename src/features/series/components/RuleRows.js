@@ -46,7 +46,7 @@ export function ReminderRow() {
 }
 
 /** A switch that sets the field `name` to `initialValue` or null, and shows `children` when on. */
-function OptionalRow({ name, initialValue, children }) {
+export function OptionalRow({ name, initialValue, children }) {
   const { t } = useTranslation('series');
   const { field } = useController({ name });
   const isOn = field.value !== null;
@@ -71,6 +71,8 @@ export function CapacityRow() {
     </OptionalRow>
   );
 }
+
+export const GuestLimitRow = () => <NumberRow name="guestLimit" />;
 
 export function EndDateRow() {
   const { t } = useTranslation('series');

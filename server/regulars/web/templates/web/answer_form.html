@@ -46,12 +46,15 @@
     </p>
   {% endif %}
   {% if rsvp and rsvp.is_answered_by_admin %}<p class="caption">{{ rsvp.admin_name or "An admin" }} answered for you.</p>{% endif %}
-  {% if is_in %}
+  {% if is_in and (occurrence.guest_limit or rsvp.guests) %}
     <form class="row" method="post">
       {{ csrf_field() }}
       {{ hidden_field("shownDigest", shown_digest) }}
       {{ hidden_field("answer", "in") }}
-      <p>Guests{% if card.is_full and not position %}<br><span class="caption">No more spots left</span>{% endif %}</p>
+      <p>Guests
+        {%- if rsvp.guests >= occurrence.guest_limit %}<br><span class="caption">{{ "Up to %d each" % occurrence.guest_limit if occurrence.guest_limit else "No new guests" }}</span>
+        {%- elif card.is_full and not position %}<br><span class="caption">No more spots left</span>{% endif -%}
+      </p>
       <div class="stepper">
         <button class="button" name="guests" value="{{ rsvp.guests - 1 }}" aria-label="Remove a guest" {{ "disabled" if rsvp.guests == 0 }}>{{ icon("minus") }}</button>
         <output aria-label="Guests">{{ rsvp.guests }}</output>
