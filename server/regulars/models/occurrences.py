@@ -130,6 +130,8 @@ class Rsvp(Base):
     mutation_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     # When the server stored the current answer and guests. It selects the hour's digest.
     changed_at: Mapped[datetime | None]
+    # When the current answer was first given. Null while that is `updated_at`.
+    first_answered_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]
 
     answered_by: Mapped[User | None] = relationship(foreign_keys=[answered_by_id], viewonly=True)

@@ -18,6 +18,10 @@ QueueAgeMs = Annotated[int, Field(ge=0, le=MAX_QUEUE_AGE_MS, description="The ti
 AdminName = Annotated[
     str | None, Field(description="The admin who answered, unless their account is deleted.")
 ]
+FirstAnsweredAt = Annotated[
+    datetime | None,
+    Field(description="When this answer was first given. Null while that is `updatedAt`."),
+]
 
 
 class RsvpInput(InputSchema):
@@ -49,6 +53,7 @@ class RsvpView(Schema):
     waitlist_position: int | None
     is_answered_by_admin: bool
     admin_name: AdminName = None
+    first_answered_at: FirstAnsweredAt = None
     updated_at: datetime
 
 
@@ -65,4 +70,5 @@ class RosterEntry(Schema):
     waitlist_position: int | None
     is_answered_by_admin: bool
     admin_name: AdminName = None
+    first_answered_at: FirstAnsweredAt = None
     updated_at: datetime | None

@@ -22,14 +22,14 @@ export const computeShortfall = ({ rosterCount, threshold }) =>
 
 export const needsAnswer = ({ canRsvp, myRsvp }) => canRsvp && !myRsvp;
 
-const getUpdateTime = (rsvp) => Date.parse(rsvp.updatedAt);
+const getAnswerTime = (rsvp) => Date.parse(rsvp.firstAnsweredAt ?? rsvp.updatedAt);
 
 /** Splits the `roster` of an occurrence into its four lists, each in display order. */
 export function splitRoster(roster) {
   return {
-    in: sortBy(roster.filter(isAttending), getUpdateTime),
+    in: sortBy(roster.filter(isAttending), getAnswerTime),
     waitlist: sortBy(roster.filter(isWaitlisted), 'waitlistPosition'),
-    out: sortBy(roster.filter(isOut), getUpdateTime),
+    out: sortBy(roster.filter(isOut), getAnswerTime),
     noReply: roster.filter(({ answer }) => answer === null),
   };
 }

@@ -30,6 +30,17 @@ test('splits a roster into ordered lists', () => {
   });
 });
 
+test('orders an edited answer by when it was first given', () => {
+  const edited = buildRosterEntry({
+    answer: 'in',
+    firstAnsweredAt: '2027-01-10T10:00:00Z',
+    updatedAt: '2027-01-10T12:00:00Z',
+  });
+  const unedited = buildRosterEntry({ answer: 'in', updatedAt: '2027-01-10T11:00:00Z' });
+
+  expect(splitRoster([unedited, edited]).in).toEqual([edited, unedited]);
+});
+
 test.each([
   ['In', {}, { answer: 'in' }, 6],
   ['In with two guests', {}, { answer: 'in', guests: 2 }, 8],

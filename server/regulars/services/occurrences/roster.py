@@ -54,6 +54,8 @@ def set_answer(
 
     if note is not None or answer is not rsvp.answer:
         rsvp.note = note or ""
+    is_same_answer = previous_party is not None and answer is rsvp.answer
+    rsvp.first_answered_at = (rsvp.first_answered_at or rsvp.updated_at) if is_same_answer else None
     rsvp.source, rsvp.answered_by_id = source, actor_id
     rsvp.updated_at = max(rsvp.updated_at, answered_at)
     rsvp.mutation_ids = [*rsvp.mutation_ids, *mutation_ids][-MAX_MUTATION_IDS:]

@@ -43,10 +43,13 @@ SELECT_ENTRIES = (
         Rsvp.waitlist_position,
         func.coalesce(Rsvp.is_answered_by_admin, False).label("is_answered_by_admin"),
         ADMIN_NAME.label("admin_name"),
+        Rsvp.first_answered_at,
         Rsvp.updated_at,
     )
     .outerjoin(Rsvp, (Rsvp.user_id == User.id) & (Rsvp.occurrence_id == bindparam("occurrence_id")))
-    .order_by(Rsvp.updated_at, func.lower(MEMBER_NAME), User.id)
+    .order_by(
+        func.coalesce(Rsvp.first_answered_at, Rsvp.updated_at), func.lower(MEMBER_NAME), User.id
+    )
 )
 SELECT_ROSTER = SELECT_ENTRIES.where(User.id.in_(LISTED_USER_IDS))
 SELECT_FIRST_ATTENDEES = SELECT_ENTRIES.where(Rsvp.is_on_roster).limit(ATTENDEE_PREVIEW_COUNT)
@@ -79,6 +82,7 @@ def build_roster_entry(user: User, rsvp: Rsvp, names: MemberNames) -> RosterEntr
         waitlist_position=rsvp.waitlist_position,
         is_answered_by_admin=rsvp.is_answered_by_admin,
         admin_name=names.get_admin_name(rsvp),
+        first_answered_at=rsvp.first_answered_at,
         updated_at=rsvp.updated_at,
     )
 
