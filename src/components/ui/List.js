@@ -1,11 +1,19 @@
 import { Children } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsLargeText } from './useIsLargeText';
+
+const MIN_TEXT_WIDTH = 136;
+const TITLE_CHARACTER_WIDTH = 10;
+
+/** Returns a width in which `title` wraps only between words, at a font scale of 1. */
+function estimateMinTextWidth(title) {
+  const wordLengths = typeof title === 'string' ? title.split(/\s/).map((word) => word.length) : [];
+  return Math.max(MIN_TEXT_WIDTH, ...wordLengths.map((length) => length * TITLE_CHARACTER_WIDTH));
+}
 
 /** One slice of a shared card, so that a virtualized list can draw the card row by row. */
 export function ListItem({ index, count, children }) {
@@ -36,7 +44,7 @@ export function ListCard({ className, children }) {
   );
 }
 
-/** `badges` render at the end of the row like `trailing`, or under the text at a large font scale. */
+/** `badges` render at the end of the row like `trailing`, and wrap under a text that needs the width. */
 export function ListRow({
   title,
   subtitle,
@@ -51,7 +59,7 @@ export function ListRow({
   children,
   ...containerProps
 }) {
-  const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   const hasChevron = showChevron ?? (isPressable && !trailing && !badges);
@@ -64,19 +72,23 @@ export function ListRow({
         <IconCircle name={icon} tone={tone === 'danger' ? 'danger' : 'soft'} className="my-3" />
       ) : null}
       {leading ? <View className="py-3">{leading}</View> : null}
-      <View className="flex-1 py-3">
-        <Text variant="subheading" tone={tone} numberOfLines={titleLines} className="text-left">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary" className="text-left">
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3">
+        <View
+          className="shrink grow"
+          style={{ flexBasis: badges ? estimateMinTextWidth(title) * fontScale : 0 }}
+        >
+          <Text variant="subheading" tone={tone} numberOfLines={titleLines} className="text-left">
+            {title}
           </Text>
-        ) : null}
-        {children}
-        {badges && isLargeText ? <View className="mt-1 items-start">{badges}</View> : null}
+          {subtitle ? (
+            <Text variant="caption" tone="secondary" className="text-left">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {badges ? <View className="max-w-full">{badges}</View> : null}
       </View>
-      {badges && !isLargeText ? <View className="max-w-[60%] py-1">{badges}</View> : null}
       {trailing ? <View className="max-w-[60%] py-1">{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-right" size={18} />}
     </Container>

@@ -9,6 +9,9 @@ export function ScreenList({ onRefresh, hasTabBar, ...listProps }) {
     <FlashList
       contentContainerStyle={useContentPadding({ hasTabBar })}
       refreshControl={useRefreshControl(onRefresh)}
+      // FlashList does not call `renderItem` for an item whose index alone has changed, which
+      // would leave a `ListItem` with the corners and divider of its previous index.
+      extraData={listProps.data}
       {...listProps}
     />
   );
