@@ -10,9 +10,9 @@ const COLLAPSED_ROW_COUNT = 12;
 const moveUserToFront = (entries, userId) => partition(entries, { userId }).flat();
 
 /**
- * The state of the roster's tabs. A long list starts collapsed, so that the venue card needs no long
- * scroll, and is searchable. `searchText` applies to every tab. The user's row is first, except in
- * the waitlist, which is ordered by `waitlistPosition`.
+ * The state of the roster's tabs. A long list starts collapsed and is searchable. `searchText`
+ * applies to every tab. The user's row is first, except in the waitlist, which is ordered by
+ * `waitlistPosition`.
  */
 export function useRosterLists(roster) {
   const { user } = useSession();

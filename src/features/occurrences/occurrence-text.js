@@ -34,17 +34,16 @@ export const getAdminTextOptions = ({ adminName }) =>
 export const formatRsvpOpening = ({ localRsvpOpensAt }) =>
   t('rsvpOpens', { date: formatShortDate(localRsvpOpensAt) });
 
-function formatCapacity({ remainingCapacity, waitlistCount }) {
+function formatCapacity({ capacity, remainingCapacity, waitlistCount }) {
   if (remainingCapacity === null) return null;
+  const key = capacity === 1 ? 'summary.singleCapacity' : 'summary.remainingCapacity';
   return joinParts([
-    remainingCapacity === 0
-      ? t('summary.full')
-      : t('summary.remainingCapacity', { count: remainingCapacity }),
+    remainingCapacity === 0 ? t('summary.full') : t(key, { remainingCapacity, capacity }),
     waitlistCount > 0 && t('summary.waitlist', { count: waitlistCount }),
   ]);
 }
 
-/** The line beside the roster label: "2 more to confirm", "It’s on · 4 spots left". */
+/** The line beside the roster label: "2 more to confirm", "It’s on · 4 of 14 spots left". */
 export function formatRosterSummary(occurrence) {
   const { status, threshold, rosterCount, remainingCapacity, canRsvp, isReadOnly } = occurrence;
   if (hasFinalStatus(occurrence)) return t('summary.final');

@@ -1,34 +1,34 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import { VenueCard } from '../../../src/features/location/components/VenueCard';
+import { VenueRow } from '../../../src/features/location/components/VenueRow';
 import { buildOccurrenceDetail, pressButton, renderInApp } from '../../support';
 import { createFakeMap } from '../../support/fakes/map';
 
 const PIN = { lat: 51.5, lng: -0.12 };
 
-const renderCard = (fields, map = createFakeMap()) =>
-  renderInApp(<VenueCard occurrence={buildOccurrenceDetail(fields)} />, { adapters: { map } });
+const renderRow = (fields, map = createFakeMap()) =>
+  renderInApp(<VenueRow occurrence={buildOccurrenceDetail(fields)} />, { adapters: { map } });
 
 test('marks the pin on a map', async () => {
-  await renderCard(PIN);
+  await renderRow(PIN);
 
   expect(screen.getByTestId('map').props.markers).toMatchObject([PIN]);
 });
 
 test('shows no map without a pin', async () => {
-  await renderCard({ lat: null, lng: null });
+  await renderRow({ lat: null, lng: null });
 
   expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
 });
 
 test('shows no map in a build without one', async () => {
-  await renderCard(PIN, createFakeMap({ isAvailable: false }));
+  await renderRow(PIN, createFakeMap({ isAvailable: false }));
 
   expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
 });
 
 test('opens directions to the pin', async () => {
-  const app = await renderCard(PIN);
+  const app = await renderRow(PIN);
 
   await pressButton(/Get directions/);
 
@@ -40,7 +40,7 @@ test('opens directions to the pin', async () => {
 });
 
 test('opens directions to the address of a venue without a pin', async () => {
-  const app = await renderCard({ lat: null, lng: null, venueAddress: '1 High St' });
+  const app = await renderRow({ lat: null, lng: null, venueAddress: '1 High St' });
 
   await pressButton(/1 High St.*Get directions/);
 
@@ -48,7 +48,15 @@ test('opens directions to the address of a venue without a pin', async () => {
 });
 
 test('shows the arrival notes', async () => {
-  await renderCard({ arrivalNotes: 'Use the side door' });
+  await renderRow({ arrivalNotes: 'Use the side door' });
 
   expect(screen.getByText('Use the side door')).toBeOnTheScreen();
+});
+
+test('keeps a link in the arrival notes outside the directions button', async () => {
+  await renderRow({ ...PIN, arrivalNotes: 'Parking: example.com/map' });
+
+  const button = screen.getByRole('button', { name: /Get directions/ });
+  expect(screen.getByRole('link')).toBeOnTheScreen();
+  expect(within(button).queryByRole('link')).not.toBeOnTheScreen();
 });

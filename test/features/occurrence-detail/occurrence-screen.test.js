@@ -49,7 +49,7 @@ describe('roster', () => {
   ];
 
   test.each([
-    ['In 2', ['Sam Okafor (you)', 'Member 1']],
+    ['In 2 + 2', ['Sam Okafor (you)', 'Member 1']],
     ['Waitlist 1', ['Member 2']],
     ['Out 1', ['Member 3']],
     ['No reply 1', ['Member 4']],
@@ -75,7 +75,7 @@ describe('roster', () => {
 
     await app.emitSocketEvent('rsvp.changed', buildOccurrenceEvent({ entries }));
 
-    expect(screen.getByRole('tab', { name: 'In 3' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'In 3 + 2' })).toBeSelected();
   });
 
   test('collapses a long list until it is expanded', async () => {

@@ -2,34 +2,45 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconCircle, LinkedText, ListRow, showToast, Text } from '../../../components/ui';
+import { Icon, IconCircle, LinkedText, ListRow, showToast, Text } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
+import { splitLinks } from '../../../lib/links';
 import { buildRegion, hasPin } from '../geometry';
 import { useLocationWindow } from '../useLocationWindow';
 import { buildVenueMarker, MapFrame } from './MapFrame';
 
+const MAX_INLINE_NOTES_LENGTH = 60;
+
 /** Memoized on scalars, so that a live RSVP does not re-render the native map. */
 const VenueMap = memo(function VenueMap(venue) {
   const { t } = useTranslation('location');
+  const pin = <IconCircle name="map-pin" tone="accent" size={26} />;
   return (
     <MapFrame
       label={t('venue.map', { name: venue.venueName })}
       region={buildRegion(venue)}
-      markers={[buildVenueMarker(venue)]}
-      className="h-40"
+      markers={[{ ...buildVenueMarker(venue), element: pin }]}
+      className="h-14 w-[72px] rounded-field"
     />
   );
 });
 
+/** A link inside the pressable row would be unreachable for a screen reader. */
+const canRenderInline = (notes) =>
+  notes.length <= MAX_INLINE_NOTES_LENGTH && splitLinks(notes).every(({ href }) => !href);
+
 /** During the location window, `LocationSection` requests permission and renders the map. */
-export function VenueCard({ occurrence }) {
+export function VenueRow({ occurrence }) {
   const { t } = useTranslation('location');
   const { map } = useAdapters();
   const isInWindow = useLocationWindow(occurrence);
   const { venueName: name, venueAddress: address, arrivalNotes, lat, lng } = occurrence;
   // An occurrence from a list has no `locationOpensAt`, so it may be in the window too.
   const isOutsideWindow = occurrence.locationOpensAt !== undefined && !isInWindow;
-  const hasDestination = hasPin(occurrence) || address !== '';
+  const hasMap = hasPin(occurrence) && map.isAvailable() && isOutsideWindow;
+  const action = t(hasPin(occurrence) || address !== '' ? 'venue.directions' : 'venue.search');
+  const inlineNotes = canRenderInline(arrivalNotes) ? arrivalNotes : '';
+  const title = address || name;
 
   const openDirections = () =>
     map
@@ -37,29 +48,25 @@ export function VenueCard({ occurrence }) {
       .catch(() => showToast(t('venue.noMapsApp'), { tone: 'error' }));
 
   return (
-    <View className="overflow-hidden rounded-card bg-surface">
-      {hasPin(occurrence) && map.isAvailable() && isOutsideWindow && (
-        <VenueMap venueName={name} lat={lat} lng={lng} />
-      )}
+    <>
       <ListRow
-        title={name}
-        subtitle={address}
-        trailing={<IconCircle name="corner-up-right" />}
+        title={title}
+        titleLines={0}
+        subtitle={inlineNotes || action}
+        aria-label={[title, inlineNotes, action].filter(Boolean).join(', ')}
+        icon={hasMap ? undefined : 'map-pin'}
+        leading={hasMap && <VenueMap venueName={name} lat={lat} lng={lng} />}
+        trailing={<Icon name="navigation" size={18} />}
         onPress={openDirections}
-        className="px-4"
-      >
-        <Text variant="caption" weight="semibold" tone="accent">
-          {t(hasDestination ? 'venue.directions' : 'venue.search')}
-        </Text>
-      </ListRow>
-      {arrivalNotes !== '' && (
-        <View className="mx-4 gap-1 border-t border-surfaceMuted py-3">
+      />
+      {arrivalNotes !== inlineNotes && (
+        <View className="gap-1 pb-3">
           <Text variant="caption" tone="secondary">
             {t('venue.arrivalNotes')}
           </Text>
           <LinkedText selectable>{arrivalNotes}</LinkedText>
         </View>
       )}
-    </View>
+    </>
   );
 }

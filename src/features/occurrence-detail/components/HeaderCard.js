@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Card,
-  DateTile,
-  Icon,
-  LinkedText,
-  selectTitleVariant,
-  Text,
-  Touchable,
-} from '../../../components/ui';
+import { Card, DateTile, Icon, LinkedText, selectTitleVariant, Text } from '../../../components/ui';
 import { formatMonth, getDayOfMonth } from '../../../lib/dates';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 import { formatSchedule } from '../../occurrences/occurrence-text';
 import { hasFinalStatus, useIsLive } from '../../occurrences/timing';
 
-export function HeaderCard({ occurrence, onVenuePress }) {
+export function HeaderCard({ occurrence }) {
   const { t } = useTranslation('occurrences');
   const isLive = useIsLive(occurrence);
   const { title, groupName, venueName, note, status, localStartsAt } = occurrence;
@@ -44,16 +36,12 @@ export function HeaderCard({ occurrence, onVenuePress }) {
         />
       </View>
       <View className="-mb-2.5 mt-0.5 flex-row items-center gap-3">
-        <Touchable
-          aria-label={t('showVenue', { venueName })}
-          className="min-h-11 flex-1 flex-row items-center gap-2 py-2"
-          onPress={onVenuePress}
-        >
+        <View className="min-h-11 flex-1 flex-row items-center gap-2 py-2">
           <Icon name="map-pin" size={16} tone="onInverse" />
-          <Text tone="onInverse" numberOfLines={2} className="flex-1 text-left">
+          <Text tone="onInverse" className="flex-1 text-left">
             {venueName}
           </Text>
-        </Touchable>
+        </View>
         <StatusChip status={status} isOnInverse />
       </View>
       {note ? (

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,9 +6,9 @@ import { Button, Card, ListItem, ScreenList, SearchField, Text } from '../../../
 import { useSession } from '../../../contexts/session';
 import { canManageGroup } from '../../groups/permissions';
 import { LocationSection } from '../../location/components/LocationSection';
-import { VenueCard } from '../../location/components/VenueCard';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
 import { useRosterLists } from '../useRosterLists';
+import { DetailsCard } from './DetailsCard';
 import { HeaderCard } from './HeaderCard';
 import { ManualReminderRow } from './ManualReminderRow';
 import { MemberAnswerSheet } from './MemberAnswerSheet';
@@ -25,13 +25,12 @@ const NO_ENTRIES = [];
 const getEntryKey = (entry) => entry.userId;
 
 /**
- * The Event screen's one scrolling list: the cards, then the roster's rows, then the venue.
+ * The Event screen's one scrolling list: the cards, then the roster's rows.
  * `rosterFallback` replaces the rows of an `occurrence` from a list, which has no `roster`.
  */
 export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
   const { t } = useTranslation('occurrences');
   const { user } = useSession();
-  const listRef = useRef(null);
   const { canRsvp, roster } = occurrence;
   const rosterLists = useRosterLists(roster ?? NO_ENTRIES);
   const { lists, listName, visibleEntries, isExpanded, isSearching, searchText } = rosterLists;
@@ -60,11 +59,12 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
   const header = (
     <View className="gap-3 pb-3">
       {occurrence.isReadOnly && <ReadOnlyBanner />}
-      <HeaderCard occurrence={occurrence} onVenuePress={() => listRef.current.scrollToEnd()} />
+      <HeaderCard occurrence={occurrence} />
       <StatusNotice occurrence={occurrence} />
       {canRsvp && rsvpCard}
       <LocationSection occurrence={occurrence} />
       {!canRsvp && rsvpCard}
+      <DetailsCard occurrence={occurrence} />
       {roster && <RosterTabs rosterLists={rosterLists} />}
       {rosterLists.isSearchable && (
         <SearchField
@@ -89,35 +89,31 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
     </Card>
   );
 
-  const footer = (
-    <View className="gap-3 pt-3">
-      {rosterLists.isCollapsible && (
-        <Button
-          variant="secondary"
-          size="small"
-          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          label={
-            isExpanded
-              ? t('roster.showFewer')
-              : t('roster.showAll', { count: lists[listName].length })
-          }
-          onPress={rosterLists.toggleExpanded}
-        />
-      )}
-      <VenueCard occurrence={occurrence} />
+  const footer = rosterLists.isCollapsible && (
+    <View className="pt-3">
+      <Button
+        variant="secondary"
+        size="small"
+        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        label={
+          isExpanded
+            ? t('roster.showFewer')
+            : t('roster.showAll', { count: lists[listName].length })
+        }
+        onPress={rosterLists.toggleExpanded}
+      />
     </View>
   );
 
   return (
     <>
       <ScreenList
-        ref={listRef}
         data={visibleEntries}
         keyExtractor={getEntryKey}
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={roster ? emptyList : rosterFallback}
-        ListFooterComponent={footer}
+        ListFooterComponent={footer || null}
         onRefresh={onRefresh}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         // The note sheet is a descendant, and its Save button must work with the keyboard open.

@@ -30,7 +30,7 @@ export const RosterRow = memo(function RosterRow({ entry, isOwn, onPress }) {
       leading={<Avatar id={userId} name={displayName} imageUrl={avatarUrl} />}
       badges={
         badges.length > 0 && (
-          <View className="flex-row flex-wrap justify-end gap-1">
+          <View className="flex-row flex-wrap gap-1">
             {badges.map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}
