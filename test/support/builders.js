@@ -111,6 +111,7 @@ export const buildOccurrence = (overrides = {}) =>
     canRsvp: isAcceptingRsvps(overrides.status) && !overrides.isReadOnly,
     isReadOnly: false,
     isAttendanceMissing: false,
+    isNotHeld: false,
     ...overrides,
   });
 

@@ -30,9 +30,26 @@ def get_attendance_sheet(occurrence_id: UUID) -> AttendanceSheetView:
 @blueprint.input(AttendanceInput)
 @blueprint.output(AttendanceSheetView)
 def save_attendance(occurrence_id: UUID, json_data: AttendanceInput) -> AttendanceSheetView:
-    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_READ)
-    authorize_group(get_user(), access.group.id, Permission.ADMIN_WRITE, lock=True)
+    access = attendance.authorize_attendance_change(get_user(), occurrence_id)
     attendance.save_attendance(access.occurrence, json_data)
+    return attendance.build_attendance_sheet(access)
+
+
+@blueprint.put("/occurrences/<uuid:occurrence_id>/not-held")
+@blueprint.auth_required(auth)
+@blueprint.output(AttendanceSheetView)
+def mark_not_held(occurrence_id: UUID) -> AttendanceSheetView:
+    access = attendance.authorize_attendance_change(get_user(), occurrence_id)
+    attendance.set_not_held(access.occurrence, is_not_held=True)
+    return attendance.build_attendance_sheet(access)
+
+
+@blueprint.delete("/occurrences/<uuid:occurrence_id>/not-held")
+@blueprint.auth_required(auth)
+@blueprint.output(AttendanceSheetView)
+def unmark_not_held(occurrence_id: UUID) -> AttendanceSheetView:
+    access = attendance.authorize_attendance_change(get_user(), occurrence_id)
+    attendance.set_not_held(access.occurrence, is_not_held=False)
     return attendance.build_attendance_sheet(access)
 
 

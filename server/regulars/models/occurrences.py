@@ -80,6 +80,8 @@ class Occurrence(OccurrenceTemplate, Base):
     reminder_sent_at: Mapped[datetime | None]
     manual_reminder_sent_at: Mapped[datetime | None]
     attendance_saved_at: Mapped[datetime | None]
+    # Excludes the occurrence from all statistics. Its Attendance rows are kept for an undo.
+    is_not_held: Mapped[bool] = mapped_column(default=False, server_default="false")
     status: Mapped[Status] = mapped_column(default=Status.SCHEDULED)
     # The status of the latest status notification. Null until a change is enqueued.
     announced_status: Mapped[Status | None]
@@ -107,7 +109,9 @@ class Occurrence(OccurrenceTemplate, Base):
 
     @hybrid_property
     def has_unmarked_roster(self) -> bool:
-        return (self.roster_count > 0) & (self.attendance_saved_at == None)  # noqa: E711
+        # `is`, `not` and `and` have no SQL form; this expression serves Python and SQL.
+        is_unsaved = self.attendance_saved_at == None  # noqa: E711
+        return (self.roster_count > 0) & is_unsaved & (self.is_not_held == False)  # noqa: E712
 
 
 class Rsvp(Base):
@@ -152,6 +156,8 @@ class Rsvp(Base):
 
 
 class Attendance(Base):
+    """A row whose user is not on the roster is an unlisted attendance, and always `attended`."""
+
     __tablename__ = "attendances"
 
     occurrence_id: Mapped[OccurrenceId] = mapped_column(primary_key=True)

@@ -21,13 +21,16 @@ class AttendanceInput(EditInput):
     records: list[AttendanceRecordInput] = Field(
         min_length=1,
         max_length=MAX_MEMBERS_PER_GROUP,
-        description="Exactly one for each entry of the attendance sheet.",
+        description="Exactly one for each member on the roster. A record of any other member adds "
+        "an unlisted attendance if `attended` is true, and removes it otherwise. An omitted "
+        "unlisted attendance is kept.",
     )
 
 
 class AttendanceEntry(UserSummary):
     guests: int
     attended: bool | None = Field(description="Null until attendance is saved.")
+    is_unlisted: bool = Field(description="The member attended without being on the roster.")
 
 
 class AttendanceSheetView(Schema):
@@ -36,8 +39,11 @@ class AttendanceSheetView(Schema):
     title: str
     local_starts_at: WallClockDateTime
     is_saved: bool
+    is_not_held: bool
     is_read_only: bool
-    entries: list[AttendanceEntry] = Field(description="The In members on the roster, by name.")
+    entries: list[AttendanceEntry] = Field(
+        description="The In members on the roster and the unlisted attendances, by name."
+    )
 
 
 class OccurrenceAttendance(Schema):
@@ -62,7 +68,7 @@ class AnalyticsView(Schema):
         description="Members only, over `occurrences`. Null without a completed occurrence."
     )
     occurrences: list[OccurrenceAttendance] = Field(
-        description="The last 10 completed ones, oldest first."
+        description="The last 10 completed ones that were held, oldest first."
     )
     flagged_members: list[FlaggedMember]
     member_rates: list[MemberRate] = Field(description="Highest first.")

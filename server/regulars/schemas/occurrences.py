@@ -126,6 +126,7 @@ class OccurrenceView(DetailsView):
     can_rsvp: bool
     is_read_only: bool
     is_attendance_missing: bool = Field(description="Always false for members.")
+    is_not_held: bool = Field(description="An admin has marked that it did not take place.")
 
 
 class OccurrenceDetailView(OccurrenceView):

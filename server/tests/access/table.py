@@ -165,6 +165,8 @@ API_ROUTES = {
     "PUT /occurrences/{occurrence_id}/attendance": Route(
         ADMIN_WRITERS, build_attendance_body, occurrence="completed"
     ),
+    "PUT /occurrences/{occurrence_id}/not-held": Route(ADMIN_WRITERS, occurrence="completed"),
+    "DELETE /occurrences/{occurrence_id}/not-held": Route(ADMIN_WRITERS, occurrence="completed"),
     "GET /occurrences/{occurrence_id}/location-shares": Route(READERS),
     "POST /occurrences/{occurrence_id}/location-share": Route(WRITERS, LOCATION),
     "PUT /occurrences/{occurrence_id}/location-share": Route(

@@ -14,7 +14,7 @@ from regulars.schemas.attendance import AttendanceExportView
 from regulars.services.groups.member_views import build_name_order
 from regulars.services.occurrences.attendance_history import (
     IS_ATTENDANCE_OF_RSVP,
-    build_completed_condition,
+    build_held_condition,
 )
 
 HEADER = ("Date", "Time", "Event", "Venue", "Member", "Guests", "Attendance")
@@ -42,7 +42,7 @@ def generate_rows(group: Group) -> Iterator[list[Cell]]:
         .join(Rsvp, Rsvp.occurrence_id == Occurrence.id)
         .join(User, User.id == Rsvp.user_id)
         .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
-        .where(build_completed_condition(group.id), Rsvp.is_on_roster)
+        .where(build_held_condition(group.id), Rsvp.is_on_roster)
         .order_by(Occurrence.starts_at, Occurrence.id, *build_name_order(group.id))
     )
     for starts_at, title, venue_name, display_name, guests, attended in rows:

@@ -16,7 +16,7 @@ from regulars.schemas.todo_items import TodoItemView, TodoKind, TodoOccurrenceVi
 from regulars.services.authorization import GroupAccess
 from regulars.services.occurrences.attendance_history import (
     LATEST_START_FIRST,
-    build_completed_condition,
+    build_held_condition,
 )
 
 GROUP_IDS = any_(bindparam("group_ids", type_=ARRAY(Uuid)))
@@ -24,7 +24,7 @@ NOW = bindparam("now")
 # Only the occurrences that count in the analytics, so that old ones do not accumulate.
 RECENT_OCCURRENCES = (
     select(Occurrence.id, Occurrence.has_unmarked_roster.label("is_unmarked"))
-    .where(build_completed_condition(Group.id))
+    .where(build_held_condition(Group.id))
     .order_by(*LATEST_START_FIRST)
     .limit(ANALYTICS_OCCURRENCE_COUNT)
     .lateral()

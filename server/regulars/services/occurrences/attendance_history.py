@@ -5,7 +5,19 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, func, select
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Subquery,
+    bindparam,
+    exists,
+    false,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 
 from regulars.context import get_now
 from regulars.domain.attendance import (
@@ -20,12 +32,13 @@ from regulars.schemas.members import AttendanceRateView
 IS_ATTENDANCE_OF_RSVP = (Attendance.occurrence_id == Rsvp.occurrence_id) & (
     Attendance.user_id == Rsvp.user_id
 )
+IS_LISTED_ATTENDANCE = exists().where(IS_ATTENDANCE_OF_RSVP, Rsvp.is_on_roster)
 LATEST_START_FIRST = (Occurrence.starts_at.desc(), Occurrence.id.desc())
 
 
 @dataclass(frozen=True)
 class RecentAttendance:
-    """The last completed occurrences of a group, latest first, and their attendance."""
+    """The last held occurrences of a group, latest first, and their attendance."""
 
     occurrences: Sequence[Occurrence]
     attended_ids_by_user_id: dict[UUID, set[UUID]]
@@ -46,19 +59,36 @@ class RecentAttendance:
         return AttendanceRateView.model_validate(rate) if rate else None
 
 
-def build_completed_condition(group_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    """Match by the clock, because the stored status may not have reached `completed` yet."""
+def build_held_condition(group_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Match the completed occurrences that were held.
+
+    It compares with the clock, because the stored status may not have reached `completed` yet.
+    """
     return (
         (Occurrence.group_id == group_id)
         & (Occurrence.ends_at <= bindparam(None, callable_=get_now))
         & (Occurrence.status != Status.CANCELLED)
+        & ~Occurrence.is_not_held
     )
+
+
+def build_sheet_entries(occurrence_id: UUID) -> Subquery:
+    """Select `user_id`, `guests`, `attended` and `is_unlisted` of the attendance sheet."""
+    roster = (
+        select(Rsvp.user_id, Rsvp.guests, Attendance.attended, false().label("is_unlisted"))
+        .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
+        .where(Rsvp.occurrence_id == occurrence_id, Rsvp.is_on_roster)
+    )
+    unlisted = select(Attendance.user_id, literal(0), Attendance.attended, true()).where(
+        Attendance.occurrence_id == occurrence_id, ~IS_LISTED_ATTENDANCE
+    )
+    return union_all(roster, unlisted).subquery()
 
 
 def load_recent_attendance(group_id: UUID) -> RecentAttendance:
     occurrences = db.session.scalars(
         select(Occurrence)
-        .where(build_completed_condition(group_id))
+        .where(build_held_condition(group_id))
         .order_by(*LATEST_START_FIRST)
         .limit(ANALYTICS_OCCURRENCE_COUNT)
     ).all()
@@ -75,12 +105,16 @@ def load_recent_attendance(group_id: UUID) -> RecentAttendance:
 
 
 def load_latest_records(group_id: UUID, user_ids: Collection[UUID]) -> dict[UUID, list[bool]]:
-    """Map each user to the `attended` values that decide their flaky flag, latest first."""
+    """Map each user to the `attended` values that decide their flaky flag, latest first.
+
+    Only In answers count, so unlisted attendances are excluded, as are occurrences not held.
+    """
     rank = func.row_number().over(partition_by=Attendance.user_id, order_by=LATEST_START_FIRST)
     ranked = (
         select(Attendance.user_id, Attendance.attended, rank.label("rank"))
         .join(Occurrence, Occurrence.id == Attendance.occurrence_id)
         .where(Occurrence.group_id == group_id, Attendance.user_id.in_(user_ids))
+        .where(IS_LISTED_ATTENDANCE, ~Occurrence.is_not_held)
         .subquery()
     )
     rows = db.session.execute(

@@ -33,6 +33,7 @@ class OccurrenceCard:
     start_label: str
     time_range_label: str
     status: Status
+    is_not_held: bool
     roster_count: int
     threshold: int
     roster_label: str
@@ -66,6 +67,7 @@ def build_occurrence_card(
             starts_at, occurrence.ends_at, style, includes_zone=True
         ),
         status=status,
+        is_not_held=occurrence.is_not_held,
         roster_count=roster_count,
         threshold=threshold,
         roster_label=format_roster_label(roster_count, threshold),

@@ -119,6 +119,7 @@ def build_occurrence_view(
         is_attendance_missing=access.is_admin
         and status is Status.COMPLETED
         and occurrence.has_unmarked_roster,
+        is_not_held=occurrence.is_not_held,
     )
 
 

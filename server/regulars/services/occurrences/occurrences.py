@@ -152,6 +152,7 @@ def edit_occurrence(access: OccurrenceAccess, edit: OccurrenceEditInput) -> None
     values = edit.model_dump(exclude={"local_date", "start_local", *LeadTimesInput.model_fields})
     values |= edit.model_dump(include=set(LeadTimesInput.model_fields), exclude_none=True)
     if (edit.local_date, edit.start_local) != (local_start.date(), local_start.time()):
+        check_attendance_unmarked(occurrence)
         values["starts_at"] = compute_future_start(edit, access.group.time_zone)
     if find_changed_fields(occurrence, values):
         update_overridden_fields(occurrence, values, access.group.time_zone)
@@ -189,6 +190,7 @@ def cancel_occurrence(occurrence: Occurrence, reason: str, actor_id: UUID) -> No
     if occurrence.status is Status.CANCELLED:
         return
     check_not_closed(occurrence)
+    check_attendance_unmarked(occurrence)
     previous, previous_status = build_snapshot(occurrence), occurrence.status
     occurrence.status = Status.CANCELLED
     occurrence.cancel_reason = reason
@@ -233,3 +235,15 @@ def compute_future_start(occurrence_input: OccurrenceInput, time_zone: str) -> d
 def check_not_closed(occurrence: Occurrence) -> None:
     if compute_status(occurrence, get_now()) in FINAL_STATUSES:
         raise RefusalError("event_closed", "This event is closed")
+
+
+def check_attendance_unmarked(occurrence: Occurrence) -> None:
+    """Attendance can be saved from the start, and must not outlive a cancellation or a move."""
+    if occurrence.is_not_held:
+        raise RefusalError("event_not_held", "This event is marked as not held. Undo that first.")
+    if occurrence.attendance_saved_at is not None:
+        raise RefusalError(
+            "attendance_saved",
+            "Attendance is saved, so this event can’t be moved or cancelled. "
+            "If it didn’t go ahead, mark it as not held.",
+        )

@@ -91,7 +91,8 @@
     <p class="secondary schedule">{{ card.date_label }} · {{ card.time_range_label }}</p>
     <div class="row">
       <p class="venue">{{ icon("map-pin") }}{{ card.venue_name }}</p>
-      <p class="chip {{ card.status }}">{% if card.status == "confirmed" %}{{ icon("check") }}{% endif %}{{ card.status | capitalize }}</p>
+      {% if card.is_not_held %}<p class="chip completed">Not held</p>
+      {% else %}<p class="chip {{ card.status }}">{% if card.status == "confirmed" %}{{ icon("check") }}{% endif %}{{ card.status | capitalize }}</p>{% endif %}
     </div>
     {% if card.note and card.status != "cancelled" %}<p class="multiline" dir="auto">{{ card.note }}</p>{% endif %}
   </section>

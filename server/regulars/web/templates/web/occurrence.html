@@ -10,6 +10,11 @@
       <h2>This event is cancelled</h2>
       {% if occurrence.cancel_reason %}<p class="secondary multiline" dir="auto">{{ occurrence.cancel_reason }}</p>{% endif %}
     </section>
+  {% elif card.is_not_held %}
+    <section class="card">
+      <h2>This event wasn’t held</h2>
+      <p class="secondary">It doesn’t count towards anyone’s attendance.</p>
+    </section>
   {% elif card.status == "scheduled" %}
     <section class="card">
       <h2>Not open yet</h2>
