@@ -1,15 +1,16 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from regulars.api.authentication import auth, get_user
+from regulars.api.csv_exports import stream_csv_export
 from regulars.schemas.attendance import (
     AnalyticsView,
-    AttendanceExportQuery,
-    AttendanceExportView,
     AttendanceInput,
     AttendanceSheetView,
 )
+from regulars.schemas.csv_exports import CsvExportQuery, CsvExportView
 from regulars.services.attendance import attendance, attendance_export
 from regulars.services.attendance.analytics import build_analytics
 from regulars.services.authorization import Permission, authorize_group, authorize_occurrence
@@ -62,8 +63,10 @@ def get_analytics(group_id: UUID) -> AnalyticsView:
 
 @blueprint.get("/groups/<uuid:group_id>/attendance-export")
 @blueprint.auth_required(auth)
-@blueprint.input(AttendanceExportQuery, location="query")
-@blueprint.output(AttendanceExportView)
-def export_attendance(group_id: UUID, query_data: AttendanceExportQuery) -> AttendanceExportView:
+@blueprint.input(CsvExportQuery, location="query")
+@blueprint.output(CsvExportView)
+def export_attendance(group_id: UUID, query_data: CsvExportQuery) -> Response:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
-    return attendance_export.export_attendance(access.group, query_data.delimiter)
+    return stream_csv_export(
+        attendance_export.export_attendance(access.group), query_data.delimiter
+    )

@@ -1,9 +1,11 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
+from flask import Response
 
 from regulars.api.authentication import auth, get_user
-from regulars.schemas.attendance import AttendanceExportQuery, AttendanceExportView
+from regulars.api.csv_exports import stream_csv_export
+from regulars.schemas.csv_exports import CsvExportQuery, CsvExportView
 from regulars.schemas.groups import GroupDetailView
 from regulars.schemas.members import MemberListView, MemberNameInput, RemovalQuery, RoleInput
 from regulars.services.authorization import Permission, authorize_group
@@ -23,11 +25,11 @@ def list_members(group_id: UUID) -> MemberListView:
 
 @blueprint.get("/groups/<uuid:group_id>/member-export")
 @blueprint.auth_required(auth)
-@blueprint.input(AttendanceExportQuery, location="query")
-@blueprint.output(AttendanceExportView)
-def export_members(group_id: UUID, query_data: AttendanceExportQuery) -> AttendanceExportView:
+@blueprint.input(CsvExportQuery, location="query")
+@blueprint.output(CsvExportView)
+def export_members(group_id: UUID, query_data: CsvExportQuery) -> Response:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
-    return member_export.export_members(access, query_data.delimiter)
+    return stream_csv_export(member_export.export_members(access), query_data.delimiter)
 
 
 @blueprint.patch("/groups/<uuid:group_id>/members/<uuid:user_id>")

@@ -3,11 +3,13 @@
 import csv
 import io
 import unicodedata
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import islice
 
 # Without it, Excel decodes the file in the system's legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+CHUNK_ROW_COUNT = 250
 
 Cell = str | int
 
@@ -18,9 +20,18 @@ def escape_formula(text: str) -> str:
     return f"'{text}" if is_formula else text
 
 
+def generate_csv_chunks(
+    header: Sequence[str], rows: Iterable[Sequence[Cell]], delimiter: str
+) -> Iterator[str]:
+    yield BYTE_ORDER_MARK + format_csv([header], delimiter)
+    remaining_rows = iter(rows)
+    while chunk := format_csv(islice(remaining_rows, CHUNK_ROW_COUNT), delimiter):
+        yield chunk
+
+
 def format_csv(rows: Iterable[Sequence[Cell]], delimiter: str) -> str:
     output = io.StringIO()
     writer = csv.writer(output, delimiter=delimiter, quoting=csv.QUOTE_NONNUMERIC)
     for row in rows:
         writer.writerow([escape_formula(cell) if isinstance(cell, str) else cell for cell in row])
-    return BYTE_ORDER_MARK + output.getvalue()
+    return output.getvalue()

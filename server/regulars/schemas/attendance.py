@@ -1,4 +1,3 @@
-from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -72,14 +71,3 @@ class AnalyticsView(Schema):
     )
     flagged_members: list[FlaggedMember]
     member_rates: list[MemberRate] = Field(description="Highest first.")
-
-
-class AttendanceExportQuery(InputSchema):
-    delimiter: Literal[",", ";"] = Field(
-        default=",", description="Excel expects `;` where the decimal separator is a comma."
-    )
-
-
-class AttendanceExportView(Schema):
-    file_name: str
-    content: str = Field(description="CSV text with a byte order mark, to be saved as UTF-8.")

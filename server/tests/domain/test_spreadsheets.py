@@ -20,7 +20,7 @@ def test_other_text_is_unchanged(text):
 
 @given(st.lists(st.text(), min_size=1), st.sampled_from(",;"))
 def test_any_text_stays_in_its_own_cell(cells, delimiter):
-    content = format_csv([cells], delimiter).removeprefix("\ufeff")
+    content = format_csv([cells], delimiter)
 
     rows = list(csv.reader(io.StringIO(content, newline=""), delimiter=delimiter))
 

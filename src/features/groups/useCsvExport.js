@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 
 import { apiClient } from '../../api/client';
+import { createApiError } from '../../api/errors';
 import { showErrorToast } from '../../components/show-error-toast';
 import { useAdapters } from '../../contexts/adapters';
 
@@ -10,7 +11,7 @@ const EXPORT_TIMEOUT_MS = 60_000;
 /** Excel splits columns at semicolons in regions that write decimals with a comma. */
 const getCsvDelimiter = () => (getLocales()[0].decimalSeparator === ',' ? ';' : ',');
 
-/** A mutation that downloads the `AttendanceExportView` at `path`, and opens the share sheet. */
+/** A mutation that downloads the `CsvExportView` at `path`, and opens the share sheet. */
 export function useCsvExport(path) {
   const { sharing } = useAdapters();
   return useMutation({
@@ -19,6 +20,8 @@ export function useCsvExport(path) {
         params: { delimiter: getCsvDelimiter() },
         timeout: EXPORT_TIMEOUT_MS,
       });
+      // The server streams the JSON, and axios returns a truncated body as a string.
+      if (typeof file === 'string') throw createApiError({});
       await sharing.shareFile({ ...file, mimeType: 'text/csv' });
     },
     onError: showErrorToast,

@@ -1,58 +1,70 @@
-"""A group's whole attendance history as CSV: one row per In member per completed occurrence."""
+"""A group's whole attendance history as CSV: one row per sheet entry per held occurrence."""
 
+from collections import defaultdict
 from collections.abc import Iterator
+from uuid import UUID
 
 from sqlalchemy import select
-from werkzeug.utils import secure_filename
 
-from regulars.context import get_now
 from regulars.domain.local_time import convert_to_local
-from regulars.domain.spreadsheets import Cell, format_csv
-from regulars.models import Attendance, Group, Occurrence, Rsvp, User, db
+from regulars.domain.spreadsheets import Cell
+from regulars.models import Group, Occurrence, User, db
 from regulars.models.member_names import build_member_name_column
-from regulars.schemas.attendance import AttendanceExportView
+from regulars.services.csv_exports import CsvExport
 from regulars.services.groups.member_views import build_name_order
 from regulars.services.occurrences.attendance_history import (
-    IS_ATTENDANCE_OF_RSVP,
     build_held_condition,
+    build_sheet_entries,
 )
 
 HEADER = ("Date", "Time", "Event", "Venue", "Member", "Guests", "Attendance")
 ATTENDANCE_LABELS = {True: "Attended", False: "No-show", None: "Not marked"}
+# A batch is the occurrences whose entries one statement fetches.
+BATCH_ENTRY_COUNT = 2000
+MAX_BATCH_SIZE = 50
 
 
-def export_attendance(group: Group, delimiter: str) -> AttendanceExportView:
-    today = convert_to_local(get_now(), group.time_zone).date()
-    return AttendanceExportView(
-        file_name=secure_filename(f"{group.name} attendance {today}.csv"),
-        content=format_csv([HEADER, *generate_rows(group)], delimiter),
-    )
+def export_attendance(group: Group) -> CsvExport:
+    return CsvExport(group, "attendance", HEADER, generate_rows(group))
 
 
 def generate_rows(group: Group) -> Iterator[list[Cell]]:
-    rows = db.session.execute(
+    occurrences = db.session.execute(
         select(
+            Occurrence.id,
             Occurrence.starts_at,
             Occurrence.title,
             Occurrence.venue_name,
-            build_member_name_column(group.id),
-            Rsvp.guests,
-            Attendance.attended,
+            Occurrence.roster_count,
         )
-        .join(Rsvp, Rsvp.occurrence_id == Occurrence.id)
-        .join(User, User.id == Rsvp.user_id)
-        .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
-        .where(build_held_condition(group.id), Rsvp.is_on_roster)
-        .order_by(Occurrence.starts_at, Occurrence.id, *build_name_order(group.id))
+        .where(build_held_condition(group.id))
+        .order_by(Occurrence.starts_at, Occurrence.id)
+    ).all()
+    max_roster_count = max([1, *(occurrence.roster_count for occurrence in occurrences)])
+    batch_size = min(MAX_BATCH_SIZE, max(1, BATCH_ENTRY_COUNT // max_roster_count))
+    for offset in range(0, len(occurrences), batch_size):
+        batch = occurrences[offset : offset + batch_size]
+        entries_by_id = load_entry_cells(group.id, [occurrence.id for occurrence in batch])
+        for occurrence_id, starts_at, title, venue_name, _ in batch:
+            local_starts_at = convert_to_local(starts_at, group.time_zone)
+            cells = [f"{local_starts_at:%Y-%m-%d}", f"{local_starts_at:%H:%M}", title, venue_name]
+            yield from ([*cells, *entry_cells] for entry_cells in entries_by_id[occurrence_id])
+
+
+def load_entry_cells(group_id: UUID, occurrence_ids: list[UUID]) -> dict[UUID, list[list[Cell]]]:
+    """Map each occurrence id to the Member, Guests and Attendance cells of its entries, by name."""
+    entries = build_sheet_entries(*occurrence_ids)
+    rows = db.session.execute(
+        select(
+            entries.c.occurrence_id,
+            build_member_name_column(group_id),
+            entries.c.guests,
+            entries.c.attended,
+        )
+        .join_from(entries, User, User.id == entries.c.user_id)
+        .order_by(*build_name_order(group_id))
     )
-    for starts_at, title, venue_name, display_name, guests, attended in rows:
-        local_starts_at = convert_to_local(starts_at, group.time_zone)
-        yield [
-            f"{local_starts_at:%Y-%m-%d}",
-            f"{local_starts_at:%H:%M}",
-            title,
-            venue_name,
-            display_name,
-            guests,
-            ATTENDANCE_LABELS[attended],
-        ]
+    entries_by_id: dict[UUID, list[list[Cell]]] = defaultdict(list)
+    for occurrence_id, display_name, guests, attended in rows:
+        entries_by_id[occurrence_id].append([display_name, guests, ATTENDANCE_LABELS[attended]])
+    return entries_by_id

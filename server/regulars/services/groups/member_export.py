@@ -1,27 +1,20 @@
 """A group's member list as CSV. It has no email addresses."""
 
-from werkzeug.utils import secure_filename
-
-from regulars.context import get_now
 from regulars.domain.enums import Role
 from regulars.domain.local_time import convert_to_local
-from regulars.domain.spreadsheets import Cell, format_csv
-from regulars.schemas.attendance import AttendanceExportView
+from regulars.domain.spreadsheets import Cell
 from regulars.schemas.members import MemberView
 from regulars.services.authorization import GroupAccess
+from regulars.services.csv_exports import CsvExport
 from regulars.services.groups.member_views import build_member_list
 
 HEADER = ("Name", "Role", "Joined", "Gets reminders", "Came to", "Recent events", "Flaky")
 
 
-def export_members(access: GroupAccess, delimiter: str) -> AttendanceExportView:
+def export_members(access: GroupAccess) -> CsvExport:
     group = access.group
-    today = convert_to_local(get_now(), group.time_zone).date()
     rows = [build_row(member, group.time_zone) for member in build_member_list(access).items]
-    return AttendanceExportView(
-        file_name=secure_filename(f"{group.name} members {today}.csv"),
-        content=format_csv([HEADER, *rows], delimiter),
-    )
+    return CsvExport(group, "members", HEADER, rows)
 
 
 def build_row(member: MemberView, time_zone: str) -> list[Cell]:

@@ -72,16 +72,17 @@ def build_held_condition(group_id: UUID | SQLColumnExpression[UUID]) -> ColumnEl
     )
 
 
-def build_sheet_entries(occurrence_id: UUID) -> Subquery:
-    """Select `user_id`, `guests`, `attended` and `is_unlisted` of the attendance sheet."""
+def build_sheet_entries(*occurrence_ids: UUID) -> Subquery:
+    """Select the entries of the attendance sheets: the roster and the unlisted attendances."""
     roster = (
-        select(Rsvp.user_id, Rsvp.guests, Attendance.attended, false().label("is_unlisted"))
+        select(Rsvp.occurrence_id, Rsvp.user_id, Rsvp.guests, Attendance.attended)
+        .add_columns(false().label("is_unlisted"))
         .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
-        .where(Rsvp.occurrence_id == occurrence_id, Rsvp.is_on_roster)
+        .where(Rsvp.occurrence_id.in_(occurrence_ids), Rsvp.is_on_roster)
     )
-    unlisted = select(Attendance.user_id, literal(0), Attendance.attended, true()).where(
-        Attendance.occurrence_id == occurrence_id, ~IS_LISTED_ATTENDANCE
-    )
+    unlisted = select(
+        Attendance.occurrence_id, Attendance.user_id, literal(0), Attendance.attended, true()
+    ).where(Attendance.occurrence_id.in_(occurrence_ids), ~IS_LISTED_ATTENDANCE)
     return union_all(roster, unlisted).subquery()
 
 

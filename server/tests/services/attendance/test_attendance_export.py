@@ -1,10 +1,16 @@
 import csv
 import io
+import json
 from datetime import UTC, datetime
+from itertools import islice
+from unittest.mock import Mock
 
 import pytest
 
+from regulars.domain import spreadsheets
 from regulars.domain.enums import Answer, Role, Status
+from regulars.models import db
+from regulars.services.attendance import attendance_export
 from tests.support.attendance import create_past_occurrence, put_attendance
 from tests.support.clients import get_error_code
 
@@ -92,3 +98,61 @@ def test_file_name_is_sanitized(builder, create_client, group_name, expected):
 
 def test_member_cannot_export(group, member_client):
     assert get_error_code(get_export(member_client, group)) == "admin_required"
+
+
+def test_unlisted_attendance_is_exported(builder, group, admin_client, member):
+    put_attendance(admin_client, create_past_occurrence(builder, group), {member: True})
+
+    (row,) = read_rows(admin_client, group)
+
+    assert (row["Member"], row["Attendance"]) == (member.display_name, "Attended")
+
+
+def test_occurrence_that_was_not_held_is_omitted(builder, group, admin_client, member):
+    create_past_occurrence(builder, group, [member], is_not_held=True)
+
+    assert read_rows(admin_client, group) == []
+
+
+@pytest.fixture
+def batched_history(builder, group, monkeypatch):
+    """Three occurrences of two entries each, exported in batches of two and chunks of one row."""
+    monkeypatch.setattr(attendance_export, "BATCH_ENTRY_COUNT", 4)
+    monkeypatch.setattr(spreadsheets, "CHUNK_ROW_COUNT", 1)
+    users = [builder.create_member(group, display_name=name) for name in ("Bo", "Al")]
+    for days_ago in (1, 2, 3):
+        create_past_occurrence(builder, group, users, days_ago, title=str(days_ago))
+
+
+@pytest.mark.usefixtures("batched_history")
+def test_rows_are_ordered_across_batches(group, admin_client):
+    rows = read_rows(admin_client, group)
+
+    assert [row["Event"] + row["Member"] for row in rows] == [
+        f"{title}{name}" for title in "321" for name in ("Al", "Bo")
+    ]
+
+
+@pytest.mark.usefixtures("batched_history")
+def test_no_connection_is_held_between_chunks(app, group, admin_client):
+    with app.app_context():
+        pool = db.engine.pool
+    initial_count = pool.checkedout()
+
+    counts = [pool.checkedout() for _ in get_export(admin_client, group).response]
+
+    assert len(counts) > 6
+    assert set(counts) == {initial_count}
+
+
+@pytest.mark.usefixtures("batched_history")
+def test_failure_mid_stream_leaves_invalid_json(group, admin_client, monkeypatch):
+    chunks = iter(get_export(admin_client, group).response)
+    received_chunks = list(islice(chunks, 3))
+    monkeypatch.setattr(attendance_export, "load_entry_cells", Mock(side_effect=ConnectionError))
+
+    with pytest.raises(ConnectionError):
+        received_chunks.extend(chunks)
+
+    with pytest.raises(json.JSONDecodeError):
+        json.loads(b"".join(received_chunks))
