@@ -25,6 +25,7 @@ from tests.support.builders import PASSWORD, Builder, build_series_body
 from tests.support.chat import send_message
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.concurrency import run_until_blocked
+from tests.support.costs import put_claim, record_payment
 from tests.support.database import APPLICATION_TABLES, create_temporary_database
 from tests.support.fake_clock import FakeClock
 
@@ -237,6 +238,8 @@ def create_path_values(builder, group, admin_client, create_client):
             "message_id": send_message(create_client(author), group)["id"],
             "invite_code": builder.create_group().invite_code,
             "invitation_id": builder.create_invitation(group).id,
+            "payment_id": record_payment(admin_client, group, author, 100).json["items"][0]["id"],
+            "claim_id": put_claim(create_client(author), group, 100).json["claim"]["id"],
             "notification_type": "reminder",
             "answer": "in",
             "directory": "photos",

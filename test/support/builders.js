@@ -5,6 +5,7 @@ import { validateSchema } from './openapi';
 /** The fake clock's start: Sunday 10 January 2027. */
 export const NOW = '2027-01-10T18:00:00Z';
 export const SESSION_TOKEN = 'session-token';
+export const POUND = { code: 'GBP', digits: 2, symbol: '£', localSymbol: '£' };
 
 /** Returns the UUID with the given `number`. */
 export const buildId = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
@@ -103,6 +104,10 @@ export const buildOccurrence = (overrides = {}) =>
     threshold: 10,
     capacity: null,
     guestLimit: 5,
+    costMinor: null,
+    costMode: 'total',
+    currency: POUND,
+    chargedCount: null,
     rosterCount: 0,
     remainingCapacity: null,
     waitlistCount: 0,
@@ -165,6 +170,8 @@ export const buildSeries = (overrides) =>
     threshold: 10,
     capacity: null,
     guestLimit: 5,
+    costMinor: null,
+    costMode: 'total',
     active: true,
     ...overrides,
   });
@@ -209,6 +216,8 @@ export const buildGroupDetail = (overrides) =>
     nextCursor: null,
     isLastAdmin: false,
     isOnlyAccount: false,
+    currency: POUND,
+    owedMinor: null,
     nextOccurrenceAttendees: [],
     series: [],
     setupGuide: null,

@@ -15,12 +15,14 @@ from regulars.schemas.occurrences import (
     OneOffInput,
 )
 from regulars.schemas.rsvps import MemberRsvpInput, RsvpInput
+from regulars.services.attendance.attendance import authorize_attendance_change
 from regulars.services.authorization import (
     Permission,
     authorize_group,
     authorize_occurrence,
     list_group_accesses,
 )
+from regulars.services.costs.shares import recalculate_on_cost_change
 from regulars.services.occurrences import manual_reminders, occurrences, rsvps
 from regulars.services.occurrences.occurrence_views import (
     build_occurrence_detail,
@@ -73,8 +75,9 @@ def get_occurrence(occurrence_id: UUID) -> OccurrenceDetailView:
 @blueprint.input(OccurrenceEditInput)
 @blueprint.output(OccurrenceDetailView)
 def edit_occurrence(occurrence_id: UUID, json_data: OccurrenceEditInput) -> OccurrenceDetailView:
-    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
-    occurrences.edit_occurrence(access, json_data)
+    access = authorize_attendance_change(get_user(), occurrence_id)
+    with recalculate_on_cost_change(access.occurrence):
+        occurrences.edit_occurrence(access, json_data)
     return build_occurrence_detail(access)
 
 

@@ -56,6 +56,18 @@ class StandingChoice(StrEnum):
     IF_NEEDED = "if_needed"
 
 
+class CostMode(StrEnum):
+    TOTAL = "total"
+    PER_PERSON = "per_person"
+
+
+class LedgerEntryKind(StrEnum):
+    SHARE = "share"
+    PAYMENT = "payment"
+    CORRECTION = "correction"
+    ADJUSTMENT = "adjustment"
+
+
 class MessageKind(StrEnum):
     TEXT = "text"
     PHOTO = "photo"
@@ -108,6 +120,8 @@ class OutboxKind(StrEnum):
     AUTOMATICALLY_WAITLISTED = "automatically_waitlisted"
     STANDING_ANSWER_RESET = "standing_answer_reset"
     AWAY_SET_BY_ADMIN = "away_set_by_admin"
+    PAYMENT_REMINDER = "payment_reminder"
+    PAYMENT_CLAIM_REJECTED = "payment_claim_rejected"
     GROUP_DELETED = "group_deleted"
     CHAT_MESSAGE = "chat_message"
     CHAT_DIGEST = "chat_digest"

@@ -4,12 +4,13 @@ from collections.abc import Collection, Mapping
 from typing import Any
 
 VENUE_FIELDS = {"venue_name", "venue_address", "arrival_notes", "lat", "lng"}
+COST_FIELDS = {"cost_minor", "cost_mode"}
 
 
 def find_differing_fields(values: Mapping[str, Any], reference: Mapping[str, Any]) -> set[str]:
-    """Return the names in `values` that differ in `reference`. VENUE_FIELDS count as one field."""
+    """Return the names in `values` that differ in `reference`. A venue or a cost is one field."""
     names = {name for name, value in values.items() if reference[name] != value}
-    return names | VENUE_FIELDS if names & VENUE_FIELDS else names
+    return names.union(*(fields for fields in (VENUE_FIELDS, COST_FIELDS) if names & fields))
 
 
 def compute_overridden_fields(

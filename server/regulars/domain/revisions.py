@@ -45,6 +45,8 @@ class OccurrenceSnapshot(BaseModel, frozen=True):
     venue_address: str = ""
     arrival_notes: str = ""
     threshold: int
+    # The result of `format_cost`, or "" without a cost.
+    cost_label: str = ""
     roster_count: int
     note: str
     has_opened: bool
@@ -65,7 +67,7 @@ class ChangeKind(StrEnum):
     RESTORED = "restored"
     # The day, time or venue.
     MOVED = "moved"
-    # The pin within its venue, or the address, arrival notes, threshold or note.
+    # The pin within its venue, or the address, arrival notes, threshold, cost or note.
     EDITED = "edited"
 
 
@@ -94,6 +96,7 @@ class OccurrenceChange:
             or previous.venue_address != current.venue_address
             or previous.arrival_notes != current.arrival_notes
             or previous.threshold != current.threshold
+            or previous.cost_label != current.cost_label
             or previous.note != current.note
         )
         return ChangeKind.EDITED if is_edited else None

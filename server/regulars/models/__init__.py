@@ -26,6 +26,7 @@ from regulars.models.invitations import (
     InvitationOptOut,
     InvitationQuota,
 )
+from regulars.models.ledger import LedgerEntry, PaymentClaim
 from regulars.models.media import MediaDeletion
 from regulars.models.member_names import MemberName
 from regulars.models.moderation import MessageReport, ReportedMessage, SuspendedAddress
@@ -72,6 +73,7 @@ __all__ = [
     "InvitationOptOut",
     "InvitationQuota",
     "JoinAnnouncement",
+    "LedgerEntry",
     "LocationShare",
     "MediaDeletion",
     "MemberName",
@@ -82,6 +84,7 @@ __all__ = [
     "Occurrence",
     "OccurrenceRevision",
     "OutboxEvent",
+    "PaymentClaim",
     "Photo",
     "Place",
     "Purchase",

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import Role
 from regulars.domain.invite_codes import generate_invite_code
+from regulars.domain.money import FALLBACK_CURRENCY_CODE, Currency, build_currency
 from regulars.models.base import Base, GroupId, UserId, UuidKey
 
 
@@ -24,6 +25,21 @@ class Group(Base):
     created_at: Mapped[datetime]
     # Null once the guide has been finished or hidden.
     setup_guide_expires_at: Mapped[datetime | None]
+    currency_code: Mapped[str] = mapped_column(server_default=FALLBACK_CURRENCY_CODE)
+    # Stored, because CLDR sometimes changes it, which would change every stored amount.
+    currency_digits: Mapped[int] = mapped_column(server_default="2")
+    payment_instructions: Mapped[str] = mapped_column(default="", server_default="")
+    charges_no_shows: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # True from the first entry or claim on. Until then, reading the group queries no ledger.
+    has_ledger: Mapped[bool] = mapped_column(default=False, server_default="false")
+    payment_reminder_sent_at: Mapped[datetime | None]
+
+    @property
+    def currency(self) -> Currency:
+        return build_currency(self.currency_code, self.currency_digits)
+
+    def set_currency(self, currency: Currency) -> None:
+        self.currency_code, self.currency_digits = currency.code, currency.digits
 
 
 class Membership(Base):

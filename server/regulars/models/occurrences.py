@@ -2,12 +2,12 @@ import uuid
 from datetime import date, datetime, time
 from typing import Any
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from regulars.domain.enums import Answer, Frequency, MonthlyMode, RsvpSource, Status
+from regulars.domain.enums import Answer, CostMode, Frequency, MonthlyMode, RsvpSource, Status
 from regulars.domain.limits import MAX_GUESTS
 from regulars.domain.revisions import TimeAndVenue
 from regulars.domain.roster import compute_party_size
@@ -30,6 +30,8 @@ class OccurrenceTemplate:
     threshold: Mapped[int]
     capacity: Mapped[int | None]
     guest_limit: Mapped[int] = mapped_column(default=MAX_GUESTS, server_default=str(MAX_GUESTS))
+    cost_minor: Mapped[int | None] = mapped_column(BigInteger)
+    cost_mode: Mapped[CostMode] = mapped_column(default=CostMode.TOTAL, server_default="total")
 
     def get_template_values(self) -> dict[str, Any]:
         return {name: getattr(self, name) for name in TEMPLATE_FIELDS}
@@ -82,6 +84,8 @@ class Occurrence(OccurrenceTemplate, Base):
     attendance_saved_at: Mapped[datetime | None]
     # Excludes the occurrence from all statistics. Its Attendance rows are kept for an undo.
     is_not_held: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # The people, guests included, among whom the cost is shared. Null until that is fixed.
+    charged_count: Mapped[int | None]
     status: Mapped[Status] = mapped_column(default=Status.SCHEDULED)
     # The status of the latest status notification. Null until a change is enqueued.
     announced_status: Mapped[Status | None]

@@ -16,6 +16,7 @@ from regulars.domain.enums import (
 from regulars.domain.notifications import DeliveryChannel
 from regulars.schemas.base import Schema
 from regulars.schemas.chat_export import ChatExport
+from regulars.schemas.ledger_export import LedgerExport
 
 
 class ExportedProfile(Schema):
@@ -146,6 +147,7 @@ class AccountExport(Schema):
     attendance: list[ExportedAttendance]
     location_shares: list[ExportedLocationShare]
     chat: ChatExport
+    ledger: LedgerExport
     notification_preferences: list[ExportedPreference]
     notifications: list[ExportedNotification]
     seen_changes: list[ExportedOccurrenceRecord]

@@ -7,6 +7,7 @@ from regulars.domain.enums import Role
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import Name, Text, Threshold, TimeZone
+from regulars.schemas.money import CurrencyView
 from regulars.schemas.occurrences import OccurrenceView
 from regulars.schemas.rsvps import RosterEntry
 from regulars.schemas.series import SeriesView
@@ -86,6 +87,8 @@ class SetupGuideView(Schema):
 
 class GroupDetailView(GroupView):
     is_last_admin: bool = Field(description="The user can then neither leave nor step down.")
+    currency: CurrencyView
+    owed_minor: int | None = Field(description="The user's balance. Null without a ledger.")
     is_only_account: bool = Field(description="The other members, if any, are placeholders.")
     occurrences: list[OccurrenceView] = Field(description="The first page of upcoming ones.")
     next_cursor: str | None

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from regulars.domain.enums import Role, Status
+from regulars.domain.enums import CostMode, Role, Status
 from regulars.domain.limits import MAX_DURATION_DAYS, MAX_GUESTS
 from regulars.schemas.base import InputSchema, PageQuery, Schema
 from regulars.schemas.edits import EditInput
@@ -19,13 +19,14 @@ from regulars.schemas.fields import (
     Threshold,
 )
 from regulars.schemas.local_time import WallClockDateTime
+from regulars.schemas.money import CostInput, CurrencyView
 from regulars.schemas.rsvps import RosterEntry, RsvpView
 
 RsvpLeadDays = Annotated[int, Field(ge=1, le=14)]
 ReminderLeadHours = Annotated[int, Field(ge=0, le=14 * 24, description="0 means none.")]
 
 
-class DetailsInput(InputSchema):
+class DetailsInput(CostInput):
     """The fields that a series and a single occurrence have in common."""
 
     title: Annotated[Line, Field(min_length=1, max_length=80)]
@@ -100,6 +101,8 @@ class DetailsView(Schema):
     threshold: int
     capacity: int | None
     guest_limit: int
+    cost_minor: int | None
+    cost_mode: CostMode
 
 
 class OccurrenceView(DetailsView):
@@ -121,6 +124,11 @@ class OccurrenceView(DetailsView):
     roster_count: int
     remaining_capacity: int | None
     waitlist_count: int
+    currency: CurrencyView
+    charged_count: int | None = Field(
+        description="The people who share the cost. Until attendance fixes it, null: "
+        "the price then follows `rosterCount`."
+    )
     version: int
     my_rsvp: RsvpView | None
     can_rsvp: bool

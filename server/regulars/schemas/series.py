@@ -10,6 +10,7 @@ from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import LocalDate, LocalTime
 from regulars.schemas.local_time import WallClockDateTime, WallClockTime
+from regulars.schemas.money import CurrencyView
 from regulars.schemas.occurrences import DetailsInput, DetailsView, LeadTimesInput
 
 MAX_UPDATED_OCCURRENCE_IDS = 200
@@ -107,3 +108,4 @@ class SeriesView(DetailsView):
 class SeriesDetailView(SeriesView):
     group_name: str
     time_zone: str
+    currency: CurrencyView

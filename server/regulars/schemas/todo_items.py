@@ -11,6 +11,7 @@ from regulars.schemas.local_time import WallClockDateTime
 class TodoKind(StrEnum):
     SHORTFALL = "shortfall"
     REPORTED_MESSAGES = "reported_messages"
+    PAYMENT_CLAIMS = "payment_claims"
     UNMARKED_ATTENDANCE = "unmarked_attendance"
 
 

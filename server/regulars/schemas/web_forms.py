@@ -4,11 +4,12 @@ from typing import Annotated
 
 from pydantic import Field
 
+from regulars.domain.limits import MAX_AMOUNT_MINOR
 from regulars.schemas.base import InputSchema
 from regulars.schemas.fields import Email, Name
 
 # Only these pages can follow a sign-in, so a link never redirects to another site.
-NEXT_PATH_PATTERN = r"^/(account|(events|groups)/[0-9a-f-]{36})$"
+NEXT_PATH_PATTERN = r"^/(account|(events|groups)/[0-9a-f-]{36}(/balance)?)$"
 
 
 class SignInForm(InputSchema):
@@ -27,3 +28,7 @@ class NameForm(InputSchema):
 
 class LinkConfirmationForm(InputSchema):
     display_name: Name | None = None
+
+
+class PaymentClaimForm(InputSchema):
+    amount_minor: Annotated[int, Field(ge=1, le=MAX_AMOUNT_MINOR)]

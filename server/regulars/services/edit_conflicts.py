@@ -9,18 +9,19 @@ from pydantic.alias_generators import to_camel
 
 from regulars.domain.edit_merge import FieldValue, find_outdated_fields
 from regulars.domain.errors import EditConflictError
-from regulars.domain.overrides import VENUE_FIELDS
+from regulars.domain.overrides import COST_FIELDS, VENUE_FIELDS
 from regulars.schemas.edits import EditInput
 
 Edit = TypeVar("Edit", bound=EditInput)
 
-# Parts of two venues or of two schedules would combine into one that neither admin chose.
+# Parts of two venues, costs or schedules would combine into one that neither admin chose.
 LINKED_FIELDS = [
     set(map(to_camel, VENUE_FIELDS)),
+    set(map(to_camel, COST_FIELDS)),
     {"localDate", "anchorDate", "startLocal", "frequency", "monthlyMode"},
 ]
 # Earlier clients do not send these fields, so an edit that omits one keeps its stored value.
-KEPT_FIELDS = {"guest_limit"}
+KEPT_FIELDS = {*COST_FIELDS, "guest_limit"}
 KEPT_VENUE_FIELDS = {"venue_address", "arrival_notes"}
 
 
@@ -45,7 +46,13 @@ def keep_omitted_details(edit: Edit, stored_values: Mapping[str, Any]) -> Edit:
     """Fill in the stored details that `edit` omits; those of a venue only if it is the same."""
     is_same_venue = edit.model_dump()["venue_name"] == stored_values["venue_name"]
     kept_fields = KEPT_FIELDS | KEPT_VENUE_FIELDS if is_same_venue else KEPT_FIELDS
-    omitted_fields = (kept_fields & stored_values.keys()) - edit.model_fields_set
+    return keep_omitted_fields(
+        edit, {name: stored_values[name] for name in kept_fields & stored_values.keys()}
+    )
+
+
+def keep_omitted_fields(edit: Edit, stored_values: Mapping[str, Any]) -> Edit:
+    omitted_fields = stored_values.keys() - edit.model_fields_set
     return edit.model_copy(update={name: stored_values[name] for name in omitted_fields})
 
 

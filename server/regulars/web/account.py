@@ -16,6 +16,7 @@ from regulars.schemas.validation_messages import describe_field_errors
 from regulars.schemas.web_forms import NameForm
 from regulars.services.accounts.accounts import update_profile
 from regulars.services.authorization import Permission, authorize_group, list_group_accesses
+from regulars.services.costs.ledger import load_owed_by_group_id
 from regulars.services.groups import members
 from regulars.services.notifications.preferences import build_preference_list, update_preference
 from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE
@@ -118,6 +119,7 @@ def render_account(user: User, errors: dict[str, str]) -> str:
         "web/account.html",
         user=user,
         accesses=accesses,
+        owed_by_group_id=load_owed_by_group_id(user.id),
         occurrences=list_upcoming_occurrences(accesses).items,
         preferences=build_preference_list(user).items,
         label_by_type=LABEL_BY_TYPE,

@@ -3,12 +3,22 @@
 import regex
 from flask import Flask
 
+from regulars.domain.costs import describe_balance
 from regulars.domain.date_labels import format_date, format_time
+from regulars.domain.money import format_amount
+from regulars.services.occurrences.occurrence_cards import format_count
 from regulars.web.date_styles import build_page_date_style
 
 
 def register_filters(app: Flask) -> None:
-    for function in (format_date, format_time, format_initials):
+    for function in (
+        describe_balance,
+        format_amount,
+        format_count,
+        format_date,
+        format_time,
+        format_initials,
+    ):
         app.add_template_filter(function)
     app.add_template_global(build_page_date_style)
 

@@ -53,6 +53,8 @@ class Route(NamedTuple):
 FILE = object()
 GROUP = {"name": "Book Club", "timeZone": "Europe/London"}
 ONE_OFF = build_occurrence_body(rsvpLeadDays=7, reminderLeadHours=24)
+BALANCE = "/groups/{group_id}/balances/{user_id}"
+AMOUNT = {"amountMinor": 500}
 LOCATION = {"lat": 51.5, "lng": -0.1}
 CREDENTIALS = {"email": "author@example.com", "password": PASSWORD}
 
@@ -127,6 +129,24 @@ API_ROUTES = {
     ),
     "POST /groups/{group_id}/email-invitations/{invitation_id}/resend": Route(ADMIN_WRITERS),
     "DELETE /groups/{group_id}/email-invitations/{invitation_id}": Route(ADMIN_WRITERS),
+    "GET /groups/{group_id}/cost-settings": Route(ADMIN_READERS),
+    "PUT /groups/{group_id}/cost-settings": Route(ADMIN_WRITERS, {"chargesNoShows": True}),
+    "GET /groups/{group_id}/balance": Route(READERS),
+    "PUT /groups/{group_id}/balance/claim": Route(WRITERS, AMOUNT),
+    "DELETE /groups/{group_id}/balance/claim": Route(READERS),
+    "GET /groups/{group_id}/balances": Route(ADMIN_READERS),
+    f"GET {BALANCE}": Route(ADMIN_READERS),
+    f"POST {BALANCE}/payments": Route(ADMIN_WRITERS, AMOUNT),
+    f"POST {BALANCE}/payments/{{payment_id}}/corrections": Route(ADMIN_WRITERS, AMOUNT),
+    f"POST {BALANCE}/adjustments": Route(ADMIN_WRITERS, AMOUNT | {"note": "Bibs"}),
+    f"POST {BALANCE}/claims/{{claim_id}}/confirm": Route(ADMIN_WRITERS, {}),
+    f"POST {BALANCE}/claims/{{claim_id}}/reject": Route(ADMIN_WRITERS),
+    "POST /groups/{group_id}/payment-reminders": Route(
+        ADMIN_WRITERS._replace(admin="no_recipients")
+    ),
+    "PUT /occurrences/{occurrence_id}/cost": Route(
+        ADMIN_WRITERS, {"costMinor": 6000}, occurrence="completed"
+    ),
     "GET /groups/{group_id}/analytics": Route(ADMIN_READERS),
     "GET /groups/{group_id}/attendance-export": Route(ADMIN_READERS),
     "GET /groups/{group_id}/notification-settings": Route(ADMIN_READERS),
@@ -228,6 +248,11 @@ PAGE_ROUTES = {
     "POST /events/{occurrence_id}": Route(
         MEMBERS._replace(lapsed_member=403, lapsed_admin=403), {"answer": "out"}
     ),
+    "GET /groups/{group_id}/balance": Route(MEMBERS_OR_FORM),
+    "POST /groups/{group_id}/balance": Route(
+        MEMBERS._replace(lapsed_member=403, lapsed_admin=403), AMOUNT
+    ),
+    "POST /groups/{group_id}/balance/withdraw": Route(MEMBERS),
     "GET /account": Route(PUBLIC),
     "POST /account": Route(SIGNED_IN, {"displayName": "Pat"}),
     "POST /account/emails": Route(SIGNED_IN),

@@ -5,6 +5,7 @@ from itertools import count
 from uuid import uuid4
 
 from regulars.domain.enums import Answer, Frequency, Role
+from regulars.domain.money import get_default_currency
 from regulars.domain.status import compute_status
 from regulars.models import EmailInvitation, Group, Membership, Occurrence, Rsvp, Series, User, db
 from regulars.services.accounts.member_names import assign_member_name
@@ -43,7 +44,9 @@ class Builder:
 
     def create_group(self, **fields):
         defaults = {"name": "Football", "time_zone": "Europe/London", "created_at": self.clock.now}
-        return self.save(Group(**defaults | fields))
+        group = Group(**defaults | fields)
+        group.set_currency(get_default_currency(group.time_zone))
+        return self.save(group)
 
     def create_membership(self, group, user, **fields):
         defaults = {"role": Role.MEMBER, "joined_at": self.clock.now}

@@ -29,6 +29,7 @@ function buildExport() {
     attendance: [],
     locationShares: [],
     seenChanges: [],
+    ledger: { entries: [], recordedEntries: [], paymentClaims: [] },
     chat: {
       messages: [],
       reactions: [],

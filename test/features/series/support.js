@@ -5,6 +5,7 @@ import {
   buildSeries,
   fillField,
   GROUP_ID,
+  POUND,
   pressButton,
   renderApp,
   SERIES_ID,
@@ -60,6 +61,7 @@ export const buildSeriesDetail = (overrides) =>
   validateSchema('SeriesDetailView', {
     ...buildSeries(),
     groupName: 'Tuesday Football',
+    currency: POUND,
     timeZone: 'Europe/London',
     ...overrides,
   });

@@ -20,6 +20,7 @@ from regulars.services.authorization import (
     authorize_group,
     authorize_occurrence,
 )
+from regulars.services.costs.shares import recalculate_shares
 from regulars.services.groups.member_views import build_name_order, build_user_summary
 from regulars.services.occurrences.attendance_history import (
     build_sheet_entries,
@@ -102,6 +103,7 @@ def set_not_held(occurrence: Occurrence, *, is_not_held: bool) -> None:
 
 def publish_attendance_change(occurrence: Occurrence, roster_user_ids: set[UUID]) -> None:
     recompute_flaky_flags(occurrence.group_id, roster_user_ids)
+    recalculate_shares(occurrence)
     emit_group_changed(occurrence.group_id)
 
 

@@ -12,6 +12,7 @@ from regulars.domain.enums import Status
 from regulars.domain.tier import can_add_group
 from regulars.models import Membership, Series, User, db
 from regulars.schemas.groups import GroupCardView, GroupDetailView, GroupListView, GroupView
+from regulars.schemas.money import build_currency_view
 from regulars.schemas.series import SeriesView
 from regulars.services.authorization import GroupAccess, list_group_accesses
 from regulars.services.chat.message_reports import (
@@ -19,6 +20,7 @@ from regulars.services.chat.message_reports import (
     count_reported_messages_by_group,
 )
 from regulars.services.chat.read_markers import count_unread, count_unread_by_group
+from regulars.services.costs.ledger import load_owed_minor
 from regulars.services.groups.members import is_last_admin, is_only_account
 from regulars.services.groups.setup_guide import build_setup_guide
 from regulars.services.groups.todo_items import list_todo_items
@@ -117,6 +119,8 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
     return GroupDetailView(
         **dict(group_view),
         is_last_admin=is_last_admin(access),
+        currency=build_currency_view(access.group.currency),
+        owed_minor=load_owed_minor(group_id, access.user.id) if access.group.has_ledger else None,
         is_only_account=is_only_account(access),
         occurrences=page.items,
         next_cursor=page.next_cursor,

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from regulars.context import get_now
 from regulars.domain.enums import Role
+from regulars.domain.money import get_default_currency
 from regulars.models import Group, Series, User, db
 from regulars.schemas.groups import GroupEditInput, GroupInput
 from regulars.services.accounts.sessions import lock_user
@@ -20,6 +21,7 @@ def create_group(user: User, group_input: GroupInput) -> Group:
     lock_user(user)
     check_group_limit(user)
     group = Group(**group_input.model_dump(), created_by=user.id, created_at=get_now())
+    group.set_currency(get_default_currency(group.time_zone))
     start_setup_guide(group)
     db.session.add(group)
     db.session.flush()

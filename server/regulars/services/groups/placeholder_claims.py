@@ -14,6 +14,7 @@ from regulars.models import Attendance, ClaimLink, Group, Membership, Occurrence
 from regulars.schemas.member_imports import ClaimLinkView
 from regulars.services.accounts.sessions import lock_user
 from regulars.services.authorization import LOCK_GROUP, GroupAccess
+from regulars.services.costs.transfers import transfer_ledger_entries
 from regulars.services.groups.invitations import PersonalLinkExpiredError, admit_user, is_member
 from regulars.services.groups.placeholder_members import load_placeholder
 from regulars.services.occurrences.attendance_history import load_latest_records
@@ -63,6 +64,7 @@ def merge_placeholder_member(group: Group, placeholder: User, user: User) -> Non
     """
     placeholder_joined_at = db.session.get_one(Membership, (group.id, placeholder.id)).joined_at
     transfer_rsvps(group, placeholder, user)
+    transfer_ledger_entries(placeholder, user)
     transfer_attendance(placeholder, user)
     # Deleted before `user` joins, which frees its name, and capacity in a full group.
     db.session.execute(delete(User).where(User.id == placeholder.id))

@@ -11,7 +11,7 @@ from sqlalchemy import delete, exists, insert
 from regulars.context import get_now
 from regulars.domain.errors import RefusalError
 from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
-from regulars.models import ClaimLink, Group, Membership, Rsvp, User, db
+from regulars.models import ClaimLink, Group, LedgerEntry, Membership, Rsvp, User, db
 from regulars.services.accounts.member_names import assign_member_names, update_member_names
 from regulars.services.authorization import GroupAccess, load_member
 from regulars.services.groups.memberships import count_members
@@ -55,8 +55,7 @@ def rename_placeholder_member(access: GroupAccess, user_id: UUID, display_name: 
 
 
 def discard_placeholder_member(user: User) -> None:
-    """Delete what remains after the membership has ended, except the name on past rosters."""
+    """Delete what remains after the membership has ended, except the name on past records."""
     db.session.execute(delete(ClaimLink).filter_by(user_id=user.id))
-    db.session.execute(
-        delete(User).where(User.id == user.id, ~exists().where(Rsvp.user_id == user.id))
-    )
+    has_no_records = [~exists().where(model.user_id == user.id) for model in (Rsvp, LedgerEntry)]
+    db.session.execute(delete(User).where(User.id == user.id, *has_no_records))

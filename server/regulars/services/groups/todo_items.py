@@ -14,6 +14,7 @@ from regulars.domain.notifications import is_late_change
 from regulars.models import Group, Occurrence, db
 from regulars.schemas.todo_items import TodoItemView, TodoKind, TodoOccurrenceView
 from regulars.services.authorization import GroupAccess
+from regulars.services.costs.claims import count_pending_claims
 from regulars.services.occurrences.attendance_history import (
     LATEST_START_FIRST,
     build_held_condition,
@@ -68,6 +69,7 @@ def list_todo_items(
         *list_shortfall_items(groups, occurrences),
         *list_count_items(TodoKind.REPORTED_MESSAGES, groups, reported_message_counts),
         *list_attendance_items(groups, occurrences),
+        *list_count_items(TodoKind.PAYMENT_CLAIMS, groups, count_pending_claims(accesses)),
     ]
 
 

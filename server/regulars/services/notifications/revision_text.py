@@ -61,6 +61,8 @@ def describe_change(change: OccurrenceChange, style: DateStyle) -> str:
         lines.append(
             f"Number needed: {current.threshold or 'none'} (was {previous.threshold or 'none'})"
         )
+    if current.cost_label != previous.cost_label:
+        lines.append(f"Cost: {current.cost_label or 'free'} (was {previous.cost_label or 'free'})")
     if current.note and current.note != previous.note:
         lines.append(f"Note: {current.note}")
     return "\n".join(lines)

@@ -13,6 +13,7 @@ from regulars.services.notifications import (
     chat_notices,
     group_notices,
     occurrence_notices,
+    payment_notices,
     revision_notices,
     rsvp_notices,
 )
@@ -26,6 +27,7 @@ RULE_BY_KIND = (
     | group_notices.RULES
     | rsvp_notices.RULES
     | chat_notices.RULES
+    | payment_notices.RULES
 )
 
 

@@ -2,7 +2,9 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
+from regulars.domain.costs import PriceLabels, describe_price
 from regulars.domain.date_labels import (
     format_date,
     format_month,
@@ -20,6 +22,7 @@ from regulars.models import Group, Occurrence
 
 @dataclass(frozen=True)
 class OccurrenceCard:
+    group_id: UUID
     group_name: str
     title: str
     venue_name: str
@@ -39,6 +42,7 @@ class OccurrenceCard:
     roster_label: str
     roster_hint: str
     is_full: bool
+    price: PriceLabels | None
     # None without a threshold.
     progress_percent: int | None
 
@@ -50,7 +54,9 @@ def build_occurrence_card(
     status = compute_status(occurrence, now)
     roster_count, threshold = occurrence.roster_count, occurrence.threshold
     return OccurrenceCard(
+        group_id=group.id,
         group_name=group.name,
+        price=describe_occurrence_price(group, occurrence),
         title=occurrence.title,
         venue_name=occurrence.venue_name,
         venue_address=occurrence.venue_address,
@@ -74,6 +80,20 @@ def build_occurrence_card(
         roster_hint=describe_roster(occurrence, status),
         is_full=compute_remaining_capacity(occurrence.capacity, roster_count) == 0,
         progress_percent=min(100, 100 * roster_count // threshold) if threshold > 0 else None,
+    )
+
+
+def describe_occurrence_price(group: Group, occurrence: Occurrence) -> PriceLabels | None:
+    is_free = occurrence.status is Status.CANCELLED or occurrence.is_not_held
+    if occurrence.cost_minor is None or is_free:
+        return None
+    charged_count = occurrence.charged_count
+    return describe_price(
+        occurrence.cost_minor,
+        occurrence.cost_mode,
+        group.currency,
+        count=occurrence.roster_count if charged_count is None else charged_count,
+        is_fixed=charged_count is not None,
     )
 
 

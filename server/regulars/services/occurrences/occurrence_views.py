@@ -14,6 +14,7 @@ from regulars.domain.local_time import compute_utc_offset_min, convert_to_local
 from regulars.domain.roster import compute_remaining_capacity
 from regulars.domain.status import LOCATION_LEAD_TIME, compute_status, is_accepting_rsvps
 from regulars.models import Occurrence, Rsvp, db
+from regulars.schemas.money import build_currency_view
 from regulars.schemas.occurrences import OccurrenceDetailView, OccurrencePage, OccurrenceView
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.occurrences.manual_reminders import (
@@ -109,6 +110,10 @@ def build_occurrence_view(
         threshold=occurrence.threshold,
         capacity=occurrence.capacity,
         guest_limit=occurrence.guest_limit,
+        cost_minor=occurrence.cost_minor,
+        cost_mode=occurrence.cost_mode,
+        currency=build_currency_view(access.group.currency),
+        charged_count=occurrence.charged_count,
         roster_count=occurrence.roster_count,
         remaining_capacity=compute_remaining_capacity(occurrence.capacity, occurrence.roster_count),
         waitlist_count=occurrence.waitlist_count,

@@ -6,6 +6,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from regulars.context import get_now
+from regulars.domain.costs import format_cost
 from regulars.domain.enums import OutboxKind, Status
 from regulars.domain.revisions import (
     ANNOUNCEMENT_DELAY,
@@ -13,7 +14,7 @@ from regulars.domain.revisions import (
     OccurrenceSnapshot,
     is_threshold_crossed,
 )
-from regulars.models import Occurrence, OccurrenceRevision, db
+from regulars.models import Group, Occurrence, OccurrenceRevision, db
 from regulars.services.outbox import enqueue_event
 
 
@@ -24,12 +25,20 @@ def build_snapshot(occurrence: Occurrence) -> OccurrenceSnapshot:
         venue_address=occurrence.venue_address,
         arrival_notes=occurrence.arrival_notes,
         threshold=occurrence.threshold,
+        cost_label=format_occurrence_cost(occurrence),
         roster_count=occurrence.roster_count,
         note=occurrence.note,
         has_opened=occurrence.rsvp_opens_at <= get_now(),
         is_cancelled=occurrence.status is Status.CANCELLED,
         cancel_reason=occurrence.cancel_reason,
     )
+
+
+def format_occurrence_cost(occurrence: Occurrence) -> str:
+    if occurrence.cost_minor is None:
+        return ""
+    currency = db.session.get_one(Group, occurrence.group_id).currency
+    return format_cost(occurrence.cost_minor, occurrence.cost_mode, currency)
 
 
 def record_revision(occurrence: Occurrence, previous: OccurrenceSnapshot, actor_id: UUID) -> None:

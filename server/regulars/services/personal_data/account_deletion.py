@@ -9,9 +9,11 @@ from regulars.domain.enums import Role
 from regulars.models import (
     EmailInvitation,
     Group,
+    LedgerEntry,
     Membership,
     Occurrence,
     OutboxEvent,
+    PaymentClaim,
     Rsvp,
     Session,
     User,
@@ -26,6 +28,7 @@ from regulars.services.groups.memberships import end_membership
 from regulars.services.groups.succession import find_successor, grant_admin_role
 from regulars.services.occurrences.roster import delete_rsvp
 from regulars.services.personal_data.chat_data import erase_user_chat_data, list_chat_group_ids
+from regulars.services.personal_data.ledger_data import anonymize_ledger_entries
 from regulars.services.realtime import emit_group_changed
 
 
@@ -37,6 +40,7 @@ def delete_account(user: User) -> None:
         if membership is not None:
             end_membership_or_delete_group(group, membership)
     delete_past_rsvps(user)
+    anonymize_ledger_entries(user)
     erase_user_chat_data(user)
     erase_outbox_references(user)
     revoke_sessions(Session.user_id == user.id)
@@ -57,6 +61,8 @@ def lock_affected_rows(user: User) -> Sequence[Group]:
     group_ids = union(
         select(Membership.group_id).where(Membership.user_id == user.id),
         select(Occurrence.group_id).where(is_answered),
+        select(LedgerEntry.group_id).where(LedgerEntry.user_id == user.id),
+        select(PaymentClaim.group_id).where(PaymentClaim.user_id == user.id),
     )
     groups = db.session.scalars(
         select(Group)

@@ -34,6 +34,7 @@ from regulars.models import (
 from regulars.schemas.account_export import AccountExport, ExportedProfile
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.personal_data.chat_data import export_user_chat_data
+from regulars.services.personal_data.ledger_data import export_ledger_data
 
 GROUP_NAME = Group.name.label("group_name")
 
@@ -60,6 +61,7 @@ def build_account_export(user: User) -> AccountExport:
         attendance=list_occurrence_records(Attendance, user),
         location_shares=list_occurrence_records(LocationShare, user),
         chat=export_user_chat_data(user),
+        ledger=export_ledger_data(user),
         notification_preferences=list_user_rows(NotificationPref, user),
         notifications=list_notifications(user),
         seen_changes=list_seen_changes(user),

@@ -7,6 +7,7 @@ from regulars.domain.errors import InvalidFieldError, RefusalError
 from regulars.domain.limits import MAX_SERIES_PER_GROUP
 from regulars.domain.recurrence import generate_starts
 from regulars.models import Occurrence, Series, db
+from regulars.schemas.money import build_currency_view
 from regulars.schemas.series import (
     ScheduleInput,
     SeriesDetailView,
@@ -73,4 +74,5 @@ def build_series_detail(access: GroupAccess, series: Series) -> SeriesDetailView
         **dict(SeriesView.model_validate(series)),
         group_name=access.group.name,
         time_zone=access.group.time_zone,
+        currency=build_currency_view(access.group.currency),
     )

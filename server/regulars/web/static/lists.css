@@ -54,3 +54,6 @@ details[open] summary .icon { rotate: 90deg; }
 }
 
 .avatar.own { width: 44px; height: 44px; margin-left: auto; }
+
+.amount { flex: none; font-variant-numeric: tabular-nums; font-weight: 700; }
+.amount.credit { color: var(--success); }

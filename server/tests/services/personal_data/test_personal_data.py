@@ -14,6 +14,7 @@ from regulars.domain.notifications import DeliveryChannel
 from regulars.models import db
 from tests.support.chat import put_reaction, send_message, send_photo
 from tests.support.clients import put_rsvp
+from tests.support.costs import put_claim, record_payment
 from tests.support.database import APPLICATION_TABLES
 
 # A table that is added here also needs a line on the privacy page.
@@ -26,12 +27,14 @@ EXPORT_PATH_BY_TABLE = {
     "email_invitations": "receivedInvitations",
     "groups": "createdGroupNames",
     "join_announcements": "chat.joinedGroupNames",
+    "ledger_entries": "ledger.entries",
     "location_shares": "locationShares",
     "member_names": "memberNames",
     "memberships": "memberships",
     "message_reports": "chat.reports",
     "messages": "chat.messages",
     "notification_prefs": "notificationPreferences",
+    "payment_claims": "ledger.paymentClaims",
     "photos": "chat.messages",
     "purchases": "purchases",
     "reactions": "chat.reactions",
@@ -88,6 +91,8 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
     past_occurrence = builder.create_occurrence(group, starts_in=timedelta(days=-7))
     former_group = builder.create_group(name="Chess", created_by=user.id)
     put_rsvp(client, occurrence, answer="in", guests=1, note="Running late")
+    record_payment(admin_client, group, user, 500, note=f"Cash from {user.display_name}")
+    put_claim(client, group, 300)
     send_photo(client, group)
     message = send_message(admin_client, group)
     put_reaction(client, message, "👍")

@@ -44,6 +44,15 @@
     </details>
   {% endif %}
 
+  {% if accesses | selectattr("group.has_ledger") | list %}
+    <h2 class="list-heading overline">Balances</h2>
+    <section class="card list">
+      {% for group in accesses | map(attribute="group") if group.has_ledger %}
+        {{ list_row("credit-card", owed_by_group_id.get(group.id, 0) | describe_balance(group.currency), group.name, url_for("web.balances.show_balance", group_id=group.id)) }}
+      {% endfor %}
+    </section>
+  {% endif %}
+
   <h2 id="emails" class="list-heading overline">Email me about</h2>
   <form method="post" action="{{ url_for('.update_email_settings') }}">
     {{ csrf_field() }}

@@ -13,6 +13,7 @@
     {% elif name == "users" %}<circle cx="9" cy="7" r="4"/><path d="M17 21v-2a4 4 0 0 0-4-4H5a4 4 0 0 0-4 4v2M23 21v-2a4 4 0 0 0-3-3.87M16 3.13a4 4 0 0 1 0 7.75"/>
     {% elif name == "smartphone" %}<rect x="5" y="2" width="14" height="20" rx="2"/><path d="M12 18h.01"/>
     {% elif name == "navigation" %}<path d="m3 11 19-9-9 19-2-8z"/>
+    {% elif name == "credit-card" %}<rect x="1" y="4" width="22" height="16" rx="2"/><path d="M1 10h22"/>
     {% elif name == "download" %}<path d="M21 15v4a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2v-4M7 10l5 5 5-5M12 15V3"/>
     {% elif name == "trash" %}<path d="M3 6h18M19 6v14a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2V6m3 0V4a2 2 0 0 1 2-2h4a2 2 0 0 1 2 2v2"/>
     {% elif name == "chevron-right" %}<path d="m9 18 6-6-6-6"/>
@@ -110,11 +111,12 @@
   {% endif %}
 {% endmacro %}
 
-{% macro directions(card) %}
+{% macro occurrence_details(card) %}
   {% set hint = [card.venue_address, card.arrival_notes] | select | join("\n") %}
-  {% if card.status != "cancelled" and (card.directions_url or hint) %}
+  {% if card.status != "cancelled" and (card.directions_url or hint or card.price) %}
     <section class="card list">
-      {{ list_row("navigation", "Directions" if card.directions_url else "Getting there", hint or card.venue_name, card.directions_url) }}
+      {% if card.directions_url or hint %}{{ list_row("navigation", "Directions" if card.directions_url else "Getting there", hint or card.venue_name, card.directions_url) }}{% endif %}
+      {% if card.price %}{{ list_row("credit-card", card.price.title, card.price.hint, url_for("web.balances.show_balance", group_id=card.group_id)) }}{% endif %}
     </section>
   {% endif %}
 {% endmacro %}
@@ -125,5 +127,5 @@
   {% if card.status != "cancelled" %}
     <section class="card">{{ roster_count(card) }}{{ caller() if caller }}</section>
   {% endif %}
-  {{ directions(card) }}
+  {{ occurrence_details(card) }}
 {% endmacro %}

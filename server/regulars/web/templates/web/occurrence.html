@@ -1,5 +1,5 @@
 {% extends "web/base.html" %}
-{% from "web/components.html" import app_offer, directions, list_row, notice, occurrence_header, roster_count %}
+{% from "web/components.html" import app_offer, list_row, notice, occurrence_details, occurrence_header, roster_count %}
 {% from "web/roster.html" import roster_lists %}
 {% block title %}{{ card.title }}, {{ card.date_label }}{% endblock %}
 {% block content %}
@@ -27,7 +27,7 @@
       {% include "web/answer_form.html" %}
     </section>
   {% endif %}
-  {{ directions(card) }}
+  {{ occurrence_details(card) }}
   {% if card.status not in ("cancelled", "scheduled") %}{{ roster_lists(occurrence.roster, user.id) }}{% endif %}
   <h2 class="list-heading overline">More</h2>
   <section class="card list">{{ list_row("calendar", "Other dates", "And your email settings", url_for("web.account.show_account")) }}</section>

@@ -11,6 +11,7 @@
     <li><strong>Name-only members:</strong> a name that an admin added, with the answers and attendance that admins record for it, until the group is deleted. If that’s you, ask an admin for your personal link: it moves the record to an account of yours, which you can export or delete.</li>
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
     <li><strong>Usual answers and away dates:</strong> your usual answer for each recurring event, and the dates you are away, with who entered them. Away dates are deleted a few days after they end.</li>
+    <li><strong>Costs:</strong> in a group that shares costs, your share of each event, the payments you report, and the payments, corrections and notes that admins record, with who recorded them. They stay when you leave the group. If you delete your account, the amounts stay in the group’s book, without your name or the notes, so that nobody else’s balance changes. No money passes through Regulars.</li>
     <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
     <li><strong>Reports:</strong> a copy of each reported message, with its photo, its group’s name and its sender’s name and email address. We keep it for {{ report_retention_days }} days after the last report, even if the message, the account or the group is deleted. If we suspend an account, we keep a hash of its email address until we lift the suspension.</li>
     <li><strong>Location:</strong> only your latest position, and only while you share it with the app open, from 30 minutes before an event until its end. It is deleted when you stop sharing, answer Out or sign out, after 15 minutes without an update, and when the event ends or is cancelled.</li>
@@ -27,6 +28,7 @@
     <li>Anyone who has a group’s invite link sees its name, description, schedule and size, and the name of one admin.</li>
     <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages. They can export the member list, which has no email addresses.</li>
     <li>Admins see your away dates and usual answers for their group. Other members see “Away” or “Always in” beside your answer once an event has opened.</li>
+    <li>Only you and the group’s admins see your balance and its entries. Admins can export them.</li>
     <li>Admins see the addresses that their group has invited, until those people join. When an admin enters an address that a member of their group uses, we say that it’s already in the group, but not whose it is. We never tell them about other accounts.</li>
     <li>Anyone who has your calendar link can see your groups’ events, and which ones you are out of or waiting for. You can replace the link in Settings.</li>
     <li>We read messages that are reported to us. Nobody in the group sees who reported one.</li>
@@ -37,6 +39,6 @@
   <ul>
     <li><strong>Get a copy:</strong> choose Export my data in the app’s Settings or on <a href="{{ url_for('web.account.show_account') }}">your account page</a>.</li>
     <li><strong>Correct it:</strong> change your name, email address, photo and notifications in Settings. Your account page has your name and email settings too.</li>
-    <li><strong>Delete it:</strong> we keep your data until you delete your account, in Settings or <a href="{{ url_for('web.account_deletion.show_request_form') }}">on this site</a>. It is then erased at once, apart from what we keep under Reports above. Reports that you made stay, without your name. Groups and events that you set up stay with their other members, without your name.</li>
+    <li><strong>Delete it:</strong> we keep your data until you delete your account, in Settings or <a href="{{ url_for('web.account_deletion.show_request_form') }}">on this site</a>. It is then erased at once, apart from what we keep under Costs and Reports above. Reports that you made stay, without your name. Groups and events that you set up stay with their other members, without your name.</li>
   </ul>
 {% endblock %}

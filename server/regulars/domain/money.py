@@ -1,0 +1,69 @@
+"""Currencies from CLDR, and amounts as integers of a currency's minor unit."""
+
+import unicodedata
+from dataclasses import dataclass
+from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
+
+from babel import Locale, UnknownLocaleError
+from babel.core import get_global
+from babel.numbers import get_currency_precision, get_currency_symbol, get_territory_currencies
+
+FALLBACK_CURRENCY_CODE = "USD"
+
+
+@dataclass(frozen=True)
+class Currency:
+    code: str
+    # The number of decimals: 0 for JPY, 2 for GBP, 3 for KWD.
+    digits: int
+    symbol: str
+    # The symbol in the currency's own country: "$" for CAD, whose `symbol` is "CA$".
+    local_symbol: str
+
+
+@cache
+def build_currency(code: str, digits: int | None = None) -> Currency:
+    """`digits` defaults to CLDR's current value."""
+    symbol = get_currency_symbol(code, "en")
+    try:
+        # An ISO 4217 code starts with its country's code, unless several countries share it.
+        local_symbol = Locale.parse(f"und_{code[:2]}").currency_symbols.get(code, symbol)
+    except UnknownLocaleError:
+        local_symbol = symbol
+    return Currency(
+        code=code,
+        digits=get_currency_precision(code) if digits is None else digits,
+        symbol=symbol,
+        local_symbol=unicodedata.normalize("NFKC", local_symbol),
+    )
+
+
+@cache
+def list_currency_codes() -> frozenset[str]:
+    """Return the codes of the currencies that are legal tender in some country."""
+    territories = get_global("territory_currencies")
+    return frozenset(code for item in territories for code in get_territory_currencies(item))
+
+
+def get_default_currency(time_zone: str) -> Currency:
+    canonical_zone = get_global("zone_aliases").get(time_zone, time_zone)
+    codes = get_territory_currencies(get_global("zone_territories").get(canonical_zone, "ZZ"))
+    # The codes are ordered by their start, so the last is the successor during a changeover.
+    return build_currency(codes[-1] if codes else FALLBACK_CURRENCY_CODE)
+
+
+def convert_to_major(amount_minor: int, currency: Currency) -> Decimal:
+    return Decimal(amount_minor).scaleb(-currency.digits)
+
+
+def rescale_amount(amount_minor: int, previous: Currency, currency: Currency) -> int:
+    """Keep the face value: 60.00 becomes 60 in a currency without decimals, and at least 1."""
+    amount = convert_to_major(amount_minor, previous).scaleb(currency.digits)
+    return max(1, int(amount.to_integral_value(ROUND_HALF_UP)))
+
+
+def format_amount(amount_minor: int, currency: Currency) -> str:
+    """Format a non-negative amount like the app's `formatAmount`: "£1,250.50", "CHF 5.00"."""
+    separator = "\N{NO-BREAK SPACE}" if currency.symbol[-1].isalpha() else ""
+    return f"{currency.symbol}{separator}{convert_to_major(amount_minor, currency):,f}"

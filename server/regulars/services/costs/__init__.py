@@ -1,0 +1,1 @@
+"""Costs, shares, payments and balances."""
