@@ -1,8 +1,10 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from regulars.api.authentication import auth, get_user
+from regulars.api.csv_exports import stream_csv_export
 from regulars.models import User
 from regulars.schemas.balances import (
     AdjustmentInput,
@@ -14,8 +16,9 @@ from regulars.schemas.balances import (
     PaymentInput,
 )
 from regulars.schemas.base import PageQuery
+from regulars.schemas.csv_exports import CsvExportQuery, CsvExportView
 from regulars.services.authorization import GroupAccess, Permission, authorize_group
-from regulars.services.costs import claims, payments, reminders
+from regulars.services.costs import balance_export, claims, payments, reminders
 from regulars.services.costs.balance_views import build_balance, build_balance_list
 from regulars.services.costs.ledger import load_balance_holder
 
@@ -133,3 +136,12 @@ def send_payment_reminder(group_id: UUID) -> BalanceListView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
     reminders.send_payment_reminder(access)
     return build_balance_list(access)
+
+
+@blueprint.get("/groups/<uuid:group_id>/balance-export")
+@blueprint.auth_required(auth)
+@blueprint.input(CsvExportQuery, location="query")
+@blueprint.output(CsvExportView)
+def export_balances(group_id: UUID, query_data: CsvExportQuery) -> Response:
+    access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
+    return stream_csv_export(balance_export.export_balances(access.group), query_data.delimiter)

@@ -4,6 +4,7 @@ import csv
 import io
 import unicodedata
 from collections.abc import Iterable, Iterator, Sequence
+from decimal import Decimal
 from itertools import islice
 
 # Without it, Excel decodes the file in the system's legacy code page.
@@ -11,13 +12,20 @@ BYTE_ORDER_MARK = "\ufeff"
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 CHUNK_ROW_COUNT = 250
 
-Cell = str | int
+Cell = str | int | Decimal
 
 
 def escape_formula(text: str) -> str:
     """Prefix an apostrophe if `text` starts like a formula, in ASCII or full-width form."""
     is_formula = unicodedata.normalize("NFKC", text).lstrip().startswith(FORMULA_PREFIXES)
     return f"'{text}" if is_formula else text
+
+
+def format_cell(cell: Cell, delimiter: str) -> Cell:
+    """The regions whose delimiter is a semicolon write a decimal comma."""
+    if isinstance(cell, Decimal) and delimiter == ";":
+        return f"{cell:f}".replace(".", ",")
+    return escape_formula(cell) if isinstance(cell, str) else cell
 
 
 def generate_csv_chunks(
@@ -33,5 +41,5 @@ def format_csv(rows: Iterable[Sequence[Cell]], delimiter: str) -> str:
     output = io.StringIO()
     writer = csv.writer(output, delimiter=delimiter, quoting=csv.QUOTE_NONNUMERIC)
     for row in rows:
-        writer.writerow([escape_formula(cell) if isinstance(cell, str) else cell for cell in row])
+        writer.writerow([format_cell(cell, delimiter) for cell in row])
     return output.getvalue()

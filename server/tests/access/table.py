@@ -135,6 +135,7 @@ API_ROUTES = {
     "PUT /groups/{group_id}/balance/claim": Route(WRITERS, AMOUNT),
     "DELETE /groups/{group_id}/balance/claim": Route(READERS),
     "GET /groups/{group_id}/balances": Route(ADMIN_READERS),
+    "GET /groups/{group_id}/balance-export": Route(ADMIN_READERS),
     f"GET {BALANCE}": Route(ADMIN_READERS),
     f"POST {BALANCE}/payments": Route(ADMIN_WRITERS, AMOUNT),
     f"POST {BALANCE}/payments/{{payment_id}}/corrections": Route(ADMIN_WRITERS, AMOUNT),

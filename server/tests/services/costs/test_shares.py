@@ -6,7 +6,7 @@ from regulars.domain.enums import CostMode
 from tests.support.attendance import create_past_occurrence, put_attendance
 from tests.support.builders import build_occurrence_body
 from tests.support.clients import get_error_code
-from tests.support.costs import get_balances, put_cost_settings
+from tests.support.costs import get_balances, put_cost_settings, record_payment
 
 
 def put_cost(admin_client, occurrence, **body):
@@ -148,7 +148,7 @@ def test_list_counts_the_newest_unpaid_events_and_guests(
     latest = create_past_occurrence(builder, group, cost_minor=1000)
     builder.create_rsvp(latest, member, guests=1)
     put_attendance(admin_client, latest, {member: True})
-    admin_client.post(f"/groups/{group.id}/balances/{member.id}/payments", json={"amountMinor": 500})
+    record_payment(admin_client, group, member, 500)
 
     item = get_balances(admin_client, group)["items"][0]
 
