@@ -18,6 +18,7 @@ from regulars.cli import register_commands
 from regulars.domain.limits import MAX_JSON_BODY_BYTES
 from regulars.logs import register_request_log
 from regulars.models import db
+from regulars.models.cursor import MinimalDescriptionCursor
 from regulars.rate_limits import limiter
 from regulars.services.transaction import commit
 from regulars.settings import Settings
@@ -29,6 +30,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
 DATABASE_CONNECTION_OPTIONS = {
     "connect_timeout": 5,
+    "cursor_factory": MinimalDescriptionCursor,
     "options": "-c timezone=UTC",
     # Probes keep a firewall from dropping an idle connection, and detect a lost server in 60 s.
     "keepalives_idle": 30,

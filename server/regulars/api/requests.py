@@ -18,6 +18,8 @@ class ApiRequest(Request):
 
     def buffer_body(self) -> None:
         """Read the whole body, and make `stream` return it from the buffer."""
+        if self.content_length is None and "Transfer-Encoding" not in self.headers:
+            return
         source: Any = self.stream
         if self.content_length is not None:
             source = LimitedStream(source, self.content_length)

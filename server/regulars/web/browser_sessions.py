@@ -5,8 +5,9 @@ The cookie contains no bearer token and the API reads no cookie, so it is no API
 
 from uuid import UUID
 
-from flask import Flask
+from flask import Flask, Request
 from flask import session as cookie
+from flask.sessions import SecureCookieSession, SecureCookieSessionInterface
 from flask_wtf.csrf import CSRFError, CSRFProtect
 
 from regulars.domain.errors import ForbiddenError
@@ -22,7 +23,15 @@ from regulars.settings import Settings
 csrf = CSRFProtect()
 
 
+class PageSessionInterface(SecureCookieSessionInterface):
+    """Opens no cookie session for a request to the API."""
+
+    def open_session(self, app: Flask, request: Request) -> SecureCookieSession | None:
+        return None if request.path.startswith("/api/") else super().open_session(app, request)
+
+
 def configure_sessions(app: Flask, settings: Settings) -> None:
+    app.session_interface = PageSessionInterface()
     is_https = settings.public_url.startswith("https:")
     app.config.update(
         # The prefix stops a sibling domain from setting the cookie.

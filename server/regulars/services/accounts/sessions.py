@@ -1,7 +1,7 @@
 """Sessions: a signed token that names a revocable row."""
 
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -16,6 +16,7 @@ from regulars.services.realtime import revoke_sockets
 
 SESSION_LIFETIME = timedelta(days=365)
 JWT_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 4096
 
 SELECT_SESSION = select(Session).where(
     Session.id == bindparam("session_id"), Session.expires_at > bindparam("now")
@@ -40,7 +41,7 @@ def find_active_session(session_id: UUID) -> Session | None:
 
 
 def authenticate_token(token: str | None) -> Session:
-    user_id, session_id = decode_session_token(token or "")
+    user_id, session_id = decode_session_token(token or "", get_settings().secret_key)
     session = find_active_session(session_id)
     # A suspension deletes the sessions, and the error must still name it as the cause.
     user = session.user if session else db.session.get(User, user_id)
@@ -77,9 +78,13 @@ def revoke_sessions(condition: ColumnElement[bool]) -> None:
     revoke_sockets(SocketConnection.session_id.in_(session_ids))
 
 
-def decode_session_token(token: str) -> tuple[UUID, UUID]:
-    """Return the user id and the session id."""
-    key = load_signing_key(get_settings().secret_key)
+@lru_cache(DECODED_TOKEN_CACHE_SIZE)
+def decode_session_token(token: str, secret_key: str) -> tuple[UUID, UUID]:
+    """Return the user id and the session id.
+
+    The result can be cached, because expiry and revocation are properties of the session's row.
+    """
+    key = load_signing_key(secret_key)
     try:
         claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"require": ["sub", "sid"]})
     except jwt.InvalidTokenError as error:
