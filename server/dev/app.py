@@ -17,7 +17,6 @@ def create_dev_app(settings: DevSettings) -> Flask:
     app.register_blueprint(create_store_blueprint(settings))
     # The browser preview is on another port of this machine. No other site may read responses.
     hosts = {"localhost", "127.0.0.1", urlsplit(settings.public_url).hostname or "localhost"}
-    CORS(
-        app, origins=[re.compile(rf"http://{re.escape(host)}:\d+$") for host in hosts], max_age=600
-    )
+    origins = [re.compile(rf"http://{re.escape(host)}:\d+$") for host in hosts]
+    CORS(app, origins=origins, expose_headers=["ETag"], max_age=600)
     return app

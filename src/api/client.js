@@ -3,6 +3,7 @@ import { create, isAxiosError, isCancel } from 'axios';
 import { APP_VERSION_HEADERS, setUpdateRequirement } from './app-version';
 import { isDeviceConnected, setServerReachable } from './connectivity';
 import { createApiError, createOfflineError } from './errors';
+import { ResponseCache } from './response-cache';
 import { SERVER_URL } from './server-url';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -13,9 +14,11 @@ export const apiClient = create({
   baseURL: `${SERVER_URL}/api/v1`,
   timeout: REQUEST_TIMEOUT_MS,
   headers: APP_VERSION_HEADERS,
+  validateStatus: (status) => (status >= 200 && status < 300) || status === 304,
 });
 
 let credentials = null;
+let responseCache = new ResponseCache();
 
 /**
  * Sets the session of all later requests. `onRejected` runs when the server no longer accepts it,
@@ -24,6 +27,7 @@ let credentials = null;
  */
 export function setCredentials(nextCredentials) {
   credentials = nextCredentials;
+  responseCache = new ResponseCache();
 }
 
 const getAuthorizationHeader = () => `Bearer ${credentials.token}`;
@@ -31,13 +35,18 @@ const getAuthorizationHeader = () => `Bearer ${credentials.token}`;
 function prepareRequest(config) {
   if (!isDeviceConnected()) throw createOfflineError();
   if (credentials) config.headers.Authorization ??= getAuthorizationHeader();
+  if (config.method === 'get') {
+    config.revalidation = responseCache.startRevalidation(apiClient.getUri(config));
+    config.headers.set(config.revalidation.headers);
+  }
   return config;
 }
 
 function handleResponse(response) {
   setServerReachable(true);
   setUpdateRequirement(null);
-  return response.data;
+  const { revalidation } = response.config;
+  return revalidation ? revalidation.resolveBody(response) : response.data;
 }
 
 function handleError(error) {

@@ -28,7 +28,7 @@ from regulars.api.description import configure_description
 from regulars.api.errors import register_error_handlers
 from regulars.api.idempotency import register_idempotency
 from regulars.api.requests import ApiRequest
-from regulars.api.responses import PydanticJSONProvider
+from regulars.api.responses import PydanticJSONProvider, register_response_processing
 
 API_PREFIX = "/api/v1"
 BLUEPRINTS = [
@@ -55,6 +55,7 @@ BLUEPRINTS = [
 def register_api(app: APIFlask) -> None:
     app.request_class = ApiRequest
     app.json = PydanticJSONProvider(app)
+    register_response_processing(app, API_PREFIX)
     app.before_request(refuse_outdated_app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint, url_prefix=API_PREFIX)

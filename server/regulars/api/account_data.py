@@ -2,6 +2,7 @@ from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
+from regulars.api.responses import NO_REVALIDATION_HEADERS
 from regulars.rate_limits import EXPORT_LIMIT, limiter
 from regulars.schemas.account_export import AccountExport
 from regulars.services.personal_data import account_deletion, account_export
@@ -13,8 +14,8 @@ blueprint = APIBlueprint("account_data", __name__)
 @blueprint.auth_required(auth)
 @blueprint.output(AccountExport)
 @limiter.limit(EXPORT_LIMIT, key_func=get_user_key)
-def export_account() -> AccountExport:
-    return account_export.build_account_export(get_user())
+def export_account() -> tuple[AccountExport, dict[str, str]]:
+    return account_export.build_account_export(get_user()), NO_REVALIDATION_HEADERS
 
 
 @blueprint.delete("/me")

@@ -4,6 +4,7 @@ from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_session, get_user
 from regulars.api.rate_limit_keys import get_user_key
+from regulars.api.responses import NO_REVALIDATION_HEADERS
 from regulars.rate_limits import limiter
 from regulars.schemas.location_shares import (
     LocationInput,
@@ -24,8 +25,7 @@ blueprint = APIBlueprint("location_shares", __name__)
 @blueprint.output(LocationShareListView)
 def list_location_shares(occurrence_id: UUID) -> tuple[LocationShareListView, dict[str, str]]:
     access = authorize_occurrence(get_user(), occurrence_id, Permission.READ)
-    # The phone's HTTP cache would otherwise write the coordinates to disk.
-    return location_shares.list_location_shares(access.occurrence), {"Cache-Control": "no-store"}
+    return location_shares.list_location_shares(access.occurrence), NO_REVALIDATION_HEADERS
 
 
 @blueprint.post("/occurrences/<uuid:occurrence_id>/location-share")
