@@ -82,7 +82,7 @@ def test_no_http_cache_may_store_a_response(
 ):
     path = path_template.format(group_id=group.id, occurrence_id=open_occurrence.id)
 
-    response = admin_client.open(path, method=method, json={"answer": "in"})
+    response = admin_client.open(path, method=method, json={"answer": "in"}, buffered=True)
 
     assert response.status_code == 200
     assert response.headers["Cache-Control"] == "private, no-cache, no-store"
@@ -91,6 +91,13 @@ def test_no_http_cache_may_store_a_response(
 
 def test_account_export_has_no_etag(member_client):
     assert "ETag" not in member_client.get("/me/export").headers
+
+
+def test_streamed_export_is_compressed_without_buffering(admin_client, group):
+    response = admin_client.get(f"/groups/{group.id}/attendance-export", headers=GZIP)
+
+    assert "Content-Length" not in response.headers
+    assert b"filename" in gzip.decompress(response.data)
 
 
 def test_json_is_compressed_for_a_client_that_accepts_gzip(member_client, occurrence_path):

@@ -29,6 +29,7 @@ def register_response_processing(app: Flask, path_prefix: str) -> None:
         COMPRESS_REGISTER=False,
         COMPRESS_MIMETYPES=["application/json"],
         COMPRESS_ALGORITHM=["gzip"],
+        COMPRESS_ALGORITHM_STREAMING=["gzip"],
         COMPRESS_LEVEL=3,
         COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
     )
@@ -47,11 +48,11 @@ def register_response_processing(app: Flask, path_prefix: str) -> None:
 
 
 def apply_etag(response: Response) -> None:
-    """Set the ETag of a JSON body, and status 304 if the client has that body.
+    """Set the ETag of a buffered JSON body, and status 304 if the client has that body.
 
     The route has run, so access is checked. A weak ETag is the same for every Content-Encoding.
     """
-    if response.is_json:
+    if response.is_json and not response.is_streamed:
         etag = sha256(response.get_data()).hexdigest()[:ETAG_LENGTH]
         response.set_etag(etag, weak=True)
         if request.if_none_match.contains_weak(etag):
