@@ -97,7 +97,7 @@ def test_streamed_export_is_compressed_without_buffering(admin_client, group):
     response = admin_client.get(f"/groups/{group.id}/attendance-export", headers=GZIP)
 
     assert "Content-Length" not in response.headers
-    assert b"filename" in gzip.decompress(response.data)
+    assert b"fileName" in gzip.decompress(response.data)
 
 
 def test_json_is_compressed_for_a_client_that_accepts_gzip(member_client, occurrence_path):
