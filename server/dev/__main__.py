@@ -18,6 +18,7 @@ from regulars.models import Delivery, Occurrence, OutboxEvent, User, db
 from regulars.services.accounts.accounts import find_user
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.occurrences import derive_times
+from regulars.services.occurrences.shortfall_times import derive_shortfall_times
 from regulars.services.places.loading import load_places
 from regulars.services.realtime import emit_group_changed
 from regulars.services.transaction import commit
@@ -77,6 +78,7 @@ def move_occurrence(occurrence_id: UUID, starts_in_minutes: int) -> None:
         minutes=starts_in_minutes
     )
     derive_times(occurrence, now)
+    derive_shortfall_times(occurrence, now)
     publish_change(occurrence)
     emit_group_changed(occurrence.group_id)
     commit()

@@ -226,7 +226,7 @@ def create_path_values(builder, group, admin_client, create_client):
 
     def create_rows(occurrence_state="imminent"):
         author = builder.create_member(group, email="author@example.com", password=PASSWORD)
-        occurrence = builder.create_occurrence(group, START_OFFSETS[occurrence_state])
+        occurrence = builder.create_occurrence(group, START_OFFSETS[occurrence_state], threshold=5)
         builder.create_rsvp(occurrence, author)
         series_body = build_series_body(endDate="2027-01-12")
         series = admin_client.post(f"/groups/{group.id}/series", json=series_body).json

@@ -23,7 +23,7 @@ from regulars.services.authorization import (
     list_group_accesses,
 )
 from regulars.services.costs.shares import recalculate_on_cost_change
-from regulars.services.occurrences import manual_reminders, occurrences, rsvps
+from regulars.services.occurrences import manual_reminders, occurrences, rsvps, substitute_requests
 from regulars.services.occurrences.occurrence_views import (
     build_occurrence_detail,
     build_occurrence_view,
@@ -106,6 +106,15 @@ def restore_occurrence(occurrence_id: UUID) -> OccurrenceDetailView:
 def send_manual_reminder(occurrence_id: UUID) -> OccurrenceDetailView:
     access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
     manual_reminders.send_manual_reminder(access)
+    return build_occurrence_detail(access)
+
+
+@blueprint.post("/occurrences/<uuid:occurrence_id>/substitute-requests")
+@blueprint.auth_required(auth)
+@blueprint.output(OccurrenceDetailView)
+def request_substitutes(occurrence_id: UUID) -> OccurrenceDetailView:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.ADMIN_WRITE, lock=True)
+    substitute_requests.send_manual_request(access)
     return build_occurrence_detail(access)
 
 

@@ -102,6 +102,10 @@ class OccurrenceChange:
         return ChangeKind.EDITED if is_edited else None
 
     @property
+    def is_automatic_cancellation(self) -> bool:
+        return self.kind is ChangeKind.CANCELLED and self.actor_ids == {None}
+
+    @property
     def has_new_time_or_venue(self) -> bool:
         return self.current.time_and_venue.differs_from(self.previous.time_and_venue)
 

@@ -11,6 +11,7 @@ from regulars.domain.enums import Answer, CostMode, Frequency, MonthlyMode, Rsvp
 from regulars.domain.limits import MAX_GUESTS
 from regulars.domain.revisions import TimeAndVenue
 from regulars.domain.roster import compute_party_size
+from regulars.domain.shortfalls import compute_request_time
 from regulars.models.accounts import User
 from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId, UuidKey
 
@@ -27,6 +28,7 @@ class OccurrenceTemplate:
     duration_min: Mapped[int]
     rsvp_lead_days: Mapped[int]
     reminder_lead_hours: Mapped[int]
+    decision_lead_hours: Mapped[int] = mapped_column(default=0, server_default="0")
     threshold: Mapped[int]
     capacity: Mapped[int | None]
     guest_limit: Mapped[int] = mapped_column(default=MAX_GUESTS, server_default=str(MAX_GUESTS))
@@ -66,6 +68,10 @@ class Occurrence(OccurrenceTemplate, Base):
         Index(None, "rsvp_opens_at", postgresql_where=text("status = 'scheduled'")),
         Index(None, "ends_at", postgresql_where=text("status IN ('open', 'confirmed')")),
         Index(None, "reminder_due_at", postgresql_where=text("reminder_due_at IS NOT NULL")),
+        Index(None, "decision_due_at", postgresql_where=text("decision_due_at IS NOT NULL")),
+        Index(
+            None, "substitutes_due_at", postgresql_where=text("status = 'open' AND threshold > 0")
+        ),
     )
 
     id: Mapped[UuidKey]
@@ -81,6 +87,12 @@ class Occurrence(OccurrenceTemplate, Base):
     reminder_due_at: Mapped[datetime | None]
     reminder_sent_at: Mapped[datetime | None]
     manual_reminder_sent_at: Mapped[datetime | None]
+    # Null when there is no decision time, or once it has passed.
+    decision_due_at: Mapped[datetime | None]
+    # From this instant a shortfall sends the automatic substitute request. Null once it is sent.
+    substitutes_due_at: Mapped[datetime | None]
+    # When an admin last sent a substitute request.
+    substitutes_requested_at: Mapped[datetime | None]
     attendance_saved_at: Mapped[datetime | None]
     # Excludes the occurrence from all statistics. Its Attendance rows are kept for an undo.
     is_not_held: Mapped[bool] = mapped_column(default=False, server_default="false")
@@ -111,6 +123,12 @@ class Occurrence(OccurrenceTemplate, Base):
             starts_at=self.starts_at, ends_at=self.ends_at, venue_name=self.venue_name, pin=pin
         )
 
+    @property
+    def request_time(self) -> datetime:
+        return compute_request_time(
+            self.rsvp_opens_at, self.starts_at, self.reminder_lead_hours, self.decision_lead_hours
+        )
+
     @hybrid_property
     def has_unmarked_roster(self) -> bool:
         # `is`, `not` and `and` have no SQL form; this expression serves Python and SQL.
@@ -138,6 +156,8 @@ class Rsvp(Base):
     mutation_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     # When the server stored the current answer and guests. It selects the hour's digest.
     changed_at: Mapped[datetime | None]
+    # The occurrence's version at this member's late dropout. Null again after an In.
+    dropout_version: Mapped[int | None]
     # When the current answer was first given. Null while that is `updated_at`.
     first_answered_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]

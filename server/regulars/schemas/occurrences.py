@@ -21,9 +21,19 @@ from regulars.schemas.fields import (
 from regulars.schemas.local_time import WallClockDateTime
 from regulars.schemas.money import CostInput, CurrencyView
 from regulars.schemas.rsvps import RosterEntry, RsvpView
+from regulars.schemas.substitute_requests import SubstituteRequestView
 
 RsvpLeadDays = Annotated[int, Field(ge=1, le=14)]
 ReminderLeadHours = Annotated[int, Field(ge=0, le=14 * 24, description="0 means none.")]
+DecisionLeadHours = Annotated[
+    int,
+    Field(
+        ge=0,
+        le=14 * 24,
+        description="An occurrence that is short this long before its start is cancelled. "
+        "0 means never. An edit that omits it keeps it.",
+    ),
+]
 
 
 class DetailsInput(CostInput):
@@ -38,6 +48,7 @@ class DetailsInput(CostInput):
     duration_min: Annotated[int, Field(ge=5, le=MAX_DURATION_DAYS * 24 * 60)]
     threshold: Threshold
     capacity: Capacity | None = None
+    decision_lead_hours: DecisionLeadHours = 0
     guest_limit: Annotated[int, Field(ge=0, le=MAX_GUESTS)] = Field(
         default=MAX_GUESTS,
         description="Per member. Lowering it removes no guests. An edit that omits it keeps it.",
@@ -100,6 +111,7 @@ class DetailsView(Schema):
     duration_min: int
     threshold: int
     capacity: int | None
+    decision_lead_hours: int
     guest_limit: int
     cost_minor: int | None
     cost_mode: CostMode
@@ -117,6 +129,8 @@ class OccurrenceView(DetailsView):
     local_starts_at: WallClockDateTime
     local_ends_at: WallClockDateTime
     local_rsvp_opens_at: WallClockDateTime
+    decides_at: datetime | None = Field(description="The decision time, until it has passed.")
+    local_decides_at: WallClockDateTime | None
     utc_offset_min: int
     time_zone: str
     status: Status
@@ -146,6 +160,9 @@ class OccurrenceDetailView(OccurrenceView):
     )
     unreachable_user_ids: list[UUID] = Field(
         description="For admins, while RSVP is open: those whom a manual reminder would not reach."
+    )
+    substitute_request: SubstituteRequestView | None = Field(
+        description="For admins, while RSVP is open and there is a threshold."
     )
     roster: list[RosterEntry] = Field(
         description="The In, waitlist, Out and no-reply lists: replies in order, then by name."

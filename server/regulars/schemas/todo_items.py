@@ -6,6 +6,7 @@ from pydantic import Field
 
 from regulars.schemas.base import Schema
 from regulars.schemas.local_time import WallClockDateTime
+from regulars.schemas.substitute_requests import SubstituteRequestView
 
 
 class TodoKind(StrEnum):
@@ -22,6 +23,12 @@ class TodoOccurrenceView(Schema):
     local_starts_at: WallClockDateTime
 
 
+class ShortfallView(Schema):
+    dropout_names: list[str] = Field(description="The late dropouts, the latest first.")
+    substitute_request: SubstituteRequestView
+    version: int = Field(description="The occurrence's version, to which these values apply.")
+
+
 class TodoItemView(Schema):
     kind: TodoKind
     group_id: UUID
@@ -29,3 +36,4 @@ class TodoItemView(Schema):
     occurrence: TodoOccurrenceView | None = Field(
         default=None, description="The one that is short, or the latest without attendance."
     )
+    shortfall: ShortfallView | None = Field(default=None, description="For the first short one.")

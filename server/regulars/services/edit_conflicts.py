@@ -21,7 +21,7 @@ LINKED_FIELDS = [
     {"localDate", "anchorDate", "startLocal", "frequency", "monthlyMode"},
 ]
 # Earlier clients do not send these fields, so an edit that omits one keeps its stored value.
-KEPT_FIELDS = {*COST_FIELDS, "guest_limit"}
+KEPT_FIELDS = {*COST_FIELDS, "decision_lead_hours", "guest_limit"}
 KEPT_VENUE_FIELDS = {"venue_address", "arrival_notes"}
 
 

@@ -180,6 +180,7 @@ API_ROUTES = {
     "POST /occurrences/{occurrence_id}/cancel": Route(ADMIN_WRITERS),
     "POST /occurrences/{occurrence_id}/restore": Route(ADMIN_WRITERS),
     "POST /occurrences/{occurrence_id}/manual-reminders": Route(ADMIN_WRITERS),
+    "POST /occurrences/{occurrence_id}/substitute-requests": Route(ADMIN_WRITERS),
     "PUT /occurrences/{occurrence_id}/rsvp": Route(WRITERS, {"answer": "in"}),
     "PUT /occurrences/{occurrence_id}/rsvps/{user_id}": Route(ADMIN_WRITERS, {"answer": "out"}),
     "GET /occurrences/{occurrence_id}/attendance": Route(ADMIN_READERS, occurrence="completed"),

@@ -13,6 +13,7 @@ OCCURRENCE_INPUT_FIELDS = [
     "threshold",
     "capacity",
     "guestLimit",
+    "decisionLeadHours",
     "note",
 ]
 

@@ -97,6 +97,10 @@ class Recipient:
     is_away: bool = False
 
     @property
+    def can_manage_group(self) -> bool:
+        return self.is_admin and not self.is_read_only
+
+    @property
     def is_type_muted(self) -> bool:
         """For Event status, each recipient rule applies `is_muted` itself."""
         return self.is_muted and self.channels.type is not NotificationType.EVENT_STATUS

@@ -1,27 +1,31 @@
 """The unfinished work of an admin, which the Groups screen lists."""
 
 from collections.abc import Mapping, Sequence
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select, true, union_all
+from sqlalchemy import BindParameter, Uuid, any_, bindparam, select, true, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from regulars.context import get_now
 from regulars.domain.attendance import ANALYTICS_OCCURRENCE_COUNT
 from regulars.domain.enums import Status
 from regulars.domain.local_time import convert_to_local
-from regulars.domain.notifications import is_late_change
+from regulars.domain.shortfalls import LATE_DROPOUT_WINDOW, compute_shortfall, is_short
 from regulars.models import Group, Occurrence, db
-from regulars.schemas.todo_items import TodoItemView, TodoKind, TodoOccurrenceView
+from regulars.schemas.todo_items import ShortfallView, TodoItemView, TodoKind, TodoOccurrenceView
 from regulars.services.authorization import GroupAccess
 from regulars.services.costs.claims import count_pending_claims
 from regulars.services.occurrences.attendance_history import (
     LATEST_START_FIRST,
     build_held_condition,
 )
+from regulars.services.occurrences.dropouts import list_dropout_names
+from regulars.services.occurrences.manual_reminders import load_reminder_candidates
+from regulars.services.occurrences.substitute_requests import build_request_view
 
 GROUP_IDS = any_(bindparam("group_ids", type_=ARRAY(Uuid)))
-NOW = bindparam("now")
+NOW: BindParameter[datetime] = bindparam("now")
 # Only the occurrences that count in the analytics, so that old ones do not accumulate.
 RECENT_OCCURRENCES = (
     select(Occurrence.id, Occurrence.has_unmarked_roster.label("is_unmarked"))
@@ -66,7 +70,7 @@ def list_todo_items(
         SELECT_SHORT_AND_UNMARKED, {"group_ids": list(groups), "now": get_now()}
     ).all()
     return [
-        *list_shortfall_items(groups, occurrences),
+        *list_shortfall_items(accesses, occurrences),
         *list_count_items(TodoKind.REPORTED_MESSAGES, groups, reported_message_counts),
         *list_attendance_items(groups, occurrences),
         *list_count_items(TodoKind.PAYMENT_CLAIMS, groups, count_pending_claims(accesses)),
@@ -74,20 +78,30 @@ def list_todo_items(
 
 
 def list_shortfall_items(
-    groups: Mapping[UUID, Group], occurrences: Sequence[Occurrence]
+    accesses: Sequence[GroupAccess], occurrences: Sequence[Occurrence]
 ) -> list[TodoItemView]:
+    """Only the first item has details, so that the query count does not grow with the items."""
     now = get_now()
-    return [
-        build_occurrence_item(
-            TodoKind.SHORTFALL,
-            groups[occurrence.group_id],
-            occurrence,
-            occurrence.threshold - occurrence.roster_count,
-        )
-        for occurrence in occurrences
-        if occurrence.starts_at > now
-        and is_late_change(occurrence.starts_at, occurrence.reminder_lead_hours, now)
-    ]
+    access_by_group_id = {access.group.id: access for access in accesses}
+    items: list[TodoItemView] = []
+    for occurrence in occurrences:
+        is_due = occurrence.request_time <= now or occurrence.starts_at <= now + LATE_DROPOUT_WINDOW
+        if not (is_due and is_short(occurrence, now)):
+            continue
+        access, count = access_by_group_id[occurrence.group_id], compute_shortfall(occurrence)
+        item = build_occurrence_item(TodoKind.SHORTFALL, access.group, occurrence, count)
+        item.shortfall = None if items else build_shortfall_view(access, occurrence)
+        items.append(item)
+    return items
+
+
+def build_shortfall_view(access: GroupAccess, occurrence: Occurrence) -> ShortfallView:
+    members = load_reminder_candidates(occurrence)
+    return ShortfallView(
+        dropout_names=list_dropout_names(occurrence),
+        substitute_request=build_request_view(access, occurrence, members),
+        version=occurrence.version,
+    )
 
 
 def list_count_items(

@@ -2,12 +2,14 @@
 
 from sqlalchemy import select
 
-from regulars.domain.enums import Answer, NotificationType, OutboxKind, Status
+from regulars.domain.enums import Answer, NotificationType, OutboxKind, StandingChoice, Status
 from regulars.domain.notifications import DeliveryChannel, is_late_change
+from regulars.domain.shortfalls import compute_shortfall
 from regulars.domain.status import FINAL_STATUSES, is_accepting_rsvps
 from regulars.models import Delivery, OutboxEvent, db
 from regulars.services.accounts.recipients import Recipient
-from regulars.services.notifications.notices import Notice, NoticeContext, Rule
+from regulars.services.notifications.notices import Notice, NoticeContext, Rule, cache_per_context
+from regulars.services.outbox import build_deduplication_key
 
 
 def can_request_rsvp(context: NoticeContext, member: Recipient) -> bool:
@@ -42,8 +44,9 @@ def compose_invitation(context: NoticeContext, recipient: Recipient) -> Notice:
 
 def compose_rsvp_request(context: NoticeContext, recipient: Recipient) -> Notice:
     body = f"You haven’t answered for {format_time_and_venue(context, recipient)}."
-    if compute_shortfall(context) > 0:
-        body += f" It needs {compute_shortfall(context)} more to go ahead."
+    if compute_shortfall(context.occurrence) > 0:
+        body += f" It needs {compute_shortfall(context.occurrence)} more to go ahead."
+        body += describe_decision(context, recipient)
     return build_notice(context, recipient, "Can you make it?", body)
 
 
@@ -51,12 +54,12 @@ def is_reminder_recipient(context: NoticeContext, member: Recipient) -> bool:
     return is_accepting_rsvps(context.occurrence, context.now) and (
         member.answer is Answer.IN
         or can_request_rsvp(context, member)
-        or (member.is_admin and compute_shortfall(context) > 0)
+        or (member.is_admin and compute_shortfall(context.occurrence) > 0)
     )
 
 
 def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
-    if recipient.is_admin and compute_shortfall(context) > 0:
+    if recipient.is_admin and compute_shortfall(context.occurrence) > 0:
         return compose_shortfall_warning(context, recipient, "Still short")
     if recipient.answer is None:
         return compose_rsvp_request(context, recipient)
@@ -71,9 +74,34 @@ def is_status_current(context: NoticeContext, member: Recipient) -> bool:
     """Removing the threshold also ends the confirmed status, and is not announced."""
     if member.is_muted and member.answer is not Answer.IN:
         return False
+    if has_separate_message(context, member):
+        return False
     status = context.status
     is_current = status == context.event.payload["status"]
-    return is_current and (status is Status.CONFIRMED or compute_shortfall(context) > 0)
+    return is_current and (status is Status.CONFIRMED or compute_shortfall(context.occurrence) > 0)
+
+
+def has_separate_message(context: NoticeContext, member: Recipient) -> bool:
+    """Return whether a substitute request or a dropout alert reports this change to `member`."""
+    is_substitute = member.standing_answer is StandingChoice.IF_NEEDED and member.answer is None
+    if is_substitute and context.event.payload.get("requests_substitutes"):
+        return True
+    return is_dropout_alert_recipient(member) and is_caused_by_late_dropout(context)
+
+
+def is_dropout_alert_recipient(member: Recipient) -> bool:
+    is_muted = member.is_muted and member.answer is not Answer.IN
+    return member.can_manage_group and not is_muted
+
+
+@cache_per_context
+def is_caused_by_late_dropout(context: NoticeContext) -> bool:
+    payload = context.event.payload
+    key = build_deduplication_key(
+        OutboxKind.LATE_DROPOUT, context.occurrence.id, str(payload.get("version"))
+    )
+    alerts = select(OutboxEvent).filter_by(deduplication_key=key)
+    return payload["status"] == Status.OPEN and bool(db.session.scalar(select(alerts.exists())))
 
 
 def compose_status_change(context: NoticeContext, recipient: Recipient) -> Notice:
@@ -86,7 +114,8 @@ def compose_status_change(context: NoticeContext, recipient: Recipient) -> Notic
     ):
         return compose_shortfall_warning(context, recipient, "Short after a late change")
     time_and_venue = format_time_and_venue(context, recipient)
-    body = f"It now needs {compute_shortfall(context)} more for {time_and_venue}."
+    body = f"It now needs {compute_shortfall(context.occurrence)} more for {time_and_venue}."
+    body += describe_decision(context, recipient)
     return build_notice(context, recipient, "No longer confirmed", body)
 
 
@@ -104,8 +133,8 @@ def compose_promotion(context: NoticeContext, recipient: Recipient) -> Notice:
 def compose_shortfall_warning(context: NoticeContext, recipient: Recipient, heading: str) -> Notice:
     time_and_venue = format_time_and_venue(context, recipient)
     body = (
-        f"You need {compute_shortfall(context)} more for {time_and_venue}. "
-        "In the app you can remind those who haven’t answered, or cancel."
+        f"You need {compute_shortfall(context.occurrence)} more for {time_and_venue}."
+        f"{describe_decision(context, recipient)} In the app you can ask for players, or cancel."
     )
     return build_notice(context, recipient, heading, body)
 
@@ -123,8 +152,10 @@ def build_notice(context: NoticeContext, recipient: Recipient, heading: str, bod
     )
 
 
-def compute_shortfall(context: NoticeContext) -> int:
-    return context.occurrence.threshold - context.occurrence.roster_count
+def describe_decision(context: NoticeContext, recipient: Recipient) -> str:
+    """Return a sentence with a leading space, or nothing if no decision is to come."""
+    label = context.build_card(recipient).decision_label
+    return f" If it’s still short {label}, it’s cancelled." if label else ""
 
 
 def format_time_and_venue(context: NoticeContext, recipient: Recipient) -> str:

@@ -59,6 +59,8 @@ def compose_single_change(
         lines.append("Can you make it?")
     elif recipient.user_id in item.answer_by_user_id and change.kind in REPEATS_ANSWER_KINDS:
         lines.append("Your answer still stands.")
+    elif occurrence and change.is_automatic_cancellation and recipient.can_manage_group:
+        lines.append("To go ahead anyway, undo the cancellation in the app.")
     return Notice(
         title=f"{heading}: {revision_text.format_label(change, style)}",
         heading=heading,

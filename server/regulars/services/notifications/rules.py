@@ -16,12 +16,14 @@ from regulars.services.notifications import (
     payment_notices,
     revision_notices,
     rsvp_notices,
+    shortfall_notices,
 )
 from regulars.services.notifications.notices import NoticeContext
 from regulars.services.notifications.preferences import load_disabled_types
 
 RULE_BY_KIND = (
     occurrence_notices.RULES
+    | shortfall_notices.RULES
     | answer_notices.RULES
     | revision_notices.RULES
     | group_notices.RULES

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from regulars.domain.costs import PriceLabels, describe_price
 from regulars.domain.date_labels import (
+    count_days_between,
     format_date,
     format_month,
     format_time,
@@ -15,6 +16,7 @@ from regulars.domain.date_styles import DateStyle
 from regulars.domain.enums import Status
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.roster import compute_remaining_capacity, format_roster_label
+from regulars.domain.shortfalls import is_short
 from regulars.domain.status import ANSWERABLE_STATUSES, compute_status
 from regulars.domain.venues import build_directions_url
 from regulars.models import Group, Occurrence
@@ -41,6 +43,8 @@ class OccurrenceCard:
     threshold: int
     roster_label: str
     roster_hint: str
+    # "at 16:00", or empty unless the occurrence is short and has a decision to come.
+    decision_label: str
     is_full: bool
     price: PriceLabels | None
     # None without a threshold.
@@ -53,6 +57,7 @@ def build_occurrence_card(
     starts_at = occurrence.starts_at
     status = compute_status(occurrence, now)
     roster_count, threshold = occurrence.roster_count, occurrence.threshold
+    decision_label = format_decision_time(occurrence, now, style)
     return OccurrenceCard(
         group_id=group.id,
         group_name=group.name,
@@ -77,7 +82,8 @@ def build_occurrence_card(
         roster_count=roster_count,
         threshold=threshold,
         roster_label=format_roster_label(roster_count, threshold),
-        roster_hint=describe_roster(occurrence, status),
+        roster_hint=describe_roster(occurrence, status, decision_label),
+        decision_label=decision_label,
         is_full=compute_remaining_capacity(occurrence.capacity, roster_count) == 0,
         progress_percent=min(100, 100 * roster_count // threshold) if threshold > 0 else None,
     )
@@ -97,7 +103,17 @@ def describe_occurrence_price(group: Group, occurrence: Occurrence) -> PriceLabe
     )
 
 
-def describe_roster(occurrence: Occurrence, status: Status) -> str:
+def format_decision_time(occurrence: Occurrence, now: datetime, style: DateStyle) -> str:
+    """The label has a date only if that is not the date of the start."""
+    decides_at = occurrence.decision_due_at
+    if decides_at is None or decides_at <= now or not is_short(occurrence, now):
+        return ""
+    label = f"at {format_time(decides_at, style)}"
+    is_same_day = count_days_between(decides_at, occurrence.starts_at, style) == 0
+    return label if is_same_day else f"{format_date(decides_at, style)} {label}"
+
+
+def describe_roster(occurrence: Occurrence, status: Status, decision_label: str) -> str:
     if status not in ANSWERABLE_STATUSES:
         return "in"
     hints = []
@@ -107,6 +123,8 @@ def describe_roster(occurrence: Occurrence, status: Status) -> str:
         hints.append(f"{occurrence.threshold - occurrence.roster_count} more to confirm")
     else:
         hints.append("in")
+    if decision_label:
+        hints.append(f"Decides {decision_label}")
     remaining_capacity = compute_remaining_capacity(occurrence.capacity, occurrence.roster_count)
     if remaining_capacity == 0:
         hints.append("Full")

@@ -19,6 +19,7 @@ from regulars.schemas.events import OccurrenceEvent
 from regulars.schemas.rsvps import RosterEntry
 from regulars.services.chat.status_messages import update_status_message
 from regulars.services.occurrences.location_shares import delete_location_shares
+from regulars.services.occurrences.shortfall_times import handle_new_shortfall, is_request_imminent
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_event
 
@@ -57,6 +58,8 @@ def handle_transition(
     update_status_message(occurrence)
     if status in FINAL_STATUSES:
         delete_location_shares(occurrence)
+    if status is Status.OPEN:
+        handle_new_shortfall(occurrence, get_now())
     if previous_status is Status.SCHEDULED and status in ANSWERABLE_STATUSES:
         enqueue_event(
             OutboxKind.RSVP_OPENED, occurrence.starts_at.isoformat(), occurrence_id=occurrence.id
@@ -73,7 +76,11 @@ def handle_transition(
             occurrence_id=occurrence.id,
             # A confirmation also goes to the member whose In caused it.
             actor_id=None if status is Status.CONFIRMED else actor_id,
-            payload={"status": status},
+            payload={
+                "status": status,
+                "version": occurrence.version,
+                "requests_substitutes": is_request_imminent(occurrence, get_now()),
+            },
             delay=ANNOUNCEMENT_DELAY,
         )
 

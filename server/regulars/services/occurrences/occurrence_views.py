@@ -20,8 +20,10 @@ from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.occurrences.manual_reminders import (
     compute_next_manual_reminder_at,
     list_unreachable_user_ids,
+    load_reminder_candidates,
 )
 from regulars.services.occurrences.roster_views import build_rsvp_view, list_roster
+from regulars.services.occurrences.substitute_requests import build_request_view
 from regulars.services.pagination import decode_cursor, encode_cursor
 
 PAGE_SIZE = 50
@@ -82,6 +84,7 @@ def build_occurrence_view(
 ) -> OccurrenceView:
     time_zone = access.group.time_zone
     status = compute_status(occurrence, now)
+    decides_at = occurrence.decision_due_at
     return OccurrenceView(
         id=occurrence.id,
         group_id=occurrence.group_id,
@@ -102,6 +105,9 @@ def build_occurrence_view(
         local_rsvp_opens_at=convert_to_local(
             occurrence.rsvp_opens_at.replace(microsecond=0), time_zone
         ),
+        decision_lead_hours=occurrence.decision_lead_hours,
+        decides_at=decides_at,
+        local_decides_at=decides_at and convert_to_local(decides_at, time_zone),
         utc_offset_min=compute_utc_offset_min(occurrence.starts_at, time_zone),
         time_zone=time_zone,
         duration_min=occurrence.duration_min,
@@ -132,6 +138,8 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
     occurrence = access.occurrence
     now = get_now()
     roster = list_roster(occurrence)
+    can_remind = access.is_admin and is_accepting_rsvps(occurrence, now)
+    members = load_reminder_candidates(occurrence) if can_remind else []
     return OccurrenceDetailView(
         **dict(build_occurrence_view(access, occurrence, access.rsvp, now)),
         role=access.role,
@@ -140,7 +148,10 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
         next_manual_reminder_at=compute_next_manual_reminder_at(occurrence, now)
         if access.is_admin
         else None,
-        unreachable_user_ids=list_unreachable_user_ids(access, roster),
+        unreachable_user_ids=list_unreachable_user_ids(members, roster) if can_remind else [],
+        substitute_request=build_request_view(access, occurrence, members)
+        if can_remind and occurrence.threshold > 0
+        else None,
         roster=roster,
     )
 

@@ -35,14 +35,19 @@ from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.revisions import build_snapshot, record_revision
 from regulars.services.occurrences.roster import advance_waitlist, delete_rsvp
+from regulars.services.occurrences.shortfall_times import (
+    derive_shortfall_times,
+    revise_shortfall_times,
+)
 from regulars.services.realtime import emit_group_changed
 
 
-def add_occurrence(**values: Any) -> Occurrence:
+def add_occurrence(*, decision_lead_hours: int = 0, **values: Any) -> Occurrence:
     """Add a scheduled occurrence; `process_due_occurrences` opens it when that is due."""
     now = get_now()
-    occurrence = Occurrence(**values, revised_at=now)
+    occurrence = Occurrence(**values, decision_lead_hours=decision_lead_hours, revised_at=now)
     derive_times(occurrence, now)
+    derive_shortfall_times(occurrence, now)
     db.session.add(occurrence)
     return occurrence
 
@@ -66,6 +71,7 @@ def revise_occurrence(
     for name in changed_fields:
         setattr(occurrence, name, values[name])
     revise_times(occurrence, changed_fields, now, stays_open=stays_open)
+    revise_shortfall_times(occurrence, changed_fields, now)
     if "starts_at" in changed_fields:
         db.session.execute(
             update(RsvpLinkToken)
@@ -186,7 +192,10 @@ def remove_occurrence(occurrence: Occurrence, reason: str, actor_id: UUID) -> No
     db.session.delete(occurrence)
 
 
-def cancel_occurrence(occurrence: Occurrence, reason: str, actor_id: UUID) -> None:
+def cancel_occurrence(
+    occurrence: Occurrence, reason: str, actor_id: UUID | None, *, is_urgent: bool = False
+) -> None:
+    """With `is_urgent`, members are told without the delay in which an admin can undo it."""
     if occurrence.status is Status.CANCELLED:
         return
     check_not_closed(occurrence)
@@ -194,7 +203,7 @@ def cancel_occurrence(occurrence: Occurrence, reason: str, actor_id: UUID) -> No
     previous, previous_status = build_snapshot(occurrence), occurrence.status
     occurrence.status = Status.CANCELLED
     occurrence.cancel_reason = reason
-    record_revision(occurrence, previous, actor_id)
+    record_revision(occurrence, previous, actor_id, is_urgent=is_urgent)
     publish_change(occurrence, actor_id=actor_id, previous_status=previous_status)
     emit_group_changed(occurrence.group_id)
 

@@ -41,7 +41,13 @@ def format_occurrence_cost(occurrence: Occurrence) -> str:
     return format_cost(occurrence.cost_minor, occurrence.cost_mode, currency)
 
 
-def record_revision(occurrence: Occurrence, previous: OccurrenceSnapshot, actor_id: UUID) -> None:
+def record_revision(
+    occurrence: Occurrence,
+    previous: OccurrenceSnapshot,
+    actor_id: UUID | None,
+    *,
+    is_urgent: bool = False,
+) -> None:
     """Call after changing the locked `occurrence`, with the snapshot from before the change."""
     now, current = get_now(), build_snapshot(occurrence)
     occurrence.revision += 1
@@ -66,7 +72,7 @@ def record_revision(occurrence: Occurrence, previous: OccurrenceSnapshot, actor_
         OutboxKind.OCCURRENCES_REVISED,
         str(uuid4()),
         payload={"group_id": str(occurrence.group_id)},
-        delay=timedelta() if change.is_urgent(now) else ANNOUNCEMENT_DELAY,
+        delay=timedelta() if is_urgent or change.is_urgent(now) else ANNOUNCEMENT_DELAY,
     )
 
 

@@ -23,6 +23,7 @@ from regulars.models import IS_EARLIEST_MEMBERSHIP, Membership, Occurrence, Rsvp
 from regulars.schemas.rsvps import MAX_MUTATION_IDS, RosterEntry
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import is_read_only
+from regulars.services.occurrences.dropouts import record_dropout
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.roster_views import build_roster_entry
@@ -50,6 +51,7 @@ def set_answer(
     answered_at = answered_at or get_now()
     previous_party = (rsvp.answer, rsvp.guests) if rsvp else None
     rsvp = rsvp or add_empty_rsvp(occurrence, member, answered_at)
+    is_dropout = answer is Answer.OUT and rsvp.is_on_roster
     previous_annotation = (rsvp.note, rsvp.source, rsvp.answered_by_id)
 
     if note is not None or answer is not rsvp.answer:
@@ -60,6 +62,9 @@ def set_answer(
     rsvp.updated_at = max(rsvp.updated_at, answered_at)
     rsvp.mutation_ids = [*rsvp.mutation_ids, *mutation_ids][-MAX_MUTATION_IDS:]
     set_party(occurrence, rsvp, answer, rsvp.guests if guests is None else guests)
+    count_before_promotions = occurrence.roster_count
+    if answer is Answer.IN:
+        rsvp.dropout_version = None
     if answer is Answer.OUT and is_in_location_window(occurrence, get_now()):
         delete_location_shares(occurrence, member.id)
 
@@ -69,6 +74,9 @@ def set_answer(
         entry = build_roster_entry(member, rsvp, load_member_names(occurrence.group_id))
         entries = [entry, *advance_waitlist(occurrence, actor_id)]
         publish_change(occurrence, actor_id=actor_id, entries=entries)
+    if is_dropout:
+        is_replaced = occurrence.roster_count > count_before_promotions
+        record_dropout(occurrence, rsvp, actor_id, is_replaced=is_replaced)
     if has_new_party:
         enqueue_event(
             OutboxKind.RSVP_CHANGED,
@@ -125,6 +133,15 @@ def delete_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None = None
     occurrence.roster_count -= rsvp.roster_size
     db.session.delete(rsvp)
     publish_change(occurrence, actor_id=actor_id, entries=advance_waitlist(occurrence, actor_id))
+
+
+def delete_leaver_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID) -> None:
+    """Delete the RSVP of a member who leaves the group, which is a dropout if they were In."""
+    count_before_promotions = occurrence.roster_count - rsvp.roster_size
+    delete_rsvp(occurrence, rsvp, actor_id)
+    if rsvp.is_on_roster:
+        is_replaced = occurrence.roster_count > count_before_promotions
+        record_dropout(occurrence, rsvp, actor_id, is_replaced=is_replaced, has_left_group=True)
 
 
 def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> list[RosterEntry]:

@@ -14,7 +14,9 @@ from regulars.context import get_now
 from regulars.domain.enums import OutboxKind
 from regulars.domain.status import compute_status, is_accepting_rsvps
 from regulars.models import Group, Occurrence, Series, db
+from regulars.services.occurrences.decisions import make_due_decision
 from regulars.services.occurrences.occurrence_changes import publish_change
+from regulars.services.occurrences.substitute_requests import send_due_request
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
 from regulars.services.series.generation import extend_series
@@ -26,6 +28,12 @@ def build_due_condition(now: datetime) -> ColumnElement[bool]:
         and_(text("status = 'scheduled'"), Occurrence.rsvp_opens_at <= now),
         and_(text("status IN ('open', 'confirmed')"), Occurrence.ends_at <= now),
         Occurrence.reminder_due_at <= now,
+        Occurrence.decision_due_at <= now,
+        and_(
+            text("status = 'open' AND threshold > 0"),
+            Occurrence.substitutes_due_at <= now,
+            Occurrence.starts_at > now,
+        ),
     )
 
 
@@ -34,7 +42,7 @@ def list_due_occurrence_ids() -> Sequence[UUID]:
 
 
 def process_due_occurrence(occurrence_id: UUID) -> None:
-    """Update the occurrence's status, and enqueue its reminder if that is due."""
+    """Update the occurrence's status, then take each of its steps that is due."""
     now = get_now()
     occurrence = db.session.scalar(
         select(Occurrence)
@@ -45,6 +53,8 @@ def process_due_occurrence(occurrence_id: UUID) -> None:
         return
     if compute_status(occurrence, now) is not occurrence.status:
         publish_change(occurrence)
+    make_due_decision(occurrence, now)
+    send_due_request(occurrence, now)
     if occurrence.reminder_due_at is not None and occurrence.reminder_due_at <= now:
         if is_accepting_rsvps(occurrence, now):
             occurrence.reminder_sent_at = now

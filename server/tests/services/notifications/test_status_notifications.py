@@ -81,13 +81,13 @@ def test_reverted_status_change_does_not_repeat_a_confirmation(
     ("starts_in", "expected_heading"),
     [(timedelta(days=2), "No longer confirmed"), (timedelta(hours=3), "Short after a late change")],
 )
-def test_admin_is_warned_only_of_a_late_out(
+def test_admin_is_warned_only_of_a_late_change(
     builder, group, member, member_client, list_headings, starts_in, expected_heading
 ):
-    occurrence = builder.create_occurrence(group, starts_in, threshold=1)
-    builder.create_rsvp(occurrence, member)
+    occurrence = builder.create_occurrence(group, starts_in, threshold=2)
+    builder.create_rsvp(occurrence, member, guests=1)
 
-    put_rsvp(member_client, occurrence, answer="out")
+    put_rsvp(member_client, occurrence, answer="in", guests=0)
 
     assert list_headings() == [expected_heading]
 
