@@ -47,6 +47,21 @@ export function useAttendanceSave({ occurrenceId, groupId }) {
   });
 }
 
+/** The mutation's variable is the new `isNotHeld`. `onChanged` runs even if the caller unmounts. */
+export function useNotHeldChange({ occurrenceId, groupId }, onChanged) {
+  const queryClient = useQueryClient();
+  const path = `/occurrences/${occurrenceId}/not-held`;
+  return useMutation({
+    mutationFn: (isNotHeld) => (isNotHeld ? apiClient.put(path) : apiClient.delete(path)),
+    onSuccess: (sheet) => {
+      queryClient.setQueryData(getSheetKey(occurrenceId), sheet);
+      onChanged(sheet);
+    },
+    onError: showErrorToast,
+    onSettled: () => invalidateGroup(queryClient, groupId),
+  });
+}
+
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['AnalyticsView']>} */
 export const useAnalytics = (groupId) =>
   useQuery({

@@ -1,16 +1,24 @@
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
-import { useState } from 'react';
+import uniqBy from 'lodash/uniqBy';
+import { useMemo, useState } from 'react';
 
 import { buildBaseValues } from '../../api/base-values';
 
-// An unsaved entry defaults to attended, so that an unedited save flags no member.
-const getInitialValue = (entry) => entry.attended ?? true;
+// An unsaved roster entry defaults to attended, so that an unedited save flags no member.
+const getInitialValue = (entry) => entry.attended ?? !entry.isUnlisted;
 
 const mapByUserId = (entries, getValue) =>
   Object.fromEntries(entries.map((entry) => [entry.userId, getValue(entry)]));
 
-/** Keeps the admin's marks apart from `entries`, so that a refetch does not discard them. */
-export function useAttendanceDraft(entries) {
+/** Keeps the admin's marks apart from `storedEntries`, so that a refetch does not discard them. */
+export function useAttendanceDraft(storedEntries) {
+  const [addedEntries, setAddedEntries] = useState([]);
+  const entries = useMemo(
+    () => uniqBy([...storedEntries, ...addedEntries], 'userId'),
+    [storedEntries, addedEntries],
+  );
+  const rosterEntries = entries.filter(({ isUnlisted }) => !isUnlisted);
   const [attendedByUserId, setAttendedByUserId] = useState({});
   // The stored value of each marked entry when the admin last saw it.
   const [baseByUserId, setBaseByUserId] = useState({});
@@ -27,8 +35,21 @@ export function useAttendanceDraft(entries) {
     }));
   }
 
+  function addMember({ userId, displayName, avatarUrl }) {
+    const entry = { userId, displayName, avatarUrl, guests: 0, attended: null, isUnlisted: true };
+    setAddedEntries((previousEntries) => [...previousEntries, entry]);
+    markEntries([entry], true);
+  }
+
   function buildRequest() {
-    const baseValues = { ...mapByUserId(entries, (entry) => entry.attended), ...baseByUserId };
+    // An unlisted attendance is only added or removed, so a mark on one needs no precondition.
+    const markedUnlistedIds = entries
+      .filter(({ userId, isUnlisted }) => isUnlisted && userId in attendedByUserId)
+      .map(({ userId }) => userId);
+    const baseValues = omit(
+      { ...mapByUserId(entries, (entry) => entry.attended), ...baseByUserId },
+      markedUnlistedIds,
+    );
     return {
       records: entries.map((entry) => ({ userId: entry.userId, attended: isAttended(entry) })),
       baseValues: buildBaseValues(baseValues, attendedByUserId, unacknowledgedValues),
@@ -53,14 +74,17 @@ export function useAttendanceDraft(entries) {
   }
 
   return {
+    entries,
     isAttended,
     attendedCount: entries.filter(isAttended).length,
+    noShowCount: rosterEntries.filter((entry) => !isAttended(entry)).length,
     isDirty: entries.some((entry) => isAttended(entry) !== getInitialValue(entry)),
     conflictingEntries,
+    addMember,
     buildRequest,
     handleSaveError,
     acceptNewerValues,
     toggleEntry: (entry) => markEntries([entry], !isAttended(entry)),
-    markAll: (attended) => markEntries(entries, attended),
+    markRoster: (attended) => markEntries(rosterEntries, attended),
   };
 }

@@ -13,8 +13,14 @@ export function useClockPhase({ rsvpOpensAt, startsAt, endsAt }) {
 }
 
 export function useIsLive(occurrence) {
-  return useClockPhase(occurrence) === 'live' && !hasFinalStatus(occurrence);
+  return (
+    useClockPhase(occurrence) === 'live' && !hasFinalStatus(occurrence) && !occurrence.isNotHeld
+  );
 }
+
+/** A completed occurrence has started whatever the device's clock says. */
+export const useHasStarted = ({ startsAt, status }) =>
+  useHasPassed(startsAt) || status === 'completed';
 
 /** Returns `occurrence` with the `status` and `canRsvp` that it has reached by `now`. */
 export function advanceStatus(occurrence, now) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Localization from 'expo-localization';
 
+import { apiClient } from '../../../src/api/client';
 import { buildGroupDetail, buildId, GROUP_ID, pressButton, renderApp } from '../../support';
 
 jest.mock('expo-localization', () => ({
@@ -83,6 +84,26 @@ test('explains what will appear before any occurrence has completed', async () =
   await renderAnalytics({ averageAttendance: null, occurrences: [] });
 
   expect(await screen.findByText('No attendance yet')).toBeOnTheScreen();
+});
+
+test('links to the sheet of an occurrence that nobody attended', async () => {
+  const occurrence = buildOccurrenceAttendance(5, { attendedCount: 0 });
+  const app = await renderAnalytics({ occurrences: [occurrence] });
+
+  await pressButton(/Did it go ahead/);
+
+  expect(app.getPathname()).toBe(`/events/${occurrence.id}/attendance`);
+});
+
+test('shares no file when the export is truncated', async () => {
+  const app = await renderAnalytics();
+  const data = JSON.stringify(EXPORTED_FILE).slice(0, -2);
+  apiClient.defaults.adapter = async (config) => ({ status: 200, data, headers: {}, config });
+
+  await pressButton('Export CSV');
+
+  expect(screen.getByText(/We can’t reach Regulars/)).toBeOnTheScreen();
+  expect(app.adapters.sharing.shareFile).not.toHaveBeenCalled();
 });
 
 test('shares the exported CSV as a file', async () => {

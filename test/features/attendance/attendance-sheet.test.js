@@ -7,38 +7,10 @@ import {
   fillField,
   GROUP_ID,
   NETWORK_ERROR,
-  OCCURRENCE_ID,
   pressButton,
-  renderApp,
   respondInOrder,
 } from '../../support';
-
-const SHEET_ROUTE = 'GET /occurrences/{id}/attendance';
-const SAVE_ROUTE = 'PUT /occurrences/{id}/attendance';
-const PATH = `/events/${OCCURRENCE_ID}/attendance`;
-const NAMES = ['Ana Ruiz', 'Leo Kim', 'Mia Lund', 'Omar Said', 'Priya Nair', 'Tom Berger', 'Zoë'];
-
-const buildSheet = (attendedValues, overrides) => ({
-  occurrenceId: OCCURRENCE_ID,
-  groupId: GROUP_ID,
-  title: 'Five-a-side',
-  localStartsAt: '2027-01-05T19:00:00',
-  isSaved: attendedValues.some((attended) => attended !== null),
-  isNotHeld: false,
-  isReadOnly: false,
-  entries: attendedValues.map((attended, index) => ({
-    userId: buildId(index),
-    displayName: NAMES[index],
-    avatarUrl: null,
-    guests: 0,
-    isUnlisted: false,
-    attended,
-  })),
-  ...overrides,
-});
-
-const renderSheet = (sheet, handlers) =>
-  renderApp({ route: PATH, handlers: { [SHEET_ROUTE]: sheet, [SAVE_ROUTE]: sheet, ...handlers } });
+import { buildSheet, NAMES, PATH, renderSheet, SAVE_ROUTE, SHEET_ROUTE } from './builders';
 
 const findCheckbox = (name) => screen.findByRole('checkbox', { name });
 const toggleMember = async (name) => userEvent.press(await findCheckbox(name));
@@ -136,10 +108,10 @@ test('shows the empty state for an empty roster', async () => {
   expect(await screen.findByText('Nobody said they were in')).toBeOnTheScreen();
 });
 
-test('shows the refusal for an occurrence that has not ended', async () => {
-  await renderSheet(buildErrorResponse(409, 'event_not_ended', 'The event has not ended'));
+test('shows the refusal for an occurrence that has not started', async () => {
+  await renderSheet(buildErrorResponse(409, 'event_not_ended', 'The event has not started'));
 
-  expect(await screen.findByText('The event has not ended')).toBeOnTheScreen();
+  expect(await screen.findByText('The event has not started')).toBeOnTheScreen();
 });
 
 describe('another admin’s newer records', () => {

@@ -17,9 +17,10 @@ const ANSWER_TONES = { in: 'accent', waitlist: 'soft', out: 'neutral' };
 /** Renders the user's answer, or the status if there is none or the row's buttons show it. */
 function AnswerBadge({ occurrence, hasButtons }) {
   const { t } = useTranslation('agenda');
-  const { id, status, myRsvp } = occurrence;
-  if (hasButtons || !myRsvp || status === 'cancelled')
-    return <StatusChip key={id} status={status} />;
+  const { id, status, isNotHeld, myRsvp } = occurrence;
+  if (hasButtons || !myRsvp || status === 'cancelled' || isNotHeld) {
+    return <StatusChip key={id} status={status} isNotHeld={isNotHeld} />;
+  }
 
   const listName = getListName(myRsvp);
   const label = t(`badges.${listName}`);

@@ -1,40 +1,28 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import {
-  Banner,
   Button,
-  Chip,
   ScreenFooter,
-  SearchField,
-  SectionLabel,
   showToast,
   useDiscardGuard,
   useGoBack,
 } from '../../../components/ui';
-import { filterByDisplayName } from '../../../lib/search';
-import { NoMatchState } from '../../members/components/NoMatchState';
-import { UserList } from '../../members/components/UserList';
-import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
 import { useAttendanceSave } from '../api';
 import { useAttendanceDraft } from '../useAttendanceDraft';
-import { AttendanceRow } from './AttendanceRow';
-import { AttendanceTotals } from './AttendanceTotals';
-
-// A list with fewer entries fits the screen, and needs no search field.
-const MIN_SEARCHABLE_COUNT = 7;
+import { AddAttendeeSheet } from './AddAttendeeSheet';
+import { AttendanceList } from './AttendanceList';
+import { EmptySheet } from './EmptySheet';
 
 export function AttendanceChecklist({ sheet, onRefresh }) {
   const { t } = useTranslation('attendance', { keyPrefix: 'sheet' });
-  const { entries, isReadOnly, isSaved } = sheet;
-  const [searchText, setSearchText] = useState('');
-  const matches = useMemo(() => filterByDisplayName(entries, searchText), [entries, searchText]);
-  const draft = useAttendanceDraft(entries);
+  const [isAdding, setIsAdding] = useState(false);
+  const draft = useAttendanceDraft(sheet.entries);
   const save = useAttendanceSave(sheet);
   const allowLeave = useDiscardGuard(draft.isDirty);
   const goBack = useGoBack();
-  const noShowCount = entries.length - draft.attendedCount;
+  const hasEntries = draft.entries.length > 0;
 
   function saveAttendance() {
     save.mutate(draft.buildRequest(), {
@@ -50,44 +38,16 @@ export function AttendanceChecklist({ sheet, onRefresh }) {
   const conflictLines = draft.conflictingEntries.map(({ displayName, attended }) =>
     t(attended ? 'savedAsAttended' : 'savedAsNoShow', { name: displayName }),
   );
-
-  const renderRow = (entry) =>
-    isReadOnly ? (
-      <AttendanceRow entry={entry} attended={entry.attended} />
-    ) : (
-      <AttendanceRow
-        entry={entry}
-        attended={draft.isAttended(entry)}
-        onToggle={() => draft.toggleEntry(entry)}
-      />
-    );
-
-  const markAllChip = (
-    <Chip
-      label={t(noShowCount > 0 ? 'markAll' : 'clearAll')}
-      onPress={() => draft.markAll(noShowCount > 0)}
-    />
-  );
-
-  const header = (
-    <>
-      {isReadOnly && <ReadOnlyBanner />}
-      {(isSaved || !isReadOnly) && (
-        <AttendanceTotals attendedCount={draft.attendedCount} noShowCount={noShowCount} />
-      )}
-      {!isSaved && !isReadOnly && <Banner tone="info" message={t('unsavedHint')} />}
-      {(entries.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
-        <SearchField placeholder={t('search')} value={searchText} onChangeText={setSearchText} />
-      )}
-      <SectionLabel trailing={!isReadOnly && markAllChip}>{t('listLabel')}</SectionLabel>
-      {matches.length === 0 && <NoMatchState searchText={searchText} />}
-    </>
-  );
+  const contentProps = { sheet, onRefresh, onAddAttendee: () => setIsAdding(true) };
 
   return (
     <>
-      <UserList users={matches} renderRow={renderRow} header={header} onRefresh={onRefresh} />
-      {!isReadOnly && (
+      {hasEntries ? (
+        <AttendanceList draft={draft} {...contentProps} />
+      ) : (
+        <EmptySheet {...contentProps} />
+      )}
+      {hasEntries && !sheet.isReadOnly && (
         <ScreenFooter>
           {conflictLines.length > 0 && (
             <ConflictNotice lines={conflictLines} onAccept={draft.acceptNewerValues} />
@@ -95,6 +55,13 @@ export function AttendanceChecklist({ sheet, onRefresh }) {
           <Button label={t('save')} loading={save.isPending} onPress={saveAttendance} />
         </ScreenFooter>
       )}
+      <AddAttendeeSheet
+        visible={isAdding}
+        groupId={sheet.groupId}
+        entries={draft.entries}
+        onAdd={draft.addMember}
+        onClose={() => setIsAdding(false)}
+      />
     </>
   );
 }

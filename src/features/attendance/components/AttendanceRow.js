@@ -13,6 +13,9 @@ export function AttendanceRow({ entry, attended, onToggle }) {
     'aria-checked': attended,
     onPress: onToggle,
   };
+  const absenceBadgeProps = entry.isUnlisted
+    ? { tone: 'neutral', label: t('notCounted') }
+    : { tone: 'danger', label: t('noShow') };
 
   return (
     <UserRow
@@ -20,7 +23,7 @@ export function AttendanceRow({ entry, attended, onToggle }) {
       subtitle={entry.guests > 0 ? t('guests', { count: entry.guests }) : null}
       trailing={
         <View className="flex-row items-center gap-3">
-          {attended === false && <Badge tone="danger" label={t('noShow')} className="shrink" />}
+          {attended === false && <Badge {...absenceBadgeProps} className="shrink" />}
           {onToggle && <CheckMark checked={attended} />}
           {!onToggle && attended && <Badge tone="success" label={t('attended')} />}
         </View>

@@ -22,7 +22,11 @@ export function NextUpCard({ occurrence, attendees = [] }) {
         <View className="flex-row items-center gap-2.5">
           <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
             <Badge tone="surface" label={t(isLive ? 'live' : 'nextUp')} />
-            <StatusChip key={occurrence.id} status={occurrence.status} />
+            <StatusChip
+              key={occurrence.id}
+              status={occurrence.status}
+              isNotHeld={occurrence.isNotHeld}
+            />
           </View>
           <View className="h-10 w-10 items-center justify-center rounded-full bg-textPrimary">
             <Icon name="arrow-up-right" size={18} tone="onSelected" />

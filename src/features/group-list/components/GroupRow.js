@@ -41,7 +41,7 @@ function OccurrenceState({ occurrence }) {
   return (
     <View className="items-end gap-0.5 py-1.5">
       <RosterLabel occurrence={occurrence} variant="subheading" />
-      <StatusChip key={occurrence.id} status={occurrence.status} />
+      <StatusChip key={occurrence.id} status={occurrence.status} isNotHeld={occurrence.isNotHeld} />
     </View>
   );
 }

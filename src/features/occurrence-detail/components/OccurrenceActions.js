@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, IconButton } from '../../../components/ui';
+import { useNotHeldAction } from '../../attendance/useNotHeldAction';
 import { canManageGroup } from '../../groups/permissions';
 import { openAttendance } from '../../occurrences/routes';
-import { hasFinalStatus } from '../../occurrences/timing';
+import { hasFinalStatus, useHasStarted } from '../../occurrences/timing';
 import { useShareOccurrence } from '../../occurrences/useShareOccurrence';
 import { useManualReminder } from '../useManualReminder';
 import { useUndoCancellation } from '../useUndoCancellation';
@@ -17,9 +18,10 @@ function AdminMenu({ occurrence, groupAction }) {
   const [isCancelling, setIsCancelling] = useState(false);
   const reminderAction = useManualReminder(occurrence);
   const undoAction = useUndoCancellation(occurrence);
-  const { id, seriesId, status, canRsvp } = occurrence;
+  const { id, groupId, seriesId, status, isNotHeld, canRsvp } = occurrence;
   const isEditable = !hasFinalStatus(occurrence);
-  const isCompleted = status === 'completed';
+  const hasStarted = useHasStarted(occurrence);
+  const notHeldAction = useNotHeldAction({ occurrenceId: id, groupId, isNotHeld });
 
   const actions = [
     canRsvp && reminderAction,
@@ -33,13 +35,15 @@ function AdminMenu({ occurrence, groupAction }) {
       label: t('menu.editSeries'),
       onPress: () => router.push(`/series/${seriesId}`),
     },
-    status !== 'cancelled' && {
-      icon: 'user-check',
-      label: t('attendance.mark'),
-      hint: isCompleted ? undefined : t('attendance.notYet'),
-      disabled: !isCompleted,
-      onPress: () => openAttendance(id),
-    },
+    status !== 'cancelled' &&
+      !isNotHeld && {
+        icon: 'user-check',
+        label: t('attendance.mark'),
+        hint: hasStarted ? undefined : t('attendance.notYet'),
+        disabled: !hasStarted,
+        onPress: () => openAttendance(id),
+      },
+    (status === 'completed' || isNotHeld) && notHeldAction,
     groupAction,
     undoAction,
     isEditable && {

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui';
-import { canManageGroup } from '../../groups/permissions';
-import { openAttendance } from '../../occurrences/routes';
 import { useUndoCancellation } from '../useUndoCancellation';
+import { AttendanceNotice } from './AttendanceNotice';
 import { NoticeCard } from './NoticeCard';
 
-/** Renders the cancellation reason, or Mark attendance for an admin after completion. */
+/** Renders the cancellation reason, or else the attendance notice. */
 export function StatusNotice({ occurrence }) {
   const { t } = useTranslation('occurrences');
   const undoAction = useUndoCancellation(occurrence);
-  const { id, status, cancelReason, isAttendanceMissing } = occurrence;
+  const { status, cancelReason } = occurrence;
 
   if (status === 'cancelled') {
     return (
@@ -24,19 +23,5 @@ export function StatusNotice({ occurrence }) {
       </NoticeCard>
     );
   }
-  if (status !== 'completed' || !canManageGroup(occurrence)) return null;
-
-  return (
-    <NoticeCard
-      icon="user-check"
-      title={t('attendance.title')}
-      message={t(isAttendanceMissing ? 'attendance.missing' : 'attendance.review')}
-    >
-      <Button
-        label={t('attendance.mark')}
-        variant={isAttendanceMissing ? 'primary' : 'secondary'}
-        onPress={() => openAttendance(id)}
-      />
-    </NoticeCard>
-  );
+  return <AttendanceNotice occurrence={occurrence} />;
 }

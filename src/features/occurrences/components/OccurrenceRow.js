@@ -27,7 +27,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, trailing 
         <DateTile label={formatMonth(localStartsAt, 'short')} day={getDayOfMonth(localStartsAt)} />
       }
       // The key keeps a recycled row from animating between the statuses of two occurrences.
-      badges={trailing ?? <StatusChip key={id} status={status} />}
+      badges={trailing ?? <StatusChip key={id} status={status} isNotHeld={occurrence.isNotHeld} />}
       onPress={() => openOccurrence(id)}
     />
   );

@@ -12,8 +12,9 @@ const BADGE_PROPS = {
 const INITIAL_SCALE = 0.8;
 
 /** Scales in when `status` changes. Reanimated skips the animation under Reduce Motion. */
-export function StatusChip({ status, isOnInverse = false }) {
+export function StatusChip({ status, isNotHeld = false, isOnInverse = false }) {
   const { t } = useTranslation('occurrences');
+  const shownStatus = isNotHeld ? 'notHeld' : status;
   const scale = useSharedValue(1);
   const previousStatusRef = useRef(status);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -28,9 +29,9 @@ export function StatusChip({ status, isOnInverse = false }) {
   return (
     <Animated.View style={scaleStyle}>
       <Badge
-        label={t(`status.${status}`)}
+        label={t(`status.${shownStatus}`)}
         tone={isOnInverse ? 'surface' : 'neutral'}
-        {...BADGE_PROPS[status]}
+        {...BADGE_PROPS[shownStatus]}
       />
     </Animated.View>
   );
