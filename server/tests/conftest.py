@@ -236,6 +236,7 @@ def create_path_values(builder, group, admin_client, create_client):
             "occurrence_id": occurrence.id,
             "series_id": series["id"],
             "message_id": send_message(create_client(author), group)["id"],
+            "break_id": uuid4(),
             "invite_code": builder.create_group().invite_code,
             "invitation_id": builder.create_invitation(group).id,
             "payment_id": record_payment(admin_client, group, author, 100).json["items"][0]["id"],

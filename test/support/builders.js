@@ -104,6 +104,7 @@ export const buildOccurrence = (overrides = {}) =>
     timeZone: 'Europe/London',
     status: 'open',
     cancelReason: '',
+    breakId: null,
     threshold: 10,
     capacity: null,
     guestLimit: 5,
@@ -201,6 +202,7 @@ export const buildGroupCard = (overrides) =>
   validateSchema('GroupCardView', {
     ...buildGroupFields(overrides),
     nextOccurrence: null,
+    nextBreak: null,
     unseenChanges: [],
     ...overrides,
   });
@@ -225,6 +227,12 @@ export const buildGroupDetail = (overrides) =>
     owedMinor: null,
     nextOccurrenceAttendees: [],
     series: [],
+    breaks: [],
     setupGuide: null,
     ...overrides,
   });
+
+export const buildAgendaPage = (...pageArguments) => ({
+  breaks: [],
+  ...buildPage(...pageArguments),
+});

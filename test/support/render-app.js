@@ -9,7 +9,7 @@ import { apiClient } from '../../src/api/client';
 import { SESSION_TOKEN_KEY } from '../../src/contexts/session';
 import { createApp } from '../../src/create-app';
 import { createTestAdapters } from './adapters';
-import { buildGroupList, buildPage, buildUser, NOW, SESSION_TOKEN } from './builders';
+import { buildGroupList, buildAgendaPage, buildUser, NOW, SESSION_TOKEN } from './builders';
 import { FakeServer } from './fakes/server';
 import { FakeSocket } from './fakes/socket';
 
@@ -70,7 +70,7 @@ export async function renderApp({
   const server = createServer({
     'GET /me': user ?? buildUser(),
     'GET /groups': buildGroupList(),
-    'GET /agenda': buildPage([]),
+    'GET /agenda': buildAgendaPage([]),
     'POST /auth/sign-out': null,
     'PUT /me/locale': null,
     ...handlers,

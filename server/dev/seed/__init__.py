@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from dev.seed.accounts import seed_accounts
 from dev.seed.book_club import seed_book_club
+from dev.seed.breaks import seed_breaks
 from dev.seed.chat import seed_chat
 from dev.seed.football import seed_football
 from dev.seed.run_club import seed_run_club
@@ -16,6 +17,6 @@ def seed_database() -> None:
     accounts = seed_accounts()
     seed_chat(seed_football(accounts), accounts)
     seed_book_club(accounts)
-    seed_run_club(accounts)
+    seed_breaks(seed_run_club(accounts))
     for occurrence in db.session.scalars(select(Occurrence)):
         occurrence.status = compute_status(occurrence, get_now())

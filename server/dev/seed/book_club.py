@@ -49,6 +49,7 @@ def seed_book_club(accounts: Accounts) -> Group:
         rsvp_lead_days=14,
         reminder_lead_hours=48,
         threshold=0,
+        guest_limit=1,
     )
     for occurrence in earlier:
         add_rsvps(occurrence, [*members, placeholder], Answer.IN)

@@ -5,6 +5,7 @@ from apiflask import APIBlueprint
 from regulars.api.authentication import auth, get_user
 from regulars.context import get_now
 from regulars.schemas.base import PageQuery
+from regulars.schemas.breaks import AgendaPage
 from regulars.schemas.occurrences import (
     CancellationInput,
     OccurrenceDetailView,
@@ -30,6 +31,7 @@ from regulars.services.occurrences.occurrence_views import (
     list_past_occurrences,
     list_upcoming_occurrences,
 )
+from regulars.services.series.break_views import list_break_views
 
 blueprint = APIBlueprint("occurrences", __name__)
 
@@ -37,9 +39,13 @@ blueprint = APIBlueprint("occurrences", __name__)
 @blueprint.get("/agenda")
 @blueprint.auth_required(auth)
 @blueprint.input(PageQuery, location="query")
-@blueprint.output(OccurrencePage)
-def list_agenda(query_data: PageQuery) -> OccurrencePage:
-    return list_upcoming_occurrences(list_group_accesses(get_user()), query_data.cursor)
+@blueprint.output(AgendaPage)
+def list_agenda(query_data: PageQuery) -> AgendaPage:
+    accesses, cursor = list_group_accesses(get_user()), query_data.cursor
+    return AgendaPage(
+        **dict(list_upcoming_occurrences(accesses, cursor)),
+        breaks=[] if cursor else list_break_views([access.group for access in accesses]),
+    )
 
 
 @blueprint.get("/groups/<uuid:group_id>/occurrences")

@@ -4,10 +4,11 @@ from apiflask import APIBlueprint, EmptySchema
 
 from regulars.api.authentication import auth, get_user
 from regulars.schemas.series import (
-    ScheduleInput,
+    NewScheduleInput,
+    NewSeriesInput,
+    NewSeriesView,
     SeriesDetailView,
     SeriesEditInput,
-    SeriesInput,
     SeriesPlanView,
     SeriesPreviewView,
 )
@@ -20,18 +21,18 @@ blueprint = APIBlueprint("series", __name__)
 
 @blueprint.post("/groups/<uuid:group_id>/series")
 @blueprint.auth_required(auth)
-@blueprint.input(SeriesInput)
-@blueprint.output(SeriesDetailView, 201)
-def create_series(group_id: UUID, json_data: SeriesInput) -> SeriesDetailView:
+@blueprint.input(NewSeriesInput)
+@blueprint.output(NewSeriesView, 201)
+def create_series(group_id: UUID, json_data: NewSeriesInput) -> NewSeriesView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
-    return series.build_series_detail(access, series.create_series(access, json_data))
+    return series.create_series(access, json_data)
 
 
 @blueprint.post("/groups/<uuid:group_id>/series/preview")
 @blueprint.auth_required(auth)
-@blueprint.input(ScheduleInput)
+@blueprint.input(NewScheduleInput)
 @blueprint.output(SeriesPreviewView)
-def preview_series(group_id: UUID, json_data: ScheduleInput) -> SeriesPreviewView:
+def preview_series(group_id: UUID, json_data: NewScheduleInput) -> SeriesPreviewView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
     return series.preview_schedule(access, json_data)
 

@@ -1,8 +1,9 @@
 """Every date and time in an email, a push or a web page is formatted here."""
 
-from datetime import datetime
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
+from babel.dates import format_date as format_plain_date
 from babel.dates import format_datetime
 
 from regulars.domain.date_styles import DateStyle
@@ -22,6 +23,18 @@ def format_month(instant: datetime, style: DateStyle) -> str:
 def format_date(instant: datetime, style: DateStyle) -> str:
     """For example "Tue 12 Jan" or "Tue, Jan 12"."""
     return format_instant(instant, "E, MMM d" if style.is_month_first else "E d MMM", style)
+
+
+def format_day(local_date: date, today: date, style: DateStyle) -> str:
+    """Like `format_date`, with the year if it is not that of `today`."""
+    pattern, year = ("E, MMM d", ", y") if style.is_month_first else ("E d MMM", " y")
+    has_year = local_date.year != today.year
+    return format_plain_date(local_date, pattern + year if has_year else pattern, locale="en")
+
+
+def format_date_range(start_date: date, end_date: date, today: date, style: DateStyle) -> str:
+    labels = dict.fromkeys(format_day(day, today, style) for day in (start_date, end_date))
+    return " – ".join(labels)
 
 
 def format_time(instant: datetime, style: DateStyle) -> str:

@@ -119,6 +119,8 @@ class OutboxKind(StrEnum):
     WAITLIST_PROMOTED = "waitlist_promoted"
     STATUS_CHANGED = "status_changed"
     OCCURRENCES_REVISED = "occurrences_revised"
+    BREAK_CREATED = "break_created"
+    BREAK_UNDONE = "break_undone"
     ANSWERED_BY_ADMIN = "answered_by_admin"
     AUTOMATICALLY_WAITLISTED = "automatically_waitlisted"
     STANDING_ANSWER_RESET = "standing_answer_reset"

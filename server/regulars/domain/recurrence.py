@@ -1,6 +1,6 @@
 """The dates on which a series occurs."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 
@@ -55,6 +55,12 @@ def iterate_dates(schedule: Schedule, min_date: date) -> Iterator[date]:
         if local_start.date() > (schedule.end_date or date.max):
             return
         yield local_start.date()
+
+
+def list_anchor_dates(anchor_date: date, additional_weekdays: Collection[int]) -> list[date]:
+    """Return `anchor_date`, and the days of the following week on `additional_weekdays` (ISO)."""
+    week = (anchor_date + timedelta(days=offset) for offset in range(1, 7))
+    return [anchor_date, *(day for day in week if day.isoweekday() in additional_weekdays)]
 
 
 def build_rule(schedule: Schedule) -> rrule:

@@ -80,14 +80,16 @@ class OccurrenceChange:
     current: OccurrenceSnapshot
     revision_ids: list[int]
     actor_ids: set[UUID | None]
+    # The latest cancellation or restoration is announced by the message about a break.
+    is_break_change: bool = False
 
     @property
     def kind(self) -> ChangeKind | None:
         """None if the revisions net out, or change nothing that is announced."""
         previous, current = self.previous, self.current
         if current.is_cancelled:
-            return None if previous.is_cancelled else ChangeKind.CANCELLED
-        if previous.is_cancelled:
+            return None if previous.is_cancelled or self.is_break_change else ChangeKind.CANCELLED
+        if previous.is_cancelled and not self.is_break_change:
             return ChangeKind.RESTORED
         if self.has_new_time_or_venue:
             return ChangeKind.MOVED

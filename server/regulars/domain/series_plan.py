@@ -49,6 +49,8 @@ class ExistingOccurrence:
     overridden_fields: Collection[str]
     is_cancelled: bool
     rsvp_count: int
+    # The plan treats an occurrence that only a break has cancelled as not `is_cancelled`.
+    is_on_break: bool = False
 
     @property
     def is_retained(self) -> bool:

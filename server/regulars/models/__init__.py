@@ -9,6 +9,7 @@ from regulars.models.accounts import (
     VerificationCode,
 )
 from regulars.models.base import Base, db
+from regulars.models.breaks import Break
 from regulars.models.chat import (
     IS_UNREAD,
     Block,
@@ -62,6 +63,7 @@ __all__ = [
     "AwayPeriod",
     "Base",
     "Block",
+    "Break",
     "Channel",
     "ClaimLink",
     "Delivery",

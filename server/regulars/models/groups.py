@@ -33,6 +33,8 @@ class Group(Base):
     # True from the first entry or claim on. Until then, reading the group queries no ledger.
     has_ledger: Mapped[bool] = mapped_column(default=False, server_default="false")
     payment_reminder_sent_at: Mapped[datetime | None]
+    # The latest `Break.ends_at`, so that a group without breaks needs no statement for them.
+    breaks_end_at: Mapped[datetime | None]
 
     @property
     def currency(self) -> Currency:
@@ -40,6 +42,9 @@ class Group(Base):
 
     def set_currency(self, currency: Currency) -> None:
         self.currency_code, self.currency_digits = currency.code, currency.digits
+
+    def has_breaks(self, now: datetime) -> bool:
+        return self.breaks_end_at is not None and self.breaks_end_at > now
 
 
 class Membership(Base):

@@ -65,6 +65,7 @@ class Occurrence(OccurrenceTemplate, Base):
     __table_args__ = (
         UniqueConstraint("series_id", "recurrence_date"),
         Index(None, "group_id", "ends_at"),
+        Index(None, "break_id", postgresql_where=text("break_id IS NOT NULL")),
         Index(None, "rsvp_opens_at", postgresql_where=text("status = 'scheduled'")),
         Index(None, "ends_at", postgresql_where=text("status IN ('open', 'confirmed')")),
         Index(None, "reminder_due_at", postgresql_where=text("reminder_due_at IS NOT NULL")),
@@ -103,6 +104,8 @@ class Occurrence(OccurrenceTemplate, Base):
     announced_status: Mapped[Status | None]
     note: Mapped[str] = mapped_column(default="")
     cancel_reason: Mapped[str] = mapped_column(default="")
+    # Set while a break is the only cause of the cancellation.
+    break_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("breaks.id", ondelete="SET NULL"))
     # The columns that were edited on this occurrence alone.
     overridden_fields: Mapped[list[str]] = mapped_column(
         ARRAY(Text), default=list, server_default="{}"

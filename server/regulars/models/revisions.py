@@ -21,6 +21,8 @@ class OccurrenceRevision(Base):
     # Both are an `OccurrenceSnapshot`.
     previous: Mapped[dict[str, Any]]
     current: Mapped[dict[str, Any]]
+    # A cancellation or restoration that the message about a break, or its undoing, announces.
+    is_break_change: Mapped[bool] = mapped_column(default=False, server_default="false")
     # The outbox event that announces this revision. Null until the worker assigns one.
     event_id: Mapped[int | None] = mapped_column(BigInteger)
     created_at: Mapped[datetime]

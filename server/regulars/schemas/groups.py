@@ -5,6 +5,7 @@ from pydantic import Field
 
 from regulars.domain.enums import Role
 from regulars.schemas.base import InputSchema, Schema
+from regulars.schemas.breaks import BreakView
 from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import Name, Text, Threshold, TimeZone
 from regulars.schemas.money import CurrencyView
@@ -66,6 +67,7 @@ class GroupView(Schema):
 
 class GroupCardView(GroupView):
     next_occurrence: OccurrenceView | None
+    next_break: BreakView | None = Field(description="One that ends before `nextOccurrence`.")
     unseen_changes: list[UnseenChangeView] = Field(
         description="Cancellations, restorations and moves, up to the next occurrence."
     )
@@ -96,4 +98,5 @@ class GroupDetailView(GroupView):
         description="The first few In members of the first occurrence that is not cancelled."
     )
     series: list[SeriesView] = Field(description="The active ones.")
+    breaks: list[BreakView] = Field(description="The current and future ones, by start.")
     setup_guide: SetupGuideView | None = Field(description="For the creator of a new group.")

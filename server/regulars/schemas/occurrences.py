@@ -135,6 +135,7 @@ class OccurrenceView(DetailsView):
     time_zone: str
     status: Status
     cancel_reason: str
+    break_id: UUID | None = Field(description="Set if a break cancelled the occurrence.")
     roster_count: int
     remaining_capacity: int | None
     waitlist_count: int

@@ -42,6 +42,25 @@ class SeriesInput(DetailsInput, LeadTimesInput, ScheduleInput):
         return duration_min
 
 
+class NewScheduleInput(ScheduleInput):
+    additional_weekdays: list[Annotated[int, Field(ge=1, le=7)]] = Field(
+        default_factory=list,
+        max_length=7,
+        description="1 is Monday. Each adds a series from the first such day after `anchorDate`.",
+    )
+
+    @field_validator("additional_weekdays")
+    @classmethod
+    def check_additional_weekdays(cls, weekdays: list[int], info: ValidationInfo) -> list[int]:
+        if weekdays and info.data.get("frequency") is Frequency.MONTHLY:
+            raise ValueError("A monthly series has one day")
+        return weekdays
+
+
+class NewSeriesInput(SeriesInput, NewScheduleInput):
+    pass
+
+
 class SeriesEditInput(SeriesInput, EditInput):
     from_occurrence_id: UUID | None = Field(
         default=None,
@@ -88,6 +107,7 @@ class SeriesPlanView(Schema):
     from_occurrence_id: UUID | None = Field(description="Null without an upcoming occurrence.")
     occurrences: list[OccurrencePlanView] = Field(description="All upcoming ones, by start.")
     new_starts: list[StartView] = Field(description="The occurrences that saving creates.")
+    break_dates: list[date] = Field(description="The changed or new dates that a break cancels.")
     notified_count: int = Field(description="The other members whom saving sends a message.")
     plan_digest: str
 
@@ -109,3 +129,7 @@ class SeriesDetailView(SeriesView):
     group_name: str
     time_zone: str
     currency: CurrencyView
+
+
+class NewSeriesView(SeriesDetailView):
+    additional_series_ids: list[UUID] = Field(description="By first date.")

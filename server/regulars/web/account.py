@@ -20,11 +20,11 @@ from regulars.services.costs.ledger import load_owed_by_group_id
 from regulars.services.groups import members
 from regulars.services.notifications.preferences import build_preference_list, update_preference
 from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE
-from regulars.services.occurrences.occurrence_views import list_upcoming_occurrences
 from regulars.services.personal_data import account_deletion
 from regulars.services.personal_data.account_export import build_account_export
 from regulars.web.browser_sessions import end_session, find_user, require_user
 from regulars.web.link_requests import render_sign_in_page
+from regulars.web.upcoming import list_upcoming_items
 
 blueprint = Blueprint("account", __name__, url_prefix="/account")
 
@@ -120,7 +120,7 @@ def render_account(user: User, errors: dict[str, str]) -> str:
         user=user,
         accesses=accesses,
         owed_by_group_id=load_owed_by_group_id(user.id),
-        occurrences=list_upcoming_occurrences(accesses).items,
+        upcoming_items=list_upcoming_items(accesses),
         preferences=build_preference_list(user).items,
         label_by_type=LABEL_BY_TYPE,
         form=request.form,

@@ -25,6 +25,7 @@ from regulars.services.occurrences.occurrence_views import (
     list_open_occurrences,
 )
 from regulars.services.occurrences.rsvps import is_forfeit, record_own_rsvp
+from regulars.services.series.break_views import find_break_view
 from regulars.web.browser_sessions import find_user
 from regulars.web.date_styles import build_page_card
 from regulars.web.link_requests import render_sign_in_page
@@ -113,6 +114,7 @@ def render_occurrence(access: OccurrenceAccess, refusal: RefusalError | None = N
         occurrence=build_occurrence_detail(access),
         card=build_page_card(access),
         is_accepting_rsvps=is_accepting_rsvps(occurrence, now),
+        break_view=occurrence.break_id and find_break_view(access.group, occurrence.break_id),
         max_guests=compute_max_guests(access),
         shown_digest=occurrence.time_and_venue.compute_digest(),
         refusal=refusal,

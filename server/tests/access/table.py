@@ -55,6 +55,7 @@ GROUP = {"name": "Book Club", "timeZone": "Europe/London"}
 ONE_OFF = build_occurrence_body(rsvpLeadDays=7, reminderLeadHours=24)
 BALANCE = "/groups/{group_id}/balances/{user_id}"
 AMOUNT = {"amountMinor": 500}
+BREAK = {"startDate": "2027-02-01", "endDate": "2027-02-14"}
 LOCATION = {"lat": 51.5, "lng": -0.1}
 CREDENTIALS = {"email": "author@example.com", "password": PASSWORD}
 
@@ -161,6 +162,9 @@ API_ROUTES = {
     "POST /groups/{group_id}/occurrences": Route(ADMIN_WRITERS, ONE_OFF),
     "POST /groups/{group_id}/series": Route(ADMIN_WRITERS, build_series_body()),
     "POST /groups/{group_id}/series/preview": Route(ADMIN_READERS, build_series_body()),
+    "POST /groups/{group_id}/breaks": Route(ADMIN_WRITERS, BREAK),
+    "POST /groups/{group_id}/breaks/preview": Route(ADMIN_READERS, BREAK),
+    "DELETE /groups/{group_id}/breaks/{break_id}": Route(ADMIN_WRITERS),
     "GET /groups/{group_id}/messages": Route(READERS),
     "POST /groups/{group_id}/messages": Route(WRITERS, {"clientId": "x", "text": "Hello"}),
     "POST /groups/{group_id}/photos": Route(WRITERS, FILE),

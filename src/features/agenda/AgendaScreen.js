@@ -14,7 +14,7 @@ import { useAgenda } from './api';
 import { AgendaList } from './components/AgendaList';
 import { AgendaSkeleton } from './components/AgendaSkeleton';
 
-const MAX_RSVP_LEAD_DAYS = inputLimits.SeriesInput.rsvpLeadDays.maximum;
+const MAX_RSVP_LEAD_DAYS = inputLimits.NewSeriesInput.rsvpLeadDays.maximum;
 
 /** Loads every page that can hold an open occurrence, so that the filters' counts are complete. */
 function useLoadAnswerablePages(query, occurrences) {

@@ -7,7 +7,7 @@ import {
   buildId,
   buildOccurrence,
   buildOccurrenceEvent,
-  buildPage,
+  buildAgendaPage,
   buildRsvp,
   OCCURRENCE_ID,
   pressButton,
@@ -25,7 +25,7 @@ const BOOK_CLUB = buildOccurrence({
 
 const renderAgendaWith = (result) =>
   renderApp({ route: '/agenda', handlers: { 'GET /agenda': result } });
-const renderAgenda = (occurrences) => renderAgendaWith(buildPage(occurrences));
+const renderAgenda = (occurrences) => renderAgendaWith(buildAgendaPage(occurrences));
 
 test('shows months and relative days', async () => {
   await renderAgenda([FOOTBALL, BOOK_CLUB]);
@@ -130,11 +130,11 @@ describe('paging', () => {
   const createPager =
     (firstOccurrence, secondPage) =>
     ({ params }) =>
-      params.cursor ? secondPage : buildPage([firstOccurrence], 'next');
+      params.cursor ? secondPage : buildAgendaPage([firstOccurrence], 'next');
 
   test('loads the next page at the end of the list', async () => {
     const march = buildOccurrence({ title: 'March read', startsAt: '2027-03-04T19:00:00Z' });
-    await renderAgendaWith(createPager(BOOK_CLUB, buildPage([march])));
+    await renderAgendaWith(createPager(BOOK_CLUB, buildAgendaPage([march])));
 
     expect(await screen.findByText('March read')).toBeOnTheScreen();
   });

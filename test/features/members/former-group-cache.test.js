@@ -9,7 +9,7 @@ import {
   buildGroupList,
   buildOccurrence,
   buildOccurrenceDetail,
-  buildPage,
+  buildAgendaPage,
   GROUP_ID,
   OCCURRENCE_ID,
   renderApp,
@@ -25,7 +25,7 @@ async function renderWithStoredGroup() {
     route: '/agenda',
     handlers: {
       'GET /groups': buildGroupList({ items: [buildGroupCard()] }),
-      'GET /agenda': buildPage([buildOccurrence()]),
+      'GET /agenda': buildAgendaPage([buildOccurrence()]),
       'GET /groups/{id}': buildGroupDetail(),
       'GET /occurrences/{id}': buildOccurrenceDetail(),
     },
@@ -40,7 +40,7 @@ async function renderWithStoredGroup() {
 
 function endMembership({ server }) {
   server.on('GET /groups', buildGroupList());
-  server.on('GET /agenda', buildPage([]));
+  server.on('GET /agenda', buildAgendaPage([]));
   server.on('GET /groups/{id}', NOT_FOUND);
   server.on('GET /occurrences/{id}', NOT_FOUND);
 }

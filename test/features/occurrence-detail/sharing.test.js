@@ -5,7 +5,7 @@ import {
   buildErrorResponse,
   buildOccurrence,
   buildOccurrenceDetail,
-  buildPage,
+  buildAgendaPage,
   NETWORK_ERROR,
   OCCURRENCE_ID,
   pressButton,
@@ -151,7 +151,7 @@ describe('an occurrence that was opened from a list, without its roster', () => 
     const app = await renderApp({
       route: '/agenda',
       handlers: {
-        'GET /agenda': buildPage([buildOccurrence({ rosterCount: 1, version: 5 })]),
+        'GET /agenda': buildAgendaPage([buildOccurrence({ rosterCount: 1, version: 5 })]),
         [DETAIL_ROUTE]: NETWORK_ERROR,
       },
     });

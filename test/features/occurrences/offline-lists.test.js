@@ -9,7 +9,7 @@ import {
   buildId,
   buildOccurrence,
   buildOccurrenceDetail,
-  buildPage,
+  buildAgendaPage,
   GROUP_ID,
   NETWORK_ERROR,
   OCCURRENCE_ID,
@@ -30,7 +30,7 @@ const NEXT_WEEK = buildOccurrence({
 });
 
 const HANDLERS = {
-  'GET /agenda': buildPage([THIS_WEEK, NEXT_WEEK]),
+  'GET /agenda': buildAgendaPage([THIS_WEEK, NEXT_WEEK]),
   'GET /groups/{id}': buildGroupDetail({ occurrences: [THIS_WEEK, NEXT_WEEK] }),
   'GET /groups': buildGroupList({
     items: [buildGroupCard({ nextOccurrence: THIS_WEEK })],
@@ -86,7 +86,10 @@ test('a newer version in a list replaces the cached detail', async () => {
   const cancelled = buildOccurrence({ version: 2, status: 'cancelled' });
   const app = await renderApp({
     route: EVENT_PATH,
-    handlers: { [DETAIL_ROUTE]: buildOccurrenceDetail(), 'GET /agenda': buildPage([cancelled]) },
+    handlers: {
+      [DETAIL_ROUTE]: buildOccurrenceDetail(),
+      'GET /agenda': buildAgendaPage([cancelled]),
+    },
   });
   app.server.on(DETAIL_ROUTE, NETWORK_ERROR);
   await app.navigate('/agenda');

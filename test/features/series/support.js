@@ -45,6 +45,7 @@ export const buildPlan = (occurrences = [buildOccurrencePlan(12)], overrides = {
     fromOccurrenceId: occurrences[0]?.id ?? null,
     occurrences,
     newStarts: [],
+    breakDates: [],
     notifiedCount: 0,
     planDigest: 'digest',
     ...overrides,
@@ -66,6 +67,9 @@ export const buildSeriesDetail = (overrides) =>
     ...overrides,
   });
 
+export const buildNewSeries = (overrides) =>
+  buildSeriesDetail({ additionalSeriesIds: [], ...overrides });
+
 /** Opens an editor as an admin; by default, that of a new series. */
 export const renderEditor = ({ handlers, ...options } = {}) =>
   renderApp({
@@ -74,7 +78,7 @@ export const renderEditor = ({ handlers, ...options } = {}) =>
       'GET /groups/{id}': buildGroupDetail({ role: 'admin' }),
       'GET /groups/{id}/places': buildPlaces(),
       'GET /places/nearest': { nearestTown: null },
-      'POST /groups/{id}/series': buildSeriesDetail(),
+      'POST /groups/{id}/series': buildNewSeries(),
       'POST /groups/{id}/series/preview': buildPreview(),
       ...handlers,
     },

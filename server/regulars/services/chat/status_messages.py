@@ -1,7 +1,7 @@
 """The status message of a confirmed or cancelled occurrence.
 
 An occurrence has at most one, which is deleted when the status changes. It is never unread, and it
-sends no chat notification.
+sends no chat notification. The dates of a break have none.
 """
 
 from sqlalchemy import select
@@ -22,7 +22,7 @@ def update_status_message(occurrence: Occurrence) -> None:
     outdated_message = db.session.scalar(select(Message).filter_by(occurrence_id=occurrence.id))
     if outdated_message is not None:
         erase_message(outdated_message)
-    if occurrence.status in ANNOUNCED_STATUSES:
+    if occurrence.status in ANNOUNCED_STATUSES and occurrence.break_id is None:
         message = append_message(
             lock_channel(occurrence.group_id),
             kind=MessageKind.STATUS,

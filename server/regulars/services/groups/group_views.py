@@ -31,6 +31,7 @@ from regulars.services.occurrences.occurrence_views import (
     list_upcoming_occurrences,
 )
 from regulars.services.occurrences.roster_views import list_first_attendees
+from regulars.services.series.break_views import find_next_break, list_break_views
 
 
 class MembershipSummary(NamedTuple):
@@ -77,6 +78,7 @@ def build_group_list(user: User) -> GroupListView:
     unread_counts = count_unread_by_group(user.id)
     reported_message_counts = count_reported_messages_by_group(accesses)
     next_occurrences = get_next_occurrences(accesses)
+    breaks = list_break_views([access.group for access in accesses])
     unseen_changes = list_unseen_changes(accesses, next_occurrences)
     return GroupListView(
         items=[
@@ -90,6 +92,9 @@ def build_group_list(user: User) -> GroupListView:
                     )
                 ),
                 next_occurrence=next_occurrences.get(access.group.id),
+                next_break=find_next_break(
+                    breaks, access.group.id, next_occurrences.get(access.group.id)
+                ),
                 unseen_changes=unseen_changes[access.group.id],
             )
             for access in accesses
@@ -128,5 +133,6 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
         if next_occurrence
         else [],
         series=[SeriesView.model_validate(series) for series in active_series],
+        breaks=list_break_views([access.group]),
         setup_guide=build_setup_guide(access, group_view.member_count),
     )

@@ -14,6 +14,7 @@ from regulars.services.groups.memberships import add_membership, check_group_lim
 from regulars.services.groups.setup_guide import start_setup_guide
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import emit_group_changed
+from regulars.services.series.breaks import update_break_ends
 from regulars.services.series.editing import change_time_zone
 
 
@@ -38,6 +39,7 @@ def edit_group(access: GroupAccess, edit: GroupEditInput) -> None:
         setattr(group, name, value)
     if group.time_zone != previous_zone:
         lock_upcoming_occurrences(group.id)
+        update_break_ends(group)
         active_series = select(Series).where(Series.group_id == group.id, Series.active)
         for series in db.session.scalars(active_series).all():
             change_time_zone(series, previous_zone, group.time_zone, access.user.id)

@@ -10,6 +10,7 @@ from regulars.models import Group, Occurrence, OutboxEvent, db
 from regulars.services.accounts.recipients import Recipient, load_recipients
 from regulars.services.notifications import (
     answer_notices,
+    break_notices,
     chat_notices,
     group_notices,
     occurrence_notices,
@@ -26,6 +27,7 @@ RULE_BY_KIND = (
     | shortfall_notices.RULES
     | answer_notices.RULES
     | revision_notices.RULES
+    | break_notices.RULES
     | group_notices.RULES
     | rsvp_notices.RULES
     | chat_notices.RULES

@@ -113,6 +113,7 @@ def build_occurrence_view(
         duration_min=occurrence.duration_min,
         status=status,
         cancel_reason=occurrence.cancel_reason,
+        break_id=occurrence.break_id,
         threshold=occurrence.threshold,
         capacity=occurrence.capacity,
         guest_limit=occurrence.guest_limit,

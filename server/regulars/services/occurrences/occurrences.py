@@ -196,16 +196,33 @@ def cancel_occurrence(
     occurrence: Occurrence, reason: str, actor_id: UUID | None, *, is_urgent: bool = False
 ) -> None:
     """With `is_urgent`, members are told without the delay in which an admin can undo it."""
-    if occurrence.status is Status.CANCELLED:
+    if occurrence.break_id is not None:
+        # The cancellation then outlasts the break.
+        occurrence.break_id, occurrence.cancel_reason = None, reason
+    elif occurrence.status is Status.CANCELLED:
         return
-    check_not_closed(occurrence)
-    check_attendance_unmarked(occurrence)
+    else:
+        check_not_closed(occurrence)
+        check_attendance_unmarked(occurrence)
+        apply_cancellation(occurrence, reason, actor_id, is_urgent=is_urgent)
+    emit_group_changed(occurrence.group_id)
+
+
+def apply_cancellation(
+    occurrence: Occurrence,
+    reason: str,
+    actor_id: UUID | None,
+    *,
+    is_urgent: bool = False,
+    is_break_change: bool = False,
+) -> None:
     previous, previous_status = build_snapshot(occurrence), occurrence.status
     occurrence.status = Status.CANCELLED
     occurrence.cancel_reason = reason
-    record_revision(occurrence, previous, actor_id, is_urgent=is_urgent)
+    record_revision(
+        occurrence, previous, actor_id, is_urgent=is_urgent, is_break_change=is_break_change
+    )
     publish_change(occurrence, actor_id=actor_id, previous_status=previous_status)
-    emit_group_changed(occurrence.group_id)
 
 
 def restore_occurrence(occurrence: Occurrence, actor_id: UUID) -> None:
@@ -214,13 +231,19 @@ def restore_occurrence(occurrence: Occurrence, actor_id: UUID) -> None:
         return
     if get_now() >= occurrence.ends_at:
         raise RefusalError("event_closed", "This event is already over")
+    apply_restoration(occurrence, actor_id)
+    emit_group_changed(occurrence.group_id)
+
+
+def apply_restoration(
+    occurrence: Occurrence, actor_id: UUID, *, is_break_change: bool = False
+) -> None:
     previous = build_snapshot(occurrence)
     occurrence.status = Status.SCHEDULED
-    occurrence.cancel_reason = ""
-    record_revision(occurrence, previous, actor_id)
+    occurrence.cancel_reason, occurrence.break_id = "", None
+    record_revision(occurrence, previous, actor_id, is_break_change=is_break_change)
     entries = advance_waitlist(occurrence, actor_id)
     publish_change(occurrence, actor_id=actor_id, entries=entries, previous_status=Status.CANCELLED)
-    emit_group_changed(occurrence.group_id)
 
 
 def derive_times(occurrence: Occurrence, now: datetime) -> None:

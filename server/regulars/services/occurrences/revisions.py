@@ -47,6 +47,7 @@ def record_revision(
     actor_id: UUID | None,
     *,
     is_urgent: bool = False,
+    is_break_change: bool = False,
 ) -> None:
     """Call after changing the locked `occurrence`, with the snapshot from before the change."""
     now, current = get_now(), build_snapshot(occurrence)
@@ -63,6 +64,7 @@ def record_revision(
         actor_id=actor_id,
         previous=previous.model_dump(mode="json"),
         current=current.model_dump(mode="json"),
+        is_break_change=is_break_change,
         created_at=now,
         expires_at=max(previous.time_and_venue.ends_at, occurrence.ends_at),
     )
@@ -74,6 +76,16 @@ def record_revision(
         payload={"group_id": str(occurrence.group_id)},
         delay=timedelta() if is_urgent or change.is_urgent(now) else ANNOUNCEMENT_DELAY,
     )
+
+
+def ends_with_break_change(revisions: Iterable[OccurrenceRevision]) -> bool:
+    """Return `is_break_change` of the last of `revisions` that cancels or restores."""
+    flags = [
+        row.is_break_change
+        for row in revisions
+        if row.previous["is_cancelled"] != row.current["is_cancelled"]
+    ]
+    return len(flags) > 0 and flags[-1]
 
 
 def merge_revisions(revisions: Iterable[OccurrenceRevision]) -> list[OccurrenceChange]:
@@ -88,6 +100,7 @@ def merge_revisions(revisions: Iterable[OccurrenceRevision]) -> list[OccurrenceC
             current=OccurrenceSnapshot.model_validate(rows[-1].current),
             revision_ids=[row.id for row in rows],
             actor_ids={row.actor_id for row in rows},
+            is_break_change=ends_with_break_change(rows),
         )
         for occurrence_id, rows in revisions_by_occurrence_id.items()
     ]

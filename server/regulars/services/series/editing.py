@@ -20,6 +20,7 @@ from regulars.services.occurrences.occurrences import (
     revise_occurrence,
 )
 from regulars.services.realtime import emit_group_changed
+from regulars.services.series.break_coverage import apply_breaks_to_moves
 from regulars.services.series.generation import (
     build_schedule,
     insert_occurrences,
@@ -96,6 +97,7 @@ def apply_plan(series: Series, plan: SeriesPlan, actor_id: UUID) -> None:
         if item.action is not PlanAction.KEEP:
             stays_open = item.occurrence.is_retained
             revise_occurrence(occurrence, item.values, actor_id, stays_open=stays_open)
+    apply_breaks_to_moves(series, plan, actor_id)
     insert_occurrences(series, plan)
 
 

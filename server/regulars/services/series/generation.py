@@ -6,12 +6,14 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from regulars.context import get_now
+from regulars.domain.breaks import find_break
 from regulars.domain.enums import Status
 from regulars.domain.recurrence import Schedule
 from regulars.domain.series_plan import ExistingOccurrence, SeriesEdit, SeriesPlan, plan_series_edit
-from regulars.models import Occurrence, Rsvp, Series, db
+from regulars.models import Group, Occurrence, Rsvp, Series, db
 from regulars.schemas.series import ScheduleInput
 from regulars.services.occurrences.occurrences import add_occurrence
+from regulars.services.series.break_coverage import build_break_values, load_breaks
 
 GENERATION_INTERVAL = timedelta(days=1)
 # An occurrence that started earlier than this cannot be on today's date in any time zone.
@@ -53,7 +55,8 @@ def load_existing_occurrences(series_id: UUID, *, lock: bool) -> list[ExistingOc
             starts_at=occurrence.starts_at,
             details=occurrence.get_template_values(),
             overridden_fields=occurrence.overridden_fields,
-            is_cancelled=occurrence.status is Status.CANCELLED,
+            is_cancelled=occurrence.status is Status.CANCELLED and occurrence.break_id is None,
+            is_on_break=occurrence.break_id is not None,
             rsvp_count=count,
         )
         for occurrence, count in rows
@@ -74,9 +77,11 @@ def extend_series(series: Series, time_zone: str) -> int:
 
 def insert_occurrences(series: Series, plan: SeriesPlan) -> None:
     """Insert `plan.new_starts`, and schedule the series' next generation."""
+    breaks = load_breaks(db.session.get_one(Group, series.group_id))
     for recurrence_date, starts_at in plan.new_starts.items():
         add_occurrence(
             **series.get_template_values(),
+            **build_break_values(find_break(breaks, series.id, recurrence_date)),
             group_id=series.group_id,
             series_id=series.id,
             recurrence_date=recurrence_date,

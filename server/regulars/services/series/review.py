@@ -9,6 +9,7 @@ from regulars.domain.local_time import convert_to_local
 from regulars.domain.series_plan import OccurrencePlan
 from regulars.schemas.series import OccurrencePlanView, SeriesEditInput, SeriesPlanView, StartView
 from regulars.services.authorization import SeriesAccess
+from regulars.services.series.break_coverage import list_planned_break_dates
 from regulars.services.series.editing import compute_plan_digest, load_plan
 
 
@@ -25,6 +26,7 @@ def review_series_edit(
             if item.occurrence.starts_at > now
         ],
         new_starts=[build_start_view(start, time_zone) for start in plan.new_starts.values()],
+        break_dates=list_planned_break_dates(access.group, access.series.id, plan),
         notified_count=notified_count,
         plan_digest=compute_plan_digest(plan),
     )

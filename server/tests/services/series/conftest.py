@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from regulars.tasks.schedules import generate_due_occurrences
+from tests.support.breaks import BreakClient
 from tests.support.series import SeriesClient
 
 
@@ -15,6 +16,11 @@ def create_series(admin_client, member_client, group):
 def series(create_series):
     """Tuesdays at 19:00 from 12 January. The clock is at noon on Sunday 10 January."""
     return create_series()
+
+
+@pytest.fixture
+def breaks(admin_client, group):
+    return BreakClient(admin_client, group)
 
 
 @pytest.fixture

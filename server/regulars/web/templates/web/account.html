@@ -1,4 +1,5 @@
 {% extends "web/base.html" %}
+{% from "web/breaks.html" import break_row %}
 {% from "web/components.html" import app_offer, icon, list_row %}
 {% from "web/forms.html" import csrf_field, name_field %}
 {% block title %}Your account{% endblock %}
@@ -11,20 +12,24 @@
   {% elif occurrence.can_rsvp %}<span class="chip unanswered">Answer</span>{% endif %}
 {% endmacro %}
 
+{% macro occurrence_row(occurrence) %}
+  <a class="list-row" href="{{ url_for('web.occurrences.show_occurrence', occurrence_id=occurrence.id) }}">
+    <span class="grow">
+      {{ occurrence.title }}
+      <span class="caption">
+        {% set style = build_page_date_style(occurrence.time_zone, user) %}
+        {{ occurrence.starts_at | format_date(style) }} · {{ occurrence.starts_at | format_time(style) }}
+        {% if accesses | length > 1 %}· {{ occurrence.group_name }}{% endif %}
+      </span>
+    </span>
+    {{ state_chip(occurrence) }}{{ icon("chevron-right") }}
+  </a>
+{% endmacro %}
+
 {% macro occurrence_list(items) %}
   <div class="card list">
-    {% for occurrence in items %}
-      <a class="list-row" href="{{ url_for('web.occurrences.show_occurrence', occurrence_id=occurrence.id) }}">
-        <span class="grow">
-          {{ occurrence.title }}
-          <span class="caption">
-            {% set style = build_page_date_style(occurrence.time_zone, user) %}
-            {{ occurrence.starts_at | format_date(style) }} · {{ occurrence.starts_at | format_time(style) }}
-            {% if accesses | length > 1 %}· {{ occurrence.group_name }}{% endif %}
-          </span>
-        </span>
-        {{ state_chip(occurrence) }}{{ icon("chevron-right") }}
-      </a>
+    {% for item in items %}
+      {{ occurrence_row(item) if item.starts_at is defined else break_row(item, user, accesses | length > 1) }}
     {% else %}
       {{ list_row("calendar", "Nothing coming up", "New dates appear here once an organiser adds them." if accesses else "Open an organiser’s invite link to join a group.") }}
     {% endfor %}
@@ -36,11 +41,11 @@
   <div><h1>Your account</h1><p class="secondary">{{ user.email }}</p></div>
 
   <h2 class="list-heading overline">Upcoming</h2>
-  {{ occurrence_list(occurrences[:visible_count]) }}
-  {% if occurrences[visible_count:] %}
+  {{ occurrence_list(upcoming_items[:visible_count]) }}
+  {% if upcoming_items[visible_count:] %}
     <details>
       <summary class="list-row"><span class="grow">Later dates</span>{{ icon("chevron-right") }}</summary>
-      {{ occurrence_list(occurrences[visible_count:]) }}
+      {{ occurrence_list(upcoming_items[visible_count:]) }}
     </details>
   {% endif %}
 

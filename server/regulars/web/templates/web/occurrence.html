@@ -1,5 +1,6 @@
 {% extends "web/base.html" %}
 {% from "web/components.html" import app_offer, list_row, notice, occurrence_details, occurrence_header, roster_count %}
+{% from "web/breaks.html" import break_dates %}
 {% from "web/roster.html" import roster_lists %}
 {% block title %}{{ card.title }}, {{ card.date_label }}{% endblock %}
 {% block content %}
@@ -9,6 +10,7 @@
     <section class="card">
       <h2>This event is cancelled</h2>
       {% if occurrence.cancel_reason %}<p class="secondary multiline" dir="auto">{{ occurrence.cancel_reason }}</p>{% endif %}
+      {% if break_view %}<p class="caption">{{ break_dates(break_view, user) }}</p>{% endif %}
     </section>
   {% elif card.is_not_held %}
     <section class="card">
