@@ -1,5 +1,7 @@
 """Rate limiting. Counters live in Redis, and in each worker's memory while Redis is down."""
 
+from functools import partial
+
 from flask import Response
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
@@ -24,6 +26,14 @@ limit_unknown_codes = limiter.shared_limit(
     "60 per 10 minutes",
     scope="unknown_invite_codes",
     deduct_when=lambda response: response.status_code == 404,
+)
+
+# Each poll and announcement can email a whole group at once. Refused requests do not count.
+limit_broadcasts = partial(
+    limiter.limit,
+    "20 per day",
+    deduct_when=lambda response: response.status_code == 201,
+    error_message="You’ve sent 20 of these today, which is the limit. Try again tomorrow.",
 )
 
 

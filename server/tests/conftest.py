@@ -22,12 +22,12 @@ from regulars.services.accounts.sessions import create_session, encode_session_t
 from regulars.settings import Settings
 from tests.support.browser import Browser
 from tests.support.builders import PASSWORD, Builder, build_series_body
-from tests.support.chat import send_message
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.concurrency import run_until_blocked
 from tests.support.costs import put_claim, record_payment
 from tests.support.database import APPLICATION_TABLES, create_temporary_database
 from tests.support.fake_clock import FakeClock
+from tests.support.polls import create_poll, send_announcement
 
 pytest_plugins = ["tests.support.worker_fixtures"]
 
@@ -230,13 +230,16 @@ def create_path_values(builder, group, admin_client, create_client):
         builder.create_rsvp(occurrence, author)
         series_body = build_series_body(endDate="2027-01-12")
         series = admin_client.post(f"/groups/{group.id}/series", json=series_body).json
+        poll = create_poll(create_client(author), group)
         return {
             "group_id": group.id,
             "user_id": author.id,
             "occurrence_id": occurrence.id,
             "series_id": series["id"],
-            "message_id": send_message(create_client(author), group)["id"],
             "break_id": uuid4(),
+            "message_id": poll["id"],
+            "poll_id": poll["id"],
+            "announcement_id": send_announcement(admin_client, group)["id"],
             "invite_code": builder.create_group().invite_code,
             "invitation_id": builder.create_invitation(group).id,
             "payment_id": record_payment(admin_client, group, author, 100).json["items"][0]["id"],

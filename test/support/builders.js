@@ -228,6 +228,7 @@ export const buildGroupDetail = (overrides) =>
     nextOccurrenceAttendees: [],
     series: [],
     breaks: [],
+    announcement: null,
     setupGuide: null,
     ...overrides,
   });

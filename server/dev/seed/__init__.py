@@ -7,6 +7,7 @@ from dev.seed.book_club import seed_book_club
 from dev.seed.breaks import seed_breaks
 from dev.seed.chat import seed_chat
 from dev.seed.football import seed_football
+from dev.seed.polls import seed_announcement, seed_poll
 from dev.seed.run_club import seed_run_club
 from regulars.context import get_now
 from regulars.domain.status import compute_status
@@ -15,7 +16,10 @@ from regulars.models import Occurrence, db
 
 def seed_database() -> None:
     accounts = seed_accounts()
-    seed_chat(seed_football(accounts), accounts)
+    football = seed_football(accounts)
+    seed_announcement(football)
+    seed_poll(football)
+    seed_chat(football, accounts)
     seed_book_club(accounts)
     seed_breaks(seed_run_club(accounts))
     for occurrence in db.session.scalars(select(Occurrence)):

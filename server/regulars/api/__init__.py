@@ -5,6 +5,7 @@ from apiflask import APIFlask
 from regulars.api import (
     account_data,
     accounts,
+    announcements,
     attendance,
     balances,
     breaks,
@@ -21,6 +22,7 @@ from regulars.api import (
     notifications,
     occurrences,
     places,
+    polls,
     premium,
     series,
 )
@@ -35,6 +37,7 @@ API_PREFIX = "/api/v1"
 BLUEPRINTS = [
     account_data.blueprint,
     accounts.blueprint,
+    announcements.blueprint,
     attendance.blueprint,
     balances.blueprint,
     breaks.blueprint,
@@ -49,6 +52,7 @@ BLUEPRINTS = [
     notifications.blueprint,
     occurrences.blueprint,
     places.blueprint,
+    polls.blueprint,
     premium.blueprint,
     series.blueprint,
 ]

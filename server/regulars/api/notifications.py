@@ -1,9 +1,13 @@
+from typing import TypeVar
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
+from flask import request
 
 from regulars.api.authentication import auth, get_session, get_user
+from regulars.domain.app_versions import APP_VERSION_HEADER, is_first_release_app
 from regulars.domain.enums import NotificationType
+from regulars.domain.notifications import FIRST_RELEASE_TYPES, GROUP_SWITCH_TYPES
 from regulars.schemas.notifications import (
     DeviceTokenInput,
     GroupNotificationSettingInput,
@@ -22,14 +26,22 @@ from regulars.services.occurrences import rsvp_links
 
 blueprint = APIBlueprint("notifications", __name__)
 
+TypeList = TypeVar("TypeList", NotificationPreferenceListView, GroupNotificationSettingListView)
 TYPE_SEGMENT = f"<any({','.join(NotificationType)}):notification_type>"
+GROUP_TYPE_SEGMENT = f"<any({','.join(GROUP_SWITCH_TYPES)}):notification_type>"
+
+
+def omit_unknown_types(view: TypeList) -> TypeList:
+    if is_first_release_app(request.headers.get(APP_VERSION_HEADER), request.user_agent.string):
+        view.items = [item for item in view.items if item.type in FIRST_RELEASE_TYPES]
+    return view
 
 
 @blueprint.get("/me/notification-preferences")
 @blueprint.auth_required(auth)
 @blueprint.output(NotificationPreferenceListView)
 def list_preferences() -> NotificationPreferenceListView:
-    return preferences.build_preference_list(get_user())
+    return omit_unknown_types(preferences.build_preference_list(get_user()))
 
 
 @blueprint.patch(f"/me/notification-preferences/{TYPE_SEGMENT}")
@@ -40,7 +52,7 @@ def update_preference(
     notification_type: str, json_data: NotificationPreferenceInput
 ) -> NotificationPreferenceListView:
     preferences.update_preference(get_user(), NotificationType(notification_type), json_data)
-    return preferences.build_preference_list(get_user())
+    return omit_unknown_types(preferences.build_preference_list(get_user()))
 
 
 @blueprint.get("/groups/<uuid:group_id>/notification-settings")
@@ -48,10 +60,10 @@ def update_preference(
 @blueprint.output(GroupNotificationSettingListView)
 def list_group_settings(group_id: UUID) -> GroupNotificationSettingListView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_READ)
-    return preferences.build_group_setting_list(access)
+    return omit_unknown_types(preferences.build_group_setting_list(access))
 
 
-@blueprint.put(f"/groups/<uuid:group_id>/notification-settings/{TYPE_SEGMENT}")
+@blueprint.put(f"/groups/<uuid:group_id>/notification-settings/{GROUP_TYPE_SEGMENT}")
 @blueprint.auth_required(auth)
 @blueprint.input(GroupNotificationSettingInput)
 @blueprint.output(GroupNotificationSettingListView)
@@ -60,7 +72,7 @@ def update_group_setting(
 ) -> GroupNotificationSettingListView:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
     preferences.update_group_setting(access, NotificationType(notification_type), json_data)
-    return preferences.build_group_setting_list(access)
+    return omit_unknown_types(preferences.build_group_setting_list(access))
 
 
 @blueprint.put("/groups/<uuid:group_id>/mute")

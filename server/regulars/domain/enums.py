@@ -94,6 +94,8 @@ class NotificationType(StrEnum):
     SOMEONE_RSVPED = "someone_rsvped"
     CHAT = "chat"
     EVENT_STATUS = "event_status"
+    ANNOUNCEMENT = "announcement"
+    POLL = "poll"
 
 
 class OutboxKind(StrEnum):
@@ -130,5 +132,8 @@ class OutboxKind(StrEnum):
     GROUP_DELETED = "group_deleted"
     CHAT_MESSAGE = "chat_message"
     CHAT_DIGEST = "chat_digest"
+    ANNOUNCEMENT = "announcement"
+    ANNOUNCEMENT_RESENT = "announcement_resent"
+    POLL = "poll"
     MESSAGE_REPORTED = "message_reported"
     OPERATOR_REVIEW = "operator_review"

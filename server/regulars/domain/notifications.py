@@ -19,7 +19,13 @@ PREMIUM_PUSH_TYPES = frozenset(
 DEFAULT_EMAIL_TYPES = frozenset(
     {NotificationType.RSVP_OPENED, NotificationType.REMINDER, NotificationType.EVENT_STATUS}
 )
-URGENT_TYPES = frozenset({NotificationType.EVENT_STATUS})
+URGENT_TYPES = frozenset({NotificationType.EVENT_STATUS, NotificationType.ANNOUNCEMENT})
+# An admin chooses to send each announcement, so a group has no switch for them.
+GROUP_SWITCH_TYPES = [type_ for type_ in NotificationType if type_ != NotificationType.ANNOUNCEMENT]
+# Version 1.0.0 of the app has a label for these types only.
+FIRST_RELEASE_TYPES = frozenset(
+    {"rsvp_opened", "reminder", "someone_rsvped", "chat", "event_status"}
+)
 
 DIGEST_INTERVAL = timedelta(hours=1)
 INITIAL_RETRY_DELAY = timedelta(seconds=5)

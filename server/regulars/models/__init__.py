@@ -50,6 +50,7 @@ from regulars.models.occurrences import (
     Series,
 )
 from regulars.models.places import Place
+from regulars.models.polls import Poll, PollVote
 from regulars.models.purchases import Purchase
 from regulars.models.revisions import OccurrenceRevision, SeenRevision
 from regulars.models.standing_answers import AwayPeriod, StandingAnswer
@@ -89,6 +90,8 @@ __all__ = [
     "PaymentClaim",
     "Photo",
     "Place",
+    "Poll",
+    "PollVote",
     "Purchase",
     "QueueItem",
     "Reaction",

@@ -41,5 +41,6 @@ OptionalUserId = Annotated[
     uuid.UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
 ]
 GroupId = Annotated[uuid.UUID, mapped_column(ForeignKey("groups.id", ondelete="CASCADE"))]
+MessageId = Annotated[uuid.UUID, mapped_column(ForeignKey("messages.id", ondelete="CASCADE"))]
 SessionId = Annotated[uuid.UUID, mapped_column(ForeignKey("sessions.id", ondelete="CASCADE"))]
 OccurrenceId = Annotated[uuid.UUID, mapped_column(ForeignKey("occurrences.id", ondelete="CASCADE"))]

@@ -1,6 +1,6 @@
 import uuid
 from datetime import datetime
-from typing import Annotated, Any
+from typing import Any
 
 from sqlalchemy import (
     BigInteger,
@@ -16,11 +16,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from regulars.domain.enums import MessageKind, Status
 from regulars.models.accounts import User
-from regulars.models.base import Base, GroupId, UserId, UuidKey
+from regulars.models.base import Base, GroupId, MessageId, UserId, UuidKey
 from regulars.models.groups import Membership
 from regulars.models.occurrences import Occurrence
-
-MessageId = Annotated[uuid.UUID, mapped_column(ForeignKey("messages.id", ondelete="CASCADE"))]
+from regulars.models.polls import Poll
 
 
 class Channel(Base):
@@ -79,11 +78,14 @@ class Message(Base):
         ForeignKey("occurrences.id", ondelete="SET NULL"), index=True
     )
     occurrence_status: Mapped[Status | None]
+    # An announcement also reaches the members who have blocked its sender.
+    is_announcement: Mapped[bool] = mapped_column(default=False, server_default="false")
     is_deleted: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
 
     sender: Mapped[User | None] = relationship()
     photo: Mapped[Photo | None] = relationship()
+    poll: Mapped[Poll | None] = relationship()
     reply_to: Mapped["Message | None"] = relationship(remote_side="Message.id")
     occurrence: Mapped[Occurrence | None] = relationship()
 
@@ -123,7 +125,8 @@ IS_UNREAD: ColumnElement[bool] = and_(
     # Also false for a status message, whose sender_id is null.
     Message.sender_id != Membership.user_id,
     ~Message.is_deleted,
-    ~exists()
+    Message.is_announcement
+    | ~exists()
     .where(Block.blocker_id == Membership.user_id, Block.blocked_id == Message.sender_id)
     .correlate_except(Block),
 )

@@ -25,6 +25,9 @@ class Group(Base):
     created_at: Mapped[datetime]
     # Null once the guide has been finished or hidden.
     setup_guide_expires_at: Mapped[datetime | None]
+    # The sequence of the message that is pinned, unless that has been deleted.
+    announcement_sequence: Mapped[int | None] = mapped_column(BigInteger)
+    announcement_resent_at: Mapped[datetime | None]
     currency_code: Mapped[str] = mapped_column(server_default=FALLBACK_CURRENCY_CODE)
     # Stored, because CLDR sometimes changes it, which would change every stored amount.
     currency_digits: Mapped[int] = mapped_column(server_default="2")
@@ -62,6 +65,7 @@ class Membership(Base):
     is_muted: Mapped[bool] = mapped_column(default=False, server_default="false")
     # The sequence of the last chat message that the member has seen.
     last_read_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    seen_announcement_sequence: Mapped[int | None] = mapped_column(BigInteger)
 
 
 class Removal(Base):

@@ -47,6 +47,7 @@ class ExportedMembership(Schema):
     flaky: bool
     is_muted: bool
     last_read_sequence: int
+    seen_announcement_sequence: int | None
 
 
 class ExportedMemberName(Schema):

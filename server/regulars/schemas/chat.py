@@ -8,9 +8,10 @@ from regulars.domain.emojis import normalize_emoji
 from regulars.domain.enums import MessageKind, Status
 from regulars.domain.limits import MAX_MESSAGE_LENGTH, MAX_MESSAGE_PAGE_SIZE, MESSAGE_PAGE_SIZE
 from regulars.schemas.base import InputSchema, Schema
-from regulars.schemas.fields import Text, Token
+from regulars.schemas.fields import Counter, Text, Token
 from regulars.schemas.local_time import WallClockDateTime
 from regulars.schemas.media import GifView, PhotoView
+from regulars.schemas.polls import OptionIndex, PollView
 
 
 def parse_emoji(text: str) -> str:
@@ -18,9 +19,6 @@ def parse_emoji(text: str) -> str:
     if emoji is None:
         raise ValueError("A reaction has to be a single emoji")
     return emoji
-
-
-Counter = Annotated[int, Field(ge=0, lt=2**53)]
 
 
 class MessageInput(InputSchema):
@@ -46,10 +44,23 @@ class ReadMarkerInput(InputSchema):
     sequence: Counter
 
 
+class ChatUserQuery(InputSchema):
+    cursor: Counter = 0
+
+
+class VoterQuery(ChatUserQuery):
+    option_index: OptionIndex
+
+
 class ChatUserView(Schema):
     id: UUID
     display_name: str
     avatar_url: str | None
+
+
+class ChatUserPageView(Schema):
+    items: list[ChatUserView] = Field(description="By name.")
+    next_cursor: str | None
 
 
 class ReactionView(Schema):
@@ -102,7 +113,9 @@ class MessageView(Schema):
     text: str
     photo: PhotoView | None
     gif: GifView | None
-    announcement: AnnouncementView | None
+    poll: PollView | None = Field(description="`text` then lists its question and options.")
+    is_announcement: bool = Field(description="An admin sent it as an announcement.")
+    announcement: AnnouncementView | None = Field(description="For an occurrence's status message.")
     new_members: NewMembersView | None = Field(description="For a status message about joins.")
     reply_to: QuoteView | None
     reactions: list[ReactionView]

@@ -28,12 +28,19 @@ class ExportedReport(Schema):
     created_at: datetime
 
 
+class ExportedVote(Schema):
+    group_name: str
+    question: str
+    options: list[str]
+
+
 class ChatExport(Schema):
     messages: list[ExportedMessage]
     retained_messages: list[ExportedMessage] = Field(
         description="Deleted messages of which a copy is kept for review."
     )
     reactions: list[ExportedReaction]
+    votes: list[ExportedVote]
     reports: list[ExportedReport]
     blocked_names: list[str]
     joined_group_names: list[str]

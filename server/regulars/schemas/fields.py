@@ -65,6 +65,7 @@ NewPassword = Annotated[
     AfterValidator(check_password_size),
 ]
 Name = Annotated[Line, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
+Counter = Annotated[int, Field(ge=0, lt=2**53)]
 Token = Annotated[str, Field(min_length=1, max_length=128)]
 TimeZone = Annotated[str, AfterValidator(check_time_zone)]
 LocalDate = Annotated[date, AfterValidator(check_year)]

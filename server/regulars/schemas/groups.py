@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from regulars.domain.enums import Role
+from regulars.schemas.announcements import PinnedAnnouncementView
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.breaks import BreakView
 from regulars.schemas.edits import EditInput
@@ -99,4 +100,5 @@ class GroupDetailView(GroupView):
     )
     series: list[SeriesView] = Field(description="The active ones.")
     breaks: list[BreakView] = Field(description="The current and future ones, by start.")
+    announcement: PinnedAnnouncementView | None
     setup_guide: SetupGuideView | None = Field(description="For the creator of a new group.")

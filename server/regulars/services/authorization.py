@@ -138,12 +138,14 @@ def authorize_series(
     return SeriesAccess(user, access.group, access.role, access.is_read_only, series)
 
 
-def authorize_message(user: User, message_id: UUID, permission: Permission) -> MessageAccess:
-    """A status message belongs to its occurrence, so no member can act on one."""
+def authorize_message(
+    user: User, message_id: UUID, permission: Permission, *, lock: bool = False
+) -> MessageAccess:
+    """`lock` locks the group. No member can act on a status message."""
     message = db.session.get(Message, message_id)
     if message is None or message.kind is MessageKind.STATUS:
         raise NotFoundError
-    access = authorize_group(user, message.group_id, permission)
+    access = authorize_group(user, message.group_id, permission, lock=lock)
     return MessageAccess(user, access.group, access.role, access.is_read_only, message)
 
 

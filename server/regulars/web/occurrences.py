@@ -111,6 +111,7 @@ def render_occurrence(access: OccurrenceAccess, refusal: RefusalError | None = N
     return render_template(
         "web/occurrence.html",
         user=access.user,
+        access=access,
         occurrence=build_occurrence_detail(access),
         card=build_page_card(access),
         is_accepting_rsvps=is_accepting_rsvps(occurrence, now),

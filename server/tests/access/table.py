@@ -3,6 +3,7 @@
 from typing import NamedTuple
 
 from tests.support.builders import PASSWORD, build_occurrence_body, build_series_body
+from tests.support.polls import build_poll_body
 
 OK = "ok"
 UNAUTHENTICATED = "unauthenticated"
@@ -175,6 +176,15 @@ API_ROUTES = {
     "PUT /messages/{message_id}/reactions": Route(WRITERS, {"emoji": "👍", "isSelected": True}),
     "POST /messages/{message_id}/reports": Route(READERS),
     "DELETE /messages/{message_id}/reports": Route(ADMIN_WRITERS),
+    "POST /groups/{group_id}/polls": Route(WRITERS, build_poll_body()),
+    "PUT /polls/{poll_id}/vote": Route(WRITERS, {"optionIndexes": [0]}),
+    "GET /polls/{poll_id}/voters": Route(READERS, query={"optionIndex": 0}),
+    "POST /polls/{poll_id}/close": Route(WRITERS._replace(member=ADMIN_REQUIRED)),
+    "POST /groups/{group_id}/announcements": Route(ADMIN_WRITERS, {"clientId": "x", "text": "Hi"}),
+    "PUT /announcements/{announcement_id}/receipt": Route(READERS),
+    "GET /announcements/{announcement_id}/receipts": Route(ADMIN_READERS, query={"isSeen": False}),
+    "POST /announcements/{announcement_id}/resend": Route(ADMIN_WRITERS),
+    "DELETE /announcements/{announcement_id}/pin": Route(ADMIN_WRITERS),
     "GET /series/{series_id}": Route(ADMIN_READERS),
     "PUT /series/{series_id}": Route(ADMIN_WRITERS, build_series_body()),
     "POST /series/{series_id}/preview": Route(ADMIN_READERS, build_series_body()),
@@ -220,6 +230,7 @@ OUTCOME_BY_SESSIONLESS_ROUTE = {
     "POST /unsubscribe/{token}": 404,
     "GET /invitation/{token}": 410,
     "GET /claim/{token}": 410,
+    "GET /message-link/{token}": 404,
     "GET /stop-invitations/{token}": 404,
     "POST /stop-invitations/{token}": 404,
     "GET /delete-account": OK,
@@ -259,6 +270,11 @@ PAGE_ROUTES = {
         MEMBERS._replace(lapsed_member=403, lapsed_admin=403), AMOUNT
     ),
     "POST /groups/{group_id}/balance/withdraw": Route(MEMBERS),
+    "GET /messages/{message_id}": Route(MEMBERS_OR_FORM),
+    "POST /messages/{message_id}": Route(
+        MEMBERS._replace(lapsed_member=403, lapsed_admin=403), {"option": "0"}
+    ),
+    "POST /message-link/{token}": Route(expect_for_everyone(404)),
     "GET /account": Route(PUBLIC),
     "POST /account": Route(SIGNED_IN, {"displayName": "Pat"}),
     "POST /account/emails": Route(SIGNED_IN),

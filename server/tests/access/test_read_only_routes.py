@@ -1,5 +1,7 @@
 """A GET request runs in autocommit mode, so nothing would roll back a write that it made."""
 
+from uuid import UUID
+
 import pytest
 
 from regulars.api import API_PREFIX
@@ -7,6 +9,7 @@ from regulars.domain.enums import NotificationType, Role
 from regulars.models import Occurrence, User, db
 from regulars.services.accounts.deletion_links import create_deletion_url
 from regulars.services.accounts.sign_in_links import create_sign_in_url
+from regulars.services.chat.message_links import build_message_url
 from regulars.services.groups.email_invitations import build_invitation_url
 from regulars.services.groups.invitation_limits import build_opt_out_url
 from regulars.services.media.storage import build_signed_url
@@ -15,6 +18,7 @@ from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
 from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE, PAGE_ROUTES
 from tests.support.chat import post_photo, put_avatar
 from tests.support.member_imports import create_claim_path, find_member, post_import
+from tests.support.polls import create_poll
 
 # A route that refuses the placeholder values is requested with a valid URL from `issue_url`.
 # No URL makes these routes succeed, so the access table gives their expected status.
@@ -60,6 +64,9 @@ def issue_url(app, builder, client, premium_admin, group, open_occurrence):
         ),
         "GET /invitation/{token}": lambda: build_invitation_url(builder.create_invitation(group)),
         "GET /claim/{token}": create_claim_url,
+        "GET /message-link/{token}": lambda: build_message_url(
+            UUID(create_poll(client, group)["id"]), premium_admin.id, premium_admin.email
+        ),
         "GET /stop-invitations/{token}": lambda: build_opt_out_url("new@example.com"),
         "GET /rsvp/{token}/{answer}": create_rsvp_url,
         "GET /unsubscribe/{token}": lambda: build_unsubscribe_url(

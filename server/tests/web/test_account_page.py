@@ -17,7 +17,7 @@ def test_lists_upcoming_occurrences_with_the_own_answer(
 
 
 def test_email_settings_store_only_the_changed_switches(member_browser, load_rows):
-    enabled_types = ["rsvp_opened", "event_status", "chat"]
+    enabled_types = ["rsvp_opened", "event_status", "chat", "announcement", "poll"]
     member_browser.visit("/account").press("Save email settings", type=enabled_types)
 
     assert [(row.type, row.email) for row in load_rows(NotificationPref)] == [("reminder", False)]

@@ -33,6 +33,7 @@ function buildExport() {
     chat: {
       messages: [],
       reactions: [],
+      votes: [],
       retainedMessages: [],
       reports: [],
       blockedNames: [],

@@ -48,6 +48,8 @@ export const buildMessage = ({ sequence = 1, ...fields } = {}) =>
     text: `Message ${sequence}`,
     photo: null,
     gif: null,
+    poll: null,
+    isAnnouncement: false,
     announcement: null,
     newMembers: null,
     replyTo: null,

@@ -103,7 +103,8 @@ class Recipient:
     @property
     def is_type_muted(self) -> bool:
         """For Event status, each recipient rule applies `is_muted` itself."""
-        return self.is_muted and self.channels.type is not NotificationType.EVENT_STATUS
+        unmuted_types = (NotificationType.EVENT_STATUS, NotificationType.ANNOUNCEMENT)
+        return self.is_muted and self.channels.type not in unmuted_types
 
     @property
     def accepts_push(self) -> bool:

@@ -34,7 +34,9 @@ def build_message_page(access: GroupAccess, query: MessageQuery) -> MessagePageV
     ).one()
     blocked_user_ids = [user.id for user in list_blocked_users(access.user)]
     is_visible = (Message.group_id == group.id) & (
-        Message.sender_id.is_(None) | Message.sender_id.not_in(blocked_user_ids)
+        Message.sender_id.is_(None)
+        | Message.sender_id.not_in(blocked_user_ids)
+        | Message.is_announcement
     )
 
     statement = SELECT_MESSAGES.where(is_visible, IS_LISTED).order_by(Message.sequence.desc())
@@ -45,9 +47,9 @@ def build_message_page(access: GroupAccess, query: MessageQuery) -> MessagePageV
     oldest_sequence = messages[-1].sequence if messages else 0
     changes = load_changes(is_visible & (Message.sequence < oldest_sequence), query.since_version)
     return MessagePageView(
-        items=build_message_views(messages, group),
+        items=build_message_views(messages, group, access.user.id),
         next_cursor=str(oldest_sequence) if len(rows) > query.limit else None,
-        changes=None if changes is None else build_message_views(changes, group),
+        changes=None if changes is None else build_message_views(changes, group, access.user.id),
         version=version or 0,
         last_read_sequence=last_read_sequence or 0,
         blocked_user_ids=blocked_user_ids,

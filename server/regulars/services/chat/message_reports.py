@@ -19,6 +19,7 @@ from regulars.schemas.events import GroupEvent
 from regulars.services.authorization import GroupAccess, MessageAccess
 from regulars.services.chat.channels import lock_message
 from regulars.services.chat.message_views import SELECT_MESSAGES, build_message_views
+from regulars.services.chat.messages import enqueue_message_event
 from regulars.services.chat.reactions import check_not_deleted
 from regulars.services.chat.reported_messages import retain_message
 from regulars.services.outbox import enqueue_event
@@ -47,13 +48,7 @@ def report_message(access: MessageAccess) -> None:
             message_id=message.id, reporter_id=reporter.id, created_at=get_now()
         )
     )
-    # The key is the message id, so the admins are notified of its first report only.
-    enqueue_event(
-        OutboxKind.MESSAGE_REPORTED,
-        str(message.id),
-        actor_id=reporter.id,
-        payload={"group_id": str(message.group_id), "message_id": str(message.id)},
-    )
+    enqueue_message_event(OutboxKind.MESSAGE_REPORTED, message, reporter.id)
     emit_reports_changed(message)
 
 

@@ -1,10 +1,10 @@
-"""Builds MessageView, which is identical for every member of the group."""
+"""Builds MessageView, which is identical for every member apart from their own vote."""
 
 from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import literal, select
 from sqlalchemy.orm import joinedload
 
 from regulars.domain.local_time import convert_to_local
@@ -22,6 +22,7 @@ from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.chat.gifs import build_gif_view
 from regulars.services.chat.join_views import load_new_members
 from regulars.services.chat.photos import build_photo_view
+from regulars.services.chat.poll_views import load_poll_views
 from regulars.services.realtime import emit_event
 
 QUOTE_LENGTH = 120
@@ -29,6 +30,7 @@ QUOTE_LENGTH = 120
 SELECT_MESSAGES = select(Message).options(
     joinedload(Message.sender),
     joinedload(Message.photo),
+    joinedload(Message.poll),
     joinedload(Message.occurrence),
     joinedload(Message.reply_to).joinedload(Message.sender),
 )
@@ -40,18 +42,22 @@ def publish_message(message: Message) -> MessageView:
     blocker_socket_ids = db.session.scalars(
         select(SocketConnection.socket_id)
         .join(Block, Block.blocker_id == SocketConnection.user_id)
-        .where(Block.blocked_id == message.sender_id)
+        .where(Block.blocked_id == message.sender_id, literal(not message.is_announcement))
     ).all()
     event = MessageEvent(group_id=message.group_id, message=view)
     emit_event(message.group_id, "message", event, skipped_socket_ids=blocker_socket_ids)
     return view
 
 
-def build_message_views(messages: Sequence[Message], group: Group) -> list[MessageView]:
-    """Costs at most three queries if `messages` were loaded with SELECT_MESSAGES."""
+def build_message_views(
+    messages: Sequence[Message], group: Group, viewer_id: UUID | None = None
+) -> list[MessageView]:
+    """Costs at most four queries if `messages` were loaded with SELECT_MESSAGES."""
     reactions = load_reactions([message.id for message in messages])
     new_members = load_new_members(messages, group.id)
     names = load_member_names(group.id)
+    polls = [message.poll for message in messages if message.poll]
+    poll_views = load_poll_views(polls, group, viewer_id)
     return [
         MessageView(
             id=message.id,
@@ -64,6 +70,8 @@ def build_message_views(messages: Sequence[Message], group: Group) -> list[Messa
             text=message.text,
             photo=build_photo_view(message.photo) if message.photo else None,
             gif=build_gif_view(message.gif) if message.gif else None,
+            poll=poll_views.get(message.id),
+            is_announcement=message.is_announcement,
             announcement=build_announcement_view(message, group.time_zone),
             new_members=new_members.get(message.id),
             reply_to=build_quote_view(message.reply_to, names) if message.reply_to else None,

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, delete, exists, select, update
 from regulars.context import get_adapters
 from regulars.domain.enums import MessageKind, OutboxKind
 from regulars.domain.errors import ForbiddenError, InvalidFieldError
-from regulars.models import Channel, Message, Photo, Reaction, db
+from regulars.models import Channel, Message, Photo, Poll, Reaction, db
 from regulars.schemas.chat import MessageInput, MessageView
 from regulars.schemas.media import GifView
 from regulars.services.authorization import GroupAccess, MessageAccess
@@ -17,6 +17,7 @@ from regulars.services.chat.channels import append_message, lock_channel, lock_m
 from regulars.services.chat.message_views import build_message_views, publish_message
 from regulars.services.chat.photos import delete_photos
 from regulars.services.outbox import enqueue_event
+from regulars.services.realtime import emit_group_changed
 
 # Gives an open chat time to update `last_read_sequence`, which suppresses the notification.
 CHAT_NOTIFICATION_DELAY = timedelta(seconds=3)
@@ -27,11 +28,8 @@ def send_message(access: GroupAccess, data: MessageInput) -> MessageView:
     kind = get_message_kind(data)
     gif = load_gif(data.gif_id) if data.gif_id else None
     channel = lock_channel(group.id)
-    stored_message = db.session.scalar(
-        select(Message).filter_by(sender_id=sender.id, group_id=group.id, client_id=data.client_id)
-    )
-    if stored_message is not None:
-        return build_message_views([stored_message], group)[0]
+    if sent_message := find_sent_message(access, data.client_id):
+        return sent_message
 
     message = append_message(
         channel,
@@ -43,14 +41,25 @@ def send_message(access: GroupAccess, data: MessageInput) -> MessageView:
         photo=load_unsent_photo(access, data.photo_id) if data.photo_id else None,
         reply_to=load_reply_target(group.id, data.reply_to_id) if data.reply_to_id else None,
     )
-    enqueue_event(
-        OutboxKind.CHAT_MESSAGE,
-        str(message.id),
-        actor_id=sender.id,
-        payload={"group_id": str(group.id), "message_id": str(message.id)},
-        delay=CHAT_NOTIFICATION_DELAY,
-    )
+    enqueue_message_event(OutboxKind.CHAT_MESSAGE, message, sender.id, CHAT_NOTIFICATION_DELAY)
     return publish_message(message)
+
+
+def find_sent_message(access: GroupAccess, client_id: str) -> MessageView | None:
+    message = db.session.scalar(
+        select(Message).filter_by(
+            sender_id=access.user.id, group_id=access.group.id, client_id=client_id
+        )
+    )
+    return build_message_views([message], access.group)[0] if message else None
+
+
+def enqueue_message_event(
+    kind: OutboxKind, message: Message, actor_id: UUID, delay: timedelta = timedelta()
+) -> None:
+    """Only the first event of `kind` is stored for a message."""
+    payload = {"group_id": str(message.group_id), "message_id": str(message.id)}
+    enqueue_event(kind, str(message.id), actor_id=actor_id, payload=payload, delay=delay)
 
 
 def get_message_kind(data: MessageInput) -> MessageKind:
@@ -99,14 +108,17 @@ def delete_message(access: MessageAccess) -> MessageView:
 def erase_message(message: Message) -> MessageView:
     erase_messages(lock_message(message), Message.id == message.id)
     db.session.refresh(message)
+    if message.is_announcement:
+        emit_group_changed(message.group_id)
     return publish_message(message)
 
 
 def erase_messages(channel: Channel, condition: ColumnElement[bool]) -> None:
-    """Remove the content, photos and reactions of the matching messages, as one change."""
+    """Remove the content, photos, polls and reactions of the matching messages, as one change."""
     condition &= Message.group_id == channel.group_id
     message_ids = select(Message.id).where(condition)
     db.session.execute(delete(Reaction).where(Reaction.message_id.in_(message_ids)))
+    db.session.execute(delete(Poll).where(Poll.id.in_(message_ids)))
     delete_photos(Photo.id.in_(select(Message.photo_id).where(condition)))
     channel.version += 1
     db.session.execute(

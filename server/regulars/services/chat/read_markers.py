@@ -5,6 +5,7 @@ from sqlalchemy import func, select, update
 from regulars.models import IS_UNREAD, Membership, Message, db
 from regulars.schemas.chat import ReadEvent
 from regulars.services.authorization import GroupAccess
+from regulars.services.chat.announcement_receipts import mark_seen_by_read_marker
 from regulars.services.chat.channels import get_last_sequence
 from regulars.services.realtime import emit_event
 
@@ -39,6 +40,7 @@ def count_unread(access: GroupAccess) -> int:
 def move_read_marker(access: GroupAccess, sequence: int) -> ReadEvent:
     """`last_read_sequence` never decreases, and never exceeds the channel's `last_sequence`."""
     sequence = min(sequence, get_last_sequence(access.group.id))
+    mark_seen_by_read_marker(access, sequence)
     db.session.execute(
         update(Membership)
         .filter_by(group_id=access.group.id, user_id=access.user.id)

@@ -15,6 +15,7 @@ from regulars.schemas.groups import GroupCardView, GroupDetailView, GroupListVie
 from regulars.schemas.money import build_currency_view
 from regulars.schemas.series import SeriesView
 from regulars.services.authorization import GroupAccess, list_group_accesses
+from regulars.services.chat.announcement_receipts import find_pinned_announcement
 from regulars.services.chat.message_reports import (
     count_reported_messages,
     count_reported_messages_by_group,
@@ -134,5 +135,6 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
         else [],
         series=[SeriesView.model_validate(series) for series in active_series],
         breaks=list_break_views([access.group]),
+        announcement=find_pinned_announcement(access),
         setup_guide=build_setup_guide(access, group_view.member_count),
     )

@@ -15,6 +15,7 @@ from regulars.models import Group, Membership, Rsvp, RsvpLinkToken, SocketConnec
 from regulars.schemas.events import GroupEvent
 from regulars.services.accounts.member_names import assign_member_name
 from regulars.services.chat.channels import get_last_sequence
+from regulars.services.chat.votes import delete_open_votes
 from regulars.services.groups.email_invitations import delete_user_invitation
 from regulars.services.occurrences.attendance_history import load_latest_records
 from regulars.services.occurrences.location_shares import delete_location_shares
@@ -103,4 +104,5 @@ def end_membership(membership: Membership, actor_id: UUID) -> None:
     for occurrence in occurrences:
         if is_in_location_window(occurrence, now):
             delete_location_shares(occurrence, user_id)
+    delete_open_votes(group_id, user_id)
     emit_group_changed(group_id)

@@ -17,12 +17,12 @@ from regulars.services.accounts.deletion_links import (
 from regulars.services.accounts.email_verification import CODE_LIFETIME, create_verification_code
 from regulars.services.accounts.sign_in_links import LINK_LIFETIME, create_sign_in_url
 from regulars.services.notifications.emails import (
-    EmailButton,
     EmailContent,
     render_email,
     send_email,
 )
 from regulars.services.notifications.invitation_emails import compose_invitation_email
+from regulars.services.notifications.notices import EmailButton
 from regulars.services.notifications.operator_emails import compose_open_reports_email
 from regulars.services.notifications.queue import (
     is_lease_expiring,

@@ -9,8 +9,10 @@ from regulars.domain.enums import MessageKind, NotificationType, OutboxKind
 from regulars.models import IS_UNREAD, Membership, Message, MessageReport, db
 from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.accounts.recipients import Recipient
+from regulars.services.chat.message_links import build_message_url
 from regulars.services.notifications.digests import is_in_digest_hour
 from regulars.services.notifications.notices import (
+    EmailButton,
     EmailRow,
     Notice,
     NoticeContext,
@@ -136,6 +138,11 @@ def build_row(context: NoticeContext, message: Message) -> EmailRow:
     excerpt = text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH]}…"
     name = load_names(context).get_name(message.sender) if message.sender else "A former member"
     return EmailRow(name, excerpt)
+
+
+def build_message_button(context: NoticeContext, recipient: Recipient, label: str) -> EmailButton:
+    url = build_message_url(load_message(context).id, recipient.user_id, recipient.email)
+    return EmailButton(label, url)
 
 
 def build_chat_path(context: NoticeContext) -> str:

@@ -7,16 +7,9 @@ from flask import current_app, render_template
 
 from regulars.adapters.mail import Email, Mailer, MailRejectedError
 from regulars.context import build_public_url
-from regulars.services.notifications.notices import AddressedNotice, EmailRow
+from regulars.services.notifications.notices import AddressedNotice, EmailButton, EmailRow
 from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE, build_unsubscribe_url
 from regulars.services.occurrences.occurrence_cards import OccurrenceCard
-
-
-@dataclass(frozen=True)
-class EmailButton:
-    label: str
-    url: str
-    is_primary: bool = True
 
 
 @dataclass(frozen=True)
@@ -42,6 +35,8 @@ def render_notice_email(addressed_notice: AddressedNotice) -> Email:
     open_buttons = (
         [EmailButton("Open in Regulars", build_public_url(notice.path))] if notice.path else []
     )
+    if notice.button:
+        open_buttons = [notice.button]
     content = EmailContent(
         subject=notice.title,
         heading=notice.heading,

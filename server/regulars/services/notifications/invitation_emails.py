@@ -9,7 +9,8 @@ from regulars.models import Group, User, db
 from regulars.services.accounts.suspensions import is_address_suspended
 from regulars.services.groups.email_invitations import build_invitation_url, find_pending_invitation
 from regulars.services.groups.invitation_limits import build_opt_out_url, has_opted_out
-from regulars.services.notifications.emails import EmailButton, EmailContent, render_email
+from regulars.services.notifications.emails import EmailContent, render_email
+from regulars.services.notifications.notices import EmailButton
 
 
 def compose_invitation_email(payload: dict[str, Any]) -> Email | None:

@@ -55,6 +55,12 @@ class EmailRow(NamedTuple):
     text: str
 
 
+class EmailButton(NamedTuple):
+    label: str
+    url: str
+    is_primary: bool = True
+
+
 class Notice(NamedTuple):
     """The text for one recipient, on either channel."""
 
@@ -76,6 +82,8 @@ class Notice(NamedTuple):
     occurrence: Occurrence | None = None
     # Replaces `body` in a push, which cannot show `rows`.
     push_body: str = ""
+    # Replaces the email's button to `path`.
+    button: EmailButton | None = None
 
 
 class Rule(NamedTuple):

@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 from regulars.context import get_adapters, get_now
 from regulars.domain.enums import NotificationType
 from regulars.domain.errors import ForbiddenError
-from regulars.domain.notifications import PREMIUM_PUSH_TYPES, ChannelRules
+from regulars.domain.notifications import GROUP_SWITCH_TYPES, PREMIUM_PUSH_TYPES, ChannelRules
 from regulars.models import DisabledNotificationType, Membership, NotificationPref, User, db
 from regulars.schemas.notifications import (
     GroupNotificationSettingInput,
@@ -103,7 +103,7 @@ def build_group_setting_list(access: GroupAccess) -> GroupNotificationSettingLis
             GroupNotificationSettingView(
                 type=notification_type, is_enabled=notification_type not in disabled_types
             )
-            for notification_type in NotificationType
+            for notification_type in GROUP_SWITCH_TYPES
         ]
     )
 

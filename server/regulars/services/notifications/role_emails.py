@@ -9,7 +9,8 @@ from regulars.adapters.mail import Email
 from regulars.context import build_public_url
 from regulars.domain.enums import Role
 from regulars.models import Group, Membership, User, db
-from regulars.services.notifications.emails import EmailButton, EmailContent, render_email
+from regulars.services.notifications.emails import EmailContent, render_email
+from regulars.services.notifications.notices import EmailButton
 
 
 def compose_admin_role_email(payload: dict[str, Any]) -> Email | None:

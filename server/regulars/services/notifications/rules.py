@@ -9,12 +9,14 @@ from regulars.domain.enums import OutboxKind
 from regulars.models import Group, Occurrence, OutboxEvent, db
 from regulars.services.accounts.recipients import Recipient, load_recipients
 from regulars.services.notifications import (
+    announcement_notices,
     answer_notices,
     break_notices,
     chat_notices,
     group_notices,
     occurrence_notices,
     payment_notices,
+    poll_notices,
     revision_notices,
     rsvp_notices,
     shortfall_notices,
@@ -32,6 +34,8 @@ RULE_BY_KIND = (
     | rsvp_notices.RULES
     | chat_notices.RULES
     | payment_notices.RULES
+    | announcement_notices.RULES
+    | poll_notices.RULES
 )
 
 

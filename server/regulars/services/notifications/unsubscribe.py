@@ -15,6 +15,8 @@ LABEL_BY_TYPE = {
     NotificationType.SOMEONE_RSVPED: "other people’s answers",
     NotificationType.CHAT: "chat messages",
     NotificationType.EVENT_STATUS: "event updates",
+    NotificationType.ANNOUNCEMENT: "announcements",
+    NotificationType.POLL: "new polls",
 }
 
 

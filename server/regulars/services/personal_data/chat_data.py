@@ -5,12 +5,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, exists, select, union, update
 from sqlalchemy.orm import joinedload
 
+from regulars.domain.date_styles import build_date_style
 from regulars.models import (
     Group,
     JoinAnnouncement,
     Message,
     MessageReport,
     Photo,
+    Poll,
+    PollVote,
     Reaction,
     ReportedMessage,
     User,
@@ -21,12 +24,14 @@ from regulars.schemas.chat_export import (
     ExportedMessage,
     ExportedReaction,
     ExportedReport,
+    ExportedVote,
 )
 from regulars.services.accounts.avatars import delete_avatar
 from regulars.services.chat.blocks import list_blocked_users
 from regulars.services.chat.channels import lock_channel
 from regulars.services.chat.messages import erase_messages
 from regulars.services.chat.photos import build_photo_view, delete_photos
+from regulars.services.chat.poll_views import list_option_labels
 from regulars.services.chat.reported_messages import build_reported_photo_url
 from regulars.services.realtime import emit_group_changed
 
@@ -58,10 +63,27 @@ def export_user_chat_data(user: User) -> ChatExport:
         ],
         retained_messages=list_retained_messages(user),
         reactions=[ExportedReaction.model_validate(reaction) for reaction in reactions],
+        votes=list_votes(user),
         reports=[ExportedReport.model_validate(report) for report in reports],
         blocked_names=[blocked.display_name for blocked in list_blocked_users(user)],
         joined_group_names=joined_group_names,
     )
+
+
+def list_votes(user: User) -> list[ExportedVote]:
+    rows = db.session.execute(
+        select(PollVote.option_indexes, Poll, Group)
+        .join(Poll, Poll.id == PollVote.poll_id)
+        .join(Group, Group.id == Poll.group_id)
+        .where(PollVote.user_id == user.id)
+        .order_by(Group.name, PollVote.version)
+    )
+    votes = []
+    for option_indexes, poll, group in rows:
+        labels = list_option_labels(poll, build_date_style(user.locale_preference, group.time_zone))
+        options = [labels[index] for index in option_indexes]
+        votes.append(ExportedVote(group_name=group.name, question=poll.question, options=options))
+    return votes
 
 
 def list_retained_messages(user: User) -> list[ExportedMessage]:
@@ -88,10 +110,11 @@ def list_retained_messages(user: User) -> list[ExportedMessage]:
 
 
 def build_reference_condition(user: User) -> ColumnElement[bool]:
-    """Return a condition for the messages that have a reaction of `user` or announce their join."""
+    """Return a condition for the messages that have a reaction, a vote or the join of `user`."""
     return Message.id.in_(
         union(
             select(Reaction.message_id).filter_by(user_id=user.id),
+            select(PollVote.poll_id).filter_by(user_id=user.id),
             select(JoinAnnouncement.message_id).filter_by(user_id=user.id),
         )
     )

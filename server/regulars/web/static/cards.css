@@ -7,6 +7,8 @@
   color: var(--text-on-inverse);
 }
 
+.card.soft { background: var(--accent-soft); }
+
 .inverse h1, .inverse h2 { margin: 4px 0; font-size: 1.6875rem; }
 
 .row {

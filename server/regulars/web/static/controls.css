@@ -63,6 +63,8 @@
 .stepper .button:disabled { opacity: 0.4; cursor: default; }
 .stepper output { min-width: 24px; font-weight: 700; text-align: center; }
 
+.choice { flex: none; width: 24px; height: 24px; accent-color: var(--accent-text); }
+
 .switch {
   flex: none;
   width: 48px;

@@ -15,6 +15,9 @@
 a.list-row:active, summary:active { opacity: 0.7; }
 .grow { display: grid; flex: 1; min-width: 0; }
 
+.grow.spaced { gap: 6px; }
+.total { flex: none; font-variant-numeric: tabular-nums; }
+
 .list-heading {
   display: flex;
   align-items: baseline;

@@ -4,6 +4,8 @@ from regulars.models import DeviceToken
 from regulars.services.accounts.reachability import find_unreachable_user_ids
 from tests.support.clients import get_error_code
 
+FREE_PUSH_TYPES = ["chat", "event_status", "announcement", "poll"]
+
 
 def list_enabled_types(client, channel):
     items = client.get("/me/notification-preferences").json["items"]
@@ -13,8 +15,8 @@ def list_enabled_types(client, channel):
 @pytest.mark.parametrize(
     ("premium", "expected_types"),
     [
-        (True, ["rsvp_opened", "reminder", "someone_rsvped", "chat", "event_status"]),
-        (False, ["chat", "event_status"]),
+        (True, ["rsvp_opened", "reminder", "someone_rsvped", *FREE_PUSH_TYPES]),
+        (False, FREE_PUSH_TYPES),
     ],
 )
 def test_default_pushes_follow_the_plan(builder, create_client, premium, expected_types):
@@ -31,6 +33,8 @@ def test_default_emails_with_a_device(member, register_device):
         "reminder": False,
         "chat": True,
         "event_status": False,
+        "announcement": True,
+        "poll": True,
     }
 
 

@@ -16,6 +16,7 @@ from tests.support.chat import put_reaction, send_message, send_photo
 from tests.support.clients import put_rsvp
 from tests.support.costs import put_claim, record_payment
 from tests.support.database import APPLICATION_TABLES
+from tests.support.polls import create_poll, put_vote
 
 # A table that is added here also needs a line on the privacy page.
 EXPORT_PATH_BY_TABLE = {
@@ -36,6 +37,7 @@ EXPORT_PATH_BY_TABLE = {
     "notification_prefs": "notificationPreferences",
     "payment_claims": "ledger.paymentClaims",
     "photos": "chat.messages",
+    "poll_votes": "chat.votes",
     "purchases": "purchases",
     "reactions": "chat.reactions",
     "removals": "removedFromGroupNames",
@@ -97,6 +99,7 @@ def client(builder, create_client, user, admin, admin_client, group, clock, load
     message = send_message(admin_client, group)
     put_reaction(client, message, "👍")
     client.post(f"/messages/{message['id']}/reports")
+    put_vote(client, create_poll(admin_client, group), 0)
     own_message = send_message(client, group)
     admin_client.post(f"/messages/{own_message['id']}/reports")
     client.delete(f"/messages/{own_message['id']}")

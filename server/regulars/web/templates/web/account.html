@@ -40,6 +40,8 @@
   {% set visible_count = 4 %}
   <div><h1>Your account</h1><p class="secondary">{{ user.email }}</p></div>
 
+  {% include "web/message_rows.html" %}
+
   <h2 class="list-heading overline">Upcoming</h2>
   {{ occurrence_list(upcoming_items[:visible_count]) }}
   {% if upcoming_items[visible_count:] %}

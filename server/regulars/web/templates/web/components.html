@@ -14,6 +14,8 @@
     {% elif name == "smartphone" %}<rect x="5" y="2" width="14" height="20" rx="2"/><path d="M12 18h.01"/>
     {% elif name == "navigation" %}<path d="m3 11 19-9-9 19-2-8z"/>
     {% elif name == "credit-card" %}<rect x="1" y="4" width="22" height="16" rx="2"/><path d="M1 10h22"/>
+    {% elif name == "volume" %}<path d="M11 5 6 9H2v6h4l5 4zM19.07 4.93a10 10 0 0 1 0 14.14M15.54 8.46a5 5 0 0 1 0 7.07"/>
+    {% elif name == "bar-chart" %}<path d="M18 20V10M12 20V4M6 20v-6"/>
     {% elif name == "download" %}<path d="M21 15v4a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2v-4M7 10l5 5 5-5M12 15V3"/>
     {% elif name == "trash" %}<path d="M3 6h18M19 6v14a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2V6m3 0V4a2 2 0 0 1 2-2h4a2 2 0 0 1 2 2v2"/>
     {% elif name == "chevron-right" %}<path d="m9 18 6-6-6-6"/>

@@ -30,6 +30,7 @@
     </section>
   {% endif %}
   {{ occurrence_details(card) }}
+  {% with accesses = [access] %}{% include "web/message_rows.html" %}{% endwith %}
   {% if card.status not in ("cancelled", "scheduled") %}{{ roster_lists(occurrence.roster, user.id) }}{% endif %}
   <h2 class="list-heading overline">More</h2>
   <section class="card list">{{ list_row("calendar", "Other dates", "And your email settings", url_for("web.account.show_account")) }}</section>

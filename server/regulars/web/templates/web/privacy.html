@@ -12,7 +12,7 @@
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
     <li><strong>Usual answers and away dates:</strong> your usual answer for each recurring event, and the dates you are away, with who entered them. Away dates are deleted a few days after they end.</li>
     <li><strong>Costs:</strong> in a group that shares costs, your share of each event, the payments you report, and the payments, corrections and notes that admins record, with who recorded them. They stay when you leave the group. If you delete your account, the amounts stay in the group’s book, without your name or the notes, so that nobody else’s balance changes. No money passes through Regulars.</li>
-    <li><strong>Chat:</strong> your messages, photos, GIFs and reactions, the line that says that you joined, how far you have read, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
+    <li><strong>Chat:</strong> your messages, photos, GIFs, reactions, polls and votes, the line that says that you joined, how far you have read, the latest announcement that you have seen, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
     <li><strong>Reports:</strong> a copy of each reported message, with its photo, its group’s name and its sender’s name and email address. We keep it for {{ report_retention_days }} days after the last report, even if the message, the account or the group is deleted. If we suspend an account, we keep a hash of its email address until we lift the suspension.</li>
     <li><strong>Location:</strong> only your latest position, and only while you share it with the app open, from 30 minutes before an event until its end. It is deleted when you stop sharing, answer Out or sign out, after 15 minutes without an update, and when the event ends or is cancelled.</li>
     <li><strong>Notifications:</strong> your preferences, the groups you muted, which changes to upcoming events you made or have seen, your device’s push token and platform, a record of the last three weeks’ notifications, and hashes of the codes and links we send you.</li>
@@ -25,6 +25,7 @@
   <h2>Who sees it</h2>
   <ul>
     <li>Members of your groups see your name, photo, role, answers, messages and any location you share. They never see your email address.</li>
+    <li>Members see what you vote for in a poll. Admins see whether you have seen the pinned announcement: that is, whether you read the chat that far, opened it in the app or pressed “I’ve seen this”. Our emails have no tracking pixels. Anyone to whom you forward a poll’s or an announcement’s email can vote or confirm as you.</li>
     <li>Anyone who has a group’s invite link sees its name, description, schedule and size, and the name of one admin.</li>
     <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages. They can export the member list, which has no email addresses.</li>
     <li>Admins see your away dates and usual answers for their group. Other members see “Away” or “Always in” beside your answer once an event has opened.</li>
