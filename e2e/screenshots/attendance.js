@@ -14,6 +14,17 @@ test('analytics', async ({ api, openApp, capture }) => {
   await capture('analytics', { includeNarrow: true });
 });
 
+test('group opened from the list', async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signIn(LOGINS.admin));
+  await page.route('**/api/v1/groups/*', () => {});
+  await page
+    .getByRole('button', { name: /^Tuesday Football/ })
+    .last()
+    .click();
+  await expect(page.getByText('Next up')).toBeVisible();
+  await capture('group-from-list');
+});
+
 test('analytics loading', async ({ api, openApp, capture }) => {
   const page = await openSeededGroup(api, openApp, '');
   await page.route('**/api/v1/groups/*/analytics', () => {});
@@ -71,6 +82,41 @@ test('attendance with an empty roster', async ({ api, openApp, capture }) => {
   const page = await openApp(admin, `/events/${occurrence.id}/attendance`);
   await expect(page.getByText('Nobody said they were in')).toBeVisible();
   await capture('attendance-empty');
+});
+
+test('unlisted attendance', async ({ api, openApp, capture }) => {
+  const admin = await api.signIn(LOGINS.admin);
+  const group = await api.findGroup(admin, 'Tuesday Football');
+  const { occurrences } = await api.get(admin, `/groups/${group.id}/analytics`);
+  const page = await openApp(admin, `/events/${occurrences.at(-1).id}/attendance`);
+  await page.getByRole('button', { name: /Add someone/ }).click();
+  await expect(page.getByRole('button', { name: 'Tom Berger' })).toBeAttached();
+  await capture('attendance-add-someone');
+
+  await page.getByRole('button', { name: 'Tom Berger' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture('attendance-unlisted', { includeNarrow: true });
+});
+
+test('not held', async ({ api, openApp, capture }) => {
+  const { admin, group, occurrence } = await api.createOpenOccurrence();
+  await completeOccurrence(occurrence);
+  const page = await openApp(admin, `/groups/${group.id}?tab=analytics`);
+  await expect(page.getByText('Nobody came')).toBeVisible();
+  await capture('analytics-unattended');
+
+  await page.getByRole('button', { name: /Did it go ahead/ }).click();
+  await page.getByRole('button', { name: 'Mark as not held' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await capture('attendance-not-held-confirmation');
+
+  await page.getByRole('button', { name: 'Yes, it wasn’t held' }).click();
+  await expect(page.getByText('This event wasn’t held')).toBeVisible();
+  await capture('attendance-not-held');
+
+  await page.goto(`/events/${occurrence.id}`);
+  await expect(page.getByText('This event wasn’t held')).toBeVisible();
+  await capture('event-not-held', { includeNarrow: true });
 });
 
 test('attendance in a read-only group', async ({ api, openApp, capture }) => {

@@ -52,7 +52,9 @@ test('closed events and the account', async ({ api, mailbox, openApp, captureWeb
     memberCount: 1,
     isVerified: true,
   });
-  const [, scheduled, cancelled] = await api.listOccurrences(admin, group);
+  const [, scheduled, cancelled, notHeld] = await api.listOccurrences(admin, group);
+  await completeOccurrence(notHeld);
+  await api.put(admin, `/occurrences/${notHeld.id}/not-held`);
   await api.post(admin, `/occurrences/${cancelled.id}/cancel`, { reason: 'The pitch is flooded' });
   const otherGroup = await api.createGroup(await api.createUser(), { name: 'Sunday Padel' });
 
@@ -62,6 +64,7 @@ test('closed events and the account', async ({ api, mailbox, openApp, captureWeb
   for (const [name, path, heading] of [
     ['event-scheduled', `/events/${scheduled.id}`, 'Not open yet'],
     ['event-cancelled', `/events/${cancelled.id}`, 'This event is cancelled'],
+    ['event-not-held', `/events/${notHeld.id}`, 'This event wasn’t held'],
     ['event-unavailable', `/events/${crypto.randomUUID()}`, 'This event isn’t available'],
     ['join-tier-limit', `/join/${otherGroup.inviteCode}`, 'The free plan includes one group'],
     ['account', '/account', 'Your account'],

@@ -73,6 +73,7 @@ function buildOccurrenceTimes({
     startsAt,
     endsAt,
     rsvpOpensAt,
+    locationOpensAt: addMinutes(startsAt, -30).toISOString(),
     localStartsAt: toLocal(startsAt),
     localEndsAt: toLocal(endsAt),
     localRsvpOpensAt: toLocal(rsvpOpensAt),
@@ -129,7 +130,6 @@ export function buildOccurrenceDetail(overrides) {
   return validateSchema('OccurrenceDetailView', {
     role: 'member',
     shareUrl: `https://regulars.test/events/${occurrence.id}`,
-    locationOpensAt: addMinutes(occurrence.startsAt, -30).toISOString(),
     nextManualReminderAt: null,
     unreachableUserIds: [],
     substituteRequest: null,

@@ -24,6 +24,7 @@ from regulars.services.occurrences.occurrences import add_occurrence
 MEMBER_COUNT = 300
 CAPACITY = 120
 WAITLIST_COUNT = 7
+UNLISTED_COUNT = 2
 START_LOCAL = time(9, 0)
 VENUE = {"venue_name": "Victoria Park, canal gate", "lat": 51.5329, "lng": -0.0468}
 # Degrees of latitude and longitude from the venue.
@@ -65,8 +66,9 @@ def seed_run_club(accounts: Accounts) -> Group:
     )
     for week_index, occurrence in enumerate(past):
         attendees = [*logins, *Random(week_index).sample(runners, 80 + 12 * week_index)]
-        add_rsvps(occurrence, attendees, Answer.IN)
+        add_rsvps(occurrence, attendees[:-UNLISTED_COUNT], Answer.IN)
         add_attendance(occurrence, dict.fromkeys(attendees, True))
+    past[0].is_not_held = True
 
     # The Premium login answers last, and so is on the waitlist.
     in_count = CAPACITY + WAITLIST_COUNT - len(logins)

@@ -126,6 +126,7 @@ class OccurrenceView(DetailsView):
     starts_at: datetime
     ends_at: datetime
     rsvp_opens_at: datetime
+    location_opens_at: datetime
     local_starts_at: WallClockDateTime
     local_ends_at: WallClockDateTime
     local_rsvp_opens_at: WallClockDateTime
@@ -155,7 +156,6 @@ class OccurrenceView(DetailsView):
 class OccurrenceDetailView(OccurrenceView):
     role: Role
     share_url: str
-    location_opens_at: datetime
     next_manual_reminder_at: datetime | None = Field(
         description="For admins, while a manual reminder is too recent to repeat."
     )

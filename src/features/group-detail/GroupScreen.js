@@ -17,40 +17,34 @@ import { MembersTab } from '../members/MembersTab';
 import { ReadOnlyBanner } from '../premium/components/ReadOnlyBanner';
 import { GroupMenu } from './components/GroupMenu';
 import { GroupSkeleton } from './components/GroupSkeleton';
+import { ListedUpcoming } from './components/ListedUpcoming';
 import { UpcomingTab } from './components/UpcomingTab';
 
 const MEMBER_TABS = ['upcoming', 'chat', 'members'];
 const ADMIN_TABS = [...MEMBER_TABS, 'analytics'];
 
-/** `group` is undefined until it is cached or loaded. */
-function GroupHeader({ group, actions }) {
-  const { t } = useTranslation('groups');
-  return (
-    <ScreenHeader
-      overline={group && t('memberCount', { count: group.memberCount })}
-      title={group?.name}
-      actions={actions}
-    />
-  );
-}
-
-function GroupContent({ group, query }) {
+/** `group` is the list's `GroupCardView` until the detail `query` has data. */
+function GroupContent({ group, query, dataUpdatedAt }) {
   const { t } = useTranslation('groups');
   const { tab: requestedTab } = useLocalSearchParams();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isInviteVisible, setIsInviteVisible] = useState(false);
   const tabs = isAdmin(group) ? ADMIN_TABS : MEMBER_TABS;
   const tab = tabs.includes(requestedTab) ? requestedTab : 'upcoming';
+  const hasDetail = query.data !== undefined;
   const openInviteSheet = () => setIsInviteVisible(true);
 
   return (
     <>
-      <GroupHeader
-        group={group}
+      <ScreenHeader
+        overline={t('memberCount', { count: group.memberCount })}
+        title={group.name}
         actions={
           <IconButton
             icon="more-horizontal"
             label={t('common:actions.more')}
+            loading={isMenuVisible && !hasDetail && query.isFetching}
+            disabled={!hasDetail && query.isError}
             onPress={() => setIsMenuVisible(true)}
           />
         }
@@ -66,23 +60,26 @@ function GroupContent({ group, query }) {
           value={tab}
           onChange={(value) => router.setParams({ tab: value })}
         />
-        <OfflineBanner query={query} />
+        <OfflineBanner query={{ ...query, data: group, dataUpdatedAt }} />
         {group.isReadOnly && <ReadOnlyBanner />}
         {isAdmin(group) && <ReportsBanner group={group} />}
         {tab !== 'chat' && <FailedMessagesBanner groupId={group.id} />}
       </View>
-      {tab === 'upcoming' && (
+      {tab === 'upcoming' && !hasDetail && <ListedUpcoming group={group} query={query} />}
+      {tab === 'upcoming' && hasDetail && (
         <UpcomingTab group={group} onRefresh={query.refetch} onInvite={openInviteSheet} />
       )}
       {tab === 'chat' && <ChatTab group={group} />}
       {tab === 'members' && <MembersTab group={group} />}
       {tab === 'analytics' && <AnalyticsTab group={group} />}
-      <GroupMenu
-        group={group}
-        visible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-        onInvite={openInviteSheet}
-      />
+      {hasDetail && (
+        <GroupMenu
+          group={group}
+          visible={isMenuVisible}
+          onClose={() => setIsMenuVisible(false)}
+          onInvite={openInviteSheet}
+        />
+      )}
       {isAdmin(group) && (
         <InviteSheet
           group={group}
@@ -98,18 +95,23 @@ export function GroupScreen() {
   const { groupId } = useLocalSearchParams();
   const query = useGroup(groupId);
   useRefetchWhileVisible(query);
-  const listedGroup = useGroups({ enabled: false }).data?.items.find(({ id }) => id === groupId);
-  const hasContent = query.data !== undefined && query.error?.status !== 404;
+  const listQuery = useGroups({ enabled: false });
+  const listedGroup = listQuery.data?.items.find(({ id }) => id === groupId);
+  const group = query.data ?? listedGroup;
+  const { dataUpdatedAt } = query.data ? query : listQuery;
+  const hasContent = group !== undefined && query.error?.status !== 404;
 
   return (
-    <Screen header={!hasContent && <GroupHeader group={listedGroup} />}>
+    <Screen header={!hasContent && <ScreenHeader />}>
       <QueryContent
-        query={query}
+        query={{ ...query, data: group }}
         skeleton={<GroupSkeleton />}
         notFound={<GroupNotFoundState />}
         className="px-4"
       >
-        {(group) => <GroupContent key={group.id} group={group} query={query} />}
+        {() => (
+          <GroupContent key={group.id} group={group} query={query} dataUpdatedAt={dataUpdatedAt} />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -104,5 +104,5 @@ test('keeps the data of a current group', async () => {
 
   const storage = await readStorage();
   expect(storage).toContain('See you');
-  expect(storage).toContain('locationOpensAt');
+  expect(storage).toContain('shareUrl');
 });

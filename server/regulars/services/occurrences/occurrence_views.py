@@ -100,6 +100,7 @@ def build_occurrence_view(
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
         rsvp_opens_at=occurrence.rsvp_opens_at,
+        location_opens_at=occurrence.starts_at - LOCATION_LEAD_TIME,
         local_starts_at=convert_to_local(occurrence.starts_at, time_zone),
         local_ends_at=convert_to_local(occurrence.ends_at, time_zone),
         local_rsvp_opens_at=convert_to_local(
@@ -145,7 +146,6 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
         **dict(build_occurrence_view(access, occurrence, access.rsvp, now)),
         role=access.role,
         share_url=build_public_url(f"/events/{occurrence.id}"),
-        location_opens_at=occurrence.starts_at - LOCATION_LEAD_TIME,
         next_manual_reminder_at=compute_next_manual_reminder_at(occurrence, now)
         if access.is_admin
         else None,

@@ -35,9 +35,7 @@ export function VenueRow({ occurrence }) {
   const { map } = useAdapters();
   const isInWindow = useLocationWindow(occurrence);
   const { venueName: name, venueAddress: address, arrivalNotes, lat, lng } = occurrence;
-  // An occurrence from a list has no `locationOpensAt`, so it may be in the window too.
-  const isOutsideWindow = occurrence.locationOpensAt !== undefined && !isInWindow;
-  const hasMap = hasPin(occurrence) && map.isAvailable() && isOutsideWindow;
+  const hasMap = hasPin(occurrence) && map.isAvailable() && !isInWindow;
   const action = t(hasPin(occurrence) || address !== '' ? 'venue.directions' : 'venue.search');
   const inlineNotes = canRenderInline(arrivalNotes) ? arrivalNotes : '';
   const title = address || name;
