@@ -114,5 +114,13 @@ def make_reminder_due(occurrence_id: UUID) -> None:
     commit()
 
 
+@cli.command("decide")
+@click.argument("occurrence_id", type=click.UUID)
+def make_decision_due(occurrence_id: UUID) -> None:
+    """Make an occurrence's decision due now."""
+    db.session.get_one(Occurrence, occurrence_id).decision_due_at = get_now()
+    commit()
+
+
 if __name__ == "__main__":
     cli()

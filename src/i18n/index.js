@@ -19,6 +19,7 @@ import premium from './en/premium.json';
 import series from './en/series.json';
 import settings from './en/settings.json';
 import sharing from './en/sharing.json';
+import shortfalls from './en/shortfalls.json';
 
 const en = {
   account,
@@ -38,6 +39,7 @@ const en = {
   series,
   settings,
   sharing,
+  shortfalls,
 };
 
 export const i18n = createInstance();

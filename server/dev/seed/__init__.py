@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from dev.seed.accounts import seed_accounts
+from dev.seed.badminton import seed_badminton
 from dev.seed.book_club import seed_book_club
 from dev.seed.breaks import seed_breaks
 from dev.seed.chat import seed_chat
@@ -22,5 +23,6 @@ def seed_database() -> None:
     seed_chat(football, accounts)
     seed_book_club(accounts)
     seed_breaks(seed_run_club(accounts))
+    seed_badminton(accounts)
     for occurrence in db.session.scalars(select(Occurrence)):
         occurrence.status = compute_status(occurrence, get_now())

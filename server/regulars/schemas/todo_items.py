@@ -26,7 +26,6 @@ class TodoOccurrenceView(Schema):
 class ShortfallView(Schema):
     dropout_names: list[str] = Field(description="The late dropouts, the latest first.")
     substitute_request: SubstituteRequestView
-    version: int = Field(description="The occurrence's version, to which these values apply.")
 
 
 class TodoItemView(Schema):

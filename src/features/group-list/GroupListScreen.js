@@ -22,9 +22,34 @@ import { GroupRow } from './components/GroupRow';
 import { PromotionBanner } from './components/PromotionBanner';
 import { TodoSection } from './components/TodoSection';
 import { UnseenChangesCard } from './components/UnseenChangesCard';
-import { listOpenOccurrences } from './open-occurrences';
 import { listTodoItems } from './todo-items';
 import { useCurrentGroupList } from './useCurrentGroupList';
+import { useFeaturedOccurrence } from './useFeaturedOccurrence';
+import { useShortfallRefetch } from './useShortfallRefetch';
+
+/** The featured occurrence and the To do list, which omits a shortfall that the card shows. */
+function FeaturedSections({ groupList }) {
+  const todoItems = listTodoItems(groupList);
+  const shortfallItem = todoItems.find(({ shortfall }) => shortfall);
+  const featured = useFeaturedOccurrence(groupList, shortfallItem);
+  const featuredItem =
+    shortfallItem?.occurrence.id === featured.occurrence?.id ? shortfallItem : null;
+  const showGroupName = groupList.items.length > 1;
+
+  return (
+    <>
+      <AnswerRequestSection
+        featured={featured}
+        shortfall={featuredItem?.shortfall}
+        showGroupName={showGroupName}
+      />
+      <TodoSection
+        items={todoItems.filter((item) => item !== featuredItem)}
+        showGroupName={showGroupName}
+      />
+    </>
+  );
+}
 
 function GroupListContent({ groupList }) {
   const { t } = useTranslation('groups');
@@ -54,11 +79,7 @@ function GroupListContent({ groupList }) {
       {items.map((group) => (
         <UnseenChangesCard key={group.id} group={group} />
       ))}
-      <AnswerRequestSection
-        occurrences={listOpenOccurrences(groupList)}
-        showGroupName={items.length > 1}
-      />
-      <TodoSection items={listTodoItems(groupList)} showGroupName={items.length > 1} />
+      <FeaturedSections groupList={groupList} />
       <EmailVerificationCard />
       <SectionLabel>{t('list.title')}</SectionLabel>
       <ListCard>
@@ -77,6 +98,7 @@ export function GroupListScreen() {
   const query = useGroups();
   const groupList = useCurrentGroupList(query.data);
   useRefetchWhileVisible(query);
+  useShortfallRefetch(query);
 
   return (
     <ScrollScreen hasTabBar header={<BrandRow />} onRefresh={query.refetch}>

@@ -38,6 +38,12 @@ export const useSendManualReminder = (occurrenceId, options) =>
     options,
   );
 
+export const useRequestSubstitutes = (occurrenceId, options) =>
+  useOccurrenceMutation(
+    () => apiClient.post(`/occurrences/${occurrenceId}/substitute-requests`),
+    options,
+  );
+
 /** The mutation's variables are `userId` and a `Schemas['MemberRsvpInput']`. */
 export const useRecordMemberRsvp = (occurrenceId) =>
   useOccurrenceMutation(({ userId, ...rsvp }) =>

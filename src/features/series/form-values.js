@@ -29,6 +29,7 @@ const DETAIL_FIELDS = [
   'threshold',
   'capacity',
   'guestLimit',
+  'decisionLeadHours',
 ];
 
 const buildDefaults = (group) => ({
@@ -43,6 +44,7 @@ const buildDefaults = (group) => ({
   threshold: group.defaultThreshold,
   capacity: null,
   guestLimit: MAX_GUESTS,
+  decisionLeadHours: 0,
   rsvpLeadDays: 7,
   reminderLeadHours: 24,
 });

@@ -31,6 +31,7 @@ const FORMATTER_BY_FIELD = {
   guestLimit: String,
   rsvpLeadDays: (count) => translate('daysBefore', { count }),
   reminderLeadHours: (count) => translate('hoursBefore', { count }),
+  decisionLeadHours: (count) => translate('hoursBefore', { count }),
   endDate: formatDay,
   note: String,
 };

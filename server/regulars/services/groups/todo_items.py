@@ -100,7 +100,6 @@ def build_shortfall_view(access: GroupAccess, occurrence: Occurrence) -> Shortfa
     return ShortfallView(
         dropout_names=list_dropout_names(occurrence),
         substitute_request=build_request_view(access, occurrence, members),
-        version=occurrence.version,
     )
 
 

@@ -9,6 +9,7 @@ import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 import { formatRosterSummary, formatStartTime, joinParts } from '../../occurrences/occurrence-text';
 import { openOccurrence } from '../../occurrences/routes';
+import { formatDecisionHint } from '../../occurrences/shortfall';
 import { useIsLive } from '../../occurrences/timing';
 
 /** A group's next occurrence. `attendees` is a subset of its In roster entries. */
@@ -50,7 +51,7 @@ export function NextUpCard({ occurrence, attendees = [] }) {
         <View className="flex-row items-center gap-2.5">
           <AttendeeStack attendees={attendees} />
           <Text variant="caption" tone="secondary" className="flex-1">
-            {formatRosterSummary(occurrence)}
+            {joinParts([formatRosterSummary(occurrence), formatDecisionHint(occurrence)])}
           </Text>
           <RosterLabel occurrence={occurrence} />
         </View>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, DateTile, Text, Touchable } from '../../../components/ui';
@@ -7,9 +8,19 @@ import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { RosterProgress } from '../../occurrences/components/RosterProgress';
 import { formatRosterSummary, formatStartTime, joinParts } from '../../occurrences/occurrence-text';
 import { openOccurrence } from '../../occurrences/routes';
+import { formatDecisionHint } from '../../occurrences/shortfall';
+import { SubstituteRequestButton } from './SubstituteRequestButton';
 
-/** Asks for an answer to one occurrence, and shows the answer once it is given. */
-export function AnswerRequestCard({ occurrence, showGroupName = false }) {
+/**
+ * Asks for an answer to one occurrence, and shows the answer once it is given. With `shortfall`,
+ * a `ShortfallView`, it also names the dropouts and offers the substitute request.
+ */
+export function AnswerRequestCard({ occurrence, shortfall, showAnswer, showGroupName }) {
+  const { t } = useTranslation('shortfalls');
+  const [dropoutName, ...otherDropoutNames] = shortfall?.dropoutNames ?? [];
+  const summary = dropoutName
+    ? t('dropouts', { name: dropoutName, count: otherDropoutNames.length })
+    : formatRosterSummary(occurrence);
   const { id, title, groupName, localStartsAt } = occurrence;
   return (
     <Card className="gap-3">
@@ -27,13 +38,16 @@ export function AnswerRequestCard({ occurrence, showGroupName = false }) {
             </Text>
           )}
           <Text variant="caption" tone="secondary">
-            {formatRosterSummary(occurrence)}
+            {joinParts([summary, formatDecisionHint(occurrence)])}
           </Text>
         </View>
         <RosterLabel occurrence={occurrence} />
       </Touchable>
       <RosterProgress occurrence={occurrence} />
-      <AnswerControl occurrence={occurrence} />
+      {showAnswer && <AnswerControl occurrence={occurrence} />}
+      {shortfall && (
+        <SubstituteRequestButton occurrence={occurrence} request={shortfall.substituteRequest} />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../../components/ui';
@@ -8,21 +6,10 @@ import { joinParts } from '../../occurrences/occurrence-text';
 import { needsAnswer } from '../../occurrences/roster';
 import { AnswerRequestCard } from './AnswerRequestCard';
 
-/**
- * Shows the first of the open `occurrences` that needs an answer, or else the soonest. The card
- * stays pinned after the tap, so that a second tap cannot answer a different occurrence.
- */
-export function AnswerRequestSection({ occurrences, showGroupName }) {
+/** The result of `useFeaturedOccurrence` as a card, with a link to the next one to answer. */
+export function AnswerRequestSection({ featured, shortfall, showGroupName }) {
   const { t } = useTranslation('groups');
-  const isFocused = useIsFocused();
-  const [pinnedId, setPinnedId] = useState(null);
-  const firstUnanswered = occurrences.find(needsAnswer);
-  const pinnedOccurrence = occurrences.find(({ id }) => id === pinnedId) ?? firstUnanswered;
-
-  const nextPinnedId = isFocused && pinnedOccurrence ? pinnedOccurrence.id : null;
-  if (nextPinnedId !== pinnedId) setPinnedId(nextPinnedId);
-
-  const occurrence = pinnedOccurrence ?? occurrences[0];
+  const { occurrence, isPinned, firstUnanswered, pinOccurrence } = featured;
   if (!occurrence) return null;
 
   return (
@@ -30,6 +17,8 @@ export function AnswerRequestSection({ occurrences, showGroupName }) {
       <AnswerRequestCard
         key={occurrence.id}
         occurrence={occurrence}
+        shortfall={shortfall}
+        showAnswer={isPinned || !shortfall}
         showGroupName={showGroupName}
       />
       {firstUnanswered && !needsAnswer(occurrence) && (
@@ -38,7 +27,7 @@ export function AnswerRequestSection({ occurrences, showGroupName }) {
             icon="corner-down-right"
             title={t('list.nextRequest')}
             subtitle={joinParts([firstUnanswered.title, formatDay(firstUnanswered.localStartsAt)])}
-            onPress={() => setPinnedId(firstUnanswered.id)}
+            onPress={() => pinOccurrence(firstUnanswered.id)}
           />
         </ListCard>
       )}

@@ -1,10 +1,13 @@
 import { ListCard } from '../../../components/ui';
 import { VenueRow } from '../../location/components/VenueRow';
+import { hasPendingDecision } from '../../occurrences/shortfall';
+import { DecisionRow } from './DecisionRow';
 
 /** `ListCard` draws a divider for each child, so the condition of an optional row belongs here. */
 export function DetailsCard({ occurrence }) {
   return (
     <ListCard>
+      {hasPendingDecision(occurrence) && <DecisionRow occurrence={occurrence} />}
       <VenueRow occurrence={occurrence} />
     </ListCard>
   );

@@ -9,6 +9,7 @@ import { openAttendance } from '../../occurrences/routes';
 import { hasFinalStatus, useHasStarted } from '../../occurrences/timing';
 import { useShareOccurrence } from '../../occurrences/useShareOccurrence';
 import { useManualReminder } from '../useManualReminder';
+import { useSubstituteAction } from '../useSubstituteAction';
 import { useUndoCancellation } from '../useUndoCancellation';
 import { CancellationSheet } from './CancellationSheet';
 
@@ -17,6 +18,7 @@ function AdminMenu({ occurrence, groupAction }) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isCancelling, setIsCancelling] = useState(false);
   const reminderAction = useManualReminder(occurrence);
+  const substituteAction = useSubstituteAction(occurrence);
   const undoAction = useUndoCancellation(occurrence);
   const { id, groupId, seriesId, status, isNotHeld, canRsvp } = occurrence;
   const isEditable = !hasFinalStatus(occurrence);
@@ -24,6 +26,7 @@ function AdminMenu({ occurrence, groupAction }) {
   const notHeldAction = useNotHeldAction({ occurrenceId: id, groupId, isNotHeld });
 
   const actions = [
+    substituteAction,
     canRsvp && reminderAction,
     isEditable && {
       icon: 'edit-2',

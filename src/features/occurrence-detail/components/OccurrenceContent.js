@@ -16,6 +16,7 @@ import { RosterRow } from './RosterRow';
 import { RosterTabs } from './RosterTabs';
 import { RsvpCard } from './RsvpCard';
 import { StatusNotice } from './StatusNotice';
+import { SubstituteRequestRow } from './SubstituteRequestRow';
 
 // Anchoring on a row would scroll the answer buttons away when a row is inserted above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -62,6 +63,7 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
       <HeaderCard occurrence={occurrence} />
       <StatusNotice occurrence={occurrence} />
       {canRsvp && rsvpCard}
+      {canManageRsvps && <SubstituteRequestRow occurrence={occurrence} />}
       <LocationSection occurrence={occurrence} />
       {!canRsvp && rsvpCard}
       <DetailsCard occurrence={occurrence} />

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListCard } from '../../../components/ui';
 import { MAX_GUESTS } from '../../occurrences/roster';
+import { DecisionRow } from './DecisionRow';
 import { CapacityRow, EndDateRow, GuestLimitRow } from './RuleRows';
 
 /** An editor shows the `Row` of each option whose field `name` is among its form's values. */
 const OPTIONS = [
   { name: 'capacity', unsetValue: null, Row: CapacityRow },
+  { name: 'decisionLeadHours', unsetValue: 0, Row: DecisionRow },
   { name: 'guestLimit', unsetValue: MAX_GUESTS, Row: GuestLimitRow },
   { name: 'endDate', unsetValue: null, Row: EndDateRow },
 ];
