@@ -14,6 +14,8 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import StandingChoice
+from regulars.domain.local_time import convert_to_local
+from regulars.models.occurrences import Occurrence
 from regulars.models.base import Base, OptionalUserId, UserId, UuidKey
 
 
@@ -61,13 +63,16 @@ class AwayPeriod(Base):
     end_date: Mapped[date]
     created_by_id: Mapped[OptionalUserId]
 
-    def covers_occurrence(
-        self, group_id: uuid.UUID, occurrence_id: uuid.UUID, local_date: date
-    ) -> bool:
+    @property
+    def is_entered_by_admin(self) -> bool:
+        return self.created_by_id != self.user_id
+
+    def covers_occurrence(self, occurrence: Occurrence, time_zone: str) -> bool:
+        local_date = convert_to_local(occurrence.starts_at, time_zone).date()
         return (
             self.start_date <= local_date <= self.end_date
-            and self.group_id in (None, group_id)
-            and self.occurrence_id in (None, occurrence_id)
+            and self.group_id in (None, occurrence.group_id)
+            and self.occurrence_id in (None, occurrence.id)
         )
 
 
