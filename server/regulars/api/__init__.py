@@ -9,6 +9,7 @@ from regulars.api import (
     attendance,
     balances,
     breaks,
+    away_periods,
     chat,
     costs,
     groups,
@@ -25,6 +26,7 @@ from regulars.api import (
     polls,
     premium,
     series,
+    standing_answers,
 )
 from regulars.api.app_versions import refuse_outdated_app
 from regulars.api.description import configure_description
@@ -41,6 +43,7 @@ BLUEPRINTS = [
     attendance.blueprint,
     balances.blueprint,
     breaks.blueprint,
+    away_periods.blueprint,
     chat.blueprint,
     costs.blueprint,
     groups.blueprint,
@@ -55,6 +58,7 @@ BLUEPRINTS = [
     polls.blueprint,
     premium.blueprint,
     series.blueprint,
+    standing_answers.blueprint,
 ]
 
 

@@ -22,6 +22,9 @@ FirstAnsweredAt = Annotated[
     datetime | None,
     Field(description="When this answer was first given. Null while that is `updatedAt`."),
 ]
+IsAutomatic = Annotated[
+    bool, Field(description="An In from a standing answer, or an Out from an away period.")
+]
 
 
 class RsvpInput(InputSchema):
@@ -53,6 +56,7 @@ class RsvpView(Schema):
     waitlist_position: int | None
     is_answered_by_admin: bool
     admin_name: AdminName = None
+    is_automatic: IsAutomatic = False
     first_answered_at: FirstAnsweredAt = None
     updated_at: datetime
 
@@ -70,5 +74,6 @@ class RosterEntry(Schema):
     waitlist_position: int | None
     is_answered_by_admin: bool
     admin_name: AdminName = None
+    is_automatic: IsAutomatic = False
     first_answered_at: FirstAnsweredAt = None
     updated_at: datetime | None

@@ -6,6 +6,7 @@ from regulars.services.chat.reported_messages import delete_expired_reports
 from regulars.services.idempotency import delete_expired_responses
 from regulars.services.media.files import delete_due_media
 from regulars.services.notifications.cleanup import delete_old_outbox_rows
+from regulars.services.occurrences.away_periods import delete_expired_periods
 from regulars.services.transaction import commit
 
 
@@ -13,6 +14,7 @@ from regulars.services.transaction import commit
 def delete_expired_data() -> None:
     for delete_data in (
         delete_expired_rows,
+        delete_expired_periods,
         delete_expired_reports,
         delete_expired_responses,
         delete_unsent_photos,

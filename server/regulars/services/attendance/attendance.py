@@ -27,6 +27,7 @@ from regulars.services.occurrences.attendance_history import (
     load_latest_records,
 )
 from regulars.services.realtime import emit_group_changed
+from regulars.services.series.standing_answers import reset_after_no_shows
 
 
 def authorize_attendance_change(user: User, occurrence_id: UUID) -> OccurrenceAccess:
@@ -104,6 +105,7 @@ def set_not_held(occurrence: Occurrence, *, is_not_held: bool) -> None:
 def publish_attendance_change(occurrence: Occurrence, roster_user_ids: set[UUID]) -> None:
     recompute_flaky_flags(occurrence.group_id, roster_user_ids)
     recalculate_shares(occurrence)
+    reset_after_no_shows(occurrence)
     emit_group_changed(occurrence.group_id)
 
 

@@ -16,6 +16,7 @@ from regulars.services.groups.memberships import (
     check_group_limit,
     count_members,
 )
+from regulars.services.occurrences.away_periods import apply_periods_to_group
 
 
 class PersonalLinkExpiredError(RefusalError):
@@ -70,6 +71,7 @@ def admit_user(user: User, group: Group) -> None:
     check_group_size(group)
     check_group_limit(user)
     add_membership(user, group, Role.MEMBER)
+    apply_periods_to_group(user, group.id)
     enqueue_late_invitations(user.id, group.id)
     announce_join(group.id, user.id)
 

@@ -18,6 +18,8 @@ from regulars.services.costs.transfers import transfer_ledger_entries
 from regulars.services.groups.invitations import PersonalLinkExpiredError, admit_user, is_member
 from regulars.services.groups.placeholder_members import load_placeholder
 from regulars.services.occurrences.attendance_history import load_latest_records
+from regulars.services.occurrences.away_coverage import load_user_periods
+from regulars.services.occurrences.away_periods import copy_periods
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.roster import delete_rsvp
 from regulars.services.realtime import emit_group_changed
@@ -66,12 +68,14 @@ def merge_placeholder_member(group: Group, placeholder: User, user: User) -> Non
     transfer_rsvps(group, placeholder, user)
     transfer_ledger_entries(placeholder, user)
     transfer_attendance(placeholder, user)
+    away_periods = load_user_periods(placeholder)
     # Deleted before `user` joins, which frees its name, and capacity in a full group.
     db.session.execute(delete(User).where(User.id == placeholder.id))
     if not is_member(user, group):
         admit_user(user, group)
     membership = db.session.get_one(Membership, (group.id, user.id))
     backdate_membership(membership, placeholder_joined_at)
+    copy_periods(away_periods, user, group.id)
     membership.flaky = is_flaky(load_latest_records(group.id, [user.id])[user.id])
     emit_group_changed(group.id)
 
@@ -103,6 +107,8 @@ def transfer_rsvps(group: Group, placeholder: User, user: User) -> None:
 
 def is_own_rsvp_kept(occurrence: Occurrence, own_rsvp: Rsvp, placeholder_rsvp: Rsvp) -> bool:
     """The user's own answer wins, except over a roster spot that they wait for or that is past."""
+    if own_rsvp.is_automatic and not own_rsvp.is_on_roster and not placeholder_rsvp.is_automatic:
+        return False
     if own_rsvp.is_on_roster or not placeholder_rsvp.is_on_roster:
         return True
     return own_rsvp.answer is Answer.OUT and occurrence.starts_at > get_now()

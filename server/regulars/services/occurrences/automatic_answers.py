@@ -5,7 +5,7 @@ admin gave is never changed here.
 """
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
@@ -16,6 +16,7 @@ from regulars.context import get_now
 from regulars.domain.enums import Answer, OutboxKind, RsvpSource, StandingChoice, Status
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.roster import has_capacity
+from regulars.domain.status import ANSWERABLE_STATUSES, compute_status
 from regulars.models import (
     IS_EARLIEST_MEMBERSHIP,
     AwayPeriod,
@@ -83,14 +84,22 @@ def apply_automatic_answers(
     return [*(build_roster_entry(user, rsvp, names) for user, rsvp in answered), *promoted_entries]
 
 
-def delete_away_answers(occurrence: Occurrence) -> None:
-    """For an occurrence that is scheduled again. They are applied anew when it opens."""
-    db.session.execute(delete(Rsvp).filter_by(occurrence_id=occurrence.id, source=RsvpSource.AWAY))
+def revise_automatic_answers(occurrence: Occurrence, previous_start: datetime) -> list[RosterEntry]:
+    """Follow an edit of an open occurrence to another day, or back to the scheduled status."""
+    if occurrence.status not in ANSWERABLE_STATUSES:
+        return []
+    if compute_status(occurrence, get_now()) is Status.SCHEDULED:
+        statement = delete(Rsvp).filter_by(occurrence_id=occurrence.id, source=RsvpSource.AWAY)
+        db.session.execute(statement)
+        return []
+    has_new_date = compute_local_date(occurrence) != compute_local_date(occurrence, previous_start)
+    return (apply_automatic_answers(occurrence) or []) if has_new_date else []
 
 
-def compute_local_date(occurrence: Occurrence) -> date:
+def compute_local_date(occurrence: Occurrence, instant: datetime | None = None) -> date:
+    """Return the date of `instant`, by default the start, in the time zone of the group."""
     time_zone = db.session.get_one(Group, occurrence.group_id).time_zone
-    return convert_to_local(occurrence.starts_at, time_zone).date()
+    return convert_to_local(instant or occurrence.starts_at, time_zone).date()
 
 
 def load_candidates(occurrence: Occurrence, user_id: UUID | None) -> list[Candidate]:
@@ -150,7 +159,7 @@ def store_standing_answers(
     if waitlisted:
         enqueue_event(
             OutboxKind.AUTOMATICALLY_WAITLISTED,
-            str(occurrence.version),
+            f"{occurrence.version}:{waitlisted[0].user_id}",
             occurrence_id=occurrence.id,
             actor_id=actor_id,
             payload={"answered_at": waitlisted[0].updated_at.isoformat()},

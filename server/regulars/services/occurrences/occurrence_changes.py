@@ -18,6 +18,7 @@ from regulars.models import Occurrence
 from regulars.schemas.events import OccurrenceEvent
 from regulars.schemas.rsvps import RosterEntry
 from regulars.services.chat.status_messages import update_status_message
+from regulars.services.occurrences.automatic_answers import apply_automatic_answers
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.shortfall_times import handle_new_shortfall, is_request_imminent
 from regulars.services.outbox import enqueue_event
@@ -34,11 +35,14 @@ def publish_change(
     """Complete a change to `occurrence` and announce it.
 
     `entries` are the roster rows that the caller changed. A caller that assigned the status
-    itself passes `previous_status`.
+    itself passes `previous_status`. An occurrence that opens or is restored gets its automatic
+    answers here.
     """
     now = get_now()
     previous_status = previous_status or occurrence.status
     occurrence.version += 1
+    if previous_status not in ANSWERABLE_STATUSES and is_accepting_rsvps(occurrence, now):
+        entries = [*entries, *(apply_automatic_answers(occurrence) or [])]
     entry_by_user_id = {entry.user_id: entry for entry in entries}
     occurrence.status = compute_status(occurrence, now)
 

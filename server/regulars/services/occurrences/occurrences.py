@@ -34,11 +34,13 @@ from regulars.services.edit_conflicts import keep_omitted_details, merge_edit
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.revisions import build_snapshot, record_revision
-from regulars.services.occurrences.roster import advance_waitlist, delete_rsvp
 from regulars.services.occurrences.shortfall_times import (
     derive_shortfall_times,
     revise_shortfall_times,
 )
+from regulars.services.occurrences.roster import delete_rsvp
+from regulars.services.occurrences.roster_placement import advance_waitlist
+from regulars.services.occurrences.automatic_answers import revise_automatic_answers
 from regulars.services.realtime import emit_group_changed
 
 
@@ -79,7 +81,9 @@ def revise_occurrence(
             .values(expires_at=occurrence.starts_at)
         )
 
-    publish_change(occurrence, actor_id=actor_id, entries=advance_waitlist(occurrence, actor_id))
+    entries = advance_waitlist(occurrence, actor_id)
+    entries += revise_automatic_answers(occurrence, previous.time_and_venue.starts_at)
+    publish_change(occurrence, actor_id=actor_id, entries=entries)
     record_revision(occurrence, previous, actor_id)
 
 

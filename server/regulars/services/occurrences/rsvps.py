@@ -81,7 +81,7 @@ def record_rsvp(
     now = get_now()
     answered_at = now - timedelta(milliseconds=rsvp_input.queue_age_ms)
     check_accepting_rsvps(access, now)
-    if rsvp is not None:
+    if rsvp is not None and not rsvp.is_automatic:
         check_not_superseded(rsvp, rsvp_input, answered_at)
     return set_answer(
         access.occurrence,

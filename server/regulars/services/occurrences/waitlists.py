@@ -12,7 +12,7 @@ from sqlalchemy import select, text
 from regulars.context import get_now
 from regulars.models import Occurrence, db
 from regulars.services.occurrences.occurrence_changes import publish_change
-from regulars.services.occurrences.roster import advance_waitlist
+from regulars.services.occurrences.roster_placement import advance_waitlist
 
 
 def list_blocked_waitlist_ids() -> Sequence[UUID]:

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from regulars.context import get_now
 from regulars.domain.breaks import find_break
-from regulars.domain.enums import Status
+from regulars.domain.enums import RsvpSource, Status
 from regulars.domain.recurrence import Schedule
 from regulars.domain.series_plan import ExistingOccurrence, SeriesEdit, SeriesPlan, plan_series_edit
 from regulars.models import Group, Occurrence, Rsvp, Series, db
@@ -42,7 +42,9 @@ def load_existing_occurrences(series_id: UUID, *, lock: bool) -> list[ExistingOc
         db.session.execute(
             select(Occurrence.id).where(is_relevant).order_by(Occurrence.id).with_for_update()
         )
-    rsvp_count = select(func.count()).where(Rsvp.occurrence_id == Occurrence.id).scalar_subquery()
+    # An automatic Out is no reply to the date, whereas an automatic In holds a spot on it.
+    is_reply = (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.source != RsvpSource.AWAY)
+    rsvp_count = select(func.count()).where(is_reply).scalar_subquery()
     rows = db.session.execute(
         select(Occurrence, rsvp_count)
         .where(is_relevant)

@@ -90,7 +90,7 @@ def claim_offer(access: OccurrenceAccess) -> bool:
 def reset_after_no_shows(occurrence: Occurrence) -> None:
     """Return Always in to `ask` where a member's latest records in the series are no-shows.
 
-    Only occurrences that started after the member chose Always in count.
+    Only held occurrences that started after the member chose Always in count.
     """
     rank = func.row_number().over(partition_by=Attendance.user_id, order_by=LATEST_START_FIRST)
     records = (
@@ -99,8 +99,8 @@ def reset_after_no_shows(occurrence: Occurrence) -> None:
         .join(StandingAnswer, StandingAnswer.user_id == Attendance.user_id)
         .where(StandingAnswer.series_id == occurrence.series_id)
         .where(StandingAnswer.answer == StandingChoice.IN)
-        .where(Occurrence.series_id == occurrence.series_id, Occurrence.status != Status.CANCELLED)
-        .where(Occurrence.starts_at > StandingAnswer.updated_at)
+        .where(Occurrence.series_id == occurrence.series_id)
+        .where(Occurrence.starts_at > StandingAnswer.updated_at, ~Occurrence.is_not_held)
         .subquery()
     )
     absent_user_ids = (
