@@ -15,8 +15,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import StandingChoice
 from regulars.domain.local_time import convert_to_local
-from regulars.models.occurrences import Occurrence
 from regulars.models.base import Base, OptionalUserId, UserId, UuidKey
+from regulars.models.occurrences import Occurrence
 
 
 def build_membership_key() -> ForeignKeyConstraint:

@@ -14,8 +14,15 @@ from regulars.domain.status import compute_status, is_accepting_rsvps
 from regulars.models import AwayPeriod, Group, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.standing_answers import AwayPeriodInput, MemberAwayPeriodInput
 from regulars.services.accounts.late_invitations import enqueue_late_invitations
-from regulars.services.authorization import LOCK_GROUP, GroupAccess, Permission, authorize_occurrence, list_group_accesses, load_member
 from regulars.services.accounts.sessions import lock_user
+from regulars.services.authorization import (
+    LOCK_GROUP,
+    GroupAccess,
+    Permission,
+    authorize_occurrence,
+    list_group_accesses,
+    load_member,
+)
 from regulars.services.occurrences.automatic_answers import compute_local_date
 from regulars.services.occurrences.away_coverage import compute_earliest_today
 from regulars.services.occurrences.member_answers import (

@@ -31,6 +31,7 @@ from regulars.schemas.occurrences import (
 )
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.edit_conflicts import keep_omitted_details, merge_edit
+from regulars.services.occurrences.automatic_answers import revise_automatic_answers
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.revisions import build_snapshot, record_revision
@@ -40,7 +41,6 @@ from regulars.services.occurrences.shortfall_times import (
 )
 from regulars.services.occurrences.roster import delete_rsvp
 from regulars.services.occurrences.roster_placement import advance_waitlist
-from regulars.services.occurrences.automatic_answers import revise_automatic_answers
 from regulars.services.realtime import emit_group_changed
 
 

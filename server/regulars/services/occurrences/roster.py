@@ -12,23 +12,21 @@ from sqlalchemy import select
 
 from regulars.context import get_now
 from regulars.domain.enums import Answer, OutboxKind, RsvpSource
-from regulars.domain.roster import (
-    check_guest_limit,
-    check_guests_fit,
-    compute_party_size,
-    has_capacity,
-)
-from regulars.domain.status import is_accepting_rsvps, is_in_location_window
-from regulars.models import IS_EARLIEST_MEMBERSHIP, Membership, Occurrence, Rsvp, User, db
-from regulars.schemas.rsvps import MAX_MUTATION_IDS, RosterEntry
+from regulars.domain.status import is_in_location_window
+from regulars.models import Occurrence, Rsvp, User, db
+from regulars.schemas.rsvps import MAX_MUTATION_IDS
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import is_read_only
 from regulars.services.occurrences.dropouts import record_dropout
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
+from regulars.services.occurrences.roster_placement import (
+    add_empty_rsvp,
+    advance_waitlist,
+    set_party,
+)
 from regulars.services.occurrences.roster_views import build_roster_entry
 from regulars.services.outbox import enqueue_event
-from regulars.services.occurrences.roster_placement import add_empty_rsvp, advance_waitlist, set_party
 
 
 def set_answer(

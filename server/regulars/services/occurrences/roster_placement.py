@@ -3,27 +3,24 @@
 The caller holds the lock on the occurrence, and publishes the change.
 """
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
 
 from regulars.context import get_now
-from regulars.domain.enums import Answer, OutboxKind, RsvpSource
+from regulars.domain.enums import Answer, OutboxKind
 from regulars.domain.roster import (
     check_guest_limit,
     check_guests_fit,
     compute_party_size,
     has_capacity,
 )
-from regulars.domain.status import is_accepting_rsvps, is_in_location_window
+from regulars.domain.status import is_accepting_rsvps
 from regulars.models import IS_EARLIEST_MEMBERSHIP, Membership, Occurrence, Rsvp, User, db
-from regulars.schemas.rsvps import MAX_MUTATION_IDS, RosterEntry
+from regulars.schemas.rsvps import RosterEntry
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import is_read_only
-from regulars.services.occurrences.location_shares import delete_location_shares
-from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.roster_views import build_roster_entry
 from regulars.services.outbox import enqueue_event
 

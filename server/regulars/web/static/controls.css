@@ -87,3 +87,22 @@
 
 .switch:checked { background: var(--accent-text); }
 .switch:checked::before { margin-left: auto; }
+
+.choice { width: 100%; border-width: 0; background: none; font: inherit; text-align: start; cursor: pointer; }
+.list > .choice + .choice { border-top-width: 1px; }
+.choice:active { opacity: 0.7; }
+.choice:disabled { opacity: 0.5; cursor: default; }
+
+.choice-mark {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 28px;
+  height: 28px;
+  border: 2px solid var(--border);
+  border-radius: 50%;
+  color: transparent;
+}
+
+.choice-mark .icon { width: 16px; }
+[aria-pressed='true'] > .choice-mark { border-color: var(--accent); background: var(--accent); color: var(--text-on-accent); }
