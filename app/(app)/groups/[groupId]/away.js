@@ -1,0 +1,1 @@
+export { MemberAwayScreen as default } from '../../../../src/features/standing-answers/MemberAwayScreen';

@@ -1,0 +1,1 @@
+export { UsualAnswerScreen as default } from '../../../../src/features/standing-answers/UsualAnswerScreen';

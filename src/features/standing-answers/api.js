@@ -1,0 +1,73 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { apiClient } from '../../api/client';
+import { invalidateAllGroups, invalidateGroup } from '../../api/group-cache';
+import { queryKeys } from '../../api/query-keys';
+import { showErrorToast } from '../../components/show-error-toast';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+export const OWN_PERIODS_PATH = '/me/away-periods';
+
+export const getMemberPeriodsPath = (groupId) => `/groups/${groupId}/away-periods`;
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['StandingAnswerListView']>} */
+export const useStandingAnswers = (groupId) =>
+  useQuery({
+    queryKey: [...queryKeys.group(groupId), 'standingAnswers'],
+    queryFn: () => apiClient.get(`/groups/${groupId}/standing-answers`),
+  });
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['MemberAwayPeriodListView']>} */
+export const useMemberPeriods = (groupId) =>
+  useQuery({
+    queryKey: [...queryKeys.group(groupId), 'awayPeriods'],
+    queryFn: () => apiClient.get(getMemberPeriodsPath(groupId)),
+  });
+
+/** The variables are `groupId`, `seriesId` and `answer`. It is pending until the refetch ends. */
+export function useStandingAnswerChange() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    // The latest tap has to reach the server last.
+    scope: { id: 'standingAnswer' },
+    mutationFn: ({ seriesId, answer }) =>
+      apiClient.put(`/series/${seriesId}/standing-answer`, { answer }),
+    onError: showErrorToast,
+    onSettled: (data, error, { groupId }) => invalidateGroup(queryClient, groupId),
+  });
+}
+
+/** Resolves with true only once per series. */
+export async function claimOffer(occurrenceId) {
+  const { isOffered } = await apiClient.post(`/occurrences/${occurrenceId}/standing-answer-offer`);
+  return isOffered;
+}
+
+/** An away period can change answers in every group, also when its response is lost. */
+function useAwayMutation(mutationFn, options) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onError: showErrorToast,
+    onSettled: () => invalidateAllGroups(queryClient),
+    ...options,
+  });
+}
+
+/** The server stores an identical period once, so a retry is safe. The form shows the error. */
+export const usePeriodCreation = (periodsPath) =>
+  useAwayMutation((body) => apiClient.post(periodsPath, body), { onError: undefined });
+
+export const usePeriodDeletion = (periodsPath) =>
+  useAwayMutation((periodId) => apiClient.delete(`${periodsPath}/${periodId}`));
+
+export const useOutAnswers = (periodsPath) =>
+  useAwayMutation((periodId) => apiClient.post(`${periodsPath}/${periodId}/out-answers`));
+
+/** The mutation's variable is `isAway`. */
+export const useOccurrenceAway = (occurrenceId) =>
+  useAwayMutation((isAway) => {
+    const path = `/occurrences/${occurrenceId}/away`;
+    return isAway ? apiClient.put(path) : apiClient.delete(path);
+  });
