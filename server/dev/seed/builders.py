@@ -27,7 +27,7 @@ from regulars.models import (
 from regulars.services.accounts.member_names import assign_member_name
 from regulars.services.groups.placeholder_members import add_placeholder_members
 from regulars.services.occurrences.occurrences import add_occurrence
-from regulars.services.occurrences.roster import add_empty_rsvp, set_party
+from regulars.services.occurrences.roster_placement import add_empty_rsvp, set_party
 from regulars.services.series.generation import build_schedule, extend_series
 from regulars.services.tokens import hash_token
 

@@ -176,6 +176,10 @@ class Rsvp(Base):
     def is_answered_by_admin(self) -> bool:
         return self.source == RsvpSource.ADMIN
 
+    @hybrid_property
+    def is_automatic(self) -> bool:
+        return (self.source == RsvpSource.STANDING) | (self.source == RsvpSource.AWAY)
+
     @property
     def roster_size(self) -> int:
         """The amount that this RSVP adds to `roster_count`."""

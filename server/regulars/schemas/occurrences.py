@@ -23,6 +23,7 @@ from regulars.schemas.money import CostInput, CurrencyView
 from regulars.schemas.rsvps import RosterEntry, RsvpView
 from regulars.schemas.substitute_requests import SubstituteRequestView
 
+AwayScope = Literal["period", "occurrence"]
 RsvpLeadDays = Annotated[int, Field(ge=1, le=14)]
 ReminderLeadHours = Annotated[int, Field(ge=0, le=14 * 24, description="0 means none.")]
 DecisionLeadHours = Annotated[
@@ -147,6 +148,11 @@ class OccurrenceView(DetailsView):
     )
     version: int
     my_rsvp: RsvpView | None
+    away_scope: AwayScope | None = Field(
+        default=None,
+        description="Set while the occurrence is scheduled and the user is away: for some dates, "
+        "or for this occurrence only.",
+    )
     can_rsvp: bool
     is_read_only: bool
     is_attendance_missing: bool = Field(description="Always false for members.")
@@ -164,6 +170,9 @@ class OccurrenceDetailView(OccurrenceView):
     )
     substitute_request: SubstituteRequestView | None = Field(
         description="For admins, while RSVP is open and there is a threshold."
+    )
+    away_user_ids: list[UUID] = Field(
+        default_factory=list, description="For admins, while the occurrence is scheduled."
     )
     roster: list[RosterEntry] = Field(
         description="The In, waitlist, Out and no-reply lists: replies in order, then by name."

@@ -1,4 +1,4 @@
-"""Invitations for a user who joins, verifies their address or becomes available after RSVP has opened."""
+"""Invitations for a user who could not be invited when RSVP opened, and now can be."""
 
 from collections.abc import Collection
 from uuid import UUID, uuid4
