@@ -13,9 +13,11 @@ SCREEN_PATHS = [
     "/groups",
     "/groups/{group_id}",
     "/groups/{group_id}/analytics",
+    "/groups/{group_id}/away-periods",
     "/groups/{group_id}/members",
     "/groups/{group_id}/messages",
     "/groups/{group_id}/occurrences",
+    "/groups/{group_id}/standing-answers",
     "/me",
     "/occurrences/{occurrence_id}",
 ]

@@ -10,6 +10,7 @@ from dev.seed.chat import seed_chat
 from dev.seed.football import seed_football
 from dev.seed.polls import seed_announcement, seed_poll
 from dev.seed.run_club import seed_run_club
+from dev.seed.standing_answers import seed_standing_answers
 from regulars.context import get_now
 from regulars.domain.status import compute_status
 from regulars.models import Occurrence, db
@@ -21,6 +22,7 @@ def seed_database() -> None:
     seed_announcement(football)
     seed_poll(football)
     seed_chat(football, accounts)
+    seed_standing_answers(football, accounts)
     seed_book_club(accounts)
     seed_breaks(seed_run_club(accounts))
     seed_badminton(accounts)

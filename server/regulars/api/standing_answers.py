@@ -44,5 +44,5 @@ def set_standing_answer(series_id: UUID, json_data: StandingAnswerInput) -> Stan
 @blueprint.output(StandingAnswerOfferView)
 def claim_standing_answer_offer(occurrence_id: UUID) -> StandingAnswerOfferView:
     """Ask whether to offer Always in after an In, and record that it was offered."""
-    access = authorize_occurrence(get_user(), occurrence_id, Permission.READ, lock=True)
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.READ)
     return StandingAnswerOfferView(is_offered=standing_answers.claim_offer(access))

@@ -24,6 +24,7 @@ from regulars.services.occurrences.rsvp_links import (
     redeem_rsvp_link,
 )
 from regulars.services.occurrences.rsvps import is_forfeit
+from regulars.services.series.standing_answers import claim_offer
 from regulars.web.answer_changes import build_change_offer, find_change_offer
 from regulars.web.answering_cookie import has_user_cookie, set_user_cookie
 from regulars.web.date_styles import build_page_card, build_page_date_style
@@ -63,6 +64,7 @@ def record_answer(token: str, answer: str) -> Response:
     page = render_template(
         "web/rsvp_result.html",
         rsvp=rsvp,
+        offered_occurrence=access.occurrence if claim_offer(access) else None,
         offer=build_change_offer(token, replace(access, rsvp=rsvp), has_answered_here=True),
         card=build_page_card(access),
     )

@@ -109,6 +109,7 @@ def redirect_to_settings(access: GroupAccess, message: str) -> ResponseReturnVal
 def render_settings(access: GroupAccess, errors: dict[str, str]) -> str:
     style = build_page_date_style(access.group.time_zone, access.user)
     settings = standing_answers.build_standing_answer_list(access)
+    today = compute_earliest_today([access])
     return render_template(
         "web/usual_answer.html",
         user=access.user,
@@ -117,8 +118,8 @@ def render_settings(access: GroupAccess, errors: dict[str, str]) -> str:
         label_by_series_id={
             item.series_id: format_schedule(item, style) for item in settings.items
         },
-        format_dates=partial(format_date_range, style=style),
-        today=compute_earliest_today([access]),
+        format_dates=partial(format_date_range, today=today, style=style),
+        today=today,
         errors=errors,
     )
 

@@ -14,7 +14,7 @@ from regulars.services.outbox import build_deduplication_key
 
 def can_request_rsvp(context: NoticeContext, member: Recipient) -> bool:
     is_accepting = is_accepting_rsvps(context.occurrence, context.now)
-    return is_accepting and member.answer is None and not member.is_read_only
+    return is_accepting and member.answer is None and member.expects_invitations
 
 
 def is_late_invitee(context: NoticeContext, member: Recipient) -> bool:
@@ -66,8 +66,12 @@ def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
     position = recipient.waitlist_position
     state = "in" if position is None else f"number {position} on the waitlist"
     body = f"You’re {state} for {format_time_and_venue(context, recipient)}."
+    if recipient.is_answer_automatic:
+        body += " We answered for you automatically. If you can’t make it, choose Out."
     notice = build_notice(context, recipient, "Coming up", body)
-    return notice._replace(requests_rsvp=recipient.is_read_only, offers_out=True)
+    # The member has not seen an automatic In yet, so its push gets the buttons too.
+    requests_rsvp = recipient.is_read_only or recipient.is_answer_automatic
+    return notice._replace(requests_rsvp=requests_rsvp, offers_out=True)
 
 
 def is_status_current(context: NoticeContext, member: Recipient) -> bool:

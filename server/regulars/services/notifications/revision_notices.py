@@ -7,11 +7,18 @@ from uuid import UUID
 from sqlalchemy import select
 
 from regulars.domain.date_styles import DateStyle
-from regulars.domain.enums import Answer, NotificationType, OutboxKind, Status
+from regulars.domain.enums import (
+    Answer,
+    NotificationType,
+    OutboxKind,
+    RsvpSource,
+    StandingChoice,
+    Status,
+)
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.revisions import ChangeKind, OccurrenceChange, is_threshold_crossed
 from regulars.domain.status import is_accepting_rsvps
-from regulars.models import Occurrence, Rsvp, db
+from regulars.models import Occurrence, Rsvp, StandingAnswer, db
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications import revision_text
 from regulars.services.notifications.notices import (
@@ -27,6 +34,10 @@ from regulars.services.notifications.revision_announcements import load_announce
 # A notice of these kinds states that the recipient's RSVP is retained.
 REPEATS_ANSWER_KINDS = (ChangeKind.MOVED, ChangeKind.RESTORED)
 MAX_PUSH_ROW_COUNT = 3
+TEXT_BY_AUTOMATIC_SOURCE = {
+    RsvpSource.STANDING: "We answered In for you automatically.",
+    RsvpSource.AWAY: "You’re down as out, because you’re away then.",
+}
 
 
 @dataclass(frozen=True)
@@ -35,6 +46,9 @@ class AnnouncedChange:
     # None if the occurrence was removed.
     occurrence: Occurrence | None
     answer_by_user_id: dict[UUID, Answer]
+    source_by_user_id: dict[UUID, RsvpSource]
+    # The members whose standing answer for the occurrence's series is Only if needed.
+    substitute_ids: set[UUID]
 
 
 def is_revision_recipient(context: NoticeContext, member: Recipient) -> bool:
@@ -55,8 +69,11 @@ def compose_single_change(
     heading = revision_text.format_heading([change])
     requests_rsvp = can_request_rsvp(context, recipient, item)
     lines = [describe_item(item, style)]
+    automatic_answer_text = describe_automatic_answer(item, recipient)
     if requests_rsvp:
         lines.append("Can you make it?")
+    elif automatic_answer_text:
+        lines.append(automatic_answer_text)
     elif recipient.user_id in item.answer_by_user_id and change.kind in REPEATS_ANSWER_KINDS:
         lines.append("Your answer still stands.")
     elif occurrence and change.is_automatic_cancellation and recipient.can_manage_group:
@@ -81,7 +98,10 @@ def compose_multiple_changes(
     titles = {change.previous.title for change in changes}
     subject = titles.pop() if len(titles) == 1 else context.group.name
     rows = [
-        EmailRow(revision_text.format_row_label(item.change, style), describe_item(item, style))
+        EmailRow(
+            revision_text.format_row_label(item.change, style),
+            f"{describe_item(item, style)}\n{describe_automatic_answer(item, recipient)}".rstrip(),
+        )
         for item in items
     ]
     occurrence = next(
@@ -117,6 +137,14 @@ def describe_item(item: AnnouncedChange, style: DateStyle) -> str:
     return f"{text}\nIt needs {shortfall} more to go ahead." if is_short else text
 
 
+def describe_automatic_answer(item: AnnouncedChange, member: Recipient) -> str:
+    """The change may itself have given or replaced the answer, so it is stated."""
+    source = item.source_by_user_id.get(member.user_id)
+    if source is None or item.change.kind not in REPEATS_ANSWER_KINDS:
+        return ""
+    return TEXT_BY_AUTOMATIC_SOURCE.get(source, "")
+
+
 def list_member_changes(context: NoticeContext, member: Recipient) -> list[AnnouncedChange]:
     return [
         item
@@ -134,6 +162,9 @@ def can_request_rsvp(context: NoticeContext, member: Recipient, item: AnnouncedC
     """Members without an RSVP are asked, and so are those who answered Out for another day."""
     occurrence, change = item.occurrence, item.change
     if occurrence is None or member.is_read_only or not is_accepting_rsvps(occurrence, context.now):
+        return False
+    is_away = item.source_by_user_id.get(member.user_id) is RsvpSource.AWAY
+    if is_away or member.user_id in item.substitute_ids:
         return False
     # After a revision that is still unannounced, the buttons would not match the message's text.
     is_outdated = occurrence.time_and_venue.differs_from(change.current.time_and_venue)
@@ -159,18 +190,31 @@ def load_changes(context: NoticeContext) -> list[AnnouncedChange]:
         occurrence = db.session.get(Occurrence, change.occurrence_id, populate_existing=True)
         is_relevant = change.ends_at > context.now and (occurrence or change.current.is_cancelled)
         if is_relevant and (announces_edits or change.kind is not ChangeKind.EDITED):
-            items.append(AnnouncedChange(change, occurrence, load_answers(context, change)))
+            items.append(load_announced_change(context, change, occurrence))
     return items
 
 
-def load_answers(context: NoticeContext, change: OccurrenceChange) -> dict[UUID, Answer]:
-    rows = db.session.execute(
-        select(Rsvp.user_id, Rsvp.answer).where(
-            Rsvp.occurrence_id == change.occurrence_id,
-            Rsvp.user_id.in_([member.user_id for member in context.members]),
+def load_announced_change(
+    context: NoticeContext, change: OccurrenceChange, occurrence: Occurrence | None
+) -> AnnouncedChange:
+    user_ids = [member.user_id for member in context.members]
+    rsvps = db.session.execute(
+        select(Rsvp.user_id, Rsvp.answer, Rsvp.source).where(
+            Rsvp.occurrence_id == change.occurrence_id, Rsvp.user_id.in_(user_ids)
         )
+    ).all()
+    substitute_ids = db.session.scalars(
+        select(StandingAnswer.user_id)
+        .filter_by(series_id=occurrence and occurrence.series_id, answer=StandingChoice.IF_NEEDED)
+        .where(StandingAnswer.user_id.in_(user_ids))
     )
-    return dict(rows.all())
+    return AnnouncedChange(
+        change,
+        occurrence,
+        answer_by_user_id={rsvp.user_id: rsvp.answer for rsvp in rsvps},
+        source_by_user_id={rsvp.user_id: rsvp.source for rsvp in rsvps},
+        substitute_ids=set(substitute_ids),
+    )
 
 
 RULES = {

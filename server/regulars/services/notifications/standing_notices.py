@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from regulars.domain.date_labels import format_date, format_date_range
 from regulars.domain.enums import NotificationType, OutboxKind, RsvpSource, StandingChoice
+from regulars.domain.local_time import convert_to_local
 from regulars.domain.status import is_accepting_rsvps
 from regulars.models import AwayPeriod, Rsvp, Series, StandingAnswer, User, db
 from regulars.services.accounts.member_names import load_member_names
@@ -84,7 +85,9 @@ def compose_away(context: NoticeContext, recipient: Recipient) -> Notice:
     [period] = load_event_periods(context)
     admin = db.session.get(User, period.created_by_id) if period.created_by_id else None
     admin_name = load_member_names(context.group.id).get_name(admin) if admin else "An admin"
-    dates = format_date_range(period.start_date, period.end_date, context.get_date_style(recipient))
+    today = convert_to_local(context.now, context.group.time_zone).date()
+    style = context.get_date_style(recipient)
+    dates = format_date_range(period.start_date, period.end_date, today, style)
     heading = f"{admin_name} marked you as away"
     body = (
         f"Away from {context.group.name}: {dates}. We answer Out for you as those dates open. "

@@ -7,13 +7,11 @@ from uuid import UUID
 from sqlalchemy import select
 
 from regulars.context import get_now
-from regulars.domain.enums import Status
 from regulars.domain.local_time import convert_to_local
-from regulars.domain.status import compute_status
 from regulars.models import AwayPeriod, Membership, Occurrence, User, db
 from regulars.models.standing_answers import build_coverage_condition
 from regulars.schemas.occurrences import AwayScope
-from regulars.services.authorization import GroupAccess, OccurrenceAccess
+from regulars.services.authorization import GroupAccess
 from regulars.services.occurrences.automatic_answers import compute_local_date
 
 
@@ -43,11 +41,7 @@ def compute_away_scope(
     return "occurrence" if all(period.occurrence_id for period in covering) else "period"
 
 
-def list_away_user_ids(access: OccurrenceAccess) -> list[UUID]:
-    """Empty for a member, and once the occurrence has opened, when its roster has the answers."""
-    occurrence = access.occurrence
-    if not access.is_admin or compute_status(occurrence, get_now()) is not Status.SCHEDULED:
-        return []
+def list_away_user_ids(occurrence: Occurrence) -> list[UUID]:
     local_date = compute_local_date(occurrence)
     statement = (
         select(AwayPeriod.user_id)

@@ -30,7 +30,7 @@ def load_reminder_candidates(occurrence: Occurrence) -> list[Recipient]:
 
 def is_remindable(member: Recipient) -> bool:
     """Return whether a manual reminder reaches `member` while they have no RSVP."""
-    return member.is_reachable and not member.is_read_only
+    return member.is_reachable and member.expects_invitations
 
 
 def list_unreachable_user_ids(members: list[Recipient], roster: list[RosterEntry]) -> list[UUID]:

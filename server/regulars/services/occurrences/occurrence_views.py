@@ -13,10 +13,15 @@ from regulars.domain.enums import Status
 from regulars.domain.local_time import compute_utc_offset_min, convert_to_local
 from regulars.domain.roster import compute_remaining_capacity
 from regulars.domain.status import LOCATION_LEAD_TIME, compute_status, is_accepting_rsvps
-from regulars.models import Occurrence, Rsvp, db
+from regulars.models import AwayPeriod, Occurrence, Rsvp, db
 from regulars.schemas.money import build_currency_view
 from regulars.schemas.occurrences import OccurrenceDetailView, OccurrencePage, OccurrenceView
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
+from regulars.services.occurrences.away_coverage import (
+    compute_away_scope,
+    list_away_user_ids,
+    load_user_periods,
+)
 from regulars.services.occurrences.manual_reminders import (
     compute_next_manual_reminder_at,
     list_unreachable_user_ids,
@@ -80,7 +85,11 @@ def list_open_occurrences(accesses: Sequence[GroupAccess]) -> list[OccurrenceVie
 
 
 def build_occurrence_view(
-    access: GroupAccess, occurrence: Occurrence, rsvp: Rsvp | None, now: datetime
+    access: GroupAccess,
+    occurrence: Occurrence,
+    rsvp: Rsvp | None,
+    now: datetime,
+    away_periods: Sequence[AwayPeriod] = (),
 ) -> OccurrenceView:
     time_zone = access.group.time_zone
     status = compute_status(occurrence, now)
@@ -127,6 +136,9 @@ def build_occurrence_view(
         waitlist_count=occurrence.waitlist_count,
         version=occurrence.version,
         my_rsvp=build_rsvp_view(rsvp, occurrence.group_id) if rsvp else None,
+        away_scope=compute_away_scope(away_periods, occurrence, time_zone)
+        if away_periods and status is Status.SCHEDULED
+        else None,
         can_rsvp=is_accepting_rsvps(occurrence, now) and not access.is_read_only,
         is_read_only=access.is_read_only,
         is_attendance_missing=access.is_admin
@@ -142,8 +154,10 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
     roster = list_roster(occurrence)
     can_remind = access.is_admin and is_accepting_rsvps(occurrence, now)
     members = load_reminder_candidates(occurrence) if can_remind else []
+    is_scheduled = compute_status(occurrence, now) is Status.SCHEDULED
+    away_periods = load_user_periods(access.user) if is_scheduled else []
     return OccurrenceDetailView(
-        **dict(build_occurrence_view(access, occurrence, access.rsvp, now)),
+        **dict(build_occurrence_view(access, occurrence, access.rsvp, now, away_periods)),
         role=access.role,
         share_url=build_public_url(f"/events/{occurrence.id}"),
         next_manual_reminder_at=compute_next_manual_reminder_at(occurrence, now)
@@ -153,6 +167,7 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
         substitute_request=build_request_view(access, occurrence, members)
         if can_remind and occurrence.threshold > 0
         else None,
+        away_user_ids=list_away_user_ids(occurrence) if is_scheduled and access.is_admin else [],
         roster=roster,
     )
 
@@ -164,12 +179,15 @@ def load_views(
         return []
     now = get_now()
     access_by_group_id = {access.group.id: access for access in accesses}
+    away_periods = load_user_periods(accesses[0].user)
     rows = db.session.execute(
         statement,
         {"user_id": accesses[0].user.id, "group_ids": list(access_by_group_id), "now": now},
     )
     return [
-        build_occurrence_view(access_by_group_id[occurrence.group_id], occurrence, rsvp, now)
+        build_occurrence_view(
+            access_by_group_id[occurrence.group_id], occurrence, rsvp, now, away_periods
+        )
         for occurrence, rsvp in rows
     ]
 

@@ -35,12 +35,12 @@ from regulars.services.occurrences.automatic_answers import revise_automatic_ans
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
 from regulars.services.occurrences.revisions import build_snapshot, record_revision
+from regulars.services.occurrences.roster import delete_rsvp
+from regulars.services.occurrences.roster_placement import advance_waitlist
 from regulars.services.occurrences.shortfall_times import (
     derive_shortfall_times,
     revise_shortfall_times,
 )
-from regulars.services.occurrences.roster import delete_rsvp
-from regulars.services.occurrences.roster_placement import advance_waitlist
 from regulars.services.realtime import emit_group_changed
 
 

@@ -16,7 +16,6 @@ from regulars.domain.status import is_in_location_window
 from regulars.models import Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import MAX_MUTATION_IDS
 from regulars.services.accounts.member_names import load_member_names
-from regulars.services.authorization import is_read_only
 from regulars.services.occurrences.dropouts import record_dropout
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change

@@ -15,7 +15,7 @@
 {% if not is_accepting_rsvps %}
   <p class="secondary">
     {{ "This event is over." if card.status == "completed" else "Answers closed at the start." }}
-    {% if position %}You were on the waitlist.{% elif rsvp %}You said {{ rsvp.answer | capitalize }}.{% endif %}
+    {% if position %}You were on the waitlist.{% elif rsvp and rsvp.is_automatic %}You were {{ rsvp.answer }} automatically.{% elif rsvp %}You said {{ rsvp.answer | capitalize }}.{% endif %}
   </p>
 {% elif occurrence.is_read_only %}
   {% if rsvp %}<p><strong>{{ "You’re number " ~ position ~ " on the waitlist" if position else "You’re " ~ rsvp.answer }}</strong></p>{% endif %}

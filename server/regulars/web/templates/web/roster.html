@@ -15,6 +15,7 @@
         <span class="grow">
           <span><bdi>{{ entry.display_name }}</bdi>{{ " (you)" if entry.user_id == own_id }}</span>
           {% if entry.note %}<span class="caption" dir="auto">{{ entry.note }}</span>{% endif %}
+          {% if entry.is_automatic %}<span class="caption">{{ "Answered automatically" if entry.answer == "in" else "Away" }}</span>{% endif %}
         </span>
         {% if entry.guests %}<span class="chip">+{{ format_guests(entry.guests) }}</span>{% endif %}
         {% if entry.waitlist_position %}<span class="chip waitlist">#{{ entry.waitlist_position }}</span>{% endif %}
