@@ -28,6 +28,7 @@ from tests.support.costs import put_claim, record_payment
 from tests.support.database import APPLICATION_TABLES, create_temporary_database
 from tests.support.fake_clock import FakeClock
 from tests.support.polls import create_poll, send_announcement
+from tests.support.standing_answers import post_member_period
 
 pytest_plugins = ["tests.support.worker_fixtures"]
 
@@ -237,6 +238,7 @@ def create_path_values(builder, group, admin_client, create_client):
             "occurrence_id": occurrence.id,
             "series_id": series["id"],
             "break_id": uuid4(),
+            "period_id": post_member_period(admin_client, group, author.id, "02-01").json["id"],
             "message_id": poll["id"],
             "poll_id": poll["id"],
             "announcement_id": send_announcement(admin_client, group)["id"],

@@ -171,6 +171,9 @@ class OccurrenceDetailView(OccurrenceView):
     substitute_request: SubstituteRequestView | None = Field(
         description="For admins, while RSVP is open and there is a threshold."
     )
+    if_needed_user_ids: list[UUID] = Field(
+        default_factory=list, description="For admins, while RSVP is open."
+    )
     away_user_ids: list[UUID] = Field(
         default_factory=list, description="For admins, while the occurrence is scheduled."
     )

@@ -9,7 +9,7 @@ from regulars.schemas.base import InputSchema
 from regulars.schemas.fields import Email, Name
 
 # Only these pages can follow a sign-in, so a link never redirects to another site.
-NEXT_PATH_PATTERN = r"^/(account|(events|groups|messages)/[0-9a-f-]{36}(/balance)?)$"
+NEXT_PATH_PATTERN = r"^/(account|(events|groups|messages)/[0-9a-f-]{36}(/balance|/usual-answer)?)$"
 
 
 class SignInForm(InputSchema):

@@ -17,6 +17,7 @@ from regulars.web import (
     personal_links,
     rsvp_links,
     sign_in,
+    standing_answers,
     unsubscribe,
 )
 from regulars.web.browser_sessions import check_csrf_token, configure_sessions, csrf
@@ -37,6 +38,7 @@ BLUEPRINTS = [
     personal_links.blueprint,
     rsvp_links.blueprint,
     sign_in.blueprint,
+    standing_answers.blueprint,
     unsubscribe.blueprint,
 ]
 # These never act on the browser's session: their only credential is the token in the URL.

@@ -26,6 +26,7 @@ from regulars.services.occurrences.occurrence_views import (
 )
 from regulars.services.occurrences.rsvps import is_forfeit, record_own_rsvp
 from regulars.services.series.break_views import find_break_view
+from regulars.services.series.standing_answers import claim_offer
 from regulars.web.browser_sessions import find_user
 from regulars.web.date_styles import build_page_card
 from regulars.web.link_requests import render_sign_in_page
@@ -72,7 +73,7 @@ def record_answer(occurrence_id: UUID) -> ResponseReturnValue:
         db.session.rollback()
         access = authorize_occurrence(user, occurrence_id, Permission.READ)
         return render_occurrence(access, error), error.status_code
-    return redirect(request.path, 303)
+    return redirect(f"{request.path}?offer" if claim_offer(access) else request.path, 303)
 
 
 @blueprint.errorhandler(NotFoundError)

@@ -58,6 +58,7 @@ BALANCE = "/groups/{group_id}/balances/{user_id}"
 AMOUNT = {"amountMinor": 500}
 BREAK = {"startDate": "2027-02-01", "endDate": "2027-02-14"}
 LOCATION = {"lat": 51.5, "lng": -0.1}
+AWAY_DATES = {"startDate": "2027-01-23", "endDate": "2027-01-31"}
 CREDENTIALS = {"email": "author@example.com", "password": PASSWORD}
 
 
@@ -100,6 +101,10 @@ API_ROUTES = {
     "DELETE /me/device-token": Route(USERS),
     "GET /me/notification-preferences": Route(USERS),
     "PATCH /me/notification-preferences/{notification_type}": Route(PREMIUM, {"push": True}),
+    "GET /me/away-periods": Route(USERS),
+    "POST /me/away-periods": Route(USERS, AWAY_DATES),
+    "DELETE /me/away-periods/{period_id}": Route(expect_for_users(NOT_FOUND)),
+    "POST /me/away-periods/{period_id}/out-answers": Route(expect_for_users(NOT_FOUND)),
     "GET /agenda": Route(USERS),
     "GET /gifs": Route(USERS),
     "GET /places/nearest": Route(USERS, query={"lat": 53.8, "lng": -1.5}),
@@ -150,6 +155,13 @@ API_ROUTES = {
     "PUT /occurrences/{occurrence_id}/cost": Route(
         ADMIN_WRITERS, {"costMinor": 6000}, occurrence="completed"
     ),
+    "GET /groups/{group_id}/standing-answers": Route(READERS),
+    "GET /groups/{group_id}/away-periods": Route(ADMIN_READERS),
+    "POST /groups/{group_id}/away-periods": Route(
+        ADMIN_WRITERS, lambda values: AWAY_DATES | {"userId": str(values["user_id"])}
+    ),
+    "DELETE /groups/{group_id}/away-periods/{period_id}": Route(ADMIN_WRITERS),
+    "POST /groups/{group_id}/away-periods/{period_id}/out-answers": Route(ADMIN_WRITERS),
     "GET /groups/{group_id}/analytics": Route(ADMIN_READERS),
     "GET /groups/{group_id}/attendance-export": Route(ADMIN_READERS),
     "GET /groups/{group_id}/notification-settings": Route(ADMIN_READERS),
@@ -189,6 +201,10 @@ API_ROUTES = {
     "PUT /series/{series_id}": Route(ADMIN_WRITERS, build_series_body()),
     "POST /series/{series_id}/preview": Route(ADMIN_READERS, build_series_body()),
     "POST /series/{series_id}/end": Route(ADMIN_WRITERS),
+    "PUT /series/{series_id}/standing-answer": Route(WRITERS, {"answer": "in"}),
+    "POST /occurrences/{occurrence_id}/standing-answer-offer": Route(READERS),
+    "PUT /occurrences/{occurrence_id}/away": Route(READERS),
+    "DELETE /occurrences/{occurrence_id}/away": Route(READERS),
     "GET /occurrences/{occurrence_id}": Route(READERS),
     "PUT /occurrences/{occurrence_id}": Route(ADMIN_WRITERS, build_occurrence_body()),
     "POST /occurrences/{occurrence_id}/cancel": Route(ADMIN_WRITERS),
@@ -275,6 +291,16 @@ PAGE_ROUTES = {
         MEMBERS._replace(lapsed_member=403, lapsed_admin=403), {"option": "0"}
     ),
     "POST /message-link/{token}": Route(expect_for_everyone(404)),
+    "POST /events/{occurrence_id}/away": Route(MEMBERS, {"isAway": "true"}),
+    "GET /groups/{group_id}/usual-answer": Route(MEMBERS_OR_FORM),
+    "POST /groups/{group_id}/usual-answer": Route(MEMBERS, AWAY_DATES),
+    "POST /groups/{group_id}/usual-answer/{period_id}/remove": Route(MEMBERS),
+    "POST /groups/{group_id}/usual-answer/{period_id}/out": Route(
+        expect_for_everyone(404)._replace(anonymous=401)
+    ),
+    "POST /series/{series_id}/usual-answer": Route(
+        MEMBERS._replace(lapsed_member=403, lapsed_admin=403), {"answer": "in"}
+    ),
     "GET /account": Route(PUBLIC),
     "POST /account": Route(SIGNED_IN, {"displayName": "Pat"}),
     "POST /account/emails": Route(SIGNED_IN),

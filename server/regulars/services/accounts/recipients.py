@@ -62,6 +62,7 @@ SELECT_RECIPIENTS = (
         Rsvp.answer,
         Rsvp.waitlist_position,
         Rsvp.is_on_roster.is_(True).label("is_on_roster"),
+        Rsvp.is_automatic.is_(True).label("is_answer_automatic"),
         StandingAnswer.answer.label("standing_answer"),
         IS_AWAY.label("is_away"),
     )
@@ -92,6 +93,7 @@ class Recipient:
     answer: Answer | None = None
     waitlist_position: int | None = None
     is_on_roster: bool = False
+    is_answer_automatic: bool = False
     # For the occurrence's series and date.
     standing_answer: StandingChoice = StandingChoice.ASK
     is_away: bool = False
@@ -99,6 +101,11 @@ class Recipient:
     @property
     def can_manage_group(self) -> bool:
         return self.is_admin and not self.is_read_only
+
+    @property
+    def expects_invitations(self) -> bool:
+        is_substitute = self.standing_answer is StandingChoice.IF_NEEDED
+        return not (self.is_read_only or self.is_away or is_substitute)
 
     @property
     def is_type_muted(self) -> bool:
@@ -160,6 +167,7 @@ def load_recipients(
                 answer=row.answer,
                 waitlist_position=row.waitlist_position,
                 is_on_roster=row.is_on_roster,
+                is_answer_automatic=row.is_answer_automatic,
                 standing_answer=row.standing_answer or StandingChoice.ASK,
                 is_away=row.is_away,
             )

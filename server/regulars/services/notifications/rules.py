@@ -20,6 +20,7 @@ from regulars.services.notifications import (
     revision_notices,
     rsvp_notices,
     shortfall_notices,
+    standing_notices,
 )
 from regulars.services.notifications.notices import NoticeContext
 from regulars.services.notifications.preferences import load_disabled_types
@@ -27,6 +28,7 @@ from regulars.services.notifications.preferences import load_disabled_types
 RULE_BY_KIND = (
     occurrence_notices.RULES
     | shortfall_notices.RULES
+    | standing_notices.RULES
     | answer_notices.RULES
     | revision_notices.RULES
     | break_notices.RULES

@@ -9,7 +9,7 @@ from sqlalchemy import Select, Uuid, any_, bindparam, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 
 from regulars.context import build_public_url, get_now
-from regulars.domain.enums import Status
+from regulars.domain.enums import StandingChoice, Status
 from regulars.domain.local_time import compute_utc_offset_min, convert_to_local
 from regulars.domain.roster import compute_remaining_capacity
 from regulars.domain.status import LOCATION_LEAD_TIME, compute_status, is_accepting_rsvps
@@ -164,6 +164,11 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
         if access.is_admin
         else None,
         unreachable_user_ids=list_unreachable_user_ids(members, roster) if can_remind else [],
+        if_needed_user_ids=[
+            member.user_id
+            for member in members
+            if member.standing_answer is StandingChoice.IF_NEEDED
+        ],
         substitute_request=build_request_view(access, occurrence, members)
         if can_remind and occurrence.threshold > 0
         else None,
@@ -179,11 +184,12 @@ def load_views(
         return []
     now = get_now()
     access_by_group_id = {access.group.id: access for access in accesses}
-    away_periods = load_user_periods(accesses[0].user)
     rows = db.session.execute(
         statement,
         {"user_id": accesses[0].user.id, "group_ids": list(access_by_group_id), "now": now},
-    )
+    ).all()
+    has_unopened = any(occurrence.rsvp_opens_at > now for occurrence, _ in rows)
+    away_periods = load_user_periods(accesses[0].user) if has_unopened else []
     return [
         build_occurrence_view(
             access_by_group_id[occurrence.group_id], occurrence, rsvp, now, away_periods

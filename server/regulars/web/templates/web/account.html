@@ -8,6 +8,7 @@
   {% set rsvp = occurrence.my_rsvp %}
   {% if occurrence.status == "cancelled" %}<span class="chip cancelled">Cancelled</span>
   {% elif rsvp and rsvp.waitlist_position %}<span class="chip waitlist">Waitlist #{{ rsvp.waitlist_position }}</span>
+  {% elif occurrence.away_scope or (rsvp and rsvp.is_automatic and rsvp.answer == "out") %}<span class="chip out">Away</span>
   {% elif rsvp %}<span class="chip {{ rsvp.answer }}">{{ rsvp.answer | capitalize }}</span>
   {% elif occurrence.can_rsvp %}<span class="chip unanswered">Answer</span>{% endif %}
 {% endmacro %}

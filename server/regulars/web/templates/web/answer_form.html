@@ -46,6 +46,7 @@
     </p>
   {% endif %}
   {% if rsvp and rsvp.is_answered_by_admin %}<p class="caption">{{ rsvp.admin_name or "An admin" }} answered for you.</p>{% endif %}
+  {% if rsvp and rsvp.is_automatic and not position %}<p class="caption">{{ "You’re in automatically, from your usual answer." if is_in else "You’re out automatically, because you’re away." }}</p>{% endif %}
   {% if is_in and (occurrence.guest_limit or rsvp.guests) %}
     <form class="row" method="post">
       {{ csrf_field() }}

@@ -19,6 +19,7 @@
     {% elif name == "download" %}<path d="M21 15v4a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2v-4M7 10l5 5 5-5M12 15V3"/>
     {% elif name == "trash" %}<path d="M3 6h18M19 6v14a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2V6m3 0V4a2 2 0 0 1 2-2h4a2 2 0 0 1 2 2v2"/>
     {% elif name == "chevron-right" %}<path d="m9 18 6-6-6-6"/>
+    {% elif name == "sun" %}<circle cx="12" cy="12" r="5"/><path d="M12 1v2M12 21v2M4.22 4.22l1.42 1.42M18.36 18.36l1.42 1.42M1 12h2M21 12h2M4.22 19.78l1.42-1.42M18.36 5.64l1.42-1.42"/>
     {% elif name == "plus" %}<path d="M12 5v14M5 12h14"/>
     {% elif name == "minus" %}<path d="M5 12h14"/>
     {% endif %}

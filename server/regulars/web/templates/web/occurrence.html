@@ -2,6 +2,7 @@
 {% from "web/components.html" import app_offer, list_row, notice, occurrence_details, occurrence_header, roster_count %}
 {% from "web/breaks.html" import break_dates %}
 {% from "web/roster.html" import roster_lists %}
+{% from "web/standing_offer.html" import standing_offer %}
 {% block title %}{{ card.title }}, {{ card.date_label }}{% endblock %}
 {% block content %}
   {% if refusal %}{{ notice("Not saved. " ~ refusal.field_errors.get("answer", refusal.message), "danger") }}{% endif %}
@@ -22,6 +23,7 @@
       <h2>Not open yet</h2>
       {% set style = build_page_date_style(occurrence.time_zone, user) %}
       <p class="secondary">RSVP opens {{ occurrence.rsvp_opens_at | format_date(style) }} at {{ occurrence.rsvp_opens_at | format_time(style) }}.</p>
+      {% include "web/away_form.html" %}
     </section>
   {% else %}
     <section class="card">
@@ -29,10 +31,14 @@
       {% include "web/answer_form.html" %}
     </section>
   {% endif %}
+  {% if "offer" in request.args and occurrence.series_id %}{{ standing_offer(occurrence, is_signed_in=true) }}{% endif %}
   {{ occurrence_details(card) }}
   {% with accesses = [access] %}{% include "web/message_rows.html" %}{% endwith %}
   {% if card.status not in ("cancelled", "scheduled") %}{{ roster_lists(occurrence.roster, user.id) }}{% endif %}
   <h2 class="list-heading overline">More</h2>
-  <section class="card list">{{ list_row("calendar", "Other dates", "And your email settings", url_for("web.account.show_account")) }}</section>
+  <section class="card list">
+    {{ list_row("sun", "Away or always in?", "Answer once, not every time", url_for("web.standing_answers.show_settings", group_id=occurrence.group_id)) }}
+    {{ list_row("calendar", "Other dates", "And your email settings", url_for("web.account.show_account")) }}
+  </section>
   {{ app_offer("events/" ~ occurrence.id, "Open this event there") }}
 {% endblock %}

@@ -28,7 +28,7 @@
     <li>Members see what you vote for in a poll. Admins see whether you have seen the pinned announcement: that is, whether you read the chat that far, opened it in the app or pressed “I’ve seen this”. Our emails have no tracking pixels. Anyone to whom you forward a poll’s or an announcement’s email can vote or confirm as you.</li>
     <li>Anyone who has a group’s invite link sees its name, description, schedule and size, and the name of one admin.</li>
     <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages. They can export the member list, which has no email addresses.</li>
-    <li>Admins see your away dates and usual answers for their group. Other members see “Away” or “Always in” beside your answer once an event has opened.</li>
+    <li>Admins see your away dates, and whether you chose Only if needed. Once an event has opened, other members see that your answer is automatic, or that you are away.</li>
     <li>Only you and the group’s admins see your balance and its entries. Admins can export them.</li>
     <li>Admins see the addresses that their group has invited, until those people join. When an admin enters an address that a member of their group uses, we say that it’s already in the group, but not whose it is. We never tell them about other accounts.</li>
     <li>Anyone who has your calendar link can see your groups’ events, and which ones you are out of or waiting for. You can replace the link in Settings.</li>
