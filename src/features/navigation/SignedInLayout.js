@@ -18,6 +18,7 @@ import { RsvpNotice } from '../occurrences/components/RsvpNotice';
 import { useRsvpQueueSync } from '../occurrences/rsvp-queue-context';
 import { useLiveUpdates } from '../occurrences/useLiveUpdates';
 import { useEntitlementSync } from '../premium/useEntitlementSync';
+import { useAlwaysInOffer } from '../standing-answers/useAlwaysInOffer';
 import { UserLoadingScreen } from './UserLoadingScreen';
 import { useSignInRedirect } from './useSignInRedirect';
 
@@ -41,6 +42,7 @@ function OccurrenceCacheProvider({ children }) {
 function SignedInNavigator() {
   useLiveUpdates();
   useRsvpQueueSync();
+  useAlwaysInOffer();
   useLiveUnreadCounts();
   useImageRecovery();
   useEntitlementSync();

@@ -11,9 +11,13 @@ import { useSendManualReminder } from '../occurrences/admin-api';
 const MAX_HINT_NAME_COUNT = 3;
 const MAX_DIALOG_NAME_COUNT = 10;
 
-/** Splits the other members with no reply. An older release's cache has no `unreachableUserIds`. */
-function splitRecipients({ roster, unreachableUserIds = [] }, ownUserId) {
-  const entries = roster.filter(({ answer, userId }) => answer === null && userId !== ownUserId);
+/**
+ * Splits the other members with no reply, apart from those on Only if needed, who get no reminder.
+ * An older release's cache has neither list of ids.
+ */
+function splitRecipients({ roster, unreachableUserIds = [], ifNeededUserIds = [] }, ownUserId) {
+  const excludedIds = new Set([ownUserId, ...ifNeededUserIds]);
+  const entries = roster.filter(({ answer, userId }) => answer === null && !excludedIds.has(userId));
   const unreachableIds = new Set(unreachableUserIds);
   const unreachableNames = entries
     .filter(({ userId }) => unreachableIds.has(userId))

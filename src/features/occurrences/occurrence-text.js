@@ -7,7 +7,7 @@ import {
   formatTimeRange,
   formatZoneLabel,
 } from '../../lib/dates';
-import { computeShortfall } from './roster';
+import { computeShortfall, formatRosterLabel } from './roster';
 import { hasFinalStatus } from './timing';
 
 const t = i18n.getFixedT(null, 'occurrences');
@@ -30,6 +30,12 @@ export const formatSchedule = (occurrence) =>
 /** The options of an `answeredByAdmin` key. An admin whose account is deleted has no name. */
 export const getAdminTextOptions = ({ adminName }) =>
   adminName ? { context: 'named', name: adminName } : {};
+
+/** "3/10", or "3 in" without a threshold, since a bare number in a caption has no meaning. */
+export const formatInlineRosterLabel = (occurrence) =>
+  occurrence.threshold > 0
+    ? formatRosterLabel(occurrence)
+    : t('inCount', { label: formatRosterLabel(occurrence) });
 
 export const formatRsvpOpening = ({ localRsvpOpensAt }) =>
   t('rsvpOpens', { date: formatShortDate(localRsvpOpensAt) });

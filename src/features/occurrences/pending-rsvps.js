@@ -15,6 +15,7 @@ export function predictRsvp(
     note: rsvp.note ?? retainedRsvp?.note ?? '',
     waitlistPosition: joinsWaitlist ? waitlistCount + 1 : (retainedRsvp?.waitlistPosition ?? null),
     isAnsweredByAdmin: false,
+    isAutomatic: false,
     firstAnsweredAt: retainedRsvp?.firstAnsweredAt ?? null,
     updatedAt: retainedRsvp?.updatedAt ?? new Date(queuedAt).toISOString(),
     isPending: true,

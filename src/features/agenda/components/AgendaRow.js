@@ -2,34 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, ListRow, Text } from '../../../components/ui';
+import { ListRow, Text } from '../../../components/ui';
 import { formatEndTime, formatTime, formatZoneLabel, isSameDay } from '../../../lib/dates';
+import { AnswerBadge } from '../../occurrences/components/AnswerBadge';
 import { AnswerControl } from '../../occurrences/components/AnswerControl';
 import { StatusChip } from '../../occurrences/components/StatusChip';
-import { joinParts } from '../../occurrences/occurrence-text';
-import { formatRosterLabel } from '../../occurrences/roster';
+import { formatInlineRosterLabel, joinParts } from '../../occurrences/occurrence-text';
 import { openOccurrence } from '../../occurrences/routes';
-import { getListName } from '../../occurrences/rsvp-rules';
 import { useIsLive } from '../../occurrences/timing';
-
-const ANSWER_TONES = { in: 'accent', waitlist: 'soft', out: 'neutral' };
-
-/** Renders the user's answer, or the status if there is none or the row's buttons show it. */
-function AnswerBadge({ occurrence, hasButtons }) {
-  const { t } = useTranslation('agenda');
-  const { id, status, isNotHeld, myRsvp } = occurrence;
-  if (hasButtons || !myRsvp || status === 'cancelled' || isNotHeld) {
-    return <StatusChip key={id} status={status} isNotHeld={isNotHeld} />;
-  }
-
-  const listName = getListName(myRsvp);
-  const label = t(`badges.${listName}`);
-  return myRsvp.isPending ? (
-    <Badge tone="warning" icon="clock" label={t('badges.pending', { answer: label })} />
-  ) : (
-    <Badge tone={ANSWER_TONES[listName]} label={label} />
-  );
-}
 
 export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
   const { t } = useTranslation('occurrences');
@@ -45,7 +25,7 @@ export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
         title={title}
         subtitle={joinParts([
           groupName,
-          formatRosterLabel(occurrence),
+          formatInlineRosterLabel(occurrence),
           formatZoneLabel(occurrence),
         ])}
         leading={
@@ -60,7 +40,7 @@ export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
             )}
           </View>
         }
-        badges={<AnswerBadge occurrence={occurrence} hasButtons={hasButtons} />}
+        badges={hasButtons ? <StatusChip key={id} status={status} /> : <AnswerBadge occurrence={occurrence} />}
         onPress={() => openOccurrence(id)}
       >
         {!endsOnStartDay && (

@@ -22,8 +22,8 @@ function MissingAttendanceStatus({ status }) {
 }
 
 function renderRow(occurrence) {
-  const { isAttendanceMissing, status } = occurrence;
-  const trailing = isAttendanceMissing ? <MissingAttendanceStatus status={status} /> : null;
+  const { id, isAttendanceMissing, isNotHeld, status } = occurrence;
+  const trailing = isAttendanceMissing ? <MissingAttendanceStatus status={status} /> : <StatusChip key={id} status={status} isNotHeld={isNotHeld} />;
   return <OccurrenceRow occurrence={occurrence} trailing={trailing} />;
 }
 

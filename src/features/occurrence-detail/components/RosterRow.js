@@ -6,11 +6,11 @@ import { Avatar, Badge, LinkedText, ListRow } from '../../../components/ui';
 import { getAdminTextOptions, joinParts } from '../../occurrences/occurrence-text';
 
 /** Memoized on `entry`, which keeps its identity until that member's RSVP changes. */
-export const RosterRow = memo(function RosterRow({ entry, isOwn, onPress }) {
+export const RosterRow = memo(function RosterRow({ entry, isOwn, isIfNeeded, onPress }) {
   const { t } = useTranslation('occurrences');
   const { userId, displayName, avatarUrl, guests, note, waitlistPosition } = entry;
   const adminText = t('roster.answeredByAdmin', getAdminTextOptions(entry));
-  const subtitle = joinParts([note, entry.isAnsweredByAdmin && adminText]);
+  const subtitle = joinParts([note, entry.isAnsweredByAdmin && adminText, entry.isAutomatic && t(`roster.automatic.${entry.answer}`), isIfNeeded && !entry.answer && t('roster.ifNeeded')]);
   const badges = [
     guests > 0 && { tone: 'soft', label: t('roster.guests', { count: guests }) },
     waitlistPosition !== null && { label: t('roster.position', { position: waitlistPosition }) },

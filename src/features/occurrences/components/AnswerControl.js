@@ -57,6 +57,7 @@ function UnavailableNotice({ occurrence, isOnAccent }) {
   const { t } = useTranslation('occurrences');
   const { icon, message } = describeUnavailability(t, occurrence);
   const { myRsvp } = occurrence;
+  const context = myRsvp?.isAutomatic ? 'automatic' : undefined;
   return (
     <View
       className={joinClassNames(
@@ -66,7 +67,7 @@ function UnavailableNotice({ occurrence, isOnAccent }) {
     >
       <Icon name={icon} size={16} tone="secondary" />
       <Text variant="caption" weight="semibold" className="shrink">
-        {joinParts([message, myRsvp && t(`answer.final.${getListName(myRsvp)}`)])}
+        {joinParts([message, myRsvp && t(`answer.final.${getListName(myRsvp)}`, { context })])}
       </Text>
     </View>
   );
@@ -83,6 +84,7 @@ function AnswerCaption({ rsvp, canRsvp, canWithdraw }) {
     isWaitlisted && canRsvp && 'answer.waitlistHint',
     isWaitlisted && canWithdraw && 'answer.waitlistSkipped',
     rsvp.isAnsweredByAdmin && 'answer.answeredByAdmin',
+    rsvp.isAutomatic && canRsvp && `answer.automatic.${rsvp.answer}`,
   ].find(Boolean);
   if (!messageKey) return null;
   return (

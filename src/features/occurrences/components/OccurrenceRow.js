@@ -1,33 +1,39 @@
 import { memo } from 'react';
 
 import { DateTile, ListRow } from '../../../components/ui';
-import { formatMonth, formatWeekday, getDayOfMonth } from '../../../lib/dates';
-import { formatRsvpOpening, formatStartTime, joinParts } from '../occurrence-text';
-import { formatRosterLabel } from '../roster';
+import { i18n } from '../../../i18n';
+import { formatMonth, formatShortDate, formatWeekday, getDayOfMonth } from '../../../lib/dates';
+import { formatInlineRosterLabel, formatStartTime, joinParts } from '../occurrence-text';
 import { openOccurrence } from '../routes';
-import { StatusChip } from './StatusChip';
+import { AnswerBadge, getAnswerState } from './AnswerBadge';
 
-function formatCaption(occurrence) {
-  const rosterLabel = formatRosterLabel(occurrence);
-  if (occurrence.status === 'scheduled') {
-    return joinParts([occurrence.threshold > 0 && rosterLabel, formatRsvpOpening(occurrence)]);
+/** The caption has the status only if `showsAnswer` and an answer occupies the badge. */
+function formatStatus(occurrence, showsAnswer) {
+  const { status, localRsvpOpensAt } = occurrence;
+  if (status === 'scheduled') {
+    return i18n.t('occurrences:opens', { date: formatShortDate(localRsvpOpensAt) });
   }
-  const weekday = formatWeekday(occurrence.localStartsAt, 'short');
-  return joinParts([`${weekday} ${formatStartTime(occurrence)}`, rosterLabel]);
+  return showsAnswer && getAnswerState(occurrence) && i18n.t(`occurrences:status.${status}`);
 }
 
-/** A row for ListCard or ListItem. `trailing` replaces the status chip. */
+const formatCaption = (occurrence, showsAnswer) =>
+  joinParts([
+    `${formatWeekday(occurrence.localStartsAt, 'short')} ${formatStartTime(occurrence)}`,
+    formatInlineRosterLabel(occurrence),
+    formatStatus(occurrence, showsAnswer),
+  ]);
+
+/** A row for ListCard or ListItem. `trailing` replaces the badge with the user's answer. */
 export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, trailing }) {
-  const { id, title, status, localStartsAt } = occurrence;
+  const { id, title, localStartsAt } = occurrence;
   return (
     <ListRow
       title={title}
-      subtitle={formatCaption(occurrence)}
+      subtitle={formatCaption(occurrence, !trailing)}
       leading={
         <DateTile label={formatMonth(localStartsAt, 'short')} day={getDayOfMonth(localStartsAt)} />
       }
-      // The key keeps a recycled row from animating between the statuses of two occurrences.
-      badges={trailing ?? <StatusChip key={id} status={status} isNotHeld={occurrence.isNotHeld} />}
+      badges={trailing ?? <AnswerBadge occurrence={occurrence} />}
       onPress={() => openOccurrence(id)}
     />
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListCard, ListRow } from '../../../components/ui';
 import { isolateRightToLeftText } from '../../../lib/bidi';
-import { getMemberAwayPath, getUsualAnswerPath } from '../../groups/routes';
 import { useOccurrenceAway } from '../api';
+import { getMemberAwayPath, getUsualAnswerPath } from '../routes';
 
 const MAX_LISTED_NAME_COUNT = 8;
 

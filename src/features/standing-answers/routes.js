@@ -1,0 +1,3 @@
+export const getUsualAnswerPath = (groupId) => `/groups/${groupId}/usual-answer`;
+
+export const getMemberAwayPath = (groupId) => `/groups/${groupId}/away`;
