@@ -28,6 +28,7 @@ const FEATURE_ORDER = [
   // Screens that compose several features.
   ['agenda', 'group-detail', 'group-list', 'occurrence-detail', 'paywall', 'settings'],
   // Features that own data.
+  ['standing-answers'],
   ['attendance', 'invitations', 'notifications', 'series'],
   ['chat', 'members'],
   ['account', 'location'],

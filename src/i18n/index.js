@@ -20,6 +20,7 @@ import series from './en/series.json';
 import settings from './en/settings.json';
 import sharing from './en/sharing.json';
 import shortfalls from './en/shortfalls.json';
+import standingAnswers from './en/standing-answers.json';
 
 const en = {
   account,
@@ -40,6 +41,7 @@ const en = {
   settings,
   sharing,
   shortfalls,
+  standingAnswers,
 };
 
 export const i18n = createInstance();

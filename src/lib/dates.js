@@ -79,6 +79,18 @@ export function formatDate(wallClock) {
   return formatWallClock(wallClock, { day: 'numeric', month: 'short', year: 'numeric' });
 }
 
+/** "23–31 January" or "28 Jan – 3 Feb", with the years if `endDate` is not in the current one */
+export function formatDateRange(startDate, endDate) {
+  const isInCurrentYear = parseWallClock(endDate).getUTCFullYear() === new Date().getFullYear();
+  const [startDay, endDay] = [startDate, endDate].map(getDayOfMonth);
+  if (isInCurrentYear && formatMonthYear(startDate) === formatMonthYear(endDate)) {
+    const days = startDay === endDay ? endDay : `${startDay}–${endDay}`;
+    return formatWallClock(endDate, { day: 'numeric', month: 'long' }).replace(endDay, days);
+  }
+  const dates = [...new Set([startDate, endDate])];
+  return dates.map(isInCurrentYear ? formatShortDate : formatDate).join(' – ');
+}
+
 /** "Tuesday", or "Tue" when `width` is 'short' */
 export function formatWeekday(wallClock, width = 'long') {
   return formatWallClock(wallClock, { weekday: width });

@@ -17,12 +17,20 @@ const MAX_DIALOG_NAME_COUNT = 10;
  */
 function splitRecipients({ roster, unreachableUserIds = [], ifNeededUserIds = [] }, ownUserId) {
   const excludedIds = new Set([ownUserId, ...ifNeededUserIds]);
-  const entries = roster.filter(({ answer, userId }) => answer === null && !excludedIds.has(userId));
+  const entries = roster.filter(
+    ({ answer, userId }) => answer === null && !excludedIds.has(userId),
+  );
   const unreachableIds = new Set(unreachableUserIds);
   const unreachableNames = entries
     .filter(({ userId }) => unreachableIds.has(userId))
     .map(({ displayName }) => displayName);
-  return { count: entries.length - unreachableNames.length, unreachableNames };
+  return {
+    count: entries.length - unreachableNames.length,
+    unreachableNames,
+    hasIfNeeded: roster.some(
+      ({ answer, userId }) => answer === null && ifNeededUserIds.includes(userId),
+    ),
+  };
 }
 
 function formatNames(names, maxNameCount) {
@@ -40,7 +48,7 @@ export function useManualReminder(occurrence) {
   const { id, nextManualReminderAt } = occurrence;
   const mutation = useSendManualReminder(id, { onError: showErrorToast });
   const isRateLimited = !useHasPassed(nextManualReminderAt) && nextManualReminderAt !== null;
-  const { count, unreachableNames } = splitRecipients(occurrence, user.id);
+  const { count, unreachableNames, hasIfNeeded } = splitRecipients(occurrence, user.id);
   const hasUnreachable = unreachableNames.length > 0;
 
   const isAvailable = !isRateLimited && count > 0 && !mutation.isPending;
@@ -50,6 +58,7 @@ export function useManualReminder(occurrence) {
       const allowedAt = toWallClock(nextManualReminderAt);
       return t('nextAllowed', { day: formatDay(allowedAt), time: formatTime(allowedAt) });
     }
+    if (count === 0 && !hasUnreachable && hasIfNeeded) return t('onlyIfNeeded');
     const names = formatNames(unreachableNames, MAX_HINT_NAME_COUNT);
     return t(hasUnreachable ? 'recipientsExcept' : 'recipients', { count, names });
   }

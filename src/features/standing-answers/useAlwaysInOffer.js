@@ -20,7 +20,8 @@ export function useAlwaysInOffer() {
     async function offerAlwaysIn({ id, groupId, seriesId, title }) {
       // If the request fails, the next In asks again.
       const isOffered = await claimOffer(id).catch(() => false);
-      if (!isOffered || !(await confirm(translateDialog('standingAnswers:offer', { title })))) return;
+      if (!isOffered || !(await confirm(translateDialog('standingAnswers:offer', { title }))))
+        return;
       const message = i18n.t('standingAnswers:offer.success', { title });
       mutate(
         { groupId, seriesId, answer: 'in' },

@@ -33,8 +33,8 @@ describe('a row of Upcoming', () => {
     [{ myRsvp: buildRsvp(), rosterCount: 3, threshold: 0 }, /Thu 19:00 · 3 in · Open\s*In/],
     [{ myRsvp: buildRsvp({ answer: 'out' }) }, /Open\s*Out/],
     [{ myRsvp: buildRsvp({ answer: 'out', isAutomatic: true }) }, /Open\s*Away/],
-    [{ ...SCHEDULED, awayScope: 'period' }, /Tue 19:00 · 0\/10 · Opens 19 Jan\s*Away/],
-    [SCHEDULED, /Opens 19 Jan\s*Scheduled/],
+    [{ ...SCHEDULED, awayScope: 'period' }, /Tue 19:00 · 0\/10 · Opens Jan 19\s*Away/],
+    [SCHEDULED, /Opens Jan 19\s*Scheduled/],
     [{ status: 'cancelled', myRsvp: buildRsvp() }, /0\/10\s*Cancelled/],
   ])('with %j reads %s', async (fields, expected) => {
     await renderRow(fields);
@@ -66,7 +66,12 @@ describe('the Event screen', () => {
   test('names those who are away to an admin', async () => {
     const roster = [buildMemberEntry(1), buildMemberEntry(2)];
 
-    await renderOccurrenceScreen({ ...SCHEDULED, role: 'admin', roster, awayUserIds: [buildId(2)] });
+    await renderOccurrenceScreen({
+      ...SCHEDULED,
+      role: 'admin',
+      roster,
+      awayUserIds: [buildId(2)],
+    });
 
     expect(screen.getByRole('button', { name: /1 away\s*Member 2$/ })).toBeOnTheScreen();
   });

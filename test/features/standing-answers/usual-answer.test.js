@@ -58,7 +58,7 @@ describe('a standing answer', () => {
   test('lists the automatic In that remains after leaving Always in', async () => {
     await renderScreen({}, { items: [buildSetting({ inOccurrences: [IN_OCCURRENCE] })] });
 
-    expect(screen.getByText('Your answer is still In: Tue 12 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Your answer is still In: Tue, Jan 12')).toBeOnTheScreen();
   });
 
   test('can only return to Ask me in a read-only group', async () => {

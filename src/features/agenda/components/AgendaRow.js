@@ -40,7 +40,13 @@ export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
             )}
           </View>
         }
-        badges={hasButtons ? <StatusChip key={id} status={status} /> : <AnswerBadge occurrence={occurrence} />}
+        badges={
+          hasButtons ? (
+            <StatusChip key={id} status={status} />
+          ) : (
+            <AnswerBadge occurrence={occurrence} />
+          )
+        }
         onPress={() => openOccurrence(id)}
       >
         {!endsOnStartDay && (

@@ -23,7 +23,11 @@ function MissingAttendanceStatus({ status }) {
 
 function renderRow(occurrence) {
   const { id, isAttendanceMissing, isNotHeld, status } = occurrence;
-  const trailing = isAttendanceMissing ? <MissingAttendanceStatus status={status} /> : <StatusChip key={id} status={status} isNotHeld={isNotHeld} />;
+  const trailing = isAttendanceMissing ? (
+    <MissingAttendanceStatus status={status} />
+  ) : (
+    <StatusChip key={id} status={status} isNotHeld={isNotHeld} />
+  );
   return <OccurrenceRow occurrence={occurrence} trailing={trailing} />;
 }
 

@@ -8,11 +8,13 @@ import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
 import { useDeleteGroup, useLeaveGroup } from '../../members/useGroupExit';
 import { useMuteAction } from '../../notifications/useMuteAction';
 import { describeSchedule } from '../../series/schedule-text';
+import { getMemberAwayPath, getUsualAnswerPath } from '../../standing-answers/routes';
 
 const createLink = (label, icon, path) => ({ label, icon, onPress: () => router.navigate(path) });
 
 export function GroupMenu({ group, visible, onClose, onInvite }) {
   const { t } = useTranslation('groups', { keyPrefix: 'menu' });
+  const { t: tStanding } = useTranslation('standingAnswers');
   const [isSeriesMenuVisible, setIsSeriesMenuVisible] = useState(false);
   const leaveGroup = useLeaveGroup(group);
   const deleteGroup = useDeleteGroup(group);
@@ -42,12 +44,17 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
   };
 
   const actions = [
+    {
+      ...createLink(tStanding('title'), 'check-circle', getUsualAnswerPath(group.id)),
+      hint: tStanding('menuHint'),
+    },
     isAdmin(group) && { label: t('invite'), icon: 'user-plus', onPress: onInvite },
     canManage && createLink(t('edit'), 'edit-2', `${groupPath}/edit`),
     canManage && (group.series.length > 0 ? listSeriesAction : addSeriesAction),
     canManage && createLink(t('addOneOff'), 'calendar', getOneOffPath(group.id)),
     isAdmin(group) && createLink(t('allOccurrences'), 'list', `${groupPath}/events`),
     canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),
+    isAdmin(group) && createLink(tStanding('members.title'), 'sun', getMemberAwayPath(group.id)),
     muteAction,
     // The only member is the last admin, who cannot leave, and so may delete a read-only group.
     !isOnlyMember && leaveAction,

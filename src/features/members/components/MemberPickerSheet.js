@@ -40,7 +40,9 @@ function CandidateList({ groupId, excludedUsers, emptyState, onSelect }) {
                 />
               </ListItem>
             )}
-            ListEmptyComponent={candidates.length > 0 ? <NoMatchState searchText={searchText} /> : emptyState}
+            ListEmptyComponent={
+              candidates.length > 0 ? <NoMatchState searchText={searchText} /> : emptyState
+            }
           />
         )}
       </QueryContent>
@@ -56,7 +58,14 @@ export function MemberPickerSheet({ title, visible, onSelect, onClose, onClosed,
   }
 
   return (
-    <Sheet visible={visible} title={title} scrollable={false} fullHeight onClose={onClose} onClosed={onClosed}>
+    <Sheet
+      visible={visible}
+      title={title}
+      scrollable={false}
+      fullHeight
+      onClose={onClose}
+      onClosed={onClosed}
+    >
       <CandidateList {...listProps} onSelect={selectMember} />
     </Sheet>
   );

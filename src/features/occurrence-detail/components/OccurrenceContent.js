@@ -7,6 +7,7 @@ import { useSession } from '../../../contexts/session';
 import { canManageGroup } from '../../groups/permissions';
 import { LocationSection } from '../../location/components/LocationSection';
 import { ReadOnlyBanner } from '../../premium/components/ReadOnlyBanner';
+import { AwayCard } from '../../standing-answers/components/AwayCard';
 import { useRosterLists } from '../useRosterLists';
 import { DetailsCard } from './DetailsCard';
 import { HeaderCard } from './HeaderCard';
@@ -32,7 +33,7 @@ const getEntryKey = (entry) => entry.userId;
 export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
   const { t } = useTranslation('occurrences');
   const { user } = useSession();
-  const { canRsvp, roster } = occurrence;
+  const { canRsvp, roster, ifNeededUserIds } = occurrence;
   const rosterLists = useRosterLists(roster ?? NO_ENTRIES);
   const { lists, listName, visibleEntries, isExpanded, isSearching, searchText } = rosterLists;
   const canManageRsvps = canRsvp && canManageGroup(occurrence);
@@ -48,11 +49,16 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
       const onPress = canManageRsvps && !isOwn ? openMemberSheet : undefined;
       return (
         <ListItem index={index} count={rowCount}>
-          <RosterRow entry={entry} isOwn={isOwn} onPress={onPress} />
+          <RosterRow
+            entry={entry}
+            isOwn={isOwn}
+            isIfNeeded={ifNeededUserIds?.includes(entry.userId)}
+            onPress={onPress}
+          />
         </ListItem>
       );
     },
-    [canManageRsvps, openMemberSheet, rowCount, user.id],
+    [canManageRsvps, ifNeededUserIds, openMemberSheet, rowCount, user.id],
   );
 
   // `rsvpCard` precedes `LocationSection` while `canRsvp` is true.
@@ -66,6 +72,7 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
       {canManageRsvps && <SubstituteRequestRow occurrence={occurrence} />}
       <LocationSection occurrence={occurrence} />
       {!canRsvp && rsvpCard}
+      <AwayCard occurrence={occurrence} />
       <DetailsCard occurrence={occurrence} />
       {roster && <RosterTabs rosterLists={rosterLists} />}
       {rosterLists.isSearchable && (

@@ -10,7 +10,12 @@ export const RosterRow = memo(function RosterRow({ entry, isOwn, isIfNeeded, onP
   const { t } = useTranslation('occurrences');
   const { userId, displayName, avatarUrl, guests, note, waitlistPosition } = entry;
   const adminText = t('roster.answeredByAdmin', getAdminTextOptions(entry));
-  const subtitle = joinParts([note, entry.isAnsweredByAdmin && adminText, entry.isAutomatic && t(`roster.automatic.${entry.answer}`), isIfNeeded && !entry.answer && t('roster.ifNeeded')]);
+  const subtitle = joinParts([
+    note,
+    entry.isAnsweredByAdmin && adminText,
+    entry.isAutomatic && t(`roster.automatic.${entry.answer}`),
+    isIfNeeded && !entry.answer && t('roster.ifNeeded'),
+  ]);
   const badges = [
     guests > 0 && { tone: 'soft', label: t('roster.guests', { count: guests }) },
     waitlistPosition !== null && { label: t('roster.position', { position: waitlistPosition }) },
