@@ -29,5 +29,5 @@ test('the admin event list shows "3" for two members and a guest', async ({ api,
   const page = await openApp(admin, `/groups/${group.id}/events`);
 
   const firstRow = page.getByRole('button', { name: /Five-a-side/ }).first();
-  await expect(firstRow.getByText(/· 3$/)).toBeVisible();
+  await expect(firstRow.getByText(/· 3 in$/)).toBeVisible();
 });

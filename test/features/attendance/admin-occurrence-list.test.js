@@ -23,7 +23,7 @@ const renderList = (result) =>
 
 test.each([
   [10, /· 3\/10$/],
-  [0, /· 3$/],
+  [0, /· 3 in$/],
 ])('labels a roster of 3 with threshold %d', async (threshold, expected) => {
   await renderList(buildPage([buildOccurrence({ rosterCount: 3, threshold })]));
 

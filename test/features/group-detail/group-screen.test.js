@@ -88,7 +88,7 @@ describe('Upcoming', () => {
 
     await app.emitSocketEvent('rsvp.changed', buildOccurrenceEvent({ rosterCount: 3 }));
 
-    expect(screen.getByText(/· 3\/10$/)).toBeOnTheScreen();
+    expect(screen.getByText(/· 3\/10 · Open$/)).toBeOnTheScreen();
   });
 
   test('shows the description', async () => {
