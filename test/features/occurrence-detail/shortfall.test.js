@@ -16,7 +16,7 @@ test.each([
   [DECISION, /^Decides at 16:00/],
   [
     { decidesAt: '2027-01-11T18:00:00Z', localDecidesAt: '2027-01-11T18:00:00' },
-    /^Decides Mon,? 11 Jan at 18:00/,
+    /^Decides Mon, Jan 11 at 18:00/,
   ],
 ])('a member sees the decision time (%#)', async (fields, expectedText) => {
   await renderOccurrenceScreen(fields);
