@@ -26,6 +26,7 @@ from regulars.services.occurrences.attendance_history import (
     build_sheet_entries,
     load_latest_records,
 )
+from regulars.services.occurrences.occurrences import check_held
 from regulars.services.realtime import emit_group_changed
 from regulars.services.series.standing_answers import reset_after_no_shows
 
@@ -71,8 +72,7 @@ def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
 def save_attendance(occurrence: Occurrence, attendance_input: AttendanceInput) -> None:
     """The caller holds the locks of `authorize_attendance_change`."""
     check_started(occurrence)
-    if occurrence.is_not_held:
-        raise RefusalError("event_not_held", "This event is marked as not held. Undo that first.")
+    check_held(occurrence)
     roster_user_ids = load_roster_user_ids(occurrence)
     stored_records = dict(
         db.session.execute(

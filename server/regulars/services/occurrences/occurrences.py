@@ -273,10 +273,14 @@ def check_not_closed(occurrence: Occurrence) -> None:
         raise RefusalError("event_closed", "This event is closed")
 
 
-def check_attendance_unmarked(occurrence: Occurrence) -> None:
-    """Attendance can be saved from the start, and must not outlive a cancellation or a move."""
+def check_held(occurrence: Occurrence) -> None:
     if occurrence.is_not_held:
         raise RefusalError("event_not_held", "This event is marked as not held. Undo that first.")
+
+
+def check_attendance_unmarked(occurrence: Occurrence) -> None:
+    """Attendance can be saved from the start, and must not outlive a cancellation or a move."""
+    check_held(occurrence)
     if occurrence.attendance_saved_at is not None:
         raise RefusalError(
             "attendance_saved",

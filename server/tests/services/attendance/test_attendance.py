@@ -10,6 +10,7 @@ from tests.support.attendance import (
     put_attendance,
     record_history,
 )
+from tests.support.builders import build_occurrence_body
 from tests.support.clients import get_error_code, put_rsvp
 from tests.support.concurrency import run_simultaneously
 
@@ -46,6 +47,15 @@ def test_cancellation_is_refused_after_saving(builder, group, admin_client, memb
     put_attendance(admin_client, occurrence, {member: False})
 
     response = admin_client.post(f"/occurrences/{occurrence.id}/cancel", json={})
+
+    assert get_error_code(response) == "attendance_saved"
+
+
+def test_move_is_refused_after_saving(builder, group, admin_client, member):
+    occurrence = create_past_occurrence(builder, group, [member], days_ago=0)
+    put_attendance(admin_client, occurrence, {member: False})
+
+    response = admin_client.put(f"/occurrences/{occurrence.id}", json=build_occurrence_body())
 
     assert get_error_code(response) == "attendance_saved"
 

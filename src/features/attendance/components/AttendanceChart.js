@@ -11,7 +11,7 @@ const UNMARKED_BAR_HEIGHT = 36;
 
 function getBarClassName(isAttendanceMissing, isLatest) {
   if (isAttendanceMissing) return 'border border-dashed border-border';
-  return isLatest ? 'bg-accentText' : 'bg-border';
+  return isLatest ? 'bg-accentText' : 'bg-accentText/50';
 }
 
 function Bar({ occurrence, maxCount, isLatest }) {

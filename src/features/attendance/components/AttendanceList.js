@@ -23,7 +23,7 @@ export function AttendanceList({ sheet, draft, onAddAttendee, onRefresh }) {
     () => partition(filterByDisplayName(entries, searchText), 'isUnlisted'),
     [entries, searchText],
   );
-  const hasRoster = entries.some(({ isUnlisted }) => !isUnlisted);
+  const hasRosterMatches = rosterMatches.length > 0;
 
   const renderRow = (entry, key) => (
     <AttendanceRow
@@ -47,7 +47,6 @@ export function AttendanceList({ sheet, draft, onAddAttendee, onRefresh }) {
       {(isSaved || !isReadOnly) && (
         <AttendanceTotals attendedCount={attendedCount} noShowCount={noShowCount} />
       )}
-      {!isSaved && !isReadOnly && hasRoster && <Banner tone="info" message={t('unsavedHint')} />}
       {(entries.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
         <SearchField placeholder={t('search')} value={searchText} onChangeText={setSearchText} />
       )}
@@ -65,10 +64,13 @@ export function AttendanceList({ sheet, draft, onAddAttendee, onRefresh }) {
           )}
         </ListCard>
       )}
-      {rosterMatches.length > 0 && (
+      {!isSaved && !isReadOnly && hasRosterMatches && (
+        <Banner tone="info" message={t('unsavedHint')} />
+      )}
+      {hasRosterMatches && (
         <SectionLabel trailing={!isReadOnly && markAllChip}>{t('listLabel')}</SectionLabel>
       )}
-      {rosterMatches.length + unlistedMatches.length === 0 && (
+      {!hasRosterMatches && unlistedMatches.length === 0 && (
         <NoMatchState searchText={searchText} />
       )}
     </>
