@@ -144,6 +144,7 @@ export const buildOccurrenceEvent = (overrides = {}) =>
     groupId: GROUP_ID,
     occurrenceId: OCCURRENCE_ID,
     version: 2,
+    previousVersion: (overrides.version ?? 2) - 1,
     status: 'open',
     isAcceptingRsvps: isAcceptingRsvps(overrides.status),
     cancelReason: '',
@@ -151,6 +152,7 @@ export const buildOccurrenceEvent = (overrides = {}) =>
     remainingCapacity: null,
     waitlistCount: 0,
     entries: [],
+    vacatedWaitlistPositions: [],
     ...overrides,
   });
 

@@ -13,7 +13,7 @@ from regulars.schemas.app_versions import UpdateRequiredResponse
 from regulars.schemas.base import AlreadySavedResponse, ErrorResponse
 from regulars.schemas.chat import MessageEvent
 from regulars.schemas.edits import EditConflictResponse
-from regulars.schemas.events import GroupEvent, OccurrenceEvent
+from regulars.schemas.events import GroupEvent, OccurrenceEvent, RsvpChangedEvent
 from regulars.schemas.location_shares import LocationEvent
 from regulars.schemas.media import UploadInput
 from regulars.schemas.member_imports import MemberListInput
@@ -29,6 +29,7 @@ EXTRA_MODELS: list[type[BaseModel]] = [
     MemberListInput,
     MessageEvent,
     OccurrenceEvent,
+    RsvpChangedEvent,
     UpdateRequiredResponse,
 ]
 # APIFlask cannot declare a body that has two forms.

@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { createContext, useContext } from 'react';
 
-import { ChangeLog } from './change-log';
+import { ChangeLog, hasDuplicateWaitlistPosition } from './change-log';
 
 /**
  * Says where the occurrences are in the data of one kind of query.
@@ -27,8 +27,8 @@ export class OccurrenceCache {
     });
   }
 
-  publishChange(change) {
-    this.changeLog.add(change);
+  publishChange(...changes) {
+    this.changeLog.add(changes);
     this.getQueries().forEach((query) => this.updateQuery(query));
   }
 
@@ -51,6 +51,9 @@ export class OccurrenceCache {
 
   /** After `updateQuery`, this is true only of a query with a version gap. */
   isOutdated = (query) => this.listOccurrences(query).some(this.changeLog.isOutdated);
+
+  needsRefetch = (query) =>
+    this.isOutdated(query) || this.listOccurrences(query).some(hasDuplicateWaitlistPosition);
 
   updateQuery(query) {
     if (!this.isOutdated(query)) return;

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 // Longer than a request, and than the wait for a missing version.
 const RETENTION_MS = 60_000;
 
@@ -8,18 +10,22 @@ const RETENTION_MS = 60_000;
  * @property {number} version
  * @property {object} fields Absolute values of occurrence fields.
  * @property {object[]} entries Changed roster rows.
- * @property {boolean} isComplete Whether `entries` has every row that this version changed.
+ * @property {number | null} previousVersion Null if `entries` can lack a row that changed.
+ * @property {number[]} vacatedWaitlistPositions The waitlisted rows behind them move up.
  */
 
 /** @returns {Change} */
 export function createChangeFromEvent(event) {
-  const { groupId, occurrenceId, version, entries, isAcceptingRsvps, ...fields } = event;
+  const { groupId, isAcceptingRsvps, ...values } = event;
+  const { occurrenceId, version, previousVersion, entries, vacatedWaitlistPositions, ...fields } =
+    values;
   return {
     occurrenceId,
     version,
+    previousVersion,
     fields: { ...fields, canRsvp: isAcceptingRsvps },
     entries,
-    isComplete: true,
+    vacatedWaitlistPositions,
   };
 }
 
@@ -27,8 +33,26 @@ export function createChangeFromEvent(event) {
 export function createChangeFromResponse(occurrence, { id: userId, displayName, avatarUrl }) {
   const { id, version, myRsvp, roster, ...fields } = occurrence;
   const ownEntries = myRsvp ? [{ userId, displayName, avatarUrl, ...myRsvp }] : [];
-  const entries = roster ?? ownEntries;
-  return { occurrenceId: id, version, fields, entries, isComplete: roster !== undefined };
+  return {
+    occurrenceId: id,
+    version,
+    previousVersion: roster ? version - 1 : null,
+    fields,
+    entries: roster ?? ownEntries,
+    vacatedWaitlistPositions: [],
+  };
+}
+
+/** A response's roster can be newer than its `version`, and is then renumbered twice. */
+export function hasDuplicateWaitlistPosition({ roster = [] }) {
+  const positions = roster.map((row) => row.waitlistPosition).filter(Boolean);
+  return new Set(positions).size < positions.length;
+}
+
+/** Returns an RSVP or roster row with its waitlist position after `vacatedPositions` are filled. */
+function renumberWaitlistEntry(rsvp, vacatedPositions) {
+  const offset = vacatedPositions.filter((position) => position < rsvp?.waitlistPosition).length;
+  return offset > 0 ? { ...rsvp, waitlistPosition: rsvp.waitlistPosition - offset } : rsvp;
 }
 
 /**
@@ -45,11 +69,14 @@ export class ChangeLog {
     this.userId = userId;
   }
 
-  add(change) {
+  add(changes) {
     const now = Date.now();
-    this.changes = [...this.changes, { ...change, receivedAt: now }]
-      .filter(({ receivedAt }) => now - receivedAt < RETENTION_MS)
-      .sort((left, right) => left.version - right.version);
+    const retainedChanges = this.changes.filter(
+      ({ receivedAt }) => now - receivedAt < RETENTION_MS,
+    );
+    const newChanges = changes.map((change) => ({ ...change, receivedAt: now }));
+    // Within a version, an event that renumbers the waitlist precedes a response's final positions.
+    this.changes = sortBy([...retainedChanges, ...newChanges], ['version', 'previousVersion']);
   }
 
   getChangesAfter = ({ id, version }) =>
@@ -58,16 +85,37 @@ export class ChangeLog {
   isOutdated = (occurrence) => this.getChangesAfter(occurrence).length > 0;
 
   /**
+   * Returns the changes after `occurrence`, each with the `contiguousVersion` that it leads to.
+   * Renumbering is not idempotent, so only the replay that advances the version applies it.
+   */
+  listReplaySteps(occurrence) {
+    let contiguousVersion = occurrence.version;
+    return this.getChangesAfter(occurrence).map((change) => {
+      if (change.previousVersion !== contiguousVersion) {
+        return { ...change, contiguousVersion, vacatedWaitlistPositions: [] };
+      }
+      contiguousVersion = change.version;
+      return { ...change, contiguousVersion };
+    });
+  }
+
+  /**
    * Returns the roster `rows` of `occurrence`. Unchanged rows keep their index and identity.
    * A row keeps its `displayName`: the entry made from a response has the account's name, which
    * lacks the group's suffix.
    */
   applyToRows = (occurrence, rows) => {
-    const entries = this.getChangesAfter(occurrence).flatMap((change) => change.entries);
     const rowByUserId = new Map(rows.map((row) => [row.userId, row]));
-    for (const entry of entries) {
-      const { displayName } = rowByUserId.get(entry.userId) ?? entry;
-      rowByUserId.set(entry.userId, { ...entry, displayName });
+    for (const { entries, vacatedWaitlistPositions } of this.listReplaySteps(occurrence)) {
+      if (vacatedWaitlistPositions.length > 0) {
+        rowByUserId.forEach((row, userId) =>
+          rowByUserId.set(userId, renumberWaitlistEntry(row, vacatedWaitlistPositions)),
+        );
+      }
+      for (const entry of entries) {
+        const { displayName } = rowByUserId.get(entry.userId) ?? entry;
+        rowByUserId.set(entry.userId, { ...entry, displayName });
+      }
     }
     return [...rowByUserId.values()];
   };
@@ -75,10 +123,12 @@ export class ChangeLog {
   applyToOccurrence = (occurrence) => {
     if (!this.isOutdated(occurrence)) return occurrence;
     const result = { ...occurrence };
-    for (const { version, fields, entries, isComplete } of this.getChangesAfter(occurrence)) {
-      const ownEntry = entries.find(({ userId }) => userId === this.userId);
-      Object.assign(result, fields, ownEntry && { myRsvp: convertToRsvp(ownEntry) });
-      if (isComplete && version === result.version + 1) result.version = version;
+    for (const step of this.listReplaySteps(occurrence)) {
+      const ownEntry = step.entries.find(({ userId }) => userId === this.userId);
+      const myRsvp = ownEntry
+        ? convertToRsvp(ownEntry)
+        : renumberWaitlistEntry(result.myRsvp, step.vacatedWaitlistPositions);
+      Object.assign(result, step.fields, { myRsvp, version: step.contiguousVersion });
     }
     result.canRsvp &&= !result.isReadOnly;
     result.roster &&= this.applyToRows(occurrence, occurrence.roster);

@@ -34,9 +34,9 @@ export function useLiveUpdates() {
 
   useEffect(() => cache.start(), [cache]);
 
-  function applyEvent(event) {
-    cache.publishChange(createChangeFromEvent(event));
-    scheduleGapCheck({ predicate: cache.isOutdated });
+  function applyEvent({ earlierEvents = [], ...event }) {
+    cache.publishChange(...[...earlierEvents, event].map(createChangeFromEvent));
+    scheduleGapCheck({ predicate: cache.needsRefetch });
   }
 
   useSocketEvent('rsvp.changed', applyEvent);

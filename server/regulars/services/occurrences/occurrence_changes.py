@@ -1,7 +1,6 @@
 """The effects of any change to a locked occurrence: version, status, events and notifications."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
 from regulars.context import get_now
@@ -19,8 +18,10 @@ from regulars.schemas.events import OccurrenceEvent
 from regulars.schemas.rsvps import RosterEntry
 from regulars.services.chat.status_messages import update_status_message
 from regulars.services.occurrences.automatic_answers import apply_automatic_answers
+from regulars.services.occurrences.event_batches import emit_rsvp_changed
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.shortfall_times import handle_new_shortfall, is_request_imminent
+from regulars.services.occurrences.waitlist_moves import compact_entries
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_event
 
@@ -40,19 +41,23 @@ def publish_change(
     """
     now = get_now()
     previous_status = previous_status or occurrence.status
+    previous_version = occurrence.version
     occurrence.version += 1
     if previous_status not in ANSWERABLE_STATUSES and is_accepting_rsvps(occurrence, now):
         entries = [*entries, *(apply_automatic_answers(occurrence) or [])]
-    entry_by_user_id = {entry.user_id: entry for entry in entries}
+    entries, vacated_positions = compact_entries(entries)
+    if vacated_positions:
+        # App 1.0 cannot renumber a waitlist, and refetches when it finds a version missing.
+        occurrence.version += 1
     occurrence.status = compute_status(occurrence, now)
 
-    event = build_event(occurrence, list(entry_by_user_id.values()), now)
+    event = build_event(occurrence, previous_version, entries, vacated_positions)
     has_new_status = occurrence.status is not previous_status
     if has_new_status:
         handle_transition(occurrence, previous_status, actor_id)
         emit_event(occurrence.group_id, "occurrence.status", event)
-    if entry_by_user_id or not has_new_status:
-        emit_event(occurrence.group_id, "rsvp.changed", event)
+    if entries or not has_new_status:
+        emit_rsvp_changed(event)
 
 
 def handle_transition(
@@ -90,17 +95,22 @@ def handle_transition(
 
 
 def build_event(
-    occurrence: Occurrence, entries: list[RosterEntry], now: datetime
+    occurrence: Occurrence,
+    previous_version: int,
+    entries: list[RosterEntry],
+    vacated_positions: list[int],
 ) -> OccurrenceEvent:
     return OccurrenceEvent(
         group_id=occurrence.group_id,
         occurrence_id=occurrence.id,
         version=occurrence.version,
+        previous_version=previous_version,
         status=occurrence.status,
-        is_accepting_rsvps=is_accepting_rsvps(occurrence, now),
+        is_accepting_rsvps=is_accepting_rsvps(occurrence, get_now()),
         cancel_reason=occurrence.cancel_reason,
         roster_count=occurrence.roster_count,
         remaining_capacity=compute_remaining_capacity(occurrence.capacity, occurrence.roster_count),
         waitlist_count=occurrence.waitlist_count,
         entries=entries,
+        vacated_waitlist_positions=vacated_positions,
     )

@@ -22,6 +22,7 @@ from regulars.schemas.rsvps import RosterEntry
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import is_read_only
 from regulars.services.occurrences.roster_views import build_roster_entry
+from regulars.services.occurrences.waitlist_moves import MovedEntry
 from regulars.services.outbox import enqueue_event
 
 
@@ -84,10 +85,12 @@ def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> li
         can_answer = not (user.is_suspended or is_read_only(user, is_earliest_membership))
         if can_promote and can_answer and fits_roster(occurrence, rsvp):
             promote_waitlist_entry(occurrence, rsvp, actor_id)
-        else:
-            append_to_waitlist(occurrence, rsvp)
-        if rsvp.waitlist_position != previous_position:
             changed_entries.append(build_roster_entry(user, rsvp, names))
+            continue
+        append_to_waitlist(occurrence, rsvp)
+        if offset := (previous_position or 0) - occurrence.waitlist_count:
+            entry = build_roster_entry(user, rsvp, names)
+            changed_entries.append(MovedEntry(**dict(entry), offset=offset))
     return changed_entries
 
 
