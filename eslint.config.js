@@ -30,6 +30,7 @@ const FEATURE_ORDER = [
   // Features that own data.
   ['standing-answers'],
   ['attendance', 'invitations', 'notifications', 'series'],
+  ['costs'],
   ['chat', 'members'],
   ['account', 'location'],
   ['groups'],

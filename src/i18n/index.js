@@ -9,6 +9,7 @@ import attendance from './en/attendance.json';
 import auth from './en/auth.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
+import costs from './en/costs.json';
 import groups from './en/groups.json';
 import invitations from './en/invitations.json';
 import location from './en/location.json';
@@ -30,6 +31,7 @@ const en = {
   auth,
   chat,
   common,
+  costs,
   groups,
   invitations,
   location,

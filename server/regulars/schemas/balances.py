@@ -63,7 +63,6 @@ class PaymentClaimView(Schema):
     id: UUID
     amount_minor: int
     created_at: datetime
-    local_created_at: WallClockDateTime
     is_rejected: bool
 
 
@@ -118,4 +117,3 @@ class BalanceListView(LedgerView):
     remindable_count: int = Field(description="The other members whom a reminder would reach.")
     unreachable_count: int = Field(description="The others with an amount due whom it would not.")
     next_reminder_at: datetime | None = Field(description="Set while a reminder is too recent.")
-    local_next_reminder_at: WallClockDateTime | None

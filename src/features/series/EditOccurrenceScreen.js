@@ -32,6 +32,7 @@ function EditOccurrenceForm({ occurrence }) {
   return (
     <EditorScreen
       form={form}
+      currency={occurrence.currency}
       overline={occurrence.groupName}
       title={t('editOccurrence.title')}
       saveLabel={t('editOccurrence.save')}
@@ -41,7 +42,11 @@ function EditOccurrenceForm({ occurrence }) {
         tone="info"
         message={t(seriesId ? 'editOccurrence.seriesHint' : 'editOccurrence.oneOffHint')}
       />
-      <OccurrenceFields groupId={groupId} timeZone={occurrence.timeZone} />
+      <OccurrenceFields
+        groupId={groupId}
+        timeZone={occurrence.timeZone}
+        currency={occurrence.currency}
+      />
     </EditorScreen>
   );
 }

@@ -74,12 +74,17 @@ function EditSeriesForm({ series }) {
   return (
     <EditorScreen
       form={form}
+      currency={series.currency}
       overline={series.groupName}
       title={t('editSeries.title')}
       saveLabel={t('editSeries.review')}
       isReadOnly={isReadOnly}
     >
-      <SeriesFields groupId={series.groupId} timeZone={series.timeZone} />
+      <SeriesFields
+        groupId={series.groupId}
+        timeZone={series.timeZone}
+        currency={series.currency}
+      />
       <Button
         variant="danger"
         label={t('end.open')}

@@ -31,7 +31,12 @@ function NewSeriesForm({ group }) {
       isReadOnly={group.isReadOnly}
       onBack={openGroup}
     >
-      <SeriesFields groupId={group.id} timeZone={group.timeZone} hasPreview />
+      <SeriesFields
+        groupId={group.id}
+        timeZone={group.timeZone}
+        currency={group.currency}
+        hasPreview
+      />
     </EditorScreen>
   );
 }

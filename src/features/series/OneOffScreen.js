@@ -28,7 +28,12 @@ function OneOffForm({ group }) {
       saveLabel={t('oneOff.save')}
       isReadOnly={group.isReadOnly}
     >
-      <OccurrenceFields groupId={group.id} timeZone={group.timeZone} hasLeadTimes />
+      <OccurrenceFields
+        groupId={group.id}
+        timeZone={group.timeZone}
+        currency={group.currency}
+        hasLeadTimes
+      />
     </EditorScreen>
   );
 }

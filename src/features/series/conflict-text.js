@@ -18,9 +18,9 @@ const describeStart = (values) =>
       });
 
 /** Returns a line for each newer value of a series or occurrence that `formValues` would replace. */
-export function describeConflict({ currentValues, conflictingFields }, formValues) {
+export function describeConflict({ currentValues, conflictingFields }, formValues, currency) {
   const newerValues = { ...formValues, ...pick(currentValues, conflictingFields) };
-  const details = describeChangedDetails(formValues, newerValues);
+  const details = describeChangedDetails({ ...formValues, currency }, newerValues);
   const hasNewerStart = conflictingFields.some((name) => START_FIELDS.includes(name));
   return hasNewerStart ? [describeStart(currentValues), ...details] : details;
 }

@@ -30,6 +30,8 @@ const DETAIL_FIELDS = [
   'capacity',
   'guestLimit',
   'decisionLeadHours',
+  'costMinor',
+  'costMode',
 ];
 
 const buildDefaults = (group) => ({
@@ -45,6 +47,8 @@ const buildDefaults = (group) => ({
   capacity: null,
   guestLimit: MAX_GUESTS,
   decisionLeadHours: 0,
+  costMinor: null,
+  costMode: 'total',
   rsvpLeadDays: 7,
   reminderLeadHours: 24,
 });

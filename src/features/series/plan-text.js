@@ -8,6 +8,7 @@ import {
   formatWeekday,
   getEpochDay,
 } from '../../lib/dates';
+import { describeCost } from '../costs/cost-text';
 import { joinParts } from '../occurrences/occurrence-text';
 
 const translate = (key, values) => i18n.t(`series:review.${key}`, values);
@@ -45,6 +46,9 @@ export function describeChangedDetails(series, values) {
         value: values[name] ? formatValue(values[name]) : translate('noValue'),
       }),
     );
+  if (values.costMinor !== series.costMinor || values.costMode !== series.costMode) {
+    lines.push(translate('details.cost', { value: describeCost(values, series.currency) }));
+  }
   const hasNewPin = values.lat !== series.lat || values.lng !== series.lng;
   return hasNewPin && values.venueName === series.venueName
     ? [...lines, translate('details.pin')]

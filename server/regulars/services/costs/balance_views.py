@@ -46,7 +46,6 @@ def build_balance(access: GroupAccess, user: User, cursor: str = "") -> BalanceV
     rows = db.session.execute(select_entry_page(group.id, user.id, cursor)).all()
     items = [build_entry_view(row, group) for row in rows[:PAGE_SIZE]]
     summary = build_summary(
-        group,
         user,
         load_member_names(group.id),
         owed_minor=load_owed_minor(group.id, user.id),
@@ -125,7 +124,6 @@ def build_balance_list(access: GroupAccess) -> BalanceListView:
     items = []
     for user, is_member in holders:
         summary = build_summary(
-            group,
             user,
             names,
             owed_minor=owed_by_user_id.get(user.id, 0),
@@ -140,7 +138,6 @@ def build_balance_list(access: GroupAccess) -> BalanceListView:
         )
     due_by_user_id = compute_due_by_user_id(owed_by_user_id, claims)
     remindable_count = count_remindable_members(access, due_by_user_id)
-    next_reminder_at = compute_next_reminder_at(group)
     return BalanceListView(
         **dict(build_ledger_view(access)),
         items=sorted(items, key=lambda item: (-item.owed_minor, item.display_name.casefold())),
@@ -149,10 +146,7 @@ def build_balance_list(access: GroupAccess) -> BalanceListView:
         deleted_accounts_owed_minor=owed_by_user_id.get(None, 0),
         remindable_count=remindable_count,
         unreachable_count=len(due_by_user_id.keys() - {access.user.id}) - remindable_count,
-        next_reminder_at=next_reminder_at,
-        local_next_reminder_at=convert_to_local(next_reminder_at, group.time_zone)
-        if next_reminder_at
-        else None,
+        next_reminder_at=compute_next_reminder_at(group),
     )
 
 
@@ -200,7 +194,6 @@ def build_ledger_view(access: GroupAccess) -> LedgerView:
 
 
 def build_summary(
-    group: Group,
     user: User,
     names: MemberNames,
     *,
@@ -214,15 +207,5 @@ def build_summary(
         avatar_url=build_avatar_url(user.avatar_key),
         owed_minor=owed_minor,
         is_former_member=not is_member,
-        claim=build_claim_view(claim, group) if claim else None,
-    )
-
-
-def build_claim_view(claim: PaymentClaim, group: Group) -> PaymentClaimView:
-    return PaymentClaimView(
-        id=claim.id,
-        amount_minor=claim.amount_minor,
-        created_at=claim.created_at,
-        local_created_at=convert_to_local(claim.created_at, group.time_zone),
-        is_rejected=claim.is_rejected,
+        claim=PaymentClaimView.model_validate(claim) if claim else None,
     )

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../components/ui';
+import { buildBalanceAction } from '../../costs/menu-action';
 import { canManageGroup, isAdmin } from '../../groups/permissions';
 import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
 import { useDeleteGroup, useLeaveGroup } from '../../members/useGroupExit';
@@ -53,6 +54,7 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
     canManage && (group.series.length > 0 ? listSeriesAction : addSeriesAction),
     canManage && createLink(t('addOneOff'), 'calendar', getOneOffPath(group.id)),
     isAdmin(group) && createLink(t('allOccurrences'), 'list', `${groupPath}/events`),
+    buildBalanceAction(group),
     canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),
     isAdmin(group) && createLink(tStanding('members.title'), 'sun', getMemberAwayPath(group.id)),
     muteAction,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, EmptyState, ListCard, ListRow } from '../../../components/ui';
 import { EmailVerificationCard } from '../../auth/components/EmailVerificationCard';
+import { OwnBalanceRow } from '../../costs/components/OwnBalanceRow';
 import { canManageGroup } from '../../groups/permissions';
 import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
 import { NextUpCard } from './NextUpCard';
@@ -47,6 +48,7 @@ export function UpcomingHeader({ group, nextOccurrence, onInvite }) {
           attendees={hasOutdatedAttendees ? [] : group.nextOccurrenceAttendees}
         />
       )}
+      <OwnBalanceRow group={group} />
       {!group.setupGuide && group.occurrences.length === 0 && <EmptyUpcoming group={group} />}
       {!group.setupGuide && group.memberCount === 1 && canManageGroup(group) && (
         <ListCard>

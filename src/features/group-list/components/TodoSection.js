@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, SectionLabel } from '../../../components/ui';
 import { formatShortDate } from '../../../lib/dates';
+import { openBalances } from '../../costs/routes';
 import { openGroupChat } from '../../groups/routes';
 import { joinParts } from '../../occurrences/occurrence-text';
 import { openAttendance, openOccurrence } from '../../occurrences/routes';
@@ -10,6 +11,7 @@ import { openAttendance, openOccurrence } from '../../occurrences/routes';
 const ROW_BY_KIND = {
   shortfall: { icon: 'user-plus', openItem: ({ occurrence }) => openOccurrence(occurrence.id) },
   reported_messages: { icon: 'flag', openItem: ({ groupId }) => openGroupChat(groupId) },
+  payment_claims: { icon: 'credit-card', openItem: ({ groupId }) => openBalances(groupId) },
   unmarked_attendance: {
     icon: 'check-square',
     openItem: ({ occurrence }) => openAttendance(occurrence.id),

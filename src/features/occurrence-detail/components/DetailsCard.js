@@ -1,4 +1,6 @@
 import { ListCard } from '../../../components/ui';
+import { PriceRow } from '../../costs/components/PriceRow';
+import { hasPrice } from '../../costs/cost-text';
 import { VenueRow } from '../../location/components/VenueRow';
 import { hasPendingDecision } from '../../occurrences/shortfall';
 import { DecisionRow } from './DecisionRow';
@@ -9,6 +11,7 @@ export function DetailsCard({ occurrence }) {
     <ListCard>
       {hasPendingDecision(occurrence) && <DecisionRow occurrence={occurrence} />}
       <VenueRow occurrence={occurrence} />
+      {hasPrice(occurrence) && <PriceRow occurrence={occurrence} />}
     </ListCard>
   );
 }

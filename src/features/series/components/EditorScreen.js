@@ -55,7 +55,7 @@ export const getRoleRefusal = ({ role }) => (role === 'admin' ? null : 'notAdmin
  * The frame of an editor, whose fields read `form` from context. Errors are repeated by the button,
  * as their field may be off screen.
  */
-export function EditorScreen({ form, saveLabel, isReadOnly, children, ...headerProps }) {
+export function EditorScreen({ form, currency, saveLabel, isReadOnly, children, ...headerProps }) {
   const { t } = useTranslation('series');
   const { errors } = useFormState({ control: form.control });
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
@@ -67,7 +67,7 @@ export function EditorScreen({ form, saveLabel, isReadOnly, children, ...headerP
         <>
           {form.conflict && (
             <ConflictNotice
-              lines={describeConflict(form.conflict, form.getValues())}
+              lines={describeConflict(form.conflict, form.getValues(), currency)}
               onAccept={form.acceptNewerValues}
             />
           )}

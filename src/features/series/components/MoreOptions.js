@@ -3,12 +3,14 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListCard } from '../../../components/ui';
+import { CostRow } from '../../costs/components/CostRow';
 import { MAX_GUESTS } from '../../occurrences/roster';
 import { DecisionRow } from './DecisionRow';
 import { CapacityRow, EndDateRow, GuestLimitRow } from './RuleRows';
 
 /** An editor shows the `Row` of each option whose field `name` is among its form's values. */
 const OPTIONS = [
+  { name: 'costMinor', unsetValue: null, Row: CostRow },
   { name: 'capacity', unsetValue: null, Row: CapacityRow },
   { name: 'decisionLeadHours', unsetValue: 0, Row: DecisionRow },
   { name: 'guestLimit', unsetValue: MAX_GUESTS, Row: GuestLimitRow },
@@ -16,7 +18,7 @@ const OPTIONS = [
 ];
 
 /** The optional settings of a series or an occurrence, collapsed unless one of them is set. */
-export function MoreOptions() {
+export function MoreOptions({ currency }) {
   const { t } = useTranslation('series');
   const values = useFormContext().getValues();
   const options = OPTIONS.filter(({ name }) => name in values);
@@ -37,7 +39,7 @@ export function MoreOptions() {
   return (
     <ListCard>
       {options.map(({ name, Row }) => (
-        <Row key={name} />
+        <Row key={name} currency={currency} />
       ))}
     </ListCard>
   );

@@ -8,7 +8,7 @@ import { NumberRow, ReminderRow } from './RuleRows';
 import { StartFields } from './StartFields';
 
 /** The fields of one date. Lead times can be set only when it is created. */
-export function OccurrenceFields({ groupId, timeZone, hasLeadTimes = false }) {
+export function OccurrenceFields({ groupId, timeZone, currency, hasLeadTimes = false }) {
   const { t } = useTranslation('series');
   return (
     <>
@@ -31,7 +31,7 @@ export function OccurrenceFields({ groupId, timeZone, hasLeadTimes = false }) {
         {hasLeadTimes && <NumberRow name="rsvpLeadDays" />}
         {hasLeadTimes && <ReminderRow />}
       </ListCard>
-      <MoreOptions />
+      <MoreOptions currency={currency} />
     </>
   );
 }

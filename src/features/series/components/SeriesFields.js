@@ -4,7 +4,7 @@ import { MoreOptions } from './MoreOptions';
 import { NumberRow, ReminderRow } from './RuleRows';
 import { ScheduleCard } from './ScheduleCard';
 
-export function SeriesFields({ groupId, timeZone, hasPreview = false }) {
+export function SeriesFields({ groupId, timeZone, currency, hasPreview = false }) {
   return (
     <>
       <DetailsCard groupId={groupId} />
@@ -14,7 +14,7 @@ export function SeriesFields({ groupId, timeZone, hasPreview = false }) {
         <NumberRow name="rsvpLeadDays" />
         <ReminderRow />
       </ListCard>
-      <MoreOptions />
+      <MoreOptions currency={currency} />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { BalanceListScreen as default } from '../../../../../src/features/costs/BalanceListScreen';

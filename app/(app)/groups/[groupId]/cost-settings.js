@@ -1,0 +1,1 @@
+export { CostSettingsScreen as default } from '../../../../src/features/costs/CostSettingsScreen';
