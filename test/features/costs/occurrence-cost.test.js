@@ -55,7 +55,7 @@ test('creates a series with a typed cost', async () => {
   await pressControl('radio', 'Per person');
   await pressButton('Done');
 
-  await pressButton(/^Create/);
+  await pressButton('Save series');
 
   const [{ body }] = server.getRequests('POST /groups/{id}/series');
   expect(body).toMatchObject({ costMinor: 550, costMode: 'per_person' });

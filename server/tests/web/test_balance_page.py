@@ -1,0 +1,79 @@
+import pytest
+
+from tests.support.costs import charge_members, get_balances, put_cost_settings
+
+
+@pytest.fixture
+def balance_path(builder, group, admin, admin_client, member):
+    """`member` and `admin` each owe £5.50."""
+    charge_members(builder, group, admin_client, [admin, member], 1100)
+    return f"/groups/{group.id}/balance"
+
+
+@pytest.fixture
+def member_browser(create_browser, member):
+    return create_browser(member)
+
+
+def list_claimed_amounts(admin_client, group):
+    items = get_balances(admin_client, group)["items"]
+    return [item["claim"]["amountMinor"] for item in items if item["claim"]]
+
+
+def test_page_shows_the_balance_and_its_lines(member_browser, balance_path):
+    member_browser.visit(balance_path)
+
+    assert member_browser.heading == "You owe £5.50"
+    assert "Five-a-side Sat 9 Jan £5.50" in member_browser.text
+
+
+def test_instructions_stay_text(group, admin_client, member_browser, balance_path):
+    put_cost_settings(admin_client, group, paymentInstructions="<b>Cash</b>")
+
+    assert "<b>Cash</b>" in member_browser.visit(balance_path).text
+
+
+def test_claim_is_for_the_amount_that_the_page_showed(
+    builder, group, admin_client, member, member_browser, balance_path
+):
+    member_browser.visit(balance_path)
+    charge_members(builder, group, admin_client, [member], 900)
+
+    member_browser.press("I’ve paid £5.50")
+
+    assert list_claimed_amounts(admin_client, group) == [550]
+
+
+def test_claim_can_be_undone(group, admin_client, member_browser, balance_path):
+    member_browser.visit(balance_path).press("I’ve paid £5.50")
+
+    member_browser.press("Undo")
+
+    assert list_claimed_amounts(admin_client, group) == []
+
+
+def test_visitor_can_sign_in_to_the_page(create_browser, member, balance_path):
+    browser = create_browser().visit(balance_path)
+
+    browser.press("Email me a link", email=member.email)
+
+    assert browser.heading == "Check your email"
+
+
+def test_event_page_shows_the_price(builder, group, member, member_browser):
+    occurrence = builder.create_occurrence(group, cost_minor=6000)
+    builder.create_rsvp(occurrence, member, guests=2)
+
+    member_browser.visit(f"/events/{occurrence.id}")
+
+    assert "£20.00 each £60.00 between 3 so far" in member_browser.text
+
+
+def test_account_page_links_to_the_balance(member_browser, balance_path):
+    member_browser.visit("/account").press("You owe £5.50 Football")
+
+    assert member_browser.path == balance_path
+
+
+def test_account_page_has_no_balances_without_a_ledger(member_browser):
+    assert "Balances" not in member_browser.visit("/account").text
