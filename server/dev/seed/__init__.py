@@ -7,6 +7,7 @@ from dev.seed.badminton import seed_badminton
 from dev.seed.book_club import seed_book_club
 from dev.seed.breaks import seed_breaks
 from dev.seed.chat import seed_chat
+from dev.seed.costs import seed_costs
 from dev.seed.football import seed_football
 from dev.seed.polls import seed_announcement, seed_poll
 from dev.seed.run_club import seed_run_club
@@ -21,6 +22,7 @@ def seed_database() -> None:
     football = seed_football(accounts)
     seed_announcement(football)
     seed_poll(football)
+    seed_costs(football, accounts)
     seed_chat(football, accounts)
     seed_standing_answers(football, accounts)
     seed_book_club(accounts)

@@ -13,6 +13,7 @@ from regulars.context import get_now
 from regulars.domain.enums import Answer, Role
 from regulars.domain.limits import INVITATION_LIFETIME_DAYS
 from regulars.domain.local_time import convert_to_instant, convert_to_local
+from regulars.domain.money import get_default_currency
 from regulars.domain.recurrence import build_rule
 from regulars.models import (
     Attendance,
@@ -75,6 +76,7 @@ def add_group(name: str, members: Sequence[User], *, age: timedelta, **fields: A
         created_at=created_at,
         **fields,
     )
+    group.set_currency(get_default_currency(TIME_ZONE))
     db.session.add(group)
     db.session.flush()
     db.session.add_all(

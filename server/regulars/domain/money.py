@@ -48,9 +48,11 @@ def list_currency_codes() -> frozenset[str]:
 
 def get_default_currency(time_zone: str) -> Currency:
     canonical_zone = get_global("zone_aliases").get(time_zone, time_zone)
-    codes = get_territory_currencies(get_global("zone_territories").get(canonical_zone, "ZZ"))
-    # The codes are ordered by their start, so the last is the successor during a changeover.
-    return build_currency(codes[-1] if codes else FALLBACK_CURRENCY_CODE)
+    country_code = get_global("zone_territories").get(canonical_zone, "ZZ")
+    codes = get_territory_currencies(country_code)
+    # Bhutan has both BTN and INR, for example.
+    own_codes = [code for code in codes if code.startswith(country_code)]
+    return build_currency([*own_codes, *codes, FALLBACK_CURRENCY_CODE][0])
 
 
 def convert_to_major(amount_minor: int, currency: Currency) -> Decimal:

@@ -20,6 +20,7 @@ from regulars.domain.money import (
         ("Asia/Tokyo", ("JPY", 0)),
         ("Asia/Kuwait", ("KWD", 3)),
         ("Asia/Calcutta", ("INR", 2)),
+        ("America/Port-au-Prince", ("HTG", 2)),
         ("UTC", ("USD", 2)),
     ],
 )
