@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, IconButton } from '../../../components/ui';
 import { useNotHeldAction } from '../../attendance/useNotHeldAction';
+import { usePastCostAction } from '../../costs/usePastCostAction';
 import { canManageGroup } from '../../groups/permissions';
 import { openAttendance } from '../../occurrences/routes';
 import { hasFinalStatus, useHasStarted } from '../../occurrences/timing';
@@ -19,6 +20,7 @@ function AdminMenu({ occurrence, groupAction }) {
   const [isCancelling, setIsCancelling] = useState(false);
   const reminderAction = useManualReminder(occurrence);
   const substituteAction = useSubstituteAction(occurrence);
+  const pastCost = usePastCostAction(occurrence);
   const undoAction = useUndoCancellation(occurrence);
   const { id, groupId, seriesId, status, isNotHeld, canRsvp } = occurrence;
   const isEditable = !hasFinalStatus(occurrence);
@@ -47,6 +49,7 @@ function AdminMenu({ occurrence, groupAction }) {
         onPress: () => openAttendance(id),
       },
     (status === 'completed' || isNotHeld) && notHeldAction,
+    pastCost.action,
     groupAction,
     undoAction,
     isEditable && {
@@ -70,6 +73,7 @@ function AdminMenu({ occurrence, groupAction }) {
         actions={actions}
         onClose={() => setIsMenuVisible(false)}
       />
+      {pastCost.sheet}
       <CancellationSheet
         occurrence={occurrence}
         visible={isCancelling}
