@@ -26,7 +26,15 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 const FEATURE_ORDER = [
   ['navigation'],
   // Screens that compose several features.
-  ['agenda', 'group-detail', 'group-list', 'occurrence-detail', 'paywall', 'settings'],
+  [
+    'agenda',
+    'group-detail',
+    'group-list',
+    'occurrence-detail',
+    'paywall',
+    'poll-editor',
+    'settings',
+  ],
   // Features that own data.
   ['standing-answers'],
   ['attendance', 'invitations', 'notifications', 'series'],

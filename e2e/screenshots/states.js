@@ -19,10 +19,19 @@ const buildPaths = ({ group, series, occurrence }) => ({
   'occurrence-edit': `/events/${occurrence.id}/edit`,
   attendance: `/events/${occurrence.id}/attendance`,
   invitation: `/join/${group.inviteCode}`,
+  'poll-editor': `/groups/${group.id}/polls/new`,
+  announcement: `/groups/${group.id}/announcement`,
   join: '/join',
 });
 
-const ADMIN_SCREEN_NAMES = ['group-edit', 'group-notifications', 'admin-events', 'one-off'];
+const ADMIN_SCREEN_NAMES = [
+  'group-edit',
+  'group-notifications',
+  'admin-events',
+  'one-off',
+  'poll-editor',
+  'announcement',
+];
 const SCREEN_NAMES_BY_STATE = {
   loading: [...ADMIN_SCREEN_NAMES, 'occurrence-edit', 'attendance', 'invitation'],
   error: [...ADMIN_SCREEN_NAMES, 'occurrence-edit', 'attendance', 'invitation', 'group'],

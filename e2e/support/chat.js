@@ -34,7 +34,7 @@ export async function buildTransparentPng(page) {
 }
 
 export async function attachPhoto(page, file = PICTURE_PATH) {
-  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await page.getByRole('button', { name: 'Add a photo, a poll and more' }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from library' }).click();
   await (await fileChooser).setFiles(file);

@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import { isolateRightToLeftText } from '../lib/bidi';
 import account from './en/account.json';
 import agenda from './en/agenda.json';
+import announcements from './en/announcements.json';
 import app from './en/app.json';
 import attendance from './en/attendance.json';
 import auth from './en/auth.json';
@@ -16,6 +17,7 @@ import location from './en/location.json';
 import members from './en/members.json';
 import notifications from './en/notifications.json';
 import occurrences from './en/occurrences.json';
+import polls from './en/polls.json';
 import premium from './en/premium.json';
 import series from './en/series.json';
 import settings from './en/settings.json';
@@ -26,6 +28,7 @@ import standingAnswers from './en/standing-answers.json';
 const en = {
   account,
   agenda,
+  announcements,
   app,
   attendance,
   auth,
@@ -38,6 +41,7 @@ const en = {
   members,
   notifications,
   occurrences,
+  polls,
   premium,
   series,
   settings,

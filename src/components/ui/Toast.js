@@ -25,11 +25,11 @@ function renderToast({ text1, type, isVisible, hide }) {
     <Pressable
       onPress={() => hide()}
       role="alert"
-      className="mx-4 flex-row items-center gap-3 self-stretch rounded-message bg-surfaceInverse px-4 py-3.5"
+      className="mx-4 flex-row items-center gap-3 self-stretch rounded-message border-2 border-background bg-textPrimary px-4 py-3"
       style={{ boxShadow: FLOATING_SHADOW }}
     >
-      <Icon name={TONES[type].icon} tone={type === 'success' ? 'highlight' : 'onInverse'} />
-      <Text tone="onInverse" className="flex-1">
+      <Icon name={TONES[type].icon} tone="onSelected" />
+      <Text tone="onSelected" className="flex-1">
         {text1}
       </Text>
     </Pressable>

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +7,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { EmptyState, ScrollContent, useBottomInset } from '../../components/ui';
 import { useAdapters } from '../../contexts/adapters';
 import { useSession } from '../../contexts/session';
+import { useLiveReceipts } from './announcements/api';
 import { useSetReaction } from './api';
 import { ChatSkeleton } from './components/ChatSkeleton';
 import { Composer, ReadOnlyNotice } from './components/Composer';
@@ -15,6 +16,7 @@ import { MessageList } from './components/MessageList';
 import { PictureViewer } from './components/PictureViewer';
 import { ReactorsSheet } from './components/ReactorsSheet';
 import { hasReacted } from './conversation';
+import { VotesSheet } from './polls/VotesSheet';
 import { buildRows } from './rows';
 import { useConversation } from './useConversation';
 import { useDraft, useDraftQuoteSync } from './useDraft';
@@ -33,6 +35,8 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
   const [menuProps, openMenu] = useMessageModal(conversation);
   const [viewerProps, openPicture] = useMessageModal(conversation);
   const [reactorsProps, openReactors] = useMessageModal(conversation);
+  const [votesProps, openVotes] = useMessageModal(conversation);
+  const [votesOptionIndex, setVotesOptionIndex] = useState(0);
   const [draft, updateDraft] = useDraft(group.id);
   useDraftQuoteSync(group.id, conversation, draft.replyTo, updateDraft);
   const { markerSequence, ...unreadProps } = useUnreadMessages(group.id, conversation, fetchedAt);
@@ -54,6 +58,10 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
       retryMessage,
       openPicture,
       openReactors,
+      openVotes(message, optionIndex) {
+        setVotesOptionIndex(optionIndex);
+        openVotes(message);
+      },
       openMenu(message) {
         haptics.playImpact();
         openMenu(message);
@@ -68,6 +76,7 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
       retryMessage,
       openPicture,
       openReactors,
+      openVotes,
       openMenu,
       haptics,
       setReaction,
@@ -93,7 +102,7 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
         <MessageList
           ref={listRef}
           {...unreadProps}
-          groupId={group.id}
+          group={group}
           rows={rows}
           olderCursor={conversation.startSequence}
           rowActions={rowActions}
@@ -111,7 +120,7 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
         <ReadOnlyNotice />
       ) : (
         <Composer
-          groupId={group.id}
+          group={group}
           inputRef={inputRef}
           draft={draft}
           isReady={isReady}
@@ -130,6 +139,12 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
       />
       <PictureViewer {...viewerProps} />
       <ReactorsSheet {...reactorsProps} />
+      <VotesSheet
+        {...votesProps}
+        group={group}
+        optionIndex={votesOptionIndex}
+        onSelectOption={setVotesOptionIndex}
+      />
     </>
   );
 }
@@ -138,6 +153,7 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
 export function ChatTab({ group }) {
   const bottomInset = useBottomInset();
   const query = useConversation(group.id);
+  useLiveReceipts(group.id);
 
   return (
     <KeyboardAvoidingView

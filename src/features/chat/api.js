@@ -1,4 +1,10 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
 import { buildIdempotentOptions } from '../../api/idempotency';
@@ -29,6 +35,13 @@ export const fetchMessagePage = (groupId, params) =>
  * @returns {Promise<Schemas['MessageView']>}
  */
 export const postMessage = (groupId, body) => apiClient.post(`/groups/${groupId}/messages`, body);
+
+/**
+ * @param {Schemas['AnnouncementInput']} body
+ * @returns {Promise<Schemas['MessageView']>}
+ */
+export const postAnnouncement = (groupId, body) =>
+  apiClient.post(`/groups/${groupId}/announcements`, body);
 
 /**
  * `onProgress` receives the fraction sent.
@@ -122,6 +135,18 @@ export const useReactors = ({ groupId, id, version }) =>
     queryFn: () => apiClient.get(`/messages/${id}/reactions`),
     placeholderData: keepPreviousData,
     gcTime: 0,
+    meta: { persist: false },
+  });
+
+export const getUserPagesKey = (groupId, listKey) => [...queryKeys.group(groupId), ...listKey];
+
+/** An infinite query of a list of users that can be as long as the group. */
+export const useUserPages = (groupId, listKey, path, params) =>
+  useInfiniteQuery({
+    queryKey: [...getUserPagesKey(groupId, listKey), params],
+    queryFn: ({ pageParam: cursor }) => apiClient.get(path, { params: { ...params, cursor } }),
+    initialPageParam: '0',
+    getNextPageParam: (page) => page.nextCursor,
     meta: { persist: false },
   });
 

@@ -14,11 +14,20 @@ export const getStartSequence = (page) => Number(page.nextCursor ?? 0);
 export const eraseDeletedQuote = (quote, original) =>
   original?.isDeleted ? { ...quote, sender: original.sender, text: '', isDeleted: true } : quote;
 
+/** Returns the newer message. A poll's `myVote` has its own version, as most events omit it. */
+function selectNewerMessage(cached, incoming) {
+  if (!cached) return incoming;
+  const [older, newer] =
+    incoming.version >= cached.version ? [cached, incoming] : [incoming, cached];
+  const myVote = older.poll?.myVote;
+  const hasNewerVote = newer.poll && myVote?.version > (newer.poll.myVote?.version ?? 0);
+  return hasNewerVote ? { ...newer, poll: { ...newer.poll, myVote } } : newer;
+}
+
 function mergeMessages(conversation, incomingMessages) {
   const messagesById = new Map(conversation.messages.map((message) => [message.id, message]));
   for (const message of incomingMessages) {
-    const cachedVersion = messagesById.get(message.id)?.version ?? 0;
-    if (message.version >= cachedVersion) messagesById.set(message.id, message);
+    messagesById.set(message.id, selectNewerMessage(messagesById.get(message.id), message));
   }
   function updateQuote(message) {
     const replyTo = eraseDeletedQuote(message.replyTo, messagesById.get(message.replyTo?.id));
@@ -75,6 +84,14 @@ export const applyMessage = (conversation, message) =>
 export function applyReactions(conversation, { messageId, version, reactions }) {
   const message = findMessage(conversation, messageId);
   return message ? applyMessage(conversation, { ...message, version, reactions }) : conversation;
+}
+
+/** The event's `vote` becomes `myVote` if it is that of `userId`. */
+export function applyPollEvent(conversation, { messageId, version, result, vote }, userId) {
+  const message = findMessage(conversation, messageId);
+  if (!message?.poll) return conversation;
+  const poll = { ...message.poll, result, myVote: vote?.userId === userId ? vote : null };
+  return applyMessage(conversation, { ...message, version, poll });
 }
 
 /** Applies a reaction of `userId` optimistically. */

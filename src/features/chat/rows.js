@@ -13,11 +13,11 @@ const getMessageKey = ({ id, sender, clientId }) =>
 
 /** Gives an unsent message the shape of a confirmed one, with the original under `unsent`. */
 function convertUnsentMessage(unsent, conversation, user) {
-  const { clientId, text, image, gif, createdAt } = unsent;
+  const { clientId, text, image, gif, isAnnouncement, createdAt } = unsent;
   const replyTo = eraseDeletedQuote(unsent.replyTo, findMessage(conversation, unsent.replyTo?.id));
   const photo = image && { ...image, url: image.uri, thumbnailUrl: image.uri };
   const kind = (photo && 'photo') || (gif && 'gif') || 'text';
-  const content = { kind, text, replyTo, photo, gif };
+  const content = { kind, text, replyTo, photo, gif, isAnnouncement };
   return { ...content, id: clientId, clientId, sender: user, createdAt, reactions: [], unsent };
 }
 
@@ -32,15 +32,21 @@ function listVisibleMessages(conversation, unsentMessages, user) {
   return [...messages, ...pendingMessages];
 }
 
+function getCardType({ isDeleted, isAnnouncement, poll }) {
+  if (poll) return 'poll';
+  return isAnnouncement && !isDeleted ? 'announcement' : null;
+}
+
 const isSameRun = (row, message) =>
   row?.type === 'message' &&
+  getCardType(message) === null &&
   row.message.sender?.id === message.sender?.id &&
   differenceInMinutes(message.createdAt, row.message.createdAt) < RUN_TIMEOUT_MINUTES;
 
 /**
- * Returns the list's rows, newest first, of the types `day`, `unread`, `status`, `newMembers` and
- * `message`. Consecutive messages of one sender form a run, which shows name and avatar once.
- * The `unread` row is above the message with `markerSequence`.
+ * Returns the list's rows, newest first, of the types `day`, `unread`, `status`, `newMembers`,
+ * `poll`, `announcement` and `message`. Consecutive messages of one sender form a run, which shows
+ * name and avatar once. The `unread` row is above the message with `markerSequence`.
  */
 export function buildRows({ conversation, unsentMessages, markerSequence, user }) {
   const rows = [];
@@ -60,7 +66,7 @@ export function buildRows({ conversation, unsentMessages, markerSequence, user }
     const isFirstOfRun = !isSameRun(rows.at(-1), message);
     if (!isFirstOfRun) rows.at(-1).isLastOfRun = false;
     rows.push({
-      type: 'message',
+      type: getCardType(message) ?? 'message',
       key,
       message,
       isOwn: message.sender?.id === user.id,

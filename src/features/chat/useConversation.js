@@ -3,13 +3,15 @@ import clamp from 'lodash/clamp';
 import { useEffect, useRef } from 'react';
 
 import { useRefetchWhileVisible } from '../../api/useRefetchWhileVisible';
-import { useVersionGapCheck } from '../../api/useVersionGapCheck';
+import { useThrottledRefetch } from '../../api/useThrottledRefetch';
+import { useSession } from '../../contexts/session';
 import { useSocketEvent } from '../../contexts/socket';
 import { fetchMessagePage, getConversationKey, updateConversation } from './api';
 import {
   applyMessage,
   applyNewestPage,
   applyOlderPage,
+  applyPollEvent,
   applyReactions,
   getStartSequence,
   PAGE_SIZE,
@@ -44,7 +46,8 @@ async function fetchConversation(groupId, getCachedConversation) {
 /** Applies the group's chat events, and refetches if a version before one of them stays missing. */
 function useConversationEvents(groupId) {
   const queryClient = useQueryClient();
-  const scheduleGapCheck = useVersionGapCheck();
+  const { user } = useSession();
+  const scheduleGapCheck = useThrottledRefetch();
   const expectedVersionRef = useRef(0);
 
   function applyEvent(event, version, update) {
@@ -60,6 +63,9 @@ function useConversationEvents(groupId) {
 
   useSocketEvent('message', (event) =>
     applyEvent(event, event.message.version, (data) => applyMessage(data, event.message)),
+  );
+  useSocketEvent('poll', (event) =>
+    applyEvent(event, event.version, (data) => applyPollEvent(data, event, user.id)),
   );
   useSocketEvent('reaction', (event) =>
     applyEvent(event, event.version, (data) => applyReactions(data, event)),

@@ -5,7 +5,7 @@ import { userStorage } from '../../api/user-storage';
 import { eraseDeletedQuote, findMessage } from './conversation';
 import { useOlderMessages } from './useConversation';
 
-export const EMPTY_DRAFT = { text: '', replyTo: null, image: null };
+export const EMPTY_DRAFT = { text: '', replyTo: null, image: null, isAnnouncement: false };
 
 /** Returns `[draft, updateDraft(changes)]`. Every change is stored, and survives a restart. */
 export function useDraft(groupId) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast, useConfirm } from '../../components/ui';
 import { translateDialog } from '../../i18n';
 import { useDeleteMessage, useReportMessage, useSetBlocked } from './api';
+import { useClosePoll } from './polls/api';
 
 /** Returns the actions on a message that ask for confirmation first. */
 export function useModeration(groupId) {
@@ -10,6 +11,7 @@ export function useModeration(groupId) {
   const confirm = useConfirm();
   const deletion = useDeleteMessage(groupId);
   const report = useReportMessage();
+  const pollClosing = useClosePoll(groupId);
   const block = useSetBlocked();
 
   const confirmAction = (action, values) =>
@@ -18,6 +20,9 @@ export function useModeration(groupId) {
   return {
     async deleteMessage(message) {
       if (await confirmAction('delete')) deletion.mutate(message.id);
+    },
+    async closePoll(message) {
+      if (await confirm(translateDialog('polls:close'))) pollClosing.mutate(message.id);
     },
     async reportMessage(message) {
       if (!(await confirmAction('report'))) return;

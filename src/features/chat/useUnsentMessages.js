@@ -1,7 +1,8 @@
 /**
  * Messages that the server has not confirmed: `{ clientId, text, replyTo, image, gif, createdAt }`,
- * with `progress` and then `photoId` for an image, and `errorMessage` after a failure. They are in
- * the query cache, so that sending continues after the chat unmounts, and in storage for a restart.
+ * with `progress` and then `photoId` for an image, `isAnnouncement` for an announcement, and
+ * `errorMessage` after a failure. They are in the query cache, so that sending continues after the
+ * chat unmounts, and in storage for a restart.
  */
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -12,7 +13,7 @@ import { userStorage } from '../../api/user-storage';
 import { showToast } from '../../components/ui';
 import { useSession } from '../../contexts/session';
 import { i18n } from '../../i18n';
-import { postMessage, updateConversation, uploadPhoto } from './api';
+import { postAnnouncement, postMessage, updateConversation, uploadPhoto } from './api';
 import { applyMessage } from './conversation';
 import { isConversationOpen } from './open-conversation';
 
@@ -45,8 +46,12 @@ function createUnsentStore(queryClient, groupId) {
   };
 }
 
-async function deliverMessage(groupId, store, { clientId, text, replyTo, image, gif, photoId }) {
-  const body = { clientId, text, replyToId: replyTo?.id, gifId: gif?.id, photoId };
+async function deliverMessage(groupId, store, message) {
+  const { clientId, text, replyTo, image, gif, photoId, isAnnouncement } = message;
+  const content = { clientId, text, replyToId: replyTo?.id };
+  if (isAnnouncement) return postAnnouncement(groupId, content);
+
+  const body = { ...content, gifId: gif?.id, photoId };
   if (image && !photoId) {
     const onProgress = (progress) => store.update(clientId, { progress });
     const photo = await uploadPhoto(groupId, image.file, { idempotencyKey: clientId, onProgress });

@@ -2,9 +2,14 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useSession } from '../../contexts/session';
+import { getAnnouncementPath } from '../groups/routes';
 import { PermissionPrompt } from './components/PermissionPrompt';
 import { usePushHandler } from './push-handler';
 import { useDeviceTokenSync } from './useDeviceTokenSync';
+
+/** An announcement's `path` is the chat, because version 1.0.0 has no screen for it. */
+const getTapPath = ({ type, groupId, path }) =>
+  type === 'announcement' ? getAnnouncementPath(groupId) : path;
 
 /** Opens the screen of a tapped notification, also of one tapped before launch or sign-in. */
 function useTapNavigation() {
@@ -17,7 +22,7 @@ function useTapNavigation() {
     function openPendingTap() {
       const data = pushHandler.takePendingTap();
       // A notification can outlive the session of the account that it was sent to.
-      if (data?.userId === userId) router.navigate(data.path);
+      if (data?.userId === userId) router.navigate(getTapPath(data));
     }
     openPendingTap();
     return pushHandler.subscribeToTaps(openPendingTap);

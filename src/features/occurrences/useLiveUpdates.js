@@ -3,7 +3,7 @@ import throttle from 'lodash/throttle';
 import { useEffect, useState } from 'react';
 
 import { dropGroup, invalidateGroup } from '../../api/group-cache';
-import { useVersionGapCheck } from '../../api/useVersionGapCheck';
+import { useThrottledRefetch } from '../../api/useThrottledRefetch';
 import { useSocketEvent } from '../../contexts/socket';
 import { useOccurrenceCache } from './cache';
 import { createChangeFromEvent } from './change-log';
@@ -29,7 +29,7 @@ function useThrottledGroupRefetch() {
 export function useLiveUpdates() {
   const queryClient = useQueryClient();
   const cache = useOccurrenceCache();
-  const scheduleGapCheck = useVersionGapCheck();
+  const scheduleGapCheck = useThrottledRefetch();
   const refetchGroup = useThrottledGroupRefetch();
 
   useEffect(() => cache.start(), [cache]);

@@ -1,6 +1,10 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { router, useLocalSearchParams } from 'expo-router';
+import truncate from 'lodash/truncate';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../api/inputLimits.json';
 import { useGroup } from '../groups/api';
 import { useCreateOneOff } from './api';
 import { EditorLoader, EditorScreen, getRoleRefusal } from './components/EditorScreen';
@@ -9,12 +13,21 @@ import { buildOneOffValues } from './form-values';
 import { occurrenceSchema } from './schemas';
 import { useEditorForm } from './useEditorForm';
 
+/** Returns the values that the route's optional `title` and `localStartsAt` fill in. */
+function parseInitialValues({ title, localStartsAt }) {
+  const [, localDate, startLocal] = /^(\d{4}-\d\d-\d\d)T(\d\d:\d\d)/.exec(localStartsAt) ?? [];
+  if (!isValid(parseISO(`${localDate}T${startLocal}`))) return {};
+  const length = inputLimits.OneOffInput.title.maxLength;
+  return { title: truncate(title, { length, omission: '…' }), localDate, startLocal };
+}
+
 function OneOffForm({ group }) {
   const { t } = useTranslation('series');
+  const initialValues = parseInitialValues(useLocalSearchParams());
   const form = useEditorForm({
     groupId: group.id,
     schema: occurrenceSchema,
-    defaultValues: buildOneOffValues(group),
+    defaultValues: { ...buildOneOffValues(group), ...initialValues },
     save: useCreateOneOff(group.id),
     savedMessage: t('oneOff.saved'),
     leave: () => router.dismissTo(`/groups/${group.id}`),

@@ -71,7 +71,7 @@ describe('after Android has ended the app behind the camera', () => {
     app.adapters.imagePicker.pickImage.mockReturnValue(new Promise(() => {}));
     app.adapters.imagePicker.recoverImage.mockResolvedValue(recoveredImage);
     await fillField('Message', 'The pitch');
-    await pressButton('Add a photo');
+    await pressButton('Add a photo, a poll and more');
     await pressButton('Take a photo');
     await app.restart({ route: '/' });
     await settleApp();

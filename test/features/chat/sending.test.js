@@ -26,7 +26,7 @@ async function sendText(text) {
 }
 
 async function sendPhoto() {
-  await pressButton('Add a photo');
+  await pressButton('Add a photo, a poll and more');
   await pressButton('Choose from library');
   await pressButton('Send');
 }
@@ -111,7 +111,7 @@ test('sending is disabled offline, and the draft is kept', async () => {
 
   await app.setOnline(false);
 
-  for (const name of ['Send', 'Add a photo', 'Send a GIF']) {
+  for (const name of ['Send', 'Add a photo, a poll and more', 'Send a GIF']) {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   }
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');

@@ -1,4 +1,6 @@
-import { GROUP_ID, OCCURRENCE_ID, USER_ID, validateSchema } from '../../support';
+import { act } from '@testing-library/react-native';
+
+import { GROUP_ID, OCCURRENCE_ID, USER_ID, validateSchema, settleApp } from '../../support';
 
 const TYPES = ['rsvp_opened', 'reminder', 'someone_rsvped', 'chat', 'event_status'];
 const PREMIUM_ONLY_TYPES = ['rsvp_opened', 'reminder', 'someone_rsvped'];
@@ -55,3 +57,10 @@ export const buildPush = (dataOverrides) => ({
     ...dataOverrides,
   },
 });
+
+export async function respondToPush(app, answer, push = buildPush()) {
+  await act(async () => {
+    app.adapters.notifications.respond(push, answer);
+  });
+  await settleApp();
+}

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildErrorResponse,
@@ -12,11 +12,10 @@ import {
   OCCURRENCE_ID,
   pressButton,
   renderApp,
-  settleApp,
 } from '../../support';
 import { createMemoryNotifications } from '../../support/fakes/notifications';
 import { buildMessagePage, LIST_MESSAGES } from '../chat/builders';
-import { buildPush, buildRedeemResult } from './builders';
+import { buildPush, buildRedeemResult, respondToPush } from './builders';
 
 const EVENT_PATH = `/events/${OCCURRENCE_ID}`;
 const REDEEM_ROUTE = 'POST /rsvp-links/redeem';
@@ -24,13 +23,6 @@ const handlers = {
   'GET /occurrences/{id}': buildOccurrenceDetail(),
   [REDEEM_ROUTE]: buildRedeemResult(),
 };
-
-async function respondToPush(app, answer, push = buildPush()) {
-  await act(async () => {
-    app.adapters.notifications.respond(push, answer);
-  });
-  await settleApp();
-}
 
 describe('a tap without an action', () => {
   test('opens the screen of the notification', async () => {

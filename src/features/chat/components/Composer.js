@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -15,6 +16,8 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { usePickImage } from '../../account/usePickImage';
+import { isAdmin } from '../../groups/permissions';
+import { getChatPath, getNewPollPath } from '../../groups/routes';
 import { getSenderName } from '../message-text';
 import { EMPTY_DRAFT } from '../useDraft';
 import { GifSheet } from './GifSheet';
@@ -53,10 +56,23 @@ function Attachment({ removeLabel, onRemove, children }) {
   );
 }
 
-function DraftAttachments({ draft: { replyTo, image }, onChange }) {
+function DraftAttachments({ group, draft: { replyTo, image, isAnnouncement }, onChange }) {
   const { t } = useTranslation('chat');
   return (
     <>
+      {isAnnouncement && (
+        <Attachment
+          removeLabel={t('composer.cancelAnnouncement')}
+          onRemove={() => onChange({ isAnnouncement: false })}
+        >
+          <Text variant="overline" tone="accent">
+            {t('composer.announcement')}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t(group.announcement ? 'composer.replacementHint' : 'composer.announcementHint')}
+          </Text>
+        </Attachment>
+      )}
       {replyTo && (
         <Attachment
           removeLabel={t('composer.cancelReply')}
@@ -92,13 +108,13 @@ function DraftAttachments({ draft: { replyTo, image }, onChange }) {
   );
 }
 
-/** `onSend` receives `{ text, replyTo, image }` or `{ text, replyTo, gif }`. */
-export function Composer({ groupId, inputRef, draft, isReady, onChange, onSend }) {
+/** `onSend` receives `{ text, replyTo, image, isAnnouncement }` or `{ text, replyTo, gif }`. */
+export function Composer({ group, inputRef, draft, isReady, onChange, onSend }) {
   const { t } = useTranslation('chat');
   const isOffline = useIsOffline();
   const pickImage = usePickImage({
-    path: `/groups/${groupId}?tab=chat`,
-    onPicked: (image) => onChange({ image }),
+    path: getChatPath(group.id),
+    onPicked: (image) => onChange({ image, isAnnouncement: false }),
   });
   const [visibleSheet, setVisibleSheet] = useState(null);
   const text = draft.text.trim();
@@ -117,6 +133,11 @@ export function Composer({ groupId, inputRef, draft, isReady, onChange, onSend }
     onChange(EMPTY_DRAFT);
   }
 
+  function startAnnouncement() {
+    onChange({ isAnnouncement: true });
+    inputRef.current?.focus();
+  }
+
   function sendGif(gif) {
     setVisibleSheet(null);
     onSend({ text: '', replyTo: draft.replyTo, gif });
@@ -126,13 +147,13 @@ export function Composer({ groupId, inputRef, draft, isReady, onChange, onSend }
   return (
     <View className="gap-2 px-4 pt-3">
       {isOffline && <Notice icon="wifi-off">{t('composer.offline')}</Notice>}
-      <DraftAttachments draft={draft} onChange={onChange} />
+      <DraftAttachments group={group} draft={draft} onChange={onChange} />
       <View className="flex-row items-end gap-2">
         <IconButton
           icon="plus"
-          label={t('composer.addPhoto')}
+          label={t('composer.add')}
           disabled={!isAvailable}
-          onPress={() => openSheet('photo')}
+          onPress={() => openSheet('menu')}
         />
         <View className="flex-1 flex-row items-end rounded-[22px] bg-surface pl-4 pr-1">
           <Input
@@ -146,7 +167,7 @@ export function Composer({ groupId, inputRef, draft, isReady, onChange, onSend }
           />
           <Touchable
             aria-label={t('gifs.open')}
-            disabled={!isAvailable}
+            disabled={!isAvailable || draft.isAnnouncement}
             className="min-h-11 min-w-11 items-center justify-center"
             onPress={() => openSheet('gif')}
           >
@@ -167,8 +188,8 @@ export function Composer({ groupId, inputRef, draft, isReady, onChange, onSend }
         <FieldError message={t('composer.tooLong', { count: excessLength, max: MAX_LENGTH })} />
       )}
       <ActionSheet
-        visible={visibleSheet === 'photo'}
-        title={t('composer.addPhoto')}
+        visible={visibleSheet === 'menu'}
+        title={t('composer.addTitle')}
         onClose={() => setVisibleSheet(null)}
         actions={[
           {
@@ -181,6 +202,19 @@ export function Composer({ groupId, inputRef, draft, isReady, onChange, onSend }
             icon: 'image',
             onPress: () => pickImage({ source: 'library' }),
           },
+          {
+            label: t('composer.poll'),
+            icon: 'bar-chart-2',
+            onPress: () => router.navigate(getNewPollPath(group.id)),
+          },
+          // An announcement is text only, so that it fits an email and the pinned row.
+          isAdmin(group) &&
+            draft.image === null && {
+              label: t('composer.announce'),
+              hint: t('composer.announceHint'),
+              icon: 'volume-2',
+              onPress: startAnnouncement,
+            },
         ]}
       />
       <GifSheet

@@ -5,6 +5,7 @@ import { useSession } from '../../../contexts/session';
 import { useCopyText } from '../../../contexts/useCopyText';
 import { hasReacted } from '../conversation';
 import { getSenderName, summarizeMessage } from '../message-text';
+import { isPollClosed } from '../polls/poll-rules';
 import { useModeration } from '../useModeration';
 import { ReactionPicker } from './ReactionPicker';
 
@@ -23,13 +24,15 @@ export function MessageActionSheet({
   const { t } = useTranslation('chat');
   const { user } = useSession();
   const copyText = useCopyText();
-  const { deleteMessage, reportMessage, blockSender } = useModeration(group.id);
+  const { closePoll, deleteMessage, reportMessage, blockSender } = useModeration(group.id);
   if (!message) return null;
 
-  const { unsent } = message;
+  const { unsent, poll } = message;
   const isOwn = message.sender?.id === user.id;
   const hasFailed = Boolean(unsent?.errorMessage);
   const canWrite = !group.isReadOnly && !unsent;
+
+  const canModerate = canWrite && (isOwn || group.role === 'admin');
 
   function selectReaction(emoji) {
     onReact(message, emoji);
@@ -68,11 +71,13 @@ export function MessageActionSheet({
           buildAction('reactors', 'smile', () => onShowReactors(message)),
         message.text !== '' &&
           buildAction('copy', 'copy', () => copyText(message.text, t('menu.copied'))),
+        canModerate &&
+          poll &&
+          !isPollClosed(poll) &&
+          buildAction('closePoll', 'lock', () => closePoll(message)),
         !isOwn && buildAction('report', 'flag', () => reportMessage(message)),
         !isOwn && buildAction('block', 'slash', () => blockSender(message), true),
-        canWrite &&
-          (isOwn || group.role === 'admin') &&
-          buildAction('delete', 'trash-2', () => deleteMessage(message), true),
+        canModerate && buildAction('delete', 'trash-2', () => deleteMessage(message), true),
         hasFailed && buildAction('discard', 'trash-2', () => onDiscard(unsent), true),
       ]}
     />

@@ -5,10 +5,10 @@ import { Icon, LinkedText, openLink, Text } from '../../../components/ui';
 import { joinClassNames } from '../../../lib/class-names';
 import { splitLinks } from '../../../lib/links';
 import { describeMessage, formatMessageTime, getSenderName } from '../message-text';
+import { LONG_PRESS_DELAY_MS } from './MessageCard';
 import { computePictureSize, MessagePicture } from './MessagePicture';
 import { Quote } from './Quote';
 
-const LONG_PRESS_DELAY_MS = 300;
 const OWN_TONES = { text: 'onInverse', secondary: 'onInverseSecondary' };
 const OTHER_TONES = { text: 'primary', secondary: 'secondary' };
 
@@ -68,7 +68,7 @@ export function MessageBubble({ row, actions }) {
       onPress={pictureSize ? () => actions.openPicture(message) : undefined}
       className={joinClassNames(
         'max-w-[80%] shrink overflow-hidden rounded-t-message active:opacity-90',
-        isOwn ? 'rounded-bl-message bg-surfaceInverse' : 'rounded-br-message bg-surface',
+        isOwn ? 'rounded-bl-message bg-ownBubble' : 'rounded-br-message bg-bubble',
         isOwn && (isLastOfRun ? 'rounded-br-md' : 'rounded-br-message'),
         !isOwn && (isLastOfRun ? 'rounded-bl-md' : 'rounded-bl-message'),
       )}

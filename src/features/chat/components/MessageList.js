@@ -16,9 +16,9 @@ const CONTENT_STYLE = { paddingHorizontal: GUTTER };
 const HIGHLIGHT_DURATION_MS = 2_000;
 
 const getRowKey = (row) => row.key;
-const getRowType = (row) => row.message?.kind ?? row.type;
+const getRowType = (row) => (row.type === 'message' ? row.message.kind : row.type);
 
-function Row({ row, actions, highlightedId }) {
+function Row({ row, group, actions, highlightedId }) {
   switch (row.type) {
     case 'day':
       return <DaySeparator date={row.date} />;
@@ -30,7 +30,12 @@ function Row({ row, actions, highlightedId }) {
       return <NewMembersLine {...row.message.newMembers} />;
     default:
       return (
-        <MessageRow row={row} actions={actions} isHighlighted={row.message.id === highlightedId} />
+        <MessageRow
+          row={row}
+          group={group}
+          actions={actions}
+          isHighlighted={row.message.id === highlightedId}
+        />
       );
   }
 }
@@ -110,7 +115,7 @@ function useQuoteNavigation({ rows, loadOlderMessages, scrollToRow }) {
  */
 export const MessageList = memo(function MessageList({
   ref,
-  groupId,
+  group,
   rows,
   olderCursor,
   rowActions,
@@ -118,7 +123,7 @@ export const MessageList = memo(function MessageList({
   firstUnreadId,
   onSeen,
 }) {
-  const olderMessages = useOlderMessages(groupId);
+  const olderMessages = useOlderMessages(group.id);
   const { listProps, isAwayFromEnd, scrollToRow, scrollToEnd, scrollToUnread } = useScrollPosition({
     rows,
     firstUnreadId,
@@ -145,7 +150,7 @@ export const MessageList = memo(function MessageList({
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={({ item }) => (
-          <Row row={item} actions={actions} highlightedId={highlightedId} />
+          <Row row={item} group={group} actions={actions} highlightedId={highlightedId} />
         )}
         onEndReached={loadOlderPage}
         onEndReachedThreshold={1}

@@ -4,22 +4,23 @@ import { View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { joinClassNames } from '../../../lib/class-names';
+import { AnnouncementCard } from '../announcements/AnnouncementCard';
 import { hasReacted } from '../conversation';
 import { getSenderName } from '../message-text';
+import { PollCard } from '../polls/PollCard';
 import { MessageBubble } from './MessageBubble';
 
 const AVATAR_SIZE = 32;
+const CARD_BY_ROW_TYPE = { announcement: AnnouncementCard, poll: PollCard };
 // Extends a 26-point chip to a 44-point target.
 const CHIP_HIT_SLOP = { top: 9, bottom: 9, left: 2, right: 2 };
 
-function Reactions({ message, isOwn, actions }) {
+function Reactions({ message, className, actions }) {
   const { t } = useTranslation('chat');
   const { user } = useSession();
   const openReactors = () => actions.openReactors(message);
   return (
-    <View
-      className={joinClassNames('flex-row flex-wrap gap-1 pt-1.5', isOwn ? 'justify-end' : 'pl-10')}
-    >
+    <View className={joinClassNames('flex-row flex-wrap gap-1 pt-1.5', className)}>
       {message.reactions.map(({ emoji, count }) => {
         const isSelected = hasReacted(message, user.id, emoji);
         return (
@@ -64,9 +65,10 @@ function SendFailure({ errorMessage, onRetry }) {
   );
 }
 
-export function MessageRow({ row, actions, isHighlighted }) {
+export function MessageRow({ row, group, actions, isHighlighted }) {
   const { message, isOwn, isFirstOfRun, isLastOfRun } = row;
   const { sender, unsent } = message;
+  const Card = CARD_BY_ROW_TYPE[row.type];
   return (
     <View className={isFirstOfRun ? 'pt-3' : 'pt-1'}>
       {isHighlighted && (
@@ -79,7 +81,7 @@ export function MessageRow({ row, actions, isHighlighted }) {
         />
       )}
       <View className={joinClassNames('flex-row items-end gap-2', isOwn && 'justify-end')}>
-        {!isOwn && (
+        {!isOwn && !Card && (
           <View style={{ width: AVATAR_SIZE }}>
             {isLastOfRun && (
               <Avatar
@@ -91,10 +93,25 @@ export function MessageRow({ row, actions, isHighlighted }) {
             )}
           </View>
         )}
-        <MessageBubble row={row} actions={actions} />
+        {Card ? (
+          // The key keeps a recycled row from showing another poll's pending vote.
+          <Card
+            key={row.key}
+            message={message}
+            isQuoteHidden={row.isQuoteHidden}
+            group={group}
+            actions={actions}
+          />
+        ) : (
+          <MessageBubble row={row} actions={actions} />
+        )}
       </View>
       {message.reactions.length > 0 && (
-        <Reactions message={message} isOwn={isOwn} actions={actions} />
+        <Reactions
+          message={message}
+          className={!Card && (isOwn ? 'justify-end' : 'pl-10')}
+          actions={actions}
+        />
       )}
       {unsent?.errorMessage ? (
         <SendFailure

@@ -2,29 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { QueryContent } from '../../../components/QueryContent';
-import {
-  Avatar,
-  EmptyState,
-  ListItem,
-  ListRow,
-  Sheet,
-  SkeletonList,
-  Text,
-} from '../../../components/ui';
-import { useSession } from '../../../contexts/session';
+import { EmptyState, ListItem, Sheet, SkeletonList, Text } from '../../../components/ui';
 import { useReactors } from '../api';
-
-function ReactorRow({ reactor: { user, emojis } }) {
-  const { t } = useTranslation('chat');
-  const { user: currentUser } = useSession();
-  return (
-    <ListRow
-      title={user.id === currentUser.id ? t('you') : user.displayName}
-      leading={<Avatar id={user.id} name={user.displayName} imageUrl={user.avatarUrl} />}
-      trailing={<Text variant="heading">{emojis.join(' ')}</Text>}
-    />
-  );
-}
+import { ChatUserRow } from './UserPageList';
 
 function ReactorList({ message }) {
   const { t } = useTranslation('chat');
@@ -37,7 +17,10 @@ function ReactorList({ message }) {
           keyExtractor={({ user }) => user.id}
           renderItem={({ item, index }) => (
             <ListItem index={index} count={items.length}>
-              <ReactorRow reactor={item} />
+              <ChatUserRow
+                user={item.user}
+                trailing={<Text variant="heading">{item.emojis.join(' ')}</Text>}
+              />
             </ListItem>
           )}
           ListEmptyComponent={

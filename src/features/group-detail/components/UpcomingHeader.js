@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, EmptyState, ListCard, ListRow } from '../../../components/ui';
 import { EmailVerificationCard } from '../../auth/components/EmailVerificationCard';
+import { PinnedAnnouncementRow } from '../../chat';
 import { OwnBalanceRow } from '../../costs/components/OwnBalanceRow';
 import { canManageGroup } from '../../groups/permissions';
 import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
@@ -40,6 +41,7 @@ export function UpcomingHeader({ group, nextOccurrence, onInvite }) {
   return (
     <View className="gap-3">
       <EmailVerificationCard />
+      {group.announcement && <PinnedAnnouncementRow group={group} />}
       {group.setupGuide && <SetupGuide group={group} nextOccurrence={nextOccurrence} />}
       {nextOccurrence && (
         <NextUpCard

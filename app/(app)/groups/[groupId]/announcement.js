@@ -1,0 +1,1 @@
+export { AnnouncementScreen as default } from '../../../../src/features/chat/announcements/AnnouncementScreen';

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListCard, ListRow } from '../../../components/ui';
+import { getAnnouncementPath } from '../../groups/routes';
+import { describePinned } from './announcement-text';
+import { useLiveReceipts } from './api';
+
+/** `group.announcement` is not null. */
+export function PinnedAnnouncementRow({ group }) {
+  const { t } = useTranslation('announcements');
+  const { text, senderName, isSeen } = group.announcement;
+  useLiveReceipts(group.id);
+  return (
+    <ListCard>
+      <ListRow
+        icon="volume-2"
+        title={text}
+        subtitle={describePinned(group, senderName)}
+        accessibilityHint={t('openHint')}
+        trailing={isSeen ? null : <Badge label={t('new')} tone="soft" />}
+        onPress={() => router.navigate(getAnnouncementPath(group.id))}
+      />
+    </ListCard>
+  );
+}

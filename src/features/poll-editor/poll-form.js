@@ -1,0 +1,56 @@
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod/v3';
+
+import inputLimits from '../../api/inputLimits.json';
+import { i18n } from '../../i18n';
+import { getToday, toDateString } from '../series/form-values';
+
+export const MIN_OPTION_COUNT = 2;
+export const MAX_OPTION_COUNT = inputLimits.PollInput.textOptions.maxItems;
+
+const getMessage = (key, count) => i18n.t(`polls:editor.validation.${key}`, { count });
+
+const createTextSchema = ({ maxLength }) =>
+  z.string().trim().max(maxLength, getMessage('tooLong', maxLength));
+
+const dateTimeSchema = z.object({ localDate: z.string(), localTime: z.string() });
+
+/** The server checks the number of options, duplicates and past dates. */
+export const pollSchema = z.object({
+  question: createTextSchema(inputLimits.PollInput.question).min(1, getMessage('question')),
+  optionKind: z.enum(['text', 'date']),
+  textOptions: z.array(z.object({ text: createTextSchema(inputLimits.PollTextOptionInput.text) })),
+  dateOptions: z.array(dateTimeSchema),
+  isMultipleChoice: z.boolean(),
+  hasDeadline: z.boolean(),
+  deadline: dateTimeSchema,
+});
+
+/** Returns the same time, `dayCount` days later. */
+export const shiftDate = ({ localDate, localTime }, dayCount) => ({
+  localDate: toDateString(addDays(parseISO(localDate), dayCount)),
+  localTime,
+});
+
+export function buildPollValues(timeZone) {
+  const today = { localDate: getToday(timeZone), localTime: '19:00' };
+  return {
+    question: '',
+    optionKind: 'text',
+    textOptions: [{ text: '' }, { text: '' }],
+    dateOptions: [shiftDate(today, 7), shiftDate(today, 8)],
+    isMultipleChoice: false,
+    hasDeadline: false,
+    deadline: shiftDate(today, 3),
+  };
+}
+
+/** Returns a `PollInput`, without the options that were left blank. */
+export const buildPollBody = (values) => ({
+  question: values.question,
+  textOptions: values.optionKind === 'text' ? values.textOptions.filter(({ text }) => text) : [],
+  dateOptions: values.optionKind === 'date' ? values.dateOptions : [],
+  isMultipleChoice: values.isMultipleChoice,
+  deadline: values.hasDeadline ? values.deadline : null,
+});
