@@ -79,7 +79,10 @@ function OptionList({ name, hint, buildNextOption, renderOption }) {
 
 function OptionFields({ timeZone, zoneHint }) {
   const { t } = useTranslation('polls', { keyPrefix: 'editor' });
-  const { field: kind } = useController({ name: 'optionKind' });
+  const { field: kind } = useController({
+    name: 'optionKind',
+    rules: { deps: ['textOptions', 'dateOptions'] },
+  });
 
   return (
     <Field label={t('options')}>
@@ -118,7 +121,10 @@ export function PollFields({ timeZone }) {
   const { t } = useTranslation('polls', { keyPrefix: 'editor' });
   const { errors } = useFormState({ name: 'deadline' });
   const { field: isMultipleChoice } = useController({ name: 'isMultipleChoice' });
-  const { field: hasDeadline } = useController({ name: 'hasDeadline' });
+  const { field: hasDeadline } = useController({
+    name: 'hasDeadline',
+    rules: { deps: 'deadline' },
+  });
   const zoneHint = t('zoneHint', { zone: formatZoneName(timeZone) });
 
   return (

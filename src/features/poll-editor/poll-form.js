@@ -16,16 +16,27 @@ const createTextSchema = ({ maxLength }) =>
 
 const dateTimeSchema = z.object({ localDate: z.string(), localTime: z.string() });
 
-/** The server checks the number of options, duplicates and past dates. */
-export const pollSchema = z.object({
+const sharedFields = {
   question: createTextSchema(inputLimits.PollInput.question).min(1, getMessage('question')),
-  optionKind: z.enum(['text', 'date']),
-  textOptions: z.array(z.object({ text: createTextSchema(inputLimits.PollTextOptionInput.text) })),
-  dateOptions: z.array(dateTimeSchema),
   isMultipleChoice: z.boolean(),
   hasDeadline: z.boolean(),
   deadline: dateTimeSchema,
-});
+};
+const textOptionSchema = z.object({ text: createTextSchema(inputLimits.PollTextOptionInput.text) });
+
+/** Drops the options of the other kind. The server checks their number, duplicates and dates. */
+export const pollSchema = z.discriminatedUnion('optionKind', [
+  z.object({
+    ...sharedFields,
+    optionKind: z.literal('text'),
+    textOptions: z.array(textOptionSchema),
+  }),
+  z.object({
+    ...sharedFields,
+    optionKind: z.literal('date'),
+    dateOptions: z.array(dateTimeSchema),
+  }),
+]);
 
 /** Returns the same time, `dayCount` days later. */
 export const shiftDate = ({ localDate, localTime }, dayCount) => ({
@@ -49,8 +60,8 @@ export function buildPollValues(timeZone) {
 /** Returns a `PollInput`, without the options that were left blank. */
 export const buildPollBody = (values) => ({
   question: values.question,
-  textOptions: values.optionKind === 'text' ? values.textOptions.filter(({ text }) => text) : [],
-  dateOptions: values.optionKind === 'date' ? values.dateOptions : [],
+  textOptions: values.textOptions?.filter(({ text }) => text) ?? [],
+  dateOptions: values.dateOptions ?? [],
   isMultipleChoice: values.isMultipleChoice,
   deadline: values.hasDeadline ? values.deadline : null,
 });

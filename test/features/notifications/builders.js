@@ -2,7 +2,15 @@ import { act } from '@testing-library/react-native';
 
 import { GROUP_ID, OCCURRENCE_ID, USER_ID, validateSchema, settleApp } from '../../support';
 
-const TYPES = ['rsvp_opened', 'reminder', 'someone_rsvped', 'chat', 'event_status'];
+const TYPES = [
+  'rsvp_opened',
+  'reminder',
+  'someone_rsvped',
+  'chat',
+  'event_status',
+  'announcement',
+  'poll',
+];
 const PREMIUM_ONLY_TYPES = ['rsvp_opened', 'reminder', 'someone_rsvped'];
 
 /** Every switch is on, unless `fieldsByType` overrides it. */

@@ -73,6 +73,15 @@ test('shows the refusal of the options under them', async () => {
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
+test('switching to dates clears the refusal of the texts', async () => {
+  await renderEditor(buildErrorResponse(422, 'invalid_input', 'No', { textOptions: 'No' }));
+  await pressButton('Post poll');
+
+  await selectDates();
+
+  expect(screen.queryByText('Some details above need fixing')).toBeNull();
+});
+
 test('a retry after a lost response repeats the idempotency key', async () => {
   const app = await renderEditor(respondInOrder(NETWORK_ERROR, buildPollMessage()));
   await selectDates();

@@ -24,7 +24,7 @@ export function MessageCard({ message, icon, overline, isAccented = false, onOpe
     >
       <View className="-mb-4 -mr-3 -mt-3 flex-row items-center gap-2">
         <Icon name={icon} size={16} tone="accent" />
-        <Text variant="overline" tone="accent" className="flex-1">
+        <Text variant="overline" tone="accent" maxFontSizeMultiplier={1.4} className="flex-1">
           {overline}
         </Text>
         <IconButton

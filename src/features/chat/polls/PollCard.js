@@ -35,9 +35,11 @@ function OptionRow({ option, voteCount, share, isSelected, canVote, role, ...tou
       />
       <View className="min-h-11 flex-row items-center gap-2.5 px-3 py-2">
         {(canVote || isSelected) && <CheckMark checked={isSelected} />}
-        <Text weight="semibold" className="flex-1 text-left">
-          {label}
-        </Text>
+        <View className="flex-1">
+          <Text weight="semibold" className="text-left">
+            {label}
+          </Text>
+        </View>
         <Text weight="semibold" tabular>
           {voteCount}
         </Text>
