@@ -1,6 +1,7 @@
 import { runServerCommand } from '../support/commands.js';
 import { waitForDelayedMessage } from '../support/emails.js';
 import { test as base } from '../support/fixtures.js';
+import { buildLocalDateTime, postAnnouncement, postPoll } from '../support/polls.js';
 
 const test = base.extend({
   captureEmail: async ({ mailbox, openApp, capture }, use) => {
@@ -39,6 +40,20 @@ test('invitation and reminders', async ({ api, captureEmail }) => {
   await captureEmail('reminder-in', members[0], /^Coming up/);
   await captureEmail('reminder-no-reply', members[1], /^Can you make it/);
   await captureEmail('shortfall-warning', admin, /^Still short/);
+});
+
+test('announcement and poll emails', async ({ api, captureEmail }) => {
+  const admin = await api.createUser();
+  const group = await api.createGroup(admin);
+  const [member] = await api.addMembers(group, 1, { isVerified: true });
+  await postAnnouncement(api, admin, group, 'The gate code changes this week. Ask me for it.');
+  await postPoll(api, admin, group, {
+    dateOptions: [buildLocalDateTime(11), buildLocalDateTime(12)],
+    deadline: buildLocalDateTime(4),
+  });
+
+  await captureEmail('announcement', member, /^Announcement/);
+  await captureEmail('poll', member, /^New poll/);
 });
 
 test('status emails', async ({ api, captureEmail, skipDelaysUntil }) => {

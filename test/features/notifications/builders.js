@@ -31,7 +31,10 @@ export const buildPreferences = ({ fieldsByType = {}, ...overrides } = {}) =>
 
 export const buildGroupSettings = (disabledTypes = []) =>
   validateSchema('GroupNotificationSettingListView', {
-    items: TYPES.map((type) => ({ type, isEnabled: !disabledTypes.includes(type) })),
+    items: TYPES.filter((type) => type !== 'announcement').map((type) => ({
+      type,
+      isEnabled: !disabledTypes.includes(type),
+    })),
   });
 
 export const buildRedeemResult = (overrides) =>

@@ -72,12 +72,16 @@ describe('the preferences in Settings', () => {
     expect(app.getPathname()).toBe('/paywall');
   });
 
-  test('show only the chat and event status push switches to a free user', async () => {
+  test('show only the free push switches to a free user', async () => {
     await renderSettings({ user: buildUser({ premium: false }) });
 
     const pushSwitches = screen.getAllByRole('switch', { name: /by push/ });
 
-    expect(pushSwitches).toEqual([getSwitch('Chat by push'), getSwitch('Event status by push')]);
+    expect(pushSwitches).toEqual(
+      ['Chat', 'Event status', 'Announcements', 'Polls'].map((type) =>
+        getSwitch(`${type} by push`),
+      ),
+    );
   });
 
   test('show a banner for a denied permission, which opens the system settings', async () => {
