@@ -20,6 +20,7 @@ SCREEN_PATHS = [
     "/groups/{group_id}/standing-answers",
     "/me",
     "/occurrences/{occurrence_id}",
+    "/occurrences/{occurrence_id}/lineup",
 ]
 
 

@@ -16,6 +16,7 @@ from dev.seed.builders import (
     find_next_date,
     get_membership,
 )
+from dev.seed.teams import add_teams
 from regulars.context import get_now
 from regulars.domain.enums import Answer, Frequency, Role, Status
 from regulars.models import Group, Occurrence, User
@@ -80,6 +81,7 @@ def seed_football(accounts: Accounts) -> Group:
     add_rsvps(this_week, others[:3], Answer.IN)
     add_rsvp(this_week, accounts.lapsed, Answer.OUT, note="Working late")
     add_rsvps(this_week, [omar, *others[3:6]], Answer.OUT)
+    add_teams(this_week)
     add_rsvps(next_week, [ana, *others[:2]], Answer.IN)
     cancelled.status = Status.CANCELLED
     cancelled.cancel_reason = "The pitch is being resurfaced"

@@ -14,6 +14,7 @@ from regulars.schemas.base import AlreadySavedResponse, ErrorResponse
 from regulars.schemas.chat import MessageEvent
 from regulars.schemas.edits import EditConflictResponse
 from regulars.schemas.events import GroupEvent, OccurrenceEvent, RsvpChangedEvent
+from regulars.schemas.lineups import LineupEvent
 from regulars.schemas.location_shares import LocationEvent
 from regulars.schemas.media import UploadInput
 from regulars.schemas.member_imports import MemberListInput
@@ -25,6 +26,7 @@ EXTRA_MODELS: list[type[BaseModel]] = [
     EditConflictResponse,
     ErrorResponse,
     GroupEvent,
+    LineupEvent,
     LocationEvent,
     MemberListInput,
     MessageEvent,

@@ -129,6 +129,7 @@ class OutboxKind(StrEnum):
     AWAY_SET_BY_ADMIN = "away_set_by_admin"
     PAYMENT_REMINDER = "payment_reminder"
     PAYMENT_CLAIM_REJECTED = "payment_claim_rejected"
+    TEAMS_CHANGED = "teams_changed"
     GROUP_DELETED = "group_deleted"
     CHAT_MESSAGE = "chat_message"
     CHAT_DIGEST = "chat_digest"

@@ -61,6 +61,8 @@ class Membership(Base):
     # Orders memberships that have the same joined_at.
     join_sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     flaky: Mapped[bool] = mapped_column(default=False)
+    # Set by admins to balance teams. Other members never see it.
+    skill_rating: Mapped[int | None]
     # A muted group notifies only of changes to the occurrences that the member answered In.
     is_muted: Mapped[bool] = mapped_column(default=False, server_default="false")
     # The sequence of the last chat message that the member has seen.

@@ -2,18 +2,29 @@ import uuid
 from datetime import date, datetime, time
 from typing import Any
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Integer,
+    Text,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from regulars.domain.enums import Answer, CostMode, Frequency, MonthlyMode, RsvpSource, Status
 from regulars.domain.limits import MAX_GUESTS
+from regulars.domain.lineups import Lineup
 from regulars.domain.revisions import TimeAndVenue
 from regulars.domain.roster import compute_party_size
 from regulars.domain.shortfalls import compute_request_time
 from regulars.models.accounts import User
 from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId, UuidKey
+from regulars.models.lineups import LineupType
 
 
 class OccurrenceTemplate:
@@ -113,6 +124,9 @@ class Occurrence(OccurrenceTemplate, Base):
     # Totals of the RSVP rows, maintained under the row lock.
     roster_count: Mapped[int] = mapped_column(default=0)
     waitlist_count: Mapped[int] = mapped_column(default=0)
+    lineup: Mapped[Lineup | None] = mapped_column(LineupType)
+    # Incremented by every change to `lineup` or to an RSVP's `team_positions`.
+    lineup_version: Mapped[int] = mapped_column(default=0, server_default="0")
     # Incremented by every change; orders live updates.
     version: Mapped[int] = mapped_column(default=1)
     # Incremented, at revised_at, by edits, cancellation and restoration only.
@@ -150,6 +164,10 @@ class Rsvp(Base):
     note: Mapped[str] = mapped_column(default="")
     # 1-based; null unless the member answered In and is on the waitlist.
     waitlist_position: Mapped[int | None]
+    # The positions in Occurrence.lineup of the member, then of each guest. Null without any.
+    team_positions: Mapped[list[int] | None] = mapped_column(ARRAY(Integer))
+    # The Occurrence.lineup_version of the member's latest notification about teams.
+    announced_lineup_version: Mapped[int | None]
     source: Mapped[RsvpSource] = mapped_column(default=RsvpSource.MEMBER)
     # Null if no user answered, or if that user's account is deleted.
     answered_by_id: Mapped[uuid.UUID | None] = mapped_column(

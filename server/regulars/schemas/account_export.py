@@ -45,6 +45,7 @@ class ExportedMembership(Schema):
     role: Role
     joined_at: datetime
     flaky: bool
+    skill_rating: int | None
     is_muted: bool
     last_read_sequence: int
     seen_announcement_sequence: int | None
@@ -96,6 +97,10 @@ class ExportedAwayPeriod(Schema):
     end_date: date
 
 
+class ExportedTeam(ExportedOccurrenceRecord):
+    team_name: str
+
+
 class ExportedAttendance(ExportedOccurrenceRecord):
     attended: bool
 
@@ -145,6 +150,7 @@ class AccountExport(Schema):
     rsvps: list[ExportedRsvp]
     standing_answers: list[ExportedStandingAnswer]
     away_periods: list[ExportedAwayPeriod]
+    teams: list[ExportedTeam]
     attendance: list[ExportedAttendance]
     location_shares: list[ExportedLocationShare]
     chat: ChatExport

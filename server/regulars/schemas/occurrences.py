@@ -18,6 +18,7 @@ from regulars.schemas.fields import (
     Text,
     Threshold,
 )
+from regulars.schemas.lineups import LineupSummary
 from regulars.schemas.local_time import WallClockDateTime
 from regulars.schemas.money import CostInput, CurrencyView
 from regulars.schemas.rsvps import RosterEntry, RsvpView
@@ -162,6 +163,7 @@ class OccurrenceView(DetailsView):
 class OccurrenceDetailView(OccurrenceView):
     role: Role
     share_url: str
+    lineup: LineupSummary | None = Field(default=None, description="Null without visible teams.")
     next_manual_reminder_at: datetime | None = Field(
         description="For admins, while a manual reminder is too recent to repeat."
     )

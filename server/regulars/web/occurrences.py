@@ -19,6 +19,7 @@ from regulars.services.authorization import (
     authorize_group,
     authorize_occurrence,
 )
+from regulars.services.occurrences.lineup_views import list_published_teams
 from regulars.services.occurrences.occurrence_views import (
     build_occurrence_detail,
     get_next_occurrences,
@@ -117,6 +118,7 @@ def render_occurrence(access: OccurrenceAccess, refusal: RefusalError | None = N
         card=build_page_card(access),
         is_accepting_rsvps=is_accepting_rsvps(occurrence, now),
         break_view=occurrence.break_id and find_break_view(access.group, occurrence.break_id),
+        teams=list_published_teams(occurrence),
         max_guests=compute_max_guests(access),
         shown_digest=occurrence.time_and_venue.compute_digest(),
         refusal=refusal,

@@ -40,6 +40,7 @@ READERS = USERS._replace(non_member=NOT_FOUND)
 WRITERS = READERS._replace(lapsed_member=READ_ONLY, lapsed_admin=READ_ONLY)
 ADMIN_READERS = READERS._replace(member=ADMIN_REQUIRED, lapsed_member=ADMIN_REQUIRED)
 ADMIN_WRITERS = ADMIN_READERS._replace(lapsed_admin=READ_ONLY)
+LINEUP_EDITORS = ADMIN_WRITERS._replace(admin="no_lineup")
 
 
 class Route(NamedTuple):
@@ -59,6 +60,7 @@ AMOUNT = {"amountMinor": 500}
 BREAK = {"startDate": "2027-02-01", "endDate": "2027-02-14"}
 LOCATION = {"lat": 51.5, "lng": -0.1}
 AWAY_DATES = {"startDate": "2027-01-23", "endDate": "2027-01-31"}
+VACANCY = {"position": 0, "userId": None}
 CREDENTIALS = {"email": "author@example.com", "password": PASSWORD}
 
 
@@ -219,6 +221,22 @@ API_ROUTES = {
     ),
     "PUT /occurrences/{occurrence_id}/not-held": Route(ADMIN_WRITERS, occurrence="completed"),
     "DELETE /occurrences/{occurrence_id}/not-held": Route(ADMIN_WRITERS, occurrence="completed"),
+    "GET /occurrences/{occurrence_id}/lineup": Route(READERS),
+    "POST /occurrences/{occurrence_id}/lineup/split": Route(
+        ADMIN_WRITERS._replace(admin="too_few_players"), {"teamCount": 2}
+    ),
+    "POST /occurrences/{occurrence_id}/lineup/swap": Route(
+        LINEUP_EDITORS, dict.fromkeys(["first", "second"], VACANCY)
+    ),
+    "POST /occurrences/{occurrence_id}/lineup/rename": Route(
+        LINEUP_EDITORS, {"teamIndex": 0, "name": "Bibs"}
+    ),
+    "POST /occurrences/{occurrence_id}/lineup/publish": Route(LINEUP_EDITORS, {}),
+    "POST /occurrences/{occurrence_id}/lineup/remove": Route(ADMIN_WRITERS, {}),
+    "GET /occurrences/{occurrence_id}/skill-ratings": Route(ADMIN_READERS),
+    "PUT /groups/{group_id}/members/{user_id}/skill-rating": Route(
+        ADMIN_WRITERS, {"skillRating": 3}
+    ),
     "GET /occurrences/{occurrence_id}/location-shares": Route(READERS),
     "POST /occurrences/{occurrence_id}/location-share": Route(WRITERS, LOCATION),
     "PUT /occurrences/{occurrence_id}/location-share": Route(

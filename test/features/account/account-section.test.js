@@ -26,6 +26,7 @@ function buildExport() {
     rsvps: [],
     standingAnswers: [],
     awayPeriods: [],
+    teams: [],
     attendance: [],
     locationShares: [],
     seenChanges: [],

@@ -64,7 +64,7 @@ def merge_placeholder_member(group: Group, placeholder: User, user: User) -> Non
 
     The caller has locked `user` and `group`.
     """
-    placeholder_joined_at = db.session.get_one(Membership, (group.id, placeholder.id)).joined_at
+    placeholder_membership = db.session.get_one(Membership, (group.id, placeholder.id))
     transfer_rsvps(group, placeholder, user)
     transfer_ledger_entries(placeholder, user)
     transfer_attendance(placeholder, user)
@@ -74,7 +74,8 @@ def merge_placeholder_member(group: Group, placeholder: User, user: User) -> Non
     if not is_member(user, group):
         admit_user(user, group)
     membership = db.session.get_one(Membership, (group.id, user.id))
-    backdate_membership(membership, placeholder_joined_at)
+    backdate_membership(membership, placeholder_membership.joined_at)
+    membership.skill_rating = membership.skill_rating or placeholder_membership.skill_rating
     copy_periods(away_periods, user, group.id)
     membership.flaky = is_flaky(load_latest_records(group.id, [user.id])[user.id])
     emit_group_changed(group.id)

@@ -21,6 +21,7 @@ from regulars.services.notifications import (
     rsvp_notices,
     shortfall_notices,
     standing_notices,
+    team_notices,
 )
 from regulars.services.notifications.notices import NoticeContext
 from regulars.services.notifications.preferences import load_disabled_types
@@ -34,6 +35,7 @@ RULE_BY_KIND = (
     | break_notices.RULES
     | group_notices.RULES
     | rsvp_notices.RULES
+    | team_notices.RULES
     | chat_notices.RULES
     | payment_notices.RULES
     | announcement_notices.RULES

@@ -22,6 +22,7 @@ from regulars.services.occurrences.away_coverage import (
     list_away_user_ids,
     load_user_periods,
 )
+from regulars.services.occurrences.lineup_views import build_lineup_summary
 from regulars.services.occurrences.manual_reminders import (
     compute_next_manual_reminder_at,
     list_unreachable_user_ids,
@@ -160,6 +161,7 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
         **dict(build_occurrence_view(access, occurrence, access.rsvp, now, away_periods)),
         role=access.role,
         share_url=build_public_url(f"/events/{occurrence.id}"),
+        lineup=build_lineup_summary(access),
         next_manual_reminder_at=compute_next_manual_reminder_at(occurrence, now)
         if access.is_admin
         else None,

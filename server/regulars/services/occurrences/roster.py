@@ -25,6 +25,7 @@ from regulars.services.occurrences.roster_placement import (
     set_party,
 )
 from regulars.services.occurrences.roster_views import build_roster_entry
+from regulars.services.occurrences.team_positions import resize_team_positions
 from regulars.services.outbox import enqueue_event
 
 
@@ -97,6 +98,7 @@ def set_answer(
 
 def delete_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None = None) -> None:
     occurrence.roster_count -= rsvp.roster_size
+    resize_team_positions(occurrence, rsvp, 0)
     db.session.delete(rsvp)
     publish_change(occurrence, actor_id=actor_id, entries=advance_waitlist(occurrence, actor_id))
 

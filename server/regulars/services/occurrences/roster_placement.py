@@ -22,6 +22,7 @@ from regulars.schemas.rsvps import RosterEntry
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import is_read_only
 from regulars.services.occurrences.roster_views import build_roster_entry
+from regulars.services.occurrences.team_positions import resize_team_positions
 from regulars.services.occurrences.waitlist_moves import MovedEntry
 from regulars.services.outbox import enqueue_event
 
@@ -57,6 +58,7 @@ def set_party(occurrence: Occurrence, rsvp: Rsvp, answer: Answer, guests: int) -
             append_to_waitlist(occurrence, rsvp)
     rsvp.answer = answer
     occurrence.roster_count += rsvp.roster_size - previous_size
+    resize_team_positions(occurrence, rsvp, rsvp.roster_size)
 
 
 def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> list[RosterEntry]:
@@ -97,6 +99,7 @@ def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> li
 def promote_waitlist_entry(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None) -> None:
     rsvp.waitlist_position = None
     occurrence.roster_count += rsvp.roster_size
+    resize_team_positions(occurrence, rsvp, rsvp.roster_size)
     enqueue_event(
         OutboxKind.WAITLIST_PROMOTED,
         f"{occurrence.version}:{rsvp.user_id}",

@@ -35,6 +35,7 @@ from regulars.schemas.account_export import AccountExport, ExportedProfile
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.personal_data.chat_data import export_user_chat_data
 from regulars.services.personal_data.ledger_data import export_ledger_data
+from regulars.services.personal_data.team_data import export_user_teams
 
 GROUP_NAME = Group.name.label("group_name")
 
@@ -58,6 +59,7 @@ def build_account_export(user: User) -> AccountExport:
         rsvps=list_occurrence_records(Rsvp, user, Rsvp.is_answered_by_admin),
         standing_answers=list_standing_answers(user),
         away_periods=list_away_periods(user),
+        teams=export_user_teams(user),
         attendance=list_occurrence_records(Attendance, user),
         location_shares=list_occurrence_records(LocationShare, user),
         chat=export_user_chat_data(user),

@@ -3,6 +3,7 @@
 {% from "web/breaks.html" import break_dates %}
 {% from "web/roster.html" import roster_lists %}
 {% from "web/standing_offer.html" import standing_offer %}
+{% from "web/teams.html" import own_team, team_lists %}
 {% block title %}{{ card.title }}, {{ card.date_label }}{% endblock %}
 {% block content %}
   {% if refusal %}{{ notice("Not saved. " ~ refusal.field_errors.get("answer", refusal.message), "danger") }}{% endif %}
@@ -34,6 +35,8 @@
   {% if "offer" in request.args and occurrence.series_id %}{{ standing_offer(occurrence, is_signed_in=true) }}{% endif %}
   {{ occurrence_details(card) }}
   {% with accesses = [access] %}{% include "web/message_rows.html" %}{% endwith %}
+  {{ own_team(occurrence.lineup) }}
+  {{ team_lists(teams, user.id) }}
   {% if card.status not in ("cancelled", "scheduled") %}{{ roster_lists(occurrence.roster, user.id) }}{% endif %}
   <h2 class="list-heading overline">More</h2>
   <section class="card list">

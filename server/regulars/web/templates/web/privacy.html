@@ -12,6 +12,7 @@
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
     <li><strong>Usual answers and away dates:</strong> your usual answer for each recurring event, and the dates you are away, with who entered them. Away dates are deleted a few days after they end.</li>
     <li><strong>Costs:</strong> in a group that shares costs, your share of each event, the payments you report, and the payments, corrections and notes that admins record, with who recorded them. They stay when you leave the group. If you delete your account, the amounts stay in the group’s book, without your name or the notes, so that nobody else’s balance changes. No money passes through Regulars.</li>
+    <li><strong>Teams:</strong> the team that you and your guests are in at an event, and the level from 1 to 5 that admins may give you to balance teams. The level is deleted when you leave the group.</li>
     <li><strong>Chat:</strong> your messages, photos, GIFs, reactions, polls and votes, the line that says that you joined, how far you have read, the latest announcement that you have seen, the messages you report and the people you block. Photos are stored without their metadata, such as where they were taken.</li>
     <li><strong>Reports:</strong> a copy of each reported message, with its photo, its group’s name and its sender’s name and email address. We keep it for {{ report_retention_days }} days after the last report, even if the message, the account or the group is deleted. If we suspend an account, we keep a hash of its email address until we lift the suspension.</li>
     <li><strong>Location:</strong> only your latest position, and only while you share it with the app open, from 30 minutes before an event until its end. It is deleted when you stop sharing, answer Out or sign out, after 15 minutes without an update, and when the event ends or is cancelled.</li>
@@ -30,6 +31,7 @@
     <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages. They can export the member list, which has no email addresses.</li>
     <li>Admins see your away dates, and whether you chose Only if needed. Once an event has opened, other members see that your answer is automatic, or that you are away.</li>
     <li>Only you and the group’s admins see your balance and its entries. Admins can export them.</li>
+    <li>Members see an event’s teams once an admin publishes them. Only admins see levels; yours is also in the copy of your data.</li>
     <li>Admins see the addresses that their group has invited, until those people join. When an admin enters an address that a member of their group uses, we say that it’s already in the group, but not whose it is. We never tell them about other accounts.</li>
     <li>Anyone who has your calendar link can see your groups’ events, and which ones you are out of or waiting for. You can replace the link in Settings.</li>
     <li>We read messages that are reported to us. Nobody in the group sees who reported one.</li>
