@@ -21,8 +21,8 @@ export function formatDecisionTime(occurrence) {
   });
 }
 
-/** "decides at 16:00" while the decision would cancel `occurrence`, and otherwise null. */
+/** "Decides at 16:00" while the decision would cancel `occurrence`, and otherwise null. */
 export const formatDecisionHint = (occurrence) =>
   hasPendingDecision(occurrence) && computeShortfall(occurrence) > 0
-    ? i18n.t('shortfalls:decision.hint', { time: formatDecisionTime(occurrence) })
+    ? i18n.t('shortfalls:decision.title', { time: formatDecisionTime(occurrence) })
     : null;

@@ -4,11 +4,12 @@ from sqlalchemy import select
 
 from regulars.domain.enums import Answer, NotificationType, OutboxKind, StandingChoice, Status
 from regulars.domain.notifications import DeliveryChannel, is_late_change
-from regulars.domain.shortfalls import compute_shortfall
+from regulars.domain.shortfalls import compute_shortfall, is_short
 from regulars.domain.status import FINAL_STATUSES, is_accepting_rsvps
 from regulars.models import Delivery, OutboxEvent, db
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.notices import Notice, NoticeContext, Rule, cache_per_context
+from regulars.services.occurrences.substitute_requests import can_substitute
 from regulars.services.outbox import build_deduplication_key
 
 
@@ -120,7 +121,11 @@ def compose_status_change(context: NoticeContext, recipient: Recipient) -> Notic
     time_and_venue = format_time_and_venue(context, recipient)
     body = f"It now needs {compute_shortfall(context.occurrence)} more for {time_and_venue}."
     body += describe_decision(context, recipient)
-    return build_notice(context, recipient, "No longer confirmed", body)
+    notice = build_notice(context, recipient, "No longer confirmed", body)
+    # It is short, so those on Only if needed get the buttons too.
+    return notice._replace(
+        requests_rsvp=is_short(occurrence, context.now) and can_substitute(recipient)
+    )
 
 
 def is_promoted_member(context: NoticeContext, member: Recipient) -> bool:

@@ -78,6 +78,19 @@ def test_cancelled_occurrence_is_not_short(builder, group, admin_client):
     assert list_items(admin_client) == []
 
 
+def test_query_count_does_not_grow_with_the_items(
+    builder, group, member, admin_client, record_queries
+):
+    def add_items_and_count_queries():
+        builder.create_occurrence(group, timedelta(hours=5), threshold=4)
+        create_past_occurrence(builder, group, [member])
+        with record_queries() as statements:
+            admin_client.get("/groups")
+        return len(statements)
+
+    assert add_items_and_count_queries() == add_items_and_count_queries()
+
+
 def test_member_has_no_items(builder, group, member, member_client):
     create_past_occurrence(builder, group, [member])
 

@@ -116,8 +116,9 @@
 
 {% macro occurrence_details(card) %}
   {% set hint = [card.venue_address, card.arrival_notes] | select | join("\n") %}
-  {% if card.status != "cancelled" and (card.directions_url or hint or card.price) %}
+  {% if card.status != "cancelled" and (card.directions_url or hint or card.price or card.decision_label) %}
     <section class="card list">
+      {% if card.decision_label %}{{ list_row("clock", "Decides " ~ card.decision_label, "Cancelled then if it’s still short", none) }}{% endif %}
       {% if card.directions_url or hint %}{{ list_row("navigation", "Directions" if card.directions_url else "Getting there", hint or card.venue_name, card.directions_url) }}{% endif %}
       {% if card.price %}{{ list_row("credit-card", card.price.title, card.price.hint, url_for("web.balances.show_balance", group_id=card.group_id)) }}{% endif %}
     </section>
