@@ -35,3 +35,4 @@ export { hideToast, showToast } from './Toast';
 export { Touchable } from './Touchable';
 export { useDiscardGuard, useGuardedClose } from './useDiscardGuard';
 export { useRefreshControl } from './useRefreshControl';
+export { useIsLargeText } from './useIsLargeText';

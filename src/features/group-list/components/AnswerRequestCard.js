@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, DateTile, Text, Touchable } from '../../../components/ui';
-import { useIsLargeText } from '../../../components/ui/useIsLargeText';
+import { Card, DateTile, Text, Touchable, useIsLargeText } from '../../../components/ui';
 import { formatWeekday, getDayOfMonth } from '../../../lib/dates';
 import { AnswerControl } from '../../occurrences/components/AnswerControl';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
