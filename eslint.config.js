@@ -36,7 +36,7 @@ const FEATURE_ORDER = [
     'settings',
   ],
   // Features that own data.
-  ['standing-answers'],
+  ['breaks', 'standing-answers'],
   ['attendance', 'invitations', 'notifications', 'series'],
   ['costs'],
   ['chat', 'members'],

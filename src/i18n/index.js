@@ -8,6 +8,7 @@ import announcements from './en/announcements.json';
 import app from './en/app.json';
 import attendance from './en/attendance.json';
 import auth from './en/auth.json';
+import breaks from './en/breaks.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
 import costs from './en/costs.json';
@@ -32,6 +33,7 @@ const en = {
   app,
   attendance,
   auth,
+  breaks,
   chat,
   common,
   costs,

@@ -1,4 +1,5 @@
 import {
+  buildNewSeries,
   buildOccurrencePlan,
   buildPlan,
   buildSeriesDetail,
@@ -37,7 +38,7 @@ const SERIES_FORM = {
   field: { label: 'Title', name: 'title' },
   submitLabel: 'Save series',
   createRoute: 'POST /groups/{id}/series',
-  created: buildSeriesDetail(),
+  created: buildNewSeries(),
   updateRoute: 'PUT /series/{id}',
   nextPathname: `/groups/${GROUP_ID}`,
 };

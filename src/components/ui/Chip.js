@@ -8,12 +8,16 @@ import { Text } from './Text';
 import { FILLS } from './tones';
 import { Touchable } from './Touchable';
 
-/** A button, or a checkbox when `selected` is given. Drawn 38 high inside a 44 touch target. */
+/**
+ * A button, or a checkbox when `selected` is given. Drawn 38 high inside a 44 touch target.
+ * With `isCompact`, the chips of a row share its width equally.
+ */
 export function Chip({
   label,
   selected,
   role = selected === undefined ? 'button' : 'checkbox',
   badgeCount,
+  isCompact = false,
   ...touchableProps
 }) {
   const { t } = useTranslation();
@@ -23,14 +27,15 @@ export function Chip({
     <Touchable
       role={role}
       aria-label={badgeCount ? t('labelWithUnread', { label, count: badgeCount }) : label}
-      className="max-w-full py-[3px]"
+      showsValue={selected}
+      className={joinClassNames('max-w-full py-[3px]', isCompact && 'flex-1 px-0.5')}
       {...stateProps}
       {...touchableProps}
     >
       <View
         className={joinClassNames(
-          'min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-full py-1',
-          role === 'tab' ? 'px-3' : 'px-3.5',
+          'min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full py-1',
+          !isCompact && (role === 'tab' ? 'min-w-11 px-3' : 'min-w-11 px-3.5'),
           fill.className,
         )}
       >

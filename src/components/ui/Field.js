@@ -2,14 +2,17 @@ import { View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
 import { Icon } from './Icon';
+import { useIsReadOnly } from './read-only';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function getFieldFrameClassName({ hasError, isFocused = false }) {
+export function useFieldFrameClassName({ hasError, isFocused = false }) {
+  const isReadOnly = useIsReadOnly();
   const validBorderClassName = isFocused ? 'border-textPrimary' : 'border-border';
+  const borderClassName = hasError ? 'border-danger' : validBorderClassName;
   return joinClassNames(
-    'min-h-12 flex-row items-center gap-2.5 rounded-field border bg-surface px-3.5',
-    hasError ? 'border-danger' : validBorderClassName,
+    'min-h-12 flex-row items-center gap-2.5 rounded-field border px-3.5',
+    isReadOnly ? 'border-background bg-background' : `${borderClassName} bg-surface`,
   );
 }
 
@@ -56,12 +59,14 @@ export function PickerField({
   className,
   ...touchableProps
 }) {
+  const frameClassName = useFieldFrameClassName({ hasError: Boolean(error) });
   const shownText = value || placeholder;
   return (
     <Field label={hideLabel ? null : label} error={error} hint={hint} className={className}>
       <Touchable
         aria-label={[label, shownText].filter(Boolean).join(', ')}
-        className={getFieldFrameClassName({ hasError: Boolean(error) })}
+        showsValue
+        className={frameClassName}
         {...touchableProps}
       >
         {icon ? <Icon name={icon} size={18} /> : null}

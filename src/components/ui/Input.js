@@ -3,6 +3,7 @@ import { Platform, TextInput } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { joinClassNames } from '../../lib/class-names';
+import { useIsReadOnly } from './read-only';
 import { ModalShownContext } from './ThemedModal';
 
 // `onShow` precedes the window's focus, for which a Modal has no event.
@@ -11,6 +12,7 @@ const WINDOW_FOCUS_DELAY_MS = 150;
 /** A TextInput in the theme's font and colours, without a frame. */
 export function Input({ ref, autoFocus = false, className, ...inputProps }) {
   const { colors } = useTheme();
+  const isReadOnly = useIsReadOnly();
   const inputRef = useRef(null);
   useImperativeHandle(ref, () => inputRef.current, []);
 
@@ -28,6 +30,7 @@ export function Input({ ref, autoFocus = false, className, ...inputProps }) {
     <TextInput
       ref={inputRef}
       autoFocus={autoFocus && !isFocusDeferred}
+      readOnly={isReadOnly}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accentText}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
-import { Field, getFieldFrameClassName } from './Field';
+import { Field, useFieldFrameClassName } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
@@ -22,6 +22,7 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const frameClassName = useFieldFrameClassName({ hasError: Boolean(error), isFocused });
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -30,7 +31,7 @@ export function TextField({
 
   return (
     <Field label={label} error={error} hint={hint}>
-      <View className={getFieldFrameClassName({ hasError: Boolean(error), isFocused })}>
+      <View className={frameClassName}>
         {icon ? <Icon name={icon} size={18} /> : null}
         <Input
           aria-label={label}

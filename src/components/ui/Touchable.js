@@ -1,15 +1,27 @@
 import { Pressable } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
+import { useIsReadOnly } from './read-only';
 
-/** The base of every control. While `loading` it ignores presses without being dimmed. */
-export function Touchable({ disabled = false, loading = false, className, ...pressableProps }) {
+/**
+ * The base of every control. While `loading` it ignores presses without being dimmed, and so does
+ * one that `showsValue` in a read-only form.
+ */
+export function Touchable({
+  disabled = false,
+  loading = false,
+  showsValue = false,
+  className,
+  ...pressableProps
+}) {
+  const isReadOnly = useIsReadOnly();
+  const isDimmed = disabled || (isReadOnly && !showsValue);
   return (
     <Pressable
       role="button"
       aria-busy={loading}
-      disabled={disabled || loading}
-      className={joinClassNames('active:opacity-70', disabled && 'opacity-40', className)}
+      disabled={disabled || loading || isReadOnly}
+      className={joinClassNames('active:opacity-70', isDimmed && 'opacity-40', className)}
       {...pressableProps}
     />
   );

@@ -18,6 +18,7 @@ export { LinkedText, openLink } from './LinkedText';
 export { ListCard, ListItem, ListRow } from './List';
 export { ModalFrame, OverlayProvider, useConfirm, useIsModalOpen } from './Overlay';
 export { ProgressBar } from './ProgressBar';
+export { ReadOnlyContext } from './read-only';
 export { FormScreen, Screen, ScreenFooter, ScrollContent, ScrollScreen } from './Screen';
 export { ScreenHeader, useGoBack } from './ScreenHeader';
 export { ScreenList } from './ScreenList';

@@ -39,6 +39,7 @@ export function AgendaScreen() {
   useRefetchWhileVisible(query);
   useLoadAnswerablePages(query, occurrences);
 
+  const hasDates = occurrences.some(FILTERS.all);
   const filterOptions = Object.entries(FILTERS).map(([name, matchesFilter]) => ({
     value: name,
     label: t(`filters.${name}`, { count: occurrences.filter(matchesFilter).length }),
@@ -50,7 +51,7 @@ export function AgendaScreen() {
       <QueryContent query={query} className="px-4" skeleton={<AgendaSkeleton />}>
         {() => (
           <>
-            {occurrences.length > 0 && (
+            {hasDates && (
               <ChipGroup
                 label={t('filters.label')}
                 options={filterOptions}
@@ -63,7 +64,7 @@ export function AgendaScreen() {
               key={filterName}
               query={query}
               occurrences={occurrences}
-              filterName={occurrences.length > 0 ? filterName : 'all'}
+              filterName={hasDates ? filterName : 'all'}
               onClearFilter={() => setFilterName('all')}
             />
           </>

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { isAttending, needsAnswer } from '../occurrences/roster';
 
 export const FILTERS = {
-  all: () => true,
+  all: ({ breakId }) => !breakId,
   needsAnswer,
   attending: ({ myRsvp, status }) => isAttending(myRsvp) && status !== 'cancelled',
 };
@@ -30,7 +30,7 @@ export function buildAgendaItems(occurrences) {
     }));
     return [
       ...(startsMonth ? [{ type: 'month', key: getMonth(date), date }] : []),
-      { type: 'day', key: date, date, utcOffsetMin: dayOccurrences[0].utcOffsetMin },
+      { type: 'day', key: date, date, utcOffsetMin: dayOccurrences.at(-1).utcOffsetMin },
       ...rows,
     ];
   });

@@ -33,6 +33,7 @@ export function useUpcomingOccurrences(group) {
   return {
     occurrences,
     loadNextPage,
+    hasNextPage: laterPages ? pagesQuery.hasNextPage : group.nextCursor !== null,
     isLoadingPage: isPaging && (pagesQuery.isLoading || pagesQuery.isFetchingNextPage),
     hasPageError: isPaging && (pagesQuery.isLoadingError || pagesQuery.isFetchNextPageError),
   };

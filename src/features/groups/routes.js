@@ -18,3 +18,5 @@ export const getAddPeoplePath = (groupId) => `/groups/${groupId}/add-people`;
 export const getNewPollPath = (groupId) => `/groups/${groupId}/polls/new`;
 
 export const getAnnouncementPath = (groupId) => `/groups/${groupId}/announcement`;
+
+export const getNewBreakPath = (groupId) => `/groups/${groupId}/break`;

@@ -10,6 +10,7 @@ import { useGroup } from '../groups/api';
 import { buildPlanQuery, endSeries, useSeries } from './api';
 import { EditorLoader, EditorScreen } from './components/EditorScreen';
 import { ReviewStep } from './components/ReviewStep';
+import { SeriesActions } from './components/SeriesActions';
 import { SeriesFields } from './components/SeriesFields';
 import { buildSeriesValues } from './form-values';
 import { seriesSchema } from './schemas';
@@ -85,6 +86,7 @@ function EditSeriesForm({ series }) {
         timeZone={series.timeZone}
         currency={series.currency}
       />
+      <SeriesActions series={series} />
       <Button
         variant="danger"
         label={t('end.open')}

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
 import { useIdempotentCreate } from '../../api/idempotency';
+import { getWeekday, listAnchorDates } from './weekdays';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 /**
@@ -22,7 +23,7 @@ export const useSeries = (seriesId) =>
   });
 
 /**
- * @param {Schemas['ScheduleInput']} schedule
+ * @param {Schemas['NewScheduleInput']} schedule
  * @returns {QueryOf<'SeriesPreviewView'>}
  */
 export const useSeriesPreview = (groupId, schedule) =>
@@ -74,22 +75,46 @@ export const updateOccurrence = (occurrenceId, occurrence) =>
   apiClient.put(`/occurrences/${occurrenceId}`, occurrence);
 
 /** Applies `values` to every date of a series that was just created, answered or not. */
-async function updateWholeSeries(series, values) {
-  const { occurrences } = await apiClient.post(`/series/${series.id}/preview`, values);
+async function updateWholeSeries(seriesId, values) {
+  const { occurrences } = await apiClient.post(`/series/${seriesId}/preview`, values);
   const ids = occurrences.map(({ id }) => id);
-  return updateSeries(series.id, {
+  return updateSeries(seriesId, {
     ...values,
     fromOccurrenceId: ids[0],
     updatedOccurrenceIds: ids,
   });
 }
 
-/** @type {(groupId: string) => (series: Schemas['SeriesInput']) => Promise<unknown>} */
-export const useCreateSeries = (groupId) =>
-  useIdempotentCreate(
-    (series, options) => apiClient.post(`/groups/${groupId}/series`, series, options),
-    updateWholeSeries,
-  );
+/**
+ * The series that an attempt without a response has saved take the new values in order. Surplus
+ * ones are ended, and missing ones created.
+ * @type {(groupId: string) => (series: Schemas['NewSeriesInput']) => Promise<unknown>}
+ */
+export function useCreateSeries(groupId) {
+  const postSeries = (values, options) =>
+    apiClient.post(`/groups/${groupId}/series`, values, options);
+  const createMissingSeries = useIdempotentCreate(postSeries);
+
+  async function updateSavedSeries(saved, { additionalWeekdays, ...values }) {
+    const seriesIds = [saved.id, ...saved.additionalSeriesIds];
+    const anchorDates = listAnchorDates({ anchorDate: values.anchorDate, additionalWeekdays });
+    for (const [index, seriesId] of seriesIds.entries()) {
+      const anchorDate = anchorDates[index];
+      await (anchorDate
+        ? updateWholeSeries(seriesId, { ...values, anchorDate })
+        : endSeries(seriesId));
+    }
+    const [anchorDate, ...laterDates] = anchorDates.slice(seriesIds.length);
+    if (!anchorDate) return;
+    await createMissingSeries({
+      ...values,
+      anchorDate,
+      additionalWeekdays: laterDates.map(getWeekday),
+    });
+  }
+
+  return useIdempotentCreate(postSeries, updateSavedSeries);
+}
 
 /** @type {(groupId: string) => (oneOff: Schemas['OneOffInput']) => Promise<unknown>} */
 export const useCreateOneOff = (groupId) =>

@@ -160,6 +160,11 @@ export function summarizeOtherDates(plan) {
     { key: 'updated', icon: 'edit-2', starts: listStarts('updated') },
     { key: 'added', icon: 'plus', starts: plan.newStarts },
     { key: 'removed', icon: 'minus', starts: listStarts('removed') },
+    {
+      key: 'inBreak',
+      icon: 'pause',
+      starts: plan.breakDates.map((date) => ({ localStartsAt: date })),
+    },
     { key: 'unchanged', icon: 'calendar', starts: listStarts('unchanged') },
   ]
     .filter(({ starts }) => starts.length > 0)

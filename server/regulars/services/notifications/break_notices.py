@@ -8,12 +8,11 @@ from sqlalchemy import select, true
 
 from regulars.domain.breaks import compute_break_end, has_overlap
 from regulars.domain.date_labels import format_date_range, format_day, format_time_and_venue
-from regulars.domain.date_styles import DateStyle
-from regulars.domain.enums import Answer, NotificationType, OutboxKind, Status
+from regulars.domain.enums import Answer, NotificationType, OutboxKind, StandingChoice, Status
 from regulars.domain.local_time import convert_to_instant
 from regulars.domain.series_plan import get_local_date
 from regulars.domain.status import is_accepting_rsvps
-from regulars.models import Occurrence, Rsvp, Series, db
+from regulars.models import Occurrence, Rsvp, Series, StandingAnswer, db
 from regulars.schemas.breaks import BreakInput, BreakView
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.notices import (
@@ -23,6 +22,7 @@ from regulars.services.notifications.notices import (
     Rule,
     cache_per_context,
 )
+from regulars.services.notifications.revision_notices import TEXT_BY_AUTOMATIC_SOURCE
 from regulars.services.series.break_coverage import load_breaks
 from regulars.services.series.break_views import find_break_view, format_series_label
 
@@ -34,12 +34,8 @@ def is_break_recipient(context: NoticeContext, member: Recipient) -> bool:
 
 
 def compose_break(context: NoticeContext, recipient: Recipient) -> Notice:
-    scope, view, style = (
-        get_scope(context),
-        load_break_view(context),
-        context.get_date_style(recipient),
-    )
-    subject, today = load_subject(context), get_today(context)
+    scope, style, today = get_scope(context), context.get_date_style(recipient), get_today(context)
+    subject, view = load_subject(context), load_break_view(context)
     dates = format_date_range(scope.start_date, scope.end_date, today, style)
     resume_date = view and view.resume_date
     lines = [f"{subject} takes a break: {dates}."]
@@ -49,7 +45,7 @@ def compose_break(context: NoticeContext, recipient: Recipient) -> Notice:
         lines.append(f"Back on {format_day(resume_date, today, style)}.")
     else:
         lines.append("No date is planned after it yet.")
-    rows = build_rows("Still on", load_unaffected_occurrences(context), style)
+    rows = build_rows(context, recipient, "Still on", load_unaffected_occurrences(context))
     return Notice(
         title=f"Break: {subject}, {dates}",
         heading="Taking a break",
@@ -66,16 +62,12 @@ def is_undo_recipient(context: NoticeContext, member: Recipient) -> bool:
 
 
 def compose_undo(context: NoticeContext, recipient: Recipient) -> Notice:
-    """The In and Out buttons answer the first open occurrence that the recipient has not."""
+    """The In and Out buttons are for the first open occurrence without an answer."""
     scope, style, today = get_scope(context), context.get_date_style(recipient), get_today(context)
     subject, restored = load_subject(context), load_restored_occurrences(context)
-    answer_by_id = load_answers(context).get(recipient.user_id, {})
-    unanswered = (
-        item
-        for item in restored
-        if item.id not in answer_by_id and is_accepting_rsvps(item, context.now)
+    occurrence = next(
+        (item for item in restored if can_request_rsvp(context, recipient, item)), None
     )
-    occurrence = None if recipient.is_read_only else next(unanswered, None)
     card = context.build_card(recipient, occurrence) if occurrence else None
     dates = format_date_range(scope.start_date, scope.end_date, today, style)
     lines = [f"{subject} is no longer taking this break: {dates}."]
@@ -83,8 +75,6 @@ def compose_undo(context: NoticeContext, recipient: Recipient) -> Notice:
         f"Another break still applies: {format_date_range(start_date, end_date, today, style)}."
         for start_date, end_date in load_overlapping_ranges(context)
     ]
-    if any(item.id in answer_by_id for item in restored):
-        lines.append("Your answers still stand.")
     if card:
         lines.append(f"Can you make {card.date_label} at {card.start_label}?")
     return Notice(
@@ -93,21 +83,39 @@ def compose_undo(context: NoticeContext, recipient: Recipient) -> Notice:
         body="\n".join(lines),
         path=f"/groups/{context.group.id}",
         card=card,
-        rows=build_rows("Back on", restored, style),
+        rows=build_rows(context, recipient, "Back on", restored),
         requests_rsvp=occurrence is not None,
         occurrence=occurrence,
     )
 
 
 def is_concerned(context: NoticeContext, member: Recipient) -> bool:
+    rsvps = load_rsvps(context).get(member.user_id, {}).values()
+    return not member.is_muted or any(rsvp.answer is Answer.IN for rsvp in rsvps)
+
+
+def can_request_rsvp(context: NoticeContext, member: Recipient, occurrence: Occurrence) -> bool:
     return (
-        not member.is_muted or Answer.IN in load_answers(context).get(member.user_id, {}).values()
+        is_accepting_rsvps(occurrence, context.now)
+        and not member.is_read_only
+        and occurrence.id not in load_rsvps(context).get(member.user_id, {})
+        and (member.user_id, occurrence.series_id) not in load_substitutes(context)
     )
 
 
-def build_rows(heading: str, occurrences: Sequence[Occurrence], style: DateStyle) -> list[EmailRow]:
+def describe_occurrence(context: NoticeContext, member: Recipient, occurrence: Occurrence) -> str:
+    text = format_time_and_venue(occurrence.time_and_venue, context.get_date_style(member))
+    rsvp = load_rsvps(context).get(member.user_id, {}).get(occurrence.id)
+    if rsvp is None:
+        return text
+    return f"{text}\n{TEXT_BY_AUTOMATIC_SOURCE.get(rsvp.source, 'Your answer still stands.')}"
+
+
+def build_rows(
+    context: NoticeContext, member: Recipient, heading: str, occurrences: Sequence[Occurrence]
+) -> list[EmailRow]:
     rows = [
-        EmailRow(f"{heading}: {item.title}", format_time_and_venue(item.time_and_venue, style))
+        EmailRow(f"{heading}: {item.title}", describe_occurrence(context, member, item))
         for item in occurrences[:MAX_ROW_COUNT]
     ]
     omitted_count = len(occurrences) - len(rows)
@@ -172,18 +180,27 @@ def load_restored_occurrences(context: NoticeContext) -> Sequence[Occurrence]:
 
 
 @cache_per_context
-def load_answers(context: NoticeContext) -> dict[UUID, dict[UUID, Answer]]:
-    """Map each member's id to their answers for the event's occurrences, by occurrence id."""
+def load_rsvps(context: NoticeContext) -> dict[UUID, dict[UUID, Rsvp]]:
+    """Map each member's id to their RSVPs for the event's occurrences, by occurrence id."""
+    statement = select(Rsvp).where(
+        Rsvp.occurrence_id.in_(list_occurrence_ids(context)),
+        Rsvp.user_id.in_([member.user_id for member in context.members]),
+    )
+    rsvps_by_user_id: dict[UUID, dict[UUID, Rsvp]] = {}
+    for rsvp in db.session.scalars(statement.execution_options(populate_existing=True)):
+        rsvps_by_user_id.setdefault(rsvp.user_id, {})[rsvp.occurrence_id] = rsvp
+    return rsvps_by_user_id
+
+
+@cache_per_context
+def load_substitutes(context: NoticeContext) -> set[tuple[UUID, UUID]]:
+    """Return the user id and series id of each Only if needed in the group."""
     rows = db.session.execute(
-        select(Rsvp.user_id, Rsvp.occurrence_id, Rsvp.answer).where(
-            Rsvp.occurrence_id.in_(list_occurrence_ids(context)),
-            Rsvp.user_id.in_([member.user_id for member in context.members]),
+        select(StandingAnswer.user_id, StandingAnswer.series_id).filter_by(
+            group_id=context.group.id, answer=StandingChoice.IF_NEEDED
         )
     )
-    answers: dict[UUID, dict[UUID, Answer]] = {}
-    for user_id, occurrence_id, answer in rows:
-        answers.setdefault(user_id, {})[occurrence_id] = answer
-    return answers
+    return {(user_id, series_id) for user_id, series_id in rows}
 
 
 def list_occurrence_ids(context: NoticeContext) -> list[UUID]:

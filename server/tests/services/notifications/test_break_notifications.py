@@ -8,6 +8,7 @@ from regulars.tasks.schedules import generate_due_occurrences, process_due_occur
 from tests.support.breaks import BreakClient
 from tests.support.series import SeriesClient
 from tests.support.smtp_server import find_path, get_body
+from tests.support.standing_answers import put_standing_answer
 
 
 @pytest.fixture
@@ -148,3 +149,37 @@ def test_edit_that_moves_a_date_into_a_break_says_so(member, series, announced_b
 
     assert "Cancelled: Five-a-side, Tue 12 Jan" in get_body(message)
     assert "Reason: Winter break" in get_body(message)
+
+
+def test_undo_message_states_an_automatic_answer(
+    member, member_client, series, breaks, announced_break, flush_emails
+):
+    put_standing_answer(member_client, series, "in")
+
+    breaks.undo_break(announced_break)
+
+    [message] = flush_emails(member)
+    assert "We answered In for you automatically." in get_body(message)
+
+
+def test_undo_message_does_not_ask_a_substitute(
+    member, member_client, series, breaks, announced_break, flush_emails
+):
+    put_standing_answer(member_client, series, "if_needed")
+
+    breaks.undo_break(announced_break)
+
+    [message] = flush_emails(member)
+    assert find_path(message, r"/rsvp/\S+/in") is None
+
+
+def test_restored_date_sends_its_invitation_when_it_opens(
+    member, breaks, announced_break, clock, run_task, flush_emails
+):
+    breaks.undo_break(announced_break)
+    flush_emails()
+
+    clock.advance(days=3)
+    run_task(process_due_occurrences)
+
+    assert flush_emails(member)[-1]["Subject"] == "Are you in? Five-a-side, Tue 26 Jan"

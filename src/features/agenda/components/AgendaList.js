@@ -9,6 +9,10 @@ import { getPagingState } from '../../../api/paging';
 import { NextPageFooter } from '../../../components/NextPageFooter';
 import { Button, EmptyState, ListItem, ScreenList, SectionLabel } from '../../../components/ui';
 import { formatMonthYear } from '../../../lib/dates';
+import { mergeBreaks } from '../../breaks/break-entries';
+import { BreakRow } from '../../breaks/components/BreakRow';
+import { openGroup } from '../../groups/routes';
+import { useLocalTime } from '../../groups/useLocalTime';
 import { needsAnswer } from '../../occurrences/roster';
 import { buildAgendaItems, FILTERS } from '../agenda-items';
 import { AgendaRow } from './AgendaRow';
@@ -41,9 +45,14 @@ function renderItem({ item, index, extraData: pinnedIds }) {
     );
   }
   if (item.type === 'day') return <DayHeading date={item.date} utcOffsetMin={item.utcOffsetMin} />;
+  const { breakView } = item.occurrence;
   return (
     <ListItem index={item.index} count={item.count}>
-      <AgendaRow occurrence={item.occurrence} isPinned={pinnedIds.includes(item.key)} />
+      {breakView ? (
+        <BreakRow breakView={breakView} showsGroup onPress={() => openGroup(breakView.groupId)} />
+      ) : (
+        <AgendaRow occurrence={item.occurrence} isPinned={pinnedIds.includes(item.key)} />
+      )}
     </ListItem>
   );
 }
@@ -68,11 +77,18 @@ function EmptyAgenda({ filterName, onClearFilter }) {
 
 export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
   const pinnedIds = usePinnedIds(occurrences);
+  const localTime = useLocalTime();
+  const { data, hasNextPage } = query;
   const items = useMemo(() => {
+    if (filterName === 'all') {
+      return buildAgendaItems(
+        mergeBreaks(occurrences, data.pages[0].breaks, { localTime, hasNextPage }),
+      );
+    }
     const isPinned = ({ id }) => pinnedIds.includes(id);
     const matchesFilter = filterName === 'needsAnswer' ? isPinned : FILTERS[filterName];
     return buildAgendaItems(occurrences.filter(matchesFilter));
-  }, [filterName, occurrences, pinnedIds]);
+  }, [data, filterName, hasNextPage, localTime, occurrences, pinnedIds]);
   const paging = getPagingState(query);
 
   return (

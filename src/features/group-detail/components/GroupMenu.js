@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ui';
 import { buildBalanceAction } from '../../costs/menu-action';
 import { canManageGroup, isAdmin } from '../../groups/permissions';
-import { getNewSeriesPath, getOneOffPath } from '../../groups/routes';
+import { getNewBreakPath, getNewSeriesPath, getOneOffPath } from '../../groups/routes';
 import { useDeleteGroup, useLeaveGroup } from '../../members/useGroupExit';
 import { useMuteAction } from '../../notifications/useMuteAction';
 import { describeSchedule } from '../../series/schedule-text';
@@ -53,6 +53,9 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
     canManage && createLink(t('edit'), 'edit-2', `${groupPath}/edit`),
     canManage && (group.series.length > 0 ? listSeriesAction : addSeriesAction),
     canManage && createLink(t('addOneOff'), 'calendar', getOneOffPath(group.id)),
+    canManage &&
+      group.series.length > 0 &&
+      createLink(t('addBreak'), 'pause', getNewBreakPath(group.id)),
     isAdmin(group) && createLink(t('allOccurrences'), 'list', `${groupPath}/events`),
     buildBalanceAction(group),
     canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 
 import { NextPageFooter } from '../../../components/NextPageFooter';
 import { Card, LinkedText, SectionLabel } from '../../../components/ui';
+import { mergeBreaks } from '../../breaks/break-entries';
+import { GroupBreakRow } from '../../breaks/components/GroupBreakRow';
 import { MonthList } from '../../groups/components/MonthList';
+import { useLocalTime } from '../../groups/useLocalTime';
 import { OccurrenceRow } from '../../occurrences/components/OccurrenceRow';
 import { hasFinalStatus } from '../../occurrences/timing';
 import { useUpcomingOccurrences } from '../useUpcomingOccurrences';
@@ -23,13 +26,21 @@ function GroupDescription({ description }) {
 }
 
 export function UpcomingTab({ group, onRefresh, onInvite }) {
-  const { occurrences, ...paging } = useUpcomingOccurrences(group);
+  const { occurrences, hasNextPage, ...paging } = useUpcomingOccurrences(group);
   const nextOccurrence = group.occurrences.find((occurrence) => !hasFinalStatus(occurrence));
+  const localTime = useLocalTime();
+  const entries = mergeBreaks(occurrences, group.breaks, { localTime, hasNextPage });
 
   return (
     <MonthList
-      occurrences={occurrences.filter((occurrence) => occurrence !== nextOccurrence)}
-      renderRow={(occurrence) => <OccurrenceRow occurrence={occurrence} />}
+      occurrences={entries.filter((entry) => entry !== nextOccurrence)}
+      renderRow={(entry) =>
+        entry.breakView ? (
+          <GroupBreakRow key={entry.id} group={group} breakView={entry.breakView} />
+        ) : (
+          <OccurrenceRow occurrence={entry} />
+        )
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <UpcomingHeader group={group} nextOccurrence={nextOccurrence} onInvite={onInvite} />

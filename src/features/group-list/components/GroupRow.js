@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Avatar, Badge, ListRow } from '../../../components/ui';
 import { formatDay } from '../../../lib/dates';
 import { getGroupInitials } from '../../../lib/initials';
+import { formatResumeDate } from '../../breaks/break-text';
 import { useFailedMessageCount } from '../../chat';
 import { openGroup } from '../../groups/routes';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
@@ -13,10 +14,12 @@ import { formatStartTime, joinParts } from '../../occurrences/occurrence-text';
 // The server stops counting at 100.
 const MAX_EXACT_UNREAD_COUNT = 99;
 
-function GroupBadges({ group: { id, unreadCount, reportedMessageCount, isReadOnly, isMuted } }) {
+function GroupBadges({ group }) {
+  const { id, unreadCount, reportedMessageCount, isReadOnly, isMuted, nextBreak } = group;
   const { t } = useTranslation('groups', { keyPrefix: 'list' });
   const failedCount = useFailedMessageCount(id);
-  if (!unreadCount && !failedCount && !reportedMessageCount && !isReadOnly && !isMuted) return null;
+  const values = [unreadCount, failedCount, reportedMessageCount, isReadOnly, isMuted, nextBreak];
+  if (!values.some(Boolean)) return null;
   const unreadLabel =
     unreadCount > MAX_EXACT_UNREAD_COUNT
       ? t('unreadOverflow', { count: MAX_EXACT_UNREAD_COUNT })
@@ -24,6 +27,7 @@ function GroupBadges({ group: { id, unreadCount, reportedMessageCount, isReadOnl
 
   return (
     <View className="mt-1.5 flex-row flex-wrap gap-1">
+      {nextBreak && <Badge icon="pause" label={nextBreak.title} />}
       {unreadCount > 0 && <Badge tone="soft" icon="message-circle" label={unreadLabel} />}
       {failedCount > 0 && (
         <Badge tone="danger" icon="alert-circle" label={t('notSent', { count: failedCount })} />
@@ -48,10 +52,13 @@ function OccurrenceState({ occurrence }) {
 
 export function GroupRow({ group }) {
   const { t } = useTranslation('groups');
-  const { id, name, nextOccurrence } = group;
+  const { id, name, nextOccurrence, nextBreak } = group;
+  const emptySubtitle = nextBreak?.resumeDate
+    ? t('breaks:resumeSummary', { day: formatResumeDate(nextBreak.resumeDate) })
+    : t('list.noOccurrence');
   const subtitle = nextOccurrence
     ? joinParts([formatDay(nextOccurrence.localStartsAt), formatStartTime(nextOccurrence)])
-    : t('list.noOccurrence');
+    : emptySubtitle;
 
   return (
     <ListRow

@@ -20,7 +20,16 @@ function formatValue(mode, value) {
  * A date or time field that opens the platform's picker. Its parent shows its error.
  * A change also revalidates the field `dependentName`.
  */
-export function DateTimeField({ name, dependentName, label, mode, minimumDate, className }) {
+export function DateTimeField({
+  name,
+  dependentName,
+  label,
+  hideLabel = true,
+  mode,
+  minimumDate,
+  onChange,
+  className,
+}) {
   const { t } = useTranslation();
   const { dateTimePicker } = useAdapters();
   const { openDialog, InlinePicker } =
@@ -32,7 +41,10 @@ export function DateTimeField({ name, dependentName, label, mode, minimumDate, c
     value: field.value,
     // A picker cannot show a value before its minimum.
     minimumDate: minimumDate && field.value < minimumDate ? field.value : minimumDate,
-    onChange: field.onChange,
+    onChange(value) {
+      field.onChange(value);
+      onChange?.(value);
+    },
   };
   const closeSheet = () => setIsSheetOpen(false);
 
@@ -49,7 +61,7 @@ export function DateTimeField({ name, dependentName, label, mode, minimumDate, c
     <>
       <PickerField
         label={label}
-        hideLabel
+        hideLabel={hideLabel}
         icon={mode === 'date' ? 'calendar' : undefined}
         value={formatValue(mode, field.value)}
         onPress={openPicker}

@@ -35,7 +35,6 @@ export function DurationField({ className }) {
     <>
       <PickerField
         label={t('duration.label')}
-        hideLabel
         value={formatDuration(field.value)}
         onPress={() => setIsSheetOpen(true)}
         className={className}

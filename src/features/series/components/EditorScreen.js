@@ -10,6 +10,7 @@ import {
   Button,
   EmptyState,
   FormScreen,
+  ReadOnlyContext,
   ScreenHeader,
   ScrollScreen,
   SkeletonForm,
@@ -55,7 +56,14 @@ export const getRoleRefusal = ({ role }) => (role === 'admin' ? null : 'notAdmin
  * The frame of an editor, whose fields read `form` from context. Errors are repeated by the button,
  * as their field may be off screen.
  */
-export function EditorScreen({ form, currency, saveLabel, isReadOnly, children, ...headerProps }) {
+export function EditorScreen({
+  form,
+  currency,
+  saveLabel,
+  isReadOnly = false,
+  children,
+  ...headerProps
+}) {
   const { t } = useTranslation('series');
   const { errors } = useFormState({ control: form.control });
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
@@ -84,7 +92,9 @@ export function EditorScreen({ form, currency, saveLabel, isReadOnly, children, 
     >
       <OfflineBanner />
       {isReadOnly && <ReadOnlyBanner />}
-      <FormProvider {...form}>{children}</FormProvider>
+      <ReadOnlyContext value={isReadOnly}>
+        <FormProvider {...form}>{children}</FormProvider>
+      </ReadOnlyContext>
     </FormScreen>
   );
 }

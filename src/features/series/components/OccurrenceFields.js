@@ -17,7 +17,7 @@ export function OccurrenceFields({ groupId, timeZone, currency, hasLeadTimes = f
         <StartFields
           dateName="localDate"
           timeZone={timeZone}
-          label={t('fields.when', { zone: formatZoneName(timeZone) })}
+          hint={t('fields.zone', { zone: formatZoneName(timeZone) })}
         />
         <FormTextField
           name="note"

@@ -89,6 +89,7 @@ export function EndDateRow() {
           name="endDate"
           mode="date"
           label={t('fields.endDate')}
+          hideLabel={false}
           minimumDate={anchorDate}
         />
       </Field>

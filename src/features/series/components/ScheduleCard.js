@@ -1,4 +1,4 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipGroup, Text } from '../../../components/ui';
@@ -7,6 +7,7 @@ import { useSeriesPreview } from '../api';
 import { pickSchedule } from '../form-values';
 import { formatFirstDates, listMonthlyOptions, resolveMonthlyMode } from '../schedule-text';
 import { StartFields } from './StartFields';
+import { WeekdayChips } from './WeekdayChips';
 
 const FREQUENCIES = ['weekly', 'biweekly', 'monthly'];
 
@@ -36,6 +37,14 @@ export function ScheduleCard({ groupId, timeZone, hasPreview }) {
   const { field: frequencyField } = useController({ name: 'frequency' });
   const { field: monthlyModeField } = useController({ name: 'monthlyMode' });
   const schedule = pickSchedule(useWatch());
+  const { setValue } = useFormContext();
+  // Only the form of a new series has this field.
+  const hasWeekdays = 'additionalWeekdays' in schedule;
+
+  function selectFrequency(frequency) {
+    if (hasWeekdays && frequency === 'monthly') setValue('additionalWeekdays', []);
+    frequencyField.onChange(frequency);
+  }
 
   return (
     <Card className="gap-2.5">
@@ -45,8 +54,9 @@ export function ScheduleCard({ groupId, timeZone, hasPreview }) {
         label={t('frequency.label')}
         options={FREQUENCIES.map((value) => ({ value, label: t(`frequency.${value}`) }))}
         value={frequencyField.value}
-        onChange={frequencyField.onChange}
+        onChange={selectFrequency}
       />
+      {hasWeekdays && schedule.frequency !== 'monthly' && <WeekdayChips schedule={schedule} />}
       {schedule.frequency === 'monthly' && (
         <ChipGroup
           kind="radio"

@@ -8,19 +8,20 @@ import { DateTimeField } from './DateTimeField';
 import { DurationField } from './DurationField';
 
 /** The date, stored in the field `dateName`, with the start time and the duration. */
-export function StartFields({ dateName, timeZone, label }) {
+export function StartFields({ dateName, timeZone, hint }) {
   const { t } = useTranslation('series');
   const { errors } = useFormState();
   const error = errors[dateName] ?? errors.startLocal ?? errors.durationMin;
 
   return (
-    <Field label={label} error={error?.message}>
+    <Field hint={hint} error={error?.message}>
       <View className="flex-row flex-wrap gap-2">
         <DateTimeField
           name={dateName}
           dependentName={dateName === 'anchorDate' ? 'endDate' : undefined}
           mode="date"
           label={t(`fields.${dateName}`)}
+          hideLabel={false}
           minimumDate={getToday(timeZone)}
           className="grow-[8]"
         />
@@ -30,6 +31,7 @@ export function StartFields({ dateName, timeZone, label }) {
             dependentName={dateName}
             mode="time"
             label={t('fields.startLocal')}
+            hideLabel={false}
             className="grow"
           />
           <DurationField className="grow" />

@@ -1,0 +1,1 @@
+export { NewBreakScreen as default } from '../../../../src/features/breaks/NewBreakScreen';
