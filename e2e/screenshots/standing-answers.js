@@ -1,3 +1,4 @@
+import { NARROW_VIEWPORT } from '../support/browser.js';
 import { expect, LOGINS } from '../support/fixtures.js';
 import { emulateFontScale } from '../support/font-scale.js';
 import { pressButton } from '../support/interactions.js';
@@ -46,8 +47,9 @@ test('always in, then away', async ({ api, openApp, capture }) => {
 
   await emulateFontScale(page, 2);
   await page.reload();
+  await page.setViewportSize(NARROW_VIEWPORT);
   await page.getByRole('button', { name: 'Change to Out' }).scrollIntoViewIfNeeded();
-  await capture('usual-answer-large-text', { includeNarrow: true });
+  await capture('usual-answer-large-text');
 });
 
 test('an automatic In and an unopened date', async ({ api, openApp, capture }) => {

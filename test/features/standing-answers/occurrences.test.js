@@ -14,6 +14,7 @@ import {
 import {
   buildMemberEntry,
   DETAIL_ROUTE,
+  pressTab,
   renderOccurrenceScreen,
   RSVP_ROUTE,
 } from '../occurrences/render-occurrence';
@@ -48,6 +49,22 @@ describe('the Event screen', () => {
     await renderOccurrenceScreen({ myRsvp: buildRsvp({ isAutomatic: true }) });
 
     expect(screen.getByText('Answered automatically, from your usual answer')).toBeOnTheScreen();
+  });
+
+  test('labels those on Only if needed for an admin, and does not count them in a reminder', async () => {
+    const ids = [buildId(1)];
+    const roster = [buildMemberEntry(1)];
+    await renderOccurrenceScreen({
+      role: 'admin',
+      roster,
+      ifNeededUserIds: ids,
+      unreachableUserIds: ids,
+    });
+
+    await pressTab(/^No reply/);
+
+    expect(screen.getByText('Only if needed')).toBeOnTheScreen();
+    expect(screen.getByText('The rest are asked only if needed')).toBeOnTheScreen();
   });
 
   test('records "Can’t make it" before RSVP opens', async () => {

@@ -77,7 +77,7 @@ def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
 
 def is_status_current(context: NoticeContext, member: Recipient) -> bool:
     """Removing the threshold also ends the confirmed status, and is not announced."""
-    if member.is_muted and member.answer is not Answer.IN:
+    if (member.is_muted or member.is_away) and member.answer is not Answer.IN:
         return False
     if has_separate_message(context, member):
         return False

@@ -16,6 +16,7 @@
 }
 
 .button.compact { flex: none; width: auto; min-height: 44px; padding: 8px 16px; }
+.button.icon-only { width: 44px; min-height: 44px; padding: 0; background: none; }
 .button:active { opacity: 0.7; }
 .button.primary { background: var(--accent); color: var(--text-on-accent); }
 .button.danger { background: var(--danger-soft); color: var(--danger); }

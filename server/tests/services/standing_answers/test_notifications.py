@@ -1,8 +1,14 @@
 import pytest
 
 from regulars.domain.revisions import ANNOUNCEMENT_DELAY
+from tests.support.clients import get_error_code
 from tests.support.smtp_server import find_path, get_body
-from tests.support.standing_answers import post_away_period, post_member_period, put_standing_answer
+from tests.support.standing_answers import (
+    get_detail,
+    post_away_period,
+    post_member_period,
+    put_standing_answer,
+)
 
 INVITATION = "Are you in? Five-a-side, Tue 12 Jan"
 
@@ -38,6 +44,27 @@ def test_away_member_gets_no_invitation_or_reminder(
     advance_to("01-11 19:00")
 
     assert list_subjects(member) == []
+
+
+def test_away_member_is_not_told_of_a_confirmation(
+    create_series, admin_client, member, member_client, clock, list_subjects
+):
+    series = create_series(threshold=1)
+    post_away_period(member_client, "01-12")
+
+    put_standing_answer(admin_client, series, "in")
+    clock.now += ANNOUNCEMENT_DELAY
+
+    assert list_subjects(member) == []
+
+
+def test_manual_reminder_skips_only_if_needed(series, admin_client, member, member_client):
+    put_standing_answer(member_client, series, "if_needed")
+
+    response = admin_client.post(f"/occurrences/{series.get_id('01-12')}/manual-reminders")
+
+    assert get_error_code(response) == "no_recipients"
+    assert get_detail(admin_client, series, "01-12")["ifNeededUserIds"] == [str(member.id)]
 
 
 def test_only_if_needed_gets_no_reminder(series, member, member_client, advance_to, list_subjects):

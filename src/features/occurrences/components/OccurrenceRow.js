@@ -7,21 +7,17 @@ import { formatInlineRosterLabel, formatStartTime, joinParts } from '../occurren
 import { openOccurrence } from '../routes';
 import { AnswerBadge, getAnswerState } from './AnswerBadge';
 
-/** The caption has the status only if `showsAnswer` and an answer occupies the badge. */
-function formatStatus(occurrence, showsAnswer) {
-  const { status, localRsvpOpensAt } = occurrence;
-  if (status === 'scheduled') {
-    return i18n.t('occurrences:opens', { date: formatShortDate(localRsvpOpensAt) });
+function formatCaption(occurrence, hasAnswerBadge) {
+  const { status, localStartsAt, localRsvpOpensAt } = occurrence;
+  const start = `${formatWeekday(localStartsAt, 'short')} ${formatStartTime(occurrence)}`;
+  const summary = joinParts([start, formatInlineRosterLabel(occurrence)]);
+  if (status !== 'scheduled') {
+    return joinParts([summary, hasAnswerBadge && i18n.t(`occurrences:status.${status}`)]);
   }
-  return showsAnswer && getAnswerState(occurrence) && i18n.t(`occurrences:status.${status}`);
+  const opening = i18n.t('occurrences:opens', { date: formatShortDate(localRsvpOpensAt) });
+  // Beside the wide Scheduled chip, a single line would wrap within the date.
+  return hasAnswerBadge ? joinParts([summary, opening]) : `${summary}\n${opening}`;
 }
-
-const formatCaption = (occurrence, showsAnswer) =>
-  joinParts([
-    `${formatWeekday(occurrence.localStartsAt, 'short')} ${formatStartTime(occurrence)}`,
-    formatInlineRosterLabel(occurrence),
-    formatStatus(occurrence, showsAnswer),
-  ]);
 
 /** A row for ListCard or ListItem. `trailing` replaces the badge with the user's answer. */
 export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, trailing }) {
@@ -29,7 +25,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, trailing 
   return (
     <ListRow
       title={title}
-      subtitle={formatCaption(occurrence, !trailing)}
+      subtitle={formatCaption(occurrence, !trailing && getAnswerState(occurrence) !== null)}
       leading={
         <DateTile label={formatMonth(localStartsAt, 'short')} day={getDayOfMonth(localStartsAt)} />
       }

@@ -59,7 +59,7 @@
           <span class="grow">{{ dates }}<span class="caption">{{ describe_period(period) }}</span></span>
           <form method="post" action="{{ url_for('.delete_away_period', group_id=group.id, period_id=period.id) }}">
             {{ csrf_field() }}
-            <button class="button compact" aria-label="Remove {{ dates }}">Remove</button>
+            <button class="button icon-only" aria-label="Remove {{ dates }}">{{ icon("x") }}</button>
           </form>
         </li>
       {% endfor %}
