@@ -5,6 +5,9 @@ import { buildPageUrl, signInOnPage } from '../support/web-pages.js';
 
 const getLocalDate = (occurrence) => occurrence.localStartsAt.split('T')[0];
 
+const getVisibleText = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
 test('a member is always in, then away, and the admin sees both at once', async ({
   api,
   openApp,
@@ -20,8 +23,8 @@ test('a member is always in, then away, and the admin sees both at once', async 
 
   await page.getByRole('radio', { name: /Always in/ }).click();
 
-  await expect(adminPage.getByText('1/4', { exact: true })).toBeVisible();
-  await expect(adminPage.getByText('Answered automatically')).toBeVisible();
+  await expect(getVisibleText(adminPage, '1/4')).toBeVisible();
+  await expect(getVisibleText(adminPage, 'Answered automatically')).toBeVisible();
 
   await pressButton(page, 'Add away dates');
   await pickDateTime(page, 'Last day away', shiftDate(getLocalDate(occurrence), 7));
@@ -29,7 +32,7 @@ test('a member is always in, then away, and the admin sees both at once', async 
   await page.getByRole('alertdialog').getByRole('button', { name: 'Change to Out' }).click();
 
   await expect(page.getByText('Out for 2 events')).toBeVisible();
-  await expect(adminPage.getByText('0/4', { exact: true })).toBeVisible();
+  await expect(getVisibleText(adminPage, '0/4')).toBeVisible();
 
   const [, nextOccurrence] = await api.listOccurrences(admin, group);
   await adminPage.goto(`/events/${nextOccurrence.id}`);

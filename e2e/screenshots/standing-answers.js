@@ -58,7 +58,7 @@ test('an automatic In and an unopened date', async ({ api, openApp, capture }) =
   const [, nextOccurrence] = await api.listOccurrences(admin, group);
 
   const page = await openApp(admin, `/events/${occurrence.id}`);
-  await expect(page.getByText(/from your usual answer/)).toBeVisible();
+  await expect(page.getByText(/from your usual answer/).filter({ visible: true })).toBeVisible();
   await capture('event-automatic-in');
 
   await page.goto(`/events/${nextOccurrence.id}`);

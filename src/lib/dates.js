@@ -81,7 +81,7 @@ export function formatDate(wallClock) {
 
 /** "23–31 January" or "28 Jan – 3 Feb", with the years if `endDate` is not in the current one */
 export function formatDateRange(startDate, endDate) {
-  const isInCurrentYear = parseWallClock(endDate).getUTCFullYear() === new Date().getFullYear();
+  const isInCurrentYear = endDate.startsWith(toWallClock(Date.now()).slice(0, 'YYYY'.length));
   const [startDay, endDay] = [startDate, endDate].map(getDayOfMonth);
   if (isInCurrentYear && formatMonthYear(startDate) === formatMonthYear(endDate)) {
     const days = startDay === endDay ? endDay : `${startDay}–${endDay}`;

@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import {
   formatDate,
+  formatDateRange,
   formatDay,
   formatDuration,
   formatMonthYear,
@@ -35,6 +36,19 @@ test.each([
   setDeviceLocale(languageTag, true);
 
   expect(formatDay('2027-01-12T19:00:00')).toMatch(expected);
+});
+
+test.each([
+  ['en-GB', '2027-01-23', '2027-01-31', '23–31 January'],
+  ['en-US', '2027-01-23', '2027-01-31', 'January 23–31'],
+  ['en-GB', '2027-01-23', '2027-01-23', '23 January'],
+  ['en-GB', '2027-01-28', '2027-02-03', '28 Jan – 3 Feb'],
+  ['en-GB', '2027-12-28', '2028-01-03', '28 Dec 2027 – 3 Jan 2028'],
+])('formats a range in locale %s from %s to %s', (languageTag, startDate, endDate, expected) => {
+  setDeviceLocale(languageTag, true);
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-10T12:00:00Z'));
+
+  expect(formatDateRange(startDate, endDate)).toBe(expected);
 });
 
 test.each([

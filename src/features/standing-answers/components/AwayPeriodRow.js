@@ -42,7 +42,7 @@ export function AwayPeriodRow({ period, periodsPath, canChange = true }) {
   );
 
   return (
-    <ListRow {...textProps} trailing={canChange && removeButton}>
+    <ListRow {...textProps} titleLines={4} trailing={canChange && removeButton}>
       {canChange && period.inOccurrences.length > 0 && (
         <Button
           variant="secondary"
