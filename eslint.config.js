@@ -37,7 +37,7 @@ const FEATURE_ORDER = [
   ],
   // Features that own data.
   ['breaks', 'standing-answers'],
-  ['attendance', 'invitations', 'notifications', 'series'],
+  ['attendance', 'invitations', 'notifications', 'series', 'teams'],
   ['costs'],
   ['chat', 'members'],
   ['account', 'location'],

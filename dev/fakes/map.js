@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../src/theme';
 
 const STREET_TILE_SIZE = 360;
+// Beside a crossing, so that a thumbnail shows streets too.
+const CENTER_IN_TILE = { x: 135, y: 178 };
 const STREET_PATH =
   'M0 56C120 56 150 84 220 84S300 56 360 56M0 190H360M0 306C90 306 110 290 180 290S290 306 360 306M88 0C88 90 122 150 122 240S88 320 88 360M272 0C272 80 244 160 244 230S272 310 272 360';
 
@@ -66,7 +68,14 @@ function MapView({ region: currentRegion, markers = [], isInteractive = false, o
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       onPointerMove={handlePointerMove}
     >
-      <Streets offset={offset} />
+      {size && (
+        <Streets
+          offset={{
+            x: Math.round(size.width / 2 + offset.x - CENTER_IN_TILE.x),
+            y: Math.round(size.height / 2 + offset.y - CENTER_IN_TILE.y),
+          }}
+        />
+      )}
       {pixelsPerDegree > 0 &&
         markers.map((marker) => (
           <View key={marker.id} style={getMarkerStyle(marker)}>

@@ -18,6 +18,7 @@ const buildPaths = ({ group, series, occurrence }) => ({
   series: `/series/${series.id}`,
   'occurrence-edit': `/events/${occurrence.id}/edit`,
   attendance: `/events/${occurrence.id}/attendance`,
+  teams: `/events/${occurrence.id}/teams`,
   invitation: `/join/${group.inviteCode}`,
   'poll-editor': `/groups/${group.id}/polls/new`,
   announcement: `/groups/${group.id}/announcement`,
@@ -25,6 +26,7 @@ const buildPaths = ({ group, series, occurrence }) => ({
 });
 
 const ADMIN_SCREEN_NAMES = [
+  'teams',
   'group-edit',
   'group-notifications',
   'admin-events',

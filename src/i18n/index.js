@@ -23,6 +23,7 @@ import premium from './en/premium.json';
 import series from './en/series.json';
 import settings from './en/settings.json';
 import sharing from './en/sharing.json';
+import teams from './en/teams.json';
 import shortfalls from './en/shortfalls.json';
 import standingAnswers from './en/standing-answers.json';
 
@@ -48,6 +49,7 @@ const en = {
   series,
   settings,
   sharing,
+  teams,
   shortfalls,
   standingAnswers,
 };

@@ -16,13 +16,14 @@ function estimateMinTextWidth(title) {
 }
 
 /** One slice of a shared card, so that a virtualized list can draw the card row by row. */
-export function ListItem({ index, count, children }) {
+export function ListItem({ index, count, className, children }) {
   return (
     <View
       className={joinClassNames(
         'bg-surface px-4',
         index === 0 && 'rounded-t-card',
         index === count - 1 && 'rounded-b-card',
+        className,
       )}
     >
       {index > 0 && <View className="h-px bg-surfaceMuted" />}

@@ -10,6 +10,7 @@ import { Screen, ScreenHeader } from '../../components/ui';
 import { useMarkOccurrenceSeen } from '../groups/unseen-changes';
 import { useOccurrence } from '../occurrences/api';
 import { useClockPhase } from '../occurrences/timing';
+import { useRefetchOnEvent } from '../teams/api';
 import { OccurrenceActions } from './components/OccurrenceActions';
 import { OccurrenceContent } from './components/OccurrenceContent';
 import { OccurrenceSkeleton } from './components/OccurrenceSkeleton';
@@ -35,6 +36,7 @@ export function OccurrenceScreen() {
   const query = { ...detailQuery, ...useListedOccurrence(occurrenceId, detailQuery) };
   useRefetchWhileVisible(query);
   useRefetchOnPhaseChange(query);
+  useRefetchOnEvent('lineup.changed', occurrenceId, query.refetch);
   useMarkOccurrenceSeen(query.data);
 
   const isAvailable = query.data !== undefined && query.error?.status !== 404;

@@ -3,6 +3,7 @@ import { PriceRow } from '../../costs/components/PriceRow';
 import { hasPrice } from '../../costs/cost-text';
 import { VenueRow } from '../../location/components/VenueRow';
 import { hasPendingDecision } from '../../occurrences/shortfall';
+import { TeamRow } from '../../teams/components/TeamRow';
 import { DecisionRow } from './DecisionRow';
 
 /** `ListCard` draws a divider for each child, so the condition of an optional row belongs here. */
@@ -12,6 +13,9 @@ export function DetailsCard({ occurrence }) {
       {hasPendingDecision(occurrence) && <DecisionRow occurrence={occurrence} />}
       <VenueRow occurrence={occurrence} />
       {hasPrice(occurrence) && <PriceRow occurrence={occurrence} />}
+      {occurrence.lineup && occurrence.status !== 'cancelled' && (
+        <TeamRow occurrence={occurrence} />
+      )}
     </ListCard>
   );
 }

@@ -9,6 +9,7 @@ import { canManageGroup } from '../../groups/permissions';
 import { openAttendance } from '../../occurrences/routes';
 import { hasFinalStatus, useHasStarted } from '../../occurrences/timing';
 import { useShareOccurrence } from '../../occurrences/useShareOccurrence';
+import { openTeams } from '../../teams/routes';
 import { useManualReminder } from '../useManualReminder';
 import { useSubstituteAction } from '../useSubstituteAction';
 import { useUndoCancellation } from '../useUndoCancellation';
@@ -30,6 +31,12 @@ function AdminMenu({ occurrence, groupAction }) {
   const actions = [
     substituteAction,
     canRsvp && reminderAction,
+    isEditable &&
+      status !== 'scheduled' && {
+        icon: 'shuffle',
+        label: t(occurrence.lineup ? 'teams:edit' : 'teams:create'),
+        onPress: () => openTeams(id),
+      },
     isEditable && {
       icon: 'edit-2',
       label: t('menu.edit'),

@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const openTeams = (occurrenceId) => router.navigate(`/events/${occurrenceId}/teams`);
