@@ -1,6 +1,8 @@
+import { NARROW_VIEWPORT } from '../support/browser.js';
 import { setPremium } from '../support/commands.js';
 import { createGroupWithDebts, putClaim } from '../support/costs.js';
 import { expect, LOGINS } from '../support/fixtures.js';
+import { emulateFontScale } from '../support/font-scale.js';
 import { pressButton, waitForContent } from '../support/interactions.js';
 import { test } from '../support/web-capture.js';
 import { buildPageUrl, signInOnPage } from '../support/web-pages.js';
@@ -160,3 +162,32 @@ test('balance on the web', async ({ api, mailbox, openApp, captureWebPage }) => 
   await page.goto(buildPageUrl(`/events/${nextOccurrence.id}`));
   await captureWebPage(page, 'event-price', 'Five-a-side');
 });
+
+for (const [condition, { fontScale, displayName, viewport }] of Object.entries({
+  'large-text': { fontScale: 2, displayName: 'Chloé Martin' },
+  'long-names': {
+    displayName: 'Maximiliana Featherstonehaugh-Cholmondeley of Upper Wharfend',
+    viewport: NARROW_VIEWPORT,
+  },
+})) {
+  test(`balances with ${condition}`, async ({ api, openApp, capture }) => {
+    const { admin, members, group } = await createGroupWithDebts(api, { memberCount: 2 });
+    const [member] = members;
+    const path = `/groups/${group.id}/balances`;
+    await api.patch(member, '/me', { displayName });
+    const adjustment = { amountMinor: 125000, note: 'Season ticket' };
+    await api.post(admin, `${path}/${member.id}/adjustments`, adjustment);
+    await putClaim(api, member, group, 100000);
+    for (const [name, user, screenPath] of [
+      ['balances', admin, path],
+      ['balance', admin, `${path}/${member.id}`],
+      ['own-balance', member, `/groups/${group.id}/balance`],
+    ]) {
+      const page = await openApp(user, 'about:blank', viewport && { viewport });
+      if (fontScale) await emulateFontScale(page, fontScale);
+      await page.goto(screenPath);
+      await waitForText(page, /£/);
+      await capture(`${name}-${condition}`);
+    }
+  });
+}
