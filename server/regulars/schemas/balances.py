@@ -105,6 +105,7 @@ class BalanceView(LedgerView, BalanceSummary):
 class BalanceListItem(BalanceSummary):
     unpaid_event_count: int = Field(description="Payments count towards the oldest charges first.")
     unpaid_guest_count: int
+    is_unreachable: bool = Field(description="An amount is due, and no reminder would arrive.")
 
 
 class BalanceListView(LedgerView):
@@ -115,5 +116,4 @@ class BalanceListView(LedgerView):
     has_entries: bool
     deleted_accounts_owed_minor: int = Field(description="The net balance of deleted accounts.")
     remindable_count: int = Field(description="The other members whom a reminder would reach.")
-    unreachable_count: int = Field(description="The others with an amount due whom it would not.")
     next_reminder_at: datetime | None = Field(description="Set while a reminder is too recent.")

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from flask import Blueprint, redirect, render_template, request, url_for
+from flask import Blueprint, flash, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 from pydantic import ValidationError
 
@@ -11,6 +11,7 @@ from regulars.schemas.web_forms import PaymentClaimForm
 from regulars.services.authorization import Permission, authorize_group
 from regulars.services.costs import claims
 from regulars.services.costs.balance_views import build_balance
+from regulars.services.costs.ledger import load_owed_minor
 from regulars.web.browser_sessions import find_user, require_user
 from regulars.web.link_requests import render_sign_in_page
 
@@ -39,7 +40,10 @@ def claim_payment(group_id: UUID) -> ResponseReturnValue:
         form = PaymentClaimForm.model_validate(request.form.to_dict())
     except ValidationError as error:
         raise InvalidFieldError("amountMinor", "That amount couldn’t be read") from error
-    claims.claim_payment(access, form.amount_minor)
+    if form.amount_minor > load_owed_minor(group_id, access.user.id):
+        flash("Your balance has gone down since that page loaded, so nothing was sent.", "warning")
+    else:
+        claims.claim_payment(access, form.amount_minor)
     return redirect(get_balance_path(), 303)
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.costs import charge_members, get_balances, put_cost_settings
+from tests.support.costs import charge_members, get_balances, put_cost_settings, record_payment
 
 
 @pytest.fixture
@@ -77,3 +77,14 @@ def test_account_page_links_to_the_balance(member_browser, balance_path):
 
 def test_account_page_has_no_balances_without_a_ledger(member_browser):
     assert "Balances" not in member_browser.visit("/account").text
+
+
+def test_outdated_page_does_not_claim_a_recorded_payment(
+    group, admin_client, member, member_browser, balance_path
+):
+    member_browser.visit(balance_path)
+    record_payment(admin_client, group, member, 550)
+
+    member_browser.press("I’ve paid £5.50")
+
+    assert list_claimed_amounts(admin_client, group) == []

@@ -48,7 +48,11 @@ export function useCostMutation(groupId, mutationFn, options) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSettled: () => invalidateGroup(queryClient, groupId),
+    onSettled(_, error) {
+      const refetch = invalidateGroup(queryClient, groupId);
+      // Waiting for an unreachable server would only delay the error.
+      return error?.isTransient ? undefined : refetch;
+    },
     ...options,
   });
 }
@@ -59,8 +63,8 @@ export const putCostSettings = (groupId, body) =>
 export const putPastCost = (occurrenceId, body) =>
   apiClient.put(`/occurrences/${occurrenceId}/cost`, body);
 
-export const putClaim = (groupId, amountMinor) =>
-  apiClient.put(`${getBalancePath(groupId)}/claim`, { amountMinor });
+export const putClaim = (groupId, amountMinor, requestOptions) =>
+  apiClient.put(`${getBalancePath(groupId)}/claim`, { amountMinor }, requestOptions);
 
 export const deleteClaim = (groupId) => apiClient.delete(`${getBalancePath(groupId)}/claim`);
 

@@ -62,12 +62,10 @@ test('confirms the amount that it shows', async () => {
   expect(listBodies(server, route)).toEqual([{ amountMinor: 1000 }]);
 });
 
-test('names those whom a reminder cannot reach', async () => {
-  await renderList({ unreachableCount: 2 });
+test('marks those whom a reminder cannot reach', async () => {
+  await renderList({ items: [buildBalanceItem({ isUnreachable: true })] });
 
-  await pressButton('Remind 1 person');
-
-  expect(screen.getByText(/2 people who owe can’t be reached/)).toBeOnTheScreen();
+  expect(await screen.findByText('Gets no reminders')).toBeOnTheScreen();
 });
 
 test('offers no action in a read-only group', async () => {

@@ -58,6 +58,7 @@ export const buildBalanceItem = (overrides) => ({
   ...SUMMARY,
   unpaidEventCount: 0,
   unpaidGuestCount: 0,
+  isUnreachable: false,
   ...overrides,
 });
 
@@ -68,7 +69,6 @@ export const buildBalanceList = (overrides) =>
     hasEntries: true,
     deletedAccountsOwedMinor: 0,
     remindableCount: 1,
-    unreachableCount: 0,
     nextReminderAt: null,
     ...overrides,
   });

@@ -33,7 +33,7 @@ from regulars.services.costs.ledger import (
 from regulars.services.costs.reminders import (
     compute_due_by_user_id,
     compute_next_reminder_at,
-    count_remindable_members,
+    find_reachable_ids,
 )
 from regulars.services.pagination import decode_cursor, encode_cursor
 
@@ -120,7 +120,10 @@ def build_balance_list(access: GroupAccess) -> BalanceListView:
     holders = db.session.execute(
         select(User, User.id.in_(member_ids)).where(User.id.in_(holder_ids))
     )
-    names, unpaid_counts = load_member_names(group.id), load_unpaid_counts(group.id)
+    names = load_member_names(group.id)
+    unpaid_counts = load_unpaid_counts(group.id, unsettled_ids)
+    debtor_ids = compute_due_by_user_id(owed_by_user_id, claims).keys() - {access.user.id}
+    reachable_ids = find_reachable_ids(group.id, debtor_ids)
     items = []
     for user, is_member in holders:
         summary = build_summary(
@@ -133,24 +136,24 @@ def build_balance_list(access: GroupAccess) -> BalanceListView:
         event_count, guest_count = unpaid_counts.get(user.id, (0, 0))
         items.append(
             BalanceListItem(
-                **dict(summary), unpaid_event_count=event_count, unpaid_guest_count=guest_count
+                **dict(summary),
+                unpaid_event_count=event_count,
+                unpaid_guest_count=guest_count,
+                is_unreachable=user.id in debtor_ids and user.id not in reachable_ids,
             )
         )
-    due_by_user_id = compute_due_by_user_id(owed_by_user_id, claims)
-    remindable_count = count_remindable_members(access, due_by_user_id)
     return BalanceListView(
         **dict(build_ledger_view(access)),
         items=sorted(items, key=lambda item: (-item.owed_minor, item.display_name.casefold())),
         next_cursor=None,
         has_entries=len(owed_by_user_id) > 0,
         deleted_accounts_owed_minor=owed_by_user_id.get(None, 0),
-        remindable_count=remindable_count,
-        unreachable_count=len(due_by_user_id.keys() - {access.user.id}) - remindable_count,
+        remindable_count=len(reachable_ids),
         next_reminder_at=compute_next_reminder_at(group),
     )
 
 
-def load_unpaid_counts(group_id: UUID) -> dict[UUID, tuple[int, int]]:
+def load_unpaid_counts(group_id: UUID, user_ids: set[UUID]) -> dict[UUID, tuple[int, int]]:
     """Count, by user id, the events and guests of the newest charges that make up each debt."""
     amount_minor = LedgerEntry.amount_minor
     is_charge = (amount_minor > 0) & (LedgerEntry.kind != LedgerEntryKind.CORRECTION)
@@ -167,7 +170,7 @@ def load_unpaid_counts(group_id: UUID) -> dict[UUID, tuple[int, int]]:
             LedgerEntry.guests,
             (is_charge & (newer_charges_minor < owed_minor)).label("is_unpaid"),
         )
-        .where(LedgerEntry.group_id == group_id)
+        .where(LedgerEntry.group_id == group_id, LedgerEntry.user_id.in_(user_ids))
         .subquery()
     )
     rows = db.session.execute(

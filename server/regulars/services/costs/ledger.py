@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import BigInteger, exists, func, select
+from sqlalchemy import BigInteger, bindparam, exists, func, select
 
 from regulars.domain.enums import Role
 from regulars.domain.errors import NotFoundError
@@ -13,13 +13,13 @@ from regulars.services.realtime import emit_event
 
 # The sum of bigint is numeric, which the driver returns as Decimal.
 OWED_MINOR = func.coalesce(func.sum(LedgerEntry.amount_minor), 0).cast(BigInteger)
+SELECT_OWED = select(OWED_MINOR).where(
+    LedgerEntry.group_id == bindparam("group_id"), LedgerEntry.user_id == bindparam("user_id")
+)
 
 
 def load_owed_minor(group_id: UUID, user_id: UUID) -> int:
-    statement = select(OWED_MINOR).where(
-        LedgerEntry.group_id == group_id, LedgerEntry.user_id == user_id
-    )
-    return db.session.execute(statement).scalar_one()
+    return db.session.execute(SELECT_OWED, {"group_id": group_id, "user_id": user_id}).scalar_one()
 
 
 def load_owed_by_user_id(

@@ -1,6 +1,6 @@
 """A reminder that an admin sends to the members who owe money."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -32,10 +32,9 @@ def compute_due_by_user_id(
     return {user_id: due_minor for user_id, due_minor in due_by_user_id.items() if due_minor > 0}
 
 
-def count_remindable_members(access: GroupAccess, due_by_user_id: Mapping[UUID, int]) -> int:
-    user_ids = due_by_user_id.keys() - {access.user.id}
-    members = load_recipients(access.group.id, NotificationType.REMINDER, None, user_ids)
-    return sum(member.is_reachable for member in members)
+def find_reachable_ids(group_id: UUID, user_ids: Collection[UUID]) -> set[UUID]:
+    members = load_recipients(group_id, NotificationType.REMINDER, None, user_ids)
+    return {member.user_id for member in members if member.is_reachable}
 
 
 def compute_next_reminder_at(group: Group) -> datetime | None:
@@ -57,7 +56,7 @@ def send_payment_reminder(access: GroupAccess) -> None:
     due_by_user_id = compute_due_by_user_id(
         load_owed_by_user_id(group.id), load_pending_claims(group.id)
     )
-    if count_remindable_members(access, due_by_user_id) == 0:
+    if not find_reachable_ids(group.id, due_by_user_id.keys() - {access.user.id}):
         raise RefusalError("no_recipients", "No reminder was sent: there’s nobody it could reach")
     group.payment_reminder_sent_at = now
     enqueue_event(

@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
+from regulars.context import build_public_url
 from regulars.domain.enums import NotificationType, OutboxKind
 from regulars.domain.money import format_amount
 from regulars.models import PaymentClaim, db
@@ -10,6 +11,7 @@ from regulars.services.accounts.recipients import Recipient
 from regulars.services.costs.ledger import load_owed_by_user_id, load_pending_claims
 from regulars.services.costs.reminders import compute_due_by_user_id
 from regulars.services.notifications.notices import (
+    EmailButton,
     EmailRow,
     Notice,
     NoticeContext,
@@ -64,12 +66,13 @@ def compose_rejection(context: NoticeContext, recipient: Recipient) -> Notice:
 
 def build_notice(context: NoticeContext, heading: str, body: str) -> Notice:
     group = context.group
-    instructions = group.payment_instructions
+    instructions, path = group.payment_instructions, f"/groups/{group.id}/balance"
     return Notice(
         title=f"{heading}: {group.name}",
         heading=heading,
         body=body,
-        path=f"/groups/{group.id}/balance",
+        path=path,
+        button=EmailButton("See your balance", build_public_url(path)),
         rows=[EmailRow("How to pay", instructions)] if instructions else [],
     )
 

@@ -84,7 +84,8 @@ def test_unverified_debtor_counts_as_unreachable(builder, group, admin_client, d
 
     balances = get_balances(admin_client, group)
 
-    assert (balances["remindableCount"], balances["unreachableCount"]) == (1, 1)
+    unreachable_ids = [item["userId"] for item in balances["items"] if item["isUnreachable"]]
+    assert (balances["remindableCount"], unreachable_ids) == (1, [str(unverified.id)])
 
 
 def test_rejection_is_sent_once(group, admin_client, member_client, debtor, flush_subjects):

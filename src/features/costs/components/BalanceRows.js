@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/ui';
+import { useIsLargeText } from '../../../components/ui/useIsLargeText';
 import { formatRelativeDay, toWallClock } from '../../../lib/dates';
 import { formatAmount } from '../../../lib/money';
 import { UserRow } from '../../members/components/UserRow';
@@ -23,6 +24,7 @@ export function BalanceRow({ person, balances: { groupId, currency } }) {
       subtitle={joinParts([
         unpaidCounts.filter(Boolean).join(', '),
         person.isFormerMember && t('balance.formerMember'),
+        person.isUnreachable && !person.isFormerMember && t('list.unreachable'),
       ])}
       badges={
         owedMinor !== 0 && <AmountText amountMinor={Math.abs(owedMinor)} currency={currency} />
@@ -35,6 +37,7 @@ export function BalanceRow({ person, balances: { groupId, currency } }) {
 /** The button is beside the row, since a screen reader cannot reach one inside another. */
 export function ClaimRow({ person, balances, isFirst }) {
   const { t } = useTranslation('costs', { keyPrefix: 'claim' });
+  const isLargeText = useIsLargeText();
   const confirmation = useClaimConfirmation(balances);
   const { userId, displayName: name, claim } = person;
   const amount = formatAmount(claim.amountMinor, balances.currency);
@@ -44,7 +47,7 @@ export function ClaimRow({ person, balances, isFirst }) {
         user={person}
         subtitle={joinParts([amount, formatRelativeDay(toWallClock(claim.createdAt))])}
         showChevron={false}
-        className="grow basis-40"
+        className={isLargeText ? 'w-full' : 'flex-1'}
         onPress={() => openBalance(balances.groupId, userId)}
       />
       {!balances.isReadOnly && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
+import { useIdempotentCreate } from '../../../api/idempotency';
 import { useApiForm } from '../../../api/useApiForm';
 import { FormSheet } from '../../../components/FormSheet';
 import { showErrorToast } from '../../../components/show-error-toast';
@@ -58,7 +59,12 @@ export function OwnClaimStatus({ balance: { groupId, claim, currency } }) {
 
 function ClaimSheet({ balance: { groupId, owedMinor, currency }, visible, onClose }) {
   const { t } = useTranslation('costs', { keyPrefix: 'claim' });
-  const mutation = useCostMutation(groupId, (amountMinor) => putClaim(groupId, amountMinor));
+  // Without a key, a retry would repeat a claim that an admin has confirmed meanwhile.
+  const createClaim = useIdempotentCreate(
+    (amountMinor, options) => putClaim(groupId, amountMinor, options),
+    (_, amountMinor) => putClaim(groupId, amountMinor),
+  );
+  const mutation = useCostMutation(groupId, createClaim);
   const form = useApiForm({
     schema: z.object({ amountMinor: buildAmountSchema(currency) }),
     defaultValues: { amountMinor: owedMinor > 0 ? formatPlainAmount(owedMinor, currency) : '' },

@@ -5,20 +5,11 @@ import { Button, ScreenFooter, Text, useConfirm } from '../../../components/ui';
 import { formatDay, formatTime, toWallClock } from '../../../lib/dates';
 import { postReminder, useCostMutation } from '../api';
 
-function FooterNote({ children }) {
-  return (
-    <ScreenFooter>
-      <Text role="status" variant="caption" tone="secondary" className="text-center">
-        {children}
-      </Text>
-    </ScreenFooter>
-  );
-}
-
 export function ReminderFooter({ balances }) {
   const { t } = useTranslation('costs', { keyPrefix: 'reminder' });
   const confirm = useConfirm();
-  const { groupId, remindableCount: count, unreachableCount, nextReminderAt } = balances;
+  const { groupId, remindableCount: count, nextReminderAt } = balances;
+  const unreachableCount = balances.items.filter(({ isUnreachable }) => isUnreachable).length;
   const reminder = useCostMutation(groupId, () => postReminder(groupId), {
     onError: showErrorToast,
   });
@@ -31,12 +22,17 @@ export function ReminderFooter({ balances }) {
     }
   }
 
-  if (balances.isReadOnly) return null;
-  if (count === 0) return unreachableText ? <FooterNote>{unreachableText}</FooterNote> : null;
+  if (balances.isReadOnly || count === 0) return null;
   if (nextReminderAt) {
     const wallClock = toWallClock(nextReminderAt);
     const values = { day: formatDay(wallClock), time: formatTime(wallClock) };
-    return <FooterNote>{t('tooSoon', values)}</FooterNote>;
+    return (
+      <ScreenFooter>
+        <Text role="status" variant="caption" tone="secondary" className="text-center">
+          {t('tooSoon', values)}
+        </Text>
+      </ScreenFooter>
+    );
   }
   return (
     <ScreenFooter>
