@@ -25,7 +25,8 @@ function TodoRow({ item, showGroupName }) {
   const subtitle = joinParts([
     (showGroupName || !occurrence) && group.name,
     occurrence?.title,
-    occurrence && formatShortDate(occurrence.localStartsAt),
+    // A no-break space keeps the date on one line.
+    occurrence && formatShortDate(occurrence.localStartsAt).replaceAll(' ', '\u00a0'),
   ]);
 
   return (
