@@ -103,3 +103,15 @@ test('teams without the app', async ({ api, mailbox, openApp, capture, captureWe
   await emailPage.setContent(message.html);
   await capture('email-teams', { page: emailPage, fullPage: true });
 });
+
+test('roster with long names and badges', async ({ api, openApp, capture }) => {
+  const { admin, group, occurrence } = await api.createOpenOccurrence({ arrivalNotes: '' });
+  for (const displayName of ['Konstantinos Papadopoulos', 'Max Wolfeschlegelstein']) {
+    const member = await api.createUser({ displayName });
+    await api.joinGroup(member, group);
+    await api.putRsvp(member, occurrence, { guests: 2 });
+  }
+  const page = await openApp(admin, `/events/${occurrence.id}`);
+  await expect(page.getByText('Max Wolfeschlegelstein')).toBeVisible();
+  await capture('event-roster-badges', { includeNarrow: true });
+});

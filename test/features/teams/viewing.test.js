@@ -22,7 +22,7 @@ describe('Event screen', () => {
 
   test.each([
     ['You’re in Bibs', IN_BIBS],
-    ['You were in Bibs', { ...IN_BIBS, status: 'completed', canRsvp: false }],
+    ['Your team was Bibs', { ...IN_BIBS, status: 'completed', canRsvp: false }],
     ['Teams are out', { lineup: { isPublished: true, myTeamName: null } }],
     ['Teams in draft', { role: 'admin', lineup: { isPublished: false, myTeamName: null } }],
   ])('says "%s"', async (expected, fields) => {
