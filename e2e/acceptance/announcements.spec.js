@@ -17,6 +17,7 @@ test('an announcement is pinned, seen in the app, and resent to a muted member b
   const adminPage = await openApp(admin, getChatPath(group));
 
   await chooseComposerAction(adminPage, /Make an announcement/);
+  await expect(adminPage.getByText('Pinned, and sent at once by push or email')).toBeVisible();
   await sendText(adminPage, 'New gate code from this week');
   await expect(adminPage.getByText(/seen by 1 of 3/)).toBeVisible();
   await anaPage.getByRole('button', { name: /New gate code/ }).click();

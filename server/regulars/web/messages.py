@@ -64,8 +64,10 @@ def show_unavailable(error: NotFoundError) -> tuple[str, int]:
 
 
 @blueprint.app_template_global()
-def list_announcements(accesses: Sequence[GroupAccess]) -> list[PinnedAnnouncementView]:
-    return [view for access in accesses if (view := find_pinned_announcement(access))]
+def list_announcements(accesses: Sequence[GroupAccess]) -> dict[UUID, PinnedAnnouncementView]:
+    """Return the pinned announcements by group id."""
+    views = {access.group.id: find_pinned_announcement(access) for access in accesses}
+    return {group_id: view for group_id, view in views.items() if view}
 
 
 @blueprint.app_template_global()

@@ -122,3 +122,14 @@ def test_pages_link_to_the_announcement_and_open_polls(
         f"/messages/{announcement['id']}",
         f"/messages/{poll['id']}",
     ]
+
+
+def test_account_page_names_the_group_for_a_member_of_several(
+    builder, create_browser, admin, member, announcement, poll
+):
+    builder.create_membership(builder.create_group(name="Chess"), member)
+
+    text = create_browser(member).visit("/account").text
+
+    assert f"New announcement from {admin.display_name} · Football" in text
+    assert "Open poll · Football" in text

@@ -12,7 +12,6 @@ from regulars.services.notifications.chat_notices import (
     load_message,
 )
 from regulars.services.notifications.notices import (
-    EmailRow,
     Notice,
     NoticeContext,
     Rule,
@@ -38,13 +37,12 @@ def compose_announcement(context: NoticeContext, recipient: Recipient) -> Notice
     message = load_message(context)
     sender_name, excerpt = build_row(context, message)
     is_resent = context.event.kind is OutboxKind.ANNOUNCEMENT_RESENT
-    heading = "In case you missed it" if is_resent else "Announcement"
+    prefix = "In case you missed it" if is_resent else "Announcement"
     return Notice(
-        title=f"{heading}: {context.group.name}",
-        heading=heading,
-        body=f"From an admin of {context.group.name}.",
+        title=f"{prefix}: {context.group.name}",
+        heading=f"Announcement from {sender_name}",
+        body=message.text,
         path=build_chat_path(context),
-        rows=[EmailRow(sender_name, message.text)],
         push_body=f"{sender_name}: {excerpt}",
         button=build_message_button(context, recipient, "Mark as seen"),
     )

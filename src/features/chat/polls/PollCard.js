@@ -34,12 +34,13 @@ function OptionRow({ option, voteCount, share, isSelected, canVote, role, ...tou
         style={{ width: `${100 * share}%` }}
       />
       <View className="min-h-11 flex-row items-center gap-2.5 px-3 py-2">
-        {(canVote || isSelected) && <CheckMark checked={isSelected} />}
+        {canVote && <CheckMark checked={isSelected} />}
         <View className="flex-1">
           <Text weight="semibold" className="text-left">
             {label}
           </Text>
         </View>
+        {!canVote && isSelected && <CheckMark checked />}
         <Text weight="semibold" tabular>
           {voteCount}
         </Text>
