@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildAgendaPage,
   buildGroupCard,
   buildGroupDetail,
   buildGroupList,
@@ -53,7 +54,7 @@ function renderList(route, occurrence = OCCURRENCE) {
   // Only the list under test holds the occurrence.
   const handlersByRoute = {
     '/': { 'GET /groups': buildGroupList({ items: [card], openOccurrences: [occurrence] }) },
-    '/agenda': { 'GET /agenda': buildPage([occurrence]) },
+    '/agenda': { 'GET /agenda': buildAgendaPage([occurrence]) },
     [GROUP_PATH]: { [GROUP_ROUTE]: buildGroupDetail({ occurrences: [occurrence] }) },
     [`${GROUP_PATH}/events`]: {
       [GROUP_ROUTE]: buildGroupDetail({ role: 'admin' }),
