@@ -51,6 +51,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
+            "skip_autocommit_rollback": True,
             # Parameters include tokens and coordinates, which must stay out of logged errors.
             "hide_parameters": True,
             "connect_args": DATABASE_CONNECTION_OPTIONS,

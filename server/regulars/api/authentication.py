@@ -8,7 +8,12 @@ from regulars.models import Session, User
 from regulars.services.accounts.sessions import authenticate_token
 
 auth = HTTPTokenAuth(name="BearerAuth")
-auth.verify_token(authenticate_token)
+
+
+@auth.verify_token
+def authenticate_request(token: str) -> Session:
+    """A write must read its access after it has taken its locks, so it preloads nothing."""
+    return authenticate_token(token, request.view_args if request.method == "GET" else None)
 
 
 def get_session() -> Session:

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response, jsonify
 
 from regulars.api.authentication import auth, get_user
 from regulars.context import get_now
@@ -52,11 +53,11 @@ def list_agenda(query_data: PageQuery) -> AgendaPage:
 @blueprint.auth_required(auth)
 @blueprint.input(OccurrenceQuery, location="query")
 @blueprint.output(OccurrencePage)
-def list_occurrences(group_id: UUID, query_data: OccurrenceQuery) -> OccurrencePage:
+def list_occurrences(group_id: UUID, query_data: OccurrenceQuery) -> Response:
     access = authorize_group(get_user(), group_id, Permission.READ)
     if query_data.period == "past":
-        return list_past_occurrences(access, query_data.cursor)
-    return list_upcoming_occurrences([access], query_data.cursor)
+        return jsonify(list_past_occurrences(access, query_data.cursor))
+    return jsonify(list_upcoming_occurrences([access], query_data.cursor))
 
 
 @blueprint.post("/groups/<uuid:group_id>/occurrences")
@@ -72,8 +73,9 @@ def create_one_off(group_id: UUID, json_data: OneOffInput) -> OccurrenceView:
 @blueprint.get("/occurrences/<uuid:occurrence_id>")
 @blueprint.auth_required(auth)
 @blueprint.output(OccurrenceDetailView)
-def get_occurrence(occurrence_id: UUID) -> OccurrenceDetailView:
-    return build_occurrence_detail(authorize_occurrence(get_user(), occurrence_id, Permission.READ))
+def get_occurrence(occurrence_id: UUID) -> Response:
+    access = authorize_occurrence(get_user(), occurrence_id, Permission.READ)
+    return jsonify(build_occurrence_detail(access))
 
 
 @blueprint.put("/occurrences/<uuid:occurrence_id>")

@@ -17,7 +17,10 @@ ETAG_LENGTH = 32
 
 
 class PydanticJSONProvider(DefaultJSONProvider):
-    """Encodes responses with Pydantic's encoder, which is faster than the standard library's."""
+    """Encodes responses with Pydantic's encoder, which is faster than the standard library's.
+
+    APIFlask converts a returned view to a dict first. `jsonify(view)` skips that, for a large one.
+    """
 
     def response(self, value: Any) -> Response:
         return Response(to_json(value), mimetype=self.mimetype)

@@ -1,6 +1,6 @@
 """Conversion between instants and wall-clock times."""
 
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 
@@ -19,5 +19,5 @@ def convert_to_local(instant: datetime, time_zone: str) -> datetime:
 
 
 def compute_utc_offset_min(instant: datetime, time_zone: str) -> int:
-    offset = convert_to_local(instant, time_zone) - convert_to_local(instant, "UTC")
+    offset = instant.astimezone(ZoneInfo(time_zone)).utcoffset() or timedelta()
     return round(offset.total_seconds() / 60)

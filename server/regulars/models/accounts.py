@@ -2,7 +2,7 @@ import secrets
 import uuid
 from datetime import date, datetime
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, bindparam, false, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -74,6 +74,12 @@ class Session(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+# True for the session named by the parameter `session_id`, unless it has expired at `now`.
+IS_ACTIVE_SESSION = (Session.id == bindparam("session_id")) & (
+    Session.expires_at > bindparam("now")
+)
 
 
 class SignInLink(Base):

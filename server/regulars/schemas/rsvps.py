@@ -1,8 +1,9 @@
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from regulars.domain.enums import Answer
 from regulars.domain.limits import MAX_GUESTS
@@ -61,7 +62,10 @@ class RsvpView(Schema):
     updated_at: datetime
 
 
-class RosterEntry(Schema):
+# A dataclass, because validating a model for each row took a fifth of a large roster's request.
+@with_config(Schema.model_config)
+@dataclass
+class RosterEntry:
     """A member and their RSVP. `answer` is null for no reply."""
 
     user_id: UUID
@@ -73,7 +77,7 @@ class RosterEntry(Schema):
     note: str
     waitlist_position: int | None
     is_answered_by_admin: bool
+    updated_at: datetime | None
     admin_name: AdminName = None
     is_automatic: IsAutomatic = False
     first_answered_at: FirstAnsweredAt = None
-    updated_at: datetime | None

@@ -4,11 +4,13 @@ A non-member gets the same 404 as for a missing row. Rows are locked in the orde
 occurrence (by id), channel. Access is read after the lock, to reflect a concurrent removal.
 """
 
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from enum import Flag, auto
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 
 from regulars.context import get_now
 from regulars.domain.enums import MessageKind, Role
@@ -22,9 +24,11 @@ from regulars.models import (
     Occurrence,
     Rsvp,
     Series,
+    Session,
     User,
     db,
 )
+from regulars.models.accounts import IS_ACTIVE_SESSION
 
 
 class Permission(Flag):
@@ -74,6 +78,16 @@ SELECT_OCCURRENCE = (
     .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == Membership.user_id))
     .where(Occurrence.id == bindparam("occurrence_id"))
 )
+SELECT_ACCESS_BY_PARAMETER: dict[str, Select[*tuple[Any, ...]]] = {
+    "occurrence_id": SELECT_OCCURRENCE,
+    "group_id": SELECT_GROUP,
+}
+SELECT_ACCESS_AND_SESSION_BY_PARAMETER = {
+    name: statement.add_columns(Session)
+    .join(Session, Session.user_id == Membership.user_id)
+    .where(IS_ACTIVE_SESSION)
+    for name, statement in SELECT_ACCESS_BY_PARAMETER.items()
+}
 # key_share=True means FOR NO KEY UPDATE, which does not block inserts that reference the row.
 LOCK_GROUP = (
     select(Group.id).where(Group.id == bindparam("group_id")).with_for_update(key_share=True)
@@ -83,6 +97,34 @@ LOCK_OCCURRENCE = (
     .where(Occurrence.id == bindparam("occurrence_id"))
     .with_for_update(key_share=True)
 )
+
+
+def preload_access(
+    user_id: UUID, session_id: UUID, target_ids: Mapping[str, UUID]
+) -> Session | None:
+    """Load an active session and the next `load_access_row` in one statement.
+
+    None means that either is missing. The caller then loads each alone, to refuse with its error.
+    """
+    for name, statement in SELECT_ACCESS_AND_SESSION_BY_PARAMETER.items():
+        if name in target_ids:
+            parameters = {"user_id": user_id, "session_id": session_id, "now": get_now()}
+            row = db.session.execute(statement, parameters | {name: target_ids[name]}).first()
+            if row is not None:
+                db.session.info[user_id, name, target_ids[name]] = row[:-1]
+                return row.Session
+    return None
+
+
+def load_access_row(user: User, name: str, target_id: UUID) -> Sequence[Any]:
+    """`name` is a key of SELECT_ACCESS_BY_PARAMETER."""
+    row: Sequence[Any] | None = db.session.info.pop((user.id, name, target_id), None)
+    if row is None:
+        parameters = {"user_id": user.id, name: target_id}
+        row = db.session.execute(SELECT_ACCESS_BY_PARAMETER[name], parameters).first()
+    if row is None:
+        raise NotFoundError
+    return row
 
 
 def list_group_accesses(user: User) -> list[GroupAccess]:
@@ -101,10 +143,7 @@ def authorize_group(
 ) -> GroupAccess:
     if lock:
         db.session.execute(LOCK_GROUP, {"group_id": group_id})
-    row = db.session.execute(SELECT_GROUP, {"user_id": user.id, "group_id": group_id}).first()
-    if row is None:
-        raise NotFoundError
-    group, role, is_earliest = row
+    group, role, is_earliest = load_access_row(user, "group_id", group_id)
     access = GroupAccess(user, group, role, is_read_only(user, is_earliest))
     check_permission(access, permission)
     return access
@@ -115,12 +154,9 @@ def authorize_occurrence(
 ) -> OccurrenceAccess:
     if lock:
         db.session.connection().execute(LOCK_OCCURRENCE, {"occurrence_id": occurrence_id})
-    row = db.session.execute(
-        SELECT_OCCURRENCE, {"user_id": user.id, "occurrence_id": occurrence_id}
-    ).first()
-    if row is None:
-        raise NotFoundError
-    group, role, is_earliest, occurrence, rsvp = row
+    group, role, is_earliest, occurrence, rsvp = load_access_row(
+        user, "occurrence_id", occurrence_id
+    )
     access = OccurrenceAccess(user, group, role, is_read_only(user, is_earliest), occurrence, rsvp)
     check_permission(access, permission)
     return access

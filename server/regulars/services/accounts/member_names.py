@@ -7,12 +7,16 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from regulars.domain.member_names import choose_name_suffix, compute_name_key
 from regulars.models import MemberName, Membership, Rsvp, User, db
 from regulars.models.member_names import HAS_SUFFIX
+
+SELECT_SUFFIXES = select(MemberName.user_id, MemberName.suffix).where(
+    MemberName.group_id == bindparam("group_id"), HAS_SUFFIX
+)
 
 
 @dataclass(frozen=True)
@@ -29,12 +33,8 @@ class MemberNames:
 
 
 def load_member_names(group_id: UUID) -> MemberNames:
-    """Costs one query, which reads only the names that have a suffix."""
-    rows = db.session.execute(
-        select(MemberName.user_id, MemberName.suffix).where(
-            MemberName.group_id == group_id, HAS_SUFFIX
-        )
-    )
+    """Costs one query, which reads only the names that have a suffix, and flushes nothing."""
+    rows = db.session.connection().execute(SELECT_SUFFIXES, {"group_id": group_id})
     return MemberNames(dict(rows.all()))
 
 

@@ -1,26 +1,27 @@
 """Sessions: a signed token that names a revocable row."""
 
+from collections.abc import Mapping
 from datetime import timedelta
 from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, delete, select
 
 from regulars.context import get_now, get_settings
 from regulars.domain.errors import UnauthenticatedError
 from regulars.models import LocationShare, Session, SocketConnection, User, db
+from regulars.models.accounts import IS_ACTIVE_SESSION
 from regulars.services.accounts.location_share_deletion import delete_matching_shares
 from regulars.services.accounts.suspensions import check_not_suspended
+from regulars.services.authorization import preload_access
 from regulars.services.realtime import revoke_sockets
 
 SESSION_LIFETIME = timedelta(days=365)
 JWT_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 4096
 
-SELECT_SESSION = select(Session).where(
-    Session.id == bindparam("session_id"), Session.expires_at > bindparam("now")
-)
+SELECT_SESSION = select(Session).where(IS_ACTIVE_SESSION)
 
 
 def create_session(user: User) -> Session:
@@ -40,9 +41,11 @@ def find_active_session(session_id: UUID) -> Session | None:
     return db.session.scalar(SELECT_SESSION, {"session_id": session_id, "now": get_now()})
 
 
-def authenticate_token(token: str | None) -> Session:
+def authenticate_token(token: str | None, target_ids: Mapping[str, UUID] | None = None) -> Session:
+    """`target_ids` name what a read will authorize next, which is then loaded with the session."""
     user_id, session_id = decode_session_token(token or "", get_settings().secret_key)
-    session = find_active_session(session_id)
+    session = preload_access(user_id, session_id, target_ids) if target_ids else None
+    session = session or find_active_session(session_id)
     # A suspension deletes the sessions, and the error must still name it as the cause.
     user = session.user if session else db.session.get(User, user_id)
     if user is not None:

@@ -4,8 +4,12 @@ from regulars.schemas.accounts import SessionView, UserView
 from regulars.services.accounts.sessions import encode_session_token
 
 
+def build_avatar_base_url() -> str:
+    return build_public_url("/media/avatars/")
+
+
 def build_avatar_url(avatar_key: str | None) -> str | None:
-    return build_public_url(f"/media/avatars/{avatar_key}") if avatar_key else None
+    return build_avatar_base_url() + avatar_key if avatar_key else None
 
 
 def build_user_view(session: Session) -> UserView:

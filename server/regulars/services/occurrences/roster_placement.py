@@ -92,7 +92,7 @@ def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> li
         append_to_waitlist(occurrence, rsvp)
         if offset := (previous_position or 0) - occurrence.waitlist_count:
             entry = build_roster_entry(user, rsvp, names)
-            changed_entries.append(MovedEntry(**dict(entry), offset=offset))
+            changed_entries.append(MovedEntry(**vars(entry), offset=offset))
     return changed_entries
 
 

@@ -1,20 +1,19 @@
 """The entries of an occurrence's In, waitlist, Out and no-reply lists."""
 
+from dataclasses import fields
 from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import Select, bindparam, case, func, select, union
+from sqlalchemy import Select, SQLColumnExpression, Text, bindparam, case, func, select, union
 from sqlalchemy.orm import aliased
 
 from regulars.models import Membership, Occurrence, Rsvp, User, db
 from regulars.models.member_names import build_member_name_column
 from regulars.schemas.rsvps import RosterEntry, RsvpView
 from regulars.services.accounts.member_names import MemberNames, load_member_names
-from regulars.services.accounts.user_views import build_avatar_url
+from regulars.services.accounts.user_views import build_avatar_base_url, build_avatar_url
 
 ATTENDEE_PREVIEW_COUNT = 4
-ENTRY_LIST_ADAPTER = TypeAdapter(list[RosterEntry])
 
 # A former member stays on the lists of the past occurrences that they answered.
 LISTED_USER_IDS = union(
@@ -31,22 +30,24 @@ ADMIN_NAME = case(
     )
 )
 MEMBER_NAME = build_member_name_column(bindparam("group_id"))
+COLUMN_BY_FIELD: dict[str, SQLColumnExpression[Any]] = {
+    "user_id": User.id,
+    "display_name": MEMBER_NAME,
+    "avatar_url": bindparam("avatar_base_url", type_=Text) + User.avatar_key,
+    "is_placeholder": User.is_placeholder,
+    "answer": Rsvp.answer,
+    "guests": func.coalesce(Rsvp.guests, 0),
+    "note": func.coalesce(Rsvp.note, ""),
+    "waitlist_position": Rsvp.waitlist_position,
+    "is_answered_by_admin": Rsvp.is_answered_by_admin.is_(True),
+    "updated_at": Rsvp.updated_at,
+    "admin_name": ADMIN_NAME,
+    "is_automatic": Rsvp.is_automatic.is_(True),
+    "first_answered_at": Rsvp.first_answered_at,
+}
 SELECT_ENTRIES = (
-    select(
-        User.id.label("user_id"),
-        MEMBER_NAME.label("display_name"),
-        User.avatar_key,
-        User.is_placeholder.label("is_placeholder"),
-        Rsvp.answer,
-        func.coalesce(Rsvp.guests, 0).label("guests"),
-        func.coalesce(Rsvp.note, "").label("note"),
-        Rsvp.waitlist_position,
-        func.coalesce(Rsvp.is_answered_by_admin, False).label("is_answered_by_admin"),
-        func.coalesce(Rsvp.is_automatic, False).label("is_automatic"),
-        ADMIN_NAME.label("admin_name"),
-        Rsvp.first_answered_at,
-        Rsvp.updated_at,
-    )
+    select(*(COLUMN_BY_FIELD[field.name] for field in fields(RosterEntry)))
+    .select_from(User)
     .outerjoin(Rsvp, (Rsvp.user_id == User.id) & (Rsvp.occurrence_id == bindparam("occurrence_id")))
     .order_by(
         func.coalesce(Rsvp.first_answered_at, Rsvp.updated_at), func.lower(MEMBER_NAME), User.id
@@ -90,9 +91,7 @@ def build_roster_entry(user: User, rsvp: Rsvp, names: MemberNames) -> RosterEntr
 
 
 def load_entries(statement: Select[*tuple[Any, ...]], **parameters: UUID) -> list[RosterEntry]:
-    result = db.session.connection().execute(statement, parameters)
-    names = list(result.keys())
-    entries = [dict(zip(names, row, strict=True)) for row in result.all()]
-    for entry in entries:
-        entry["avatar_url"] = build_avatar_url(entry["avatar_key"])
-    return ENTRY_LIST_ADAPTER.validate_python(entries, by_alias=False, by_name=True)
+    rows = db.session.connection().execute(
+        statement, {**parameters, "avatar_base_url": build_avatar_base_url()}
+    )
+    return [RosterEntry(*row) for row in rows.all()]

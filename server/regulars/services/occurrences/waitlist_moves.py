@@ -1,10 +1,12 @@
 """Keeps the rows that only moved up the waitlist out of a socket event."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 from regulars.schemas.rsvps import RosterEntry
 
 
+@dataclass(kw_only=True)
 class MovedEntry(RosterEntry):
     """A row of which only `waitlist_position` changed."""
 

@@ -5,6 +5,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from regulars.domain.enums import Answer
 from regulars.schemas.rsvps import RosterEntry
 from regulars.services.occurrences.waitlist_moves import MovedEntry, compact_entries
 from tests.support.clients import put_rsvp
@@ -71,8 +72,18 @@ def test_leaving_the_last_position_skips_no_version(clients, drop_out):
 
 
 def build_entry(entry_class, index, position, **fields):
-    return entry_class.model_construct(
-        user_id=UUID(int=index), waitlist_position=position, **fields
+    return entry_class(
+        user_id=UUID(int=index),
+        display_name=f"Member {index}",
+        avatar_url=None,
+        is_placeholder=False,
+        answer=Answer.IN,
+        guests=0,
+        note="",
+        waitlist_position=position,
+        is_answered_by_admin=False,
+        updated_at=None,
+        **fields,
     )
 
 
