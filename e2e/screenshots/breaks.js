@@ -16,8 +16,10 @@ const createBreak = (api, { admin, group, series }, [startOffset, endOffset], fi
 test('taking a break', async ({ api, openApp, capture }) => {
   const { admin, group, series } = await api.createOpenOccurrence({
     memberCount: 3,
+    isVerified: true,
     threshold: 10,
   });
+  await api.delete(admin, `/groups/${group.id}/setup-guide`);
   await api.createSeries(admin, group, { anchorDate: shiftDate(series.anchorDate, 30) });
   await api.post(admin, `/groups/${group.id}/occurrences`, {
     ...series,
@@ -33,6 +35,7 @@ test('taking a break', async ({ api, openApp, capture }) => {
 
   await pressButton(page, 'Save break');
   await expect(page.getByText(/back on/)).toBeVisible();
+  await expect(page.getByText('Break saved')).toBeHidden({ timeout: 10_000 });
   await capture('break-upcoming', { includeNarrow: true });
 
   await pressButton(page, /Winter break/);

@@ -9,13 +9,21 @@ import { BreakFields } from './components/BreakFields';
 import { BreakPreview } from './components/BreakPreview';
 import { breakSchema, buildBreakValues } from './form-values';
 
-function NewBreakForm({ group, seriesId }) {
+function NewBreakForm({ group, seriesId, refetchGroup }) {
   const { t } = useTranslation('breaks');
+  const createBreak = useCreateBreak(group.id);
+
+  // The refetch keeps Upcoming from opening with the dates that the break has just replaced.
+  async function saveBreak(values) {
+    await createBreak(values);
+    await refetchGroup();
+  }
+
   const form = useEditorForm({
     groupId: group.id,
     schema: breakSchema,
     defaultValues: buildBreakValues(group, seriesId),
-    save: useCreateBreak(group.id),
+    save: saveBreak,
     savedMessage: t('saved'),
     leave: () => router.dismissTo(`/groups/${group.id}`),
   });
@@ -37,9 +45,10 @@ function NewBreakForm({ group, seriesId }) {
 export function NewBreakScreen() {
   const { t } = useTranslation('breaks');
   const { groupId, seriesId } = useLocalSearchParams();
+  const query = useGroup(groupId);
   return (
-    <EditorLoader query={useGroup(groupId)} title={t('title')} getRefusal={getRoleRefusal}>
-      {(group) => <NewBreakForm group={group} seriesId={seriesId} />}
+    <EditorLoader query={query} title={t('title')} getRefusal={getRoleRefusal}>
+      {(group) => <NewBreakForm group={group} seriesId={seriesId} refetchGroup={query.refetch} />}
     </EditorLoader>
   );
 }

@@ -5,6 +5,9 @@ import { Icon, ListRow, Text } from '../../../components/ui';
 import { joinParts } from '../../occurrences/occurrence-text';
 import { describeBreak } from '../break-text';
 
+// The reason appears nowhere else for a member.
+const MAX_TITLE_LINES = 6;
+
 /** A row for ListCard or ListItem. Its icon has the size of a DateTile. */
 export function BreakRow({ breakView, showsGroup = false, onPress }) {
   const { t } = useTranslation('breaks');
@@ -14,6 +17,7 @@ export function BreakRow({ breakView, showsGroup = false, onPress }) {
   return (
     <ListRow
       title={title}
+      titleLines={MAX_TITLE_LINES}
       subtitle={describeBreak(breakView)}
       leading={
         <View className="h-14 w-[52px] items-center justify-center rounded-2xl bg-surfaceMuted">

@@ -27,7 +27,7 @@ function GroupBadges({ group }) {
 
   return (
     <View className="mt-1.5 flex-row flex-wrap gap-1">
-      {nextBreak && <Badge icon="pause" label={nextBreak.title} />}
+      {nextBreak && <Badge icon="pause" label={t('break')} />}
       {unreadCount > 0 && <Badge tone="soft" icon="message-circle" label={unreadLabel} />}
       {failedCount > 0 && (
         <Badge tone="danger" icon="alert-circle" label={t('notSent', { count: failedCount })} />
