@@ -35,7 +35,7 @@ test('a member sees a break live, gets one email, and is still in after its undo
   await pressButton(adminPage, 'Undo break');
 
   await expect(memberPage.getByText('Pitch resurfacing')).toHaveCount(0);
-  await expect(memberPage.getByText('You’re in')).toBeVisible();
+  await expect(memberPage.getByRole('button', { name: 'You’re in' })).toBeVisible();
   await waitForDelayedMessage(mailbox, member, /^Break called off:/);
   const subjects = (await mailbox.listMessages(member.email)).map(({ subject }) => subject);
   expect(subjects.filter((subject) => /^(Break|Cancelled|Back on)/.test(subject))).toHaveLength(2);
