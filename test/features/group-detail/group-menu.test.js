@@ -105,8 +105,8 @@ test.each([
 });
 
 test.each([
-  ['admin', 'Only hear about reports, and changes to events you’re in'],
-  ['member', 'Only hear about changes to events you’re in'],
+  ['admin', 'Only hear about announcements, reports, and changes to events you’re in'],
+  ['member', 'Only hear about announcements, and changes to events you’re in'],
 ])('the mute action says what the role %s still receives', async (role, expectedHint) => {
   await openMenu({ role });
 
