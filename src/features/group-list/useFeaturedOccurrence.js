@@ -1,10 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import { isSameDay, toWallClock } from '../../lib/dates';
 import { useCurrentMinute } from '../../lib/useCurrentMinute';
 import { needsAnswer } from '../occurrences/roster';
-import { listCurrentOccurrences } from './current-occurrences';
+import { listCurrentOccurrences, startsToday } from './current-occurrences';
 
 /**
  * Selects the occurrence at the top of Groups: the one of `shortfallItem`, today's, the first that
@@ -22,9 +21,7 @@ export function useFeaturedOccurrence(groupList, shortfallItem) {
   const occurrence =
     findById(pinnedId) ??
     findById(shortfallItem?.occurrence.id) ??
-    occurrences.find((item) =>
-      isSameDay(item.localStartsAt, toWallClock(now, item.utcOffsetMin)),
-    ) ??
+    occurrences.find((item) => startsToday(item, now)) ??
     firstUnanswered ??
     occurrences[0];
 

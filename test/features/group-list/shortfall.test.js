@@ -135,3 +135,9 @@ test.each([
   expect(screen.getByText(/^Five-a-side ·/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Next to answer.*Quiz/ })).toBeOnTheScreen();
 });
+
+test('a group row says "Today" for an occurrence of today', async () => {
+  await renderList(buildGroupList({ items: [buildGroupCard({ nextOccurrence: TONIGHT })] }));
+
+  expect(screen.getByRole('button', { name: /Tuesday Football.*Today ·/ })).toBeOnTheScreen();
+});

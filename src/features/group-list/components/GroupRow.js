@@ -4,12 +4,14 @@ import { View } from 'react-native';
 import { Avatar, Badge, ListRow } from '../../../components/ui';
 import { formatDay } from '../../../lib/dates';
 import { getGroupInitials } from '../../../lib/initials';
+import { useCurrentMinute } from '../../../lib/useCurrentMinute';
 import { formatResumeDate } from '../../breaks/break-text';
 import { useFailedMessageCount } from '../../chat';
 import { openGroup } from '../../groups/routes';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 import { formatStartTime, joinParts } from '../../occurrences/occurrence-text';
+import { startsToday } from '../current-occurrences';
 
 // The server stops counting at 100.
 const MAX_EXACT_UNREAD_COUNT = 99;
@@ -53,11 +55,14 @@ function OccurrenceState({ occurrence }) {
 export function GroupRow({ group }) {
   const { t } = useTranslation('groups');
   const { id, name, nextOccurrence, nextBreak } = group;
+  const now = useCurrentMinute();
+  const formatStartDay = (occurrence) =>
+    startsToday(occurrence, now) ? t('common:dates.today') : formatDay(occurrence.localStartsAt);
   const emptySubtitle = nextBreak?.resumeDate
     ? t('breaks:resumeSummary', { day: formatResumeDate(nextBreak.resumeDate) })
     : t('list.noOccurrence');
   const subtitle = nextOccurrence
-    ? joinParts([formatDay(nextOccurrence.localStartsAt), formatStartTime(nextOccurrence)])
+    ? joinParts([formatStartDay(nextOccurrence), formatStartTime(nextOccurrence)])
     : emptySubtitle;
 
   return (
