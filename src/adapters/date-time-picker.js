@@ -1,6 +1,6 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
@@ -8,9 +8,9 @@ import { useTheme } from '../theme';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 // The pickers work in the device's zone. No zone changes its offset on this day.
-const REFERENCE_DATE = new Date(2021, 6, 15);
+const REFERENCE_DATE = '2021-07-15';
 
-const toDate = (mode, value) => parse(value, PATTERNS[mode], REFERENCE_DATE);
+const toDate = (mode, value) => parseISO(mode === 'date' ? value : `${REFERENCE_DATE}T${value}`);
 
 const buildNativeProps = ({ mode, value, minimumDate, onChange }) => ({
   mode,
