@@ -130,10 +130,10 @@ def request_substitutes(occurrence_id: UUID) -> OccurrenceDetailView:
 @blueprint.auth_required(auth)
 @blueprint.input(RsvpInput)
 @blueprint.output(OccurrenceView)
-def record_own_rsvp(occurrence_id: UUID, json_data: RsvpInput) -> OccurrenceView:
+def record_own_rsvp(occurrence_id: UUID, json_data: RsvpInput) -> Response:
     access = authorize_occurrence(get_user(), occurrence_id, Permission.READ, lock=True)
     rsvp = rsvps.record_own_rsvp(access, json_data)
-    return build_occurrence_view(access, access.occurrence, rsvp, get_now())
+    return jsonify(build_occurrence_view(access, access.occurrence, rsvp, get_now()))
 
 
 @blueprint.put("/occurrences/<uuid:occurrence_id>/rsvps/<uuid:user_id>")

@@ -31,9 +31,13 @@ def register_response_processing(app: Flask, path_prefix: str) -> None:
     app.config.update(
         COMPRESS_REGISTER=False,
         COMPRESS_MIMETYPES=["application/json"],
-        COMPRESS_ALGORITHM=["gzip"],
+        # The app accepts only gzip on Android, and Brotli too on iOS.
+        COMPRESS_ALGORITHM=["br", "gzip"],
+        COMPRESS_BR_LEVEL=1,
         COMPRESS_ALGORITHM_STREAMING=["gzip"],
         COMPRESS_LEVEL=3,
+        # A smaller body fits in one TCP segment.
+        COMPRESS_MIN_SIZE=1400,
         COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
     )
     compress = Compress(app)

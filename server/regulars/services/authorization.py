@@ -7,7 +7,7 @@ occurrence (by id), channel. Access is read after the lock, to reflect a concurr
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from enum import Flag, auto
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
@@ -112,7 +112,7 @@ def preload_access(
             row = db.session.execute(statement, parameters | {name: target_ids[name]}).first()
             if row is not None:
                 db.session.info[user_id, name, target_ids[name]] = row[:-1]
-                return row.Session
+                return cast(Session, row.Session)
     return None
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from regulars.models import IS_UNREAD, Membership, Message, db
 from regulars.schemas.chat import ReadEvent
@@ -21,20 +21,20 @@ UNREAD_MESSAGES = (
     .subquery()
 )
 UNREAD_COUNT = select(func.count()).select_from(UNREAD_MESSAGES).scalar_subquery()
+SELECT_UNREAD_COUNTS = select(Membership.group_id, UNREAD_COUNT).where(
+    Membership.user_id == bindparam("user_id")
+)
+SELECT_UNREAD_COUNT = SELECT_UNREAD_COUNTS.where(Membership.group_id == bindparam("group_id"))
 
 
 def count_unread_by_group(user_id: UUID) -> dict[UUID, int]:
-    statement = select(Membership.group_id, UNREAD_COUNT).where(Membership.user_id == user_id)
-    return dict(db.session.execute(statement).all())
+    return dict(db.session.execute(SELECT_UNREAD_COUNTS, {"user_id": user_id}).all())
 
 
 def count_unread(access: GroupAccess) -> int:
-    statement = (
-        select(UNREAD_COUNT)
-        .select_from(Membership)
-        .filter_by(group_id=access.group.id, user_id=access.user.id)
-    )
-    return db.session.scalar(statement) or 0
+    parameters = {"user_id": access.user.id, "group_id": access.group.id}
+    row = db.session.execute(SELECT_UNREAD_COUNT, parameters).first()
+    return row[1] if row else 0
 
 
 def move_read_marker(access: GroupAccess, sequence: int) -> ReadEvent:

@@ -5,7 +5,8 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Uuid, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from regulars.context import build_public_url, get_now
 from regulars.domain.enums import Status
@@ -34,6 +35,21 @@ from regulars.services.occurrences.occurrence_views import (
 from regulars.services.occurrences.roster_views import list_first_attendees
 from regulars.services.series.break_views import find_next_break, list_break_views
 
+SELECT_MEMBERSHIP_SUMMARIES = (
+    select(
+        Membership.group_id,
+        func.count(),
+        func.bool_or((Membership.user_id == bindparam("user_id")) & Membership.is_muted),
+    )
+    .where(Membership.group_id == any_(bindparam("group_ids", type_=ARRAY(Uuid))))
+    .group_by(Membership.group_id)
+)
+SELECT_ACTIVE_SERIES = (
+    select(Series)
+    .where(Series.group_id == bindparam("group_id"), Series.active)
+    .order_by(Series.created_at)
+)
+
 
 class MembershipSummary(NamedTuple):
     member_count: int = 0
@@ -42,11 +58,11 @@ class MembershipSummary(NamedTuple):
 
 def load_membership_summaries(accesses: Sequence[GroupAccess]) -> dict[UUID, MembershipSummary]:
     """`accesses` belong to one user. A group that was deleted meanwhile has the defaults."""
-    is_own = Membership.user_id.in_({access.user.id for access in accesses})
+    if not accesses:
+        return {}
     rows = db.session.execute(
-        select(Membership.group_id, func.count(), func.bool_or(is_own & Membership.is_muted))
-        .where(Membership.group_id.in_([access.group.id for access in accesses]))
-        .group_by(Membership.group_id)
+        SELECT_MEMBERSHIP_SUMMARIES,
+        {"user_id": accesses[0].user.id, "group_ids": [access.group.id for access in accesses]},
     )
     summaries = {group_id: MembershipSummary(count, is_muted) for group_id, count, is_muted in rows}
     return defaultdict(MembershipSummary, summaries)
@@ -113,9 +129,7 @@ def build_group_detail(access: GroupAccess) -> GroupDetailView:
     next_occurrence = next(
         (view for view in page.items if view.status is not Status.CANCELLED), None
     )
-    active_series = db.session.scalars(
-        select(Series).where(Series.group_id == group_id, Series.active).order_by(Series.created_at)
-    )
+    active_series = db.session.scalars(SELECT_ACTIVE_SERIES, {"group_id": group_id})
     group_view = build_group_view(
         access,
         load_membership_summaries([access])[group_id],

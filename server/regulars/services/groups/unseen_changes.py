@@ -1,9 +1,10 @@
 """The cancellations and moves that the Groups screen shows until the member has seen them."""
 
 from collections.abc import Mapping, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, literal, select
+from sqlalchemy import DateTime, Select, Uuid, bindparam, exists, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -44,7 +45,14 @@ def list_unseen_changes(
 
 def load_unseen_revisions(user_id: UUID) -> Sequence[tuple[OccurrenceRevision, bool]]:
     """Return each revision with whether its occurrence still exists."""
-    revision, other, now = OccurrenceRevision, aliased(Occurrence), get_now()
+    rows = db.session.execute(select_unseen_revisions(), {"user_id": user_id, "now": get_now()})
+    return [(row, is_existing) for row, is_existing in rows]
+
+
+@cache
+def select_unseen_revisions() -> Select[OccurrenceRevision, bool]:
+    revision, other = OccurrenceRevision, aliased(Occurrence)
+    user_id, now = bindparam("user_id", type_=Uuid), bindparam("now", type_=DateTime(timezone=True))
     has_later_completed = exists().where(
         other.group_id == revision.group_id,
         other.status != Status.CANCELLED,
@@ -57,7 +65,7 @@ def load_unseen_revisions(user_id: UUID) -> Sequence[tuple[OccurrenceRevision, b
         & (revision.previous["is_cancelled"] == revision.current["is_cancelled"])
         & ~revision.current["is_cancelled"].as_boolean()
     )
-    rows = db.session.execute(
+    return (
         select(revision, exists().where(Occurrence.id == revision.occurrence_id))
         .join(Membership, Membership.group_id == revision.group_id)
         .where(Membership.user_id == user_id, Membership.joined_at <= revision.created_at)
@@ -69,7 +77,6 @@ def load_unseen_revisions(user_id: UUID) -> Sequence[tuple[OccurrenceRevision, b
         )
         .order_by(revision.id)
     )
-    return [(row, is_existing) for row, is_existing in rows]
 
 
 def is_next(change: OccurrenceChange, next_occurrence: OccurrenceView | None) -> bool:

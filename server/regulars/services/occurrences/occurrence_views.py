@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Any
+from operator import attrgetter
+from typing import Any, cast
 from uuid import UUID
 
 from sqlalchemy import Select, Uuid, any_, bindparam, select, tuple_
@@ -16,6 +17,7 @@ from regulars.domain.status import LOCATION_LEAD_TIME, compute_status, is_accept
 from regulars.models import AwayPeriod, Occurrence, Rsvp, db
 from regulars.schemas.money import build_currency_view
 from regulars.schemas.occurrences import OccurrenceDetailView, OccurrencePage, OccurrenceView
+from regulars.schemas.rsvps import RsvpView
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
 from regulars.services.occurrences.away_coverage import (
     compute_away_scope,
@@ -28,14 +30,30 @@ from regulars.services.occurrences.manual_reminders import (
     list_unreachable_user_ids,
     load_reminder_candidates,
 )
-from regulars.services.occurrences.roster_views import build_rsvp_view, list_roster
+from regulars.services.occurrences.roster_views import (
+    build_rsvp_columns,
+    build_rsvp_view,
+    list_roster,
+)
 from regulars.services.occurrences.substitute_requests import build_request_view
 from regulars.services.pagination import decode_cursor, encode_cursor
 
 PAGE_SIZE = 50
 
+# The fields of the view that are columns of the same name.
+STORED_FIELDS = [name for name in OccurrenceView.model_fields if name in Occurrence.__table__.c]
+get_stored_values = attrgetter(*STORED_FIELDS)
+RSVP_COLUMN_BY_FIELD = build_rsvp_columns(Occurrence.group_id)
+
+# Selects columns, because entities take twice as long to load. The RSVP's columns are the last.
 SELECT_OCCURRENCES = (
-    select(Occurrence, Rsvp)
+    select(
+        *get_stored_values(Occurrence),
+        Occurrence.decision_due_at,
+        Occurrence.has_unmarked_roster.label("has_unmarked_roster"),
+        *(column.label(f"my_{name}") for name, column in RSVP_COLUMN_BY_FIELD.items()),
+    )
+    .select_from(Occurrence)
     .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == bindparam("user_id")))
     .where(Occurrence.group_id == any_(bindparam("group_ids", type_=ARRAY(Uuid))))
 )
@@ -86,57 +104,42 @@ def list_open_occurrences(accesses: Sequence[GroupAccess]) -> list[OccurrenceVie
 
 
 def build_occurrence_view(
+    access: GroupAccess, occurrence: Occurrence, rsvp: Rsvp | None, now: datetime
+) -> OccurrenceView:
+    my_rsvp = build_rsvp_view(rsvp, occurrence.group_id) if rsvp else None
+    return OccurrenceView(**build_view_values(access, occurrence, now), my_rsvp=my_rsvp)
+
+
+def build_view_values(
     access: GroupAccess,
     occurrence: Occurrence,
-    rsvp: Rsvp | None,
     now: datetime,
     away_periods: Sequence[AwayPeriod] = (),
-) -> OccurrenceView:
-    time_zone = access.group.time_zone
+) -> dict[str, Any]:
+    """Return all fields of `OccurrenceView` but `my_rsvp`.
+
+    `occurrence` can be a row of SELECT_OCCURRENCES, which must have every attribute used here.
+    """
+    group = access.group
+    time_zone, starts_at = group.time_zone, occurrence.starts_at
     status = compute_status(occurrence, now)
     decides_at = occurrence.decision_due_at
-    return OccurrenceView(
-        id=occurrence.id,
-        group_id=occurrence.group_id,
-        group_name=access.group.name,
-        series_id=occurrence.series_id,
-        title=occurrence.title,
-        venue_name=occurrence.venue_name,
-        venue_address=occurrence.venue_address,
-        arrival_notes=occurrence.arrival_notes,
-        lat=occurrence.lat,
-        lng=occurrence.lng,
-        note=occurrence.note,
-        starts_at=occurrence.starts_at,
-        ends_at=occurrence.ends_at,
-        rsvp_opens_at=occurrence.rsvp_opens_at,
-        location_opens_at=occurrence.starts_at - LOCATION_LEAD_TIME,
-        local_starts_at=convert_to_local(occurrence.starts_at, time_zone),
+    return dict(
+        zip(STORED_FIELDS, get_stored_values(occurrence), strict=True),
+        group_name=group.name,
+        location_opens_at=starts_at - LOCATION_LEAD_TIME,
+        local_starts_at=convert_to_local(starts_at, time_zone),
         local_ends_at=convert_to_local(occurrence.ends_at, time_zone),
         local_rsvp_opens_at=convert_to_local(
             occurrence.rsvp_opens_at.replace(microsecond=0), time_zone
         ),
-        decision_lead_hours=occurrence.decision_lead_hours,
         decides_at=decides_at,
         local_decides_at=decides_at and convert_to_local(decides_at, time_zone),
-        utc_offset_min=compute_utc_offset_min(occurrence.starts_at, time_zone),
+        utc_offset_min=compute_utc_offset_min(starts_at, time_zone),
         time_zone=time_zone,
-        duration_min=occurrence.duration_min,
         status=status,
-        cancel_reason=occurrence.cancel_reason,
-        break_id=occurrence.break_id,
-        threshold=occurrence.threshold,
-        capacity=occurrence.capacity,
-        guest_limit=occurrence.guest_limit,
-        cost_minor=occurrence.cost_minor,
-        cost_mode=occurrence.cost_mode,
-        currency=build_currency_view(access.group.currency),
-        charged_count=occurrence.charged_count,
-        roster_count=occurrence.roster_count,
+        currency=build_currency_view(group.currency),
         remaining_capacity=compute_remaining_capacity(occurrence.capacity, occurrence.roster_count),
-        waitlist_count=occurrence.waitlist_count,
-        version=occurrence.version,
-        my_rsvp=build_rsvp_view(rsvp, occurrence.group_id) if rsvp else None,
         away_scope=compute_away_scope(away_periods, occurrence, time_zone)
         if away_periods and status is Status.SCHEDULED
         else None,
@@ -145,7 +148,6 @@ def build_occurrence_view(
         is_attendance_missing=access.is_admin
         and status is Status.COMPLETED
         and occurrence.has_unmarked_roster,
-        is_not_held=occurrence.is_not_held,
     )
 
 
@@ -158,7 +160,8 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
     is_scheduled = compute_status(occurrence, now) is Status.SCHEDULED
     away_periods = load_user_periods(access.user) if is_scheduled else []
     return OccurrenceDetailView(
-        **dict(build_occurrence_view(access, occurrence, access.rsvp, now, away_periods)),
+        **build_view_values(access, occurrence, now, away_periods),
+        my_rsvp=build_rsvp_view(access.rsvp, occurrence.group_id) if access.rsvp else None,
         role=access.role,
         share_url=build_public_url(f"/events/{occurrence.id}"),
         lineup=build_lineup_summary(access),
@@ -186,18 +189,31 @@ def load_views(
         return []
     now = get_now()
     access_by_group_id = {access.group.id: access for access in accesses}
-    rows = db.session.execute(
-        statement,
-        {"user_id": accesses[0].user.id, "group_ids": list(access_by_group_id), "now": now},
-    ).all()
-    has_unopened = any(occurrence.rsvp_opens_at > now for occurrence, _ in rows)
+    db.session.flush()
+    rows = (
+        db.session.connection()
+        .execute(
+            statement,
+            {"user_id": accesses[0].user.id, "group_ids": list(access_by_group_id), "now": now},
+        )
+        .all()
+    )
+    has_unopened = any(row.rsvp_opens_at > now for row in rows)
     away_periods = load_user_periods(accesses[0].user) if has_unopened else []
     return [
-        build_occurrence_view(
-            access_by_group_id[occurrence.group_id], occurrence, rsvp, now, away_periods
+        OccurrenceView(
+            **build_view_values(
+                access_by_group_id[row.group_id], cast(Occurrence, row), now, away_periods
+            ),
+            my_rsvp=read_rsvp_view(row) if row.my_answer else None,
         )
-        for occurrence, rsvp in rows
+        for row in rows
     ]
+
+
+def read_rsvp_view(row: Sequence[Any]) -> RsvpView:
+    values = row[-len(RSVP_COLUMN_BY_FIELD) :]
+    return RsvpView(**dict(zip(RSVP_COLUMN_BY_FIELD, values, strict=True)))
 
 
 def build_page(views: list[OccurrenceView]) -> OccurrencePage:

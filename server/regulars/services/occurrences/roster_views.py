@@ -21,29 +21,36 @@ LISTED_USER_IDS = union(
     select(Rsvp.user_id).where(Rsvp.occurrence_id == bindparam("occurrence_id")),
 )
 ADMIN = aliased(User)
-ADMIN_NAME = case(
-    (
-        Rsvp.is_answered_by_admin,
-        select(build_member_name_column(bindparam("group_id"), ADMIN))
+
+
+def build_rsvp_columns(group_id: SQLColumnExpression[UUID]) -> dict[str, SQLColumnExpression[Any]]:
+    """Map the fields of `RsvpView` to columns of an outer-joined `Rsvp`."""
+    admin_name = (
+        select(build_member_name_column(group_id, ADMIN))
         .where(ADMIN.id == Rsvp.answered_by_id)
-        .scalar_subquery(),
+        .correlate_except(ADMIN)
+        .scalar_subquery()
     )
-)
+    return {
+        "answer": Rsvp.answer,
+        "guests": func.coalesce(Rsvp.guests, 0),
+        "note": func.coalesce(Rsvp.note, ""),
+        "waitlist_position": Rsvp.waitlist_position,
+        "is_answered_by_admin": Rsvp.is_answered_by_admin.is_(True),
+        "admin_name": case((Rsvp.is_answered_by_admin, admin_name)),
+        "is_automatic": Rsvp.is_automatic.is_(True),
+        "first_answered_at": Rsvp.first_answered_at,
+        "updated_at": Rsvp.updated_at,
+    }
+
+
 MEMBER_NAME = build_member_name_column(bindparam("group_id"))
 COLUMN_BY_FIELD: dict[str, SQLColumnExpression[Any]] = {
     "user_id": User.id,
     "display_name": MEMBER_NAME,
     "avatar_url": bindparam("avatar_base_url", type_=Text) + User.avatar_key,
     "is_placeholder": User.is_placeholder,
-    "answer": Rsvp.answer,
-    "guests": func.coalesce(Rsvp.guests, 0),
-    "note": func.coalesce(Rsvp.note, ""),
-    "waitlist_position": Rsvp.waitlist_position,
-    "is_answered_by_admin": Rsvp.is_answered_by_admin.is_(True),
-    "updated_at": Rsvp.updated_at,
-    "admin_name": ADMIN_NAME,
-    "is_automatic": Rsvp.is_automatic.is_(True),
-    "first_answered_at": Rsvp.first_answered_at,
+    **build_rsvp_columns(bindparam("group_id")),
 }
 SELECT_ENTRIES = (
     select(*(COLUMN_BY_FIELD[field.name] for field in fields(RosterEntry)))
@@ -91,6 +98,7 @@ def build_roster_entry(user: User, rsvp: Rsvp, names: MemberNames) -> RosterEntr
 
 
 def load_entries(statement: Select[*tuple[Any, ...]], **parameters: UUID) -> list[RosterEntry]:
+    db.session.flush()
     rows = db.session.connection().execute(
         statement, {**parameters, "avatar_base_url": build_avatar_base_url()}
     )
