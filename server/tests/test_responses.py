@@ -2,6 +2,7 @@
 
 import gzip
 
+import brotli
 import pytest
 
 from tests.support.clients import put_rsvp
@@ -106,10 +107,15 @@ def test_streamed_export_is_compressed_without_buffering(admin_client, group):
     assert b"fileName" in gzip.decompress(response.data)
 
 
-def test_json_is_compressed_for_a_client_that_accepts_gzip(member_client, occurrence_path):
-    response = member_client.get(occurrence_path, headers=GZIP)
+@pytest.mark.parametrize(
+    ("accepted_encodings", "decompress"),
+    [("gzip", gzip.decompress), ("gzip, deflate, br", brotli.decompress)],
+    ids=["Android", "iOS"],
+)
+def test_json_is_compressed(member_client, occurrence_path, accepted_encodings, decompress):
+    response = member_client.get(occurrence_path, headers={"Accept-Encoding": accepted_encodings})
 
-    assert gzip.decompress(response.data) == member_client.get(occurrence_path).data
+    assert decompress(response.data) == member_client.get(occurrence_path).data
 
 
 def test_page_with_a_csrf_token_is_not_compressed(create_browser):
