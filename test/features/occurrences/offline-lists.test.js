@@ -63,13 +63,13 @@ describe('an occurrence that is cached only in a list', () => {
     },
   );
 
-  test('opens before the server responds, without a map', async () => {
+  test('opens before the server responds, with the venue’s map', async () => {
     const app = await renderApp({ handlers: { ...HANDLERS, [DETAIL_ROUTE]: neverRespond } });
 
     await app.navigate(EVENT_PATH);
 
     expect(screen.getByRole('heading', { name: 'Five-a-side' })).toBeOnTheScreen();
-    expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
   });
 
   test('is not shown after a 404', async () => {
