@@ -89,6 +89,12 @@ const largeEntryPoints = [
   { name: 'zod', message: 'Import from zod/v3, which has no locales.' },
 ];
 
+const unwrappedList = {
+  name: '@shopify/flash-list',
+  importNames: ['FlashList'],
+  message: 'Use VirtualizedList from components/ui.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
@@ -119,9 +125,13 @@ module.exports = defineConfig([
     files: ['index.js', 'app/**', 'src/**'],
     rules: {
       'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
-      'no-restricted-imports': ['error', ...largeEntryPoints],
+      'no-restricted-imports': ['error', ...largeEntryPoints, unwrappedList],
       'no-restricted-syntax': ['error', pressableStyleFunction, webPlatformBranch, colorLiteral],
     },
+  },
+  {
+    files: ['src/components/ui/VirtualizedList.js'],
+    rules: { 'no-restricted-imports': ['error', ...largeEntryPoints] },
   },
   {
     files: ['src/theme/**'],

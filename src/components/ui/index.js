@@ -37,3 +37,4 @@ export { Touchable } from './Touchable';
 export { useDiscardGuard, useGuardedClose } from './useDiscardGuard';
 export { useRefreshControl } from './useRefreshControl';
 export { useIsLargeText } from './useIsLargeText';
+export { VirtualizedList } from './VirtualizedList';

@@ -24,3 +24,26 @@ test('renders an unchanged item with its new index after a reorder', async () =>
 
   expect(screen.getByText('Tom at 0')).toBeOnTheScreen();
 });
+
+function ShrinkableList() {
+  const [items, setItems] = useState(['Ana', 'Tom']);
+  return (
+    <>
+      <Button label="Remove" onPress={() => setItems(items.slice(0, 1))} />
+      <ScreenList data={items} keyExtractor={getKey} renderItem={renderItem} />
+    </>
+  );
+}
+
+function findLayoutHandler(element) {
+  return element.props.onLayout ?? findLayoutHandler(element.parent);
+}
+
+test('ignores a late layout event of a removed item', async () => {
+  await renderInApp(<ShrinkableList />);
+  const handleLayout = findLayoutHandler(screen.getByText('Tom at 1'));
+
+  await pressButton('Remove');
+
+  expect(() => handleLayout({ nativeEvent: { layout: { width: 1, height: 1 } } })).not.toThrow();
+});

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import {
   Skeleton,
   SkeletonGroup,
   Touchable,
+  VirtualizedList,
 } from '../../../components/ui';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
 import { useGifSearch } from '../api';
@@ -72,7 +72,7 @@ function GifSearch({ onSelect }) {
             </EmptyState>
           ) : (
             <View className="-mx-1 flex-1">
-              <FlashList
+              <VirtualizedList
                 // A new key resets the scroll offset for new results.
                 key={items.map((gif) => gif.id).join()}
                 data={items}

@@ -1,10 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { showErrorToast } from '../../../components/show-error-toast';
-import { Banner, IconButton, Spinner, Text, Touchable } from '../../../components/ui';
+import {
+  Banner,
+  IconButton,
+  Spinner,
+  Text,
+  Touchable,
+  VirtualizedList,
+} from '../../../components/ui';
 import { GUTTER } from '../../../theme';
 import { useOlderMessages } from '../useConversation';
 import { useScrollPosition } from '../useScrollPosition';
@@ -143,7 +149,7 @@ export const MessageList = memo(function MessageList({
 
   return (
     <View className="flex-1" testID="message-list">
-      <FlashList
+      <VirtualizedList
         {...listProps}
         inverted
         data={rows}

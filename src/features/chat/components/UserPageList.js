@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
 
 import { getPageItems, getPagingState } from '../../../api/paging';
 import { NextPageFooter } from '../../../components/NextPageFooter';
 import { QueryContent } from '../../../components/QueryContent';
-import { Avatar, ListItem, ListRow, SkeletonList } from '../../../components/ui';
+import { Avatar, ListItem, ListRow, SkeletonList, VirtualizedList } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 
 /** `user` is a `ChatUserView`. The other props are those of `ListRow`. */
@@ -25,7 +24,7 @@ export function ChatUserRow({ user, ...rowProps }) {
 export function UserPageList({
   query,
   getSubtitle,
-  List = FlashList,
+  List = VirtualizedList,
   ListEmptyComponent,
   ...listProps
 }) {

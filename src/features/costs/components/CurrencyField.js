@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
@@ -15,6 +14,7 @@ import {
   PickerField,
   SearchField,
   Sheet,
+  VirtualizedList,
 } from '../../../components/ui';
 import { filterByWords } from '../../../lib/search';
 import { joinParts } from '../../occurrences/occurrence-text';
@@ -36,7 +36,7 @@ function CurrencyList({ currencies, selectedCode, onSelect }) {
         onChangeText={setSearchText}
         placeholder={t('currencySearch')}
       />
-      <FlashList
+      <VirtualizedList
         // New results reset the scroll offset.
         key={searchText}
         data={matches}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import {
   ListRow,
   SearchField,
   SkeletonList,
+  VirtualizedList,
 } from '../../../components/ui';
 import { joinParts } from '../../occurrences/occurrence-text';
 import { useTimeZones } from '../api';
@@ -53,7 +53,7 @@ export function TimeZoneList({ initialZone, selectedZone, onSelect }) {
       />
       <QueryContent query={query} skeleton={<SkeletonList rowCount={6} leading="none" />}>
         {() => (
-          <FlashList
+          <VirtualizedList
             // New results reset the scroll offset.
             key={query.dataUpdatedAt}
             data={timeZones}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
@@ -23,6 +22,7 @@ import {
   useContentPadding,
   useDiscardGuard,
   useGoBack,
+  VirtualizedList,
 } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { GUTTER } from '../../../theme';
@@ -83,7 +83,7 @@ function AddPeopleForm({ group, header }) {
 
   return (
     <Screen header={header}>
-      <FlashList
+      <VirtualizedList
         data={rows}
         renderItem={({ item, index }) => (
           <ListItem index={index} count={rows.length}>

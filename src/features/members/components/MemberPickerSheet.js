@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import differenceBy from 'lodash/differenceBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../../components/QueryContent';
-import { Icon, ListItem, SearchField, Sheet } from '../../../components/ui';
+import { Icon, ListItem, SearchField, Sheet, VirtualizedList } from '../../../components/ui';
 import { filterByDisplayName } from '../../../lib/search';
 import { useMembers } from '../api';
 import { NoMatchState } from './NoMatchState';
@@ -22,11 +21,10 @@ function CandidateList({ groupId, excludedUsers, emptyState, onSelect }) {
       <SearchField placeholder={t('search')} value={searchText} onChangeText={setSearchText} />
       <QueryContent query={query}>
         {() => (
-          <FlashList
+          <VirtualizedList
             // A new search resets the scroll offset.
             key={searchText}
             data={matches}
-            extraData={matches}
             keyExtractor={({ userId }) => userId}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

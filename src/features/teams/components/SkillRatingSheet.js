@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import range from 'lodash/range';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,15 @@ import { View } from 'react-native';
 
 import inputLimits from '../../../api/inputLimits.json';
 import { QueryContent } from '../../../components/QueryContent';
-import { Avatar, Button, ChipGroup, ListItem, Sheet, Text } from '../../../components/ui';
+import {
+  Avatar,
+  Button,
+  ChipGroup,
+  ListItem,
+  Sheet,
+  Text,
+  VirtualizedList,
+} from '../../../components/ui';
 import { useSkillRatingMutation, useSkillRatings } from '../api';
 
 const { minimum, maximum } = inputLimits.SkillRatingInput.skillRating;
@@ -48,7 +55,7 @@ function RatingList({ occurrenceId, onChange }) {
   return (
     <QueryContent query={useSkillRatings(occurrenceId)} className="flex-1">
       {({ items }) => (
-        <FlashList
+        <VirtualizedList
           data={items}
           keyExtractor={({ userId }) => userId}
           ListHeaderComponent={explanation}
