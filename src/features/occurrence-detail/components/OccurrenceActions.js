@@ -28,7 +28,7 @@ function AdminMenu({ occurrence, groupAction }) {
   const hasStarted = useHasStarted(occurrence);
   const notHeldAction = useNotHeldAction({ occurrenceId: id, groupId, isNotHeld });
 
-  const actions = [
+  const rosterActions = [
     substituteAction,
     canRsvp && reminderAction,
     isEditable &&
@@ -37,6 +37,16 @@ function AdminMenu({ occurrence, groupAction }) {
         label: t(occurrence.lineup ? 'teams:edit' : 'teams:create'),
         onPress: () => openTeams(id),
       },
+    status !== 'cancelled' &&
+      !isNotHeld && {
+        icon: 'user-check',
+        label: t('attendance.mark'),
+        hint: hasStarted ? undefined : t('attendance.notYet'),
+        disabled: !hasStarted,
+        onPress: () => openAttendance(id),
+      },
+  ];
+  const editActions = [
     isEditable && {
       icon: 'edit-2',
       label: t('menu.edit'),
@@ -47,17 +57,11 @@ function AdminMenu({ occurrence, groupAction }) {
       label: t('menu.editSeries'),
       onPress: () => router.push(`/series/${seriesId}`),
     },
-    status !== 'cancelled' &&
-      !isNotHeld && {
-        icon: 'user-check',
-        label: t('attendance.mark'),
-        hint: hasStarted ? undefined : t('attendance.notYet'),
-        disabled: !hasStarted,
-        onPress: () => openAttendance(id),
-      },
-    (status === 'completed' || isNotHeld) && notHeldAction,
     pastCost.action,
     groupAction,
+  ];
+  const statusActions = [
+    (status === 'completed' || isNotHeld) && notHeldAction,
     undoAction,
     isEditable && {
       icon: 'x-circle',
@@ -77,7 +81,7 @@ function AdminMenu({ occurrence, groupAction }) {
       <ActionSheet
         visible={isMenuVisible}
         title={t('menu.title')}
-        actions={actions}
+        sections={[rosterActions, editActions, statusActions].map((actions) => ({ actions }))}
         onClose={() => setIsMenuVisible(false)}
       />
       {pastCost.sheet}
