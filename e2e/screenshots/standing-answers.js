@@ -1,10 +1,13 @@
 import { NARROW_VIEWPORT } from '../support/browser.js';
+import { moveOccurrence } from '../support/commands.js';
 import { expect, LOGINS } from '../support/fixtures.js';
 import { emulateFontScale } from '../support/font-scale.js';
 import { pressButton } from '../support/interactions.js';
 import { pickDateTime, shiftDate } from '../support/series-editor.js';
 import { test } from '../support/web-capture.js';
 import { buildPageUrl, signInOnPage } from '../support/web-pages.js';
+
+const MINUTES_PER_DAY = 24 * 60;
 
 const getLocalDate = (occurrence) => occurrence.localStartsAt.split('T')[0];
 
@@ -64,6 +67,22 @@ test('an automatic In and an unopened date', async ({ api, openApp, capture }) =
   await page.goto(`/events/${nextOccurrence.id}`);
   await expect(page.getByRole('button', { name: 'Can’t make it' })).toBeVisible();
   await capture('event-cannot-attend');
+});
+
+test('the offer of Always in', async ({ api, openApp, capture }) => {
+  const { admin, group } = await api.createOpenOccurrence({ rsvpLeadDays: 14, threshold: 4 });
+  const [first, second, third] = await api.listOccurrences(admin, group);
+  await api.putRsvp(admin, first);
+  await api.putRsvp(admin, second);
+  await moveOccurrence(first, -13 * MINUTES_PER_DAY);
+  await moveOccurrence(second, -6 * MINUTES_PER_DAY);
+  await moveOccurrence(third, 2 * MINUTES_PER_DAY);
+  const page = await openApp(admin, `/events/${third.id}`);
+
+  await pressButton(page, 'I’m in');
+
+  await expect(page.getByText('Always in?')).toBeVisible();
+  await capture('always-in-offer', { includeNarrow: true });
 });
 
 test('the usual-answer page', async ({ api, mailbox, openApp, captureWebPage }) => {

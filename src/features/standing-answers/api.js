@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { apiClient } from '../../api/client';
 import { invalidateAllGroups, invalidateGroup } from '../../api/group-cache';
 import { queryKeys } from '../../api/query-keys';
+import { userStorage } from '../../api/user-storage';
 import { showErrorToast } from '../../components/show-error-toast';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -25,6 +26,12 @@ export const useMemberPeriods = (groupId) =>
     queryFn: () => apiClient.get(getMemberPeriodsPath(groupId)),
   });
 
+// The suffix `groupId` lets `userStorage.clearGroup` remove the key.
+const getOfferKey = ({ groupId, seriesId }) => `alwaysInOffer:${seriesId}:${groupId}`;
+
+/** Records that the server will make no further offer. A failed write only costs requests. */
+const disableOffer = (ids) => userStorage.setItem(getOfferKey(ids), 'disabled').catch(() => {});
+
 /** The variables are `groupId`, `seriesId` and `answer`. It is pending until the refetch ends. */
 export function useStandingAnswerChange() {
   const queryClient = useQueryClient();
@@ -33,14 +40,17 @@ export function useStandingAnswerChange() {
     scope: { id: 'standingAnswer' },
     mutationFn: ({ seriesId, answer }) =>
       apiClient.put(`/series/${seriesId}/standing-answer`, { answer }),
+    onSuccess: (data, ids) => disableOffer(ids),
     onError: showErrorToast,
     onSettled: (data, error, { groupId }) => invalidateGroup(queryClient, groupId),
   });
 }
 
-/** Resolves with true only once per series. */
-export async function claimOffer(occurrenceId) {
-  const { isOffered } = await apiClient.post(`/occurrences/${occurrenceId}/standing-answer-offer`);
+/** Resolves with true only once per series, and sends no request after an offer or a choice. */
+export async function claimOffer(occurrence) {
+  if (await userStorage.getItem(getOfferKey(occurrence))) return false;
+  const { isOffered } = await apiClient.post(`/occurrences/${occurrence.id}/standing-answer-offer`);
+  if (isOffered) await disableOffer(occurrence);
   return isOffered;
 }
 

@@ -17,11 +17,13 @@ export function useAlwaysInOffer() {
   const { mutate } = useStandingAnswerChange();
 
   useEffect(() => {
-    async function offerAlwaysIn({ id, groupId, seriesId, title }) {
+    async function offerAlwaysIn(occurrence) {
+      const { groupId, seriesId, title } = occurrence;
       // If the request fails, the next In asks again.
-      const isOffered = await claimOffer(id).catch(() => false);
-      if (!isOffered || !(await confirm(translateDialog('standingAnswers:offer', { title }))))
-        return;
+      const isOffered = await claimOffer(occurrence).catch(() => false);
+      if (!isOffered) return;
+      const isAccepted = await confirm(translateDialog('standingAnswers:offer', { title }));
+      if (!isAccepted) return;
       const message = i18n.t('standingAnswers:offer.success', { title });
       mutate(
         { groupId, seriesId, answer: 'in' },

@@ -96,11 +96,12 @@ describe('the Event screen', () => {
 
 describe('the offer of Always in', () => {
   const PUT_ROUTE = 'PUT /series/{id}/standing-answer';
+  const OFFER_ROUTE = 'POST /occurrences/{id}/standing-answer-offer';
 
   async function answerIn(isOffered) {
     const handlers = {
       [RSVP_ROUTE]: buildOccurrence({ version: 2, myRsvp: buildRsvp() }),
-      'POST /occurrences/{id}/standing-answer-offer': { isOffered },
+      [OFFER_ROUTE]: { isOffered },
       [PUT_ROUTE]: buildSetting({ answer: 'in' }),
     };
     const app = await renderOccurrenceScreen({}, { handlers });
@@ -114,6 +115,22 @@ describe('the offer of Always in', () => {
     await pressButton('Always in');
 
     expect(app.server.getRequests(PUT_ROUTE)[0].body).toEqual({ answer: 'in' });
+  });
+
+  test('is not requested again once it has been made', async () => {
+    const app = await answerIn(true);
+    await pressButton('Keep asking me');
+    app.server.on(
+      RSVP_ROUTE,
+      buildOccurrence({ version: 3, myRsvp: buildRsvp({ answer: 'out' }) }),
+    );
+    await pressButton('Out');
+    app.server.on(RSVP_ROUTE, buildOccurrence({ version: 4, myRsvp: buildRsvp() }));
+
+    await pressButton('I’m in');
+
+    expect(app.server.getRequests(RSVP_ROUTE)).toHaveLength(3);
+    expect(app.server.getRequests(OFFER_ROUTE)).toHaveLength(1);
   });
 
   test('is absent unless the server makes it', async () => {
