@@ -59,6 +59,10 @@ test('a long break with a long reason', async ({ api, openApp, capture }) => {
   await page.goto('/agenda');
   await expect(page.getByText(/back on/)).toBeVisible();
   await capture('break-agenda', { includeNarrow: true });
+
+  await page.goto(`/events/${fixture.occurrence.id}`);
+  await expect(page.getByText(/back on/)).toBeVisible();
+  await capture('break-event', { includeNarrow: true });
 });
 
 test('a break on the account page', async ({ api, mailbox, openApp, captureWebPage }) => {

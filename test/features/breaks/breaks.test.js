@@ -8,6 +8,7 @@ import {
   buildGroupDetail,
   buildGroupList,
   buildOccurrence,
+  buildOccurrenceDetail,
   buildSeries,
   fillField,
   GROUP_ID,
@@ -86,6 +87,20 @@ describe('a break', () => {
 
     expect(screen.getByText('February 1–14 · back on Tue, Feb 16')).toBeOnTheScreen();
     expect(screen.queryByText('Five-a-side')).toBeNull();
+  });
+
+  test('names the first date back on the screen of a date that it cancels', async () => {
+    const occurrence = buildOccurrenceDetail({ status: 'cancelled', breakId: BREAK_ID });
+
+    await renderApp({
+      route: `/events/${occurrence.id}`,
+      handlers: {
+        'GET /occurrences/{id}': occurrence,
+        'GET /groups/{id}': buildGroupDetail({ breaks: [buildBreak()] }),
+      },
+    });
+
+    expect(screen.getByText('February 1–14 · back on Tue, Feb 16')).toBeOnTheScreen();
   });
 
   test('names its series', async () => {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../../../components/show-error-toast';
 import { ActionSheet, showToast, Text, useConfirm } from '../../../components/ui';
 import { translateDialog } from '../../../i18n';
-import { formatDateRange } from '../../../lib/dates';
 import { canManageGroup } from '../../groups/permissions';
 import { useBreakDeletion } from '../api';
 import { describeBreak } from '../break-text';
@@ -20,8 +19,7 @@ export function GroupBreakRow({ group, breakView }) {
   if (!canManageGroup(group)) return <BreakRow breakView={breakView} />;
 
   async function confirmUndo() {
-    const dates = formatDateRange(breakView.startDate, breakView.endDate);
-    if (!(await confirm(translateDialog('breaks:undo', { dates })))) return;
+    if (!(await confirm(translateDialog('breaks:undo')))) return;
     // The row is unmounted by then, so the callbacks of `mutate` would not run.
     await deletion
       .mutateAsync(breakView)

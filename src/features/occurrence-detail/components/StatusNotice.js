@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui';
+import { BreakDates } from '../../breaks/components/BreakDates';
 import { useUndoCancellation } from '../useUndoCancellation';
 import { AttendanceNotice } from './AttendanceNotice';
 import { NoticeCard } from './NoticeCard';
@@ -9,7 +10,7 @@ import { NoticeCard } from './NoticeCard';
 export function StatusNotice({ occurrence }) {
   const { t } = useTranslation('occurrences');
   const undoAction = useUndoCancellation(occurrence);
-  const { status, cancelReason } = occurrence;
+  const { status, cancelReason, breakId } = occurrence;
 
   if (status === 'cancelled') {
     return (
@@ -18,6 +19,7 @@ export function StatusNotice({ occurrence }) {
         iconTone="danger"
         title={t('cancellation.notice')}
         message={cancelReason}
+        caption={breakId && <BreakDates occurrence={occurrence} />}
       >
         {undoAction && <Button variant="secondary" {...undoAction} />}
       </NoticeCard>
