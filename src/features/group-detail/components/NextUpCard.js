@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Icon, selectTitleVariant, Text, Touchable } from '../../../components/ui';
+import { Card, selectTitleVariant, Text, Touchable } from '../../../components/ui';
 import { formatDay } from '../../../lib/dates';
 import { AnswerControl } from '../../occurrences/components/AnswerControl';
 import { AttendeeStack } from '../../occurrences/components/AttendeeStack';
@@ -20,29 +20,28 @@ export function NextUpCard({ occurrence, attendees = [] }) {
   return (
     <Card variant="accent" className="gap-3">
       <Touchable className="gap-3" onPress={() => openOccurrence(occurrence.id)}>
-        <View className="flex-row items-center gap-2.5">
-          <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
-            <Badge tone="surface" label={t(isLive ? 'live' : 'nextUp')} />
+        <View>
+          <View className="mb-1.5 flex-row flex-wrap items-center justify-between gap-x-2.5 gap-y-1">
+            <Text variant="overline" tone="accent" tabular className="shrink text-left">
+              {joinParts([
+                t(isLive ? 'live' : 'nextUp'),
+                formatDay(occurrence.localStartsAt),
+                formatStartTime(occurrence),
+              ])}
+            </Text>
             <StatusChip
               key={occurrence.id}
               status={occurrence.status}
               isNotHeld={occurrence.isNotHeld}
+              isOnFilledCard
             />
           </View>
-          <View className="h-10 w-10 items-center justify-center rounded-full bg-textPrimary">
-            <Icon name="arrow-up-right" size={18} tone="onSelected" />
-          </View>
-        </View>
-        <View>
           <Text
             variant={selectTitleVariant(occurrence.title)}
             numberOfLines={3}
             className="text-left"
           >
             {occurrence.title}
-          </Text>
-          <Text weight="semibold" tabular className="mt-0.5">
-            {joinParts([formatDay(occurrence.localStartsAt), formatStartTime(occurrence)])}
           </Text>
           <Text variant="caption" tone="secondary" numberOfLines={2} className="text-left">
             {occurrence.venueName}

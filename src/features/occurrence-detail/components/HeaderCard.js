@@ -42,7 +42,7 @@ export function HeaderCard({ occurrence }) {
             {venueName}
           </Text>
         </View>
-        <StatusChip status={status} isNotHeld={occurrence.isNotHeld} isOnInverse />
+        <StatusChip status={status} isNotHeld={occurrence.isNotHeld} isOnFilledCard />
       </View>
       {note ? (
         <View className="mt-3 border-t border-textOnInverse/15 pt-3">

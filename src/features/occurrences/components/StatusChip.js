@@ -12,7 +12,7 @@ const BADGE_PROPS = {
 const INITIAL_SCALE = 0.8;
 
 /** Scales in when `status` changes. Reanimated skips the animation under Reduce Motion. */
-export function StatusChip({ status, isNotHeld = false, isOnInverse = false }) {
+export function StatusChip({ status, isNotHeld = false, isOnFilledCard = false }) {
   const { t } = useTranslation('occurrences');
   const shownStatus = isNotHeld ? 'notHeld' : status;
   const scale = useSharedValue(1);
@@ -30,7 +30,7 @@ export function StatusChip({ status, isNotHeld = false, isOnInverse = false }) {
     <Animated.View style={scaleStyle}>
       <Badge
         label={t(`status.${shownStatus}`)}
-        tone={isOnInverse ? 'surface' : 'neutral'}
+        tone={isOnFilledCard ? 'surface' : 'neutral'}
         {...BADGE_PROPS[shownStatus]}
       />
     </Animated.View>
