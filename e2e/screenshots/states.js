@@ -22,6 +22,9 @@ const buildPaths = ({ group, series, occurrence }) => ({
   invitation: `/join/${group.inviteCode}`,
   'poll-editor': `/groups/${group.id}/polls/new`,
   announcement: `/groups/${group.id}/announcement`,
+  break: `/groups/${group.id}/break`,
+  'usual-answer': `/groups/${group.id}/usual-answer`,
+  'members-away': `/groups/${group.id}/away`,
   join: '/join',
 });
 
@@ -33,6 +36,9 @@ const ADMIN_SCREEN_NAMES = [
   'one-off',
   'poll-editor',
   'announcement',
+  'break',
+  'usual-answer',
+  'members-away',
 ];
 const SCREEN_NAMES_BY_STATE = {
   loading: [...ADMIN_SCREEN_NAMES, 'occurrence-edit', 'attendance', 'invitation'],
