@@ -55,6 +55,16 @@ export function toWallClock(instant, utcOffsetMin = getDeviceOffsetMin(instant))
   return shiftedDate.toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
 }
 
+/** "2027-01-12" for "2027-01-12T19:00:00" */
+export function getDatePart(wallClock) {
+  return wallClock.slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** Replaces the spaces of a formatted date with no-break spaces. */
+export function preventWrapping(text) {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function getDayOfMonth(wallClock) {
   return parseWallClock(wallClock).getUTCDate();
 }
@@ -91,7 +101,7 @@ export function formatDateRange(startDate, endDate) {
   return dates.map(isInCurrentYear ? formatShortDate : formatDate).join(' – ');
 }
 
-/** "Tuesday", or "Tue" when `width` is 'short' */
+/** "Tuesday", or "Tue" when `width` is 'short', or "T" when it is 'narrow' */
 export function formatWeekday(wallClock, width = 'long') {
   return formatWallClock(wallClock, { weekday: width });
 }

@@ -1,5 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+
+import { getDatePart } from '../../lib/dates';
 import { isAttending, needsAnswer } from '../occurrences/roster';
 
 export const FILTERS = {
@@ -8,7 +10,7 @@ export const FILTERS = {
   attending: ({ myRsvp, status }) => isAttending(myRsvp) && status !== 'cancelled',
 };
 
-const getLocalDate = ({ localStartsAt }) => localStartsAt.slice(0, 'YYYY-MM-DD'.length);
+const getLocalDate = ({ localStartsAt }) => getDatePart(localStartsAt);
 const getMonth = (date) => date.slice(0, 'YYYY-MM'.length);
 
 /** Local dates are sorted again, because groups in different zones can interleave them. */

@@ -1,4 +1,4 @@
-const getDate = (wallClock) => wallClock.slice(0, 'YYYY-MM-DD'.length);
+import { getDatePart } from '../../lib/dates';
 
 /** Has the fields by which lists order and group occurrences. A current break is listed today. */
 function buildBreakEntry(breakView, today) {
@@ -11,7 +11,7 @@ function buildBreakEntry(breakView, today) {
  * While `hasNextPage`, a break after the last of `occurrences` is omitted.
  */
 export function mergeBreaks(occurrences, breaks, { localTime, hasNextPage }) {
-  const today = getDate(localTime);
+  const today = getDatePart(localTime);
   const lastStart = occurrences.at(-1)?.localStartsAt;
   const entries = occurrences.filter(({ breakId }) => !breakId);
   for (const breakView of breaks ?? []) {

@@ -2,13 +2,16 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '../../i18n';
-import { formatDate, formatDateRange, formatDay, formatShortDate } from '../../lib/dates';
+import {
+  formatDate,
+  formatDateRange,
+  formatDay,
+  formatShortDate,
+  preventWrapping,
+} from '../../lib/dates';
 import { joinParts } from '../occurrences/occurrence-text';
 
 const isInThisYear = (date) => isThisYear(parseISO(date));
-
-// No-break spaces keep a date on one line.
-const preventWrapping = (text) => text.replaceAll(' ', '\u00a0');
 
 /** "1 Feb", or with the year if it is another */
 export const formatBreakDate = (date) =>

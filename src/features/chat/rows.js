@@ -1,11 +1,11 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { toWallClock } from '../../lib/dates';
+import { getDatePart, toWallClock } from '../../lib/dates';
 import { eraseDeletedQuote, findMessage } from './conversation';
 
 const RUN_TIMEOUT_MINUTES = 5;
 
-const getLocalDate = (message) => toWallClock(message.createdAt).slice(0, 'YYYY-MM-DD'.length);
+const getLocalDate = (message) => getDatePart(toWallClock(message.createdAt));
 
 // A message keeps its key when the server confirms it.
 const getMessageKey = ({ id, sender, clientId }) =>

@@ -6,17 +6,19 @@ import {
   formatShortDate,
   formatTime,
   formatWeekday,
+  getDatePart,
   getEpochDay,
+  preventWrapping,
 } from '../../lib/dates';
 import { describeCost } from '../costs/cost-text';
 import { joinParts } from '../occurrences/occurrence-text';
 
 const translate = (key, values) => i18n.t(`series:review.${key}`, values);
-const getDate = (start) => start.localStartsAt.slice(0, 'YYYY-MM-DD'.length);
+const getDate = (start) => getDatePart(start.localStartsAt);
 const hasNewDate = ({ start, newStart }) => newStart && getDate(newStart) !== getDate(start);
 // No-break spaces keep each date on one line.
 const formatDates = (starts) =>
-  starts.map((start) => formatShortDate(getDate(start)).replaceAll(' ', '\u00a0')).join(', ');
+  starts.map((start) => preventWrapping(formatShortDate(getDate(start)))).join(', ');
 
 // Two intervals of each frequency.
 const MIN_GAP_DAYS_BY_FREQUENCY = { weekly: 14, biweekly: 28, monthly: 62 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, SectionLabel } from '../../../components/ui';
-import { formatShortDate } from '../../../lib/dates';
+import { formatShortDate, preventWrapping } from '../../../lib/dates';
 import { openBalances } from '../../costs/routes';
 import { openGroupChat } from '../../groups/routes';
 import { joinParts } from '../../occurrences/occurrence-text';
@@ -25,8 +25,7 @@ function TodoRow({ item, showGroupName }) {
   const subtitle = joinParts([
     (showGroupName || !occurrence) && group.name,
     occurrence?.title,
-    // A no-break space keeps the date on one line.
-    occurrence && formatShortDate(occurrence.localStartsAt).replaceAll(' ', '\u00a0'),
+    occurrence && preventWrapping(formatShortDate(occurrence.localStartsAt)),
   ]);
 
   return (

@@ -1,6 +1,6 @@
+import { addHours } from 'date-fns/addHours';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { addHours } from 'date-fns/addHours';
 
 import { Banner, StepperRow, SwitchRow } from '../../../components/ui';
 import { formatTime, getEpochDay, toWallClock } from '../../../lib/dates';

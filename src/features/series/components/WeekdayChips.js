@@ -1,10 +1,9 @@
 import { getCalendars } from 'expo-localization';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Chip, Field } from '../../../components/ui';
-import { useIsLargeText } from '../../../components/ui/useIsLargeText';
+import { Chip, Field, useIsLargeText } from '../../../components/ui';
 import { formatWeekday } from '../../../lib/dates';
 import { shiftDate } from '../form-values';
 import { getWeekday, listAnchorDates, listWeekDates, toggleWeekday } from '../weekdays';
@@ -12,6 +11,8 @@ import { getWeekday, listAnchorDates, listWeekDates, toggleWeekday } from '../we
 const SAMPLE_SUNDAY = '2023-01-01';
 // In the numbering of expo-localization, in which Sunday is 1.
 const MONDAY = 2;
+// In a narrower window, a name of three letters fills its chip.
+const MIN_SHORT_NAME_WINDOW_WIDTH = 360;
 
 /** Returns one date of each weekday, in the order of the device's calendar. */
 const listSampleDates = () =>
@@ -21,6 +22,8 @@ export function WeekdayChips({ schedule }) {
   const { t } = useTranslation('series', { keyPrefix: 'weekdays' });
   const { setValue } = useFormContext();
   const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const nameWidth = isLargeText || width >= MIN_SHORT_NAME_WINDOW_WIDTH ? 'short' : 'narrow';
   const weekdays = listAnchorDates(schedule).map(getWeekday);
 
   function selectWeekday(weekday) {
@@ -39,7 +42,7 @@ export function WeekdayChips({ schedule }) {
         {listSampleDates().map((date) => (
           <Chip
             key={date}
-            label={formatWeekday(date, 'short')}
+            label={formatWeekday(date, nameWidth)}
             aria-label={formatWeekday(date)}
             isCompact={!isLargeText}
             selected={weekdays.includes(getWeekday(date))}

@@ -6,14 +6,14 @@ import { z } from 'zod/v3';
 import { useApiForm } from '../../../api/useApiForm';
 import { FormSheet } from '../../../components/FormSheet';
 import { Field, Text } from '../../../components/ui';
-import { toWallClock } from '../../../lib/dates';
+import { getDatePart, toWallClock } from '../../../lib/dates';
 import { DateTimeField } from '../../series/components/DateTimeField';
 import { usePeriodCreation } from '../api';
 import { useOutOffer } from '../useOutOffer';
 
 const schema = z.object({ startDate: z.string(), endDate: z.string() });
 
-const getDeviceToday = () => toWallClock(Date.now()).slice(0, 'YYYY-MM-DD'.length);
+const getDeviceToday = () => getDatePart(toWallClock(Date.now()));
 
 /** Adds an away period for `member`, or without one for the user. */
 export function AwayPeriodSheet({ periodsPath, member, visible, onClose }) {
