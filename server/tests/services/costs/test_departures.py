@@ -129,3 +129,12 @@ def test_deleting_the_group_deletes_its_ledger(
     admin_client.delete(f"/groups/{group.id}")
 
     assert load_rows(LedgerEntry) + load_rows(PaymentClaim) == []
+
+
+def test_member_who_rejoins_has_their_balance(group, member, member_client, charge):
+    charge([member], 500)
+    member_client.post(f"/groups/{group.id}/leave")
+
+    member_client.post("/groups/join", json={"inviteCode": group.invite_code})
+
+    assert member_client.get(f"/groups/{group.id}/balance").json["owedMinor"] == 500
