@@ -61,7 +61,8 @@ test('a member without the app is reminded, and reports a payment on the web', a
   const webPage = await openApp(null, findLinks(reminder)[0]);
   await signInOnPage(webPage, mailbox, members[0]);
   await expect(webPage.getByText(/04-00-04 12345678/)).toBeVisible();
-  await pressButton(webPage, 'I’ve paid £5.50');
+  await webPage.getByRole('textbox', { name: /^Amount/ }).fill('£5,50');
+  await pressButton(webPage, 'I’ve paid');
 
   await pressButton(adminPage, 'Confirm £5.50 from Ana Ruiz');
   await expect(findText(adminPage, 'Nobody owes anything')).toBeVisible();

@@ -156,8 +156,15 @@ test('balance on the web', async ({ api, mailbox, openApp, captureWebPage }) => 
   const page = await openApp(null, buildPageUrl(`/groups/${group.id}/balance`));
   await signInOnPage(page, mailbox, members[0]);
   await captureWebPage(page, 'balance', 'You owe £5.50');
-  await pressButton(page, 'I’ve paid £5.50');
+  const amountField = page.getByRole('textbox', { name: /^Amount/ });
+  await amountField.fill('€5');
+  await pressButton(page, 'I’ve paid');
+  await captureWebPage(page, 'balance-invalid', 'You owe £5.50');
+  await amountField.fill('5,50');
+  await pressButton(page, 'I’ve paid');
   await captureWebPage(page, 'balance-pending', 'You said you paid £5.50');
+  await page.goto(buildPageUrl(`/account/groups/${group.id}/leave`));
+  await captureWebPage(page, 'leave-with-debt', `Leave ${group.name}?`);
   const [nextOccurrence] = await api.listOccurrences(admin, group);
   await page.goto(buildPageUrl(`/events/${nextOccurrence.id}`));
   await captureWebPage(page, 'event-price', 'Five-a-side');

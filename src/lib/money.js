@@ -10,6 +10,7 @@ const WHOLE_AMOUNT_SUFFIX = /[.,][-–]$/;
 const CURRENCY_MARK = /[$¢-¥\u20a0-\u20cf]|^[a-z]{3} ?\d|\d ?[a-z]{3}$/;
 // Groups of two digits occur in India: 1,25,000.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3}$/;
+const THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const DECIMAL = /^(.*)([.,])(\d*)$/;
 
 const normalizeText = (text) =>
@@ -47,10 +48,14 @@ function splitNumber(text, digits) {
 /**
  * Reads an amount as people type it: "5", "5.50", "5,5", "£1,250.50" or "1.250,50 €".
  * Returns `{ amountMinor }`, or `{ error }` with 'currency', 'negative', 'format' or 'decimals'.
+ * The server's `parse_amount` has the same rules.
  */
-export function parseAmount(input, currency) {
+export function parseAmount(input, currency, decimalSeparator) {
   const text = removeCurrency(normalizeText(input), currency).replace(WHOLE_AMOUNT_SUFFIX, '');
   if (/^[-−–]/.test(text)) return { error: 'negative' };
+  // A keypad offers only `decimalSeparator`, so "5.500" is more likely a typo than 5500.
+  const isAmbiguous = currency.digits === 2 && THOUSANDS.exec(text)?.[1] === decimalSeparator;
+  if (isAmbiguous) return { error: 'decimals' };
   const parts = /\d/.test(text) ? splitNumber(text, currency.digits) : null;
   if (!parts) {
     const isOtherCurrency = CURRENCY_MARK.test(text) && !text.includes(currency.symbol);

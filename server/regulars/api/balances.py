@@ -46,7 +46,8 @@ def get_own_balance(group_id: UUID, query_data: PageQuery) -> BalanceView:
 @blueprint.input(PaymentClaimInput)
 @blueprint.output(BalanceView)
 def claim_payment(group_id: UUID, json_data: PaymentClaimInput) -> BalanceView:
-    access = authorize_group(get_user(), group_id, Permission.WRITE, lock=True)
+    # A read-only member can still owe money.
+    access = authorize_group(get_user(), group_id, Permission.READ, lock=True)
     claims.claim_payment(access, json_data.amount_minor)
     return build_balance(access, access.user)
 

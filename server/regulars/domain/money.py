@@ -1,5 +1,6 @@
 """Currencies from CLDR, and amounts as integers of a currency's minor unit."""
 
+import re
 import unicodedata
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
@@ -10,6 +11,14 @@ from babel.core import get_global
 from babel.numbers import get_currency_precision, get_currency_symbol, get_territory_currencies
 
 FALLBACK_CURRENCY_CODE = "USD"
+# Replaces the Arabic separators, and removes direction marks.
+TYPED_CHARACTER_TABLE = str.maketrans("\u066b\u066c", ".,", "\u061c\u200e\u200f")
+# "5,-" means a whole amount in much of Europe.
+WHOLE_AMOUNT_SUFFIX_PATTERN = re.compile(r"[.,][-\u2013]$")
+# Groups of two digits occur in India: 1,25,000.
+INTEGER_PATTERN = re.compile(r"\d*|[1-9]\d{0,2}([., '\u2019])(?:\d{2,3}\1)*\d{3}")
+THOUSANDS_PATTERN = re.compile(r"[1-9]\d{0,2}([.,])\d{3}")
+DECIMAL_PATTERN = re.compile(r"(.*)([.,])(\d*)")
 
 
 @dataclass(frozen=True)
@@ -69,3 +78,42 @@ def format_amount(amount_minor: int, currency: Currency) -> str:
     """Format a non-negative amount like the app's `formatAmount`: "£1,250.50", "CHF 5.00"."""
     separator = "\N{NO-BREAK SPACE}" if currency.symbol[-1].isalpha() else ""
     return f"{currency.symbol}{separator}{convert_to_major(amount_minor, currency):,f}"
+
+
+def parse_amount(typed_text: str, currency: Currency, decimal_separator: str) -> int | None:
+    """Read an amount with the rules of the app's `parseAmount`, or return None."""
+    text = WHOLE_AMOUNT_SUFFIX_PATTERN.sub("", remove_currency(typed_text, currency))
+    thousands = THOUSANDS_PATTERN.fullmatch(text)
+    is_ambiguous = currency.digits == 2 and thousands and thousands[1] == decimal_separator
+    parts = split_number(text, currency.digits) if re.search(r"\d", text) else None
+    if is_ambiguous or parts is None:
+        return None
+    whole, fraction = parts
+    amount = Decimal(re.sub(r"\D", "", whole) + f".{fraction}").scaleb(currency.digits)
+    return int(amount) if amount == int(amount) else None
+
+
+def normalize_text(text: str) -> str:
+    return unicodedata.normalize("NFKC", text).translate(TYPED_CHARACTER_TABLE).strip().lower()
+
+
+def remove_currency(typed_text: str, currency: Currency) -> str:
+    """Remove the currency's own code or symbol from the start or the end of `typed_text`."""
+    text, local_symbol = normalize_text(typed_text), currency.local_symbol
+    marks = (currency.code, currency.symbol, local_symbol, local_symbol.removesuffix("."))
+    for mark in map(normalize_text, marks):
+        if text.startswith(mark):
+            return text.removeprefix(mark).strip()
+        if text.endswith(mark):
+            return text.removesuffix(mark).strip()
+    return text
+
+
+def split_number(text: str, digits: int) -> tuple[str, str] | None:
+    """Return the whole part and the fraction. "1,250" has a fraction only if `digits` is 3."""
+    is_integer = INTEGER_PATTERN.fullmatch(text) is not None
+    if (match := DECIMAL_PATTERN.fullmatch(text)) and (not is_integer or digits == 3):
+        whole, separator, fraction = match.groups()
+        if separator not in whole and INTEGER_PATTERN.fullmatch(whole):
+            return whole, fraction
+    return (text, "") if is_integer else None

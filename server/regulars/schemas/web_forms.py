@@ -4,7 +4,6 @@ from typing import Annotated
 
 from pydantic import Field
 
-from regulars.domain.limits import MAX_AMOUNT_MINOR
 from regulars.schemas.base import InputSchema
 from regulars.schemas.fields import Email, Name
 
@@ -31,4 +30,6 @@ class LinkConfirmationForm(InputSchema):
 
 
 class PaymentClaimForm(InputSchema):
-    amount_minor: Annotated[int, Field(ge=1, le=MAX_AMOUNT_MINOR)]
+    amount: Annotated[str, Field(max_length=30)]
+    # The balance that the page showed.
+    base_owed_minor: int

@@ -16,7 +16,7 @@ from regulars.schemas.validation_messages import describe_field_errors
 from regulars.schemas.web_forms import NameForm
 from regulars.services.accounts.accounts import update_profile
 from regulars.services.authorization import Permission, authorize_group, list_group_accesses
-from regulars.services.costs.ledger import load_owed_by_group_id
+from regulars.services.costs.ledger import load_owed_by_group_id, load_owed_minor
 from regulars.services.groups import members
 from regulars.services.notifications.preferences import build_preference_list, update_preference
 from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE
@@ -71,6 +71,7 @@ def show_leave_form(group_id: UUID) -> str:
         user=access.user,
         group=access.group,
         is_last_admin=members.is_last_admin(access),
+        owed_minor=load_owed_minor(group_id, access.user.id),
     )
 
 

@@ -141,7 +141,7 @@ API_ROUTES = {
     "GET /groups/{group_id}/cost-settings": Route(ADMIN_READERS),
     "PUT /groups/{group_id}/cost-settings": Route(ADMIN_WRITERS, {"chargesNoShows": True}),
     "GET /groups/{group_id}/balance": Route(READERS),
-    "PUT /groups/{group_id}/balance/claim": Route(WRITERS, AMOUNT),
+    "PUT /groups/{group_id}/balance/claim": Route(READERS, AMOUNT),
     "DELETE /groups/{group_id}/balance/claim": Route(READERS),
     "GET /groups/{group_id}/balances": Route(ADMIN_READERS),
     "GET /groups/{group_id}/balance-export": Route(ADMIN_READERS),
@@ -300,9 +300,7 @@ PAGE_ROUTES = {
         MEMBERS._replace(lapsed_member=403, lapsed_admin=403), {"answer": "out"}
     ),
     "GET /groups/{group_id}/balance": Route(MEMBERS_OR_FORM),
-    "POST /groups/{group_id}/balance": Route(
-        MEMBERS._replace(lapsed_member=403, lapsed_admin=403), AMOUNT
-    ),
+    "POST /groups/{group_id}/balance": Route(MEMBERS, {"amount": "5", "baseOwedMinor": 0}),
     "POST /groups/{group_id}/balance/withdraw": Route(MEMBERS),
     "GET /messages/{message_id}": Route(MEMBERS_OR_FORM),
     "POST /messages/{message_id}": Route(

@@ -1,3 +1,6 @@
+import json
+from pathlib import Path
+
 import pytest
 
 from regulars.domain.costs import describe_price
@@ -7,8 +10,12 @@ from regulars.domain.money import (
     format_amount,
     get_default_currency,
     list_currency_codes,
+    parse_amount,
     rescale_amount,
 )
+
+# The app's parser is tested with the same cases.
+TYPED_AMOUNTS = json.loads(Path(__file__).with_name("typed_amounts.json").read_text("utf-8"))
 
 
 @pytest.mark.parametrize(
@@ -72,3 +79,15 @@ def test_price_labels(cost_mode, count, is_fixed, expected):
     currency = build_currency("GBP")
 
     assert describe_price(6000, cost_mode, currency, count=count, is_fixed=is_fixed) == expected
+
+
+@pytest.mark.parametrize(("code", "separator", "text", "expected"), TYPED_AMOUNTS["accepted"])
+def test_amount_is_read_like_in_the_app(code, separator, text, expected):
+    assert parse_amount(text, build_currency(code), separator) == expected
+
+
+@pytest.mark.parametrize(
+    ("code", "separator", "text"), [case[:3] for case in TYPED_AMOUNTS["refused"]]
+)
+def test_amount_is_refused_like_in_the_app(code, separator, text):
+    assert parse_amount(text, build_currency(code), separator) is None

@@ -39,13 +39,13 @@ def test_claim_is_for_the_amount_that_the_page_showed(
     member_browser.visit(balance_path)
     charge_members(builder, group, admin_client, [member], 900)
 
-    member_browser.press("I’ve paid £5.50")
+    member_browser.press("I’ve paid")
 
     assert list_claimed_amounts(admin_client, group) == [550]
 
 
 def test_claim_can_be_undone(group, admin_client, member_browser, balance_path):
-    member_browser.visit(balance_path).press("I’ve paid £5.50")
+    member_browser.visit(balance_path).press("I’ve paid")
 
     member_browser.press("Undo")
 
@@ -85,6 +85,48 @@ def test_outdated_page_does_not_claim_a_recorded_payment(
     member_browser.visit(balance_path)
     record_payment(admin_client, group, member, 550)
 
-    member_browser.press("I’ve paid £5.50")
+    member_browser.press("I’ve paid")
 
     assert list_claimed_amounts(admin_client, group) == []
+
+
+@pytest.mark.parametrize(("text", "expected"), [("3", 300), ("£2,50", 250), ("20.00", 2000)])
+def test_claim_is_for_the_typed_amount(
+    group, admin_client, member_browser, balance_path, text, expected
+):
+    member_browser.visit(balance_path).press("I’ve paid", amount=text)
+
+    assert list_claimed_amounts(admin_client, group) == [expected]
+
+
+@pytest.mark.parametrize("text", ["", "0", "€5", "5.555", "9" * 5000])
+def test_unreadable_amount_stays_in_the_field_with_an_error(member_browser, balance_path, text):
+    member_browser.visit(balance_path).press("I’ve paid", amount=text)
+
+    assert member_browser.page.select_one("[name=amount]")["value"] == text
+    assert "Enter the amount in GBP, like 5.50" in member_browser.text
+
+
+def test_settled_member_can_report_a_payment_in_advance(
+    group, admin_client, member, member_browser, balance_path
+):
+    record_payment(admin_client, group, member, 550)
+
+    member_browser.visit(balance_path).press("I’ve paid", amount="20")
+
+    assert list_claimed_amounts(admin_client, group) == [2000]
+
+
+def test_read_only_member_can_report_a_payment(builder, group, admin_client, create_browser):
+    lapsed_member = builder.create_lapsed_member(group)
+    charge_members(builder, group, admin_client, [lapsed_member], 550)
+
+    create_browser(lapsed_member).visit(f"/groups/{group.id}/balance").press("I’ve paid")
+
+    assert list_claimed_amounts(admin_client, group) == [550]
+
+
+def test_leave_page_names_the_debt_that_stays(group, member_browser, balance_path):
+    member_browser.visit(f"/account/groups/{group.id}/leave")
+
+    assert "You owe £5.50. That stays in the group’s book" in member_browser.text

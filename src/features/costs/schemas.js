@@ -2,7 +2,8 @@ import { z } from 'zod/v3';
 
 import inputLimits from '../../api/inputLimits.json';
 import { i18n } from '../../i18n';
-import { formatAmount, formatPlainAmount, parseAmount } from '../../lib/money';
+import { formatAmount } from '../../lib/money';
+import { formatAmountInput, parseAmountInput } from './amount-input';
 
 const { amountMinor: AMOUNT_LIMITS, note: NOTE_LIMITS } = inputLimits.PaymentInput;
 
@@ -20,7 +21,7 @@ function findRangeError(amountMinor, allowsZero) {
 /** Converts the typed text to an integer of the minor unit. */
 export const buildAmountSchema = (currency, { allowsZero = false } = {}) =>
   z.string().transform((text, context) => {
-    const { amountMinor, error = findRangeError(amountMinor, allowsZero) } = parseAmount(
+    const { amountMinor, error = findRangeError(amountMinor, allowsZero) } = parseAmountInput(
       text,
       currency,
     );
@@ -28,7 +29,7 @@ export const buildAmountSchema = (currency, { allowsZero = false } = {}) =>
     const message = i18n.t(`costs:amount.errors.${error}`, {
       code: currency.code,
       count: currency.digits,
-      example: formatPlainAmount(550, currency),
+      example: formatAmountInput(550, currency),
       maximum: formatAmount(AMOUNT_LIMITS.maximum, currency),
     });
     context.addIssue({ code: 'custom', message });

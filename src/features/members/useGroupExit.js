@@ -5,8 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { dropGroup } from '../../api/group-cache';
 import { showErrorToast } from '../../components/show-error-toast';
 import { showToast, useConfirm } from '../../components/ui';
-import { translateDialog } from '../../i18n';
+import { i18n, translateDialog } from '../../i18n';
+import { formatAmount } from '../../lib/money';
 import { deleteGroup, leaveGroup } from './api';
+
+/** `owedMinor` is null in a group without a ledger, and missing from a group's list data. */
+function describeBalanceEffect({ owedMinor, currency }, keyPrefix) {
+  if (keyPrefix === 'delete') {
+    return Number.isInteger(owedMinor) ? i18n.t('costs:groupExit.deletion') : null;
+  }
+  if (!owedMinor) return null;
+  const amount = formatAmount(Math.abs(owedMinor), currency);
+  return i18n.t(`costs:groupExit.${owedMinor > 0 ? 'debt' : 'credit'}`, { amount });
+}
 
 /**
  * Returns a function that shows a confirmation, ends the user's membership of `group` through
@@ -29,7 +40,10 @@ function useGroupExit(group, keyPrefix, sendRequest, onExited = () => router.dis
 
   return async function confirmExit() {
     const texts = translateDialog(`members:${keyPrefix}`, { name: group.name });
-    if (await confirm({ ...texts, destructive: true })) mutate(group);
+    const message = [texts.message, describeBalanceEffect(group, keyPrefix)]
+      .filter(Boolean)
+      .join(' ');
+    if (await confirm({ ...texts, message, destructive: true })) mutate(group);
   };
 }
 

@@ -52,6 +52,16 @@ test('leaves credits out of the amount to collect', async () => {
   expect(screen.getByText('From 2 people · 1 is settled')).toBeOnTheScreen();
 });
 
+test.each([
+  [1000, '£10.00 · Today'],
+  [400, '£10.00 · Today · Owes only £4.00'],
+  [0, '£10.00 · Today · Owes nothing'],
+])('describes a claim of £10 against a balance of %d', async (owedMinor, expected) => {
+  await renderList({ items: [buildBalanceItem({ owedMinor, claim: buildClaim() })] });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test('confirms the amount that it shows', async () => {
   const route = `POST ${BALANCE_PATH}/claims/{id}/confirm`;
   const items = [buildBalanceItem({ claim: buildClaim() })];

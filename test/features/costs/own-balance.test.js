@@ -1,8 +1,24 @@
 import { screen } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 
-import { buildGroupDetail, fillField, GROUP_ID, pressButton, renderApp } from '../../support';
+import {
+  advanceTime,
+  buildGroupDetail,
+  fillField,
+  GROUP_ID,
+  pressButton,
+  renderApp,
+} from '../../support';
 import { buildBalance, buildClaim } from './builders';
 
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: jest.fn(),
+}));
+
+beforeEach(() => getLocales.mockReturnValue([{ languageTag: 'en-GB', decimalSeparator: '.' }]));
+
+const SHEET_DISMISSAL_MS = 500;
 const BALANCE_ROUTE = 'GET /groups/{id}/balance';
 const CLAIM_ROUTE = 'PUT /groups/{id}/balance/claim';
 
@@ -40,6 +56,7 @@ test('reports the whole debt by default', async () => {
 test.each([
   ['€5', 'This group’s amounts are in GBP. Enter one like 5.50'],
   ['0', 'Enter an amount above zero'],
+  ['5.555', 'Amounts in GBP have up to 2 decimals'],
   ['5.1234', 'Amounts in GBP have up to 2 decimals'],
   ['999999999999', 'Enter up to £99,999,999.99'],
 ])('names what is wrong with "%s"', async (text, expected) => {
@@ -50,6 +67,15 @@ test.each([
   await pressButton('Tell the admins');
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('fills in the amount with the decimal separator of the keypad', async () => {
+  getLocales.mockReturnValue([{ languageTag: 'de-DE', decimalSeparator: ',' }]);
+  await renderBalance({ owedMinor: 1550 });
+
+  await pressButton('I’ve paid');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('15,50');
 });
 
 test('offers no second report while one is pending', async () => {
@@ -80,4 +106,18 @@ test('hides balances from a member of a group without a ledger', async () => {
   await pressButton('More options');
 
   expect(screen.queryByText(/balance/i)).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['Leave group', 550, /You owe £5.50. That stays in the group’s book/],
+  ['Leave group', -550, /You’re £5.50 in credit. That stays in the group’s book/],
+  ['Delete group', 0, /Everyone’s balances are deleted too/],
+])('%s warns about a balance of %d', async (label, owedMinor, expected) => {
+  await renderGroup({ role: 'admin', owedMinor });
+  await pressButton('More options');
+
+  await pressButton(label);
+  await advanceTime(SHEET_DISMISSAL_MS);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });

@@ -57,7 +57,7 @@ def build_balance(access: GroupAccess, user: User, cursor: str = "") -> BalanceV
         **dict(build_ledger_view(access)),
         **dict(summary),
         can_manage=access.is_admin and not access.is_read_only,
-        can_claim=user.id == access.user.id and not access.is_read_only and has_costs(group),
+        can_claim=user.id == access.user.id and has_costs(group),
         items=items,
         next_cursor=encode_cursor(items[-1].occurred_at, items[-1].id) if has_more else None,
     )

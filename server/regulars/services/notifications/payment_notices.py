@@ -42,8 +42,8 @@ def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
     body = f"You have {due} to pay in {group.name}"
     if claim := load_claims(context).get(recipient.user_id):
         body += f", besides the {format_amount(claim.amount_minor, group.currency)} you reported"
-    next_step = "tell an admin" if recipient.is_read_only else "say so on your balance"
-    return build_notice(context, f"{due} to pay", f"{body}. Once you’ve paid, {next_step}.")
+    body += ". Once you’ve paid, say so on your balance."
+    return build_notice(context, f"{due} to pay", body)
 
 
 @cache_per_context
@@ -81,11 +81,11 @@ RULES = {
     OutboxKind.PAYMENT_REMINDER: Rule(
         NotificationType.REMINDER, has_amount_due, compose_reminder, ignores_group_switch=True
     ),
+    # Not a Reminder, which a member may have switched off, and whose push needs Premium.
     OutboxKind.PAYMENT_CLAIM_REJECTED: Rule(
-        NotificationType.REMINDER,
+        NotificationType.EVENT_STATUS,
         is_rejected_claimant,
         compose_rejection,
         ignores_group_switch=True,
-        ignores_mute=True,
     ),
 }

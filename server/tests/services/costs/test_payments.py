@@ -222,3 +222,12 @@ def test_group_without_a_ledger_reads_none(group, admin_client, record_queries):
         admin_client.get(f"/groups/{group.id}")
 
     assert [sql for sql in statements if "ledger_entries" in sql or "payment_claims" in sql] == []
+
+
+def test_read_only_member_can_claim(builder, group, create_client, charge):
+    lapsed_member = builder.create_lapsed_member(group)
+    charge([lapsed_member], 550)
+
+    balance = put_claim(create_client(lapsed_member), group, 550).json
+
+    assert (balance["canClaim"], balance["claim"]["amountMinor"]) == (True, 550)

@@ -97,6 +97,18 @@ def test_rejection_is_sent_once(group, admin_client, member_client, debtor, flus
     assert flush_subjects(debtor) == ["Payment not received: Football"]
 
 
+def test_rejection_reaches_a_member_who_switched_reminders_off(
+    group, admin_client, member_client, debtor, flush_subjects
+):
+    response = member_client.patch("/me/notification-preferences/reminder", json={"email": False})
+    claim = put_claim(member_client, group, 1000).json["claim"]
+
+    decide_claim(admin_client, group, debtor, claim, "reject")
+
+    assert response.status_code == 200
+    assert flush_subjects(debtor) == ["Payment not received: Football"]
+
+
 def test_rejection_is_dropped_once_the_payment_is_recorded(
     group, admin_client, member_client, debtor, flush_subjects
 ):

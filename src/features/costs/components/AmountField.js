@@ -2,7 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../../components/ui';
-import { formatAmount, formatPlainAmount, parseAmount } from '../../../lib/money';
+import { formatAmount } from '../../../lib/money';
+import { formatAmountInput, parseAmountInput } from '../amount-input';
 
 const MAX_TEXT_LENGTH = 30;
 
@@ -10,13 +11,13 @@ const MAX_TEXT_LENGTH = 30;
 export function AmountField({ form, currency }) {
   const { t } = useTranslation('costs', { keyPrefix: 'amount' });
   const text = useWatch({ control: form.control, name: 'amountMinor' });
-  const { amountMinor, error } = parseAmount(text, currency);
+  const { amountMinor, error } = parseAmountInput(text, currency);
   return (
     <FormTextField
       control={form.control}
       name="amountMinor"
       label={t('label')}
-      placeholder={formatPlainAmount(0, currency)}
+      placeholder={formatAmountInput(0, currency)}
       hint={error ? t('currency', { code: currency.code }) : formatAmount(amountMinor, currency)}
       inputMode={currency.digits > 0 ? 'decimal' : 'numeric'}
       maxLength={MAX_TEXT_LENGTH}

@@ -39,13 +39,19 @@ export function ClaimRow({ person, balances, isFirst }) {
   const { t } = useTranslation('costs', { keyPrefix: 'claim' });
   const isLargeText = useIsLargeText();
   const confirmation = useClaimConfirmation(balances);
-  const { userId, displayName: name, claim } = person;
+  const { userId, displayName: name, claim, owedMinor } = person;
   const amount = formatAmount(claim.amountMinor, balances.currency);
+  // The payment may have been recorded already, so the admin sees that before confirming it.
+  const excessHint =
+    owedMinor < claim.amountMinor &&
+    t(owedMinor > 0 ? 'owesLess' : 'owesNothing', {
+      amount: formatAmount(owedMinor, balances.currency),
+    });
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3">
       <UserRow
         user={person}
-        subtitle={joinParts([amount, formatRelativeDay(toWallClock(claim.createdAt))])}
+        subtitle={joinParts([amount, formatRelativeDay(toWallClock(claim.createdAt)), excessHint])}
         showChevron={false}
         className={isLargeText ? 'w-full' : 'flex-1'}
         onPress={() => openBalance(balances.groupId, userId)}

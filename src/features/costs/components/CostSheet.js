@@ -7,7 +7,7 @@ import { ApiError } from '../../../api/errors';
 import { useApiForm } from '../../../api/useApiForm';
 import { FormSheet } from '../../../components/FormSheet';
 import { Banner, Button, Card, ChipGroup, Field } from '../../../components/ui';
-import { formatPlainAmount } from '../../../lib/money';
+import { formatAmountInput } from '../amount-input';
 import { describeCost } from '../cost-text';
 import { buildAmountSchema } from '../schemas';
 import { AmountField } from './AmountField';
@@ -27,7 +27,7 @@ export function CostSheet({ cost, currency, notice, submitLabel, onSave, visible
       costMode: z.string(),
     }),
     defaultValues: {
-      amountMinor: cost.costMinor ? formatPlainAmount(cost.costMinor, currency) : '',
+      amountMinor: cost.costMinor ? formatAmountInput(cost.costMinor, currency) : '',
       costMode: cost.costMode,
     },
     onSubmit: ({ amountMinor, costMode }) => saveCost({ costMinor: amountMinor || null, costMode }),

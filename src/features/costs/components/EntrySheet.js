@@ -7,7 +7,8 @@ import { useIdempotentCreate } from '../../../api/idempotency';
 import { useApiForm } from '../../../api/useApiForm';
 import { FormSheet } from '../../../components/FormSheet';
 import { Card, ChipGroup, Field, FormTextField, showToast, Text } from '../../../components/ui';
-import { formatAmount, formatPlainAmount } from '../../../lib/money';
+import { formatAmount } from '../../../lib/money';
+import { formatAmountInput } from '../amount-input';
 import { postToBalance, useCostMutation } from '../api';
 import { getBalanceState } from '../cost-text';
 import { buildAmountSchema, noteSchema } from '../schemas';
@@ -64,7 +65,7 @@ export function EntrySheet({ kind, subject, balance, visible, onClose }) {
       direction: z.string(),
     }),
     defaultValues: {
-      amountMinor: initialMinor > 0 ? formatPlainAmount(initialMinor, currency) : '',
+      amountMinor: initialMinor > 0 ? formatAmountInput(initialMinor, currency) : '',
       note: '',
       direction: 'raise',
     },

@@ -14,7 +14,8 @@ import {
   ScreenFooter,
   Text,
 } from '../../../components/ui';
-import { formatAmount, formatPlainAmount } from '../../../lib/money';
+import { formatAmount } from '../../../lib/money';
+import { formatAmountInput } from '../amount-input';
 import { deleteClaim, putClaim, useCostMutation } from '../api';
 import { buildAmountSchema } from '../schemas';
 import { useSheet } from '../useSheet';
@@ -67,7 +68,7 @@ function ClaimSheet({ balance: { groupId, owedMinor, currency }, visible, onClos
   const mutation = useCostMutation(groupId, createClaim);
   const form = useApiForm({
     schema: z.object({ amountMinor: buildAmountSchema(currency) }),
-    defaultValues: { amountMinor: owedMinor > 0 ? formatPlainAmount(owedMinor, currency) : '' },
+    defaultValues: { amountMinor: owedMinor > 0 ? formatAmountInput(owedMinor, currency) : '' },
     async onSubmit({ amountMinor }) {
       await mutation.mutateAsync(amountMinor);
       onClose();

@@ -1,6 +1,6 @@
 {% extends "web/base.html" %}
 {% from "web/components.html" import app_offer, list_row, notice %}
-{% from "web/forms.html" import csrf_field, hidden_field %}
+{% from "web/forms.html" import csrf_field, hidden_field, text_field %}
 {% block title %}Your balance in {{ group.name }}{% endblock %}
 
 {% macro amount(amount_minor) %}{{ amount_minor | abs | format_amount(group.currency) }}{% endmacro %}
@@ -48,13 +48,13 @@
       </div>
       <button class="button">Undo</button>
     </form>
-  {% elif owed_minor > 0 and balance.can_claim %}
-    <form method="post">
-      {{ csrf_field() }}{{ hidden_field("amountMinor", owed_minor) }}
-      <button class="button primary">I’ve paid {{ amount(owed_minor) }}</button>
+  {% elif balance.can_claim %}
+    <form class="card" method="post">
+      {{ csrf_field() }}{{ hidden_field("baseOwedMinor", owed_minor) }}
+      {{ text_field("amount", "Amount you paid, in " ~ group.currency_code, amount_text, amount_error, inputmode="decimal", autocomplete="off") }}
+      <button class="button {{ 'primary' if owed_minor > 0 }}">I’ve paid</button>
+      <p class="caption">No money moves here. This tells the admins to look for your payment.</p>
     </form>
-  {% elif owed_minor > 0 %}
-    {{ notice("This group is read-only without Premium. Tell an admin once you’ve paid.") }}
   {% endif %}
 
   <h2 class="list-heading overline">History</h2>
