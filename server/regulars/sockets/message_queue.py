@@ -13,6 +13,7 @@ import redis
 from socketio import PubSubManager
 
 from regulars.services.realtime import NAMESPACE
+from regulars.sockets.event_batches import BatchingManager
 
 REDIS_TIMEOUT_SECONDS = 1
 PUBLISH_PAUSE_SECONDS = 5
@@ -30,7 +31,9 @@ def retry_on_timeout(command: Callable[[], object]) -> None:
         command()
 
 
-class RedisMessageQueue(PubSubManager):  # type: ignore[misc]
+class RedisMessageQueue(PubSubManager, BatchingManager):  # type: ignore[misc]
+    """PubSubManager delivers the events of every process through the next base class's `emit`."""
+
     def __init__(self, redis_url: str, channel: str) -> None:
         super().__init__(channel=channel)
         self.redis = redis.Redis.from_url(

@@ -18,7 +18,6 @@ from regulars.schemas.events import OccurrenceEvent
 from regulars.schemas.rsvps import RosterEntry
 from regulars.services.chat.status_messages import update_status_message
 from regulars.services.occurrences.automatic_answers import apply_automatic_answers
-from regulars.services.occurrences.event_batches import emit_rsvp_changed
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.shortfall_times import handle_new_shortfall, is_request_imminent
 from regulars.services.occurrences.waitlist_moves import compact_entries
@@ -57,7 +56,7 @@ def publish_change(
         handle_transition(occurrence, previous_status, actor_id)
         emit_event(occurrence.group_id, "occurrence.status", event)
     if entries or not has_new_status:
-        emit_rsvp_changed(event)
+        emit_event(occurrence.group_id, "rsvp.changed", event)
 
 
 def handle_transition(

@@ -1,6 +1,5 @@
 import pytest
 
-from regulars.services.occurrences.event_batches import flush_queue
 from regulars.services.realtime import get_socket_server
 from tests.support.clients import put_rsvp
 
@@ -9,21 +8,16 @@ from tests.support.clients import put_rsvp
 def end_interval(app, monkeypatch):
     """Suspend the batch timers, and return a function that runs those started so far."""
     with app.app_context():
-        server = get_socket_server()
-    start_background_task, timer_arguments = server.start_background_task, []
-
-    def start_unless_timer(function, *arguments, **options):
-        if function is flush_queue:
-            return timer_arguments.append(arguments)
-        return start_background_task(function, *arguments, **options)
+        manager = get_socket_server().manager
+    occurrence_ids = []
 
     def run_timers():
-        for _ in range(len(timer_arguments)):
-            flush_queue(*timer_arguments.pop(0))
+        for _ in range(len(occurrence_ids)):
+            manager.flush_after_interval(occurrence_ids.pop(0))
 
-    monkeypatch.setattr(server, "start_background_task", start_unless_timer)
+    monkeypatch.setattr(manager, "start_interval", occurrence_ids.append)
     yield run_timers
-    while timer_arguments:
+    while occurrence_ids:
         run_timers()
 
 
