@@ -5,7 +5,7 @@ from apiflask import APIBlueprint, EmptySchema
 from flask import request
 
 from regulars.api.authentication import auth, get_session, get_user
-from regulars.domain.app_versions import APP_VERSION_HEADER, is_first_release_app
+from regulars.domain.app_versions import APP_VERSION_HEADER
 from regulars.domain.enums import NotificationType
 from regulars.domain.notifications import FIRST_RELEASE_TYPES, GROUP_SWITCH_TYPES
 from regulars.schemas.notifications import (
@@ -32,7 +32,8 @@ GROUP_TYPE_SEGMENT = f"<any({','.join(GROUP_SWITCH_TYPES)}):notification_type>"
 
 
 def omit_unknown_types(view: TypeList) -> TypeList:
-    if is_first_release_app(request.headers.get(APP_VERSION_HEADER), request.user_agent.string):
+    """Version 1.0.0 of the app, and programs written for its API, send no version header."""
+    if APP_VERSION_HEADER not in request.headers:
         view.items = [item for item in view.items if item.type in FIRST_RELEASE_TYPES]
     return view
 

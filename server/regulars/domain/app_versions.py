@@ -16,8 +16,3 @@ def is_app_outdated(app_version: str | None, minimum_version: str) -> bool:
     """A client that sends no version, such as a script, is never outdated."""
     version = parse_version(app_version or "")
     return bool(version) and version < parse_version(minimum_version)
-
-
-def is_first_release_app(app_version: str | None, user_agent: str) -> bool:
-    """Version 1.0.0 sends no version, so the HTTP library of iOS or Android identifies it."""
-    return app_version is None and re.search(r"^okhttp/|\bCFNetwork/", user_agent) is not None

@@ -8,7 +8,9 @@ import websocket
 from flask.testing import FlaskClient
 
 from regulars.api import API_PREFIX
+from regulars.domain.app_versions import APP_VERSION_HEADER
 
+APP_HEADERS = {APP_VERSION_HEADER: "1.1.0"}
 EVENT_TIMEOUT_SECONDS = 10
 
 

@@ -1,17 +1,17 @@
 """Creating, listing and closing polls."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 
 from regulars.context import get_now
 from regulars.domain.date_styles import build_date_style
 from regulars.domain.enums import MessageKind, OutboxKind
 from regulars.domain.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from regulars.domain.local_time import convert_to_instant, convert_to_local
-from regulars.models import Block, Channel, Group, Message, Poll, PollVote, db
+from regulars.models import Block, Channel, Group, Message, OutboxEvent, Poll, PollVote, db
 from regulars.models.polls import build_open_poll_condition
 from regulars.schemas.chat import MessageView
 from regulars.schemas.polls import LocalDateTimeInput, PollEvent, PollInput, VoteView
@@ -30,6 +30,7 @@ from regulars.services.realtime import emit_event
 
 MIN_OPTION_COUNT = 2
 MAX_LISTED_POLLS = 10
+MAX_DAILY_POLL_NOTICE_COUNT = 5
 
 
 def create_poll(access: GroupAccess, data: PollInput) -> MessageView:
@@ -42,8 +43,27 @@ def create_poll(access: GroupAccess, data: PollInput) -> MessageView:
         text=format_poll_text(poll, style),
         poll=poll,
     )
-    enqueue_message_event(OutboxKind.POLL, message, access.user.id, CHAT_NOTIFICATION_DELAY)
+    kind = select_notification_kind(access)
+    enqueue_message_event(kind, message, access.user.id, CHAT_NOTIFICATION_DELAY)
     return publish_message(message)
+
+
+def select_notification_kind(access: GroupAccess) -> OutboxKind:
+    """Over the group's daily limit, a member's poll notifies as a chat message, in the digest.
+
+    This counts outbox events, which outlive a deleted poll. The caller holds the channel's lock.
+    """
+    if access.is_admin:
+        return OutboxKind.POLL
+    notice_count = db.session.execute(
+        select(func.count()).where(
+            OutboxEvent.kind == OutboxKind.POLL,
+            OutboxEvent.created_at > get_now() - timedelta(days=1),
+            OutboxEvent.payload["group_id"].as_string() == str(access.group.id),
+        )
+    ).scalar_one()
+    is_over_limit = notice_count >= MAX_DAILY_POLL_NOTICE_COUNT
+    return OutboxKind.CHAT_MESSAGE if is_over_limit else OutboxKind.POLL
 
 
 def build_poll(group: Group, data: PollInput) -> Poll:

@@ -44,7 +44,7 @@ def compose_announcement(context: NoticeContext, recipient: Recipient) -> Notice
         body=message.text,
         path=build_chat_path(context),
         push_body=f"{sender_name}: {excerpt}",
-        button=build_message_button(context, recipient, "Mark as seen"),
+        button=build_message_button(context, recipient, "Open to mark as seen"),
     )
 
 

@@ -2,14 +2,17 @@ import pytest
 
 from regulars.models import DeviceToken
 from regulars.services.accounts.reachability import find_unreachable_user_ids
-from tests.support.clients import get_error_code
+from tests.support.clients import APP_HEADERS, get_error_code
 
 FREE_PUSH_TYPES = ["chat", "event_status", "announcement", "poll"]
 
 
+def list_preferences(client):
+    return client.get("/me/notification-preferences", headers=APP_HEADERS).json["items"]
+
+
 def list_enabled_types(client, channel):
-    items = client.get("/me/notification-preferences").json["items"]
-    return [item["type"] for item in items if item[channel]]
+    return [item["type"] for item in list_preferences(client) if item[channel]]
 
 
 @pytest.mark.parametrize(
@@ -26,7 +29,7 @@ def test_default_pushes_follow_the_plan(builder, create_client, premium, expecte
 
 
 def test_default_emails_with_a_device(member, register_device):
-    items = register_device(member).get("/me/notification-preferences").json["items"]
+    items = list_preferences(register_device(member))
 
     assert {item["type"]: item["isEmailFallback"] for item in items if item["email"]} == {
         "rsvp_opened": False,
