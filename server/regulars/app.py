@@ -31,7 +31,8 @@ SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
 DATABASE_CONNECTION_OPTIONS = {
     "connect_timeout": 5,
     "cursor_factory": MinimalDescriptionCursor,
-    "options": "-c timezone=UTC",
+    # Statements are short, so JIT compilation and parallel workers cost more than they save.
+    "options": "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0",
     # Probes keep a firewall from dropping an idle connection, and detect a lost server in 60 s.
     "keepalives_idle": 30,
     "keepalives_interval": 10,

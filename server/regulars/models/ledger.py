@@ -13,7 +13,14 @@ class LedgerEntry(Base):
 
     __tablename__ = "ledger_entries"
     __table_args__ = (
-        Index(None, "group_id", "user_id", postgresql_include=["amount_minor"]),
+        Index(
+            None,
+            "group_id",
+            "user_id",
+            "occurred_at",
+            "sequence",
+            postgresql_include=["amount_minor"],
+        ),
         Index(None, "payment_id", postgresql_where=text("payment_id IS NOT NULL")),
     )
 

@@ -76,6 +76,7 @@ class Occurrence(OccurrenceTemplate, Base):
     __table_args__ = (
         UniqueConstraint("series_id", "recurrence_date"),
         Index(None, "group_id", "ends_at"),
+        Index(None, "group_id", "starts_at", "id"),
         Index(None, "break_id", postgresql_where=text("break_id IS NOT NULL")),
         Index(None, "rsvp_opens_at", postgresql_where=text("status = 'scheduled'")),
         Index(None, "ends_at", postgresql_where=text("status IN ('open', 'confirmed')")),

@@ -1,6 +1,5 @@
 """A group's whole attendance history as CSV: one row per sheet entry per held occurrence."""
 
-from collections import defaultdict
 from collections.abc import Iterator
 from uuid import UUID
 
@@ -14,6 +13,7 @@ from regulars.services.csv_exports import CsvExport
 from regulars.services.groups.member_views import build_name_order
 from regulars.services.occurrences.attendance_history import (
     build_held_condition,
+    build_index_column,
     build_sheet_entries,
 )
 
@@ -44,19 +44,19 @@ def generate_rows(group: Group) -> Iterator[list[Cell]]:
     batch_size = min(MAX_BATCH_SIZE, max(1, BATCH_ENTRY_COUNT // max_roster_count))
     for offset in range(0, len(occurrences), batch_size):
         batch = occurrences[offset : offset + batch_size]
-        entries_by_id = load_entry_cells(group.id, [occurrence.id for occurrence in batch])
-        for occurrence_id, starts_at, title, venue_name, _ in batch:
+        sheets = load_entry_cells(group.id, [occurrence.id for occurrence in batch])
+        for (_, starts_at, title, venue_name, _), sheet in zip(batch, sheets, strict=True):
             local_starts_at = convert_to_local(starts_at, group.time_zone)
             cells = [f"{local_starts_at:%Y-%m-%d}", f"{local_starts_at:%H:%M}", title, venue_name]
-            yield from ([*cells, *entry_cells] for entry_cells in entries_by_id[occurrence_id])
+            yield from ([*cells, *entry_cells] for entry_cells in sheet)
 
 
-def load_entry_cells(group_id: UUID, occurrence_ids: list[UUID]) -> dict[UUID, list[list[Cell]]]:
-    """Map each occurrence id to the Member, Guests and Attendance cells of its entries, by name."""
+def load_entry_cells(group_id: UUID, occurrence_ids: list[UUID]) -> list[list[list[Cell]]]:
+    """Return, for each occurrence, the Member, Guests and Attendance cells, ordered by name."""
     entries = build_sheet_entries(*occurrence_ids)
-    rows = db.session.execute(
+    rows = db.session.connection().execute(
         select(
-            entries.c.occurrence_id,
+            build_index_column(occurrence_ids, entries.c.occurrence_id),
             build_member_name_column(group_id),
             entries.c.guests,
             entries.c.attended,
@@ -64,7 +64,7 @@ def load_entry_cells(group_id: UUID, occurrence_ids: list[UUID]) -> dict[UUID, l
         .join_from(entries, User, User.id == entries.c.user_id)
         .order_by(*build_name_order(group_id))
     )
-    entries_by_id: dict[UUID, list[list[Cell]]] = defaultdict(list)
-    for occurrence_id, display_name, guests, attended in rows:
-        entries_by_id[occurrence_id].append([display_name, guests, ATTENDANCE_LABELS[attended]])
-    return entries_by_id
+    sheets: list[list[list[Cell]]] = [[] for _ in occurrence_ids]
+    for index, display_name, guests, attended in rows.all():
+        sheets[index].append([display_name, guests, ATTENDANCE_LABELS[attended]])
+    return sheets

@@ -1,10 +1,9 @@
 """A group's whole ledger as CSV: each person's entries, oldest first, with a running balance."""
 
 from collections.abc import Iterator
-from itertools import accumulate
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.money import convert_to_major
@@ -26,6 +25,22 @@ HEADER = (
     "Recorded by",
 )
 DELETED_ACCOUNTS_LABEL = "(Deleted accounts)"
+SELECT_ENTRIES = (
+    select(
+        LedgerEntry.occurred_at,
+        LedgerEntry.kind,
+        LedgerEntry.is_no_show,
+        Occurrence.title,
+        LedgerEntry.guests,
+        LedgerEntry.amount_minor,
+        LedgerEntry.note,
+        build_member_name_column(LedgerEntry.group_id),
+    )
+    .outerjoin(Occurrence, Occurrence.id == LedgerEntry.occurrence_id)
+    .outerjoin(User, User.id == LedgerEntry.recorded_by_id)
+    .where(LedgerEntry.group_id == bindparam("group_id"), LedgerEntry.amount_minor != 0)
+    .order_by(LedgerEntry.occurred_at, LedgerEntry.sequence)
+)
 
 
 def export_balances(group: Group) -> CsvExport:
@@ -46,29 +61,21 @@ def generate_holder_rows(
     group: Group, user_id: UUID | None, display_name: str
 ) -> Iterator[list[Cell]]:
     """One person's entries are one batch of the stream."""
-    entries = db.session.execute(
-        select(
-            LedgerEntry.__table__,
-            Occurrence.title,
-            build_member_name_column(group.id).label("recorded_by_name"),
-        )
-        .outerjoin(Occurrence, Occurrence.id == LedgerEntry.occurrence_id)
-        .outerjoin(User, User.id == LedgerEntry.recorded_by_id)
-        .where(LedgerEntry.group_id == group.id, LedgerEntry.user_id == user_id)
-        .where(LedgerEntry.amount_minor != 0)
-        .order_by(LedgerEntry.occurred_at, LedgerEntry.sequence)
-    ).all()
-    balances = accumulate(entry.amount_minor for entry in entries)
-    for entry, owed_minor in zip(entries, balances, strict=True):
+    entries = db.session.connection().execute(
+        SELECT_ENTRIES.where(LedgerEntry.user_id == user_id), {"group_id": group.id}
+    )
+    currency, time_zone, owed_minor = group.currency, group.time_zone, 0
+    for occurred_at, kind, is_no_show, title, guests, amount_minor, note, recorder in entries.all():
+        owed_minor += amount_minor
         yield [
             display_name,
-            f"{convert_to_local(entry.occurred_at, group.time_zone):%Y-%m-%d}",
-            "No-show" if entry.is_no_show else entry.kind.capitalize(),
-            entry.title or "",
-            entry.guests,
-            convert_to_major(entry.amount_minor, group.currency),
-            convert_to_major(owed_minor, group.currency),
-            group.currency_code,
-            entry.note,
-            entry.recorded_by_name or "",
+            convert_to_local(occurred_at, time_zone).date().isoformat(),
+            "No-show" if is_no_show else kind.capitalize(),
+            title or "",
+            guests,
+            convert_to_major(amount_minor, currency),
+            convert_to_major(owed_minor, currency),
+            currency.code,
+            note,
+            recorder or "",
         ]

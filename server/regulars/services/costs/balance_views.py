@@ -24,6 +24,7 @@ from regulars.services.accounts.member_names import MemberNames, load_member_nam
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.authorization import GroupAccess
 from regulars.services.costs.ledger import (
+    NEWEST_FIRST,
     find_claim,
     has_costs,
     load_owed_by_user_id,
@@ -35,10 +36,10 @@ from regulars.services.costs.reminders import (
     compute_next_reminder_at,
     find_reachable_ids,
 )
+from regulars.services.costs.unpaid_charges import load_unpaid_counts
 from regulars.services.pagination import decode_cursor, encode_cursor
 
 PAGE_SIZE = 50
-NEWEST_FIRST = (LedgerEntry.occurred_at.desc(), LedgerEntry.sequence.desc())
 
 
 def build_balance(access: GroupAccess, user: User, cursor: str = "") -> BalanceView:
@@ -121,7 +122,7 @@ def build_balance_list(access: GroupAccess) -> BalanceListView:
         select(User, User.id.in_(member_ids)).where(User.id.in_(holder_ids))
     )
     names = load_member_names(group.id)
-    unpaid_counts = load_unpaid_counts(group.id, unsettled_ids)
+    unpaid_counts = load_unpaid_counts(group.id, owed_by_user_id)
     debtor_ids = compute_due_by_user_id(owed_by_user_id, claims).keys() - {access.user.id}
     reachable_ids = find_reachable_ids(group.id, debtor_ids)
     items = []
@@ -151,38 +152,6 @@ def build_balance_list(access: GroupAccess) -> BalanceListView:
         remindable_count=len(reachable_ids),
         next_reminder_at=compute_next_reminder_at(group),
     )
-
-
-def load_unpaid_counts(group_id: UUID, user_ids: set[UUID]) -> dict[UUID, tuple[int, int]]:
-    """Count, by user id, the events and guests of the newest charges that make up each debt."""
-    amount_minor = LedgerEntry.amount_minor
-    is_charge = (amount_minor > 0) & (LedgerEntry.kind != LedgerEntryKind.CORRECTION)
-    newer_charges_minor = (
-        func.sum(amount_minor)
-        .filter(is_charge)
-        .over(partition_by=LedgerEntry.user_id, order_by=NEWEST_FIRST)
-    ) - amount_minor
-    owed_minor = func.sum(amount_minor).over(partition_by=LedgerEntry.user_id)
-    entries = (
-        select(
-            LedgerEntry.user_id,
-            LedgerEntry.occurrence_id,
-            LedgerEntry.guests,
-            (is_charge & (newer_charges_minor < owed_minor)).label("is_unpaid"),
-        )
-        .where(LedgerEntry.group_id == group_id, LedgerEntry.user_id.in_(user_ids))
-        .subquery()
-    )
-    rows = db.session.execute(
-        select(
-            entries.c.user_id,
-            func.count(entries.c.occurrence_id.distinct()),
-            func.sum(entries.c.guests),
-        )
-        .where(entries.c.is_unpaid)
-        .group_by(entries.c.user_id)
-    )
-    return {user_id: (event_count, guest_count) for user_id, event_count, guest_count in rows}
 
 
 def build_ledger_view(access: GroupAccess) -> LedgerView:

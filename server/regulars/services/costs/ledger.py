@@ -11,6 +11,7 @@ from regulars.models import Group, LedgerEntry, Membership, Occurrence, PaymentC
 from regulars.schemas.events import GroupEvent
 from regulars.services.realtime import emit_event
 
+NEWEST_FIRST = (LedgerEntry.occurred_at.desc(), LedgerEntry.sequence.desc())
 # The sum of bigint is numeric, which the driver returns as Decimal.
 OWED_MINOR = func.coalesce(func.sum(LedgerEntry.amount_minor), 0).cast(BigInteger)
 SELECT_OWED = select(OWED_MINOR).where(

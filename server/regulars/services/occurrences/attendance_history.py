@@ -1,14 +1,19 @@
 """Queries over a group's recorded attendance."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from datetime import datetime
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
+    Boolean,
     ColumnElement,
+    Integer,
     SQLColumnExpression,
     Subquery,
+    Uuid,
     bindparam,
     exists,
     false,
@@ -26,7 +31,7 @@ from regulars.domain.attendance import (
     compute_attendance_rate,
 )
 from regulars.domain.enums import Status
-from regulars.models import Attendance, Membership, Occurrence, Rsvp, db
+from regulars.models import Attendance, Membership, Occurrence, Rsvp, User, db
 from regulars.schemas.members import AttendanceRateView
 
 IS_ATTENDANCE_OF_RSVP = (Attendance.occurrence_id == Rsvp.occurrence_id) & (
@@ -43,16 +48,20 @@ class RecentAttendance:
     occurrences: Sequence[Occurrence]
     attended_ids_by_user_id: dict[UUID, set[UUID]]
 
+    @cached_property
+    def start_by_saved_id(self) -> dict[UUID, datetime]:
+        return {
+            occurrence.id: occurrence.starts_at
+            for occurrence in self.occurrences
+            if occurrence.attendance_saved_at is not None
+        }
+
     def count_attended(self, occurrence: Occurrence) -> int:
         return sum(occurrence.id in ids for ids in self.attended_ids_by_user_id.values())
 
     def compute_rate(self, membership: Membership) -> AttendanceRateView | None:
         rate = compute_attendance_rate(
-            {
-                occurrence.id: occurrence.starts_at
-                for occurrence in self.occurrences
-                if occurrence.attendance_saved_at is not None
-            },
+            self.start_by_saved_id,
             self.attended_ids_by_user_id.get(membership.user_id, set()),
             membership.joined_at,
         )
@@ -86,6 +95,13 @@ def build_sheet_entries(*occurrence_ids: UUID) -> Subquery:
     return union_all(roster, unlisted).subquery()
 
 
+def build_index_column(
+    ids: Sequence[UUID], column: SQLColumnExpression[UUID]
+) -> ColumnElement[int]:
+    """Return the index of `column` in `ids`. The driver decodes it much faster than a UUID."""
+    return func.array_position(literal(ids, ARRAY(Uuid)), column, type_=Integer) - 1
+
+
 def load_recent_attendance(group_id: UUID) -> RecentAttendance:
     occurrences = db.session.scalars(
         select(Occurrence)
@@ -93,37 +109,55 @@ def load_recent_attendance(group_id: UUID) -> RecentAttendance:
         .order_by(*LATEST_START_FIRST)
         .limit(ANALYTICS_OCCURRENCE_COUNT)
     ).all()
+    occurrence_ids = [occurrence.id for occurrence in occurrences]
+    index_column = build_index_column(occurrence_ids, Attendance.occurrence_id)
     rows = db.session.execute(
-        select(Attendance.user_id, Attendance.occurrence_id).where(
-            Attendance.occurrence_id.in_([occurrence.id for occurrence in occurrences]),
-            Attendance.attended,
-        )
+        select(Attendance.user_id, func.array_agg(index_column))
+        .where(Attendance.occurrence_id.in_(occurrence_ids), Attendance.attended)
+        .group_by(Attendance.user_id)
     )
-    attended_ids_by_user_id = defaultdict(set)
-    for user_id, occurrence_id in rows:
-        attended_ids_by_user_id[user_id].add(occurrence_id)
+    attended_ids_by_user_id = {
+        user_id: {occurrence_ids[index] for index in indexes} for user_id, indexes in rows
+    }
     return RecentAttendance(occurrences, attended_ids_by_user_id)
+
+
+def build_latest_records(
+    user_id: SQLColumnExpression[UUID],
+    record_count: int,
+    occurrence_condition: ColumnElement[bool],
+    *record_conditions: ColumnElement[bool],
+) -> ColumnElement[list[bool]]:
+    """Return an array of the user's last `attended` values that match the conditions, latest first.
+
+    Occurrences that were not held are excluded. The lateral subquery makes PostgreSQL look up one
+    record for each occurrence and stop at `record_count`, instead of sorting the whole history.
+    """
+    record = (
+        select(Attendance.attended)
+        .where(Attendance.occurrence_id == Occurrence.id, Attendance.user_id == user_id)
+        .where(*record_conditions)
+        .correlate_except(Attendance)
+        .limit(1)
+        .lateral()
+    )
+    records = (
+        select(record.c.attended)
+        .join_from(Occurrence, record, true())
+        .where(~Occurrence.is_not_held, occurrence_condition)
+        .correlate_except(Occurrence, record)
+        .order_by(*LATEST_START_FIRST)
+        .limit(record_count)
+    )
+    return func.array(records.scalar_subquery(), type_=ARRAY(Boolean))
 
 
 def load_latest_records(group_id: UUID, user_ids: Collection[UUID]) -> dict[UUID, list[bool]]:
     """Map each user to the `attended` values that decide their flaky flag, latest first.
 
-    Only In answers count, so unlisted attendances are excluded, as are occurrences not held.
+    Only In answers count, so unlisted attendances are excluded.
     """
-    rank = func.row_number().over(partition_by=Attendance.user_id, order_by=LATEST_START_FIRST)
-    ranked = (
-        select(Attendance.user_id, Attendance.attended, rank.label("rank"))
-        .join(Occurrence, Occurrence.id == Attendance.occurrence_id)
-        .where(Occurrence.group_id == group_id, Attendance.user_id.in_(user_ids))
-        .where(IS_LISTED_ATTENDANCE, ~Occurrence.is_not_held)
-        .subquery()
+    records = build_latest_records(
+        User.id, FLAKY_RECORD_COUNT, Occurrence.group_id == group_id, IS_LISTED_ATTENDANCE
     )
-    rows = db.session.execute(
-        select(ranked.c.user_id, ranked.c.attended)
-        .where(ranked.c.rank <= FLAKY_RECORD_COUNT)
-        .order_by(ranked.c.rank)
-    )
-    records_by_user_id: dict[UUID, list[bool]] = {user_id: [] for user_id in user_ids}
-    for user_id, attended in rows:
-        records_by_user_id[user_id].append(attended)
-    return records_by_user_id
+    return dict(db.session.execute(select(User.id, records).where(User.id.in_(user_ids))).all())
