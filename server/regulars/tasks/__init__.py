@@ -14,6 +14,7 @@ GENERATION_POLL_SECONDS = 60
 PURCHASE_POLL_SECONDS = 60
 LOCATION_POLL_SECONDS = 60
 WAITLIST_POLL_SECONDS = 60
+SKIPPED_ANSWER_POLL_SECONDS = 60
 CLEANUP_INTERVAL_SECONDS = 3600
 OUTBOX_POLL_SECONDS = 1
 HEARTBEAT_INTERVAL_SECONDS = 10
@@ -34,6 +35,7 @@ def register_tasks(app: Flask, settings: Settings) -> None:
         (schedules.process_due_occurrences, settings.poll_interval_seconds),
         (schedules.generate_due_occurrences, GENERATION_POLL_SECONDS),
         (schedules.advance_blocked_waitlists, WAITLIST_POLL_SECONDS),
+        (schedules.apply_skipped_standing_answers, SKIPPED_ANSWER_POLL_SECONDS),
         (schedules.delete_stale_location_shares, LOCATION_POLL_SECONDS),
         (purchases.verify_due_purchases, PURCHASE_POLL_SECONDS),
         (cleanup.delete_expired_data, CLEANUP_INTERVAL_SECONDS),

@@ -6,7 +6,7 @@ from uuid import UUID
 from celery import shared_task
 from flask import current_app
 
-from regulars.services.occurrences import location_shares, waitlists
+from regulars.services.occurrences import location_shares, skipped_answers, waitlists
 from regulars.services.series import due_work
 from regulars.services.transaction import commit, roll_back
 
@@ -35,6 +35,11 @@ def generate_due_occurrences() -> None:
 @shared_task
 def advance_blocked_waitlists() -> None:
     process_items(waitlists.list_blocked_waitlist_ids(), waitlists.advance_blocked_waitlist)
+
+
+@shared_task
+def apply_skipped_standing_answers() -> None:
+    process_items(skipped_answers.list_skipped_user_ids(), skipped_answers.apply_skipped_answers)
 
 
 @shared_task

@@ -1,6 +1,8 @@
 import pytest
 
+from regulars.tasks.schedules import process_due_occurrences
 from tests.support.series import SeriesClient
+from tests.support.smtp_server import find_path
 from tests.support.standing_answers import get_answer
 
 ALWAYS_IN = "Always in You can still drop out of any date"
@@ -72,6 +74,23 @@ def test_third_in_offers_always_in(series, create_browser, member, member_client
     page.press("I’m in").press("Always in")
 
     assert page.list_controls()[ALWAYS_IN]["aria-pressed"] == "true"
+
+
+def test_third_in_by_email_leads_through_sign_in_to_always_in(
+    series, browser, member, clock, run_task, run_worker, smtp_server, receive_link
+):
+    for day in ("01-12", "01-19"):
+        series.record_answer(day)
+        clock.advance(days=7)
+    run_task(process_due_occurrences)
+    run_worker()
+    in_path = find_path(smtp_server.list_messages(member)[-1], r"/rsvp/\S+/in")
+
+    browser.visit(in_path, method="POST").press("Choose my usual answer")
+    browser.press("Email me a link", email=member.email)
+    browser.visit(receive_link()).press("Continue").press(ALWAYS_IN)
+
+    assert browser.list_controls()[ALWAYS_IN]["aria-pressed"] == "true"
 
 
 def test_signed_out_visitor_can_request_a_link_back_to_the_page(group, create_browser, member):

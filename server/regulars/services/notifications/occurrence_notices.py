@@ -60,19 +60,25 @@ def is_reminder_recipient(context: NoticeContext, member: Recipient) -> bool:
 
 
 def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
+    has_automatic_in = recipient.is_answer_automatic and recipient.answer is Answer.IN
     if recipient.is_admin and compute_shortfall(context.occurrence) > 0:
-        return compose_shortfall_warning(context, recipient, "Still short")
+        warning = compose_shortfall_warning(context, recipient, "Still short")
+        return append_automatic_in_hint(warning) if has_automatic_in else warning
     if recipient.answer is None:
         return compose_rsvp_request(context, recipient)
     position = recipient.waitlist_position
     state = "in" if position is None else f"number {position} on the waitlist"
     body = f"You’re {state} for {format_time_and_venue(context, recipient)}."
-    if recipient.is_answer_automatic:
-        body += " We answered for you automatically. If you can’t make it, choose Out."
     notice = build_notice(context, recipient, "Coming up", body)
-    # The member has not seen an automatic In yet, so its push gets the buttons too.
-    requests_rsvp = recipient.is_read_only or recipient.is_answer_automatic
-    return notice._replace(requests_rsvp=requests_rsvp, offers_out=True)
+    if has_automatic_in:
+        return append_automatic_in_hint(notice)
+    return notice._replace(requests_rsvp=recipient.is_read_only, offers_out=True)
+
+
+def append_automatic_in_hint(notice: Notice) -> Notice:
+    """The member has not seen the automatic In yet, so the push gets the buttons too."""
+    body = f"{notice.body} We answered for you automatically. If you can’t make it, choose Out."
+    return notice._replace(body=body, requests_rsvp=True, offers_out=True)
 
 
 def is_status_current(context: NoticeContext, member: Recipient) -> bool:

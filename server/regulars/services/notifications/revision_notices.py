@@ -17,6 +17,7 @@ from regulars.domain.enums import (
 )
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.revisions import ChangeKind, OccurrenceChange, is_threshold_crossed
+from regulars.domain.shortfalls import compute_shortfall, is_short
 from regulars.domain.status import is_accepting_rsvps
 from regulars.models import Occurrence, Rsvp, StandingAnswer, db
 from regulars.services.accounts.recipients import Recipient
@@ -132,9 +133,8 @@ def describe_item(item: AnnouncedChange, style: DateStyle) -> str:
         return text
     if occurrence.status is Status.CONFIRMED:
         return f"{text}\nIt’s on."
-    shortfall = occurrence.threshold - occurrence.roster_count
-    is_short = occurrence.status is Status.OPEN and shortfall > 0
-    return f"{text}\nIt needs {shortfall} more to go ahead." if is_short else text
+    shortfall = compute_shortfall(occurrence) if occurrence.status is Status.OPEN else 0
+    return f"{text}\nIt needs {shortfall} more to go ahead." if shortfall > 0 else text
 
 
 def describe_automatic_answer(item: AnnouncedChange, member: Recipient) -> str:
@@ -164,7 +164,8 @@ def can_request_rsvp(context: NoticeContext, member: Recipient, item: AnnouncedC
     if occurrence is None or member.is_read_only or not is_accepting_rsvps(occurrence, context.now):
         return False
     is_away = item.source_by_user_id.get(member.user_id) is RsvpSource.AWAY
-    if is_away or member.user_id in item.substitute_ids:
+    needs_substitutes = is_short(occurrence, context.now) and occurrence.request_time <= context.now
+    if is_away or (member.user_id in item.substitute_ids and not needs_substitutes):
         return False
     # After a revision that is still unannounced, the buttons would not match the message's text.
     is_outdated = occurrence.time_and_venue.differs_from(change.current.time_and_venue)

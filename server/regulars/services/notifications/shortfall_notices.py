@@ -64,8 +64,10 @@ def load_dropout_name(context: NoticeContext) -> str | None:
     user = db.session.get(User, payload["user_id"])
     key = (context.occurrence.id, payload["user_id"])
     rsvp = db.session.get(Rsvp, key, populate_existing=True)
-    is_current = rsvp.dropout_version == payload["version"] if rsvp else payload["has_left_group"]
-    return load_member_names(context.group.id).get_name(user) if user and is_current else None
+    if rsvp is not None and rsvp.dropout_version != payload["version"]:
+        return None
+    # Removing a placeholder member without records deletes its user.
+    return load_member_names(context.group.id).get_name(user) if user else "A member"
 
 
 RULES = {

@@ -31,10 +31,10 @@ from regulars.models import (
 from regulars.models.standing_answers import build_coverage_condition
 from regulars.schemas.rsvps import RosterEntry
 from regulars.services.accounts.member_names import load_member_names
-from regulars.services.authorization import is_read_only
 from regulars.services.occurrences.roster_placement import (
     add_empty_rsvp,
     advance_waitlist,
+    can_join_roster,
     set_party,
 )
 from regulars.services.occurrences.roster_views import build_roster_entry
@@ -129,7 +129,7 @@ def load_candidates(occurrence: Occurrence, user_id: UUID | None) -> list[Candid
         statement = statement.where(Membership.user_id == user_id)
     candidates = []
     for user, rsvp, has_away_period, has_standing_in, is_earliest in db.session.execute(statement):
-        can_answer_in = not (user.is_suspended or is_read_only(user, is_earliest))
+        can_answer_in = can_join_roster(user, is_earliest)
         standing_source = RsvpSource.STANDING if has_standing_in and can_answer_in else None
         source = RsvpSource.AWAY if has_away_period else standing_source
         candidates.append(Candidate(user, rsvp, source))

@@ -24,7 +24,9 @@ def lock_future_occurrences(condition: ColumnElement[bool]) -> Sequence[Occurren
     ).all()
 
 
-def update_member_answers(occurrences: Iterable[Occurrence], user_id: UUID, actor_id: UUID) -> None:
+def update_member_answers(
+    occurrences: Iterable[Occurrence], user_id: UUID, actor_id: UUID | None
+) -> None:
     """`occurrences` are locked. Sorting by group fixes the order of the chat channels' locks."""
     for occurrence in sorted(occurrences, key=lambda item: (item.group_id, item.starts_at)):
         if not is_accepting_rsvps(occurrence, get_now()):

@@ -42,9 +42,9 @@ def publish_change(
     previous_status = previous_status or occurrence.status
     previous_version = occurrence.version
     occurrence.version += 1
-    if previous_status not in ANSWERABLE_STATUSES and is_accepting_rsvps(occurrence, now):
-        entries = [*entries, *(apply_automatic_answers(occurrence) or [])]
-    entries, vacated_positions = compact_entries(entries)
+    is_opening = previous_status not in ANSWERABLE_STATUSES and is_accepting_rsvps(occurrence, now)
+    automatic_entries = apply_automatic_answers(occurrence) if is_opening else None
+    entries, vacated_positions = compact_entries([*entries, *(automatic_entries or [])])
     if vacated_positions:
         # App 1.0 cannot renumber a waitlist, and refetches when it finds a version missing.
         occurrence.version += 1
@@ -53,15 +53,18 @@ def publish_change(
     event = build_event(occurrence, previous_version, entries, vacated_positions)
     has_new_status = occurrence.status is not previous_status
     if has_new_status:
-        handle_transition(occurrence, previous_status, actor_id)
+        handle_transition(occurrence, previous_status)
+        if previous_status is Status.CANCELLED or automatic_entries is not None:
+            # The restoration's message, or the invitation, already shows the status.
+            occurrence.announced_status = None
+        else:
+            announce_confirmation_change(occurrence, previous_status, actor_id)
         emit_event(occurrence.group_id, "occurrence.status", event)
     if entries or not has_new_status:
         emit_event(occurrence.group_id, "rsvp.changed", event)
 
 
-def handle_transition(
-    occurrence: Occurrence, previous_status: Status, actor_id: UUID | None
-) -> None:
+def handle_transition(occurrence: Occurrence, previous_status: Status) -> None:
     status = occurrence.status
     update_status_message(occurrence)
     if status in FINAL_STATUSES:
@@ -73,10 +76,12 @@ def handle_transition(
             OutboxKind.RSVP_OPENED, occurrence.starts_at.isoformat(), occurrence_id=occurrence.id
         )
 
-    if previous_status is Status.CANCELLED:
-        # The restoration's own message shows the status.
-        occurrence.announced_status = None
-    elif Status.CONFIRMED in (status, previous_status) and status in ANSWERABLE_STATUSES:
+
+def announce_confirmation_change(
+    occurrence: Occurrence, previous_status: Status, actor_id: UUID | None
+) -> None:
+    status = occurrence.status
+    if Status.CONFIRMED in (status, previous_status) and status in ANSWERABLE_STATUSES:
         occurrence.announced_status = occurrence.announced_status or previous_status
         enqueue_event(
             OutboxKind.STATUS_CHANGED,

@@ -84,7 +84,7 @@ def advance_waitlist(occurrence: Occurrence, actor_id: UUID | None = None) -> li
     occurrence.waitlist_count = 0
     for rsvp, user, is_earliest_membership in rows:
         previous_position = rsvp.waitlist_position
-        can_answer = not (user.is_suspended or is_read_only(user, is_earliest_membership))
+        can_answer = can_join_roster(user, is_earliest_membership)
         if can_promote and can_answer and fits_roster(occurrence, rsvp):
             promote_waitlist_entry(occurrence, rsvp, actor_id)
             changed_entries.append(build_roster_entry(user, rsvp, names))
@@ -112,6 +112,10 @@ def promote_waitlist_entry(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | 
 def append_to_waitlist(occurrence: Occurrence, rsvp: Rsvp) -> None:
     occurrence.waitlist_count += 1
     rsvp.waitlist_position = occurrence.waitlist_count
+
+
+def can_join_roster(user: User, is_earliest_membership: bool) -> bool:
+    return not (user.is_suspended or is_read_only(user, is_earliest_membership))
 
 
 def fits_roster(occurrence: Occurrence, rsvp: Rsvp) -> bool:

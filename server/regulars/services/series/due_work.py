@@ -20,6 +20,7 @@ from regulars.services.occurrences.substitute_requests import send_due_request
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_group_changed
 from regulars.services.series.generation import extend_series
+from regulars.services.series.standing_answers import reset_after_no_shows
 
 
 def build_due_condition(now: datetime) -> ColumnElement[bool]:
@@ -52,6 +53,9 @@ def process_due_occurrence(occurrence_id: UUID) -> None:
     if occurrence is None:
         return
     if compute_status(occurrence, now) is not occurrence.status:
+        if occurrence.attendance_saved_at is not None:
+            # The no-shows that were saved during the occurrence count from its end.
+            reset_after_no_shows(occurrence)
         publish_change(occurrence)
     make_due_decision(occurrence, now)
     send_due_request(occurrence, now)

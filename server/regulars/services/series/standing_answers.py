@@ -90,8 +90,10 @@ def claim_offer(access: OccurrenceAccess) -> bool:
 def reset_after_no_shows(occurrence: Occurrence) -> None:
     """Return Always in to `ask` where a member's latest records in the series are no-shows.
 
-    Only held occurrences that started after the member chose Always in count.
+    Only held occurrences that started after the member chose Always in count. One in progress
+    does not, since a member who is marked as a no-show may still arrive.
     """
+    now = get_now()
     rank = func.row_number().over(partition_by=Attendance.user_id, order_by=LATEST_START_FIRST)
     records = (
         select(Attendance.user_id, Attendance.attended, rank.label("rank"))
@@ -101,6 +103,7 @@ def reset_after_no_shows(occurrence: Occurrence) -> None:
         .where(StandingAnswer.answer == StandingChoice.IN)
         .where(Occurrence.series_id == occurrence.series_id)
         .where(Occurrence.starts_at > StandingAnswer.updated_at, ~Occurrence.is_not_held)
+        .where(Occurrence.ends_at <= now)
         .subquery()
     )
     absent_user_ids = (
@@ -109,7 +112,6 @@ def reset_after_no_shows(occurrence: Occurrence) -> None:
         .group_by(records.c.user_id)
         .having(func.count() == RESET_NO_SHOW_COUNT)
     )
-    now = get_now()
     reset_user_ids = db.session.scalars(
         update(StandingAnswer)
         .where(StandingAnswer.series_id == occurrence.series_id)

@@ -133,6 +133,30 @@ def test_leaving_the_group_is_a_dropout(
     assert "Leo is no longer in the group" in get_body(alert)
 
 
+def test_leaving_the_group_just_after_an_out_is_reported(
+    group, admin, member_client, create_occurrence, flush_headings
+):
+    put_rsvp(member_client, create_occurrence(threshold=1), answer="out")
+
+    member_client.post(f"/groups/{group.id}/leave")
+
+    assert flush_headings(admin) == ["Leo dropped out"]
+
+
+def test_removal_of_a_placeholder_member_is_reported_to_the_other_admins(
+    builder, group, admin_client, create_occurrence, flush_headings
+):
+    other_admin = builder.create_member(group, Role.ADMIN)
+    placeholder = builder.create_member(
+        group, email=None, is_email_verified=False, placeholder_group_id=group.id
+    )
+    builder.create_rsvp(create_occurrence(threshold=2), placeholder)
+
+    admin_client.delete(f"/groups/{group.id}/members/{placeholder.id}")
+
+    assert flush_headings(other_admin) == ["A member dropped out"]
+
+
 def test_muted_admin_who_is_not_in_gets_no_alert(
     builder, group, admin, admin_client, member_client, create_occurrence, flush_emails
 ):

@@ -1,8 +1,9 @@
 import pytest
 
 from regulars.domain.enums import OutboxKind, StandingChoice
-from regulars.models import OutboxEvent, StandingAnswer
-from regulars.tasks.schedules import process_due_occurrences
+from regulars.models import OutboxEvent, StandingAnswer, User, db
+from regulars.services.premium.entitlements import extend_entitlement
+from regulars.tasks.schedules import apply_skipped_standing_answers, process_due_occurrences
 from tests.support.clients import get_error_code
 from tests.support.standing_answers import get_answer, get_detail, put_standing_answer
 
@@ -119,15 +120,34 @@ def test_waitlist_rotates_through_the_members(
     assert waitlists == [ids[4:6], ids[2:4], ids[0:2]]
 
 
-def test_lapsed_member_is_skipped(series, builder, group, clock, create_client, advance_to):
-    user = builder.create_member(builder.create_group(), premium=True, premium_until=clock.now)
-    builder.create_membership(group, user)
+@pytest.fixture
+def lapsed_member(series, builder, group, clock):
+    """A read-only member on Always in."""
+    user = builder.create_lapsed_member(group)
     keys = {"series_id": series.body["id"], "group_id": group.id, "user_id": user.id}
     builder.save(StandingAnswer(**keys, answer=StandingChoice.IN, updated_at=clock.now))
+    return user
 
+
+def test_lapsed_member_is_skipped(series, lapsed_member, create_client, advance_to, run_task):
     advance_to("01-12 19:00")
+    run_task(apply_skipped_standing_answers)
 
-    assert get_answer(create_client(user), series, "01-19") is None
+    assert get_answer(create_client(lapsed_member), series, "01-19") is None
+
+
+@pytest.mark.parametrize(
+    ("time", "expected"), [("01-18 18:59", "automatic in"), ("01-18 19:00", None)]
+)
+def test_renewal_answers_the_skipped_dates_whose_reminder_is_still_to_come(
+    series, lapsed_member, create_client, call_service, advance_to, run_task, time, expected
+):
+    advance_to(time)
+    call_service(lambda: extend_entitlement(db.session.get_one(User, lapsed_member.id), None))
+
+    run_task(apply_skipped_standing_answers)
+
+    assert get_answer(create_client(lapsed_member), series, "01-19") == expected
 
 
 def test_lapsed_member_can_only_return_to_ask(series, builder, group, create_client):

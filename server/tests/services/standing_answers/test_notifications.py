@@ -164,3 +164,56 @@ def test_move_does_not_ask_a_member_on_only_if_needed(series, member_client, flu
     series.edit_occurrence("01-12", localDate="2027-01-14")
 
     assert "Can you make it?" not in flush_body()
+
+
+def test_date_that_opens_confirmed_sends_only_invitations(
+    create_series, admin, admin_client, member, advance_to, list_subjects
+):
+    put_standing_answer(admin_client, create_series(threshold=1, anchorDate="2027-01-19"), "in")
+
+    advance_to("01-12 19:00")
+    advance_to("01-12 19:05")
+
+    assert list_subjects(admin) == []
+    assert list_subjects(member) == ["Are you in? Five-a-side, Tue 19 Jan"]
+
+
+def test_date_that_opened_confirmed_announces_the_end_of_its_confirmation(
+    create_series, admin, member_client, advance_to, list_subjects
+):
+    series = create_series(threshold=1, anchorDate="2027-01-19")
+    put_standing_answer(member_client, series, "in")
+    advance_to("01-12 19:00")
+
+    series.record_answer("01-19", "out")
+    advance_to("01-12 19:05")
+
+    assert "No longer confirmed: Five-a-side, Tue 19 Jan" in list_subjects(admin)
+
+
+def test_shortfall_warning_has_an_out_button_for_an_automatic_in(
+    create_series, admin, admin_client, advance_to, run_worker, smtp_server
+):
+    put_standing_answer(admin_client, create_series(threshold=2), "in")
+
+    advance_to("01-11 19:00")
+    run_worker()
+
+    [email] = smtp_server.list_messages(admin)
+    assert "We answered for you automatically." in get_body(email)
+    assert find_path(email, r"/rsvp/\S+/out") is not None
+
+
+@pytest.mark.parametrize(("time", "is_asked"), [("01-11 12:00", False), ("01-12 12:00", True)])
+def test_restoration_asks_only_if_needed_once_substitutes_are_due(
+    create_series, member_client, advance_to, flush_body, time, is_asked
+):
+    series = create_series(threshold=2)
+    put_standing_answer(member_client, series, "if_needed")
+    advance_to(time)
+    series.post_action("01-12", "cancel")
+    flush_body()
+
+    series.post_action("01-12", "restore")
+
+    assert ("Can you make it?" in flush_body()) is is_asked

@@ -112,3 +112,18 @@ def test_reset_is_announced_once_and_names_the_kept_answer(
     assert "Your answer for Tue 26 Jan is still In." in get_body(
         smtp_server.list_messages(member)[0]
     )
+
+
+@pytest.mark.parametrize(("arrives_late", "expected"), [(True, "in"), (False, "ask")])
+def test_no_show_that_is_marked_at_the_start_counts_from_the_end(
+    mark_weeks, admin_client, member, member_client, group, advance_to, arrives_late, expected
+):
+    paths = mark_weeks(False)
+    for time, attended in [("19:00", False), ("19:15", arrives_late)]:
+        advance_to(f"{DAYS[1]} {time}")
+        records = [{"userId": str(member.id), "attended": attended}]
+        admin_client.put(f"{paths[1]}/attendance", json={"records": records})
+
+    advance_to(f"{DAYS[1]} 20:30")
+
+    assert get_standing_answer(member_client, group) == expected
