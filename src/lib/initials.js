@@ -1,7 +1,8 @@
 // Hermes has no Intl.Segmenter, so these patterns keep combining marks and emoji sequences whole.
 const LETTER_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
 const SYMBOL_PATTERN =
-  /\p{Regional_Indicator}{2}|\S(?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\S)*/u;
+  /\p{Regional_Indicator}{2}|\S(?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\S)*/gu;
+const EMOJI_PATTERN = /\p{Emoji_Presentation}|\uFE0F/u;
 
 const listFirstLetters = (name) =>
   name.split(/\s+/).flatMap((word) => word.match(LETTER_PATTERN) ?? []);
@@ -16,7 +17,6 @@ export function getInitials(name) {
   return (letters[0] + lastLetter).toUpperCase();
 }
 
-/** Return the initials of the first two words, since many group names share their last word. */
-export function getGroupInitials(name) {
-  return listFirstLetters(name).slice(0, 2).join('').toUpperCase() || getInitials(name);
-}
+/** Return the first emoji in `text`, or undefined. */
+export const findEmoji = (text) =>
+  text.match(SYMBOL_PATTERN)?.find((symbol) => EMOJI_PATTERN.test(symbol));

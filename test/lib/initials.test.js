@@ -1,4 +1,4 @@
-import { getGroupInitials, getInitials } from '../../src/lib/initials';
+import { findEmoji, getInitials } from '../../src/lib/initials';
 
 test.each([
   ['Sam Okafor', 'SO'],
@@ -17,9 +17,13 @@ test.each([
 });
 
 test.each([
-  ['Canal Run Club', 'CR'],
-  ['🏃 Run Club', 'RC'],
   ['⚽', '⚽'],
-])('returns the initials of the group %j', (name, expected) => {
-  expect(getGroupInitials(name)).toBe(expected);
+  ['go 👩🏽‍🚀👍', '👩🏽‍🚀'],
+  ['🇵🇹🇬🇧', '🇵🇹'],
+  ['1️⃣', '1️⃣'],
+  ['❤️', '❤️'],
+  ['ball 1 #', undefined],
+  ['', undefined],
+])('finds the first emoji in %j', (text, expected) => {
+  expect(findEmoji(text)).toBe(expected);
 });

@@ -187,6 +187,7 @@ export const buildSeries = (overrides) =>
 const buildGroupFields = ({ role = 'member' } = {}) => ({
   id: GROUP_ID,
   name: 'Tuesday Football',
+  picture: { emoji: '⚽', photo: null },
   description: '',
   timeZone: 'Europe/London',
   defaultThreshold: 10,

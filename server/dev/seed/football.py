@@ -16,10 +16,13 @@ from dev.seed.builders import (
     find_next_date,
     get_membership,
 )
+from dev.seed.pitch_picture import draw_pitch_picture
 from dev.seed.teams import add_teams
 from regulars.context import get_now
 from regulars.domain.enums import Answer, Frequency, Role, Status
 from regulars.models import Group, Occurrence, User
+from regulars.services.media.group_pictures import set_group_photo, store_group_photo
+from regulars.services.media.images import process_group_photo
 
 START_LOCAL = time(19, 0)
 ATTENDEE_COUNTS = [8, 10, 9, 11, 7, 10, 9, 10, 9, 11]
@@ -67,6 +70,7 @@ def seed_football(accounts: Accounts) -> Group:
         default_threshold=10,
         invite_code="K7MQ4TXD",
     )
+    set_group_photo(group, store_group_photo(process_group_photo(draw_pitch_picture())).id)
     get_membership(group, ana).role = Role.ADMIN
     get_membership(group, omar).flaky = True
     get_membership(group, tom).joined_at = get_now() - timedelta(hours=3)

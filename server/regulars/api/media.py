@@ -7,11 +7,12 @@ from apiflask import APIBlueprint
 from regulars.api.authentication import auth, get_session, get_user
 from regulars.api.uploads import accept_upload
 from regulars.schemas.accounts import UserView
-from regulars.schemas.media import GifListView, GifQuery, PhotoView, UploadInput
+from regulars.schemas.media import GifListView, GifQuery, GroupPhotoView, PhotoView, UploadInput
 from regulars.services.accounts import avatars
 from regulars.services.accounts.user_views import build_user_view
 from regulars.services.authorization import Permission, authorize_group
 from regulars.services.chat import gifs, photos
+from regulars.services.media import group_pictures
 from regulars.services.media.storage import open_upload
 
 blueprint = APIBlueprint("media", __name__)
@@ -25,6 +26,16 @@ blueprint = APIBlueprint("media", __name__)
 def upload_photo(group_id: UUID, files_data: UploadInput) -> PhotoView:
     access = authorize_group(get_user(), group_id, Permission.WRITE)
     return photos.build_photo_view(photos.create_photo(access, open_upload(files_data.file)))
+
+
+@blueprint.post("/group-photos")
+@blueprint.auth_required(auth)
+@accept_upload
+@blueprint.input(UploadInput, location="files")
+@blueprint.output(GroupPhotoView, 201)
+def upload_group_photo(files_data: UploadInput) -> GroupPhotoView:
+    """Upload a photo, to send as the `photoId` of a new or edited group within an hour."""
+    return group_pictures.upload_group_photo(open_upload(files_data.file))
 
 
 @blueprint.put("/me/avatar")

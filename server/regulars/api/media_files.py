@@ -11,6 +11,7 @@ from regulars.services.chat.photos import check_photo_exists
 from regulars.services.media.storage import (
     URL_PERIOD_SECONDS,
     build_avatar_store_key,
+    build_group_photo_key,
     build_photo_keys,
     check_signature,
     load_media,
@@ -47,10 +48,15 @@ def get_avatar(avatar_key: UUID) -> Response:
     return build_picture_response(build_avatar_store_key(str(avatar_key)))
 
 
+@blueprint.get("/media/groups/<uuid:photo_id>.jpg")
+def get_group_photo(photo_id: UUID) -> Response:
+    return build_picture_response(build_group_photo_key(str(photo_id)), "image/jpeg")
+
+
 @blueprint.get(f"{BUNDLED_GIF_URL_PREFIX}/<gif_id>.gif")
 def get_gif(gif_id: str) -> Response:
     return send_from_directory(BUNDLED_GIF_DIRECTORY, f"{gif_id}.gif", max_age=URL_PERIOD_SECONDS)
 
 
-def build_picture_response(key: str) -> Response:
-    return Response(load_media(key), mimetype="image/webp", headers=PICTURE_HEADERS)
+def build_picture_response(key: str, mimetype: str = "image/webp") -> Response:
+    return Response(load_media(key), mimetype=mimetype, headers=PICTURE_HEADERS)

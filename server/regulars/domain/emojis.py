@@ -1,4 +1,4 @@
-"""The canonical spelling of a reaction."""
+"""The canonical spelling of an emoji."""
 
 from emoji import EMOJI_DATA, STATUS
 

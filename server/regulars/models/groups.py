@@ -2,12 +2,18 @@ import uuid
 from datetime import datetime
 
 from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Identity, Index, exists, tuple_
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import Role
+from regulars.domain.group_emojis import FALLBACK_EMOJIS, select_group_emoji
 from regulars.domain.invite_codes import generate_invite_code
 from regulars.domain.money import FALLBACK_CURRENCY_CODE, Currency, build_currency
 from regulars.models.base import Base, GroupId, UserId, UuidKey
+
+
+def select_default_emoji(context: DefaultExecutionContext) -> str:
+    return select_group_emoji(context.get_current_parameters()["name"])  # type: ignore[no-untyped-call]
 
 
 class Group(Base):
@@ -16,6 +22,11 @@ class Group(Base):
     id: Mapped[UuidKey]
     name: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
+    emoji: Mapped[str] = mapped_column(
+        default=select_default_emoji, server_default=FALLBACK_EMOJIS[0]
+    )
+    # Shown instead of `emoji`, which remains the fallback wherever the photo does not load.
+    photo_id: Mapped[str | None]
     time_zone: Mapped[str]
     default_threshold: Mapped[int] = mapped_column(default=0)
     invite_code: Mapped[str] = mapped_column(unique=True, default=generate_invite_code)

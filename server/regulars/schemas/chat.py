@@ -2,23 +2,15 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
-from regulars.domain.emojis import normalize_emoji
 from regulars.domain.enums import MessageKind, Status
 from regulars.domain.limits import MAX_MESSAGE_LENGTH, MAX_MESSAGE_PAGE_SIZE, MESSAGE_PAGE_SIZE
 from regulars.schemas.base import InputSchema, Schema
-from regulars.schemas.fields import Counter, Text, Token
+from regulars.schemas.fields import Counter, Emoji, Text, Token
 from regulars.schemas.local_time import WallClockDateTime
 from regulars.schemas.media import GifView, PhotoView
 from regulars.schemas.polls import OptionIndex, PollView
-
-
-def parse_emoji(text: str) -> str:
-    emoji = normalize_emoji(text)
-    if emoji is None:
-        raise ValueError("A reaction has to be a single emoji")
-    return emoji
 
 
 class MessageInput(InputSchema):
@@ -36,7 +28,7 @@ class MessageQuery(InputSchema):
 
 
 class ReactionInput(InputSchema):
-    emoji: Annotated[str, Field(max_length=32), AfterValidator(parse_emoji)]
+    emoji: Emoji
     is_selected: bool
 
 

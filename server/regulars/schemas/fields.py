@@ -8,6 +8,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field, StringConstraints, WithJsonSchema
 
 from regulars.domain.email_addresses import parse_email_address
+from regulars.domain.emojis import normalize_emoji
 from regulars.domain.limits import (
     MAX_NAME_LENGTH,
     MAX_PASSWORD_BYTES,
@@ -29,6 +30,13 @@ def check_password_size(password: str) -> str:
             "and accents and emoji count as several"
         )
     return password
+
+
+def parse_emoji(text: str) -> str:
+    emoji = normalize_emoji(text)
+    if emoji is None:
+        raise ValueError("Choose a single emoji")
+    return emoji
 
 
 def check_time_zone(time_zone: str) -> str:
@@ -65,6 +73,7 @@ NewPassword = Annotated[
     AfterValidator(check_password_size),
 ]
 Name = Annotated[Line, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
+Emoji = Annotated[str, Field(max_length=32), AfterValidator(parse_emoji)]
 Counter = Annotated[int, Field(ge=0, lt=2**53)]
 Token = Annotated[str, Field(min_length=1, max_length=128)]
 TimeZone = Annotated[str, AfterValidator(check_time_zone)]

@@ -8,7 +8,8 @@ from regulars.schemas.announcements import PinnedAnnouncementView
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.breaks import BreakView
 from regulars.schemas.edits import EditInput
-from regulars.schemas.fields import Name, Text, Threshold, TimeZone
+from regulars.schemas.fields import Emoji, Name, Text, Threshold, TimeZone, Token
+from regulars.schemas.media import GroupPictureView
 from regulars.schemas.money import CurrencyView
 from regulars.schemas.occurrences import OccurrenceView
 from regulars.schemas.rsvps import RosterEntry
@@ -22,10 +23,12 @@ class GroupInput(InputSchema):
     description: Annotated[Text, Field(max_length=500)] = ""
     time_zone: TimeZone
     default_threshold: Threshold = 0
+    emoji: Emoji | None = Field(None, description="Null selects one that suits `name`.")
+    photo_id: Token | None = Field(None, description="From `POST /group-photos`.")
 
 
 class GroupEditInput(GroupInput, EditInput):
-    pass
+    """An omitted `emoji` or `photoId` keeps its stored value."""
 
 
 class JoinInput(InputSchema):
@@ -36,6 +39,7 @@ class JoinInput(InputSchema):
 
 class InvitationView(Schema):
     group_name: str
+    picture: GroupPictureView
     description: str
     member_count: int
     joined_group_id: UUID | None = Field(description="Set if the user is already a member.")
@@ -45,6 +49,7 @@ class InvitationCardView(Schema):
     """What the invitation's web page shows to anyone who has the code."""
 
     group_name: str
+    picture: GroupPictureView
     inviter_name: str | None
     member_count: int
     schedule_labels: list[str] = Field(description="When the group meets, in words.")
@@ -53,6 +58,7 @@ class InvitationCardView(Schema):
 class GroupView(Schema):
     id: UUID
     name: str
+    picture: GroupPictureView
     description: str
     time_zone: str
     default_threshold: int

@@ -28,6 +28,16 @@ class PhotoView(Schema):
     height: int
 
 
+class GroupPhotoView(Schema):
+    id: str
+    url: str = Field(description="A square JPEG. It needs no session, and does not expire.")
+
+
+class GroupPictureView(Schema):
+    emoji: str = Field(description="Shown unless `photo` is set and loads.")
+    photo: GroupPhotoView | None
+
+
 class GifView(Schema):
     id: str
     title: str

@@ -14,11 +14,12 @@ from regulars.schemas.edits import EditInput
 
 Edit = TypeVar("Edit", bound=EditInput)
 
-# Parts of two venues, costs or schedules would combine into one that neither admin chose.
+# Parts of two venues, costs, schedules or pictures would combine into one that neither admin chose.
 LINKED_FIELDS = [
     set(map(to_camel, VENUE_FIELDS)),
     set(map(to_camel, COST_FIELDS)),
     {"localDate", "anchorDate", "startLocal", "frequency", "monthlyMode"},
+    {"emoji", "photoId"},
 ]
 # Earlier clients do not send these fields, so an edit that omits one keeps its stored value.
 KEPT_FIELDS = {*COST_FIELDS, "decision_lead_hours", "guest_limit"}

@@ -10,6 +10,7 @@ from regulars.domain.costs import describe_balance
 from regulars.domain.date_labels import format_date, format_date_range, format_day, format_time
 from regulars.domain.money import format_amount
 from regulars.domain.series_plan import get_local_date
+from regulars.services.media.group_pictures import build_group_picture
 from regulars.services.occurrences.occurrence_cards import format_count
 from regulars.web.date_styles import build_page_date_style
 
@@ -26,6 +27,7 @@ def register_filters(app: Flask) -> None:
         format_initials,
     ):
         app.add_template_filter(function)
+    app.add_template_global(build_group_picture)
     app.add_template_global(build_page_date_style)
     app.add_template_global(get_local_today)
 

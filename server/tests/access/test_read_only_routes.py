@@ -16,7 +16,7 @@ from regulars.services.media.storage import build_signed_url
 from regulars.services.notifications.unsubscribe import build_unsubscribe_url
 from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
 from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE, PAGE_ROUTES
-from tests.support.chat import post_photo, put_avatar
+from tests.support.chat import post_group_photo, post_photo, put_avatar
 from tests.support.member_imports import create_claim_path, find_member, post_import
 from tests.support.polls import create_poll
 
@@ -76,6 +76,7 @@ def issue_url(app, builder, client, premium_admin, group, open_occurrence):
             db.session.get_one(User, premium_admin.id)
         ),
         "GET /media/avatars/{avatar_key}": lambda: put_avatar(client).json["avatarUrl"],
+        "GET /media/groups/{photo_id}.jpg": lambda: post_group_photo(client).json["url"],
         "GET /media/{directory}/{photo_id}.webp": lambda: post_photo(client, group).json["url"],
         "GET /media/reported/{photo_id}.webp": lambda: build_signed_url(
             f"reported/{post_photo(client, group).json['id']}.webp"

@@ -34,6 +34,11 @@ def post_photo(client, group, content=None, file_name="a.jpg"):
     return client.post(f"/groups/{group.id}/photos", data={"file": file})
 
 
+def post_group_photo(client, content=None):
+    file = (BytesIO(content or build_image_file()), "a.jpg")
+    return client.post("/group-photos", data={"file": file})
+
+
 def put_avatar(client, content=None):
     return client.put(
         "/me/avatar", data={"file": (BytesIO(content or build_image_file()), "a.jpg")}

@@ -8,6 +8,8 @@ import { ModalShownContext } from './ThemedModal';
 
 // `onShow` precedes the window's focus, for which a Modal has no event.
 const WINDOW_FOCUS_DELAY_MS = 150;
+// Replaces the placeholder of a read-only field, which would invite typing.
+const EMPTY_VALUE = '–';
 
 /** A TextInput in the theme's font and colours, without a frame. */
 export function Input({ ref, autoFocus = false, className, ...inputProps }) {
@@ -39,6 +41,7 @@ export function Input({ ref, autoFocus = false, className, ...inputProps }) {
         className,
       )}
       {...inputProps}
+      placeholder={isReadOnly ? EMPTY_VALUE : inputProps.placeholder}
     />
   );
 }

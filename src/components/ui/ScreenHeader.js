@@ -21,6 +21,7 @@ export function useGoBack() {
 export function ScreenHeader({
   title,
   overline,
+  leading,
   actions,
   showBack = true,
   backIcon = 'chevron-left',
@@ -37,6 +38,7 @@ export function ScreenHeader({
           onPress={onBack ?? goBack}
         />
       )}
+      {leading}
       <View className={joinClassNames('flex-1', !showBack && 'pl-1')}>
         {overline ? (
           <Text

@@ -13,6 +13,7 @@ import {
   FormScreen,
   FormTextField,
   ListCard,
+  ReadOnlyContext,
   Screen,
   ScreenHeader,
   showToast,
@@ -79,31 +80,33 @@ function CostSettingsForm({ header, groupId, settings }) {
     <FormScreen header={header} footer={footer}>
       <OfflineBanner />
       {settings.isReadOnly && <ReadOnlyBanner />}
-      <Card className="gap-4">
-        <FormTextField
-          control={control}
-          name="paymentInstructions"
-          label={t('settings.paymentInstructions')}
-          placeholder={t('settings.instructionsPlaceholder')}
-          hint={t('settings.instructionsHint')}
-          multiline
-        />
-        <CurrencyField control={control} settings={settings} />
-      </Card>
-      <ListCard>
-        <Controller
-          control={control}
-          name="chargesNoShows"
-          render={({ field }) => (
-            <SwitchRow
-              title={t('settings.chargesNoShows')}
-              subtitle={t('settings.noShowsHint')}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </ListCard>
+      <ReadOnlyContext value={settings.isReadOnly}>
+        <Card className="gap-4">
+          <FormTextField
+            control={control}
+            name="paymentInstructions"
+            label={t('settings.paymentInstructions')}
+            placeholder={t('settings.instructionsPlaceholder')}
+            hint={t('settings.instructionsHint')}
+            multiline
+          />
+          <CurrencyField control={control} settings={settings} />
+        </Card>
+        <ListCard>
+          <Controller
+            control={control}
+            name="chargesNoShows"
+            render={({ field }) => (
+              <SwitchRow
+                title={t('settings.chargesNoShows')}
+                subtitle={t('settings.noShowsHint')}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </ListCard>
+      </ReadOnlyContext>
     </FormScreen>
   );
 }

@@ -11,6 +11,7 @@ import { AnalyticsTab } from '../attendance/AnalyticsTab';
 import { ChatTab, FailedMessagesBanner, ReportsBanner } from '../chat';
 import { useGroup, useGroups } from '../groups/api';
 import { GroupNotFoundState } from '../groups/components/GroupNotFoundState';
+import { GroupPicture } from '../groups/components/GroupPicture';
 import { isAdmin } from '../groups/permissions';
 import { InviteSheet } from '../members/InviteSheet';
 import { MembersTab } from '../members/MembersTab';
@@ -39,6 +40,7 @@ function GroupContent({ group, query, dataUpdatedAt }) {
       <ScreenHeader
         overline={t('memberCount', { count: group.memberCount })}
         title={group.name}
+        leading={<GroupPicture picture={group.picture} />}
         actions={
           <IconButton
             icon="more-horizontal"

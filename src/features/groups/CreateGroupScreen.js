@@ -15,7 +15,14 @@ export function CreateGroupScreen() {
   return (
     <GroupForm
       header={<ScreenHeader title={t('form.createTitle')} />}
-      defaultValues={{ name: '', description: '', timeZone, defaultThreshold: 0 }}
+      defaultValues={{
+        name: '',
+        description: '',
+        timeZone,
+        defaultThreshold: 0,
+        emoji: null,
+        photoId: null,
+      }}
       submitLabel={t('form.createSubmit')}
       sendRequest={createGroup}
       onSaved={(group) => router.replace(getNewSeriesPath(group.id))}

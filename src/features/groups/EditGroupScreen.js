@@ -38,12 +38,13 @@ export function EditGroupScreen() {
     );
   }
 
-  const { name, description, timeZone, defaultThreshold } = group;
+  const { name, description, timeZone, defaultThreshold, picture } = group;
+  const pictureValues = { emoji: picture.emoji, photoId: picture.photo?.id ?? null };
   return (
     <GroupForm
       header={header}
       group={group}
-      loadedValues={{ name, description, timeZone, defaultThreshold }}
+      loadedValues={{ name, description, timeZone, defaultThreshold, ...pictureValues }}
       submitLabel={t('common:actions.save')}
       sendRequest={(values) => updateGroup(groupId, values)}
       onSaved={handleSaved}

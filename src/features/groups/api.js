@@ -56,6 +56,13 @@ export const useCreateGroup = () =>
     (group, body) => updateGroup(group.id, body),
   );
 
+/** @type {(file: object) => Promise<Schemas['GroupPhotoView']>} */
+export function uploadGroupPhoto(file) {
+  const formData = new FormData();
+  formData.append('file', file);
+  return apiClient.post('/group-photos', formData, { timeout: 60_000 });
+}
+
 /** A mutation whose response is a group. It is cached, so that its screen opens with content. */
 export function useGroupMutation(mutationFn) {
   const queryClient = useQueryClient();

@@ -15,4 +15,6 @@ export const groupSchema = z.object({
   description: createTextSchema(GROUP_LIMITS.description),
   timeZone: z.string().min(1, getMessage('timeZoneRequired')),
   defaultThreshold: z.number(),
+  emoji: z.string().nullable(),
+  photoId: z.string().nullable(),
 });

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useSession } from '../../contexts/session';
 import { SocketProvider } from '../../contexts/socket';
 import { useLocaleSync } from '../account/useLocaleSync';
-import { useImageRecovery } from '../account/usePickImage';
+import { useImageRecovery } from '../../contexts/usePickImage';
 import { agendaShape } from '../agenda/api';
 import { usePendingLink } from '../auth/pending-link';
 import { useLiveUnreadCounts } from '../chat/unread-counts';

@@ -47,3 +47,10 @@ test('disables a locked currency', async () => {
 
   expect(await screen.findByRole('button', { name: /^Currency/ })).toBeDisabled();
 });
+
+test('takes no input in a read-only group', async () => {
+  await renderSettings({ isReadOnly: true });
+
+  expect(screen.getByRole('switch', { name: 'No-shows pay too' })).toBeDisabled();
+  expect(screen.getByLabelText('How to pay')).toHaveProp('readOnly', true);
+});

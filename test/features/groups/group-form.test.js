@@ -54,6 +54,8 @@ describe('Create group', () => {
       description: '',
       timeZone: 'Europe/Berlin',
       defaultThreshold: 0,
+      emoji: null,
+      photoId: null,
     });
   });
 
@@ -137,6 +139,8 @@ describe('Edit group', () => {
       description: '',
       timeZone: 'Europe/London',
       defaultThreshold: 11,
+      emoji: '⚽',
+      photoId: null,
       baseValues: expect.objectContaining({ defaultThreshold: 10 }),
     });
   });

@@ -25,6 +25,7 @@ const NOT_FOUND = buildErrorResponse(404, 'not_found', 'Not found');
 const buildCard = (overrides) =>
   validateSchema('InvitationCardView', {
     groupName: 'Tuesday Football',
+    picture: { emoji: '⚽', photo: null },
     inviterName: 'Ana Ruiz',
     memberCount: 24,
     scheduleLabels: ['Tuesdays · 19:00–20:30'],

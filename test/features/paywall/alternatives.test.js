@@ -19,6 +19,7 @@ const JOIN_ROUTE = 'POST /groups/join';
 const DISMISSAL_MS = 500;
 const INVITATION = validateSchema('InvitationView', {
   groupName: 'Chess Club',
+  picture: { emoji: '♟️', photo: null },
   description: '',
   memberCount: 8,
   joinedGroupId: null,

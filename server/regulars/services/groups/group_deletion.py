@@ -13,6 +13,7 @@ from regulars.services.authorization import GroupAccess, Permission, check_permi
 from regulars.services.chat.channels import lock_channel
 from regulars.services.chat.photo_cleanup import delete_group_media
 from regulars.services.groups.members import is_only_account
+from regulars.services.media.group_pictures import set_group_photo
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import NAMESPACE, emit_event, get_socket_server
@@ -34,6 +35,7 @@ def delete_group(group: Group, actor_id: UUID) -> None:
     # The cascade would lock it after the group row, and deadlock with a message being sent.
     lock_channel(group.id)
     delete_group_media(group.id)
+    set_group_photo(group, None)
     db.session.execute(delete(OccurrenceRevision).filter_by(group_id=group.id))
     db.session.delete(group)
     emit_event(group.id, "membership.ended", GroupEvent(group_id=group.id))
@@ -56,7 +58,12 @@ def announce_deletion(group: Group, occurrences: Sequence[Occurrence], actor_id:
         key=lambda occurrence: occurrence.starts_at,
     )[:MAX_LISTED_OCCURRENCES]
     payload = {
-        "group": {"id": str(group.id), "name": group.name, "time_zone": group.time_zone},
+        "group": {
+            "id": str(group.id),
+            "name": group.name,
+            "emoji": group.emoji,
+            "time_zone": group.time_zone,
+        },
         "occurrences": [
             {"title": item.title, "time_and_venue": item.time_and_venue.model_dump(mode="json")}
             for item in listed_occurrences

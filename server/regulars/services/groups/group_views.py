@@ -27,6 +27,7 @@ from regulars.services.groups.members import is_last_admin, is_only_account
 from regulars.services.groups.setup_guide import build_setup_guide
 from regulars.services.groups.todo_items import list_todo_items
 from regulars.services.groups.unseen_changes import list_unseen_changes
+from regulars.services.media.group_pictures import build_group_picture
 from regulars.services.occurrences.occurrence_views import (
     get_next_occurrences,
     list_open_occurrences,
@@ -75,6 +76,7 @@ def build_group_view(
     return GroupView(
         id=group.id,
         name=group.name,
+        picture=build_group_picture(group),
         description=group.description,
         time_zone=group.time_zone,
         default_threshold=group.default_threshold,

@@ -4,14 +4,16 @@ from sqlalchemy import select
 
 from regulars.context import get_now
 from regulars.domain.enums import Role
+from regulars.domain.group_emojis import select_group_emoji
 from regulars.domain.money import get_default_currency
 from regulars.models import Group, Series, User, db
 from regulars.schemas.groups import GroupEditInput, GroupInput
 from regulars.services.accounts.sessions import lock_user
 from regulars.services.authorization import GroupAccess
-from regulars.services.edit_conflicts import merge_edit
+from regulars.services.edit_conflicts import keep_omitted_fields, merge_edit
 from regulars.services.groups.memberships import add_membership, check_group_limit
 from regulars.services.groups.setup_guide import start_setup_guide
+from regulars.services.media.group_pictures import set_group_photo
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
 from regulars.services.realtime import emit_group_changed
 from regulars.services.series.breaks import update_break_ends
@@ -21,7 +23,8 @@ from regulars.services.series.editing import change_time_zone
 def create_group(user: User, group_input: GroupInput) -> Group:
     lock_user(user)
     check_group_limit(user)
-    group = Group(**group_input.model_dump(), created_by=user.id, created_at=get_now())
+    group = Group(created_by=user.id, created_at=get_now())
+    apply_group_input(group, group_input)
     group.set_currency(get_default_currency(group.time_zone))
     start_setup_guide(group)
     db.session.add(group)
@@ -34,9 +37,9 @@ def edit_group(access: GroupAccess, edit: GroupEditInput) -> None:
     """A new time zone counts as an edit of every active series."""
     group = access.group
     previous_zone = group.time_zone
+    edit = keep_omitted_fields(edit, {"emoji": group.emoji, "photo_id": group.photo_id})
     edit = merge_edit(edit, {name: getattr(group, name) for name in GroupInput.model_fields})
-    for name, value in edit.model_dump().items():
-        setattr(group, name, value)
+    apply_group_input(group, edit)
     if group.time_zone != previous_zone:
         lock_upcoming_occurrences(group.id)
         update_break_ends(group)
@@ -44,3 +47,10 @@ def edit_group(access: GroupAccess, edit: GroupEditInput) -> None:
         for series in db.session.scalars(active_series).all():
             change_time_zone(series, previous_zone, group.time_zone, access.user.id)
     emit_group_changed(group.id)
+
+
+def apply_group_input(group: Group, group_input: GroupInput) -> None:
+    set_group_photo(group, group_input.photo_id)
+    group.emoji = group_input.emoji or select_group_emoji(group_input.name)
+    for name, value in group_input.model_dump(exclude={"emoji", "photo_id"}).items():
+        setattr(group, name, value)

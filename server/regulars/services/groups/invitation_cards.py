@@ -11,7 +11,9 @@ from regulars.domain.date_styles import DateStyle
 from regulars.domain.enums import Role, Status
 from regulars.domain.recurrence_labels import format_recurrence
 from regulars.models import Group, Membership, Occurrence, Series, User, db
+from regulars.schemas.media import GroupPictureView
 from regulars.services.groups.memberships import count_members
+from regulars.services.media.group_pictures import build_group_picture
 from regulars.services.series.generation import build_schedule
 
 MAX_SCHEDULE_COUNT = 3
@@ -20,6 +22,7 @@ MAX_SCHEDULE_COUNT = 3
 @dataclass(frozen=True)
 class InvitationCard:
     group_name: str
+    picture: GroupPictureView
     description: str
     invite_code: str
     # The admin who joined first. An invite code does not identify who shared it.
@@ -38,6 +41,7 @@ def build_invitation_card(group: Group, style: DateStyle) -> InvitationCard:
     )
     return InvitationCard(
         group_name=group.name,
+        picture=build_group_picture(group),
         description=group.description,
         invite_code=group.invite_code,
         inviter_name=inviter_name,

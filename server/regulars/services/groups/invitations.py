@@ -16,6 +16,7 @@ from regulars.services.groups.memberships import (
     check_group_limit,
     count_members,
 )
+from regulars.services.media.group_pictures import build_group_picture
 from regulars.services.occurrences.away_periods import apply_periods_to_group
 
 
@@ -49,6 +50,7 @@ def preview_invitation(user: User, invite_text: str) -> InvitationView:
         check_can_join(user, group)
     return InvitationView(
         group_name=group.name,
+        picture=build_group_picture(group),
         description=group.description,
         member_count=count_members(group.id),
         joined_group_id=group.id if has_joined else None,

@@ -17,26 +17,38 @@ from regulars.models import MediaDeletion, db
 from regulars.services.media.storage import get_media_store
 from regulars.services.transaction import run_after_commit
 
-# Longer than any transaction that saves a file.
-UNCOMMITTED_FILE_LIFETIME = timedelta(hours=1)
+# Longer than any transaction that saves a file, and than filling in a form with an upload.
+TEMPORARY_FILE_LIFETIME = timedelta(hours=1)
 
 INSERT_DELETION = insert(MediaDeletion).on_conflict_do_nothing()
 
 
 def save_media(content_by_key: Mapping[str, bytes]) -> None:
-    """Save files that are deleted again unless the session's transaction commits.
+    """Save files that are deleted again unless the session's transaction commits."""
+    save_temporary_media(content_by_key)
+    db.session.execute(delete(MediaDeletion).where(MediaDeletion.key.in_(content_by_key)))
 
-    Their deletion is committed first, on a second connection, and the transaction withdraws it.
-    A request must hold no connection when it calls this, or it could exhaust the pool.
+
+def save_temporary_media(content_by_key: Mapping[str, bytes]) -> None:
+    """Save files that are deleted after TEMPORARY_FILE_LIFETIME.
+
+    Their deletion is committed first, on a second connection. A request must hold no connection
+    when it calls this, or it could exhaust the pool.
     """
-    due_at = get_now() + UNCOMMITTED_FILE_LIFETIME
+    due_at = get_now() + TEMPORARY_FILE_LIFETIME
     with db.engine.begin() as connection:
         connection.execute(
             INSERT_DELETION, [{"key": key, "due_at": due_at} for key in content_by_key]
         )
     for key, content in content_by_key.items():
         get_media_store().save(key, content)
-    db.session.execute(delete(MediaDeletion).where(MediaDeletion.key.in_(content_by_key)))
+
+
+def retain_temporary_media(key: str) -> bool:
+    """Withdraw the deletion of a temporary file. Return False if it has none, or if that is due."""
+    is_pending = (MediaDeletion.key == key) & (MediaDeletion.due_at > get_now())
+    withdrawal = delete(MediaDeletion).where(is_pending).returning(MediaDeletion.key)
+    return db.session.scalar(withdrawal) is not None
 
 
 def delete_media_after_commit(keys: Iterable[str]) -> None:

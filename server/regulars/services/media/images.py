@@ -1,6 +1,6 @@
-"""The picture pipeline of chat photos and avatars. Call it through `run_in_subprocess`.
+"""The picture pipeline of all uploads. Call it through `run_in_subprocess`.
 
-Every picture is decoded and encoded again as WebP, so no byte of an upload is ever served.
+Every picture is decoded and encoded again, so no byte of an upload is ever served.
 """
 
 import struct
@@ -40,6 +40,7 @@ THUMBNAIL_MAX_SIDE = 720
 ANIMATION_MAX_SIDE = 480
 AVATAR_SIDE = 512
 DEFAULT_FRAME_DURATION_MS = 100
+JPEG_QUALITY = 82
 WEBP_OPTIONS = {"quality": 82, "method": 2}
 # libjpeg, libwebp and libheif report a failed allocation as they report damaged data.
 DECODING_ERRORS = (
@@ -72,9 +73,21 @@ def process_photo(upload: bytes) -> ProcessedPhoto:
 
 
 def process_avatar(upload: bytes) -> bytes:
+    return encode_webp(decode_square_image(upload))
+
+
+def process_group_photo(upload: bytes) -> bytes:
+    """Return a JPEG, because some mail clients and link previews cannot show WebP."""
+    output = BytesIO()
+    # Unlike other metadata, Pillow would copy a JPEG comment from the upload.
+    decode_square_image(upload).save(output, "JPEG", quality=JPEG_QUALITY, comment=b"")
+    return output.getvalue()
+
+
+def decode_square_image(upload: bytes) -> Image.Image:
     with open_image(upload) as image:
         photo = decode_still_image(image, upload)
-    return encode_webp(ImageOps.fit(photo, (AVATAR_SIDE, AVATAR_SIDE)))
+    return ImageOps.fit(photo, (AVATAR_SIDE, AVATAR_SIDE))
 
 
 @contextmanager

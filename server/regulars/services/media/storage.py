@@ -30,6 +30,10 @@ def build_avatar_store_key(avatar_key: str) -> str:
     return f"avatars/{avatar_key}.webp"
 
 
+def build_group_photo_key(photo_id: str) -> str:
+    return f"groups/{photo_id}.jpg"
+
+
 def build_signed_url(key: str) -> str:
     expires = (int(get_now().timestamp()) // URL_PERIOD_SECONDS + 2) * URL_PERIOD_SECONDS
     return build_public_url(f"/media/{key}?expires={expires}&signature={sign_key(key, expires)}")

@@ -16,6 +16,7 @@ from regulars.services.accounts.deletion_links import (
 )
 from regulars.services.accounts.email_verification import CODE_LIFETIME, create_verification_code
 from regulars.services.accounts.sign_in_links import LINK_LIFETIME, create_sign_in_url
+from regulars.services.media.group_pictures import build_group_picture
 from regulars.services.notifications.emails import (
     EmailContent,
     render_email,
@@ -108,6 +109,7 @@ def compose_join_email(payload: dict[str, Any]) -> Email | None:
         heading=f"Join {group.name}",
         introduction="Confirm that this is your address, and you’re in the group. "
         f"The link works once, for {LINK_LIFETIME.seconds // 60} minutes.",
+        picture=build_group_picture(group),
         buttons=[EmailButton("Confirm and join", create_requested_url(payload))],
         footer="If you didn’t ask to join, ignore this email. The link signs you in, "
         "so don’t forward it.",

@@ -7,6 +7,8 @@ from flask import current_app, render_template
 
 from regulars.adapters.mail import Email, Mailer, MailRejectedError
 from regulars.context import build_public_url
+from regulars.schemas.media import GroupPictureView
+from regulars.services.media.group_pictures import build_group_picture
 from regulars.services.notifications.notices import AddressedNotice, EmailButton, EmailRow
 from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE, build_unsubscribe_url
 from regulars.services.occurrences.occurrence_cards import OccurrenceCard
@@ -19,6 +21,8 @@ class EmailContent:
     subject: str
     heading: str
     introduction: str
+    # That of the group that the email is about. It stands beside `heading`.
+    picture: GroupPictureView | None = None
     card: OccurrenceCard | None = None
     code: str = ""
     rows: Sequence[EmailRow] = ()
@@ -41,6 +45,7 @@ def render_notice_email(addressed_notice: AddressedNotice) -> Email:
         subject=notice.title,
         heading=notice.heading,
         introduction=notice.body,
+        picture=build_group_picture(context.group),
         card=notice.card,
         rows=notice.rows,
         buttons=build_answer_buttons(addressed_notice) if rsvp_token else open_buttons,

@@ -5,6 +5,7 @@ from uuid import UUID
 from regulars.context import get_now
 from regulars.domain.date_labels import format_time_and_venue
 from regulars.domain.enums import NotificationType, OutboxKind
+from regulars.domain.group_emojis import select_group_emoji
 from regulars.domain.revisions import TimeAndVenue
 from regulars.models import Group, OutboxEvent
 from regulars.services.accounts.recipients import Recipient, load_former_member
@@ -16,6 +17,8 @@ EVENT_STATUS = NotificationType.EVENT_STATUS
 def load_deleted_group_context(event: OutboxEvent) -> NoticeContext:
     values = event.payload["group"]
     group = Group(id=UUID(values["id"]), name=values["name"], time_zone=values["time_zone"])
+    # An event that an earlier release enqueued has no emoji.
+    group.emoji = values.get("emoji") or select_group_emoji(group.name)
     members = load_former_member(UUID(event.payload["user_id"]), EVENT_STATUS)
     return NoticeContext(event, EVENT_STATUS, group, None, members, get_now())
 

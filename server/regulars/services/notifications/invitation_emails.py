@@ -9,6 +9,7 @@ from regulars.models import Group, User, db
 from regulars.services.accounts.suspensions import is_address_suspended
 from regulars.services.groups.email_invitations import build_invitation_url, find_pending_invitation
 from regulars.services.groups.invitation_limits import build_opt_out_url, has_opted_out
+from regulars.services.media.group_pictures import build_group_picture
 from regulars.services.notifications.emails import EmailContent, render_email
 from regulars.services.notifications.notices import EmailButton
 
@@ -30,6 +31,7 @@ def compose_invitation_email(payload: dict[str, Any]) -> Email | None:
         heading=f"Join {group.name}",
         introduction=f"{admin.display_name} organises {group.name} on Regulars. Join to see "
         "what’s coming up, and to say whether you’re in. You need no app and no password.",
+        picture=build_group_picture(group),
         buttons=[EmailButton("See the invitation", build_invitation_url(invitation))],
         footer=f"This link is just for you and works for {INVITATION_LIFETIME_DAYS} days, so "
         "don’t forward it. You get no event emails from this group unless you join.",

@@ -9,6 +9,7 @@ from regulars.adapters.mail import Email
 from regulars.context import build_public_url
 from regulars.domain.enums import Role
 from regulars.models import Group, Membership, User, db
+from regulars.services.media.group_pictures import build_group_picture
 from regulars.services.notifications.emails import EmailContent, render_email
 from regulars.services.notifications.notices import EmailButton
 
@@ -39,6 +40,7 @@ def compose_admin_role_email(payload: dict[str, Any]) -> Email | None:
         subject=f"You’re now an admin of {group.name}",
         heading="You’re now an admin",
         introduction=f"{cause} Admins change events, invite people and manage the members.",
+        picture=build_group_picture(group),
         buttons=[EmailButton("Open the group", members_url)],
         footer="Don’t want the role? Under Members, make someone else an admin and step down.",
     )

@@ -17,7 +17,7 @@ from regulars.domain.enums import Status
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.roster import compute_remaining_capacity, format_roster_label
 from regulars.domain.shortfalls import is_short
-from regulars.domain.status import ANSWERABLE_STATUSES, compute_status
+from regulars.domain.status import compute_status
 from regulars.domain.venues import build_directions_url
 from regulars.models import Group, Occurrence
 
@@ -42,13 +42,21 @@ class OccurrenceCard:
     roster_count: int
     threshold: int
     roster_label: str
-    roster_hint: str
+    # "2 more to confirm · 6 of 14 spots left", or empty.
+    roster_details: str
     # "at 16:00", or empty unless the occurrence is short and has a decision to come.
     decision_label: str
     is_full: bool
     price: PriceLabels | None
     # None without a threshold.
     progress_percent: int | None
+
+    @property
+    def roster_hint(self) -> str:
+        """The caption of `roster_label`, which is never empty."""
+        if self.status is Status.COMPLETED:
+            return "Final count"
+        return self.roster_details or ("In so far" if self.roster_count else "No one’s in yet")
 
 
 def build_occurrence_card(
@@ -82,7 +90,7 @@ def build_occurrence_card(
         roster_count=roster_count,
         threshold=threshold,
         roster_label=format_roster_label(roster_count, threshold),
-        roster_hint=describe_roster(occurrence, status, decision_label),
+        roster_details=describe_roster(occurrence, status, decision_label),
         decision_label=decision_label,
         is_full=compute_remaining_capacity(occurrence.capacity, roster_count) == 0,
         progress_percent=min(100, 100 * roster_count // threshold) if threshold > 0 else None,
@@ -114,23 +122,32 @@ def format_decision_time(occurrence: Occurrence, now: datetime, style: DateStyle
 
 
 def describe_roster(occurrence: Occurrence, status: Status, decision_label: str) -> str:
-    if status not in ANSWERABLE_STATUSES:
-        return "in"
-    hints = []
-    if status is Status.CONFIRMED:
-        hints.append("It’s on")
-    elif occurrence.roster_count < occurrence.threshold:
-        hints.append(f"{occurrence.threshold - occurrence.roster_count} more to confirm")
-    else:
-        hints.append("in")
-    if decision_label:
-        hints.append(f"Decides {decision_label}")
-    remaining_capacity = compute_remaining_capacity(occurrence.capacity, occurrence.roster_count)
+    """Use the wording of the app's `formatRosterSummary`."""
+    threshold = occurrence.threshold
+    if status is Status.SCHEDULED and threshold > 0:
+        return f"Needs {threshold} to confirm"
+    if status in (Status.CANCELLED, Status.COMPLETED):
+        return ""
+    shortfall = threshold - occurrence.roster_count
+    parts = [
+        status is Status.CONFIRMED and "It’s on",
+        status is Status.OPEN and shortfall > 0 and f"{shortfall} more to confirm",
+        decision_label and f"Decides {decision_label}",
+        describe_capacity(occurrence),
+    ]
+    return " · ".join(part for part in parts if part)
+
+
+def describe_capacity(occurrence: Occurrence) -> str:
+    capacity, waitlist_count = occurrence.capacity, occurrence.waitlist_count
+    remaining_capacity = compute_remaining_capacity(capacity, occurrence.roster_count)
+    if remaining_capacity is None:
+        return ""
     if remaining_capacity == 0:
-        hints.append("Full")
-    elif remaining_capacity is not None:
-        hints.append(f"{format_count(remaining_capacity, 'spot')} left")
-    return " · ".join(hints)
+        label = "Full"
+    else:
+        label = "1 spot left" if capacity == 1 else f"{remaining_capacity} of {capacity} spots left"
+    return f"{label} · {waitlist_count} waiting" if waitlist_count > 0 else label
 
 
 def format_count(count: int, noun: str) -> str:

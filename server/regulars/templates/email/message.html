@@ -1,8 +1,9 @@
 {#- Tables and inline styles, which every mail client renders. The classes add the dark theme.
-    Nothing is loaded from a server, so opening the email tells nobody. -#}
+    Only a group's photo is loaded from a server. Its URL is the same for every recipient, so the
+    request identifies none of them, and a client that blocks it shows the emoji. -#}
 {%- set table %}role="presentation" width="100%" cellpadding="0" cellspacing="0"{% endset -%}
 {%- set chip_colors = {"confirmed": ("#1E6B34", "#E2F2E4"), "cancelled": ("#B42318", "#FDE7E4")} -%}
-{%- set card = content.card -%}
+{%- set card, picture = content.card, content.picture -%}
 <!doctype html>
 <html lang="en">
 <head>
@@ -16,6 +17,7 @@
 .page { background: #11140E !important; }
 .surface { background: #1C2118 !important; }
 .muted { background: #2A3024 !important; }
+.soft { background: #2C3612 !important; }
 .inverse { background: #2A3320 !important; }
 .progress { background: #CDEB4B !important; }
 .primary { color: #F2F2EA !important; }
@@ -30,7 +32,14 @@
 <table {{ table }} style="max-width:480px;table-layout:fixed"><tr>
 <td class="primary" style="font-family:Manrope,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;font-size:15px;line-height:21px;color:#1D2418;text-align:left;word-break:break-word">
 <p style="margin:0 0 24px;font-size:18px;font-weight:700"><span aria-hidden="true" style="display:inline-block;width:32px;margin-right:8px;border-radius:10px;background:#CDEB4B;color:#1D2418;line-height:32px;text-align:center">✓</span>Regulars</p>
-<h1 style="margin:0 0 8px;font-size:27px;line-height:32px;letter-spacing:-0.5px">{{ content.heading }}</h1>
+<table {{ table }} style="margin-bottom:{{ 12 if picture else 8 }}px;table-layout:fixed"><tr>
+{%- if picture %}
+<td width="64"><div aria-hidden="true" class="soft" style="width:52px;height:52px;overflow:hidden;border-radius:16px;background:#EDF6C4;font-size:28px;line-height:52px;text-align:center">
+{%- if picture.photo %}<img src="{{ picture.photo.url }}" alt="{{ picture.emoji }}" width="52" height="52" style="display:block;border:0">{% else %}{{ picture.emoji }}{% endif -%}
+</div></td>
+{%- endif %}
+<td><h1 class="primary" style="margin:0;color:#1D2418;font-size:27px;line-height:32px;letter-spacing:-0.5px">{{ content.heading }}</h1></td>
+</tr></table>
 <p class="secondary" style="margin:0 0 20px;color:#626757;white-space:pre-line">{{ content.introduction }}</p>
 {%- if card %}
 {%- set chip_text, chip_background = chip_colors.get(card.status, ("#1D2418", "#ECE8DE")) %}

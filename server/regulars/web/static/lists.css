@@ -58,5 +58,21 @@ details[open] summary .icon { rotate: 90deg; }
 
 .avatar.own { width: 44px; height: 44px; margin-left: auto; }
 
+.group-picture {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  overflow: hidden;
+  border-radius: 30%;
+  background: var(--accent-soft);
+  font-size: 22px;
+  line-height: 1;
+}
+
+.group-picture.large { width: 64px; height: 64px; font-size: 35px; }
+.group-picture img { width: 100%; height: 100%; }
+
 .amount { flex: none; font-variant-numeric: tabular-nums; font-weight: 700; }
 .amount.credit { color: var(--success); }

@@ -43,7 +43,7 @@ def test_normalize_emoji(text, expected_emoji):
 def test_text_is_refused_as_a_reaction(message, member_client):
     response = put_reaction(member_client, message, "ok")
 
-    assert response.json["error"]["message"] == "A reaction has to be a single emoji"
+    assert response.json["error"]["message"] == "Choose a single emoji"
 
 
 def test_repeated_reaction_changes_nothing(message, member_client):

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { showErrorToast } from '../../../components/show-error-toast';
 import { ActionSheet, Avatar, IconCircle, Spinner, Touchable } from '../../../components/ui';
-import { usePickImage } from '../usePickImage';
+import { usePickImage } from '../../../contexts/usePickImage';
 import { useSession } from '../../../contexts/session';
 import { usePaywall } from '../../premium/usePaywall';
 import { removeAvatar, uploadAvatar } from '../api';

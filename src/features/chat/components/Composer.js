@@ -15,7 +15,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
-import { usePickImage } from '../../account/usePickImage';
+import { usePickImage } from '../../../contexts/usePickImage';
 import { isAdmin } from '../../groups/permissions';
 import { getChatPath, getNewPollPath } from '../../groups/routes';
 import { getSenderName } from '../message-text';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../../components/ui';
-import { joinClassNames } from '../../../lib/class-names';
+import { EMOJI_CELL_CLASS_NAME, EmojiGrid } from '../../../components/EmojiGrid';
+import { Icon, Touchable } from '../../../components/ui';
 
 // Fully qualified, as the server stores them.
 const QUICK_EMOJIS = '👍 ❤️ 😂 🙌 😮'.split(' ');
@@ -12,39 +12,21 @@ const ALL_EMOJIS = [
   ...'😢 👎 👏 🙏 💪 🔥 🎉 😍 😅 🤔 👀 💯 ✅ ❌ ⏰ ☀️ 🌧️ ☕ 🍻 🍕 ⚽ 🏃 🎲 📚 🏆'.split(' '),
 ];
 
-// NativeWind rounds a sixth up to 16.67%, which would wrap the last cell of each row.
-const CELL_CLASS_NAME = 'h-12 w-[16.6%] items-center justify-center';
-
 export function ReactionPicker({ isSelected, onSelect }) {
   const { t } = useTranslation('chat');
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <View className="flex-row flex-wrap rounded-card bg-surface p-2">
-      {(isExpanded ? ALL_EMOJIS : QUICK_EMOJIS).map((emoji) => (
-        <Touchable
-          key={emoji}
-          role="checkbox"
-          aria-checked={isSelected(emoji)}
-          aria-label={t('menu.react', { emoji })}
-          className={CELL_CLASS_NAME}
-          onPress={() => onSelect(emoji)}
-        >
-          <View
-            className={joinClassNames(
-              'h-11 w-11 items-center justify-center rounded-full border',
-              isSelected(emoji) ? 'border-accentText bg-accentSoft' : 'border-transparent',
-            )}
-          >
-            <Text variant="title" allowFontScaling={false}>
-              {emoji}
-            </Text>
-          </View>
-        </Touchable>
-      ))}
+    <EmojiGrid
+      emojis={isExpanded ? ALL_EMOJIS : QUICK_EMOJIS}
+      role="checkbox"
+      getLabel={(emoji) => t('menu.react', { emoji })}
+      isSelected={isSelected}
+      onSelect={onSelect}
+    >
       {!isExpanded && (
         <Touchable
           aria-label={t('menu.moreReactions')}
-          className={CELL_CLASS_NAME}
+          className={EMOJI_CELL_CLASS_NAME}
           onPress={() => setIsExpanded(true)}
         >
           <View className="h-9 w-9 items-center justify-center rounded-full bg-surfaceMuted">
@@ -52,6 +34,6 @@ export function ReactionPicker({ isSelected, onSelect }) {
           </View>
         </Touchable>
       )}
-    </View>
+    </EmojiGrid>
   );
 }

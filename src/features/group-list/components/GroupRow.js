@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Badge, ListRow } from '../../../components/ui';
+import { Badge, ListRow } from '../../../components/ui';
 import { formatDay } from '../../../lib/dates';
-import { getGroupInitials } from '../../../lib/initials';
 import { useCurrentMinute } from '../../../lib/useCurrentMinute';
 import { formatResumeDate } from '../../breaks/break-text';
 import { useFailedMessageCount } from '../../chat';
+import { GroupPicture } from '../../groups/components/GroupPicture';
 import { openGroup } from '../../groups/routes';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { StatusChip } from '../../occurrences/components/StatusChip';
@@ -69,7 +69,7 @@ export function GroupRow({ group }) {
     <ListRow
       title={name}
       subtitle={subtitle}
-      leading={<Avatar id={id} initials={getGroupInitials(name)} />}
+      leading={<GroupPicture picture={group.picture} />}
       trailing={nextOccurrence && <OccurrenceState occurrence={nextOccurrence} />}
       onPress={() => openGroup(id)}
     >

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Icon, selectTitleVariant, Text } from '../../../components/ui';
+import { GroupPicture } from '../../groups/components/GroupPicture';
 
 function FactRow({ icon, label }) {
   return (
@@ -14,15 +15,15 @@ function FactRow({ icon, label }) {
   );
 }
 
-/** `leading` stands above the group's name, and `children` below it. */
-export function InvitationCard({ invitation, overline, leading, children }) {
+/** `children` stand below the group's name. */
+export function InvitationCard({ invitation, overline, children }) {
   const { t } = useTranslation('groups');
-  const { groupName, memberCount, scheduleLabels = [] } = invitation;
+  const { groupName, picture, memberCount, scheduleLabels = [] } = invitation;
 
   return (
     <Card variant="inverse">
       <View className="gap-3 p-1">
-        {leading}
+        <GroupPicture picture={picture} size={56} />
         <View className="gap-1">
           <Text variant="overline" tone="highlight">
             {overline}

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, LinkedText, ListCard, ListRow } from '../../../components/ui';
-import { getGroupInitials } from '../../../lib/initials';
+import { LinkedText, ListCard, ListRow } from '../../../components/ui';
 import { InvitationCard } from './InvitationCard';
 
 const BENEFIT_ICONS = { rsvp: 'check', roster: 'users', chat: 'message-circle' };
 
 export function InvitationDetails({ invitation }) {
   const { t } = useTranslation('invitations');
-  const { groupName, description, joinedGroupId } = invitation;
+  const { description, joinedGroupId } = invitation;
 
   return (
     <>
       <InvitationCard
         invitation={invitation}
         overline={t(joinedGroupId ? 'invitation.alreadyMember' : 'invitation.invited')}
-        leading={<Avatar initials={getGroupInitials(groupName)} size={56} tone="accent" />}
       >
         {description ? <LinkedText tone="onInverseSecondary">{description}</LinkedText> : null}
       </InvitationCard>

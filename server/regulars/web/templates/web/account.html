@@ -1,6 +1,6 @@
 {% extends "web/base.html" %}
 {% from "web/breaks.html" import break_row %}
-{% from "web/components.html" import app_offer, icon, list_row %}
+{% from "web/components.html" import group_picture, app_offer, icon, list_row %}
 {% from "web/forms.html" import csrf_field, name_field %}
 {% block title %}Your account{% endblock %}
 
@@ -81,6 +81,7 @@
     <ul class="card list">
       {% for access in accesses %}
         <li class="list-row">
+          {{ group_picture(build_group_picture(access.group)) }}
           <span class="grow">{{ access.group.name }}<span class="caption">{{ access.role | capitalize }}{{ " · Read-only without Premium" if access.is_read_only }}</span></span>
           <a class="button compact" href="{{ url_for('.show_leave_form', group_id=access.group.id) }}" aria-label="Leave {{ access.group.name }}">Leave</a>
         </li>

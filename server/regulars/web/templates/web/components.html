@@ -43,6 +43,10 @@
   {% else %}<span class="avatar" aria-hidden="true">{{ person_name | format_initials }}</span>{% endif %}
 {% endmacro %}
 
+{% macro group_picture(picture, size="") %}
+  <span class="group-picture {{ size }}" aria-hidden="true">{% if picture.photo %}<img src="{{ picture.photo.url }}" alt="">{% else %}{{ picture.emoji }}{% endif %}</span>
+{% endmacro %}
+
 {# A row of a "card list". Without `url` it only informs. #}
 {% macro list_row(icon_name, title, hint, url=none) %}
   <{{ "a" if url else "div" }} class="list-row"{{ {"href": url} | xmlattr }}>
@@ -71,6 +75,7 @@
 
 {% macro invitation_card(invitation, overline) %}
   <section class="card inverse">
+    {{ group_picture(invitation.picture, "large") }}
     <div>
       <p class="overline">{{ overline }}</p>
       <h1>{{ invitation.group_name }}</h1>

@@ -5,6 +5,7 @@
 {% block head %}
   <meta property="og:title" content="Join {{ invitation.group_name }} on Regulars">
   <meta property="og:description" content="See what’s coming up and answer with one tap.">
+  {% if invitation.picture.photo %}<meta property="og:image" content="{{ invitation.picture.photo.url }}">{% endif %}
 {% endblock %}
 {% block content %}
   {{ invitation_card(invitation, invitation.inviter_name ~ " invites you to" if invitation.inviter_name else "You’re invited to") }}

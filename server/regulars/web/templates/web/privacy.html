@@ -6,7 +6,7 @@
   <h2>What we store</h2>
   <ul>
     <li><strong>Account:</strong> your email address and whether it is confirmed, a new address until you confirm it, your name, a hash of your password, your theme, your phone’s language, region and 12- or 24-hour setting, with which we write dates to you, your profile photo if you add one, when you signed up, and your signed-in sessions, in the app or a browser, and their open connections. When you ask for a link to join or sign in, we keep the address, the name you typed and the page it leads to until the link is used or has expired.</li>
-    <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, the number after your name if someone in the group had it first, and the events that admins set up.</li>
+    <li><strong>Groups:</strong> the groups you created, belong to or were removed from, with your role and the date you joined, the number after your name if someone in the group had it first, and the events that admins set up. A group’s emoji or photo belongs to the group: we don’t record who chose it, and it stays until an admin replaces it or the group is deleted.</li>
     <li><strong>Invitations:</strong> when an admin invites you by email, your address, the name they entered, who invited you and when. We erase your name and address when you join, when the invitation is withdrawn, or after {{ invitation_lifetime_days }} days; a hash of a withdrawn address stays until then, to limit repeats. If you stop invitations with the link in one, we keep a hash of your address so that we send no more. We don’t keep the list or file that an admin adds people from.</li>
     <li><strong>Name-only members:</strong> a name that an admin added, with the answers and attendance that admins record for it, until the group is deleted. If that’s you, ask an admin for your personal link: it moves the record to an account of yours, which you can export or delete.</li>
     <li><strong>Answers:</strong> In or Out, with your guests, note and waitlist position; the attendance that admins record; and a flag for repeated no-shows that follows from it.</li>
@@ -27,7 +27,7 @@
   <ul>
     <li>Members of your groups see your name, photo, role, answers, messages and any location you share. They never see your email address.</li>
     <li>Members see what you vote for in a poll. Admins see whether you have seen the pinned announcement: that is, whether you read the chat that far, opened it in the app or pressed “I’ve seen this”. Our emails have no tracking pixels. Anyone to whom you forward a poll’s or an announcement’s email can vote or confirm as you.</li>
-    <li>Anyone who has a group’s invite link sees its name, description, schedule and size, and the name of one admin.</li>
+    <li>Anyone who has a group’s invite link sees its name, emoji or photo, description, schedule and size, and the name of one admin. A group’s emails load its photo from our server, at an address that is the same for everyone, so it doesn’t tell us who opened one.</li>
     <li>Admins also see your attendance, the no-show flag, whether notifications can reach you, and reported messages. They can export the member list, which has no email addresses.</li>
     <li>Admins see your away dates, and whether you chose Only if needed. Once an event has opened, other members see that your answer is automatic, or that you are away.</li>
     <li>Only you and the group’s admins see your balance and its entries. Admins can export them.</li>

@@ -4,10 +4,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { userStorage } from '../../api/user-storage';
-import { showToast, useConfirm } from '../../components/ui';
-import { useAdapters } from '../../contexts/adapters';
-import { i18n } from '../../i18n';
+import { userStorage } from '../api/user-storage';
+import { showToast, useConfirm } from '../components/ui';
+import { useAdapters } from './adapters';
+import { i18n } from '../i18n';
 
 // Holds `{ path, options }` while the picker is open, because Android may end the app meanwhile.
 const PICK_REQUEST_KEY = 'pickRequest';
