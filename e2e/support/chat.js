@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
-const PICTURE_PATH = fileURLToPath(
+export const PICTURE_PATH = fileURLToPath(
   new URL('../../server/regulars/data/gifs/goal.gif', import.meta.url),
 );
 

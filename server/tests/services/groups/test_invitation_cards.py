@@ -14,6 +14,7 @@ def get_card(anonymous_client):
 def test_card_names_the_group_without_a_session(group, admin, get_card):
     assert get_card(group.invite_code).json == {
         "groupName": group.name,
+        "picture": {"emoji": "⚽", "photo": None},
         "inviterName": admin.display_name,
         "memberCount": 1,
         "scheduleLabels": [],
@@ -28,7 +29,8 @@ def test_card_reveals_only_what_the_web_page_shows(
     page_text = create_browser().visit(f"/join/{group.invite_code}").text
 
     (schedule_label,) = card.pop("scheduleLabels")
-    for value in [schedule_label, *card.values()]:
+    emoji = card.pop("picture")["emoji"]
+    for value in [schedule_label, emoji, *card.values()]:
         assert str(value) in page_text
 
 

@@ -188,7 +188,7 @@ def test_group_list_has_the_picture(save_photo, member_client):
     assert member_client.get("/groups").json["items"][0]["picture"]["photo"] == photo
 
 
-@pytest.mark.parametrize("subpath", ["", "/card"])
+@pytest.mark.parametrize("subpath", ["", "/card?languageTag=en-GB"])
 def test_invitation_has_the_picture(group, save_photo, new_client, subpath):
     photo = save_photo()
 

@@ -89,7 +89,7 @@ def test_poll_is_emailed_to_a_member_without_chat_emails(
     create_poll(admin_client, group, dateOptions=dates, deadline=build_date("2027-01-15", "18:00"))
 
     [email] = flush_emails()
-    assert "Pick one: Fri 22 Jan · 19:30\nSat 23 Jan · 19:30" in get_body(email).replace("\r", "")
+    assert "Pick one\nFri 22 Jan · 19:30\nSat 23 Jan · 19:30" in get_body(email).replace("\r", "")
     assert "Closes: Fri 15 Jan, 18:00" in get_body(email)
 
 

@@ -59,10 +59,13 @@ def test_text_starts_with_the_emoji(receive_text):
 @pytest.mark.parametrize(
     ("fields", "expected_line"),
     [
-        ({"threshold": 4}, "In: 0/4 (4 more to confirm)"),
-        ({"threshold": 4, "capacity": 14}, "In: 0/4 (4 more to confirm · 14 of 14 spots left)"),
-        ({"threshold": 0, "capacity": 1}, "In: 0 (1 spot left)"),
-        ({"threshold": 0}, "In: 0"),
+        ({"threshold": 4}, "People in: 0/4 (4 more to confirm)"),
+        (
+            {"threshold": 4, "capacity": 14},
+            "People in: 0/4 (4 more to confirm · 14 of 14 spots left)",
+        ),
+        ({"threshold": 0, "capacity": 1}, "People in: 0 (1 spot left)"),
+        ({"threshold": 0}, "People in: 0"),
     ],
 )
 def test_status_and_count_have_their_own_lines(receive_text, fields, expected_line):

@@ -5,7 +5,7 @@ from alembic import op
 
 from regulars.domain.group_emojis import select_group_emoji
 
-revision = "9001"
+revision = "0032"
 down_revision = "0031"
 
 
