@@ -26,7 +26,8 @@ test('a group with a photo', async ({ api, mailbox, openApp, capture, captureWeb
 
   await api.createSeries(admin, group, { rsvpLeadDays: 14, threshold: 4, capacity: 14 });
   const { html } = await mailbox.waitForMessage(member.email, /^Are you in/);
-  await page.goto('about:blank');
+  // Chromium lets only a page on the loopback address load an image from it.
+  await page.goto(new URL('/health', group.inviteUrl).href);
   await page.setContent(html);
   await capture('email-group-photo', { page, fullPage: true, includeNarrow: true });
 

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
 import { Icon, IconCircle } from './Icon';
+import { useIsReadOnly } from './read-only';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -61,9 +62,10 @@ export function ListRow({
   ...containerProps
 }) {
   const { fontScale } = useWindowDimensions();
+  const isReadOnly = useIsReadOnly();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
-  const hasChevron = showChevron ?? (isPressable && !trailing && !badges);
+  const hasChevron = showChevron ?? (isPressable && !isReadOnly && !trailing && !badges);
   return (
     <Container
       className={joinClassNames('min-h-[52px] flex-row items-center gap-3', className)}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { joinClassNames } from '../../lib/class-names';
 import { IconButton } from './IconButton';
 import { selectTitleVariant, Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 /** Return a function that goes back, or to `/` when a deep link left no history. */
 export function useGoBack() {
@@ -18,6 +19,7 @@ export function useGoBack() {
   };
 }
 
+/** `leading` is a picture before the title. Large text needs its width, and omits it. */
 export function ScreenHeader({
   title,
   overline,
@@ -29,6 +31,7 @@ export function ScreenHeader({
 }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-center gap-2.5 px-4 pb-3 pt-2.5">
       {showBack && (
@@ -38,7 +41,7 @@ export function ScreenHeader({
           onPress={onBack ?? goBack}
         />
       )}
-      {leading}
+      {!isLargeText && leading}
       <View className={joinClassNames('flex-1', !showBack && 'pl-1')}>
         {overline ? (
           <Text
@@ -54,7 +57,7 @@ export function ScreenHeader({
         {title ? (
           <Text
             role="heading"
-            variant={selectTitleVariant(title)}
+            variant={leading ? 'heading' : selectTitleVariant(title)}
             numberOfLines={2}
             className="text-left"
           >

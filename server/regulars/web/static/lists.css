@@ -67,6 +67,7 @@ details[open] summary .icon { rotate: 90deg; }
   overflow: hidden;
   border-radius: 30%;
   background: var(--accent-soft);
+  font-family: "Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji", sans-serif;
   font-size: 22px;
   line-height: 1;
 }

@@ -7,7 +7,7 @@ import { findEmoji } from '../../../lib/initials';
 
 // Fully qualified, as the server stores them.
 const SUGGESTED_EMOJIS =
-  '⚽ 🏀 🏐 🎾 🏸 🏓 🏉 🏏 🏃 🚴 🏊 🥾 🧘 💪 📚 🎲 🃏 🧠 🎤 🎸 🎨 🍝 ☕ 🍻'.split(' ');
+  '⚽ 🏀 🏐 🎾 🏸 🏓 🏉 🏏 🏃 🚴 🏊 🥾 🧘 💪 📚 🎲 🎮 🧠 🎤 🎸 🎨 🍝 🍷 🍻'.split(' ');
 
 function EmojiInput({ onSelect }) {
   const { t } = useTranslation('groups', { keyPrefix: 'picture' });
