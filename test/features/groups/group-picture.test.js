@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import {
   advanceTime,
@@ -22,6 +23,9 @@ const PHOTO_PICTURE = { emoji: '⚽', photo: PHOTO };
 const ADMIN_FIELDS = { role: 'admin', series: [buildSeries()] };
 const DECORATIVE = { includeHiddenElements: true };
 
+const setFontScale = (fontScale) =>
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
 const renderEditForm = (groupFields, handlers) =>
   renderGroup(
     { ...ADMIN_FIELDS, ...groupFields },
@@ -37,6 +41,8 @@ const renderEditForm = (groupFields, handlers) =>
 
 const getSavedValues = (app) => app.server.getRequests(SAVE_ROUTE)[0].body;
 
+beforeEach(() => setFontScale(1));
+
 async function selectEmoji(emoji) {
   await pressButton(/Group picture/);
   await userEvent.press(screen.getByRole('radio', { name: emoji }));
@@ -49,6 +55,14 @@ async function choosePhoto() {
   await advanceTime(SHEET_DISMISSAL_MS);
   await settleApp();
 }
+
+test('the header leaves its width to the name with large text', async () => {
+  setFontScale(2);
+
+  await renderGroup({ picture: { emoji: '🦉', photo: null } });
+
+  expect(screen.queryByText('🦉', DECORATIVE)).not.toBeOnTheScreen();
+});
 
 test('the header shows the emoji', async () => {
   await renderGroup({ picture: { emoji: '🦉', photo: null } });

@@ -5,8 +5,8 @@ from alembic import op
 
 from regulars.domain.group_emojis import select_group_emoji
 
-revision = "0032"
-down_revision = "0031"
+revision = "0034"
+down_revision = "0033"
 
 
 def upgrade() -> None:
