@@ -100,6 +100,13 @@ test('a claim, its rejection and a credit', async ({ api, openApp, capture }) =>
   await waitForText(page, correction.note);
   await capture('own-balance-credit');
 
+  await putClaim(api, member, group, 550);
+  await page.goto(`/groups/${group.id}`);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Leave group');
+  await waitForText(page, /stays in the group’s book/);
+  await capture('leave-with-credit');
+
   await api.post(formerMember, `/groups/${group.id}/leave`);
   await api.delete(deletedMember, '/me');
   const adminPage = await openApp(admin, `/groups/${group.id}/balances`);
@@ -110,6 +117,9 @@ test('a claim, its rejection and a credit', async ({ api, openApp, capture }) =>
   await pressButton(adminPage, 'Change the cost');
   await waitForText(adminPage, /recalculated/);
   await capture('event-past-cost');
+  await adminPage.goto(`/events/${occurrence.id}/attendance`);
+  await waitForText(adminPage, /what people owe/);
+  await capture('attendance-with-cost');
 });
 
 test('balances in every state', async ({ api, openApp, capture }) => {

@@ -1,3 +1,4 @@
+import { completeOccurrence } from '../support/attendance.js';
 import { emulateFontScale } from '../support/font-scale.js';
 import { expect } from '../support/fixtures.js';
 import { createFullRoster, createLineup } from '../support/teams.js';
@@ -68,6 +69,21 @@ test('teams for a member', async ({ api, openApp, capture }) => {
   await api.post(admin, `/occurrences/${occurrence.id}/cancel`, {});
   await expect(page.getByRole('heading', { name: 'This event is cancelled' })).toBeVisible();
   await capture('teams-cancelled');
+});
+
+test('teams with too few people, and after the event', async ({ api, openApp, capture }) => {
+  const content = await api.createOpenOccurrence({ memberCount: 1 });
+  const { admin, members, occurrence } = content;
+  const page = await openApp(admin, getTeamsPath(content));
+  await expect(page.getByText('Not enough people yet')).toBeVisible();
+  await capture('teams-too-few');
+
+  await Promise.all([admin, ...members].map((user) => api.putRsvp(user, occurrence)));
+  await createLineup(api, content);
+  await completeOccurrence(occurrence);
+  await page.goto(`/events/${occurrence.id}`);
+  await expect(page.getByText(/^Your team was/)).toBeVisible();
+  await capture('event-past-team');
 });
 
 test('teams with long names', async ({ api, openApp, capture }) => {

@@ -38,6 +38,7 @@ class AttendanceSheetView(Schema):
     title: str
     local_starts_at: WallClockDateTime
     is_saved: bool
+    has_cost: bool = Field(description="Saving fixes or recalculates the shares.")
     is_not_held: bool
     is_read_only: bool
     entries: list[AttendanceEntry] = Field(

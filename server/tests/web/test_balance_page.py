@@ -130,3 +130,17 @@ def test_leave_page_names_the_debt_that_stays(group, member_browser, balance_pat
     member_browser.visit(f"/account/groups/{group.id}/leave")
 
     assert "You owe £5.50. That stays in the group’s book" in member_browser.text
+
+
+def test_entry_of_another_year_names_the_year(builder, group, admin_client, member, member_browser):
+    charge_members(builder, group, admin_client, [member], 900, days_ago=365)
+
+    assert "Sat 10 Jan 2026 £9.00" in member_browser.visit(f"/groups/{group.id}/balance").text
+
+
+def test_payment_link_can_be_followed(group, admin_client, member_browser, balance_path):
+    put_cost_settings(admin_client, group, paymentInstructions="Pay at https://pay.example/sam.")
+
+    link = member_browser.visit(balance_path).list_controls()["https://pay.example/sam"]
+
+    assert link["href"] == "https://pay.example/sam"

@@ -35,6 +35,12 @@ test('closes after saving without asking to discard', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
+test('says that saving changes balances if the event has a cost', async () => {
+  await renderSheet({ ...buildSheet([true]), hasCost: true });
+
+  expect(await screen.findByText(/saving updates what people owe/)).toBeOnTheScreen();
+});
+
 test('shows the saved marks for correction', async () => {
   await renderSheet(buildSheet([true, false]));
 

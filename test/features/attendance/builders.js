@@ -18,6 +18,7 @@ export const buildSheet = (attendedValues, overrides) => ({
   groupId: GROUP_ID,
   title: 'Five-a-side',
   localStartsAt: '2027-01-05T19:00:00',
+  hasCost: false,
   isSaved: attendedValues.some((attended) => attended !== null),
   isNotHeld: false,
   isReadOnly: false,

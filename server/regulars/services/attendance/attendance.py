@@ -55,6 +55,7 @@ def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
         title=occurrence.title,
         local_starts_at=convert_to_local(occurrence.starts_at, access.group.time_zone),
         is_saved=occurrence.attendance_saved_at is not None,
+        has_cost=occurrence.cost_minor is not None,
         is_not_held=occurrence.is_not_held,
         is_read_only=access.is_read_only,
         entries=[

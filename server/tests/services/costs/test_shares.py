@@ -19,6 +19,13 @@ def test_nobody_owes_before_attendance_is_saved(builder, group, member, get_owed
     assert get_owed(member) == [0]
 
 
+@pytest.mark.parametrize(("cost_minor", "expected"), [(6000, True), (None, False)])
+def test_sheet_says_whether_saving_charges(builder, group, admin_client, cost_minor, expected):
+    occurrence = create_past_occurrence(builder, group, cost_minor=cost_minor)
+
+    assert admin_client.get(f"/occurrences/{occurrence.id}/attendance").json["hasCost"] is expected
+
+
 def test_shares_sum_to_an_indivisible_total(admin, member, other_member, charge, get_owed):
     charge([admin, member, other_member], 1000)
 

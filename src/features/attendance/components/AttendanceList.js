@@ -16,7 +16,7 @@ const MIN_SEARCHABLE_COUNT = 7;
 /** The totals, the unlisted attendances and the roster. `draft` is from `useAttendanceDraft`. */
 export function AttendanceList({ sheet, draft, onAddAttendee, onRefresh }) {
   const { t } = useTranslation('attendance', { keyPrefix: 'sheet' });
-  const { isReadOnly, isSaved } = sheet;
+  const { isReadOnly, isSaved, hasCost } = sheet;
   const { entries, attendedCount, noShowCount } = draft;
   const [searchText, setSearchText] = useState('');
   const [unlistedMatches, rosterMatches] = useMemo(
@@ -24,6 +24,9 @@ export function AttendanceList({ sheet, draft, onAddAttendee, onRefresh }) {
     [entries, searchText],
   );
   const hasRosterMatches = rosterMatches.length > 0;
+  const hints = [!isSaved && hasRosterMatches && t('unsavedHint'), hasCost && t('costHint')].filter(
+    Boolean,
+  );
 
   const renderRow = (entry, key) => (
     <AttendanceRow
@@ -64,9 +67,7 @@ export function AttendanceList({ sheet, draft, onAddAttendee, onRefresh }) {
           )}
         </ListCard>
       )}
-      {!isSaved && !isReadOnly && hasRosterMatches && (
-        <Banner tone="info" message={t('unsavedHint')} />
-      )}
+      {!isReadOnly && hints.length > 0 && <Banner tone="info" message={hints.join(' ')} />}
       {hasRosterMatches && (
         <SectionLabel trailing={!isReadOnly && markAllChip}>{t('listLabel')}</SectionLabel>
       )}

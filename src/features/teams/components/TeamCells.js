@@ -54,8 +54,9 @@ export function PlayerCell({ item, teamName, isSelected, onPress }) {
 
   return (
     <Container
+      // Two lines fit too: the list ignores a 1-point change of height, which shows as a gap.
       className={joinClassNames(
-        '-mx-2 min-h-12 grow flex-row items-center gap-2 rounded-field px-2 py-1',
+        '-mx-2 min-h-[52px] grow flex-row items-center gap-2 rounded-field px-2 py-1',
         isSelected && 'bg-accentSoft',
       )}
       {...buttonProps}

@@ -7,7 +7,7 @@
 
 {% macro entry_row(entry) %}
   {% set details = [
-    entry.occurred_at | format_date(build_page_date_style(group.time_zone, user)),
+    entry.local_occurred_at.date() | format_day(get_local_today(group.time_zone), build_page_date_style(group.time_zone, user)),
     "No-show" if entry.is_no_show,
     entry.guests | format_count("guest") if entry.guests,
     "by " ~ entry.recorded_by_name if entry.recorded_by_name,
@@ -35,7 +35,7 @@
     {{ notice("An admin couldn’t find your payment of " ~ amount(claim.amount_minor) ~ ". Please check with them.") }}
   {% endif %}
   {% if balance.payment_instructions %}
-    <section class="card list">{{ list_row("credit-card", "How to pay", balance.payment_instructions) }}</section>
+    <section class="card list">{{ list_row("credit-card", "How to pay", balance.payment_instructions | urlize(rel="noreferrer")) }}</section>
   {% elif owed_minor > 0 %}
     <section class="card list">{{ list_row("credit-card", "How to pay", "Ask an admin of the group.") }}</section>
   {% endif %}

@@ -35,7 +35,7 @@
   {% if "offer" in request.args and occurrence.series_id %}{{ standing_offer(occurrence, is_signed_in=true) }}{% endif %}
   {{ occurrence_details(card) }}
   {% with accesses = [access] %}{% include "web/message_rows.html" %}{% endwith %}
-  {{ own_team(occurrence.lineup) }}
+  {{ own_team(occurrence.lineup, card.status == "completed") }}
   {{ team_lists(teams, user.id) }}
   {% if card.status not in ("cancelled", "scheduled") %}{{ roster_lists(occurrence.roster, user.id) }}{% endif %}
   <h2 class="list-heading overline">More</h2>

@@ -1,8 +1,9 @@
 {% from "web/components.html" import avatar, list_row %}
 
-{% macro own_team(lineup) %}
+{% macro own_team(lineup, is_completed) %}
   {% if lineup and lineup.is_published %}
-    {% set title = "You’re in " ~ lineup.my_team_name if lineup.my_team_name else "Teams are out" %}
+    {% set prefix = "Your team was " if is_completed else "You’re in " %}
+    {% set title = prefix ~ lineup.my_team_name if lineup.my_team_name else "Teams are out" %}
     <section class="card list">{{ list_row("users", title, "See the teams", "#teams") }}</section>
   {% endif %}
 {% endmacro %}

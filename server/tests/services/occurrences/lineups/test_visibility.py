@@ -100,6 +100,17 @@ def test_web_page_shows_the_team_with_its_name_as_text(
     assert "<b>Bibs" not in page
 
 
+def test_web_page_names_a_past_team_in_the_past_tense(
+    admin_lineup, member, create_browser, open_occurrence, clock
+):
+    admin_lineup.publish()
+    clock.now = open_occurrence.ends_at
+
+    browser = create_browser(member).visit(f"/events/{open_occurrence.id}")
+
+    assert "Your team was Team" in browser.text
+
+
 def test_cancellation_hides_the_teams(admin_lineup, admin_client, member_lineup, open_occurrence):
     admin_lineup.publish()
 
