@@ -54,7 +54,7 @@ export function PlayerCell({ item, teamName, isSelected, onPress }) {
 
   return (
     <Container
-      // Two lines fit too: the list ignores a 1-point change of height, which shows as a gap.
+      // The minimum height fits two lines, so that most rows are equally high.
       className={joinClassNames(
         '-mx-2 min-h-[52px] grow flex-row items-center gap-2 rounded-field px-2 py-1',
         isSelected && 'bg-accentSoft',

@@ -19,6 +19,8 @@ function buildRows(teams, columnCount) {
 }
 
 const getRowKey = ({ teamIndex, rowIndex }) => `${teamIndex}:${rowIndex}`;
+// The list estimates heights by type. A mixed average is fractional, and leaves gaps between rows.
+const getRowType = ({ rowIndex }) => (rowIndex === 0 ? 'heading' : 'players');
 
 /** A virtualized grid with a card for each team. It is read-only without the two handlers. */
 export function TeamGrid({ teams, activePositions = [], onSelect, onRename, ...listProps }) {
@@ -60,6 +62,7 @@ export function TeamGrid({ teams, activePositions = [], onSelect, onRename, ...l
     <ScreenList
       data={rows}
       keyExtractor={getRowKey}
+      getItemType={getRowType}
       renderItem={renderRow}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       {...listProps}

@@ -9,7 +9,7 @@
   {% else %}
     {{ introduction(none, "Leave " ~ group.name ~ "?", "Your answers for its coming events are withdrawn and its emails stop. You’ll need an invitation to come back.") }}
     {% if owed_minor %}
-      {{ notice(owed_minor | describe_balance(group.currency) ~ ". That stays in the group’s book, where only its admins can then see it.") }}
+      {{ notice(owed_minor | describe_balance(group.currency) ~ ". That stays in the group’s book, where its admins still see it.") }}
     {% endif %}
     <form method="post">{{ csrf_field() }}<button class="button danger">Leave the group</button></form>
   {% endif %}
