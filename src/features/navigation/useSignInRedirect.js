@@ -1,8 +1,19 @@
-import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
+import { router, useIsFocused, useNavigation, useUnstableGlobalHref } from 'expo-router';
+import { findFocusedRoute } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
 import { loadPendingLink, savePendingLink } from '../auth/pending-link';
 import { findInviteCode } from '../invitations/api';
+
+/**
+ * Returns null for the root. Android reads the launch link asynchronously, so `href` is '/' until
+ * the link's screen has rendered, and only the navigation state has its path.
+ */
+function findRequestedHref(href, navigationState) {
+  if (href !== '/') return href;
+  const path = findFocusedRoute(navigationState)?.path?.replace(/^\//, '');
+  return path ? `/${path}` : null;
+}
 
 /** Saves `requestedHref`, if any. An invitation that is still pending replaces Sign in. */
 async function resolveSignedOutPath(requestedHref) {
@@ -14,13 +25,16 @@ async function resolveSignedOutPath(requestedHref) {
 /** Redirects a signed-out user, and saves the requested `href` for after the sign-in. */
 export function useSignInRedirect(isSignedIn) {
   const href = useUnstableGlobalHref();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   // After a sign-out, `href` is the previous screen rather than a deep link.
   const shouldSaveLinkRef = useRef(!isSignedIn);
 
   useEffect(() => {
     if (isSignedIn || !isFocused) return undefined;
-    const requestedHref = shouldSaveLinkRef.current && href !== '/' ? href : null;
+    const requestedHref = shouldSaveLinkRef.current
+      ? findRequestedHref(href, navigation.getState())
+      : null;
     shouldSaveLinkRef.current = false;
     let isCurrent = true;
     resolveSignedOutPath(requestedHref)
@@ -29,5 +43,5 @@ export function useSignInRedirect(isSignedIn) {
     return () => {
       isCurrent = false;
     };
-  }, [isSignedIn, isFocused, href]);
+  }, [isSignedIn, isFocused, href, navigation]);
 }

@@ -57,6 +57,12 @@ def test_occurrence_page_is_the_same_for_an_unknown_id(open_occurrence, browser)
     assert 'href="regulars://events/ID"' in existing_page
 
 
+def test_message_page_offers_no_path_that_the_app_lacks(browser):
+    page = browser.get(f"/messages/{uuid4()}").text
+
+    assert 'href="regulars://"' in page
+
+
 def test_chat_page_opens_the_chat_tab(group, browser):
     page = browser.get(f"/groups/{group.id}?tab=chat").text
 

@@ -19,5 +19,9 @@
     <button class="button primary">Email me a link</button>
     {% if not user %}<p class="caption centered">Not in the group yet? Ask the organiser for an invitation.</p>{% endif %}
   </form>
-  {{ app_offer("" if is_account else next_path[1:], "Open it" if is_account else "Open this " ~ noun ~ " there") }}
+  {% if next_path.startswith(("/events/", "/groups/")) %}
+    {{ app_offer(next_path[1:], "Open this " ~ noun ~ " there") }}
+  {% else %}
+    {{ app_offer("", "Open it") }}
+  {% endif %}
 {% endblock %}
