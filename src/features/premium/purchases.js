@@ -12,10 +12,18 @@ import { redeemReceipt } from './api';
 
 const TRANSACTION_KEY = ['storeTransaction'];
 const UNCONFIRMED_KEY = ['hasUnconfirmedPurchase'];
+const APPROVAL_KEY = ['isAwaitingApproval'];
 
 /** True from a payment until the server accepts or refuses its receipt, across restarts too. */
 export const useHasUnconfirmedPurchase = () =>
   useQuery({ queryKey: UNCONFIRMED_KEY, queryFn: skipToken }).data === true;
+
+/**
+ * True from a `pending` purchase until a receipt grants Premium. It is not persisted, because a
+ * store does not report a declined approval, which would otherwise block purchases for good.
+ */
+export const useIsAwaitingApproval = () =>
+  useQuery({ queryKey: APPROVAL_KEY, queryFn: skipToken, meta: { persist: false } }).data === true;
 
 /** True while a purchase or restore is running, whichever screen started it. */
 export const useIsTransactionPending = () => useIsMutating({ mutationKey: TRANSACTION_KEY }) > 0;
@@ -29,6 +37,7 @@ export function useRedeemEntitlement() {
     try {
       const user = await redeemReceipt({ receipt });
       setUser(user);
+      if (user.premium) queryClient.setQueryData(APPROVAL_KEY, false);
       queryClient.setQueryData(UNCONFIRMED_KEY, false);
       return user;
     } catch (error) {
@@ -72,6 +81,7 @@ function useTransaction(mutationFn) {
 export function usePurchase() {
   const { billing } = useAdapters();
   const { user } = useSession();
+  const queryClient = useQueryClient();
   const redeemEntitlement = useRedeemEntitlement();
   const activateEntitlement = useActivateEntitlement();
 
@@ -90,6 +100,7 @@ export function usePurchase() {
   return useTransaction(async (planId) => {
     if (await redeemExistingEntitlement()) return 'active';
     const { status, entitlement } = await billing.purchase(planId, { userId: user.id });
+    if (status === 'pending') queryClient.setQueryData(APPROVAL_KEY, true);
     return status === 'purchased' ? activateEntitlement(entitlement) : status;
   });
 }

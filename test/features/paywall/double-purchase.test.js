@@ -53,12 +53,37 @@ test('the receipt identifies the buyer', async () => {
   expect(JSON.parse(body.receipt).buyer_id).toBe(USER_ID);
 });
 
-test('Continue is disabled after a purchase that awaits approval', async () => {
-  await renderPaywall({ billing: createMemoryBilling({ outcome: 'pending' }) });
+describe('a purchase that awaits approval', () => {
+  async function requestApproval() {
+    const app = await renderPaywall({ billing: createMemoryBilling({ outcome: 'pending' }) });
+    await pressButton(CONTINUE);
+    return app;
+  }
 
-  await pressButton(CONTINUE);
+  test('disables Continue', async () => {
+    await requestApproval();
 
-  expect(screen.getByRole('button', { name: CONTINUE })).toBeDisabled();
+    expect(screen.getByRole('button', { name: CONTINUE })).toBeDisabled();
+  });
+
+  test('is still reported when the Paywall is reopened', async () => {
+    const app = await requestApproval();
+    await app.goBack();
+
+    await app.navigate('/paywall');
+
+    expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: CONTINUE })).toBeDisabled();
+  });
+
+  test('does not block a purchase after a restart, since it may have been declined', async () => {
+    const app = await requestApproval();
+    await advanceTime(PERSIST_THROTTLE_MS);
+
+    await app.restart();
+
+    expect(screen.getByRole('button', { name: CONTINUE })).toBeEnabled();
+  });
 });
 
 describe('an unconfirmed purchase', () => {

@@ -8,6 +8,7 @@ import { useAdapters } from '../../../contexts/adapters';
 import { describeFailure, describeOutcome } from '../../premium/outcomes';
 import {
   useHasUnconfirmedPurchase,
+  useIsAwaitingApproval,
   useIsTransactionPending,
   usePurchase,
   useRestore,
@@ -23,13 +24,13 @@ export function PurchaseFooter({ plan, onActivated }) {
   const restore = useRestore();
   const isBusy = useIsTransactionPending();
   const isUnconfirmed = useHasUnconfirmedPurchase() && !purchase.isPending;
-  const [isAwaitingApproval, setIsAwaitingApproval] = useState(false);
-  const [notice, setNotice] = useState(null);
+  const isAwaitingApproval = useIsAwaitingApproval();
+  const [latestNotice, setNotice] = useState(null);
+  const notice = latestNotice ?? (isAwaitingApproval ? describeOutcome('pending') : null);
 
   function handleOutcome(outcome) {
     // PaywallScreen renders this outcome in place of the plans.
     if (outcome === 'unconfirmed') return;
-    if (outcome === 'pending') setIsAwaitingApproval(true);
     if (outcome !== 'active') {
       setNotice(describeOutcome(outcome));
       return;
