@@ -68,7 +68,7 @@ test('conversation and photo viewer', async ({ api, openApp, capture }) => {
 
 test('read-only', async ({ api, openApp, capture }) => {
   const page = await openSeededChat({ api, openApp }, LOGINS.lapsed, 'Chapter One Book Club');
-  await expect(page.getByText('Renew Premium to write in this chat')).toBeVisible();
+  await expect(page.getByText('You need Premium to write in this chat')).toBeVisible();
   await capture('chat-read-only');
 });
 

@@ -202,7 +202,7 @@ def check_permission(access: GroupAccess, permission: Permission) -> None:
     if Permission.ADMIN_READ in permission and not access.is_admin:
         raise ForbiddenError("admin_required", "Only admins can do this")
     if Permission.WRITE in permission and access.is_read_only:
-        raise ForbiddenError("read_only", "This group is read-only until you renew Premium")
+        raise ForbiddenError("read_only", "This group is read-only without Premium")
 
 
 def is_read_only(user: User, is_earliest_membership: bool) -> bool:

@@ -130,7 +130,7 @@ test('a read-only chat has no composer', async () => {
   await renderChat({ group: { isReadOnly: true } });
 
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
-  expect(screen.getByText('Renew Premium to write in this chat')).toBeOnTheScreen();
+  expect(screen.getByText('You need Premium to write in this chat')).toBeOnTheScreen();
 });
 
 test('a reply is sent with replyToId', async () => {

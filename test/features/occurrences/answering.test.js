@@ -177,7 +177,7 @@ describe('availability', () => {
     [{ status: 'cancelled' }, 'This event is closed'],
     [{ status: 'completed', myRsvp: buildRsvp() }, 'This event is closed · You said In'],
     [{ status: 'scheduled', startsAt: '2027-01-26T19:00:00Z' }, /^RSVP opens .*19.* at /],
-    [{ isReadOnly: true }, 'Renew Premium to answer'],
+    [{ isReadOnly: true }, 'You need Premium to answer here'],
   ])('replaces the buttons with a reason for %j', async (fields, expected) => {
     await renderOccurrenceScreen(fields);
 

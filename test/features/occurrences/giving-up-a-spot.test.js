@@ -67,7 +67,7 @@ describe('in a read-only group', () => {
     await renderOccurrenceScreen({ isReadOnly: true, myRsvp: buildRsvp({ waitlistPosition: 1 }) });
 
     expect(screen.getByText(/You joined the waitlist/)).toBeOnTheScreen();
-    expect(screen.getByText('The waitlist skips you until you renew')).toBeOnTheScreen();
+    expect(screen.getByText('Without Premium, the waitlist skips you')).toBeOnTheScreen();
   });
 
   test('a spot cannot be given up after the start', async () => {

@@ -21,7 +21,7 @@
   {% if rsvp %}<p><strong>{{ "You’re number " ~ position ~ " on the waitlist" if position else "You’re " ~ rsvp.answer }}</strong></p>{% endif %}
   <p class="secondary">
     The free plan includes one group, so you can’t answer In here{{ ", and the waitlist skips you," if position }}
-    until you renew Premium in the app or leave your other groups.
+    until you have Premium or leave your other groups.
   </p>
   {% if is_in %}
     <form method="post">

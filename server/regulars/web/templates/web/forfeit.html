@@ -5,7 +5,7 @@
 {% block title %}{{ heading }}{% endblock %}
 {% block content %}
   {% if is_read_only %}
-    {{ introduction(none, heading, "You can’t answer In again until you renew Premium.") }}
+    {{ introduction(none, heading, "You can’t answer In again without Premium.") }}
   {% else %}
     {{ introduction(none, heading, ("Someone is" if waitlist_count == 1 else waitlist_count ~ " others are") ~ " waiting for a spot, so you may not get it back.") }}
   {% endif %}

@@ -44,7 +44,7 @@
       {% if own_indexes %}<button class="button" name="withdraw" value="true">Withdraw my vote</button>{% endif %}
       <p class="caption centered">You’re voting as <bdi>{{ access.user.display_name }}</bdi>. The group sees your name.</p>
     {% elif not result.is_closed %}
-      {{ notice("This group is read-only until you renew Premium") }}
+      {{ notice("This group is read-only without Premium") }}
     {% endif %}
   </form>
   {% if not user %}

@@ -8,7 +8,7 @@
   {% set identity = "You’re answering as " ~ display_name ~ "." %}
   {% if forfeits_spot and is_read_only %}
     {% set label = "I’m out" %}
-    {{ introduction(none, "Can’t make it?", "You can’t answer In again until you renew Premium. " ~ identity) }}
+    {{ introduction(none, "Can’t make it?", "You can’t answer In again without Premium. " ~ identity) }}
   {% elif forfeits_spot %}
     {% set label = "Give up my spot" %}
     {{ introduction(none, "Give up your spot?", "Others are waiting for it, so you may not get it back. " ~ identity) }}

@@ -26,7 +26,7 @@
     </form>
   {% endfor %}
   {% if settings.is_read_only and settings.items %}
-    {{ notice("This group is read-only until you renew Premium, so we can’t answer In for you here. Away dates still work.") }}
+    {{ notice("This group is read-only without Premium, so we can’t answer In for you here. Away dates still work.") }}
   {% endif %}
 
   {% for item in settings.items %}
