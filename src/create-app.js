@@ -1,5 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 
+import { setDeviceConnected } from './api/connectivity';
 import { AdaptersContext } from './contexts/adapters';
 import { RootOverlayContext } from './contexts/root-overlay';
 import { PushHandler, PushHandlerContext } from './features/notifications/push-handler';
@@ -13,8 +14,10 @@ import { RsvpQueueContext } from './features/occurrences/rsvp-queue-context';
  * Call it at the top level of the entry module: it defines the task for notification actions.
  */
 export function createApp(adapters, { overlay, routeContext = require.context('../app') } = {}) {
+  // Subscribed outside React, because Android also runs notification actions after an unmount.
+  adapters.network.subscribe(setDeviceConnected);
   const rsvpQueue = new RsvpQueue();
-  const pushHandler = new PushHandler(adapters.notifications, rsvpQueue);
+  const pushHandler = new PushHandler(adapters, rsvpQueue);
   pushHandler.start();
 
   return function App({ location }) {

@@ -9,4 +9,5 @@ export const fakeNetwork = {
       window.removeEventListener('offline', notifyListener);
     };
   },
+  async refresh() {},
 };

@@ -14,4 +14,7 @@ export const network = {
   subscribe: (listener) =>
     // `isConnected` is null while unknown, and requests must not be refused then.
     NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+
+  /** Resolves once the listeners have the current state. */
+  refresh: () => NetInfo.refresh(),
 };

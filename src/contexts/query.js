@@ -3,21 +3,19 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { setDeviceConnected } from '../api/connectivity';
 import { subscribeToGroupList } from '../api/group-cache';
 import { createPersistOptions, createQueryClient } from '../api/query-client';
-import { useAdapters } from './adapters';
 
-/** Provides the persisted query cache, and updates its online and focus state. */
+/** Provides the persisted query cache, and updates its focus state. */
 export function QueryProvider({ children }) {
-  const { network } = useAdapters();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
 
-  useEffect(() => network.subscribe(setDeviceConnected), [network]);
   useEffect(() => subscribeToGroupList(queryClient), [queryClient]);
 
   useEffect(() => {
+    // Android remounts the app in a process that was last in the background.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (appState) =>
       focusManager.setFocused(appState === 'active'),
     );

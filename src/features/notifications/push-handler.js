@@ -16,8 +16,8 @@ export class PushHandler {
   pendingTap = null;
   tapListeners = new Set();
 
-  constructor(notifications, rsvpQueue) {
-    Object.assign(this, { notifications, rsvpQueue });
+  constructor({ network, notifications }, rsvpQueue) {
+    Object.assign(this, { network, notifications, rsvpQueue });
   }
 
   start() {
@@ -45,6 +45,8 @@ export class PushHandler {
       this.tapListeners.forEach((listener) => listener());
       return;
     }
+    // A suspended app misses network changes, and would refuse the request as offline.
+    await this.network.refresh().catch(logFailure);
     await this.rsvpQueue.storePushAnswer(answer, data);
     // Android does not dismiss a notification when one of its actions is pressed.
     await Promise.all([this.notifications.dismiss(notificationId), this.rsvpQueue.flush()]);

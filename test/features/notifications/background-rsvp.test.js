@@ -7,6 +7,7 @@ import { apiClient } from '../../../src/api/client';
 import { createApp } from '../../../src/create-app';
 import { buildErrorResponse, buildUpdateRequiredResponse, NETWORK_ERROR } from '../../support';
 import { buildListenerResponse, buildTaskBody } from '../../support/fakes/expo-notifications';
+import { createFakeNetwork } from '../../support/fakes/network';
 import { FakeServer } from '../../support/fakes/server';
 import { buildPush, buildRedeemResult, RSVP_TOKEN } from './builders';
 
@@ -22,7 +23,8 @@ const MAX_RETRY_DELAY_MS = 30_000;
 let server;
 
 /** Calls `createApp` as index.js does, without rendering or loading a session. */
-const loadEntryModule = () => createApp({ notifications }, { routeContext: null });
+const loadEntryModule = () =>
+  createApp({ network: createFakeNetwork(), notifications }, { routeContext: null });
 
 /** Android runs the background task. iOS launches the app with the response stored. */
 async function pressActionWhileKilled(answer, push = buildPush()) {

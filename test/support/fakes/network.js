@@ -8,6 +8,7 @@ export function createFakeNetwork() {
       listener(isConnected);
       return () => listeners.delete(listener);
     },
+    async refresh() {},
     setConnected(nextIsConnected) {
       isConnected = nextIsConnected;
       listeners.forEach((listener) => listener(isConnected));
