@@ -22,7 +22,7 @@ export function PushBanner() {
     <Button
       size="small"
       variant={variant}
-      label={t(`actions.${answer}`)}
+      label={t(`actions.${notification.categoryId}.${answer}`)}
       onPress={() => respond(notification, answer)}
       className="flex-1"
     />
@@ -52,7 +52,7 @@ export function PushBanner() {
             onPress={() => dismiss(notification.id)}
           />
         </View>
-        {notification.categoryId === 'rsvp' && (
+        {notification.categoryId && (
           <View className="flex-row gap-2">
             {renderAction('out', 'surface')}
             {renderAction('in', 'primary')}

@@ -13,9 +13,8 @@ import { i18n } from '../i18n';
  * @property {Record<string, string>} data
  */
 
-// docs/push.md names CHANNEL_ID and RSVP_CATEGORY_ID, because a PushSender has to send them.
+// docs/push.md names the ids of the channel and the categories, because a PushSender has to send them.
 const CHANNEL_ID = 'default';
-const RSVP_CATEGORY_ID = 'rsvp';
 const RESPONSE_TASK_NAME = 'notificationResponse';
 const ANSWERS = ['in', 'out'];
 
@@ -24,6 +23,8 @@ const isAndroid = Platform.OS === 'android';
 // iOS starts React Native only when a scene connects, and expo-notifications ends an action's
 // background task immediately. An answer from a background action could therefore be lost silently.
 const isAppOpenedByAction = !isAndroid;
+
+let latestDeviceToken;
 
 /** @returns {Permission} */
 function convertPermission({ status, granted, canAskAgain }) {
@@ -51,13 +52,16 @@ async function createChannel() {
   });
 }
 
-function createRsvpCategory() {
-  const actions = ANSWERS.map((answer) => ({
-    identifier: answer,
-    buttonTitle: i18n.t(`notifications:actions.${answer}`),
-    options: { opensAppToForeground: isAppOpenedByAction },
-  }));
-  return Notifications.setNotificationCategoryAsync(RSVP_CATEGORY_ID, actions);
+async function createCategories() {
+  const titlesByCategoryId = i18n.t('notifications:actions', { returnObjects: true });
+  for (const [categoryId, titleByAnswer] of Object.entries(titlesByCategoryId)) {
+    const actions = ANSWERS.map((answer) => ({
+      identifier: answer,
+      buttonTitle: titleByAnswer[answer],
+      options: { opensAppToForeground: isAppOpenedByAction },
+    }));
+    await Notifications.setNotificationCategoryAsync(categoryId, actions);
+  }
 }
 
 /** A killed Android app receives an action only through a task. iOS runs no task for actions. */
@@ -109,7 +113,7 @@ export const notifications = {
   async start({ onResponse, shouldPresent }) {
     filterForegroundNotifications(shouldPresent);
     listenForResponses(onResponse);
-    await Promise.all([registerResponseTask(onResponse), createChannel(), createRsvpCategory()]);
+    await Promise.all([registerResponseTask(onResponse), createChannel(), createCategories()]);
   },
 
   getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
@@ -125,16 +129,16 @@ export const notifications = {
   /** Resolves with the APNs or FCM token. Rejects in an Android build without Firebase. */
   async getDeviceToken() {
     const { data, type } = await Notifications.getDevicePushTokenAsync();
+    latestDeviceToken = data;
     return { token: data, platform: type };
   },
 
   /** Calls `listener()` when the token changes. Returns the unsubscribe function. */
   subscribeToDeviceToken(listener) {
-    let previousToken;
     // Each `getDeviceToken` call emits the event too, so an unfiltered listener would loop.
     const subscription = Notifications.addPushTokenListener(({ data }) => {
-      if (data === previousToken) return;
-      previousToken = data;
+      if (data === latestDeviceToken) return;
+      latestDeviceToken = data;
       listener();
     });
     return () => subscription.remove();

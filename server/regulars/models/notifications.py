@@ -37,6 +37,8 @@ class DeviceToken(Base):
     user_id: Mapped[UserId] = mapped_column(index=True)
     session_id: Mapped[SessionId] = mapped_column(index=True)
     platform: Mapped[Platform]
+    # Version 1.0.0 of the app lacks the category, and would show such a push without actions.
+    has_waitlist_category: Mapped[bool] = mapped_column(server_default="false")
 
 
 class RsvpLinkToken(Base):

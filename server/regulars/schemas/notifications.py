@@ -54,6 +54,9 @@ class MuteInput(InputSchema):
 class DeviceTokenInput(InputSchema):
     token: Annotated[str, Field(pattern=r"^[!-~]{1,1024}$")]
     platform: Platform
+    has_waitlist_category: bool = Field(
+        default=False, description="Whether the app has registered the push category `waitlist`."
+    )
 
 
 class RsvpLinkInput(InputSchema):

@@ -13,7 +13,7 @@ const STORAGE_KEY = 'registeredDeviceToken';
 async function registerToken(notifications) {
   const deviceToken = await notifications.getDeviceToken();
   // An unchanged token is sent too, because the server deletes one that a push service refused.
-  await registerDeviceToken(deviceToken);
+  await registerDeviceToken({ ...deviceToken, hasWaitlistCategory: true });
   await userStorage.setItem(STORAGE_KEY, deviceToken.token);
 }
 

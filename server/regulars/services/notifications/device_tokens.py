@@ -13,11 +13,16 @@ from regulars.schemas.notifications import DeviceTokenInput
 def register_device_token(session: Session, device: DeviceTokenInput) -> None:
     """Replace the token of `session`. A token that another account registered is reassigned."""
     delete_device_token(session)
-    owner = {"user_id": session.user_id, "session_id": session.id, "platform": device.platform}
+    values = {
+        "user_id": session.user_id,
+        "session_id": session.id,
+        "platform": device.platform,
+        "has_waitlist_category": device.has_waitlist_category,
+    }
     db.session.execute(
         insert(DeviceToken)
-        .values(token=device.token, **owner)
-        .on_conflict_do_update(index_elements=[DeviceToken.token], set_=owner)
+        .values(token=device.token, **values)
+        .on_conflict_do_update(index_elements=[DeviceToken.token], set_=values)
     )
 
 
@@ -29,6 +34,5 @@ def delete_refused_token(token: PushToken) -> None:
     db.session.execute(delete(DeviceToken).where(DeviceToken.token == token.value))
 
 
-def load_push_tokens(user_id: UUID) -> list[PushToken]:
-    devices = db.session.scalars(select(DeviceToken).where(DeviceToken.user_id == user_id))
-    return [PushToken(device.token, device.platform) for device in devices]
+def load_device_tokens(user_id: UUID) -> list[DeviceToken]:
+    return list(db.session.scalars(select(DeviceToken).where(DeviceToken.user_id == user_id)))

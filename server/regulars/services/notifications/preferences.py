@@ -19,7 +19,7 @@ from regulars.schemas.notifications import (
 )
 from regulars.services.accounts.sessions import lock_user
 from regulars.services.authorization import GroupAccess
-from regulars.services.notifications.device_tokens import load_push_tokens
+from regulars.services.notifications.device_tokens import load_device_tokens
 
 
 def load_channel_rules(user: User) -> dict[NotificationType, ChannelRules]:
@@ -42,7 +42,7 @@ def load_channel_rules(user: User) -> dict[NotificationType, ChannelRules]:
 
 
 def has_device_token(user: User) -> bool:
-    return len(load_push_tokens(user.id)) > 0
+    return len(load_device_tokens(user.id)) > 0
 
 
 def build_preference_list(user: User) -> NotificationPreferenceListView:

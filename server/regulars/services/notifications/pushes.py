@@ -4,11 +4,17 @@ from dataclasses import replace
 
 from flask import current_app
 
-from regulars.adapters.push import PushAction, PushPayload, PushRefusedError, PushUnavailableError
+from regulars.adapters.push import (
+    PushAction,
+    PushPayload,
+    PushRefusedError,
+    PushToken,
+    PushUnavailableError,
+)
 from regulars.context import get_adapters
 from regulars.domain.enums import Answer, NotificationType
 from regulars.domain.notifications import DeliveryChannel
-from regulars.services.notifications.device_tokens import delete_refused_token, load_push_tokens
+from regulars.services.notifications.device_tokens import delete_refused_token, load_device_tokens
 from regulars.services.notifications.digests import enqueue_digest
 from regulars.services.notifications.expansion import add_deliveries
 from regulars.services.notifications.notices import AddressedNotice
@@ -16,7 +22,13 @@ from regulars.services.notifications.rules import RULE_BY_KIND
 
 MAX_PUSH_ATTEMPTS = 3
 RSVP_CATEGORY_ID = "rsvp"
-RSVP_ACTIONS = (PushAction(Answer.IN, "I’m in"), PushAction(Answer.OUT, "Out"))
+WAITLIST_CATEGORY_ID = "waitlist"
+OUT_ACTION = PushAction(Answer.OUT, "Out")
+ACTIONS_BY_CATEGORY_ID: dict[str | None, tuple[PushAction, ...]] = {
+    None: (),
+    RSVP_CATEGORY_ID: (PushAction(Answer.IN, "I’m in"), OUT_ACTION),
+    WAITLIST_CATEGORY_ID: (PushAction(Answer.IN, "Join the waitlist"), OUT_ACTION),
+}
 
 
 def send_push(notice: AddressedNotice, attempt_count: int) -> None:
@@ -24,9 +36,13 @@ def send_push(notice: AddressedNotice, attempt_count: int) -> None:
     sender, payload = get_adapters().push_sender, render_notice_push(notice)
     is_accepted = is_retryable = False
     if sender is not None:
-        for token in load_push_tokens(notice.recipient.user_id):
+        for device in load_device_tokens(notice.recipient.user_id):
+            token, category_id = PushToken(device.token, device.platform), payload.category_id
+            if category_id == WAITLIST_CATEGORY_ID and not device.has_waitlist_category:
+                category_id = RSVP_CATEGORY_ID
+            actions = ACTIONS_BY_CATEGORY_ID[category_id]
             try:
-                sender.send(token, payload, RSVP_ACTIONS if notice.rsvp_token else ())
+                sender.send(token, replace(payload, category_id=category_id), actions)
                 is_accepted = True
             except PushRefusedError:
                 delete_refused_token(token)
@@ -60,11 +76,13 @@ def render_notice_push(addressed_notice: AddressedNotice) -> PushPayload:
         "rsvpToken": rsvp_token,
         "occurrenceName": f"{card.title}, {card.date_label}" if card else None,
     }
+    offers_waitlist = card is not None and card.is_full and not notice.offers_out
+    category_id = WAITLIST_CATEGORY_ID if offers_waitlist else RSVP_CATEGORY_ID
     return PushPayload(
         title=notice.title,
         body=notice.push_body or notice.body,
         collapse_key=f"{subject_id}:{context.type}",
-        category_id=RSVP_CATEGORY_ID if rsvp_token else None,
+        category_id=category_id if rsvp_token else None,
         data={name: str(value) for name, value in data.items() if value is not None},
     )
 

@@ -60,9 +60,9 @@ def post_action(admin_client, open_occurrence):
 def register_device(create_client):
     """Return a function that creates a session with a device token, and returns its client."""
 
-    def register_user_device(user, token="device-token"):
+    def register_user_device(user, token="device-token", **fields):
         client = create_client(user)
-        client.put("/me/device-token", json={"token": token, "platform": "ios"})
+        client.put("/me/device-token", json={"token": token, "platform": "ios", **fields})
         return client
 
     return register_user_device
