@@ -6,12 +6,11 @@ import { loadPendingLink, savePendingLink } from '../auth/pending-link';
 import { findInviteCode } from '../invitations/api';
 
 /**
- * Returns null for the root. Android reads the launch link asynchronously, so `href` is '/' until
+ * Returns null for the root. Android reads the launch link asynchronously, so `href` is empty until
  * the link's screen has rendered, and only the navigation state has its path.
  */
 function findRequestedHref(href, navigationState) {
-  if (href !== '/') return href;
-  const path = findFocusedRoute(navigationState)?.path?.replace(/^\//, '');
+  const path = (href || findFocusedRoute(navigationState)?.path)?.replace(/^\//, '');
   return path ? `/${path}` : null;
 }
 
