@@ -67,6 +67,7 @@ describe('while signed out', () => {
     const phone = createSignedOutPhone();
     phone.server.on('GET /invitations/{code}/card', {
       groupName: 'Tuesday Football',
+      picture: { emoji: '⚽', photo: null },
       inviterName: 'Ana Ruiz',
       memberCount: 24,
       scheduleLabels: [],
