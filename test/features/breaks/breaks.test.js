@@ -81,6 +81,15 @@ async function saveBreak(app) {
   return app.server.getRequests(CREATE_ROUTE).at(-1).body;
 }
 
+test('the form says once that the app is offline', async () => {
+  const app = await renderForm();
+  await app.setOnline(false);
+
+  await pickDateTime('Last day', '2027-02-14');
+
+  expect(screen.getAllByText(/offline/i)).toHaveLength(1);
+});
+
 describe('a break', () => {
   test('is one row in Upcoming, in place of its dates', async () => {
     await renderGroup({ role: 'member' });

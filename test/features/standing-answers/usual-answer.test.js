@@ -67,6 +67,12 @@ describe('a standing answer', () => {
     expect(getChoice(/Only if needed/)).toBeDisabled();
     expect(getChoice(/^Ask me/)).toBeEnabled();
   });
+
+  test('says that Always in has no effect in a read-only group', async () => {
+    await renderScreen({}, { isReadOnly: true, items: [buildSetting({ answer: 'in' })] });
+
+    expect(screen.getByText(/don’t answer In for you/)).toBeOnTheScreen();
+  });
 });
 
 describe('an away period', () => {

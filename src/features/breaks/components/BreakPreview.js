@@ -1,6 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOffline } from '../../../api/connectivity';
 import { getErrorMessage } from '../../../api/errors';
 import {
   Banner,
@@ -55,7 +56,10 @@ export function BreakPreview({ groupId }) {
   const { t } = useTranslation('breaks', { keyPrefix: 'preview' });
   const { startDate, endDate, seriesId, keepsOneOffs } = useWatch();
   const { data, error } = useBreakPreview(groupId, { startDate, endDate, seriesId, keepsOneOffs });
+  const isOffline = useIsOffline();
 
+  // The screen's `OfflineBanner` already explains this error.
+  if (error && isOffline) return null;
   if (error) {
     return <Banner message={Object.values(error.fieldErrors ?? {})[0] ?? getErrorMessage(error)} />;
   }

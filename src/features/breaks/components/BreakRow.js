@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, ListRow, Text } from '../../../components/ui';
+import { Icon, ListRow, Text, useIsLargeText } from '../../../components/ui';
 import { joinParts } from '../../occurrences/occurrence-text';
 import { describeBreak } from '../break-text';
 
@@ -11,6 +11,7 @@ const MAX_TITLE_LINES = 6;
 /** A row for ListCard or ListItem. Its icon has the size of a DateTile. */
 export function BreakRow({ breakView, showsGroup = false, onPress }) {
   const { t } = useTranslation('breaks');
+  const isLargeText = useIsLargeText();
   const { title, groupName, seriesLabel } = breakView;
   const scope = joinParts([showsGroup && groupName, seriesLabel && t('only', { seriesLabel })]);
 
@@ -20,9 +21,11 @@ export function BreakRow({ breakView, showsGroup = false, onPress }) {
       titleLines={MAX_TITLE_LINES}
       subtitle={describeBreak(breakView)}
       leading={
-        <View className="h-14 w-[52px] items-center justify-center rounded-2xl bg-surfaceMuted">
-          <Icon name="pause" size={18} />
-        </View>
+        !isLargeText && (
+          <View className="h-14 w-[52px] items-center justify-center rounded-2xl bg-surfaceMuted">
+            <Icon name="pause" size={18} />
+          </View>
+        )
       }
       onPress={onPress}
     >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, IconButton, ListRow } from '../../../components/ui';
+import { Avatar, Button, IconButton, ListRow, useIsLargeText } from '../../../components/ui';
 import { formatDateRange } from '../../../lib/dates';
 import { joinParts } from '../../occurrences/occurrence-text';
 import { usePeriodDeletion } from '../api';
@@ -10,6 +10,7 @@ import { useOutOffer } from '../useOutOffer';
 /** `period` is the user's `AwayPeriodView`, or an admin's `MemberAwayPeriodView`. */
 export function AwayPeriodRow({ period, periodsPath, canChange = true }) {
   const { t } = useTranslation('standingAnswers');
+  const isLargeText = useIsLargeText();
   const deletion = usePeriodDeletion(periodsPath);
   const offerOut = useOutOffer(periodsPath);
   const { id, userId, displayName, avatarUrl, groupName, isEnteredByAdmin } = period;
@@ -19,7 +20,7 @@ export function AwayPeriodRow({ period, periodsPath, canChange = true }) {
     ? {
         title: displayName,
         subtitle: joinParts([dates, describeEffect(period)]),
-        leading: <Avatar id={userId} name={displayName} imageUrl={avatarUrl} />,
+        leading: !isLargeText && <Avatar id={userId} name={displayName} imageUrl={avatarUrl} />,
       }
     : {
         title: dates,
@@ -27,7 +28,7 @@ export function AwayPeriodRow({ period, periodsPath, canChange = true }) {
           describeEffect(period),
           isEnteredByAdmin && t('away.byAdmin', { groupName }),
         ]),
-        icon: 'sun',
+        icon: !isLargeText && 'sun',
       };
 
   const removeButton = (

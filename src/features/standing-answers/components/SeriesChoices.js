@@ -35,6 +35,11 @@ export function SeriesChoices({ groupId, setting, isReadOnly }) {
           ))}
         </ListCard>
       </View>
+      {isReadOnly && setting.answer === 'in' && (
+        <Text variant="caption" tone="secondary" className="px-1">
+          {t('paused')}
+        </Text>
+      )}
       {inOccurrences.length > 0 && (
         <Text variant="caption" tone="secondary" aria-live="polite" className="px-1">
           {t(setting.answer === 'in' ? 'answeredIn' : 'stillIn', {
