@@ -47,7 +47,7 @@ class SkillRatingInput(InputSchema):
     skill_rating: SkillRating | None
 
 
-class PositionView(Schema):
+class TeamPositionView(Schema):
     """For a guest, the user is their host. For a vacancy, `userId` is null."""
 
     position: int
@@ -60,7 +60,7 @@ class PositionView(Schema):
 class TeamView(Schema):
     name: str
     player_count: int
-    positions: list[PositionView] = Field(description="Includes vacancies only if `canEdit`.")
+    positions: list[TeamPositionView] = Field(description="Includes vacancies only if `canEdit`.")
 
 
 class LineupView(Schema):

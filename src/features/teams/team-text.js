@@ -5,7 +5,7 @@ import { joinParts } from '../occurrences/occurrence-text';
 
 const t = i18n.getFixedT(null, 'teams');
 
-/** Returns the text of a `PositionView`: a member, a guest with their host, or a vacancy. */
+/** Returns the text of a `TeamPositionView`: a member, a guest with their host, or a vacancy. */
 export function formatPlayerName({ userId, displayName, guestNumber }) {
   if (userId === null) return t('vacancy');
   return guestNumber > 0 ? t('guest', { name: displayName }) : displayName;

@@ -9,7 +9,7 @@ from regulars.domain.local_time import convert_to_local
 from regulars.domain.status import FINAL_STATUSES, compute_status
 from regulars.models import Occurrence, Rsvp, User, db
 from regulars.models.member_names import build_member_name_column
-from regulars.schemas.lineups import LineupSummary, LineupView, PositionView, TeamView
+from regulars.schemas.lineups import LineupSummary, LineupView, TeamPositionView, TeamView
 from regulars.services.accounts.user_views import build_avatar_url
 from regulars.services.authorization import OccurrenceAccess
 
@@ -69,7 +69,7 @@ def list_teams(
     teams = []
     for team_index, name in enumerate(lineup.team_names):
         positions = [
-            player_by_position.get(position) or PositionView(position=position)
+            player_by_position.get(position) or TeamPositionView(position=position)
             for position in lineup.list_team_positions(team_index)
         ]
         players = [position for position in positions if position.user_id is not None]
@@ -83,7 +83,7 @@ def list_teams(
     return teams
 
 
-def load_players(occurrence: Occurrence) -> dict[int, PositionView]:
+def load_players(occurrence: Occurrence) -> dict[int, TeamPositionView]:
     name_column = build_member_name_column(occurrence.group_id)
     rows = db.session.execute(
         select(User.id, name_column, User.avatar_key, Rsvp.team_positions)
@@ -91,7 +91,7 @@ def load_players(occurrence: Occurrence) -> dict[int, PositionView]:
         .where(Rsvp.occurrence_id == occurrence.id, Rsvp.is_on_roster)
     )
     return {
-        position: PositionView(
+        position: TeamPositionView(
             position=position,
             user_id=user_id,
             display_name=display_name,
@@ -103,5 +103,5 @@ def load_players(occurrence: Occurrence) -> dict[int, PositionView]:
     }
 
 
-def format_player_name(player: PositionView) -> str:
+def format_player_name(player: TeamPositionView) -> str:
     return f"Guest ({player.display_name})" if player.guest_number > 0 else player.display_name

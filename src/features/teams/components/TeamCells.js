@@ -36,7 +36,7 @@ function PlayerAvatar({ item: { userId, displayName, avatarUrl, guestNumber }, i
   return <Avatar id={userId} name={displayName} imageUrl={avatarUrl} size={AVATAR_SIZE} />;
 }
 
-/** `item` is a `PositionView`. */
+/** `item` is a `TeamPositionView`. */
 export function PlayerCell({ item, teamName, isSelected, onPress }) {
   const { t } = useTranslation('teams');
   const isGuest = item.guestNumber > 0;
