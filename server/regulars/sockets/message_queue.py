@@ -35,7 +35,7 @@ class RedisMessageQueue(PubSubManager, BatchingManager):  # type: ignore[misc]
     """PubSubManager delivers the events of every process through the next base class's `emit`."""
 
     def __init__(self, redis_url: str, channel: str) -> None:
-        super().__init__(channel=channel)
+        PubSubManager.__init__(self, channel=channel)
         self.redis = redis.Redis.from_url(
             redis_url,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
