@@ -82,16 +82,21 @@ def build_held_condition(group_id: UUID | SQLColumnExpression[UUID]) -> ColumnEl
 
 
 def build_sheet_entries(*occurrence_ids: UUID) -> Subquery:
-    """Select the entries of the attendance sheets: the roster and the unlisted attendances."""
+    """Select the entries of the attendance sheets: the roster and the unlisted attendances.
+
+    Both sides of each join are filtered, since PostgreSQL does not infer one list from the other.
+    """
+    is_sheet_rsvp = Rsvp.occurrence_id.in_(occurrence_ids)
+    is_sheet_attendance = Attendance.occurrence_id.in_(occurrence_ids)
     roster = (
         select(Rsvp.occurrence_id, Rsvp.user_id, Rsvp.guests, Attendance.attended)
         .add_columns(false().label("is_unlisted"))
-        .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP)
-        .where(Rsvp.occurrence_id.in_(occurrence_ids), Rsvp.is_on_roster)
+        .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP & is_sheet_attendance)
+        .where(is_sheet_rsvp, Rsvp.is_on_roster)
     )
     unlisted = select(
         Attendance.occurrence_id, Attendance.user_id, literal(0), Attendance.attended, true()
-    ).where(Attendance.occurrence_id.in_(occurrence_ids), ~IS_LISTED_ATTENDANCE)
+    ).where(is_sheet_attendance, ~IS_LISTED_ATTENDANCE.where(is_sheet_rsvp))
     return union_all(roster, unlisted).subquery()
 
 

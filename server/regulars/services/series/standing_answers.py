@@ -4,14 +4,14 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from regulars.context import get_now
 from regulars.domain.enums import Answer, OutboxKind, RsvpSource, StandingChoice, Status
 from regulars.domain.errors import RefusalError
 from regulars.domain.status import ANSWERABLE_STATUSES
-from regulars.models import Attendance, Occurrence, Rsvp, Series, StandingAnswer, db
+from regulars.models import Occurrence, Rsvp, Series, StandingAnswer, db
 from regulars.schemas.standing_answers import (
     InOccurrenceView,
     StandingAnswerListView,
@@ -25,7 +25,10 @@ from regulars.services.authorization import (
     SeriesAccess,
     check_permission,
 )
-from regulars.services.occurrences.attendance_history import LATEST_START_FIRST
+from regulars.services.occurrences.attendance_history import (
+    LATEST_START_FIRST,
+    build_latest_records,
+)
 from regulars.services.occurrences.away_coverage import compute_earliest_today
 from regulars.services.occurrences.away_views import build_in_occurrence_view, list_own_periods
 from regulars.services.occurrences.member_answers import (
@@ -94,28 +97,19 @@ def reset_after_no_shows(occurrence: Occurrence) -> None:
     does not, since a member who is marked as a no-show may still arrive.
     """
     now = get_now()
-    rank = func.row_number().over(partition_by=Attendance.user_id, order_by=LATEST_START_FIRST)
-    records = (
-        select(Attendance.user_id, Attendance.attended, rank.label("rank"))
-        .join(Occurrence, Occurrence.id == Attendance.occurrence_id)
-        .join(StandingAnswer, StandingAnswer.user_id == Attendance.user_id)
-        .where(StandingAnswer.series_id == occurrence.series_id)
-        .where(StandingAnswer.answer == StandingChoice.IN)
-        .where(Occurrence.series_id == occurrence.series_id)
-        .where(Occurrence.starts_at > StandingAnswer.updated_at, ~Occurrence.is_not_held)
-        .where(Occurrence.ends_at <= now)
-        .subquery()
-    )
-    absent_user_ids = (
-        select(records.c.user_id)
-        .where(records.c.rank <= RESET_NO_SHOW_COUNT, ~records.c.attended)
-        .group_by(records.c.user_id)
-        .having(func.count() == RESET_NO_SHOW_COUNT)
+    latest_records = build_latest_records(
+        StandingAnswer.user_id,
+        RESET_NO_SHOW_COUNT,
+        (Occurrence.group_id == occurrence.group_id)
+        & (Occurrence.series_id == occurrence.series_id)
+        & (Occurrence.starts_at > StandingAnswer.updated_at)
+        & (Occurrence.ends_at <= now),
     )
     reset_user_ids = db.session.scalars(
         update(StandingAnswer)
         .where(StandingAnswer.series_id == occurrence.series_id)
-        .where(StandingAnswer.user_id.in_(absent_user_ids))
+        .where(StandingAnswer.answer == StandingChoice.IN)
+        .where(latest_records == [False] * RESET_NO_SHOW_COUNT)
         .values(answer=StandingChoice.ASK, updated_at=now)
         .returning(StandingAnswer.user_id)
     )
