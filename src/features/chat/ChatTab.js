@@ -7,7 +7,6 @@ import { QueryContent } from '../../components/QueryContent';
 import { EmptyState, ScrollContent, useBottomInset } from '../../components/ui';
 import { useAdapters } from '../../contexts/adapters';
 import { useSession } from '../../contexts/session';
-import { useLiveReceipts } from './announcements/api';
 import { useSetReaction } from './api';
 import { ChatSkeleton } from './components/ChatSkeleton';
 import { Composer, ReadOnlyNotice } from './components/Composer';
@@ -153,7 +152,6 @@ function Conversation({ group, conversation, fetchedAt, onRefresh }) {
 export function ChatTab({ group }) {
   const bottomInset = useBottomInset();
   const query = useConversation(group.id);
-  useLiveReceipts(group.id);
 
   return (
     <KeyboardAvoidingView

@@ -8,6 +8,7 @@ import { useLocaleSync } from '../account/useLocaleSync';
 import { useImageRecovery } from '../../contexts/usePickImage';
 import { agendaShape } from '../agenda/api';
 import { usePendingLink } from '../auth/pending-link';
+import { useLiveReceipts } from '../chat/announcements/api';
 import { useLiveUnreadCounts } from '../chat/unread-counts';
 import { groupListShape, groupOccurrencesShape, groupShape } from '../groups/query-shapes';
 import { LocationSenderProvider } from '../location/location-sender';
@@ -44,6 +45,7 @@ function SignedInNavigator() {
   useRsvpQueueSync();
   useAlwaysInOffer();
   useLiveUnreadCounts();
+  useLiveReceipts();
   useImageRecovery();
   useEntitlementSync();
   useLocaleSync();

@@ -11,7 +11,15 @@ import {
   respondInOrder,
 } from '../../support';
 import { buildPush, respondToPush } from '../notifications/builders';
-import { ANA, buildMessage, ME, renderChat, SEND_MESSAGE } from './builders';
+import {
+  ANA,
+  buildMessage,
+  buildMessagePage,
+  LIST_MESSAGES,
+  ME,
+  renderChat,
+  SEND_MESSAGE,
+} from './builders';
 
 const GET_GROUP = 'GET /groups/{id}';
 const SEND_ANNOUNCEMENT = 'POST /groups/{id}/announcements';
@@ -99,6 +107,21 @@ describe('the pinned row', () => {
     await advanceTime(2_000);
 
     expect(await screen.findByText('Sam · seen by 20 of 24')).toBeOnTheScreen();
+  });
+
+  test('loses its New badge when the chat is left right after it was read', async () => {
+    const app = await renderAnnouncement(buildGroup('member'), {
+      route: `${GROUP_PATH}?tab=chat`,
+      handlers: { [LIST_MESSAGES]: buildMessagePage([]) },
+    });
+    app.server.on(GET_GROUP, buildGroup('member', { isSeen: true }));
+    await app.emitSocketEvent('announcement.seen', { groupId: GROUP_ID });
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Upcoming' }));
+    await advanceTime(2_000);
+
+    expect(screen.getByText('New gate code')).toBeOnTheScreen();
+    expect(screen.queryByText('New')).toBeNull();
   });
 });
 

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListCard, ListRow } from '../../../components/ui';
 import { getAnnouncementPath } from '../../groups/routes';
 import { describePinned } from './announcement-text';
-import { useLiveReceipts } from './api';
 
 /** `group.announcement` is not null. */
 export function PinnedAnnouncementRow({ group }) {
   const { t } = useTranslation('announcements');
   const { text, senderName, isSeen } = group.announcement;
-  useLiveReceipts(group.id);
   return (
     <ListCard>
       <ListRow

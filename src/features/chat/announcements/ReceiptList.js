@@ -15,7 +15,7 @@ import {
 } from '../../../components/ui';
 import { translateDialog } from '../../../i18n';
 import { UserPageList } from '../components/UserPageList';
-import { useLiveReceipts, useReceipts, useResend } from './api';
+import { useReceipts, useResend } from './api';
 
 function ResendFooter({ group, recipientCount }) {
   const { t } = useTranslation('announcements');
@@ -59,7 +59,6 @@ export function ReceiptList({ group, onRefresh, children }) {
   const { t } = useTranslation('announcements');
   const [tab, setTab] = useState('unseen');
   const query = useReceipts(group, tab === 'seen');
-  useLiveReceipts(group.id);
   const { seenCount } = group.announcement;
   const countByTab = { unseen: group.memberCount - seenCount, seen: seenCount };
 

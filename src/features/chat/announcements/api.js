@@ -26,12 +26,12 @@ function useAnnouncementMutation(groupId, options) {
   });
 }
 
-/** Refetches the seen count. A whole group's receipts cause one request every few seconds. */
-export function useLiveReceipts(groupId) {
+/** Keeps `isSeen`, `seenCount` and the lists of receipts current in the cached groups. */
+export function useLiveReceipts() {
   const scheduleRefetch = useThrottledRefetch();
-  useSocketEvent('announcement.seen', (event) => {
-    if (event.groupId === groupId) scheduleRefetch(createAnnouncementFilter(groupId));
-  });
+  useSocketEvent('announcement.seen', ({ groupId }) =>
+    scheduleRefetch(createAnnouncementFilter(groupId)),
+  );
 }
 
 /** Reports the pinned announcement as seen. After a failure, the next `fetchedAt` retries. */
