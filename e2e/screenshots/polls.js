@@ -70,6 +70,18 @@ test('poll in the chat', async ({ api, content, openApp, capture }) => {
   await capture('poll-closed');
 });
 
+test('text poll without votes', async ({ api, content: { mia, group }, openApp, capture }) => {
+  const textOptions = [{ text: 'Pizza' }, { text: 'Curry' }];
+  await postPoll(api, mia, group, { question: 'Where shall we eat?', textOptions });
+  const page = await openApp(mia, getChatPath(group));
+  const status = page.getByRole('button', { name: /^0 of 5 voted/ });
+  await status.scrollIntoViewIfNeeded();
+  await capture('poll-text');
+  await status.click();
+  await page.getByText('Nobody has picked this option.').waitFor();
+  await capture('poll-votes-empty');
+});
+
 test('poll editor', async ({ content: { ana, group }, openApp, capture }) => {
   const page = await openApp(ana, getChatPath(group));
   await chooseComposerAction(page, 'Start a poll');
@@ -106,6 +118,17 @@ test('announcement for an admin', async ({ content: { admin, group }, openApp, c
   await page.getByRole('tab', { name: /^Seen/ }).click();
   await page.getByText('Ana Ruiz').waitFor();
   await capture('announcement-resent');
+});
+
+test('announcement that everyone has seen', async ({ api, openApp, capture }) => {
+  const admin = await api.createUser();
+  const group = await api.createGroup(admin);
+  await postAnnouncement(api, admin, group, ANNOUNCEMENT);
+  const page = await openApp(admin, `/groups/${group.id}/announcement`);
+  await page.getByText('Everyone has seen it').waitFor();
+  await capture('announcement-all-seen');
+  await pressButton(page, 'Unpin');
+  await capture('announcement-unpin');
 });
 
 test('announcement for a member', async ({ api, content, openApp, capture }) => {
@@ -160,14 +183,19 @@ test('a toast over one’s own messages', async ({ content: { ana, group }, open
 });
 
 test('pages', async ({ api, content, openApp, mailbox, captureWebPage }) => {
-  const { admin, omar, poll } = content;
+  const { admin, omar, group, poll } = content;
   const page = await openApp(null, await findEmailedLink(mailbox, omar.email, /^Announcement/));
   await captureWebPage(page, 'announcement', 'Announcement');
   await pressButton(page, 'I’ve seen this');
   await captureWebPage(page, 'announcement-seen', 'Announcement');
+  await postAnnouncement(api, admin, group, 'The old gate code works again.');
+  await page.reload();
+  await captureWebPage(page, 'announcement-replaced', 'Announcement');
 
   await page.goto(await findEmailedLink(mailbox, omar.email, /New poll/));
   await captureWebPage(page, 'poll', 'Team dinner');
+  await pressButton(page, 'Vote');
+  await captureWebPage(page, 'poll-refused', 'Team dinner');
   await page.getByRole('link', { name: /See who voted/ }).click();
   await signInOnPage(page, mailbox, omar);
   await page.getByRole('checkbox').first().check();
@@ -178,4 +206,7 @@ test('pages', async ({ api, content, openApp, mailbox, captureWebPage }) => {
   await api.post(admin, `/polls/${poll.id}/close`);
   await page.getByRole('link', { name: /Team dinner/ }).click();
   await captureWebPage(page, 'poll-closed', 'Result');
+  await api.delete(admin, `/messages/${poll.id}`);
+  await page.reload();
+  await captureWebPage(page, 'poll-deleted', 'This isn’t available');
 });

@@ -129,13 +129,18 @@ export function PollFields({ timeZone }) {
 
   return (
     <View className="gap-5">
-      <FormTextField name="question" label={t('question')} placeholder={t('questionExample')} />
+      <FormTextField
+        name="question"
+        label={t('question')}
+        placeholder={t('questionExample')}
+        hint={t('namesHint')}
+      />
       <OptionFields timeZone={timeZone} zoneHint={zoneHint} />
       <ListCard>
         <SwitchRow
           icon="check-square"
           title={t('multipleChoice')}
-          subtitle={t('namesHint')}
+          subtitle={t('multipleChoiceHint')}
           value={isMultipleChoice.value}
           onChange={isMultipleChoice.onChange}
         />

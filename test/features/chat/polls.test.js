@@ -90,12 +90,13 @@ describe('a vote', () => {
 });
 
 test.each([
-  ['offline', {}, { isOnline: false }],
-  ['in a read-only group', {}, { group: { isReadOnly: true } }],
-  ['once closed', { result: buildResult([2, 0], { isClosed: true }) }, {}],
-])('a poll takes no vote %s', async (_, poll, options) => {
+  ['offline', {}, { isOnline: false }, 'Poll · vote when online'],
+  ['in a read-only group', {}, { group: { isReadOnly: true } }, 'Poll · read-only'],
+  ['once closed', { result: buildResult([2, 0], { isClosed: true }) }, {}, 'Poll · closed'],
+])('a poll takes no vote %s', async (_, poll, options, expectedOverline) => {
   await renderPoll(poll, options);
 
+  expect(screen.getByText(expectedOverline)).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();
   expect(getOption('Pizza, 2 votes', 'button')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import {
   SkeletonList,
   Text,
   useConfirm,
+  useIsLargeText,
 } from '../../../components/ui';
 import { translateDialog } from '../../../i18n';
 import { formatDay, formatTime, toWallClock } from '../../../lib/dates';
@@ -111,9 +112,10 @@ export function AnnouncementScreen() {
   const { t } = useTranslation('announcements');
   const query = useGroup(useLocalSearchParams().groupId);
   useRefetchWhileVisible(query);
+  const title = t(useIsLargeText() ? 'shortTitle' : 'title');
 
   return (
-    <Screen header={<ScreenHeader overline={query.data?.name} title={t('title')} />}>
+    <Screen header={<ScreenHeader overline={query.data?.name} title={title} />}>
       <QueryContent
         query={query}
         skeleton={<SkeletonList rowCount={2} />}

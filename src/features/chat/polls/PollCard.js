@@ -75,7 +75,9 @@ export function PollCard({ message, group, actions }) {
   const isClosed = useIsPollClosed(poll);
   const [pendingIndexes, vote] = useVote(message);
   const { selectedIndexes, voteCounts, voterCount } = computeTally(poll, pendingIndexes);
-  const canVote = !isClosed && !isOffline && !group.isReadOnly;
+  const votingRefusal =
+    (isClosed && 'closed') || (group.isReadOnly && 'readOnly') || (isOffline && 'offline');
+  const canVote = !votingRefusal;
   const choiceKind = poll.isMultipleChoice ? 'multiple' : 'single';
   const status = describePollStatus({ poll, group, voterCount, isClosed });
   const showVotes = (optionIndex) => actions.openVotes(message, optionIndex);
@@ -89,7 +91,7 @@ export function PollCard({ message, group, actions }) {
     <MessageCard
       message={message}
       icon="bar-chart-2"
-      overline={t(`overline.${isClosed ? 'closed' : choiceKind}`)}
+      overline={t(`overline.${votingRefusal || choiceKind}`)}
       onOpenMenu={actions.openMenu}
     >
       <View>
