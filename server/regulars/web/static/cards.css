@@ -60,13 +60,12 @@
 .chip.cancelled { background: var(--danger-soft); color: var(--danger); }
 
 .count {
+  margin-right: 4px;
   font-size: 1.6875rem;
   font-variant-numeric: tabular-nums;
   font-weight: 700;
   line-height: 1.2;
 }
-
-.count { margin-right: 4px; }
 
 .segments { display: flex; gap: 3px; }
 .segments span { flex: 1; height: 8px; border-radius: 4px; background: var(--surface-muted); }

@@ -64,8 +64,6 @@
 .stepper .button:disabled { opacity: 0.4; cursor: default; }
 .stepper output { min-width: 24px; font-weight: 700; text-align: center; }
 
-.choice { flex: none; width: 24px; height: 24px; accent-color: var(--accent-text); }
-
 .switch {
   flex: none;
   width: 48px;
@@ -106,4 +104,18 @@
 }
 
 .choice-mark .icon { width: 16px; }
-[aria-pressed='true'] > .choice-mark { border-color: var(--accent); background: var(--accent); color: var(--text-on-accent); }
+[aria-pressed='true'] > .choice-mark, .choice-mark:checked { border-color: var(--accent); background: var(--accent); color: var(--text-on-accent); }
+input.choice-mark { margin: 0; appearance: none; cursor: pointer; }
+input.choice-mark:disabled { cursor: default; }
+input.choice-mark:disabled:not(:checked) { opacity: 0.4; }
+
+input.choice-mark::before {
+  width: 6px;
+  height: 12px;
+  margin-top: -3px;
+  border: solid currentColor;
+  border-width: 0 2px 2px 0;
+  box-sizing: border-box;
+  rotate: 45deg;
+  content: '';
+}

@@ -24,7 +24,7 @@
         {% set vote_count = result.vote_counts[loop.index0] %}
         {% set voters = voter_pages[loop.index0].items if voter_pages else [] %}
         <label class="list-row">
-          <input class="choice" type="{{ 'checkbox' if poll.is_multiple_choice else 'radio' }}" name="option" value="{{ loop.index0 }}"
+          <input class="choice-mark" type="{{ 'checkbox' if poll.is_multiple_choice else 'radio' }}" name="option" value="{{ loop.index0 }}"
             {{ "checked" if loop.index0 in own_indexes }} {{ "disabled" if not can_vote }}>
           <span class="grow spaced">
             <span class="row"><bdi>{{ label }}</bdi><strong class="total">{{ vote_count }}</strong></span>
