@@ -5,7 +5,8 @@ import { describePushResult } from '../occurrences/rsvp-result-text';
 
 const logFailure = (error) => console.warn('Notification handling failed', error);
 
-const shouldPresent = ({ type, groupId }) => !(type === 'chat' && isConversationOpen(groupId));
+const shouldPresent = ({ type, groupId }) =>
+  !(['chat', 'poll'].includes(type) && isConversationOpen(groupId));
 
 /**
  * Handles the user's responses to notifications. It is outside React, because an action can

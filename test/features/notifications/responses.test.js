@@ -69,6 +69,7 @@ describe('a tap without an action', () => {
 describe('a push that arrives while a chat is open', () => {
   test.each([
     ['is hidden if it is about that conversation', { type: 'chat' }, 0],
+    ['is hidden if it is about a poll in that conversation', { type: 'poll' }, 0],
     ['is shown if it is about another conversation', { type: 'chat', groupId: buildId(99) }, 1],
     ['is shown if it is about an event', { type: 'reminder' }, 1],
   ])('%s', async (_, data, expectedCount) => {
