@@ -3,21 +3,21 @@
  * Hermes lacks parts of Intl.NumberFormat.
  */
 
-const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
-const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const DIRECTION_MARK_PATTERN = /[\u061c\u200e\u200f]/g;
+const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 // "5,-" means a whole amount in much of Europe.
-const WHOLE_AMOUNT_SUFFIX = /[.,][-–]$/;
-const CURRENCY_MARK = /[$¢-¥\u20a0-\u20cf]|^[a-z]{3} ?\d|\d ?[a-z]{3}$/;
+const WHOLE_AMOUNT_SUFFIX_PATTERN = /[.,][-–]$/;
+const CURRENCY_MARK_PATTERN = /[$¢-¥\u20a0-\u20cf]|^[a-z]{3} ?\d|\d ?[a-z]{3}$/;
 // Groups of two digits occur in India: 1,25,000.
-const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3}$/;
-const THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
-const DECIMAL = /^(.*)([.,])(\d*)$/;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3}$/;
+const THOUSANDS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
 
 const normalizeText = (text) =>
   text
     .normalize('NFKC')
-    .replace(DIRECTION_MARKS, '')
-    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(DIRECTION_MARK_PATTERN, '')
+    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
     .replaceAll('\u066b', '.')
     .replaceAll('\u066c', ',')
     .trim()
@@ -34,11 +34,11 @@ function removeCurrency(text, { code, symbol, localSymbol }) {
 }
 
 const parseInteger = (text) =>
-  /^\d*$/.test(text) || GROUPED_INTEGER.test(text) ? text.replace(/\D/g, '') : null;
+  /^\d*$/.test(text) || GROUPED_INTEGER_PATTERN.test(text) ? text.replace(/\D/g, '') : null;
 
 /** Returns the digits `[whole, fraction]`, or null. "1,250" has decimals only if `digits` is 3. */
 function splitNumber(text, digits) {
-  const [, wholeText, separator, fraction] = DECIMAL.exec(text) ?? [];
+  const [, wholeText, separator, fraction] = DECIMAL_PATTERN.exec(text) ?? [];
   const whole = separator && !wholeText.includes(separator) ? parseInteger(wholeText) : null;
   const integer = parseInteger(text);
   if (whole !== null && (integer === null || digits === 3)) return [whole, fraction];
@@ -51,14 +51,18 @@ function splitNumber(text, digits) {
  * The server's `parse_amount` has the same rules.
  */
 export function parseAmount(input, currency, decimalSeparator) {
-  const text = removeCurrency(normalizeText(input), currency).replace(WHOLE_AMOUNT_SUFFIX, '');
+  const text = removeCurrency(normalizeText(input), currency).replace(
+    WHOLE_AMOUNT_SUFFIX_PATTERN,
+    '',
+  );
   if (/^[-−–]/.test(text)) return { error: 'negative' };
   // A keypad offers only `decimalSeparator`, so "5.500" is more likely a typo than 5500.
-  const isAmbiguous = currency.digits === 2 && THOUSANDS.exec(text)?.[1] === decimalSeparator;
+  const isAmbiguous =
+    currency.digits === 2 && THOUSANDS_PATTERN.exec(text)?.[1] === decimalSeparator;
   if (isAmbiguous) return { error: 'decimals' };
   const parts = /\d/.test(text) ? splitNumber(text, currency.digits) : null;
   if (!parts) {
-    const isOtherCurrency = CURRENCY_MARK.test(text) && !text.includes(currency.symbol);
+    const isOtherCurrency = CURRENCY_MARK_PATTERN.test(text) && !text.includes(currency.symbol);
     return { error: isOtherCurrency ? 'currency' : 'format' };
   }
   const [whole, fraction] = parts;

@@ -10,7 +10,7 @@ from regulars.domain.enums import Frequency
 from regulars.models import Group, Occurrence, db
 from regulars.schemas.breaks import BreakInput
 from regulars.services.series.break_coverage import build_break_values
-from regulars.services.series.breaks import add_break, select_covered
+from regulars.services.series.breaks import add_break, select_covered_occurrences
 
 START_LOCAL = time(18, 30)
 
@@ -39,6 +39,6 @@ def seed_breaks(group: Group) -> None:
         ),
     )
     occurrences = db.session.scalars(select(Occurrence).filter_by(group_id=group.id)).all()
-    for occurrence in select_covered(break_, occurrences, group.time_zone):
+    for occurrence in select_covered_occurrences(break_, occurrences, group.time_zone):
         for name, value in build_break_values(break_).items():
             setattr(occurrence, name, value)

@@ -51,7 +51,7 @@ def record_own_out_answers(period_id: UUID) -> AwayPeriodView:
     """Change the period's `inOccurrences` to Out."""
     user = get_user()
     period = away_periods.load_own_period(user, period_id)
-    away_periods.answer_out(period, user.id)
+    away_periods.set_out_answers(period, user.id)
     return away_views.build_own_period_view(user, period)
 
 
@@ -108,5 +108,5 @@ def record_member_out_answers(group_id: UUID, period_id: UUID) -> MemberAwayPeri
     """Change the period's `inOccurrences` to Out."""
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
     period = away_periods.load_member_period(access, period_id)
-    away_periods.answer_out(period, access.user.id)
+    away_periods.set_out_answers(period, access.user.id)
     return away_views.build_member_period_view(access, period)

@@ -8,8 +8,8 @@ SKILL_RATINGS = range(1, 6)
 DEFAULT_SKILL_RATING = 3
 # Up to this many players, the search finds the smallest possible spread.
 MAX_SEARCHED_PLAYER_COUNT = 24
-# A deal repeats the previous partition with a probability of at most 1/2, if another exists.
-DEAL_ATTEMPT_COUNT = 30
+# An assignment repeats the previous partition with a probability of at most 1/2, if another exists.
+ASSIGNMENT_ATTEMPT_COUNT = 30
 
 # The number of players with each of SKILL_RATINGS.
 Composition = tuple[int, ...]
@@ -28,8 +28,8 @@ def balance_teams(
     common, remainder = extract_common_composition(pool, team_count)
     teams: list[list[int]] = []
     for compositions in find_best_compositions(remainder, team_count, random):
-        for _ in range(DEAL_ATTEMPT_COUNT):
-            teams = deal_players(ratings, common, compositions, random)
+        for _ in range(ASSIGNMENT_ATTEMPT_COUNT):
+            teams = assign_players(ratings, common, compositions, random)
             if build_partition(teams) != previous:
                 return teams
     return teams
@@ -97,7 +97,7 @@ def compute_total(composition: Composition) -> int:
     return sum(rating * count for rating, count in zip(SKILL_RATINGS, composition, strict=True))
 
 
-def deal_players(
+def assign_players(
     ratings: Sequence[int], common: Composition, compositions: list[Composition], random: Random
 ) -> list[list[int]]:
     """The teams are sorted by index, so that their order reveals no rating."""

@@ -37,7 +37,7 @@ class ChangeOffer:
 
 @blueprint.post("/<token>/change")
 @limiter.limit(IP_ADDRESS_LIMIT)
-def start_change(token: str) -> ResponseReturnValue:
+def submit_answer_change(token: str) -> ResponseReturnValue:
     link = load_link(token)
     access = authorize_link(link, lock=False)
     answer = request.form.get("answer")

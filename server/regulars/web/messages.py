@@ -58,7 +58,7 @@ def submit_linked_message_form(token: str) -> ResponseReturnValue:
 
 
 @blueprint.errorhandler(NotFoundError)
-def show_unavailable(error: NotFoundError) -> tuple[str, int]:
+def show_unavailable_page(error: NotFoundError) -> tuple[str, int]:
     message = "It may have been deleted, or you may no longer be in its group."
     return render_template("web/error.html", heading="This isn’t available", message=message), 404
 

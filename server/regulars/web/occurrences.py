@@ -78,7 +78,7 @@ def record_answer(occurrence_id: UUID) -> ResponseReturnValue:
 
 
 @blueprint.errorhandler(NotFoundError)
-def show_members_only(error: NotFoundError) -> tuple[str, int]:
+def show_sign_in_form(error: NotFoundError) -> tuple[str, int]:
     return render_sign_in_page(request.path), 404
 
 

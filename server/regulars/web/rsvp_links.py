@@ -43,7 +43,7 @@ def show_answer_form(token: str, answer: str) -> str:
         display_name=load_member_names(access.group.id).get_name(access.user),
         # Makes a double tap on the button a replay, which shows the result again.
         client_mutation_id=uuid4(),
-        has_spot=has_spot(access),
+        is_on_roster=is_on_roster(access),
         forfeits_spot=forfeits_spot,
         is_read_only=access.is_read_only,
         submits_itself=has_user_cookie(access.user.id) and not forfeits_spot,
@@ -74,7 +74,7 @@ def record_answer(token: str, answer: str) -> Response:
 
 
 @blueprint.errorhandler(OccurrenceChangedError)
-def show_change(error: OccurrenceChangedError) -> tuple[str, int]:
+def show_changed_occurrence(error: OccurrenceChangedError) -> tuple[str, int]:
     """Ask again. This page never submits itself."""
     access = error.access
     current = access.occurrence.time_and_venue
@@ -87,7 +87,7 @@ def show_change(error: OccurrenceChangedError) -> tuple[str, int]:
         current_label=current_label,
         display_name=load_member_names(access.group.id).get_name(access.user),
         client_mutation_id=uuid4(),
-        has_spot=has_spot(access),
+        is_on_roster=is_on_roster(access),
         digest=current.compute_digest(),
     )
     return page, 200 if request.method == "GET" else error.status_code
@@ -99,5 +99,5 @@ def show_refusal(error: RefusalError) -> tuple[str, int]:
     return render_template("web/rsvp_refusal.html", error=error, offer=offer), error.status_code
 
 
-def has_spot(access: OccurrenceAccess) -> bool:
+def is_on_roster(access: OccurrenceAccess) -> bool:
     return access.rsvp is not None and access.rsvp.is_on_roster

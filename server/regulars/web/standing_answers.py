@@ -86,7 +86,9 @@ def delete_away_period(group_id: UUID, period_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/groups/<uuid:group_id>/usual-answer/<uuid:period_id>/out")
 def record_out_answers(group_id: UUID, period_id: UUID) -> ResponseReturnValue:
     access = authorize_group(require_user(), group_id, Permission.READ)
-    away_periods.answer_out(away_periods.load_own_period(access.user, period_id), access.user.id)
+    away_periods.set_out_answers(
+        away_periods.load_own_period(access.user, period_id), access.user.id
+    )
     return redirect_to_settings(access, "You’re out for those dates")
 
 

@@ -17,10 +17,10 @@ def list_upcoming_items(accesses: Sequence[GroupAccess]) -> list[OccurrenceView 
         *list_break_views([access.group for access in accesses]),
         *(occurrence for occurrence in occurrences if occurrence.break_id is None),
     ]
-    return sorted(items, key=get_start)
+    return sorted(items, key=get_start_time)
 
 
-def get_start(item: OccurrenceView | BreakView) -> datetime:
+def get_start_time(item: OccurrenceView | BreakView) -> datetime:
     if isinstance(item, BreakView):
         return convert_to_instant(item.start_date, time.min, item.time_zone)
     return item.starts_at

@@ -15,7 +15,8 @@ from regulars.services.groups.invitation_limits import build_opt_out_url
 from regulars.services.media.storage import build_signed_url
 from regulars.services.notifications.unsubscribe import build_unsubscribe_url
 from regulars.services.occurrences.rsvp_links import create_rsvp_tokens
-from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE, PAGE_ROUTES
+from tests.access.page_table import PAGE_ROUTES
+from tests.access.table import API_ROUTES, OK, OUTCOME_BY_SESSIONLESS_ROUTE
 from tests.support.chat import post_group_photo, post_photo, put_avatar
 from tests.support.member_imports import create_claim_path, find_member, post_import
 from tests.support.polls import create_poll

@@ -5,12 +5,12 @@ import pytest
 
 from regulars.api import API_PREFIX
 from regulars.domain.enums import Role
+from tests.access.page_table import PAGE_ROUTES
 from tests.access.table import (
     API_ROUTES,
     FILE,
     OK,
     OUTCOME_BY_SESSIONLESS_ROUTE,
-    PAGE_ROUTES,
     Outcomes,
 )
 from tests.support.chat import build_image_file

@@ -26,7 +26,7 @@ def check_due_work(season, run_worker):
         run_worker()
         return season.compute_table_digests()
 
-    def run_and_check(expected_emails):
+    def run_and_check_tasks(expected_emails):
         label = f"at {season.clock.now:%a %d %b %H:%M} UTC"
         date_label = f"{season.week_date:%a} {season.week_date.day} {season.week_date:%b}"
 
@@ -37,14 +37,14 @@ def check_due_work(season, run_worker):
             email.insert_date(date_label): initials for email, initials in expected_emails.items()
         }, label
 
-    return run_and_check
+    return run_and_check_tasks
 
 
 @pytest.fixture
-def play_steps(season, check_due_work):
+def run_steps(season, check_due_work):
     """Return a function that plays steps. No email may be due a minute before one."""
 
-    def play_and_check(steps):
+    def run_and_check_steps(steps):
         for step in steps:
             season.set_clock(step.time, minutes_before=1)
             check_due_work({})
@@ -53,18 +53,18 @@ def play_steps(season, check_due_work):
                 step.action(season)
             check_due_work(step.expected_emails)
 
-    return play_and_check
+    return run_and_check_steps
 
 
-def test_twelve_weeks_have_the_expected_rosters_and_emails(season, play_steps, check_due_work):
+def test_twelve_weeks_have_the_expected_rosters_and_emails(season, run_steps, check_due_work):
     assert (len(WEEKS), len(season.users)) == (12, 26)
     for week in WEEKS:
         season.week_date = week.date
 
-        play_steps(week.steps)
+        run_steps(week.steps)
         season.set_clock("Tue 18:59")
         check_due_work({})
 
         assert season.get_roster() == week.expected_roster, week.date
         assert season.get_detail()["localStartsAt"].startswith(f"{week.date}T19:00")
-        play_steps(week.steps_after_start)
+        run_steps(week.steps_after_start)

@@ -44,7 +44,7 @@ def build_reminder(automatic_in, no_reply, other_emails=None):
     return Step("Mon 19:00", reminders | (other_emails or {}))
 
 
-WEEK_WITHOUT_TAPS = Week(
+WEEK_WITHOUT_OWN_ANSWERS = Week(
     date(2027, 2, 2),
     Roster(automatic_in="ABCDEFGHIJKL"),
     [build_opening("MNOPQRSTU"), build_reminder("ABCDEFGHIJKL", "MNOPQRSTU")],
@@ -65,7 +65,7 @@ WEEK_WITH_OWN_ANSWERS = Week(
     ],
     (build_action("Tue 21:00", "save_attendance", no_shows="L"),),
 )
-HOLIDAY_WEEK = Week(
+WEEK_WITH_AWAY_PERIODS = Week(
     date(2027, 2, 16),
     Roster(automatic_in="ADEFGHIJKL", away="BCMV"),
     [
@@ -83,7 +83,7 @@ HOLIDAY_WEEK = Week(
         ),
     ),
 )
-WEEK_WITH_LATE_HOLIDAY = Week(
+WEEK_WITH_LATE_AWAY_PERIOD = Week(
     date(2027, 2, 23),
     Roster(automatic_in="ACDFGHIJK", answered_in="L", away="B", answered_out="E"),
     [
@@ -105,7 +105,7 @@ FULL_WEEK = Week(
         build_reminder("ABCDEGHIJKNOPQ", "LMSTU", {emails.build_waitlist_reminder(1): "R"}),
     ],
 )
-WEEK_AFTER_WAITING = Week(
+WEEK_AFTER_WAITLIST = Week(
     date(2027, 3, 9),
     Roster(automatic_in="ABCDEFGHIJKNOR", waitlist="PQ"),
     [
@@ -119,7 +119,7 @@ WEEK_AFTER_WAITING = Week(
         ),
     ],
 )
-WEEK_SAVED_BY_SUBSTITUTE = Week(
+WEEK_CONFIRMED_BY_SUBSTITUTE = Week(
     date(2027, 3, 16),
     Roster(automatic_in="ABCDEFIJK", answered_in="V", away="G", answered_out="H"),
     [
@@ -204,13 +204,13 @@ WEEK_AFTER_BREAK = Week(
 )
 
 WEEKS = [
-    WEEK_WITHOUT_TAPS,
+    WEEK_WITHOUT_OWN_ANSWERS,
     WEEK_WITH_OWN_ANSWERS,
-    HOLIDAY_WEEK,
-    WEEK_WITH_LATE_HOLIDAY,
+    WEEK_WITH_AWAY_PERIODS,
+    WEEK_WITH_LATE_AWAY_PERIOD,
     FULL_WEEK,
-    WEEK_AFTER_WAITING,
-    WEEK_SAVED_BY_SUBSTITUTE,
+    WEEK_AFTER_WAITLIST,
+    WEEK_CONFIRMED_BY_SUBSTITUTE,
     WEEK_CANCELLED_AND_RESTORED,
     CLOCK_CHANGE_WEEK,
     *BREAK_WEEKS,

@@ -40,7 +40,7 @@ def get_balances(admin_client, group):
     return admin_client.get(f"/groups/{group.id}/balances").json
 
 
-def list_owed(admin_client, group, *users):
+def list_owed_amounts(admin_client, group, *users):
     items = get_balances(admin_client, group)["items"]
     owed_by_user_id = {item["userId"]: item["owedMinor"] for item in items}
     return [owed_by_user_id.get(str(user.id), 0) for user in users]

@@ -36,7 +36,7 @@ const disableOffer = (ids) => userStorage.setItem(getOfferKey(ids), 'disabled').
 export function useStandingAnswerChange() {
   const queryClient = useQueryClient();
   return useMutation({
-    // The latest tap has to reach the server last.
+    // The scope serializes the requests, so that the latest answer is stored last.
     scope: { id: 'standingAnswer' },
     mutationFn: ({ seriesId, answer }) =>
       apiClient.put(`/series/${seriesId}/standing-answer`, { answer }),

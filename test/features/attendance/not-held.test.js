@@ -18,7 +18,7 @@ const DETAIL_ROUTE = 'GET /occurrences/{id}';
 const NOTICE = 'This event wasn’t held';
 const NOT_HELD_SHEET = buildSheet([], { isNotHeld: true });
 
-const buildCompleted = (overrides) =>
+const buildCompletedOccurrence = (overrides) =>
   buildOccurrenceDetail({ status: 'completed', role: 'admin', ...overrides });
 
 const renderOccurrence = (occurrence, handlers) =>
@@ -79,8 +79,10 @@ describe('the attendance sheet', () => {
 
 describe('the Event screen', () => {
   test('marks a completed occurrence as not held from its menu', async () => {
-    const app = await renderOccurrence(buildCompleted(), { [MARK_ROUTE]: NOT_HELD_SHEET });
-    app.server.on(DETAIL_ROUTE, buildCompleted({ isNotHeld: true }));
+    const app = await renderOccurrence(buildCompletedOccurrence(), {
+      [MARK_ROUTE]: NOT_HELD_SHEET,
+    });
+    app.server.on(DETAIL_ROUTE, buildCompletedOccurrence({ isNotHeld: true }));
 
     await pressButton('More options');
     await pressAndAwaitDismissal('Mark as not held');
@@ -90,7 +92,7 @@ describe('the Event screen', () => {
   });
 
   test('tells a member, without the undo', async () => {
-    await renderOccurrence(buildCompleted({ role: 'member', isNotHeld: true }));
+    await renderOccurrence(buildCompletedOccurrence({ role: 'member', isNotHeld: true }));
 
     expect(screen.getByText(NOTICE)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'It was held after all' })).toBeNull();

@@ -11,7 +11,10 @@ import { DETAIL_ROUTE, renderOccurrenceScreen } from '../occurrences/render-occu
 import { ANA, buildLineup, buildTeam, LINEUP_ROUTE, renderTeamsScreen, TOM } from './support';
 
 const MEMBER_VIEW = { role: 'member', canEdit: false, version: 0, isPublished: true };
-const IN_BIBS = { myRsvp: buildRsvp(), lineup: { isPublished: true, myTeamName: 'Bibs' } };
+const PUBLISHED_TEAM_FIELDS = {
+  myRsvp: buildRsvp(),
+  lineup: { isPublished: true, myTeamName: 'Bibs' },
+};
 
 describe('Event screen', () => {
   test('has no row without teams', async () => {
@@ -21,8 +24,8 @@ describe('Event screen', () => {
   });
 
   test.each([
-    ['You’re in Bibs', IN_BIBS],
-    ['Your team was Bibs', { ...IN_BIBS, status: 'completed', canRsvp: false }],
+    ['You’re in Bibs', PUBLISHED_TEAM_FIELDS],
+    ['Your team was Bibs', { ...PUBLISHED_TEAM_FIELDS, status: 'completed', canRsvp: false }],
     ['Teams are out', { lineup: { isPublished: true, myTeamName: null } }],
     ['Teams in draft', { role: 'admin', lineup: { isPublished: false, myTeamName: null } }],
   ])('says "%s"', async (expected, fields) => {
@@ -32,7 +35,7 @@ describe('Event screen', () => {
   });
 
   test('stops naming the team once the user answers Out', async () => {
-    await renderOccurrenceScreen(IN_BIBS);
+    await renderOccurrenceScreen(PUBLISHED_TEAM_FIELDS);
 
     await pressButton('Out');
 
@@ -41,7 +44,7 @@ describe('Event screen', () => {
 
   test('names the team when it is published', async () => {
     const app = await renderOccurrenceScreen({ myRsvp: buildRsvp() });
-    app.server.on(DETAIL_ROUTE, buildOccurrenceDetail(IN_BIBS));
+    app.server.on(DETAIL_ROUTE, buildOccurrenceDetail(PUBLISHED_TEAM_FIELDS));
 
     await app.emitSocketEvent('lineup.changed', { occurrenceId: OCCURRENCE_ID });
 

@@ -169,5 +169,5 @@ def check_started(occurrence: Occurrence) -> None:
     if occurrence.status is Status.CANCELLED:
         raise RefusalError("event_cancelled", "This event was cancelled, so it has no attendance")
     if get_now() < occurrence.starts_at:
-        # Clients depend on this code.
+        # The error code stays `event_not_ended`, because released clients match it.
         raise RefusalError("event_not_ended", "You can mark attendance once the event has started")

@@ -20,7 +20,7 @@ from regulars.services.groups.email_invitations import delete_user_invitation
 from regulars.services.occurrences.attendance_history import load_latest_records
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
-from regulars.services.occurrences.roster import delete_leaver_rsvp
+from regulars.services.occurrences.roster import delete_former_member_rsvp
 from regulars.services.realtime import (
     emit_event,
     emit_group_changed,
@@ -100,7 +100,7 @@ def end_membership(membership: Membership, actor_id: UUID) -> None:
         select(Rsvp).where(Rsvp.user_id == user_id, Rsvp.occurrence_id.in_(future_occurrences))
     ).all()
     for rsvp in rsvps:
-        delete_leaver_rsvp(future_occurrences[rsvp.occurrence_id], rsvp, actor_id)
+        delete_former_member_rsvp(future_occurrences[rsvp.occurrence_id], rsvp, actor_id)
     for occurrence in occurrences:
         if is_in_location_window(occurrence, now):
             delete_location_shares(occurrence, user_id)

@@ -30,12 +30,12 @@ MAX_ROW_COUNT = 10
 
 
 def is_break_recipient(context: NoticeContext, member: Recipient) -> bool:
-    return load_break_view(context) is not None and is_concerned(context, member)
+    return load_break_view(context) is not None and is_affected_member(context, member)
 
 
 def compose_break(context: NoticeContext, recipient: Recipient) -> Notice:
     scope, style, today = get_scope(context), context.get_date_style(recipient), get_today(context)
-    subject, view = load_subject(context), load_break_view(context)
+    subject, view = load_scope_label(context), load_break_view(context)
     dates = format_date_range(scope.start_date, scope.end_date, today, style)
     resume_date = view and view.resume_date
     lines = [f"{subject} takes a break: {dates}."]
@@ -58,15 +58,15 @@ def compose_break(context: NoticeContext, recipient: Recipient) -> Notice:
 
 def is_undo_recipient(context: NoticeContext, member: Recipient) -> bool:
     ends_at = compute_break_end(get_scope(context).end_date, context.group.time_zone)
-    return context.now < ends_at and is_concerned(context, member)
+    return context.now < ends_at and is_affected_member(context, member)
 
 
 def compose_undo(context: NoticeContext, recipient: Recipient) -> Notice:
     """The In and Out buttons are for the first open occurrence without an answer."""
     scope, style, today = get_scope(context), context.get_date_style(recipient), get_today(context)
-    subject, restored = load_subject(context), load_restored_occurrences(context)
+    subject, restored = load_scope_label(context), load_restored_occurrences(context)
     occurrence = next(
-        (item for item in restored if can_request_rsvp(context, recipient, item)), None
+        (item for item in restored if can_request_restored_rsvp(context, recipient, item)), None
     )
     card = context.build_card(recipient, occurrence) if occurrence else None
     dates = format_date_range(scope.start_date, scope.end_date, today, style)
@@ -89,12 +89,14 @@ def compose_undo(context: NoticeContext, recipient: Recipient) -> Notice:
     )
 
 
-def is_concerned(context: NoticeContext, member: Recipient) -> bool:
+def is_affected_member(context: NoticeContext, member: Recipient) -> bool:
     rsvps = load_rsvps(context).get(member.user_id, {}).values()
     return not member.is_muted or any(rsvp.answer is Answer.IN for rsvp in rsvps)
 
 
-def can_request_rsvp(context: NoticeContext, member: Recipient, occurrence: Occurrence) -> bool:
+def can_request_restored_rsvp(
+    context: NoticeContext, member: Recipient, occurrence: Occurrence
+) -> bool:
     return (
         is_accepting_rsvps(occurrence, context.now)
         and not member.is_read_only
@@ -138,7 +140,7 @@ def load_break_view(context: NoticeContext) -> BreakView | None:
 
 
 @cache_per_context
-def load_subject(context: NoticeContext) -> str:
+def load_scope_label(context: NoticeContext) -> str:
     series_id = get_scope(context).series_id
     if series_id is None:
         return context.group.name

@@ -68,7 +68,7 @@ def compose_single_change(
 ) -> Notice:
     change, occurrence, style = item.change, item.occurrence, context.get_date_style(recipient)
     heading = revision_text.format_heading([change])
-    requests_rsvp = can_request_rsvp(context, recipient, item)
+    requests_rsvp = can_request_revised_rsvp(context, recipient, item)
     lines = [describe_item(item, style)]
     automatic_answer_text = describe_automatic_answer(item, recipient)
     if requests_rsvp:
@@ -106,7 +106,8 @@ def compose_multiple_changes(
         for item in items
     ]
     occurrence = next(
-        (item.occurrence for item in items if can_request_rsvp(context, recipient, item)), None
+        (item.occurrence for item in items if can_request_revised_rsvp(context, recipient, item)),
+        None,
     )
     card = context.build_card(recipient, occurrence) if occurrence else None
     question = [f"Can you make {card.date_label} at {card.start_label}?"] if card else []
@@ -158,7 +159,9 @@ def list_member_changes(context: NoticeContext, member: Recipient) -> list[Annou
     ]
 
 
-def can_request_rsvp(context: NoticeContext, member: Recipient, item: AnnouncedChange) -> bool:
+def can_request_revised_rsvp(
+    context: NoticeContext, member: Recipient, item: AnnouncedChange
+) -> bool:
     """Members without an RSVP are asked, and so are those who answered Out for another day."""
     occurrence, change = item.occurrence, item.change
     if occurrence is None or member.is_read_only or not is_accepting_rsvps(occurrence, context.now):

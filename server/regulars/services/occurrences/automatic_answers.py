@@ -63,7 +63,7 @@ def apply_automatic_answers(
     candidates = [
         candidate
         for candidate in load_candidates(occurrence, user_id)
-        if needs_update(candidate, replaces_in=user_id is None)
+        if is_rsvp_outdated(candidate, replaces_in=user_id is None)
     ]
     if not candidates:
         return None
@@ -136,8 +136,8 @@ def load_candidates(occurrence: Occurrence, user_id: UUID | None) -> list[Candid
     return candidates
 
 
-def needs_update(candidate: Candidate, *, replaces_in: bool) -> bool:
-    """An automatic In holds a spot, so a member's new settings alone never take it away.
+def is_rsvp_outdated(candidate: Candidate, *, replaces_in: bool) -> bool:
+    """A change of the member's settings never replaces an automatic In, which uses capacity.
 
     With `replaces_in`, the occurrence itself has changed, and an away period does replace it.
     """

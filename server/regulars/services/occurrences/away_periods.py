@@ -34,7 +34,7 @@ from regulars.services.occurrences.rsvps import check_accepting_rsvps
 from regulars.services.outbox import enqueue_event
 
 # By then the last day has ended in every time zone.
-RETENTION = timedelta(days=2)
+PERIOD_RETENTION = timedelta(days=2)
 
 
 def create_own_period(user: User, dates: AwayPeriodInput) -> AwayPeriod:
@@ -72,7 +72,7 @@ def create_occurrence_period(user: User, occurrence_id: UUID) -> None:
     if compute_status(occurrence, now) is not Status.SCHEDULED:
         check_accepting_rsvps(access, now)
     local_date = compute_local_date(occurrence)
-    answer_out(
+    set_out_answers(
         add_period(user, user.id, local_date, local_date, access.group.id, occurrence.id), user.id
     )
 
@@ -122,7 +122,7 @@ def delete_period(period: AwayPeriod, actor_id: UUID) -> None:
     enqueue_late_invitations(period.user_id, occurrence_ids=[item.id for item in occurrences])
 
 
-def answer_out(period: AwayPeriod, actor_id: UUID) -> None:
+def set_out_answers(period: AwayPeriod, actor_id: UUID) -> None:
     """Change the In answers that `period` covers to Out, as if the actor had answered each."""
     member = db.session.get_one(User, period.user_id)
     source = RsvpSource.MEMBER if actor_id == member.id else RsvpSource.ADMIN
@@ -175,7 +175,7 @@ def can_admin_change(access: GroupAccess, period: AwayPeriod) -> bool:
 
 
 def delete_expired_periods() -> None:
-    cutoff = (get_now() - RETENTION).date()
+    cutoff = (get_now() - PERIOD_RETENTION).date()
     db.session.execute(update(User).where(User.away_until < cutoff).values(away_until=None))
     db.session.execute(delete(AwayPeriod).where(AwayPeriod.end_date < cutoff))
 
@@ -188,7 +188,7 @@ def load_period(period_id: UUID, condition: ColumnElement[bool]) -> AwayPeriod:
 
 
 def lock_covered_occurrences(period: AwayPeriod) -> Sequence[Occurrence]:
-    """The others of its groups are locked too, because an edit could move one into `period`."""
+    """Also locks uncovered future occurrences, because an edit could move one into `period`."""
     group_ids = select(Membership.group_id).filter_by(user_id=period.user_id)
     condition: ColumnElement[bool] = Occurrence.group_id.in_(group_ids)
     if period.group_id is not None:

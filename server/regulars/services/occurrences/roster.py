@@ -103,7 +103,7 @@ def delete_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID | None = None
     publish_change(occurrence, actor_id=actor_id, entries=advance_waitlist(occurrence, actor_id))
 
 
-def delete_leaver_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID) -> None:
+def delete_former_member_rsvp(occurrence: Occurrence, rsvp: Rsvp, actor_id: UUID) -> None:
     """Delete the RSVP of a member who leaves the group, which is a dropout if they were In."""
     count_before_promotions = occurrence.roster_count - rsvp.roster_size
     delete_rsvp(occurrence, rsvp, actor_id)

@@ -1,4 +1,4 @@
-"""The teams of a user, for the account export. A draft is not theirs to see, and is omitted."""
+"""The teams of a user, for the account export. Drafts are admin-only, and are omitted."""
 
 from sqlalchemy import select
 

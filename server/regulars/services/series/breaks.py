@@ -34,7 +34,9 @@ MAX_HORIZON = timedelta(days=366 * MAX_BREAK_HORIZON_YEARS)
 def create_break(access: GroupAccess, break_input: BreakInput) -> BreakView:
     group = access.group
     break_ = add_break(group, break_input)
-    occurrences = select_covered(break_, lock_upcoming_occurrences(group.id), group.time_zone)
+    occurrences = select_covered_occurrences(
+        break_, lock_upcoming_occurrences(group.id), group.time_zone
+    )
     for occurrence in occurrences:
         assign_break(occurrence, break_, access.user.id, is_break_change=True)
     announce_break(access, OutboxKind.BREAK_CREATED, break_, occurrences)
@@ -52,7 +54,7 @@ def preview_break(access: GroupAccess, break_input: BreakInput) -> BreakPreviewV
     ).all()
     with discard_changes():
         break_ = add_break(group, break_input.model_copy(update={"keeps_one_offs": False}))
-        covered = select_covered(break_, upcoming, group.time_zone)
+        covered = select_covered_occurrences(break_, upcoming, group.time_zone)
         dates = [
             get_local_date(occurrence.starts_at, group.time_zone)
             for occurrence in covered
@@ -144,7 +146,7 @@ def check_other_breaks(breaks: Sequence[Break], break_input: BreakInput) -> None
         )
 
 
-def select_covered(
+def select_covered_occurrences(
     break_: Break, occurrences: Sequence[Occurrence], time_zone: str
 ) -> list[Occurrence]:
     """Return the `occurrences` in `break_` that have neither started nor been cancelled."""

@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.support.costs import charge_members, list_owed
+from tests.support.costs import charge_members, list_owed_amounts
 
 
 @pytest.fixture
@@ -17,6 +17,6 @@ def charge(builder, group, admin_client):
 
 
 @pytest.fixture
-def get_owed(admin_client, group):
+def get_owed_amounts(admin_client, group):
     """Return a function that lists the balances of its arguments."""
-    return partial(list_owed, admin_client, group)
+    return partial(list_owed_amounts, admin_client, group)

@@ -54,7 +54,7 @@ def test_shares_sum_to_the_cost_after_a_simultaneous_change(
     assert sum_entries() == (stored.cost_minor if is_charged else 0)
 
 
-def test_event_is_either_cancelled_or_charged(
+def test_occurrence_is_either_cancelled_or_charged(
     builder, group, admin_client, other_admin_client, member, sum_entries
 ):
     occurrence = builder.create_occurrence(group, -timedelta(minutes=5), cost_minor=1000)
@@ -71,7 +71,7 @@ def test_event_is_either_cancelled_or_charged(
 
 
 def test_claim_is_either_confirmed_or_rejected(
-    group, admin_client, other_admin_client, member, member_client, charge, get_owed
+    group, admin_client, other_admin_client, member, member_client, charge, get_owed_amounts
 ):
     charge([member], 1000)
     claim = put_claim(member_client, group, 1000).json["claim"]
@@ -83,11 +83,11 @@ def test_claim_is_either_confirmed_or_rejected(
         ]
     )
 
-    assert (rejection.status_code, *get_owed(member)) in [(200, 1000), (409, 0)]
+    assert (rejection.status_code, *get_owed_amounts(member)) in [(200, 1000), (409, 0)]
 
 
 def test_claim_that_is_confirmed_and_recorded_counts_once(
-    group, admin_client, other_admin_client, member, member_client, charge, get_owed
+    group, admin_client, other_admin_client, member, member_client, charge, get_owed_amounts
 ):
     charge([member], 1000)
     claim = put_claim(member_client, group, 1000).json["claim"]
@@ -99,4 +99,4 @@ def test_claim_that_is_confirmed_and_recorded_counts_once(
         ]
     )
 
-    assert get_owed(member) == [0]
+    assert get_owed_amounts(member) == [0]

@@ -16,7 +16,7 @@ def placeholder(builder, group):
 
 
 @pytest.fixture
-def merge_into(call_service, group, placeholder):
+def merge_placeholder_into(call_service, group, placeholder):
     def merge_users(user_id):
         users = [db.session.get_one(User, item) for item in (placeholder.id, user_id)]
         merge_placeholder_member(db.session.get_one(Group, group.id), *users)
@@ -52,28 +52,28 @@ def test_former_member_is_unlisted_once_settled(
     ]
 
 
-def test_removed_placeholder_keeps_its_balance(group, admin_client, placeholder, get_owed):
+def test_removed_placeholder_keeps_its_balance(group, admin_client, placeholder, get_owed_amounts):
     record_payment(admin_client, group, placeholder, 500)
 
     admin_client.delete(f"/groups/{group.id}/members/{placeholder.id}")
 
-    assert get_owed(placeholder) == [-500]
+    assert get_owed_amounts(placeholder) == [-500]
 
 
 def test_deleted_account_still_counts_in_a_recalculation(
-    admin, admin_client, member, member_client, other_member, charge, get_owed
+    admin, admin_client, member, member_client, other_member, charge, get_owed_amounts
 ):
     occurrence = charge([admin, member, other_member], 1001)
-    expected = get_owed(admin, other_member)
+    expected = get_owed_amounts(admin, other_member)
     member_client.delete("/me")
 
     put_attendance(admin_client, occurrence, {admin: True, other_member: True})
 
-    assert get_owed(admin, other_member) == expected
+    assert get_owed_amounts(admin, other_member) == expected
 
 
 def test_deleted_account_still_counts_after_undoing_not_held(
-    admin, admin_client, member, member_client, charge, get_owed
+    admin, admin_client, member, member_client, charge, get_owed_amounts
 ):
     occurrence = charge([admin, member], 1000)
     member_client.delete("/me")
@@ -81,7 +81,7 @@ def test_deleted_account_still_counts_after_undoing_not_held(
 
     admin_client.delete(f"/occurrences/{occurrence.id}/not-held")
 
-    assert get_owed(admin) == [500]
+    assert get_owed_amounts(admin) == [500]
 
 
 def test_debt_of_a_deleted_account_is_listed_without_a_name(
@@ -97,27 +97,34 @@ def test_debt_of_a_deleted_account_is_listed_without_a_name(
 
 
 def test_merge_moves_the_balance(
-    group, admin_client, member, placeholder, charge, merge_into, get_owed
+    group, admin_client, member, placeholder, charge, merge_placeholder_into, get_owed_amounts
 ):
     charge([placeholder], 1000)
     record_payment(admin_client, group, placeholder, 300)
 
-    merge_into(member)
+    merge_placeholder_into(member)
 
-    assert get_owed(member) == [700]
+    assert get_owed_amounts(member) == [700]
 
 
 @pytest.mark.parametrize("has_own_record", [False, True])
 def test_recalculation_after_a_merge_changes_no_balance(
-    admin, admin_client, member, placeholder, charge, merge_into, get_owed, has_own_record
+    admin,
+    admin_client,
+    member,
+    placeholder,
+    charge,
+    merge_placeholder_into,
+    get_owed_amounts,
+    has_own_record,
 ):
     occurrence = charge([admin, placeholder, *([member] if has_own_record else [])], 1001)
-    admin_owed, *merged_owed = get_owed(admin, member, placeholder)
-    merge_into(member)
+    admin_owed, *merged_owed = get_owed_amounts(admin, member, placeholder)
+    merge_placeholder_into(member)
 
     put_attendance(admin_client, occurrence, {admin: True, member: True})
 
-    assert get_owed(admin, member) == [admin_owed, sum(merged_owed)]
+    assert get_owed_amounts(admin, member) == [admin_owed, sum(merged_owed)]
 
 
 def test_deleting_the_group_deletes_its_ledger(

@@ -11,7 +11,7 @@ from tests.support.costs import (
     decide_claim,
     get_balance_path,
     get_balances,
-    list_owed,
+    list_owed_amounts,
     put_claim,
     record_payment,
 )
@@ -118,10 +118,10 @@ class LedgerModel:
     def delete_account(self, user, **_):
         if user in self.client_by_member:
             others = [item for item in self.users if item is not user]
-            expected = list_owed(self.admin_client, self.group, *others)
+            expected = list_owed_amounts(self.admin_client, self.group, *others)
             self.client_by_member.pop(user).delete("/me")
             self.deleted_users.add(user)
-            assert list_owed(self.admin_client, self.group, *others) == expected
+            assert list_owed_amounts(self.admin_client, self.group, *others) == expected
 
     def compute_expected_total(self):
         charged_minor = sum(

@@ -31,8 +31,8 @@ def correct_payment(admin_client, group, user, payment, amount_minor):
     return admin_client.post(path, json={"amountMinor": amount_minor})
 
 
-def test_claim_changes_no_balance(claim, member, get_owed):
-    assert get_owed(member) == [1000]
+def test_claim_changes_no_balance(claim, member, get_owed_amounts):
+    assert get_owed_amounts(member) == [1000]
 
 
 def test_claim_is_on_the_admins_todo_list(claim, admin_client):
@@ -57,7 +57,7 @@ def test_confirmation_records_a_payment(claim, group, admin_client, member, body
 
 
 def test_simultaneous_confirmations_record_one_payment(
-    claim, group, admin_client, second_admin_client, member, get_owed
+    claim, group, admin_client, second_admin_client, member, get_owed_amounts
 ):
     responses = run_simultaneously(
         [
@@ -67,17 +67,17 @@ def test_simultaneous_confirmations_record_one_payment(
     )
 
     assert [response.status_code for response in responses] == [200, 200]
-    assert get_owed(member) == [0]
+    assert get_owed_amounts(member) == [0]
 
 
 def test_recording_the_claimed_amount_confirms_the_claim(
-    claim, group, admin_client, second_admin_client, member, get_owed
+    claim, group, admin_client, second_admin_client, member, get_owed_amounts
 ):
     record_payment(admin_client, group, member, 1000)
 
     decide_claim(second_admin_client, group, member, claim, "confirm")
 
-    assert get_owed(member) == [0]
+    assert get_owed_amounts(member) == [0]
 
 
 def test_replaced_claim_cannot_be_confirmed(claim, group, admin_client, member, member_client):
@@ -105,17 +105,17 @@ def test_member_sees_a_rejection(claim, group, admin_client, member, member_clie
     assert (balance["owedMinor"], balance["claim"]["isRejected"]) == (1000, True)
 
 
-def test_retried_payment_is_recorded_once(group, admin_client, member, get_owed):
+def test_retried_payment_is_recorded_once(group, admin_client, member, get_owed_amounts):
     headers = {"Idempotency-Key": "0123456789abcdef"}
     record_payment(admin_client, group, member, 500, headers, baseOwedMinor=0)
 
     response = record_payment(admin_client, group, member, 500, headers, baseOwedMinor=0)
 
-    assert (response.status_code, get_owed(member)) == (201, [-500])
+    assert (response.status_code, get_owed_amounts(member)) == (201, [-500])
 
 
 def test_two_admins_cannot_record_the_same_payment(
-    group, admin_client, second_admin_client, member, charge, get_owed
+    group, admin_client, second_admin_client, member, charge, get_owed_amounts
 ):
     charge([member], 1000)
 
@@ -127,7 +127,7 @@ def test_two_admins_cannot_record_the_same_payment(
     )
 
     assert sorted(response.status_code for response in responses) == [201, 409]
-    assert get_owed(member) == [0]
+    assert get_owed_amounts(member) == [0]
 
 
 @pytest.mark.parametrize("amount_minor", [0, -5, 5.5, "5", True, 10**10])
@@ -135,16 +135,16 @@ def test_invalid_amount_is_refused(group, admin_client, member, amount_minor):
     assert record_payment(admin_client, group, member, amount_minor).status_code == 422
 
 
-def test_payment_of_an_outsider_is_refused(builder, group, admin_client):
+def test_payment_of_a_non_member_is_refused(builder, group, admin_client):
     assert record_payment(admin_client, group, builder.create_user(), 500).status_code == 404
 
 
-def test_credit_pays_for_a_later_share(group, admin_client, member, charge, get_owed):
+def test_credit_pays_for_a_later_share(group, admin_client, member, charge, get_owed_amounts):
     record_payment(admin_client, group, member, 2000)
 
     charge([member], 500)
 
-    assert get_owed(member) == [-1500]
+    assert get_owed_amounts(member) == [-1500]
 
 
 def test_correction_is_a_visible_entry(group, admin_client, member, member_client):

@@ -13,10 +13,10 @@ def put_cost(admin_client, occurrence, **body):
     return admin_client.put(f"/occurrences/{occurrence.id}/cost", json=body)
 
 
-def test_nobody_owes_before_attendance_is_saved(builder, group, member, get_owed):
+def test_nobody_owes_before_attendance_is_saved(builder, group, member, get_owed_amounts):
     create_past_occurrence(builder, group, [member], cost_minor=6000)
 
-    assert get_owed(member) == [0]
+    assert get_owed_amounts(member) == [0]
 
 
 @pytest.mark.parametrize(("cost_minor", "expected"), [(6000, True), (None, False)])
@@ -26,17 +26,17 @@ def test_sheet_says_whether_saving_charges(builder, group, admin_client, cost_mi
     assert admin_client.get(f"/occurrences/{occurrence.id}/attendance").json["hasCost"] is expected
 
 
-def test_shares_sum_to_an_indivisible_total(admin, member, other_member, charge, get_owed):
+def test_shares_sum_to_an_indivisible_total(admin, member, other_member, charge, get_owed_amounts):
     charge([admin, member, other_member], 1000)
 
-    assert sorted(get_owed(admin, member, other_member)) == [333, 333, 334]
+    assert sorted(get_owed_amounts(admin, member, other_member)) == [333, 333, 334]
 
 
 @pytest.mark.parametrize(
     ("cost_mode", "expected"), [(CostMode.TOTAL, [450, 150]), (CostMode.PER_PERSON, [1800, 600])]
 )
 def test_guests_are_charged_to_their_host(
-    builder, group, admin_client, member, other_member, get_owed, cost_mode, expected
+    builder, group, admin_client, member, other_member, get_owed_amounts, cost_mode, expected
 ):
     occurrence = create_past_occurrence(
         builder, group, [other_member], cost_minor=600, cost_mode=cost_mode
@@ -45,56 +45,58 @@ def test_guests_are_charged_to_their_host(
 
     put_attendance(admin_client, occurrence, {member: True, other_member: True})
 
-    assert get_owed(member, other_member) == expected
+    assert get_owed_amounts(member, other_member) == expected
 
 
 @pytest.mark.parametrize(("charges_no_shows", "expected"), [(False, [600, 0]), (True, [300, 300])])
 def test_no_show_pays_only_if_the_group_says_so(
-    group, admin_client, member, other_member, charge, get_owed, charges_no_shows, expected
+    group, admin_client, member, other_member, charge, get_owed_amounts, charges_no_shows, expected
 ):
     put_cost_settings(admin_client, group, chargesNoShows=charges_no_shows)
     occurrence = charge([member, other_member], 600)
 
     put_attendance(admin_client, occurrence, {member: True, other_member: False})
 
-    assert get_owed(member, other_member) == expected
+    assert get_owed_amounts(member, other_member) == expected
 
 
-def test_unlisted_attendee_pays_a_share(admin_client, member, other_member, charge, get_owed):
+def test_unlisted_attendee_pays_a_share(
+    admin_client, member, other_member, charge, get_owed_amounts
+):
     occurrence = charge([member], 600)
 
     put_attendance(admin_client, occurrence, {member: True, other_member: True})
 
-    assert get_owed(member, other_member) == [300, 300]
+    assert get_owed_amounts(member, other_member) == [300, 300]
 
 
-def test_nobody_is_charged_if_nobody_attended(admin_client, member, charge, get_owed):
+def test_nobody_is_charged_if_nobody_attended(admin_client, member, charge, get_owed_amounts):
     occurrence = charge([member], 600)
 
     put_attendance(admin_client, occurrence, {member: False})
 
-    assert get_owed(member) == [0]
+    assert get_owed_amounts(member) == [0]
     assert admin_client.get(f"/occurrences/{occurrence.id}").json["chargedCount"] == 0
 
 
-def test_not_held_occurrence_costs_nothing(admin_client, member, charge, get_owed):
+def test_not_held_occurrence_costs_nothing(admin_client, member, charge, get_owed_amounts):
     occurrence = charge([member], 600)
 
     admin_client.put(f"/occurrences/{occurrence.id}/not-held")
 
-    assert get_owed(member) == [0]
+    assert get_owed_amounts(member) == [0]
 
 
 def test_undoing_not_held_restores_the_same_shares(
-    admin_client, admin, member, other_member, charge, get_owed
+    admin_client, admin, member, other_member, charge, get_owed_amounts
 ):
     occurrence = charge([admin, member, other_member], 1000)
-    expected = get_owed(admin, member, other_member)
+    expected = get_owed_amounts(admin, member, other_member)
     admin_client.put(f"/occurrences/{occurrence.id}/not-held")
 
     admin_client.delete(f"/occurrences/{occurrence.id}/not-held")
 
-    assert get_owed(admin, member, other_member) == expected
+    assert get_owed_amounts(admin, member, other_member) == expected
 
 
 @pytest.mark.parametrize(
@@ -107,13 +109,13 @@ def test_undoing_not_held_restores_the_same_shares(
     ],
 )
 def test_editing_a_past_cost_recalculates(
-    admin_client, member, other_member, charge, get_owed, body, expected
+    admin_client, member, other_member, charge, get_owed_amounts, body, expected
 ):
     occurrence = charge([member, other_member], 600)
 
     put_cost(admin_client, occurrence, **body)
 
-    assert get_owed(member, other_member) == expected
+    assert get_owed_amounts(member, other_member) == expected
 
 
 def test_stale_cost_edit_is_refused(admin_client, member, charge):
@@ -126,7 +128,7 @@ def test_stale_cost_edit_is_refused(admin_client, member, charge):
 
 
 def test_editing_an_occurrence_in_progress_recalculates(
-    builder, group, admin_client, member, get_owed
+    builder, group, admin_client, member, get_owed_amounts
 ):
     occurrence = builder.create_occurrence(group, starts_in=timedelta(minutes=-10))
     builder.create_rsvp(occurrence, member)
@@ -135,7 +137,7 @@ def test_editing_an_occurrence_in_progress_recalculates(
 
     admin_client.put(f"/occurrences/{occurrence.id}", json=body)
 
-    assert get_owed(member) == [600]
+    assert get_owed_amounts(member) == [600]
 
 
 def test_cancelled_occurrence_takes_no_cost(admin_client, open_occurrence, clock):
@@ -147,7 +149,7 @@ def test_cancelled_occurrence_takes_no_cost(admin_client, open_occurrence, clock
     assert get_error_code(response) == "event_cancelled"
 
 
-def test_list_counts_the_newest_unpaid_events_and_guests(
+def test_list_counts_the_newest_unpaid_occurrences_and_guests(
     builder, group, admin_client, member, charge
 ):
     charge([member], 500, days_ago=3)

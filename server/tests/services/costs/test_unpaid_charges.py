@@ -11,7 +11,7 @@ def get_unpaid_event_count(admin_client, group, user):
 @pytest.mark.parametrize(
     ("paid_minor", "expected"), [(1, 3), (100, 2), (101, 2), (300, 1), (600, 0), (700, 0)]
 )
-def test_a_payment_settles_the_oldest_events_first(
+def test_payment_settles_the_oldest_occurrences_first(
     group, admin_client, member, charge, paid_minor, expected
 ):
     for days_ago, cost_minor in [(3, 100), (2, 200), (1, 300)]:

@@ -26,7 +26,7 @@ def get_detail(member_client, open_occurrence):
 
 
 @pytest.fixture
-def run_at(clock, run_task):
+def run_due_work_at(clock, run_task):
     """Return a function that runs the periodic task twice, some time after DECISION_TIME."""
 
     def run_due_work(**offset):
@@ -42,17 +42,17 @@ def run_at(clock, run_task):
     [(-1, "open"), (0, "cancelled"), (150, "cancelled"), (151, "open"), (200, "open")],
 )
 def test_short_occurrence_is_cancelled_unless_the_worker_is_too_late(
-    get_detail, run_at, minutes, expected_status
+    get_detail, run_due_work_at, minutes, expected_status
 ):
-    run_at(minutes=minutes)
+    run_due_work_at(minutes=minutes)
 
     assert get_detail()["status"] == expected_status
 
 
 def test_members_are_told_the_reason_at_once(
-    member, open_occurrence, run_at, run_worker, smtp_server
+    member, open_occurrence, run_due_work_at, run_worker, smtp_server
 ):
-    run_at()
+    run_due_work_at()
     run_worker()
 
     [message] = smtp_server.list_messages(member)
@@ -60,65 +60,74 @@ def test_members_are_told_the_reason_at_once(
     assert "undo" not in get_body(message)
 
 
-def test_admin_is_told_of_the_undo(admin, open_occurrence, run_at, flush_emails):
-    run_at()
+def test_admin_is_told_of_the_undo(admin, open_occurrence, run_due_work_at, flush_emails):
+    run_due_work_at()
 
     [message] = flush_emails(admin)
     assert "To go ahead anyway, undo the cancellation in the app." in get_body(message)
 
 
-def test_occurrence_without_a_threshold_is_not_cancelled(edit_occurrence, get_detail, run_at):
+def test_occurrence_without_a_threshold_is_not_cancelled(
+    edit_occurrence, get_detail, run_due_work_at
+):
     edit_occurrence(threshold=0)
 
-    run_at()
+    run_due_work_at()
 
     assert get_detail()["status"] == "open"
 
 
 @pytest.mark.parametrize("is_worker_running", [True, False])
 def test_dropout_after_the_decision_time_does_not_cancel(
-    builder, admin, admin_client, open_occurrence, get_detail, clock, run_at, is_worker_running
+    builder,
+    admin,
+    admin_client,
+    open_occurrence,
+    get_detail,
+    clock,
+    run_due_work_at,
+    is_worker_running,
 ):
     builder.create_rsvp(open_occurrence, admin)
     if is_worker_running:
-        run_at()
+        run_due_work_at()
     clock.now = DECISION_TIME + timedelta(minutes=5)
 
     put_rsvp(admin_client, open_occurrence, answer="out")
-    run_at(minutes=10)
+    run_due_work_at(minutes=10)
 
     assert get_detail()["status"] == "open"
 
 
 def test_occurrence_that_a_late_worker_opens_is_not_cancelled(
-    builder, group, member_client, run_at
+    builder, group, member_client, run_due_work_at
 ):
     occurrence = builder.create_occurrence(
         group, rsvp_lead_days=1, threshold=2, decision_lead_hours=3
     )
 
-    run_at()
+    run_due_work_at()
 
     assert member_client.get(f"/occurrences/{occurrence.id}").json["status"] == "open"
 
 
 @pytest.mark.parametrize("edit", [{}, {"title": "Cup final"}, {"startLocal": "14:00"}])
 def test_undone_cancellation_is_not_repeated(
-    post_action, edit_occurrence, get_detail, run_at, edit
+    post_action, edit_occurrence, get_detail, run_due_work_at, edit
 ):
-    run_at()
+    run_due_work_at()
     post_action("restore")
     edit_occurrence(threshold=2, **edit)
 
-    run_at(hours=2)
+    run_due_work_at(hours=2)
 
     assert (get_detail()["status"], get_detail()["decidesAt"]) == ("open", None)
 
 
 def test_postponement_to_another_day_has_a_new_decision(
-    post_action, edit_occurrence, get_detail, run_at
+    post_action, edit_occurrence, get_detail, run_due_work_at
 ):
-    run_at()
+    run_due_work_at()
     post_action("restore")
 
     edit_occurrence(threshold=2, localDate="2027-01-14")
@@ -126,11 +135,11 @@ def test_postponement_to_another_day_has_a_new_decision(
     assert get_detail()["localDecidesAt"] == "2027-01-14T09:00:00"
 
 
-def test_undoing_a_manual_cancellation_keeps_the_decision(post_action, get_detail, run_at):
+def test_undoing_a_manual_cancellation_keeps_the_decision(post_action, get_detail, run_due_work_at):
     post_action("cancel")
     post_action("restore")
 
-    run_at()
+    run_due_work_at()
 
     assert get_detail()["status"] == "cancelled"
 
@@ -148,9 +157,9 @@ def test_undoing_a_manual_cancellation_keeps_the_decision(post_action, get_detai
     ],
 )
 def test_edit_never_puts_the_decision_in_the_past_or_closer_without_notice(
-    edit_occurrence, get_detail, run_at, edit, expected_time
+    edit_occurrence, get_detail, run_due_work_at, edit, expected_time
 ):
-    run_at(minutes=-10)
+    run_due_work_at(minutes=-10)
 
     edit_occurrence(threshold=2, **edit)
 

@@ -40,7 +40,7 @@ def create_occurrence(builder, group, series):
 
 
 @pytest.fixture
-def run_at(clock, run_task, run_worker):
+def run_due_work_at(clock, run_task, run_worker):
     """Return a function that runs the periodic tasks twice at an instant."""
 
     def run_tasks(instant):
@@ -70,51 +70,51 @@ def post_request(client, occurrence):
     ids=["reminder", "no reminder", "reminder after the decision"],
 )
 def test_substitute_is_asked_once_at_the_request_time(
-    substitute, create_occurrence, run_at, smtp_server, fields, lead_hours
+    substitute, create_occurrence, run_due_work_at, smtp_server, fields, lead_hours
 ):
     occurrence = create_occurrence(**fields)
-    run_at(compute_time_before(occurrence, hours=lead_hours, minutes=1))
+    run_due_work_at(compute_time_before(occurrence, hours=lead_hours, minutes=1))
     subjects_before = smtp_server.list_subjects(substitute)
 
-    run_at(compute_time_before(occurrence, hours=lead_hours))
+    run_due_work_at(compute_time_before(occurrence, hours=lead_hours))
 
     assert (subjects_before, smtp_server.list_subjects(substitute)) == ([], [REQUEST])
 
 
 @pytest.mark.parametrize("threshold", [0, 1])
 def test_nobody_is_asked_without_a_shortfall(
-    builder, member, substitute, create_occurrence, run_at, smtp_server, threshold
+    builder, member, substitute, create_occurrence, run_due_work_at, smtp_server, threshold
 ):
     occurrence = create_occurrence(threshold=threshold)
     builder.create_rsvp(occurrence, member)
 
-    run_at(compute_time_before(occurrence, hours=24))
+    run_due_work_at(compute_time_before(occurrence, hours=24))
 
     assert smtp_server.list_subjects(substitute) == []
 
 
 def test_automatic_request_goes_only_to_substitutes(
-    member, substitute, create_occurrence, run_at, smtp_server
+    member, substitute, create_occurrence, run_due_work_at, smtp_server
 ):
-    run_at(compute_time_before(create_occurrence(reminder_lead_hours=0), hours=24))
+    run_due_work_at(compute_time_before(create_occurrence(reminder_lead_hours=0), hours=24))
 
     assert [message["To"] for message in smtp_server.list_messages()] == [substitute.email]
 
 
 def test_request_ignores_the_reminder_switch_of_the_group(
-    builder, group, substitute, create_occurrence, run_at, smtp_server
+    builder, group, substitute, create_occurrence, run_due_work_at, smtp_server
 ):
     builder.save(DisabledNotificationType(group_id=group.id, type=NotificationType.REMINDER))
 
-    run_at(compute_time_before(create_occurrence(), hours=24))
+    run_due_work_at(compute_time_before(create_occurrence(), hours=24))
 
     assert smtp_server.list_subjects() == [REQUEST]
 
 
 def test_request_has_buttons_and_names_the_decision_time(
-    substitute, create_occurrence, run_at, smtp_server
+    substitute, create_occurrence, run_due_work_at, smtp_server
 ):
-    run_at(compute_time_before(create_occurrence(decision_lead_hours=3), hours=24))
+    run_due_work_at(compute_time_before(create_occurrence(decision_lead_hours=3), hours=24))
 
     [message] = smtp_server.list_messages(substitute)
     assert "If it’s still short at 09:00, it’s cancelled." in get_body(message)
@@ -123,45 +123,45 @@ def test_request_has_buttons_and_names_the_decision_time(
 
 class TestLaterShortfall:
     @pytest.fixture
-    def occurrence(self, builder, member, substitute, create_occurrence, run_at):
+    def occurrence(self, builder, member, substitute, create_occurrence, run_due_work_at):
         occurrence = create_occurrence()
         builder.create_rsvp(occurrence, member)
-        run_at(compute_time_before(occurrence, hours=8))
+        run_due_work_at(compute_time_before(occurrence, hours=8))
         return occurrence
 
     @pytest.fixture
-    def give_answer(self, member_client, occurrence, clock, run_at):
-        def put_and_wait(answer, **duration):
+    def put_answer(self, member_client, occurrence, clock, run_due_work_at):
+        def put_and_advance_clock(answer, **duration):
             put_rsvp(member_client, occurrence, answer=answer)
-            run_at(clock.now + timedelta(**duration))
+            run_due_work_at(clock.now + timedelta(**duration))
 
-        return put_and_wait
+        return put_and_advance_clock
 
-    def test_request_replaces_the_status_message(self, substitute, give_answer, smtp_server):
-        give_answer("out", minutes=2)
+    def test_request_replaces_the_status_message(self, substitute, put_answer, smtp_server):
+        put_answer("out", minutes=2)
 
         assert smtp_server.list_subjects(substitute) == [REQUEST]
 
-    def test_second_shortfall_sends_no_second_request(self, substitute, give_answer, smtp_server):
+    def test_second_shortfall_sends_no_second_request(self, substitute, put_answer, smtp_server):
         for answer in ("out", "in", "out"):
-            give_answer(answer, minutes=10)
+            put_answer(answer, minutes=10)
 
         assert smtp_server.list_subjects(substitute).count(REQUEST) == 1
 
-    def test_second_shortfall_is_announced_with_buttons(self, substitute, give_answer, smtp_server):
+    def test_second_shortfall_is_announced_with_buttons(self, substitute, put_answer, smtp_server):
         for answer in ("out", "in", "out"):
-            give_answer(answer, minutes=10)
+            put_answer(answer, minutes=10)
 
         message = smtp_server.list_messages(substitute)[-1]
         assert message["Subject"].startswith("No longer confirmed")
         assert find_path(message, r"/rsvp/\S+/in") is not None
 
-    def test_corrected_out_does_not_use_up_the_request(self, substitute, give_answer, smtp_server):
-        give_answer("out", minutes=1)
-        give_answer("in", minutes=10)
+    def test_corrected_out_does_not_use_up_the_request(self, substitute, put_answer, smtp_server):
+        put_answer("out", minutes=1)
+        put_answer("in", minutes=10)
         subjects_before = smtp_server.list_subjects(substitute)
 
-        give_answer("out", minutes=2)
+        put_answer("out", minutes=2)
 
         assert (subjects_before, smtp_server.list_subjects(substitute)) == ([], [REQUEST])
 
@@ -170,13 +170,19 @@ class TestLaterShortfall:
     ("fields", "expected_count"), [({"startLocal": "14:00"}, 1), ({"localDate": "2027-01-14"}, 2)]
 )
 def test_request_is_repeated_only_for_a_distant_new_start(
-    substitute, create_occurrence, edit_occurrence, run_at, smtp_server, fields, expected_count
+    substitute,
+    create_occurrence,
+    edit_occurrence,
+    run_due_work_at,
+    smtp_server,
+    fields,
+    expected_count,
 ):
     occurrence = create_occurrence()
-    run_at(compute_time_before(occurrence, hours=24))
+    run_due_work_at(compute_time_before(occurrence, hours=24))
 
     starts_at = edit_occurrence(occurrence, threshold=1, **fields)
-    run_at(starts_at - timedelta(hours=20))
+    run_due_work_at(starts_at - timedelta(hours=20))
 
     subjects = smtp_server.list_subjects(substitute)
     assert sum(subject.startswith("Can you step in?") for subject in subjects) == expected_count
@@ -233,20 +239,22 @@ def test_manual_request_can_be_repeated_after_an_hour(
 
 
 @pytest.mark.parametrize(("threshold", "expected_code"), [(0, "not_short"), (1, "no_recipients")])
-def test_pointless_request_is_refused(admin_client, create_occurrence, threshold, expected_code):
+def test_request_without_a_shortfall_or_recipients_is_refused(
+    admin_client, create_occurrence, threshold, expected_code
+):
     response = post_request(admin_client, create_occurrence(threshold=threshold))
 
     assert response.json["error"]["code"] == expected_code
 
 
 def test_automatic_request_does_not_closely_follow_a_manual_one(
-    substitute, admin_client, create_occurrence, clock, run_at, smtp_server
+    substitute, admin_client, create_occurrence, clock, run_due_work_at, smtp_server
 ):
     occurrence = create_occurrence()
     clock.now = compute_time_before(occurrence, hours=25)
     post_request(admin_client, occurrence)
 
-    run_at(compute_time_before(occurrence, hours=24))
+    run_due_work_at(compute_time_before(occurrence, hours=24))
 
     assert smtp_server.list_subjects(substitute) == [REQUEST]
 

@@ -88,14 +88,14 @@ def test_successive_changes_send_one_email(published, lineup_client, member, flu
     assert flush_headings(member)[1:] == [expected]
 
 
-def test_newcomer_is_told_their_team(
+def test_new_player_is_notified_of_their_team(
     published, builder, group, create_client, open_occurrence, flush_headings
 ):
-    newcomer = builder.create_member(group)
+    new_member = builder.create_member(group)
 
-    put_rsvp(create_client(newcomer), open_occurrence, answer="in")
+    put_rsvp(create_client(new_member), open_occurrence, answer="in")
 
-    assert flush_headings(newcomer) == ["You’re in Team A"]
+    assert flush_headings(new_member) == ["You’re in Team A"]
 
 
 def test_removal_is_announced(published, lineup_client, member, flush_headings):
@@ -114,7 +114,7 @@ def test_player_who_dropped_out_meanwhile_is_not_notified(
     assert flush_emails(member) == []
 
 
-def test_teams_of_a_cancelled_event_are_not_announced(
+def test_teams_of_a_cancelled_occurrence_are_not_announced(
     lineup_client, member, post_action, flush_headings
 ):
     lineup_client.publish()

@@ -31,7 +31,7 @@ def clients(builder, group, create_client, occurrence):
 
 
 @pytest.fixture
-def drop_out(admin_client, connect_socket, occurrence):
+def submit_dropout(admin_client, connect_socket, occurrence):
     """Return a function that answers Out for a client, and returns the event of that change."""
 
     def send_out_answer(client):
@@ -44,8 +44,8 @@ def drop_out(admin_client, connect_socket, occurrence):
     return send_out_answer
 
 
-def test_dropout_sends_only_the_leaver_and_the_promoted_member(clients, drop_out):
-    event = drop_out(clients[0])
+def test_dropout_sends_only_its_row_and_the_promoted_row(clients, submit_dropout):
+    event = submit_dropout(clients[0])
 
     assert [(entry["answer"], entry["waitlistPosition"]) for entry in event["entries"]] == [
         ("out", None),
@@ -55,18 +55,18 @@ def test_dropout_sends_only_the_leaver_and_the_promoted_member(clients, drop_out
     assert len(json.dumps(event)) <= MAX_DROPOUT_EVENT_BYTES
 
 
-def test_leaving_the_waitlist_vacates_that_position(clients, drop_out):
-    assert drop_out(clients[5])["vacatedWaitlistPositions"] == [5]
+def test_leaving_the_waitlist_vacates_that_position(clients, submit_dropout):
+    assert submit_dropout(clients[5])["vacatedWaitlistPositions"] == [5]
 
 
-def test_renumbering_skips_a_version_for_apps_that_cannot_apply_it(clients, drop_out):
-    event = drop_out(clients[5])
+def test_renumbering_skips_a_version_for_apps_that_cannot_apply_it(clients, submit_dropout):
+    event = submit_dropout(clients[5])
 
     assert event["version"] == event["previousVersion"] + 2
 
 
-def test_leaving_the_last_position_skips_no_version(clients, drop_out):
-    event = drop_out(clients[-1])
+def test_leaving_the_last_position_skips_no_version(clients, submit_dropout):
+    event = submit_dropout(clients[-1])
 
     assert event["version"] == event["previousVersion"] + 1
 

@@ -37,7 +37,7 @@ def series(create_series):
 
 
 @pytest.fixture
-def advance_to(clock, run_task):
+def advance_clock_to(clock, run_task):
     """Return a function that sets the clock to "MM-DD HH:MM" in UTC, and runs the due work."""
 
     def set_clock(text):

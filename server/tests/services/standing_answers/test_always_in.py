@@ -11,7 +11,7 @@ HOUR_MS = 3_600_000
 
 
 @pytest.fixture
-def create_regulars(builder, group, clock):
+def create_always_in_members(builder, group, clock):
     """Return a function that adds members who are Always in, in the order of their choice."""
 
     def create_members(series, count):
@@ -44,11 +44,11 @@ def test_does_not_apply_before_a_date_opens(series, member_client):
     assert get_answer(member_client, series, "01-19") is None
 
 
-def test_applies_when_a_date_opens_and_confirms_it(create_series, member_client, advance_to):
+def test_applies_when_a_date_opens_and_confirms_it(create_series, member_client, advance_clock_to):
     series = create_series(threshold=1)
     put_standing_answer(member_client, series, "in")
 
-    advance_to("01-12 19:00")
+    advance_clock_to("01-12 19:00")
 
     detail = get_detail(member_client, series, "01-19")
     assert (detail["rosterCount"], detail["status"]) == (1, "confirmed")
@@ -66,10 +66,10 @@ def test_applies_when_an_answer_opens_the_date_before_the_task(
     assert get_answer(member_client, series, "01-19") == "automatic in"
 
 
-def test_applies_to_a_date_that_opened_while_cancelled(series, member_client, advance_to):
+def test_applies_to_a_date_that_opened_while_cancelled(series, member_client, advance_clock_to):
     put_standing_answer(member_client, series, "in")
     series.post_action("01-19", "cancel")
-    advance_to("01-13 12:00")
+    advance_clock_to("01-13 12:00")
 
     series.post_action("01-19", "restore")
 
@@ -95,26 +95,26 @@ def test_queued_answers_from_before_the_automatic_one_win_in_order(series, membe
 
 
 def test_returning_to_ask_keeps_the_spot_but_answers_no_later_date(
-    series, member_client, advance_to
+    series, member_client, advance_clock_to
 ):
     put_standing_answer(member_client, series, "in")
 
     put_standing_answer(member_client, series, "ask")
-    advance_to("01-12 19:00")
+    advance_clock_to("01-12 19:00")
 
     assert get_answer(member_client, series, "01-12") == "automatic in"
     assert get_answer(member_client, series, "01-19") is None
 
 
 def test_waitlist_rotates_through_the_members(
-    create_series, create_regulars, admin_client, advance_to
+    create_series, create_always_in_members, admin_client, advance_clock_to
 ):
     series = create_series(capacity=4)
-    ids = [str(user.id) for user in create_regulars(series, 6)]
+    ids = [str(user.id) for user in create_always_in_members(series, 6)]
 
     waitlists = []
     for opening_day, day in [("01-12", "01-19"), ("01-19", "01-26"), ("01-26", "02-02")]:
-        advance_to(f"{opening_day} 19:00")
+        advance_clock_to(f"{opening_day} 19:00")
         waitlists.append(list_waitlisted_ids(admin_client, series, day))
 
     assert waitlists == [ids[4:6], ids[2:4], ids[0:2]]
@@ -129,8 +129,8 @@ def lapsed_member(series, builder, group, clock):
     return user
 
 
-def test_lapsed_member_is_skipped(series, lapsed_member, create_client, advance_to, run_task):
-    advance_to("01-12 19:00")
+def test_lapsed_member_is_skipped(series, lapsed_member, create_client, advance_clock_to, run_task):
+    advance_clock_to("01-12 19:00")
     run_task(apply_skipped_standing_answers)
 
     assert get_answer(create_client(lapsed_member), series, "01-19") is None
@@ -140,9 +140,9 @@ def test_lapsed_member_is_skipped(series, lapsed_member, create_client, advance_
     ("time", "expected"), [("01-18 18:59", "automatic in"), ("01-18 19:00", None)]
 )
 def test_renewal_answers_the_skipped_dates_whose_reminder_is_still_to_come(
-    series, lapsed_member, create_client, call_service, advance_to, run_task, time, expected
+    series, lapsed_member, create_client, call_service, advance_clock_to, run_task, time, expected
 ):
-    advance_to(time)
+    advance_clock_to(time)
     call_service(lambda: extend_entitlement(db.session.get_one(User, lapsed_member.id), None))
 
     run_task(apply_skipped_standing_answers)
@@ -172,10 +172,10 @@ def test_leaving_deletes_the_standing_answer(series, group, member_client, load_
 
 
 def test_second_run_of_the_task_changes_nothing(
-    series, member_client, advance_to, run_task, load_rows
+    series, member_client, advance_clock_to, run_task, load_rows
 ):
     put_standing_answer(member_client, series, "in")
-    advance_to("01-12 19:00")
+    advance_clock_to("01-12 19:00")
     detail, event_count = get_detail(member_client, series, "01-19"), len(load_rows(OutboxEvent))
 
     run_task(process_due_occurrences)
@@ -185,14 +185,14 @@ def test_second_run_of_the_task_changes_nothing(
 
 
 def test_opening_is_one_change_with_a_constant_number_of_queries(
-    series, create_regulars, admin_client, advance_to, record_queries, load_rows
+    series, create_always_in_members, admin_client, advance_clock_to, record_queries, load_rows
 ):
-    advance_to("01-12 18:59")
-    create_regulars(series, 60)
+    advance_clock_to("01-12 18:59")
+    create_always_in_members(series, 60)
     version = series.get_occurrence("01-19")["version"]
 
     with record_queries() as statements:
-        advance_to("01-12 19:00")
+        advance_clock_to("01-12 19:00")
 
     occurrence = series.get_occurrence("01-19")
     assert (occurrence["rosterCount"], occurrence["version"]) == (60, version + 1)

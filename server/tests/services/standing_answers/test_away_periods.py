@@ -25,11 +25,11 @@ def test_answers_out_for_an_open_date_at_once(series, member_client):
     assert period["outCount"] == 1
 
 
-def test_beats_always_in_when_a_date_opens(series, member_client, advance_to):
+def test_takes_precedence_over_always_in_when_a_date_opens(series, member_client, advance_clock_to):
     put_standing_answer(member_client, series, "in")
     post_away_period(member_client, "01-19")
 
-    advance_to("01-12 19:00")
+    advance_clock_to("01-12 19:00")
 
     assert get_answer(member_client, series, "01-19") == "automatic out"
 
@@ -92,7 +92,7 @@ def test_accepted_offer_frees_the_spot_for_the_waitlist(create_series, admin_cli
     assert get_detail(admin_client, series, "01-12")["myRsvp"]["waitlistPosition"] is None
 
 
-def test_own_in_wins_over_the_automatic_out(series, member_client):
+def test_own_in_replaces_the_automatic_out(series, member_client):
     post_away_period(member_client, "01-12")
 
     series.record_answer("01-12")
@@ -162,16 +162,18 @@ def test_date_that_is_scheduled_again_loses_its_automatic_out(series, member_cli
     assert (detail["myRsvp"], detail["awayScope"]) == (None, "period")
 
 
-def test_cannot_make_it_answers_out_when_the_date_opens(series, member_client, advance_to):
+def test_cannot_make_it_answers_out_when_the_date_opens(series, member_client, advance_clock_to):
     response = member_client.put(f"/occurrences/{series.get_id('01-19')}/away")
 
-    advance_to("01-12 19:00")
+    advance_clock_to("01-12 19:00")
 
     assert response.json["awayScope"] == "occurrence"
     assert get_answer(member_client, series, "01-19") == "automatic out"
 
 
-def test_cannot_make_it_spares_another_event_of_the_day(series, builder, group, member_client):
+def test_cannot_make_it_excludes_another_occurrence_of_the_day(
+    series, builder, group, member_client
+):
     path = f"/occurrences/{series.get_id('01-19')}/away"
     builder.create_occurrence(group, starts_in=timedelta(days=9))
 

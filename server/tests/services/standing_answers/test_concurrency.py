@@ -9,12 +9,12 @@ def test_opening_during_changes_of_settings_and_membership_answers_once_for_each
     create_series, builder, group, admin_client, create_client, clock, run_task
 ):
     series = create_series(threshold=2, anchorDate="2027-01-19")
-    regular, chooser, absentee, leaver = (
+    always_in_member, choosing_member, away_member, leaving_member = (
         create_client(builder.create_member(group)) for _ in range(4)
     )
     joiner = create_client(builder.create_user())
-    put_standing_answer(regular, series, "in")
-    put_standing_answer(leaver, series, "in")
+    put_standing_answer(always_in_member, series, "in")
+    put_standing_answer(leaving_member, series, "in")
     post_away_period(joiner, "01-19")
     clock.advance(days=3)
 
@@ -22,9 +22,9 @@ def test_opening_during_changes_of_settings_and_membership_answers_once_for_each
         [
             partial(run_task, process_due_occurrences),
             partial(run_task, process_due_occurrences),
-            partial(put_standing_answer, chooser, series, "in"),
-            partial(post_away_period, absentee, "01-19"),
-            partial(leaver.post, f"/groups/{group.id}/leave"),
+            partial(put_standing_answer, choosing_member, series, "in"),
+            partial(post_away_period, away_member, "01-19"),
+            partial(leaving_member.post, f"/groups/{group.id}/leave"),
             partial(joiner.post, "/groups/join", json={"inviteCode": group.invite_code}),
         ]
     )

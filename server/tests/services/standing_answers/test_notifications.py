@@ -37,11 +37,11 @@ def test_only_ask_me_is_invited(
 
 
 def test_away_member_gets_no_invitation_or_reminder(
-    series, member, member_client, advance_to, list_subjects
+    series, member, member_client, advance_clock_to, list_subjects
 ):
     post_away_period(member_client, "01-12")
 
-    advance_to("01-11 19:00")
+    advance_clock_to("01-11 19:00")
 
     assert list_subjects(member) == []
 
@@ -67,10 +67,12 @@ def test_manual_reminder_skips_only_if_needed(series, admin_client, member, memb
     assert get_detail(admin_client, series, "01-12")["ifNeededUserIds"] == [str(member.id)]
 
 
-def test_only_if_needed_gets_no_reminder(series, member, member_client, advance_to, list_subjects):
+def test_only_if_needed_gets_no_reminder(
+    series, member, member_client, advance_clock_to, list_subjects
+):
     put_standing_answer(member_client, series, "if_needed")
 
-    advance_to("01-11 19:00")
+    advance_clock_to("01-11 19:00")
 
     assert list_subjects(member) == []
 
@@ -98,11 +100,11 @@ def test_removing_a_period_sends_the_withheld_invitation(
 
 
 def test_reminder_email_says_automatic_and_has_an_out_button(
-    series, member, member_client, advance_to, run_worker, smtp_server
+    series, member, member_client, advance_clock_to, run_worker, smtp_server
 ):
     put_standing_answer(member_client, series, "in")
 
-    advance_to("01-11 19:00")
+    advance_clock_to("01-11 19:00")
     run_worker()
 
     [email] = smtp_server.list_messages(member)
@@ -111,13 +113,13 @@ def test_reminder_email_says_automatic_and_has_an_out_button(
 
 
 def test_reminder_push_has_an_out_button(
-    series, builder, group, create_client, advance_to, run_worker, push_sender
+    series, builder, group, create_client, advance_clock_to, run_worker, push_sender
 ):
     client = create_client(builder.create_member(group, premium=True))
     client.put("/me/device-token", json={"token": "device-token", "platform": "ios"})
     put_standing_answer(client, series, "in")
 
-    advance_to("01-11 19:00")
+    advance_clock_to("01-11 19:00")
     run_worker()
 
     [push] = push_sender.pushes
@@ -125,13 +127,13 @@ def test_reminder_push_has_an_out_button(
 
 
 def test_member_who_lands_on_the_waitlist_is_told(
-    create_series, admin, admin_client, member, member_client, advance_to, list_subjects
+    create_series, admin, admin_client, member, member_client, advance_clock_to, list_subjects
 ):
     series = create_series(capacity=1, anchorDate="2027-01-19")
     put_standing_answer(admin_client, series, "in")
     put_standing_answer(member_client, series, "in")
 
-    advance_to("01-12 19:00")
+    advance_clock_to("01-12 19:00")
 
     assert list_subjects(admin) == []
     assert list_subjects(member) == ["On the waitlist: Five-a-side, Tue 19 Jan"]
@@ -167,36 +169,36 @@ def test_move_does_not_ask_a_member_on_only_if_needed(series, member_client, flu
 
 
 def test_date_that_opens_confirmed_sends_only_invitations(
-    create_series, admin, admin_client, member, advance_to, list_subjects
+    create_series, admin, admin_client, member, advance_clock_to, list_subjects
 ):
     put_standing_answer(admin_client, create_series(threshold=1, anchorDate="2027-01-19"), "in")
 
-    advance_to("01-12 19:00")
-    advance_to("01-12 19:05")
+    advance_clock_to("01-12 19:00")
+    advance_clock_to("01-12 19:05")
 
     assert list_subjects(admin) == []
     assert list_subjects(member) == ["Are you in? Five-a-side, Tue 19 Jan"]
 
 
 def test_date_that_opened_confirmed_announces_the_end_of_its_confirmation(
-    create_series, admin, member_client, advance_to, list_subjects
+    create_series, admin, member_client, advance_clock_to, list_subjects
 ):
     series = create_series(threshold=1, anchorDate="2027-01-19")
     put_standing_answer(member_client, series, "in")
-    advance_to("01-12 19:00")
+    advance_clock_to("01-12 19:00")
 
     series.record_answer("01-19", "out")
-    advance_to("01-12 19:05")
+    advance_clock_to("01-12 19:05")
 
     assert "No longer confirmed: Five-a-side, Tue 19 Jan" in list_subjects(admin)
 
 
 def test_shortfall_warning_has_an_out_button_for_an_automatic_in(
-    create_series, admin, admin_client, advance_to, run_worker, smtp_server
+    create_series, admin, admin_client, advance_clock_to, run_worker, smtp_server
 ):
     put_standing_answer(admin_client, create_series(threshold=2), "in")
 
-    advance_to("01-11 19:00")
+    advance_clock_to("01-11 19:00")
     run_worker()
 
     [email] = smtp_server.list_messages(admin)
@@ -206,11 +208,11 @@ def test_shortfall_warning_has_an_out_button_for_an_automatic_in(
 
 @pytest.mark.parametrize(("time", "is_asked"), [("01-11 12:00", False), ("01-12 12:00", True)])
 def test_restoration_asks_only_if_needed_once_substitutes_are_due(
-    create_series, member_client, advance_to, flush_body, time, is_asked
+    create_series, member_client, advance_clock_to, flush_body, time, is_asked
 ):
     series = create_series(threshold=2)
     put_standing_answer(member_client, series, "if_needed")
-    advance_to(time)
+    advance_clock_to(time)
     series.post_action("01-12", "cancel")
     flush_body()
 

@@ -9,12 +9,12 @@ DAYS = ["01-12", "01-19", "01-26", "02-02"]
 
 
 @pytest.fixture
-def answer_weeks(series, advance_to):
+def answer_weeks(series, advance_clock_to):
     """Return a function that gives one answer a week, and returns the last occurrence's id."""
 
     def record_answers(*answers):
         for day, answer in zip(DAYS, answers, strict=False):
-            advance_to(f"{day} 12:00")
+            advance_clock_to(f"{day} 12:00")
             occurrence_id = series.record_answer(day, answer)
         return occurrence_id
 
@@ -22,14 +22,14 @@ def answer_weeks(series, advance_to):
 
 
 @pytest.fixture
-def mark_weeks(series, admin_client, member, member_client, advance_to):
+def mark_weeks(series, admin_client, member, member_client, advance_clock_to):
     """Return a function that records one attendance a week, and returns the sheets' paths."""
     put_standing_answer(member_client, series, "in")
     paths = [f"/occurrences/{series.get_id(day)}" for day in DAYS]
 
     def record_attendance(*attended_values, first_week=0):
         for week, attended in enumerate(attended_values, first_week):
-            advance_to(f"{DAYS[week]} 22:00")
+            advance_clock_to(f"{DAYS[week]} 22:00")
             records = [{"userId": str(member.id), "attended": attended}]
             response = admin_client.put(f"{paths[week]}/attendance", json={"records": records})
             assert response.status_code == 200
@@ -84,7 +84,9 @@ def test_two_no_shows_in_a_row_return_to_ask(
     assert get_standing_answer(member_client, group) == expected
 
 
-def test_event_that_was_not_held_is_no_no_show(mark_weeks, admin_client, member_client, group):
+def test_occurrence_that_was_not_held_is_not_a_no_show(
+    mark_weeks, admin_client, member_client, group
+):
     paths = mark_weeks(False)
     admin_client.put(f"{paths[0]}/not-held")
 
@@ -116,14 +118,14 @@ def test_reset_is_announced_once_and_names_the_kept_answer(
 
 @pytest.mark.parametrize(("arrives_late", "expected"), [(True, "in"), (False, "ask")])
 def test_no_show_that_is_marked_at_the_start_counts_from_the_end(
-    mark_weeks, admin_client, member, member_client, group, advance_to, arrives_late, expected
+    mark_weeks, admin_client, member, member_client, group, advance_clock_to, arrives_late, expected
 ):
     paths = mark_weeks(False)
     for time, attended in [("19:00", False), ("19:15", arrives_late)]:
-        advance_to(f"{DAYS[1]} {time}")
+        advance_clock_to(f"{DAYS[1]} {time}")
         records = [{"userId": str(member.id), "attended": attended}]
         admin_client.put(f"{paths[1]}/attendance", json={"records": records})
 
-    advance_to(f"{DAYS[1]} 20:30")
+    advance_clock_to(f"{DAYS[1]} 20:30")
 
     assert get_standing_answer(member_client, group) == expected

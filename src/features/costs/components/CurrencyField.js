@@ -87,7 +87,7 @@ export function CurrencyField({ control, settings }) {
         value={joinParts([currency?.name, field.value])}
         hint={t(isCurrencyLocked ? 'currencyLocked' : 'currencyHint')}
         error={fieldState.error?.message}
-        // A choice that was made before the lock can still be taken back.
+        // Enabled while `isChanged`, so that a selection made before the lock can be reverted.
         disabled={isCurrencyLocked && !isChanged}
         onPress={openSheet}
       />

@@ -39,7 +39,7 @@ export function AwayPeriodSheet({ periodsPath, member, visible, onClose }) {
   }, [endDate, setValue, startDate]);
 
   // iOS presents a dialog only after the sheet has been dismissed.
-  function resetAndOffer() {
+  function resetFormAndOfferOut() {
     form.reset();
     if (createdPeriodRef.current) offerOut(createdPeriodRef.current);
     createdPeriodRef.current = null;
@@ -58,7 +58,7 @@ export function AwayPeriodSheet({ periodsPath, member, visible, onClose }) {
       title={t('add')}
       submitButton={{ label: t('save') }}
       onClose={onClose}
-      onClosed={resetAndOffer}
+      onClosed={resetFormAndOfferOut}
     >
       <FormProvider {...form}>
         <Text tone="secondary" className="px-1">

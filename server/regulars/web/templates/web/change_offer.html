@@ -7,7 +7,7 @@
   <a class="button primary" href="{{ url_for('web.occurrences.show_occurrence', occurrence_id=offer.occurrence_id) }}">Open the event</a>
   {{ app_offer("events/" ~ offer.occurrence_id, "Open this event there") }}
 {% else %}
-  <form class="card" method="post" action="{{ url_for('web.answer_changes.start_change', token=offer.token) }}">
+  <form class="card" method="post" action="{{ url_for('web.answer_changes.submit_answer_change', token=offer.token) }}">
     {{ csrf_field() }}
     <h2>Plans changed?</h2>
     {% if offer.other_answer %}

@@ -11,7 +11,7 @@
     <form method="post">
       <input type="hidden" name="clientMutationId" value="{{ client_mutation_id }}">
       <input type="hidden" name="confirmedDigest" value="{{ digest }}">
-      <button class="button primary large">{{ "Join the waitlist" if card.is_full and not has_spot else "I’m in" }}</button>
+      <button class="button primary large">{{ "Join the waitlist" if card.is_full and not is_on_roster else "I’m in" }}</button>
     </form>
     <a class="button" href="out">I’m out</a>
   {% endcall %}

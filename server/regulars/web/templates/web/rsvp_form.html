@@ -15,7 +15,7 @@
   {% elif answer == "out" %}
     {% set label = "I’m out" %}
     {{ introduction(none, "Can’t make it?", identity) }}
-  {% elif card.is_full and not has_spot %}
+  {% elif card.is_full and not is_on_roster %}
     {% set label = "Join the waitlist" %}
     {{ introduction(none, "This event is full", "We’ll tell you if you get a spot. " ~ identity) }}
   {% else %}

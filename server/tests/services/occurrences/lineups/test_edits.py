@@ -153,14 +153,14 @@ def test_retry_after_a_lost_response_succeeds(admin_lineup, action):
     assert admin_lineup.post(action, baseVersion=seen_version).json == lost
 
 
-def test_names_outlast_a_new_split_and_stay_distinct(admin_lineup):
+def test_names_are_retained_by_a_new_split_and_stay_distinct(admin_lineup):
     admin_lineup.split()
     admin_lineup.post("rename", teamIndex=0, name="team c")
 
     assert list_names(admin_lineup.split(3)) == ["team c", "Team B", "Team D"]
 
 
-def test_next_event_reuses_the_names(admin_lineup, admin_client, builder, group, member):
+def test_next_occurrence_reuses_the_names(admin_lineup, admin_client, builder, group, member):
     admin_lineup.split()
     admin_lineup.post("rename", teamIndex=0, name="Bibs")
     occurrence = builder.create_occurrence(group)
@@ -193,13 +193,13 @@ def test_shuffle_of_published_teams_is_visible_at_once(admin_lineup, member_line
     assert get_team_name(member_lineup.get(), member) == get_team_name(shuffled, member)
 
 
-def test_teams_can_change_during_the_event(admin_lineup, open_occurrence, clock):
+def test_teams_can_change_during_the_occurrence(admin_lineup, open_occurrence, clock):
     clock.now = open_occurrence.starts_at
 
     assert get_team_sizes(admin_lineup.split()) == [3, 3]
 
 
-def test_teams_are_final_after_the_event(admin_lineup, open_occurrence, clock):
+def test_teams_are_final_after_the_occurrence(admin_lineup, open_occurrence, clock):
     admin_lineup.publish()
     clock.now = open_occurrence.ends_at
 

@@ -9,7 +9,7 @@ from tests.support.lineups import get_position, get_team_sizes, map_positions
 
 
 @pytest.fixture
-def newcomer(builder, group):
+def new_member(builder, group):
     return builder.create_member(group)
 
 
@@ -24,7 +24,7 @@ def remove_member(member_client, admin_client, member, group, open_occurrence):
 
 
 @pytest.mark.parametrize("cause", ["out", "leave", "removal", "deletion"])
-def test_departure_leaves_the_other_positions_alone(admin_lineup, member, remove_member, cause):
+def test_departure_does_not_change_the_other_positions(admin_lineup, member, remove_member, cause):
     expected = map_positions(admin_lineup.publish())
     del expected[str(member.id), 0]
 
@@ -33,12 +33,12 @@ def test_departure_leaves_the_other_positions_alone(admin_lineup, member, remove
     assert map_positions(admin_lineup.get()) == expected
 
 
-def test_replacement_takes_the_vacated_position(admin_lineup, member, newcomer, answer_for):
+def test_replacement_takes_the_vacated_position(admin_lineup, member, new_member, answer_for):
     expected = map_positions(admin_lineup.publish())
-    expected[str(newcomer.id), 0] = expected.pop((str(member.id), 0))
+    expected[str(new_member.id), 0] = expected.pop((str(member.id), 0))
 
     answer_for(member.id, "out")
-    answer_for(newcomer.id, "in")
+    answer_for(new_member.id, "in")
 
     assert map_positions(admin_lineup.get()) == expected
 
@@ -50,28 +50,30 @@ class TestWithCapacity:
 
     @pytest.mark.parametrize("cause", ["out", "leave", "deletion"])
     def test_promoted_member_takes_the_vacated_position(
-        self, admin_lineup, member, newcomer, answer_for, remove_member, cause
+        self, admin_lineup, member, new_member, answer_for, remove_member, cause
     ):
-        answer_for(newcomer.id, "in")
+        answer_for(new_member.id, "in")
         expected = map_positions(admin_lineup.publish())
-        expected[str(newcomer.id), 0] = expected.pop((str(member.id), 0))
+        expected[str(new_member.id), 0] = expected.pop((str(member.id), 0))
 
         remove_member[cause]()
 
         assert map_positions(admin_lineup.get()) == expected
 
-    def test_waitlisted_member_has_no_position(self, admin_lineup, newcomer, answer_for):
+    def test_waitlisted_member_has_no_position(self, admin_lineup, new_member, answer_for):
         expected = admin_lineup.publish()
 
-        answer_for(newcomer.id, "in")
+        answer_for(new_member.id, "in")
 
         assert admin_lineup.get() == expected
 
 
-def test_newcomers_without_a_vacancy_join_the_smallest_teams(admin_lineup, newcomer, answer_for):
+def test_new_players_without_a_vacancy_join_the_smallest_teams(
+    admin_lineup, new_member, answer_for
+):
     admin_lineup.publish(4)
 
-    answer_for(newcomer.id, "in", guests=1)
+    answer_for(new_member.id, "in", guests=1)
 
     assert get_team_sizes(admin_lineup.get()) == [2, 2, 2, 2]
 
@@ -140,7 +142,7 @@ def test_teams_add_one_statement_to_an_answer(
 
 
 @given(st.integers(2, 4), st.integers(4, 12), st.lists(st.integers(0, 11), unique=True))
-def test_newcomer_always_joins_a_smallest_team(team_count, position_count, vacancies):
+def test_new_player_always_joins_a_smallest_team(team_count, position_count, vacancies):
     vacant_positions = tuple(position for position in vacancies if position < position_count)
     lineup = Lineup(tuple("ABCD"[:team_count]), position_count, vacant_positions)
 
