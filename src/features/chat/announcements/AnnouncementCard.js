@@ -7,7 +7,7 @@ import { getAnnouncementPath } from '../../groups/routes';
 import { MessageCard } from '../components/MessageCard';
 import { Quote } from '../components/Quote';
 import { formatMessageTime, getSenderName } from '../message-text';
-import { describePinned } from './announcement-text';
+import { describePinnedAnnouncement } from './announcement-text';
 
 function Byline({ message, group }) {
   const { t } = useTranslation('chat');
@@ -27,7 +27,7 @@ function Byline({ message, group }) {
       onPress={() => router.navigate(getAnnouncementPath(group.id))}
     >
       <Text variant="caption" tone="secondary" className="my-3 flex-1 text-left">
-        {describePinned(group, ...parts)}
+        {describePinnedAnnouncement(group, ...parts)}
       </Text>
       <Icon name="chevron-right" size={16} tone="secondary" />
     </Touchable>

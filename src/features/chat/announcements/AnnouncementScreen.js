@@ -91,7 +91,7 @@ function PinnedAnnouncement({ group, query }) {
   );
 }
 
-function NothingPinned({ group, query }) {
+function NoAnnouncementState({ group, query }) {
   const { t } = useTranslation('announcements');
   return (
     <ScrollContent onRefresh={query.refetch}>
@@ -126,7 +126,7 @@ export function AnnouncementScreen() {
           group.announcement ? (
             <PinnedAnnouncement key={group.announcement.id} group={group} query={query} />
           ) : (
-            <NothingPinned group={group} query={query} />
+            <NoAnnouncementState group={group} query={query} />
           )
         }
       </QueryContent>

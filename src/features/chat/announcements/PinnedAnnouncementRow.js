@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, ListCard, ListRow } from '../../../components/ui';
 import { getAnnouncementPath } from '../../groups/routes';
-import { describePinned } from './announcement-text';
+import { describePinnedAnnouncement } from './announcement-text';
 
 /** `group.announcement` is not null. */
 export function PinnedAnnouncementRow({ group }) {
@@ -14,7 +14,7 @@ export function PinnedAnnouncementRow({ group }) {
       <ListRow
         icon="volume-2"
         title={text}
-        subtitle={describePinned(group, senderName)}
+        subtitle={describePinnedAnnouncement(group, senderName)}
         accessibilityHint={t('openHint')}
         trailing={isSeen ? null : <Badge label={t('new')} tone="soft" />}
         onPress={() => router.navigate(getAnnouncementPath(group.id))}
