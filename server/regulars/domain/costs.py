@@ -31,9 +31,18 @@ def format_cost(cost_minor: int, cost_mode: CostMode, currency: Currency) -> str
 
 
 def describe_price(
-    cost_minor: int, cost_mode: CostMode, currency: Currency, *, count: int, is_fixed: bool
+    cost_minor: int,
+    cost_mode: CostMode,
+    currency: Currency,
+    *,
+    count: int,
+    is_fixed: bool,
+    threshold: int = 0,
 ) -> PriceLabels:
-    """`count` is the number of people charged if `is_fixed`, and otherwise on the roster."""
+    """`count` is the number of people charged if `is_fixed`, and otherwise on the roster.
+
+    While the roster is below `threshold`, the hint adds the price at `threshold`.
+    """
     if is_fixed and count == 0:
         return PriceLabels("Nothing to pay", "Nobody was charged")
     cost_label = format_cost(cost_minor, cost_mode, currency)
@@ -41,14 +50,21 @@ def describe_price(
         return PriceLabels(cost_label, "Guests pay the same")
     if count == 0:
         return PriceLabels(cost_label, "Shared by those who come")
-    price, remainder = divmod(cost_minor, count)
-    title = (
-        f"About {format_amount(price + 1, currency)} each"
-        if remainder
-        else f"{format_amount(price, currency)} each"
-    )
+    title = format_share(cost_minor, count, currency)
     hint = f"{format_amount(cost_minor, currency)} between {count:,}"
-    return PriceLabels(title, hint if is_fixed else f"{hint} so far")
+    if is_fixed:
+        return PriceLabels(title, hint)
+    hint += " so far"
+    if count < threshold:
+        hint += f". {format_share(cost_minor, threshold, currency)} with {threshold:,}"
+    return PriceLabels(title, hint)
+
+
+def format_share(cost_minor: int, count: int, currency: Currency) -> str:
+    share, remainder = divmod(cost_minor, count)
+    if remainder:
+        return f"About {format_amount(share + 1, currency)} each"
+    return f"{format_amount(share, currency)} each"
 
 
 def describe_balance(owed_minor: int, currency: Currency) -> str:

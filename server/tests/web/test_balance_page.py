@@ -69,6 +69,15 @@ def test_event_page_shows_the_price(builder, group, member, member_browser):
     assert "£20.00 each £60.00 between 3 so far" in member_browser.text
 
 
+def test_short_event_page_adds_the_price_at_the_threshold(builder, group, member, member_browser):
+    occurrence = builder.create_occurrence(group, cost_minor=6000, threshold=10)
+    builder.create_rsvp(occurrence, member)
+
+    member_browser.visit(f"/events/{occurrence.id}")
+
+    assert "£60.00 between 1 so far. £6.00 each with 10" in member_browser.text
+
+
 def test_account_page_links_to_the_balance(member_browser, balance_path):
     member_browser.visit("/account").press("You owe £5.50 Football")
 

@@ -69,7 +69,7 @@ def build_occurrence_card(
     return OccurrenceCard(
         group_id=group.id,
         group_name=group.name,
-        price=describe_occurrence_price(group, occurrence),
+        price=describe_occurrence_price(group, occurrence, status),
         title=occurrence.title,
         venue_name=occurrence.venue_name,
         venue_address=occurrence.venue_address,
@@ -97,7 +97,9 @@ def build_occurrence_card(
     )
 
 
-def describe_occurrence_price(group: Group, occurrence: Occurrence) -> PriceLabels | None:
+def describe_occurrence_price(
+    group: Group, occurrence: Occurrence, status: Status
+) -> PriceLabels | None:
     is_free = occurrence.status is Status.CANCELLED or occurrence.is_not_held
     if occurrence.cost_minor is None or is_free:
         return None
@@ -108,6 +110,7 @@ def describe_occurrence_price(group: Group, occurrence: Occurrence) -> PriceLabe
         group.currency,
         count=occurrence.roster_count if charged_count is None else charged_count,
         is_fixed=charged_count is not None,
+        threshold=occurrence.threshold if status is Status.OPEN else 0,
     )
 
 
