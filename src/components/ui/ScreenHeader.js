@@ -19,7 +19,10 @@ export function useGoBack() {
   };
 }
 
-/** `leading` is a picture before the title. Large text needs its width, and omits it. */
+/**
+ * `leading` is a picture before the title. With large text, the picture is omitted and the title
+ * has its own row under the buttons, because a long word does not fit between them.
+ */
 export function ScreenHeader({
   title,
   overline,
@@ -32,40 +35,46 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const goBack = useGoBack();
   const isLargeText = useIsLargeText();
+  const hasTitleRow = isLargeText && showBack;
+  const heading = title ? (
+    <Text
+      role="heading"
+      variant={leading ? 'heading' : selectTitleVariant(title)}
+      numberOfLines={2}
+      className="text-left"
+    >
+      {title}
+    </Text>
+  ) : null;
+
   return (
-    <View className="flex-row items-center gap-2.5 px-4 pb-3 pt-2.5">
-      {showBack && (
-        <IconButton
-          icon={backIcon}
-          label={t(backIcon === 'x' ? 'actions.close' : 'actions.back')}
-          onPress={onBack ?? goBack}
-        />
-      )}
-      {!isLargeText && leading}
-      <View className={joinClassNames('flex-1', !showBack && 'pl-1')}>
-        {overline ? (
-          <Text
-            variant="overline"
-            tone="accent"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            className="text-left"
-          >
-            {overline}
-          </Text>
-        ) : null}
-        {title ? (
-          <Text
-            role="heading"
-            variant={leading ? 'heading' : selectTitleVariant(title)}
-            numberOfLines={2}
-            className="text-left"
-          >
-            {title}
-          </Text>
-        ) : null}
+    <View className="gap-1 px-4 pb-3 pt-2.5">
+      <View className="flex-row items-center gap-2.5">
+        {showBack && (
+          <IconButton
+            icon={backIcon}
+            label={t(backIcon === 'x' ? 'actions.close' : 'actions.back')}
+            onPress={onBack ?? goBack}
+          />
+        )}
+        {!isLargeText && leading}
+        <View className={joinClassNames('flex-1', !showBack && 'pl-1')}>
+          {overline ? (
+            <Text
+              variant="overline"
+              tone="accent"
+              numberOfLines={hasTitleRow ? 2 : 1}
+              maxFontSizeMultiplier={1.4}
+              className="text-left"
+            >
+              {overline}
+            </Text>
+          ) : null}
+          {!hasTitleRow && heading}
+        </View>
+        {actions ? <View className="flex-row items-center gap-2.5">{actions}</View> : null}
       </View>
-      {actions ? <View className="flex-row items-center gap-2.5">{actions}</View> : null}
+      {hasTitleRow && heading}
     </View>
   );
 }

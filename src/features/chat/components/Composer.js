@@ -25,6 +25,8 @@ import { TransparencyBackdrop } from './MessagePicture';
 import { Quote } from './Quote';
 
 const MAX_LENGTH = inputLimits.MessageInput.text.maxLength;
+// The largest scale at which the placeholder fits on one line at 320 points wide.
+const MAX_FONT_SCALE = 1.8;
 const PREVIEW_STYLE = { width: 56, height: 56, borderRadius: 10 };
 
 function Notice({ icon, children }) {
@@ -159,6 +161,7 @@ export function Composer({ group, inputRef, draft, isReady, onChange, onSend }) 
           <Input
             ref={inputRef}
             multiline
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             aria-label={t('composer.label')}
             placeholder={t(draft.image ? 'composer.captionPlaceholder' : 'composer.label')}
             value={draft.text}

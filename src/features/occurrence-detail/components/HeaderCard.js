@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, DateTile, Icon, LinkedText, selectTitleVariant, Text } from '../../../components/ui';
+import {
+  Card,
+  DateTile,
+  Icon,
+  LinkedText,
+  selectTitleVariant,
+  Text,
+  useIsLargeText,
+} from '../../../components/ui';
+import { joinClassNames } from '../../../lib/class-names';
 import { formatMonth, getDayOfMonth } from '../../../lib/dates';
 import { StatusChip } from '../../occurrences/components/StatusChip';
 import { formatSchedule } from '../../occurrences/occurrence-text';
@@ -10,6 +19,7 @@ import { hasFinalStatus, useIsLive } from '../../occurrences/timing';
 export function HeaderCard({ occurrence }) {
   const { t } = useTranslation('occurrences');
   const isLive = useIsLive(occurrence);
+  const isLargeText = useIsLargeText();
   const { title, groupName, venueName, note, status, localStartsAt } = occurrence;
 
   return (
@@ -35,8 +45,13 @@ export function HeaderCard({ occurrence }) {
           day={getDayOfMonth(localStartsAt)}
         />
       </View>
-      <View className="-mb-2.5 mt-0.5 flex-row items-center gap-3">
-        <View className="min-h-11 flex-1 flex-row items-center gap-2 py-2">
+      <View className={isLargeText ? 'items-start' : '-mb-2.5 mt-0.5 flex-row items-center gap-3'}>
+        <View
+          className={joinClassNames(
+            'min-h-11 flex-row items-center gap-2 py-2',
+            isLargeText ? 'self-stretch' : 'flex-1',
+          )}
+        >
           <Icon name="map-pin" size={16} tone="onInverse" />
           <Text tone="onInverse" className="flex-1 text-left">
             {venueName}
