@@ -36,7 +36,7 @@ export function InviteCard({ group, onInvite }) {
             onPress={confirmRegeneration}
           />
         )}
-        <IconButton icon="share" variant="accent" label={t('invite.title')} onPress={onInvite} />
+        <IconButton icon="share" variant="onInverse" label={t('invite.title')} onPress={onInvite} />
       </View>
     </Card>
   );

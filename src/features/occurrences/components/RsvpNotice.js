@@ -31,16 +31,16 @@ export function RsvpNotice() {
   return (
     <View
       role="alert"
-      className="absolute inset-x-4 flex-row items-center rounded-message bg-surfaceInverse"
+      className="absolute inset-x-4 flex-row items-center rounded-message border-2 border-background bg-textPrimary"
       style={{ bottom: paddingBottom, boxShadow: FLOATING_SHADOW }}
     >
       <Touchable className="flex-1 flex-row items-center gap-3 py-3.5 pl-4" onPress={openNotice}>
-        <Icon name="alert-circle" tone="highlight" />
+        <Icon name="alert-circle" tone="onSelected" />
         <View className="flex-1 gap-0.5">
-          <Text weight="bold" tone="onInverse">
+          <Text weight="bold" tone="onSelected">
             {notice.title}
           </Text>
-          <Text variant="caption" tone="onInverse">
+          <Text variant="caption" tone="onSelected">
             {notice.body}
           </Text>
         </View>
@@ -50,7 +50,7 @@ export function RsvpNotice() {
         className="min-w-14 items-center justify-center self-stretch"
         onPress={() => queue.dismissNotice(notice)}
       >
-        <Icon name="x" tone="onInverse" />
+        <Icon name="x" tone="onSelected" />
       </Touchable>
     </View>
   );
