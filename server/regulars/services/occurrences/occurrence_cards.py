@@ -65,7 +65,6 @@ def build_occurrence_card(
     starts_at = occurrence.starts_at
     status = compute_status(occurrence, now)
     roster_count, threshold = occurrence.roster_count, occurrence.threshold
-    decision_label = format_decision_time(occurrence, now, style)
     return OccurrenceCard(
         group_id=group.id,
         group_name=group.name,
@@ -90,8 +89,8 @@ def build_occurrence_card(
         roster_count=roster_count,
         threshold=threshold,
         roster_label=format_roster_label(roster_count, threshold),
-        roster_details=describe_roster(occurrence, status, decision_label),
-        decision_label=decision_label,
+        roster_details=describe_roster(occurrence, status),
+        decision_label=format_decision_time(occurrence, now, style),
         is_full=compute_remaining_capacity(occurrence.capacity, roster_count) == 0,
         progress_percent=min(100, 100 * roster_count // threshold) if threshold > 0 else None,
     )
@@ -124,8 +123,8 @@ def format_decision_time(occurrence: Occurrence, now: datetime, style: DateStyle
     return label if is_same_day else f"{format_date(decides_at, style)} {label}"
 
 
-def describe_roster(occurrence: Occurrence, status: Status, decision_label: str) -> str:
-    """Use the wording of the app's `formatRosterSummary`."""
+def describe_roster(occurrence: Occurrence, status: Status) -> str:
+    """Use the wording of the app's `formatRosterSummary`. The decision time has its own line."""
     threshold = occurrence.threshold
     if status is Status.SCHEDULED and threshold > 0:
         return f"Needs {threshold} to confirm"
@@ -135,7 +134,6 @@ def describe_roster(occurrence: Occurrence, status: Status, decision_label: str)
     parts = [
         status is Status.CONFIRMED and "It’s on",
         status is Status.OPEN and shortfall > 0 and f"{shortfall} more to confirm",
-        decision_label and f"Decides {decision_label}",
         describe_capacity(occurrence),
     ]
     return " · ".join(part for part in parts if part)

@@ -77,6 +77,9 @@
 {%- if card.progress_percent is not none %}
 <div class="muted" style="margin:8px 0 4px;border-radius:4px;background:#ECE8DE"><div class="progress" style="width:{{ card.progress_percent }}%;height:8px;border-radius:4px;background:#55660A"></div></div>
 {%- endif %}
+{%- if card.decision_label %}
+<p style="margin:12px 0 0"><strong>Decides {{ card.decision_label }}</strong> <span class="secondary" style="padding-left:4px;font-size:13px;color:#626757">Cancelled then if it’s still short</span></p>
+{%- endif %}
 {%- if card.price %}
 <p style="margin:12px 0 0"><strong>{{ card.price.title }}</strong> <span class="secondary" style="padding-left:4px;font-size:13px;color:#626757">{{ card.price.hint }}</span></p>
 {%- endif %}

@@ -215,4 +215,18 @@ def test_web_page_shows_the_decision_time(
 
     page = create_browser(member).get(f"/events/{open_occurrence.id}")
 
-    assert expected_text in page.text
+    assert page.text.count(expected_text) == 1
+
+
+@pytest.mark.parametrize("subtype", ["plain", "html"])
+def test_email_explains_the_decision_time(
+    builder, group, admin_client, open_occurrence, flush_emails, subtype
+):
+    recipient = builder.create_member(group)
+
+    admin_client.post(f"/occurrences/{open_occurrence.id}/substitute-requests")
+
+    [message] = flush_emails(recipient)
+    body = get_body(message, subtype)
+    assert body.count("Decides at 09:00") == 1
+    assert "cancelled then if it’s still short" in body.lower()
