@@ -80,6 +80,7 @@ describe('a group row', () => {
 
   test.each([
     [{ nextOccurrence: FIRST_OCCURRENCE }, /8\/10Open/],
+    [{ nextOccurrence: { ...FIRST_OCCURRENCE, threshold: 0 } }, /8 inOpen/],
     [{ nextOccurrence: null }, /Nothing planned/],
     [{ unreadCount: 3 }, /3 new messages/],
     [{ unreadCount: 100 }, /99\+ new messages/],

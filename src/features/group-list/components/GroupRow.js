@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, ListRow } from '../../../components/ui';
+import { Badge, ListRow, Text } from '../../../components/ui';
 import { formatDay } from '../../../lib/dates';
 import { useCurrentMinute } from '../../../lib/useCurrentMinute';
 import { formatResumeDate } from '../../breaks/break-text';
 import { useFailedMessageCount } from '../../chat';
 import { GroupPicture } from '../../groups/components/GroupPicture';
 import { openGroup } from '../../groups/routes';
-import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { StatusChip } from '../../occurrences/components/StatusChip';
-import { formatStartTime, joinParts } from '../../occurrences/occurrence-text';
+import {
+  formatInlineRosterLabel,
+  formatStartTime,
+  joinParts,
+} from '../../occurrences/occurrence-text';
 import { startsToday } from '../current-occurrences';
 
 // The server stops counting at 100.
@@ -46,7 +49,9 @@ function GroupBadges({ group }) {
 function OccurrenceState({ occurrence }) {
   return (
     <View className="items-end gap-0.5 py-1.5">
-      <RosterLabel occurrence={occurrence} variant="subheading" />
+      <Text variant="subheading" tabular>
+        {formatInlineRosterLabel(occurrence)}
+      </Text>
       <StatusChip key={occurrence.id} status={occurrence.status} isNotHeld={occurrence.isNotHeld} />
     </View>
   );
