@@ -83,7 +83,6 @@ export function MemberAwayScreen() {
         ListEmptyComponent={
           <EmptyState icon="sun" title={t('emptyTitle')} message={t('emptyMessage')} />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         onRefresh={query.refetch}
       />
       {!isReadOnly && (

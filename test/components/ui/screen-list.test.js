@@ -47,3 +47,14 @@ test('ignores a late layout event of a removed item', async () => {
 
   expect(() => handleLayout({ nativeEvent: { layout: { width: 1, height: 1 } } })).not.toThrow();
 });
+
+test('does not anchor its scroll offset to the first visible item', async () => {
+  await renderInApp(
+    <ScreenList testID="list" data={['Ana']} keyExtractor={getKey} renderItem={renderItem} />,
+  );
+
+  expect(screen.getByTestId('list')).not.toHaveProp(
+    'maintainVisibleContentPosition',
+    expect.anything(),
+  );
+});

@@ -41,7 +41,6 @@ export function UpcomingTab({ group, onRefresh, onInvite }) {
           <OccurrenceRow occurrence={entry} />
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <UpcomingHeader group={group} nextOccurrence={nextOccurrence} onInvite={onInvite} />
       }

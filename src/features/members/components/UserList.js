@@ -2,9 +2,6 @@ import { View } from 'react-native';
 
 import { ListItem, ScreenList } from '../../../components/ui';
 
-// FlashList would otherwise keep a row in position when a search changes the rows above it.
-const FIXED_SCROLL_OFFSET = { disabled: true };
-
 /** A virtualized card with one `renderRow(user)` per user or invitee, which scrolls together with `header`. */
 export function UserList({ users, renderRow, header, footer, onRefresh }) {
   return (
@@ -19,7 +16,6 @@ export function UserList({ users, renderRow, header, footer, onRefresh }) {
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
       ListFooterComponent={footer}
       onRefresh={onRefresh}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

@@ -19,9 +19,6 @@ import { RsvpCard } from './RsvpCard';
 import { StatusNotice } from './StatusNotice';
 import { SubstituteRequestRow } from './SubstituteRequestRow';
 
-// Anchoring on a row would scroll the answer buttons away when a row is inserted above it.
-const NO_SCROLL_ANCHORING = { disabled: true };
-
 const NO_ENTRIES = [];
 
 const getEntryKey = (entry) => entry.userId;
@@ -124,7 +121,6 @@ export function OccurrenceContent({ occurrence, rosterFallback, onRefresh }) {
         ListEmptyComponent={roster ? emptyList : rosterFallback}
         ListFooterComponent={footer || null}
         onRefresh={onRefresh}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         // The note sheet is a descendant, and its Save button must work with the keyboard open.
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets

@@ -8,7 +8,6 @@ import { joinClassNames } from '../../../lib/class-names';
 import { PlayerCell, TeamHeading } from './TeamCells';
 
 const MIN_TWO_COLUMN_WIDTH = 350;
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** Slices adjacent teams into list rows. `rowIndex` 0 has their headings. */
 function buildRows(teams, columnCount) {
@@ -64,7 +63,6 @@ export function TeamGrid({ teams, activePositions = [], onSelect, onRename, ...l
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       {...listProps}
     />
   );
