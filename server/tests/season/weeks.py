@@ -178,9 +178,11 @@ WEEK_CANCELLED_AND_RESTORED = Week(
         Step(
             "Tue 16:32",
             {
-                emails.build_restoration_email("We answered In for you automatically."): "BCDEFGH",
+                emails.build_restoration_email(
+                    "We answered In for you automatically.", emails.OUT_ONLY
+                ): "BCDEFGH",
                 emails.build_restoration_email(emails.AWAY_ANSWER): "IJKX",
-                emails.build_restoration_email("Your answer still stands."): "W",
+                emails.build_restoration_email("Your answer still stands.", emails.OUT_ONLY): "W",
                 emails.build_restoration_email("Can you make it?").add_buttons(): "LMNOPQRSTUV",
             },
         ),

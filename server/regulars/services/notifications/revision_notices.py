@@ -86,6 +86,7 @@ def compose_single_change(
         path=f"/events/{occurrence.id}" if occurrence else f"/groups/{context.group.id}",
         card=context.build_card(recipient, occurrence) if occurrence else None,
         requests_rsvp=requests_rsvp,
+        offers_out=can_offer_out(context, recipient, item),
         occurrence=occurrence,
     )
 
@@ -180,6 +181,16 @@ def can_request_revised_rsvp(
     )
     answer = item.answer_by_user_id.get(member.user_id)
     return answer is None or (answer is Answer.OUT and previous_day != current_day)
+
+
+def can_offer_out(context: NoticeContext, member: Recipient, item: AnnouncedChange) -> bool:
+    """A member whose In is retained through a move or a restoration may no longer be free."""
+    return (
+        item.change.kind in REPEATS_ANSWER_KINDS
+        and item.answer_by_user_id.get(member.user_id) is Answer.IN
+        and item.occurrence is not None
+        and is_accepting_rsvps(item.occurrence, context.now)
+    )
 
 
 @cache_per_context

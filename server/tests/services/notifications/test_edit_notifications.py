@@ -72,6 +72,18 @@ def test_member_who_was_out_can_answer_in_for_the_new_day(
     assert member_client.get(f"/occurrences/{open_occurrence.id}").json["myRsvp"]["answer"] == "in"
 
 
+def test_member_who_is_in_can_answer_out_for_the_new_day(
+    builder, member, member_client, open_occurrence, edit_occurrence, flush_emails, browser
+):
+    builder.create_rsvp(open_occurrence, member)
+    edit_occurrence(**FRIDAY)
+    [message] = flush_emails(member)
+
+    browser.post(find_path(message, r"/rsvp/\S+/out"))
+
+    assert member_client.get(f"/occurrences/{open_occurrence.id}").json["myRsvp"]["answer"] == "out"
+
+
 def test_member_who_is_out_is_not_asked_again_for_the_same_day(
     builder, member, open_occurrence, edit_occurrence, flush_emails
 ):
