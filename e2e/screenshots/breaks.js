@@ -87,6 +87,6 @@ test('several weekdays and a duplicate', async ({ api, openApp, capture }) => {
   await capture('series-actions');
 
   await pressButton(editPage, /Duplicate/);
-  await expect(editPage.getByRole('heading', { name: 'New series' })).toBeVisible();
+  await expect(editPage.getByText(/^A copy of/)).toBeVisible();
   await capture('series-duplicate');
 });
