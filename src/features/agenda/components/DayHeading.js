@@ -10,11 +10,15 @@ export function DayHeading({ date, utcOffsetMin }) {
   useHasPassed(startOfTomorrow().toISOString());
 
   return (
-    <View accessible role="heading" className="flex-row items-center gap-3 px-1 pb-2 pt-3">
+    <View
+      accessible
+      role="heading"
+      className="flex-row flex-wrap items-center gap-x-3 px-1 pb-2 pt-3"
+    >
       <Text variant="title" tabular className="min-w-9">
         {getDayOfMonth(date)}
       </Text>
-      <Text variant="subheading" className="flex-1">
+      <Text variant="subheading" className="grow">
         {formatWeekday(date)}
       </Text>
       <Text variant="caption" tone="secondary">

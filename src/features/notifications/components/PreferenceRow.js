@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, ListRow, Switch, Touchable } from '../../../components/ui';
+import { Icon, ListRow, Switch, Touchable, useIsLargeText } from '../../../components/ui';
 
 /** Replaces a Switch, at the same size. */
 function PremiumLock({ label, onPress }) {
@@ -17,6 +17,7 @@ function PremiumLock({ label, onPress }) {
 /** Renders `preference` with a switch for each of `channels`. */
 export function PreferenceRow({ preference, channels, isPushLocked, onChange, onUnlock }) {
   const { t } = useTranslation('notifications');
+  const isLargeText = useIsLargeText();
   const { type } = preference;
   const title = t(`types.${type}`);
 
@@ -38,12 +39,18 @@ export function PreferenceRow({ preference, channels, isPushLocked, onChange, on
       />
     );
 
+  const controls = (
+    <View className="flex-row justify-end gap-3">{channels.map(renderControl)}</View>
+  );
+
   return (
     <ListRow
       title={title}
       subtitle={getSubtitle()}
       titleLines={3}
-      trailing={<View className="flex-row gap-3">{channels.map(renderControl)}</View>}
-    />
+      trailing={!isLargeText && controls}
+    >
+      {isLargeText && controls}
+    </ListRow>
   );
 }
