@@ -1,5 +1,4 @@
 from io import BytesIO
-from uuid import uuid4
 
 import pytest
 from PIL import Image
@@ -147,7 +146,7 @@ def test_expired_upload_is_refused(admin_client, put_group, clock):
     assert "photoId" in put_group(photoId=photo["id"]).json["error"]["fieldErrors"]
 
 
-@pytest.mark.parametrize("photo_id", [str(uuid4()), "../avatars/a"])
+@pytest.mark.parametrize("photo_id", ["00000000-0000-4000-8000-000000000000", "../avatars/a"])
 def test_unknown_photo_id_is_refused(put_group, photo_id):
     assert "photoId" in put_group(photoId=photo_id).json["error"]["fieldErrors"]
 
