@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from regulars.domain.enums import Role
@@ -16,8 +18,9 @@ def read_as_member(member_client, create_browser, member, group, open_occurrence
         page = browser.get(f"/events/{open_occurrence.id}")
         responses = [member_client.get(path) for path in paths]
         assert {response.status_code for response in [page, *responses]} == {200}
-        # The answer form has a new CSRF token each time.
-        return [page.text.partition("</form>")[2], *(response.text for response in responses)]
+        # A form's CSRF token includes the current second.
+        page_text = re.sub(r'name="csrf_token" value="[^"]+"', "", page.text)
+        return [page_text, *(response.text for response in responses)]
 
     return read_responses
 
