@@ -142,7 +142,13 @@ def test_joining_evicts_whoever_registered_the_address(builder, create_client, j
 def test_chat_emails_are_off_for_an_account_created_in_a_browser(join):
     switches = join().page.select("[name=type][checked]")
 
-    assert {switch["value"] for switch in switches} == {"rsvp_opened", "reminder", "event_status"}
+    assert {switch["value"] for switch in switches} == {
+        "rsvp_opened",
+        "reminder",
+        "event_status",
+        "announcement",
+        "poll",
+    }
 
 
 def test_unverified_account_is_not_warned_in_its_own_session(
