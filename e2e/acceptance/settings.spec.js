@@ -18,11 +18,13 @@ test('neither the permission nor the push switch changes the email switch', asyn
   const user = await api.createUser();
   const page = await openApp(user, '/settings', { notificationPermission: 'undetermined' });
   await page.getByRole('button', { name: 'Turn on' }).click();
-  await expect(page.getByText('Email only if push can’t reach you')).toBeVisible();
+  // Chat, Announcements and Polls each have this hint.
+  const fallbackHints = page.getByText('Email only if push can’t reach you');
+  await expect(fallbackHints).toHaveCount(3);
 
   await page.getByRole('switch', { name: 'Chat by push' }).click();
 
-  await expect(page.getByText('Email only if push can’t reach you')).toBeHidden();
+  await expect(fallbackHints).toHaveCount(2);
   await expect(page.getByRole('switch', { name: 'Chat by email' })).toBeChecked();
 });
 
