@@ -76,6 +76,17 @@ test('saved attendance', async ({ api, openApp, capture }) => {
   await capture('attendance-offline');
 });
 
+test('attendance with guests', async ({ api, openApp, capture }) => {
+  const { admin, group, occurrence } = await api.createOpenOccurrence({ costMinor: 6000 });
+  const [host, ...users] = await api.addMembers(group, 3);
+  await api.putRsvp(host, occurrence, { answer: 'in', guests: 2 });
+  await Promise.all(users.map((user) => api.putRsvp(user, occurrence)));
+  await completeOccurrence(occurrence);
+  const page = await openApp(admin, `/events/${occurrence.id}/attendance`);
+  await page.getByRole('button', { name: /^Decrease guests/ }).click();
+  await capture('attendance-guests', { includeNarrow: true });
+});
+
 test('attendance with an empty roster', async ({ api, openApp, capture }) => {
   const { admin, occurrence } = await api.createOpenOccurrence();
   await completeOccurrence(occurrence);

@@ -111,6 +111,8 @@ class Occurrence(OccurrenceTemplate, Base):
     is_not_held: Mapped[bool] = mapped_column(default=False, server_default="false")
     # The people, guests included, among whom the cost is shared. Null until that is fixed.
     charged_count: Mapped[int | None]
+    # The group's rule when the shares were fixed. Null without a cost or saved attendance.
+    charges_no_shows: Mapped[bool | None]
     status: Mapped[Status] = mapped_column(default=Status.SCHEDULED)
     # The status of the latest status notification. Null until a change is enqueued.
     announced_status: Mapped[Status | None]
@@ -213,6 +215,8 @@ class Attendance(Base):
     occurrence_id: Mapped[OccurrenceId] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
     attended: Mapped[bool]
+    # The guests who attended. Null for a no-show, and while the RSVP's `guests` applies.
+    guests: Mapped[int | None]
 
 
 class LocationShare(Base):

@@ -103,6 +103,7 @@ class ExportedTeam(ExportedOccurrenceRecord):
 
 class ExportedAttendance(ExportedOccurrenceRecord):
     attended: bool
+    guests: int | None
 
 
 class ExportedLocationShare(ExportedOccurrenceRecord):

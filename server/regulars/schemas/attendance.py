@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
+from regulars.domain.limits import MAX_GUESTS, MAX_MEMBERS_PER_GROUP
 from regulars.schemas.base import InputSchema, Schema
 from regulars.schemas.edits import EditInput
 from regulars.schemas.local_time import WallClockDateTime
@@ -12,6 +12,13 @@ from regulars.schemas.members import AttendanceRateView, UserSummary
 class AttendanceRecordInput(InputSchema):
     user_id: UUID
     attended: bool
+    guests: int | None = Field(
+        default=None,
+        ge=0,
+        le=MAX_GUESTS,
+        description="The guests who attended. If omitted, the sheet's value is kept. "
+        "Ignored for a no-show.",
+    )
 
 
 class AttendanceInput(EditInput):
@@ -27,7 +34,8 @@ class AttendanceInput(EditInput):
 
 
 class AttendanceEntry(UserSummary):
-    guests: int
+    guests: int = Field(description="As recorded by an admin, or else `rsvpGuests`.")
+    rsvp_guests: int
     attended: bool | None = Field(description="Null until attendance is saved.")
     is_unlisted: bool = Field(description="The member attended without being on the roster.")
 
@@ -39,6 +47,7 @@ class AttendanceSheetView(Schema):
     local_starts_at: WallClockDateTime
     is_saved: bool
     has_cost: bool = Field(description="Saving fixes or recalculates the shares.")
+    charges_no_shows: bool = Field(description="The rule that applies to this occurrence.")
     is_not_held: bool
     is_read_only: bool
     entries: list[AttendanceEntry] = Field(

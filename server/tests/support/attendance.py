@@ -11,9 +11,10 @@ def create_past_occurrence(builder, group, users=(), days_ago=1, **fields):
     return occurrence
 
 
-def put_attendance(client, occurrence, attended_by_user):
+def put_attendance(client, occurrence, attended_by_user, guests_by_user=()):
     records = [
         {"userId": str(user.id), "attended": attended}
+        | ({"guests": guests_by_user[user]} if user in guests_by_user else {})
         for user, attended in attended_by_user.items()
     ]
     return client.put(f"/occurrences/{occurrence.id}/attendance", json={"records": records})

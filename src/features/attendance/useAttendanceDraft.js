@@ -20,11 +20,13 @@ export function useAttendanceDraft(storedEntries) {
   );
   const rosterEntries = entries.filter(({ isUnlisted }) => !isUnlisted);
   const [attendedByUserId, setAttendedByUserId] = useState({});
+  const [guestsByUserId, setGuestsByUserId] = useState({});
   // The stored value of each marked entry when the admin last saw it.
   const [baseByUserId, setBaseByUserId] = useState({});
   const [unacknowledgedValues, setUnacknowledgedValues] = useState({});
   const [conflictingUserIds, setConflictingUserIds] = useState([]);
   const isAttended = (entry) => attendedByUserId[entry.userId] ?? getInitialValue(entry);
+  const getGuests = (entry) => guestsByUserId[entry.userId] ?? entry.guests;
   const conflictingEntries = entries.filter(({ userId }) => conflictingUserIds.includes(userId));
 
   function markEntries(markedEntries, attended) {
@@ -51,7 +53,12 @@ export function useAttendanceDraft(storedEntries) {
       markedUnlistedIds,
     );
     return {
-      records: entries.map((entry) => ({ userId: entry.userId, attended: isAttended(entry) })),
+      records: entries.map((entry) => ({
+        userId: entry.userId,
+        attended: isAttended(entry),
+        // Undefined unless edited, so that the server keeps another admin's newer value.
+        guests: guestsByUserId[entry.userId],
+      })),
       baseValues: buildBaseValues(baseValues, attendedByUserId, unacknowledgedValues),
     };
   }
@@ -76,15 +83,20 @@ export function useAttendanceDraft(storedEntries) {
   return {
     entries,
     isAttended,
+    getGuests,
     attendedCount: entries.filter(isAttended).length,
     noShowCount: rosterEntries.filter((entry) => !isAttended(entry)).length,
-    isDirty: entries.some((entry) => isAttended(entry) !== getInitialValue(entry)),
+    isDirty: entries.some(
+      (entry) => isAttended(entry) !== getInitialValue(entry) || getGuests(entry) !== entry.guests,
+    ),
     conflictingEntries,
     addMember,
     buildRequest,
     handleSaveError,
     acceptNewerValues,
     toggleEntry: (entry) => markEntries([entry], !isAttended(entry)),
+    setGuests: ({ userId }, guests) =>
+      setGuestsByUserId((values) => ({ ...values, [userId]: guests })),
     markRoster: (attended) => markEntries(rosterEntries, attended),
   };
 }

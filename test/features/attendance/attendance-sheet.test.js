@@ -120,6 +120,49 @@ test('shows the refusal for an occurrence that has not started', async () => {
   expect(await screen.findByText('The event has not started')).toBeOnTheScreen();
 });
 
+describe('guests', () => {
+  function renderSheetWithGuests() {
+    const sheet = buildSheet([null, null]);
+    const [ana, leo] = sheet.entries;
+    return renderSheet({ ...sheet, entries: [{ ...ana, guests: 2, rsvpGuests: 2 }, leo] });
+  }
+
+  test('are saved only for the member whose number was changed', async () => {
+    const app = await renderSheetWithGuests();
+    await pressButton('Decrease guests of Ana Ruiz');
+
+    await pressButton('Save attendance');
+
+    expect(app.server.getRequests(SAVE_ROUTE)[0].body.records).toEqual([
+      { userId: buildId(0), attended: true, guests: 1 },
+      { userId: buildId(1), attended: true },
+    ]);
+  });
+
+  test('are not discarded without a question', async () => {
+    await renderSheetWithGuests();
+    await pressButton('Decrease guests of Ana Ruiz');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('have no stepper for a no-show', async () => {
+    await renderSheetWithGuests();
+
+    await toggleMember('Ana Ruiz');
+
+    expect(screen.queryByText('Guests who came')).toBeNull();
+  });
+});
+
+test('says that no-shows pay if that rule applies to the event', async () => {
+  await renderSheet(buildSheet([true], { hasCost: true, chargesNoShows: true }));
+
+  expect(await screen.findByText(/guests who didn’t come pay too/)).toBeOnTheScreen();
+});
+
 describe('another admin’s newer records', () => {
   const getLastBody = (app) => app.server.getRequests(SAVE_ROUTE).at(-1).body;
 

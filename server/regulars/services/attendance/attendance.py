@@ -20,7 +20,7 @@ from regulars.services.authorization import (
     authorize_group,
     authorize_occurrence,
 )
-from regulars.services.costs.shares import recalculate_shares
+from regulars.services.costs.shares import get_no_show_rule, recalculate_shares
 from regulars.services.groups.member_views import build_name_order, build_user_summary
 from regulars.services.occurrences.attendance_history import (
     build_sheet_entries,
@@ -44,7 +44,9 @@ def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
     check_started(occurrence)
     entries = build_sheet_entries(occurrence.id)
     rows = db.session.execute(
-        select(User, entries.c.guests, entries.c.attended, entries.c.is_unlisted)
+        select(
+            User, entries.c.guests, entries.c.rsvp_guests, entries.c.attended, entries.c.is_unlisted
+        )
         .join(entries, entries.c.user_id == User.id)
         .order_by(*build_name_order(occurrence.group_id))
     )
@@ -56,16 +58,18 @@ def build_attendance_sheet(access: OccurrenceAccess) -> AttendanceSheetView:
         local_starts_at=convert_to_local(occurrence.starts_at, access.group.time_zone),
         is_saved=occurrence.attendance_saved_at is not None,
         has_cost=occurrence.cost_minor is not None,
+        charges_no_shows=get_no_show_rule(access.group, occurrence),
         is_not_held=occurrence.is_not_held,
         is_read_only=access.is_read_only,
         entries=[
             AttendanceEntry(
                 **dict(build_user_summary(user, names)),
                 guests=guests,
+                rsvp_guests=rsvp_guests,
                 attended=attended,
                 is_unlisted=is_unlisted,
             )
-            for user, guests, attended, is_unlisted in rows
+            for user, guests, rsvp_guests, attended, is_unlisted in rows
         ],
     )
 
@@ -82,12 +86,19 @@ def save_attendance(occurrence: Occurrence, attendance_input: AttendanceInput) -
     )
     check_record_user_ids(occurrence, attendance_input, roster_user_ids, stored_records.keys())
     records = merge_records(attendance_input, roster_user_ids, stored_records)
+    guests_by_user_id = merge_guests(occurrence, attendance_input)
     db.session.execute(delete(Attendance).where(Attendance.occurrence_id == occurrence.id))
     if records:
         db.session.execute(
-            insert(Attendance),
+            # Without `render_nulls`, each run of rows with null `guests` is a separate statement.
+            insert(Attendance).execution_options(render_nulls=True),
             [
-                {"occurrence_id": occurrence.id, "user_id": user_id, "attended": attended}
+                {
+                    "occurrence_id": occurrence.id,
+                    "user_id": user_id,
+                    "attended": attended,
+                    "guests": guests_by_user_id.get(user_id) if attended else None,
+                }
                 for user_id, attended in records.items()
             ],
         )
@@ -154,6 +165,22 @@ def merge_records(
     outdated_user_ids = find_outdated_fields(attendance_input.base_values, edited, current)
     merged = current | edited | {user_id: current[user_id] for user_id in outdated_user_ids}
     return {UUID(user_id): attended for user_id, attended in merged.items() if attended is not None}
+
+
+def merge_guests(
+    occurrence: Occurrence, attendance_input: AttendanceInput
+) -> dict[UUID, int | None]:
+    """Return `guests` by user id: the submitted value, or else the stored one."""
+    stored_rows = db.session.execute(
+        select(Attendance.user_id, Attendance.guests).where(
+            Attendance.occurrence_id == occurrence.id, Attendance.guests.is_not(None)
+        )
+    )
+    return dict(stored_rows.all()) | {
+        record.user_id: record.guests
+        for record in attendance_input.records
+        if record.guests is not None
+    }
 
 
 def recompute_flaky_flags(group_id: UUID, user_ids: Collection[UUID]) -> None:

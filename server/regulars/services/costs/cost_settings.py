@@ -37,7 +37,7 @@ def build_cost_settings(access: GroupAccess) -> CostSettingsView:
 
 
 def edit_cost_settings(group: Group, edit: CostSettingsInput) -> None:
-    """The caller locks `group`. Stored shares stay until their attendance is saved again."""
+    """The caller locks `group`. Shares that are already fixed keep their rule for no-shows."""
     stored_values = {name: getattr(group, name) for name in SETTING_NAMES}
     edit = merge_edit(keep_omitted_fields(edit, stored_values), stored_values)
     if edit.currency_code != group.currency_code:

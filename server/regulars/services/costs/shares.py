@@ -28,6 +28,8 @@ def recalculate_shares(occurrence: Occurrence) -> None:
     stored_shares = db.session.scalars(
         select(LedgerEntry).filter_by(occurrence_id=occurrence.id)
     ).all()
+    has_shares = occurrence.cost_minor is not None and occurrence.attendance_saved_at is not None
+    occurrence.charges_no_shows = get_no_show_rule(group, occurrence) if has_shares else None
     shares: list[LedgerEntry] = []
     if occurrence.cost_minor is not None and not occurrence.is_not_held:
         shares = list_chargeable_shares(group, occurrence, stored_shares)
@@ -47,20 +49,30 @@ def recalculate_shares(occurrence: Occurrence) -> None:
         group.has_ledger = True
 
 
+def get_no_show_rule(group: Group, occurrence: Occurrence) -> bool:
+    """Return whether no-shows pay: the group's rule, until the occurrence's shares are fixed."""
+    if occurrence.charges_no_shows is None:
+        return group.charges_no_shows
+    return occurrence.charges_no_shows
+
+
 def list_chargeable_shares(
     group: Group, occurrence: Occurrence, stored_shares: Sequence[LedgerEntry]
 ) -> list[LedgerEntry]:
     """Return stored and new shares by id, so that the same people always get the remainder."""
+    charges_no_shows = get_no_show_rule(group, occurrence)
     stored_by_user_id = {share.user_id: share for share in stored_shares}
     shares = [
         share
         for share in stored_shares
-        if share.user_id is None and (group.charges_no_shows or not share.is_no_show)
+        if share.user_id is None and (charges_no_shows or not share.is_no_show)
     ]
     entries = build_sheet_entries(occurrence.id)
-    records = db.session.execute(select(entries.c.user_id, entries.c.guests, entries.c.attended))
-    for user_id, guests, attended in records.all():
-        if attended is None or not (attended or group.charges_no_shows):
+    records = db.session.execute(
+        select(entries.c.user_id, entries.c.guests, entries.c.rsvp_guests, entries.c.attended)
+    )
+    for user_id, guests, rsvp_guests, attended in records.all():
+        if attended is None or not (attended or charges_no_shows):
             continue
         share = stored_by_user_id.get(user_id) or LedgerEntry(
             # Differs between occurrences, so that the remainder rotates among the members.
@@ -74,7 +86,8 @@ def list_chargeable_shares(
         if share.is_merged:
             shares += [item for item in stored_shares if item.user_id == user_id]
         else:
-            share.guests, share.is_no_show = guests, not attended
+            share.guests = max(guests, rsvp_guests) if charges_no_shows else guests
+            share.is_no_show = not attended
             shares.append(share)
     return sorted(shares, key=lambda share: share.id)
 

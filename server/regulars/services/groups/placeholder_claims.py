@@ -118,15 +118,18 @@ def is_own_rsvp_kept(occurrence: Occurrence, own_rsvp: Rsvp, placeholder_rsvp: R
 def transfer_attendance(placeholder: User, user: User) -> None:
     """Two records of one occurrence merge to attended if either is attended."""
     statement = insert(Attendance).from_select(
-        ["occurrence_id", "user_id", "attended"],
-        select(Attendance.occurrence_id, literal(user.id), Attendance.attended).where(
-            Attendance.user_id == placeholder.id
-        ),
+        ["occurrence_id", "user_id", "attended", "guests"],
+        select(
+            Attendance.occurrence_id, literal(user.id), Attendance.attended, Attendance.guests
+        ).where(Attendance.user_id == placeholder.id),
     )
     db.session.execute(
         statement.on_conflict_do_update(
             index_elements=[Attendance.occurrence_id, Attendance.user_id],
-            set_={"attended": Attendance.attended | statement.excluded.attended},
+            set_={
+                "attended": Attendance.attended | statement.excluded.attended,
+                "guests": func.greatest(Attendance.guests, statement.excluded.guests),
+            },
         )
     )
 

@@ -89,13 +89,24 @@ def build_sheet_entries(*occurrence_ids: UUID) -> Subquery:
     is_sheet_rsvp = Rsvp.occurrence_id.in_(occurrence_ids)
     is_sheet_attendance = Attendance.occurrence_id.in_(occurrence_ids)
     roster = (
-        select(Rsvp.occurrence_id, Rsvp.user_id, Rsvp.guests, Attendance.attended)
-        .add_columns(false().label("is_unlisted"))
+        select(
+            Rsvp.occurrence_id,
+            Rsvp.user_id,
+            func.coalesce(Attendance.guests, Rsvp.guests).label("guests"),
+            Rsvp.guests.label("rsvp_guests"),
+            Attendance.attended,
+            false().label("is_unlisted"),
+        )
         .outerjoin(Attendance, IS_ATTENDANCE_OF_RSVP & is_sheet_attendance)
         .where(is_sheet_rsvp, Rsvp.is_on_roster)
     )
     unlisted = select(
-        Attendance.occurrence_id, Attendance.user_id, literal(0), Attendance.attended, true()
+        Attendance.occurrence_id,
+        Attendance.user_id,
+        func.coalesce(Attendance.guests, 0),
+        literal(0),
+        Attendance.attended,
+        true(),
     ).where(is_sheet_attendance, ~IS_LISTED_ATTENDANCE.where(is_sheet_rsvp))
     return union_all(roster, unlisted).subquery()
 

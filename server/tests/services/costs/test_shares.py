@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
@@ -162,3 +163,110 @@ def test_list_counts_the_newest_unpaid_occurrences_and_guests(
     item = get_balances(admin_client, group)["items"][0]
 
     assert (item["owedMinor"], item["unpaidEventCount"], item["unpaidGuestCount"]) == (1500, 2, 1)
+
+
+class TestRecordedGuests:
+    @pytest.fixture
+    def occurrence(self, builder, group, member, other_member):
+        """`member` answered In with two guests, and `other_member` with none."""
+        occurrence = create_past_occurrence(builder, group, [other_member], cost_minor=1200)
+        builder.create_rsvp(occurrence, member, guests=2)
+        return occurrence
+
+    @pytest.fixture
+    def save_sheet(self, admin_client, occurrence, member, other_member):
+        return partial(put_attendance, admin_client, occurrence, {member: True, other_member: True})
+
+    @pytest.mark.parametrize(
+        ("charges_no_shows", "guests", "expected"),
+        [
+            (False, 0, [600, 600]),
+            (False, 1, [800, 400]),
+            (False, 3, [960, 240]),
+            (True, 0, [900, 300]),
+            (True, 3, [960, 240]),
+        ],
+    )
+    def test_shares_follow_the_guests_who_attended(
+        self,
+        group,
+        admin_client,
+        member,
+        other_member,
+        save_sheet,
+        get_owed_amounts,
+        charges_no_shows,
+        guests,
+        expected,
+    ):
+        put_cost_settings(admin_client, group, chargesNoShows=charges_no_shows)
+
+        save_sheet({member: guests})
+
+        assert get_owed_amounts(member, other_member) == expected
+
+    def test_omitted_guests_are_kept(self, member, other_member, save_sheet, get_owed_amounts):
+        save_sheet({member: 0})
+
+        save_sheet()
+
+        assert get_owed_amounts(member, other_member) == [600, 600]
+
+    def test_sheet_has_the_recorded_and_the_answered_guests(self, member, save_sheet):
+        entries = save_sheet({member: 1}).json["entries"]
+
+        [entry] = [entry for entry in entries if entry["userId"] == str(member.id)]
+        assert (entry["guests"], entry["rsvpGuests"]) == (1, 2)
+
+    @pytest.mark.parametrize("guests", [-1, 6])
+    def test_guests_outside_the_limit_are_refused(self, member, save_sheet, guests):
+        assert save_sheet({member: guests}).status_code == 422
+
+
+@pytest.mark.parametrize(("fixed_rule", "expected"), [(False, [600, 0]), (True, [300, 300])])
+def test_correction_keeps_the_no_show_rule_of_the_first_save(
+    group, admin_client, member, other_member, charge, get_owed_amounts, fixed_rule, expected
+):
+    put_cost_settings(admin_client, group, chargesNoShows=fixed_rule)
+    occurrence = charge([member, other_member], 600)
+    put_cost_settings(admin_client, group, chargesNoShows=not fixed_rule)
+
+    sheet = put_attendance(admin_client, occurrence, {member: True, other_member: False}).json
+
+    assert get_owed_amounts(member, other_member) == expected
+    assert sheet["chargesNoShows"] is fixed_rule
+
+
+class TestChangedNoShowRule:
+    @pytest.fixture
+    def occurrence(self, group, admin_client, member, other_member, charge):
+        """`other_member` was a no-show before the group began to charge no-shows."""
+        occurrence = charge([member, other_member], 600)
+        put_attendance(admin_client, occurrence, {member: True, other_member: False})
+        put_cost_settings(admin_client, group, chargesNoShows=True)
+        return occurrence
+
+    def test_cost_edit_keeps_the_rule(
+        self, admin_client, occurrence, member, other_member, get_owed_amounts
+    ):
+        put_cost(admin_client, occurrence, costMinor=800)
+
+        assert get_owed_amounts(member, other_member) == [800, 0]
+
+    def test_undoing_not_held_keeps_the_rule(
+        self, admin_client, occurrence, member, other_member, get_owed_amounts
+    ):
+        admin_client.put(f"/occurrences/{occurrence.id}/not-held")
+
+        admin_client.delete(f"/occurrences/{occurrence.id}/not-held")
+
+        assert get_owed_amounts(member, other_member) == [600, 0]
+
+    def test_cost_that_is_removed_and_set_again_takes_the_current_rule(
+        self, admin_client, occurrence, member, other_member, get_owed_amounts
+    ):
+        put_cost(admin_client, occurrence, costMinor=None)
+
+        put_cost(admin_client, occurrence, costMinor=600)
+
+        assert get_owed_amounts(member, other_member) == [300, 300]

@@ -4,6 +4,7 @@ import pytest
 
 from regulars.domain.enums import Answer, Role
 from regulars.models import Group, Rsvp, User
+from tests.support.attendance import put_attendance
 from tests.support.clients import get_error_code, put_rsvp
 from tests.support.member_imports import (
     create_claim_path,
@@ -225,6 +226,18 @@ def test_claim_by_a_member_counts_a_shared_occurrence_once(
 
     rate = find_member(admin_client, group, member.display_name)["attendanceRate"]
     assert rate == {"attendedCount": 2, "occurrenceCount": 2}
+
+
+def test_claim_keeps_the_recorded_guests(
+    admin_client, member, placeholder, record_attendance, claim_as
+):
+    occurrence = record_attendance(placeholder)
+    put_attendance(admin_client, occurrence, {placeholder: True}, {placeholder: 2})
+
+    claim_as(member)
+
+    [entry] = admin_client.get(f"/occurrences/{occurrence.id}/attendance").json["entries"]
+    assert (entry["userId"], entry["guests"]) == (str(member.id), 2)
 
 
 def test_claim_does_not_change_which_group_stays_writable(

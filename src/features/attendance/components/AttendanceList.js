@@ -16,7 +16,7 @@ const MIN_SEARCHABLE_COUNT = 7;
 /** The totals, the unlisted attendances and the roster. `draft` is from `useAttendanceDraft`. */
 export function AttendanceList({ sheet, draft, onAddAttendee, onRefresh }) {
   const { t } = useTranslation('attendance', { keyPrefix: 'sheet' });
-  const { isReadOnly, isSaved, hasCost } = sheet;
+  const { isReadOnly, isSaved, hasCost, chargesNoShows } = sheet;
   const { entries, attendedCount, noShowCount } = draft;
   const [searchText, setSearchText] = useState('');
   const [unlistedMatches, rosterMatches] = useMemo(
@@ -24,15 +24,19 @@ export function AttendanceList({ sheet, draft, onAddAttendee, onRefresh }) {
     [entries, searchText],
   );
   const hasRosterMatches = rosterMatches.length > 0;
-  const hints = [!isSaved && hasRosterMatches && t('unsavedHint'), hasCost && t('costHint')].filter(
-    Boolean,
-  );
+  const hints = [
+    !isSaved && hasRosterMatches && t('unsavedHint'),
+    hasCost && t('costHint'),
+    hasCost && chargesNoShows && t('noShowCostHint'),
+  ].filter(Boolean);
 
   const renderRow = (entry, key) => (
     <AttendanceRow
       key={key}
       entry={entry}
       attended={isReadOnly ? entry.attended : draft.isAttended(entry)}
+      guests={draft.getGuests(entry)}
+      onGuestsChange={(guests) => draft.setGuests(entry, guests)}
       onToggle={isReadOnly ? undefined : () => draft.toggleEntry(entry)}
     />
   );

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, CheckMark } from '../../../components/ui';
+import inputLimits from '../../../api/inputLimits.json';
+import { Badge, CheckMark, Stepper, Text } from '../../../components/ui';
 import { UserRow } from '../../members/components/UserRow';
 
 /** A checkbox, or plain text without `onToggle`. */
-export function AttendanceRow({ entry, attended, onToggle }) {
+export function AttendanceRow({ entry, attended, guests, onToggle, onGuestsChange }) {
   const { t } = useTranslation('attendance', { keyPrefix: 'sheet' });
   const checkboxProps = onToggle && {
     role: 'checkbox',
@@ -16,19 +17,40 @@ export function AttendanceRow({ entry, attended, onToggle }) {
   const absenceBadgeProps = entry.isUnlisted
     ? { tone: 'neutral', label: t('notCounted') }
     : { tone: 'danger', label: t('noShow') };
+  const hasGuestStepper = onToggle && attended && (entry.rsvpGuests > 0 || entry.guests > 0);
+  const subtitleGuests = hasGuestStepper ? entry.rsvpGuests : entry.guests;
 
   return (
-    <UserRow
-      user={entry}
-      subtitle={entry.guests > 0 ? t('guests', { count: entry.guests }) : null}
-      trailing={
-        <View className="flex-row items-center gap-3">
-          {attended === false && <Badge {...absenceBadgeProps} className="shrink" />}
-          {onToggle && <CheckMark checked={attended} />}
-          {!onToggle && attended && <Badge tone="success" label={t('attended')} />}
+    <>
+      <UserRow
+        user={entry}
+        subtitle={
+          subtitleGuests > 0
+            ? t(hasGuestStepper ? 'rsvpGuests' : 'guests', { count: subtitleGuests })
+            : null
+        }
+        trailing={
+          <View className="flex-row items-center gap-3">
+            {attended === false && <Badge {...absenceBadgeProps} className="shrink" />}
+            {onToggle && <CheckMark checked={attended} />}
+            {!onToggle && attended && <Badge tone="success" label={t('attended')} />}
+          </View>
+        }
+        {...checkboxProps}
+      />
+      {hasGuestStepper && (
+        <View className="-mt-2 flex-row items-center gap-2 pb-2 pl-[52px]">
+          <Text tone="secondary" className="flex-1">
+            {t('guestsAttended')}
+          </Text>
+          <Stepper
+            label={t('guestsOf', { name: entry.displayName })}
+            value={guests}
+            max={inputLimits.AttendanceRecordInput.guests.maximum}
+            onChange={onGuestsChange}
+          />
         </View>
-      }
-      {...checkboxProps}
-    />
+      )}
+    </>
   );
 }
