@@ -35,7 +35,7 @@ def load_resend_user_ids(context: NoticeContext) -> set[UUID]:
 
 def compose_announcement(context: NoticeContext, recipient: Recipient) -> Notice:
     message = load_message(context)
-    sender_name, excerpt = build_row(context, message)
+    sender_name, excerpt, _ = build_row(context, message)
     is_resent = context.event.kind is OutboxKind.ANNOUNCEMENT_RESENT
     prefix = "In case you missed it" if is_resent else "Announcement"
     return Notice(

@@ -105,6 +105,13 @@ def can_request_restored_rsvp(
     )
 
 
+def can_offer_out(context: NoticeContext, member: Recipient, occurrence: Occurrence) -> bool:
+    """A member whose In is retained may have made other plans during the break."""
+    rsvp = load_rsvps(context).get(member.user_id, {}).get(occurrence.id)
+    is_in = rsvp is not None and rsvp.answer is Answer.IN
+    return is_in and is_accepting_rsvps(occurrence, context.now)
+
+
 def describe_occurrence(context: NoticeContext, member: Recipient, occurrence: Occurrence) -> str:
     text = format_time_and_venue(occurrence.time_and_venue, context.get_date_style(member))
     rsvp = load_rsvps(context).get(member.user_id, {}).get(occurrence.id)
@@ -117,7 +124,11 @@ def build_rows(
     context: NoticeContext, member: Recipient, heading: str, occurrences: Sequence[Occurrence]
 ) -> list[EmailRow]:
     rows = [
-        EmailRow(f"{heading}: {item.title}", describe_occurrence(context, member, item))
+        EmailRow(
+            f"{heading}: {item.title}",
+            describe_occurrence(context, member, item),
+            out_occurrence=item if can_offer_out(context, member, item) else None,
+        )
         for item in occurrences[:MAX_ROW_COUNT]
     ]
     omitted_count = len(occurrences) - len(rows)

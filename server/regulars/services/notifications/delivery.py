@@ -94,6 +94,7 @@ def compose_notices(
         for recipient in select_recipients(context, members)
     ]
     token_by_user_id = create_notice_tokens(context, notices, channel)
+    row_tokens_by_user_id = create_row_tokens(notices) if channel is DeliveryChannel.EMAIL else {}
     return {
         member.user_id: AddressedNotice(
             replace(context, optional_occurrence=notice.occurrence)
@@ -102,6 +103,7 @@ def compose_notices(
             member,
             notice,
             token_by_user_id.get(member.user_id),
+            row_tokens_by_user_id.get(member.user_id, {}),
         )
         for member, notice in notices
     }
@@ -120,3 +122,17 @@ def create_notice_tokens(
     for occurrence, user_ids in user_ids_by_occurrence.items():
         token_by_user_id.update(create_rsvp_tokens(occurrence, user_ids))
     return token_by_user_id
+
+
+def create_row_tokens(notices: Sequence[tuple[Recipient, Notice]]) -> dict[UUID, dict[UUID, str]]:
+    """Map each user's id to the tokens of their rows' Out links, by occurrence id."""
+    user_ids_by_occurrence = defaultdict(list)
+    for recipient, notice in notices:
+        for row in notice.rows:
+            if row.out_occurrence:
+                user_ids_by_occurrence[row.out_occurrence].append(recipient.user_id)
+    tokens_by_user_id: dict[UUID, dict[UUID, str]] = defaultdict(dict)
+    for occurrence, user_ids in user_ids_by_occurrence.items():
+        for user_id, token in create_rsvp_tokens(occurrence, user_ids).items():
+            tokens_by_user_id[user_id][occurrence.id] = token
+    return tokens_by_user_id

@@ -1,7 +1,8 @@
 """Renders an email as plain text and HTML, and sends it."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
 
 from flask import current_app, render_template
 
@@ -26,6 +27,8 @@ class EmailContent:
     card: OccurrenceCard | None = None
     code: str = ""
     rows: Sequence[EmailRow] = ()
+    # The links of the rows that have an `out_occurrence`.
+    out_url_by_occurrence_id: Mapping[UUID, str] = field(default_factory=dict)
     buttons: Sequence[EmailButton] = ()
     link: EmailButton | None = None
     footer: str = ""
@@ -33,7 +36,7 @@ class EmailContent:
 
 
 def render_notice_email(addressed_notice: AddressedNotice) -> Email:
-    context, recipient, notice, rsvp_token = addressed_notice
+    context, recipient, notice, rsvp_token, row_token_by_occurrence_id = addressed_notice
     if recipient.email is None:
         raise ValueError(f"Recipient {recipient.user_id} has no email")
     open_buttons = (
@@ -48,6 +51,10 @@ def render_notice_email(addressed_notice: AddressedNotice) -> Email:
         picture=build_group_picture(context.group),
         card=notice.card,
         rows=notice.rows,
+        out_url_by_occurrence_id={
+            occurrence_id: build_public_url(f"/rsvp/{token}/out")
+            for occurrence_id, token in row_token_by_occurrence_id.items()
+        },
         buttons=build_answer_buttons(addressed_notice) if rsvp_token else open_buttons,
         link=open_buttons[0] if rsvp_token else None,
         footer=f"You get {LABEL_BY_TYPE[context.type]} by email as a member of "

@@ -1,10 +1,11 @@
 """A `Rule` maps a `NoticeContext` to recipients, and to a `Notice` for each of them."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from functools import lru_cache
 from typing import NamedTuple
+from uuid import UUID
 
 from regulars.domain.date_styles import DateStyle, build_date_style
 from regulars.domain.enums import NotificationType, OutboxKind, Status
@@ -53,6 +54,8 @@ class NoticeContext:
 class EmailRow(NamedTuple):
     label: str
     text: str
+    # Adds an Out link for this occurrence, whose page asks for confirmation.
+    out_occurrence: Occurrence | None = None
 
 
 class EmailButton(NamedTuple):
@@ -107,3 +110,5 @@ class AddressedNotice(NamedTuple):
     recipient: Recipient
     notice: Notice
     rsvp_token: str | None
+    # The tokens of the rows that have an `out_occurrence`. Empty for a push.
+    row_token_by_occurrence_id: Mapping[UUID, str]

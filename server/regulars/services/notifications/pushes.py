@@ -59,7 +59,7 @@ def send_push(notice: AddressedNotice, attempt_count: int) -> None:
 
 
 def render_notice_push(addressed_notice: AddressedNotice) -> PushPayload:
-    context, recipient, notice, rsvp_token = addressed_notice
+    context, recipient, notice, rsvp_token, _ = addressed_notice
     occurrence_id = context.optional_occurrence.id if context.optional_occurrence else None
     # No later push replaces one that reports several dates, a removed date or a deleted group.
     is_standalone = context.type is NotificationType.EVENT_STATUS and (

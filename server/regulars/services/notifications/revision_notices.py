@@ -103,6 +103,7 @@ def compose_multiple_changes(
         EmailRow(
             revision_text.format_row_label(item.change, style),
             f"{describe_item(item, style)}\n{describe_automatic_answer(item, recipient)}".rstrip(),
+            out_occurrence=item.occurrence if can_offer_out(context, recipient, item) else None,
         )
         for item in items
     ]

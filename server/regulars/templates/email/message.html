@@ -98,7 +98,9 @@
 {%- if not loop.first %}
 <div class="muted" style="height:1px;background:#ECE8DE"></div>
 {%- endif %}
-<div style="padding:12px 0"><div style="font-weight:700">{{ row.label }}</div><div class="secondary" dir="auto" style="color:#626757;white-space:pre-line">{{ row.text }}</div></div>
+<div style="padding:12px 0"><div style="font-weight:700">{{ row.label }}</div><div class="secondary" dir="auto" style="color:#626757;white-space:pre-line">{{ row.text }}</div>
+{%- if row.out_occurrence %}<a class="link" href="{{ content.out_url_by_occurrence_id[row.out_occurrence.id] }}" aria-label="Can’t make it. {{ row.label }}" style="display:inline-block;padding:11px 0;color:#55660A;font-weight:700;text-decoration:none">Can’t make it</a>{% endif -%}
+</div>
 {%- endfor %}
 </div>
 {%- endif %}

@@ -183,3 +183,17 @@ def test_restored_date_sends_its_invitation_when_it_opens(
     run_task(process_due_occurrences)
 
     assert flush_emails(member)[-1]["Subject"] == "Are you in? Five-a-side, Tue 26 Jan"
+
+
+def test_undo_message_lets_a_member_who_is_in_answer_out(
+    member, series, breaks, flush_emails, browser
+):
+    series.record_answer("01-19")
+    view = breaks.create_break()
+    flush_emails()
+    breaks.undo_break(view)
+    message = flush_emails(member)[-1]
+
+    browser.post(find_path(message, r"/rsvp/\S+/out"))
+
+    assert series.get_occurrence("01-19")["rosterCount"] == 0

@@ -1,5 +1,7 @@
 """A series on Tuesdays at 19:00, whose dates 12 and 19 January are open and were announced."""
 
+import re
+
 import pytest
 
 from regulars.models import OccurrenceRevision
@@ -66,6 +68,19 @@ def test_status_that_a_new_threshold_changes_is_in_the_same_message(
 
     [message] = flush_emails(member)
     assert get_body(message).count(expected_text) == 2
+
+
+def test_each_moved_date_that_the_member_is_in_has_its_own_out_link(
+    member, series, flush_emails, browser
+):
+    occurrence_ids = [series.record_answer("01-12"), series.record_answer("01-19")]
+    series.save_edit(anchorDate=THURSDAY, updatedOccurrenceIds=occurrence_ids)
+    [message] = flush_emails(member)
+    _, second_path = re.findall(r"/rsvp/\S+/out", get_body(message))
+
+    browser.post(second_path)
+
+    assert [series.get_occurrence(day)["rosterCount"] for day in ("01-14", "01-21")] == [1, 0]
 
 
 def test_removed_invited_date_is_announced_as_cancelled(member, series, flush_emails):
