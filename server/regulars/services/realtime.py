@@ -9,6 +9,7 @@ from flask import current_app
 from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, exists, func, literal, select
 
 from regulars.context import get_now
+from regulars.domain.enums import Role
 from regulars.models import Membership, Session, SocketConnection, db
 from regulars.schemas.base import Schema
 from regulars.schemas.events import GroupEvent
@@ -36,6 +37,18 @@ def emit_event(
 def emit_group_changed(group_id: UUID) -> None:
     """Make clients refetch the group, after a change that has no event of its own."""
     emit_event(group_id, "group.changed", GroupEvent(group_id=group_id))
+
+
+def emit_private_change(group_id: UUID, user_id: UUID) -> None:
+    """Send `group.changed` to `user_id` and the admins only, so that others learn of no change."""
+    reader_ids = db.session.scalars(
+        select(Membership.user_id).where(
+            Membership.group_id == group_id,
+            (Membership.role == Role.ADMIN) | (Membership.user_id == user_id),
+        )
+    )
+    for reader_id in reader_ids:
+        emit_event(reader_id, "group.changed", GroupEvent(group_id=group_id))
 
 
 def register_socket(socket_id: str, session: Session) -> None:

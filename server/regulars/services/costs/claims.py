@@ -10,9 +10,10 @@ from regulars.domain.enums import LedgerEntryKind, OutboxKind
 from regulars.domain.errors import RefusalError
 from regulars.models import LedgerEntry, PaymentClaim, db
 from regulars.services.authorization import GroupAccess
-from regulars.services.costs.ledger import emit_balance_changed, find_claim, has_costs
+from regulars.services.costs.ledger import find_claim, has_costs
 from regulars.services.costs.payments import append_entry
 from regulars.services.outbox import enqueue_event
+from regulars.services.realtime import emit_private_change
 
 
 class ClaimClosedError(RefusalError):
@@ -42,7 +43,7 @@ def claim_payment(access: GroupAccess, amount_minor: int) -> None:
 def withdraw_claim(access: GroupAccess) -> None:
     group_id, user_id = access.group.id, access.user.id
     db.session.execute(delete(PaymentClaim).filter_by(group_id=group_id, user_id=user_id))
-    emit_balance_changed(group_id, user_id)
+    emit_private_change(group_id, user_id)
 
 
 def confirm_claim(
@@ -78,7 +79,7 @@ def reject_claim(access: GroupAccess, user_id: UUID, claim_id: UUID) -> None:
             "claim_id": str(claim.id),
         },
     )
-    emit_balance_changed(claim.group_id, user_id)
+    emit_private_change(claim.group_id, user_id)
 
 
 def count_pending_claims(accesses: Sequence[GroupAccess]) -> dict[UUID, int]:

@@ -5,11 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, bindparam, exists, func, select
 
-from regulars.domain.enums import Role
 from regulars.domain.errors import NotFoundError
 from regulars.models import Group, LedgerEntry, Membership, Occurrence, PaymentClaim, User, db
-from regulars.schemas.events import GroupEvent
-from regulars.services.realtime import emit_event
 
 NEWEST_FIRST = (LedgerEntry.occurred_at.desc(), LedgerEntry.sequence.desc())
 # The sum of bigint is numeric, which the driver returns as Decimal.
@@ -76,15 +73,3 @@ def load_balance_holder(group_id: UUID, user_id: UUID) -> User:
     if user is None:
         raise NotFoundError(message="This person is no longer in the group")
     return user
-
-
-def emit_balance_changed(group_id: UUID, user_id: UUID) -> None:
-    """Make only the balance's holder and the admins refetch, so others learn of no payment."""
-    reader_ids = db.session.scalars(
-        select(Membership.user_id).where(
-            Membership.group_id == group_id,
-            (Membership.role == Role.ADMIN) | (Membership.user_id == user_id),
-        )
-    )
-    for reader_id in reader_ids:
-        emit_event(reader_id, "group.changed", GroupEvent(group_id=group_id))

@@ -12,10 +12,10 @@ from regulars.schemas.balances import AdjustmentInput, CorrectionInput, EntryInp
 from regulars.services.authorization import GroupAccess
 from regulars.services.costs.ledger import (
     OWED_MINOR,
-    emit_balance_changed,
     find_claim,
     load_owed_minor,
 )
+from regulars.services.realtime import emit_private_change
 
 
 def record_payment(access: GroupAccess, user_id: UUID, payment: PaymentInput) -> None:
@@ -75,7 +75,7 @@ def append_entry(access: GroupAccess, user_id: UUID, entry: LedgerEntry) -> None
     entry.recorded_by_id, entry.occurred_at = access.user.id, get_now()
     db.session.add(entry)
     access.group.has_ledger = True
-    emit_balance_changed(access.group.id, user_id)
+    emit_private_change(access.group.id, user_id)
 
 
 def check_balance_unchanged(access: GroupAccess, user_id: UUID, entry_input: EntryInput) -> None:

@@ -11,11 +11,11 @@ from regulars.models import Group, PaymentClaim
 from regulars.services.accounts.recipients import load_recipients
 from regulars.services.authorization import GroupAccess
 from regulars.services.costs.ledger import (
-    emit_balance_changed,
     load_owed_by_user_id,
     load_pending_claims,
 )
 from regulars.services.outbox import enqueue_event
+from regulars.services.realtime import emit_private_change
 
 PAYMENT_REMINDER_INTERVAL = timedelta(days=3)
 
@@ -65,4 +65,4 @@ def send_payment_reminder(access: GroupAccess) -> None:
         actor_id=access.user.id,
         payload={"group_id": str(group.id)},
     )
-    emit_balance_changed(group.id, access.user.id)
+    emit_private_change(group.id, access.user.id)

@@ -32,6 +32,7 @@ from regulars.services.occurrences.member_answers import (
 from regulars.services.occurrences.roster import set_answer
 from regulars.services.occurrences.rsvps import check_accepting_rsvps
 from regulars.services.outbox import enqueue_event
+from regulars.services.realtime import emit_private_change
 
 # By then the last day has ended in every time zone.
 PERIOD_RETENTION = timedelta(days=2)
@@ -111,6 +112,7 @@ def add_period(
     extend_away_until(user, end_date)
     db.session.flush()
     update_member_answers(occurrences, user.id, actor_id)
+    emit_period_changed(period)
     return period
 
 
@@ -120,6 +122,15 @@ def delete_period(period: AwayPeriod, actor_id: UUID) -> None:
     db.session.execute(delete(AwayPeriod).filter_by(id=period.id))
     update_member_answers(occurrences, period.user_id, actor_id)
     enqueue_late_invitations(period.user_id, occurrence_ids=[item.id for item in occurrences])
+    emit_period_changed(period)
+
+
+def emit_period_changed(period: AwayPeriod) -> None:
+    """An unopened occurrence has no RSVP, whose own event would report the change."""
+    statement = select(Membership.group_id).filter_by(user_id=period.user_id)
+    group_ids = [period.group_id] if period.group_id else db.session.scalars(statement).all()
+    for group_id in group_ids:
+        emit_private_change(group_id, period.user_id)
 
 
 def set_out_answers(period: AwayPeriod, actor_id: UUID) -> None:

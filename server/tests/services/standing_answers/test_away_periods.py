@@ -4,6 +4,7 @@ import pytest
 
 from regulars.models import AwayPeriod
 from regulars.tasks.cleanup import delete_expired_data
+from tests.support.chat import send_message
 from tests.support.clients import get_error_code
 from tests.support.standing_answers import (
     get_answer,
@@ -258,3 +259,28 @@ def test_upcoming_list_needs_one_more_query_only_with_a_period(
 
     assert not any("away_periods" in statement for statement in baseline_statements)
     assert len(statements) <= len(baseline_statements) + 1
+
+
+def test_only_the_member_and_admins_get_a_socket_event_for_an_unopened_date(
+    series, builder, group, admin_client, member_client, create_client, connect_socket
+):
+    clients = [admin_client, member_client, create_client(builder.create_member(group))]
+    sockets = [connect_socket(client) for client in clients]
+
+    post_away_period(member_client, "01-26")
+
+    send_message(admin_client, group)
+    event_names = [socket.list_events_before("message") for socket in sockets]
+    assert event_names == [["group.changed"], ["group.changed"], []]
+
+
+def test_removal_sends_admins_a_socket_event(
+    series, group, admin_client, member_client, connect_socket
+):
+    period = post_away_period(member_client, "01-26").json
+    socket = connect_socket(admin_client)
+
+    member_client.delete(f"/me/away-periods/{period['id']}")
+
+    send_message(admin_client, group)
+    assert socket.list_events_before("message") == ["group.changed"]
