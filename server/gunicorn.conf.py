@@ -4,6 +4,7 @@
 ignore each other's events. This file must not import `regulars`, or a reload would keep its code.
 """
 
+import ctypes
 import gc
 import math
 import mmap
@@ -116,6 +117,14 @@ def post_fork(arbiter: object, worker: Any) -> None:
     worker.cfg.set("graceful_timeout", RELOAD_TIMEOUT_SECONDS)
 
 
+def release_free_memory() -> None:
+    """Return the heap that the imports freed to the system. Only glibc has `malloc_trim`."""
+    gc.collect()
+    with suppress(AttributeError):
+        ctypes.CDLL(None).malloc_trim(0)
+
+
 def post_worker_init(worker: object) -> None:
+    release_free_memory()
     # Exempts the imported modules from garbage collection, whose full passes stall every socket.
     gc.freeze()

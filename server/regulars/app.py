@@ -1,11 +1,10 @@
 """The application factory."""
 
-from pathlib import Path
+from pkgutil import resolve_name
 
 from apiflask import APIFlask
 from flask import Flask, Response, current_app, request
 from flask_mail import Mail
-from flask_migrate import Migrate
 from sqlalchemy import make_url
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.util import immutabledict
@@ -14,7 +13,6 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from regulars.adapters import Adapters
 from regulars.api import register_api
 from regulars.api.requests import buffer_request_body
-from regulars.cli import register_commands
 from regulars.domain.limits import MAX_JSON_BODY_BYTES
 from regulars.logs import register_request_log
 from regulars.models import db
@@ -26,7 +24,6 @@ from regulars.sockets import register_sockets
 from regulars.tasks import register_tasks
 from regulars.web import register_web
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
 DATABASE_CONNECTION_OPTIONS = {
     "connect_timeout": 5,
@@ -41,7 +38,8 @@ DATABASE_CONNECTION_OPTIONS = {
 }
 
 
-def create_app(settings: Settings, adapters: Adapters) -> Flask:
+def create_app(settings: Settings, adapters: Adapters, *, with_commands: bool = True) -> Flask:
+    """`with_commands` adds the migrations and the operator's commands, whose imports take 7 MB."""
     app = APIFlask("regulars", spec_path=None, docs_path=None, static_folder=None)  # type: ignore[arg-type]
     app.config.update(
         SECRET_KEY=settings.secret_key,
@@ -69,14 +67,14 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_request_log(app)
     app.before_request(buffer_request_body)
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)
     Mail(app)
     register_api(app)
     register_web(app, settings)
     register_sockets(app, settings)
     register_tasks(app, settings)
-    register_commands(app)
+    if with_commands:
+        resolve_name("regulars.cli:register_commands")(app)
     app.before_request(use_autocommit_for_reads)
     app.after_request(commit_successful_request)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]

@@ -19,6 +19,9 @@ def get_socket_id() -> str:
 
 
 def handle_connect(auth: object = None) -> None:
+    # python-socketio also passes a connected client's event named "connect" to this handler.
+    if get_connection().socket_id == get_socket_id():
+        return
     if is_app_outdated(request.headers.get(APP_VERSION_HEADER), get_settings().minimum_app_version):
         raise ConnectionRefusedError("update_required")
     # A client could otherwise keep any number of connections open by repeating the handshake.

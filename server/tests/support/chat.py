@@ -4,9 +4,12 @@ from io import BytesIO
 from uuid import uuid4
 
 from PIL import Image
+from pillow_heif import register_heif_opener
 from sqlalchemy import text
 
 from regulars.models import Channel, db
+
+register_heif_opener()
 
 
 def build_image_file(image_format="JPEG", size=(400, 300), mode="RGB", color="green", **options):

@@ -8,9 +8,8 @@ from regulars.domain.errors import ForbiddenError
 from regulars.models import User, db
 from regulars.services.accounts.accounts import announce_profile_change
 from regulars.services.media.files import delete_media_after_commit, save_media
-from regulars.services.media.images import process_avatar
 from regulars.services.media.storage import build_avatar_store_key
-from regulars.services.media.subprocesses import run_in_subprocess
+from regulars.services.media.subprocesses import decode_avatar
 
 
 def set_avatar(user: User, upload: IO[bytes]) -> None:
@@ -18,7 +17,7 @@ def set_avatar(user: User, upload: IO[bytes]) -> None:
     if not user.has_premium(get_now()):
         raise ForbiddenError("premium_required", "A profile photo is part of Premium")
     avatar_key = str(uuid4())
-    content = run_in_subprocess(process_avatar, upload)
+    content = decode_avatar(upload)
     save_media({build_avatar_store_key(avatar_key): content})
     replace_avatar_key(user, avatar_key)
 

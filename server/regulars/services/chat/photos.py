@@ -12,17 +12,17 @@ from regulars.models import Membership, Photo, ReportedMessage, User, db
 from regulars.schemas.media import PhotoView
 from regulars.services.authorization import GroupAccess
 from regulars.services.chat.channels import lock_channel
+from regulars.services.media.decoder_results import ProcessedPhoto
 from regulars.services.media.files import delete_media_after_commit, save_media
-from regulars.services.media.images import ProcessedPhoto, process_photo
 from regulars.services.media.storage import build_photo_keys, build_signed_url
-from regulars.services.media.subprocesses import run_in_subprocess
+from regulars.services.media.subprocesses import decode_photo
 from regulars.services.transaction import release_connection
 
 
 def create_photo(access: GroupAccess, upload: IO[bytes]) -> Photo:
     check_photo_quota(access.user.id)
     release_connection()
-    return store_photo(run_in_subprocess(process_photo, upload), access.group.id, access.user.id)
+    return store_photo(decode_photo(upload), access.group.id, access.user.id)
 
 
 def check_photo_quota(user_id: UUID) -> None:

@@ -16,13 +16,12 @@ from regulars.services.media.files import (
     retain_temporary_media,
     save_temporary_media,
 )
-from regulars.services.media.images import process_group_photo
 from regulars.services.media.storage import build_group_photo_key
-from regulars.services.media.subprocesses import run_in_subprocess
+from regulars.services.media.subprocesses import decode_group_photo
 
 
 def upload_group_photo(upload: IO[bytes]) -> GroupPhotoView:
-    return store_group_photo(run_in_subprocess(process_group_photo, upload))
+    return store_group_photo(decode_group_photo(upload))
 
 
 def store_group_photo(content: bytes) -> GroupPhotoView:

@@ -6,11 +6,14 @@ Every picture is decoded and encoded again, so no byte of an upload is ever serv
 import struct
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
-from dataclasses import dataclass
 from io import BytesIO
 
 from PIL import Image, ImageOps, ImageSequence, UnidentifiedImageError
-from pillow_heif import register_heif_opener
+from PIL.GifImagePlugin import GifImageFile
+from PIL.JpegImagePlugin import JpegImageFile
+from PIL.PngImagePlugin import PngImageFile
+from PIL.WebPImagePlugin import WebPImageFile
+from pillow_heif import HeifImageFile, register_heif_opener
 
 from regulars.domain.errors import InvalidFieldError
 from regulars.domain.limits import (
@@ -18,6 +21,11 @@ from regulars.domain.limits import (
     MAX_PHOTO_BYTES,
     MAX_PHOTO_MEGAPIXELS,
     MAX_PHOTO_SIDE_PIXELS,
+)
+from regulars.services.media.decoder_results import (
+    FORMAT_NAMES,
+    ProcessedPhoto,
+    build_decoding_error,
 )
 from regulars.services.media.frames import (
     compute_scaled_size,
@@ -30,8 +38,9 @@ from regulars.services.media.frames import (
 # A decoding thread's stack and heap would count toward the memory limit.
 register_heif_opener(decode_threads=0)
 
-ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF", "GIF"]
-FORMAT_NAMES = "JPEG, PNG, WebP, HEIC or GIF"
+# Given a format whose plugin is not imported yet, Pillow would import all of its plugins.
+ACCEPTED_PLUGINS = [JpegImageFile, PngImageFile, WebPImageFile, HeifImageFile, GifImageFile]
+ACCEPTED_FORMATS = [str(plugin.format) for plugin in ACCEPTED_PLUGINS]
 # Further frames of a JPEG or HEIC file are depth maps and bursts.
 ANIMATED_FORMATS = {"GIF", "WEBP", "PNG"}
 MAX_PIXELS = MAX_PHOTO_MEGAPIXELS * 1_000_000
@@ -53,14 +62,6 @@ DECODING_ERRORS = (
     IndexError,
     struct.error,
 )
-
-
-@dataclass(frozen=True)
-class ProcessedPhoto:
-    content: bytes
-    thumbnail_content: bytes
-    width: int
-    height: int
 
 
 def process_photo(upload: bytes) -> ProcessedPhoto:
@@ -108,11 +109,6 @@ def open_image(upload: bytes) -> Iterator[Image.Image]:
         raise build_decoding_error() from error
 
 
-def build_decoding_error() -> InvalidFieldError:
-    message = f"This photo is damaged or too large to open. Choose a smaller {FORMAT_NAMES}."
-    return InvalidFieldError("file", message, "not_an_image")
-
-
 def build_pixel_limit_error() -> InvalidFieldError:
     message = (
         f"This photo is too large: the limit is {MAX_PHOTO_MEGAPIXELS} megapixels "
@@ -134,6 +130,8 @@ def decode_still_image(image: Image.Image, upload: bytes) -> Image.Image:
         frame = decode_heif(upload, PHOTO_MAX_SIDE)
     else:
         frame = decode_frame(image, PHOTO_MAX_SIDE)
+    # Frees the full-size pixels before `frame` is copied.
+    image.close()
     return flatten_frame(frame, select_background(frame))
 
 

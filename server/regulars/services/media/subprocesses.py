@@ -9,28 +9,39 @@ import resource
 import signal
 import subprocess
 import sys
-from collections.abc import Callable
 from pathlib import Path
 from pkgutil import resolve_name
-from typing import IO, TypeVar
+from typing import IO, cast
 
 from regulars.domain.errors import InvalidFieldError
-from regulars.services.media.images import build_decoding_error
+from regulars.services.media.decoder_results import ProcessedPhoto, build_decoding_error
 
 SERVER_DIRECTORY = Path(__file__).parents[3]
+# Only the child imports it, which keeps Pillow and libheif out of the web worker's memory.
+PIPELINE_MODULE = "regulars.services.media.images"
 # Fits a HEIC file of 48 megapixels, and keeps the child and its web worker under 450 MB.
 MEMORY_LIMIT_BYTES = 270_000_000
 CPU_LIMIT_SECONDS = 30
 # A codec that crashes, or that exceeds a limit, ends with one of these.
 CRASH_SIGNALS = {signal.SIGABRT, signal.SIGBUS, signal.SIGKILL, signal.SIGSEGV}
 
-Result = TypeVar("Result")
+
+def decode_photo(upload: IO[bytes]) -> ProcessedPhoto:
+    return cast(ProcessedPhoto, run_in_subprocess(f"{PIPELINE_MODULE}:process_photo", upload))
 
 
-def run_in_subprocess(function: Callable[[bytes], Result], file: IO[bytes]) -> Result:
-    """Call the module-level `function` with the content of `file`, which needs a descriptor."""
+def decode_avatar(upload: IO[bytes]) -> bytes:
+    return cast(bytes, run_in_subprocess(f"{PIPELINE_MODULE}:process_avatar", upload))
+
+
+def decode_group_photo(upload: IO[bytes]) -> bytes:
+    return cast(bytes, run_in_subprocess(f"{PIPELINE_MODULE}:process_group_photo", upload))
+
+
+def run_in_subprocess(function_name: str, file: IO[bytes]) -> object:
+    """Call `function_name`, a "module:function", with the content of `file`, which needs an fd."""
     child = subprocess.run(
-        [sys.executable, "-m", __name__, f"{function.__module__}:{function.__name__}"],
+        [sys.executable, "-m", __name__, function_name],
         stdin=file,
         stdout=subprocess.PIPE,
         cwd=SERVER_DIRECTORY,
@@ -38,7 +49,6 @@ def run_in_subprocess(function: Callable[[bytes], Result], file: IO[bytes]) -> R
     if -child.returncode in CRASH_SIGNALS:
         raise build_decoding_error()
     child.check_returncode()
-    result: Result
     result, refusal = pickle.loads(child.stdout)
     if refusal is not None:
         raise InvalidFieldError("file", *refusal)

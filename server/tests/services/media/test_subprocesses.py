@@ -15,4 +15,4 @@ def test_crash_of_the_decoder_is_a_refusal(tmp_path):
         (tmp_path / "upload").open("w+b") as file,
         pytest.raises(InvalidFieldError, match="damaged or too large"),
     ):
-        run_in_subprocess(abort_process, file)
+        run_in_subprocess(f"{__name__}:abort_process", file)
