@@ -77,6 +77,47 @@ test('invited and name-only members', async ({ api, openApp, capture }) => {
   await capture('members-name-only-rename');
 });
 
+test('merging a name-only member', async ({ api, openApp, capture }) => {
+  const { admin, group } = await api.createOpenOccurrence({ memberCount: 2 });
+  await importPeople(api, admin, group, [{ displayName: 'Ben Shaw' }]);
+  await api.joinGroup(await api.createUser({ displayName: 'Ben Shaw' }), group);
+  const page = await openApp(admin, `/groups/${group.id}?tab=members`);
+  await page.getByRole('button', { name: /Name only/ }).click();
+  await page.getByRole('button', { name: /Merge with their account/ }).click();
+  await expect(page.getByText('Who is Ben Shaw?')).toBeVisible();
+  await capture('members-merge');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Ben Shaw #2' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await capture('members-merge-confirmation');
+
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await expect(page.getByText('Ben Shaw was merged')).toBeVisible();
+});
+
+test('standing answer of a name-only member', async ({ api, openApp, capture }) => {
+  const { admin, group } = await api.createOpenOccurrence();
+  await importPeople(api, admin, group, [{ displayName: 'Ben Shaw' }]);
+  const page = await openApp(admin, `/groups/${group.id}?tab=members`);
+  await page.getByRole('button', { name: /Name only/ }).click();
+  await page.getByRole('button', { name: 'Set their usual answer' }).click();
+  await page.getByRole('radio', { name: /Always in/ }).click();
+  await expect(page.getByText(/Answered In for them/)).toBeVisible();
+  await capture('usual-answer-name-only');
+});
+
+test('received invitation', async ({ api, openApp, capture }) => {
+  const { admin, group } = await api.createOpenOccurrence({ isVerified: true, memberCount: 3 });
+  const invitee = await api.createUser({ displayName: 'Noor Haddad', isVerified: true });
+  await importPeople(api, admin, group, [{ email: invitee.email }]);
+  const page = await openApp(invitee);
+  await expect(page.getByText(/invites you to/)).toBeVisible();
+  await capture('groups-invitation', { includeNarrow: true });
+
+  await page.getByRole('button', { name: 'Join group' }).click();
+  await expect(page).toHaveURL(new RegExp(group.id));
+});
+
 test('personal link pages', async ({ api, mailbox, openApp, capture }) => {
   const { admin, group } = await api.createOpenOccurrence({ isVerified: true, memberCount: 3 });
   const [email, account] = [buildEmail(), await api.createUser()];

@@ -215,6 +215,7 @@ export const buildGroupList = (overrides) =>
     ...buildPage([]),
     openOccurrences: [],
     todoItems: [],
+    invitations: [],
     canAddGroup: true,
     ...overrides,
   });

@@ -18,7 +18,13 @@ from regulars.schemas.groups import (
 )
 from regulars.schemas.locales import LocaleInput
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.groups import groups, invitations, setup_guide
+from regulars.services.groups import (
+    groups,
+    invitation_acceptance,
+    invitations,
+    received_invitations,
+    setup_guide,
+)
 from regulars.services.groups.group_views import build_group_detail, build_group_list
 from regulars.services.groups.invitation_cards import build_invitation_card
 
@@ -54,8 +60,24 @@ def create_group(json_data: GroupInput) -> GroupDetailView:
 @blueprint.output(GroupDetailView)
 @limit_unknown_invite_codes
 def join_group(json_data: JoinInput) -> GroupDetailView:
-    group = invitations.join_group(get_user(), json_data.invite_code)
+    group = invitation_acceptance.join_group(get_user(), json_data.invite_code)
     return build_group_detail(authorize_group(get_user(), group.id, Permission.READ))
+
+
+@blueprint.post("/me/invitations/<uuid:group_id>/accept")
+@blueprint.auth_required(auth)
+@blueprint.output(GroupDetailView)
+def accept_invitation(group_id: UUID) -> GroupDetailView:
+    group = invitation_acceptance.accept_received_invitation(get_user(), group_id)
+    return build_group_detail(authorize_group(get_user(), group.id, Permission.READ))
+
+
+@blueprint.delete("/me/invitations/<uuid:group_id>")
+@blueprint.auth_required(auth)
+@blueprint.output(EmptySchema, 204)
+def decline_invitation(group_id: UUID) -> str:
+    received_invitations.decline_invitation(get_user(), group_id)
+    return ""
 
 
 @blueprint.get("/invitations/<invite_code>")

@@ -7,9 +7,21 @@ from regulars.api.authentication import auth, get_user
 from regulars.api.csv_exports import stream_csv_export
 from regulars.schemas.csv_exports import CsvExportQuery, CsvExportView
 from regulars.schemas.groups import GroupDetailView
-from regulars.schemas.members import MemberListView, MemberNameInput, RemovalQuery, RoleInput
+from regulars.schemas.members import (
+    MemberListView,
+    MemberMergeInput,
+    MemberNameInput,
+    RemovalQuery,
+    RoleInput,
+)
 from regulars.services.authorization import Permission, authorize_group
-from regulars.services.groups import group_deletion, member_export, members, placeholder_members
+from regulars.services.groups import (
+    group_deletion,
+    member_export,
+    members,
+    placeholder_claims,
+    placeholder_members,
+)
 from regulars.services.groups.group_views import build_group_detail
 from regulars.services.groups.member_views import build_member_list
 
@@ -49,6 +61,15 @@ def change_role(group_id: UUID, user_id: UUID, json_data: RoleInput) -> MemberLi
 def rename_placeholder_member(group_id: UUID, user_id: UUID, json_data: MemberNameInput) -> str:
     access = authorize_group(get_user(), group_id, Permission.ADMIN_WRITE, lock=True)
     placeholder_members.rename_placeholder_member(access, user_id, json_data.display_name)
+    return ""
+
+
+@blueprint.post("/groups/<uuid:group_id>/members/<uuid:user_id>/merge")
+@blueprint.auth_required(auth)
+@blueprint.input(MemberMergeInput)
+@blueprint.output(EmptySchema, 204)
+def merge_placeholder_member(group_id: UUID, user_id: UUID, json_data: MemberMergeInput) -> str:
+    placeholder_claims.merge_into_member(get_user(), group_id, user_id, json_data.user_id)
     return ""
 
 

@@ -55,6 +55,10 @@ class InvitationCardView(Schema):
     schedule_labels: list[str] = Field(description="When the group meets, in words.")
 
 
+class ReceivedInvitationView(InvitationCardView):
+    group_id: UUID
+
+
 class GroupView(Schema):
     id: UUID
     name: str
@@ -87,6 +91,9 @@ class GroupListView(Schema):
         description="Those that the user can answer now, answered or not, soonest first."
     )
     todo_items: list[TodoItemView] = Field(description="For admins: their unfinished work.")
+    invitations: list[ReceivedInvitationView] = Field(
+        description="The newest pending ones to the user's address, if it is verified."
+    )
     can_add_group: bool
 
 

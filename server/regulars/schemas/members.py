@@ -17,6 +17,10 @@ class MemberNameInput(InputSchema):
     display_name: Name
 
 
+class MemberMergeInput(InputSchema):
+    user_id: UUID = Field(description="The member who takes the placeholder member over.")
+
+
 class RemovalQuery(InputSchema):
     keep_invite_code: bool = Field(False, description="By default, the invite code is replaced.")
 

@@ -14,6 +14,10 @@ class StandingAnswerInput(InputSchema):
     answer: StandingChoice
 
 
+class StandingAnswerQuery(InputSchema):
+    user_id: UUID | None = Field(None, description="For admins: a placeholder member.")
+
+
 class AwayPeriodInput(InputSchema):
     """Both dates are included, and are local to each group."""
 
@@ -95,6 +99,7 @@ class StandingAnswerView(Schema):
 
 class StandingAnswerListView(Schema):
     group_name: str
+    display_name: str
     is_read_only: bool
     items: list[StandingAnswerView]
     next_cursor: None = None

@@ -18,6 +18,8 @@ from regulars.services.accounts.accounts import update_profile
 from regulars.services.authorization import Permission, authorize_group, list_group_accesses
 from regulars.services.costs.ledger import load_owed_by_group_id, load_owed_minor
 from regulars.services.groups import members
+from regulars.services.groups.email_invitations import build_invitation_url
+from regulars.services.groups.received_invitations import list_received_invitations
 from regulars.services.notifications.preferences import build_preference_list, update_preference
 from regulars.services.notifications.unsubscribe import LABEL_BY_TYPE
 from regulars.services.personal_data import account_deletion
@@ -120,6 +122,10 @@ def render_account(user: User, errors: dict[str, str]) -> str:
         "web/account.html",
         user=user,
         accesses=accesses,
+        invitation_links=[
+            (group.name, build_invitation_url(invitation))
+            for invitation, group in list_received_invitations(user)
+        ],
         owed_by_group_id=load_owed_by_group_id(user.id),
         upcoming_items=list_upcoming_items(accesses),
         preferences=build_preference_list(user).items,

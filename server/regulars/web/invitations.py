@@ -10,12 +10,12 @@ from regulars.rate_limits import IP_ADDRESS_LIMIT, limit_unknown_codes, limiter
 from regulars.schemas.validation_messages import describe_field_errors
 from regulars.schemas.web_forms import JoinForm
 from regulars.services.authorization import list_group_accesses
+from regulars.services.groups.invitation_acceptance import join_group
 from regulars.services.groups.invitation_cards import build_invitation_card
 from regulars.services.groups.invitations import (
     check_can_join,
     find_invited_group,
     is_member,
-    join_group,
 )
 from regulars.services.groups.memberships import check_group_limit
 from regulars.web.browser_sessions import find_user

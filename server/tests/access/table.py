@@ -107,6 +107,8 @@ API_ROUTES = {
     "POST /me/away-periods": Route(USERS, AWAY_DATES),
     "DELETE /me/away-periods/{period_id}": Route(expect_for_users(NOT_FOUND)),
     "POST /me/away-periods/{period_id}/out-answers": Route(expect_for_users(NOT_FOUND)),
+    "POST /me/invitations/{group_id}/accept": Route(READERS),
+    "DELETE /me/invitations/{group_id}": Route(USERS),
     "GET /agenda": Route(USERS),
     "GET /gifs": Route(USERS),
     "GET /places/nearest": Route(USERS, query={"lat": 53.8, "lng": -1.5}),
@@ -127,6 +129,10 @@ API_ROUTES = {
     "DELETE /groups/{group_id}/members/{user_id}": Route(ADMIN_WRITERS),
     "POST /groups/{group_id}/members/{user_id}/claim-link": Route(
         ADMIN_WRITERS._replace(admin="has_account")
+    ),
+    "POST /groups/{group_id}/members/{user_id}/merge": Route(
+        ADMIN_WRITERS._replace(admin="has_account"),
+        lambda values: {"userId": str(values["user_id"])},
     ),
     "PUT /groups/{group_id}/members/{user_id}/name": Route(
         ADMIN_WRITERS._replace(admin="has_account"), {"displayName": "Pat"}

@@ -12,8 +12,10 @@ import {
   SkeletonCard,
   SkeletonList,
 } from '../../components/ui';
+import { useSession } from '../../contexts/session';
 import { EmailVerificationCard } from '../auth/components/EmailVerificationCard';
 import { useGroups } from '../groups/api';
+import { ReceivedInvitationCard } from '../invitations/components/ReceivedInvitationCard';
 import { AddGroupButtons } from './components/AddGroupButtons';
 import { AnswerRequestSection } from './components/AnswerRequestSection';
 import { BrandRow } from './components/BrandRow';
@@ -23,6 +25,7 @@ import { PromotionBanner } from './components/PromotionBanner';
 import { TodoSection } from './components/TodoSection';
 import { UnseenChangesCard } from './components/UnseenChangesCard';
 import { listTodoItems } from './todo-items';
+import { useAddressRefetch } from './useAddressRefetch';
 import { useCurrentGroupList } from './useCurrentGroupList';
 import { useFeaturedOccurrence } from './useFeaturedOccurrence';
 import { useShortfallRefetch } from './useShortfallRefetch';
@@ -51,21 +54,39 @@ function FeaturedSections({ groupList }) {
   );
 }
 
-function GroupListContent({ groupList }) {
+function GroupListContent({ groupList, onRefresh }) {
   const { t } = useTranslation('groups');
-  const { items, canAddGroup } = groupList;
+  const { user } = useSession();
+  const { items, invitations = [], canAddGroup } = groupList;
+  const invitationCards = invitations.map((invitation) => (
+    <ReceivedInvitationCard
+      key={invitation.groupId}
+      invitation={invitation}
+      onRefused={onRefresh}
+    />
+  ));
+  const addButtons = (
+    <View className="flex-row flex-wrap gap-2.5">
+      <AddGroupButtons canAddGroup={canAddGroup} />
+    </View>
+  );
 
   if (items.length === 0) {
     return (
       <>
-        <EmptyState
-          icon="users"
-          title={t('list.emptyTitle')}
-          message={t('list.emptyMessage')}
-          className="mt-3"
-        >
-          <AddGroupButtons canAddGroup={canAddGroup} isProminent />
-        </EmptyState>
+        {invitationCards}
+        {invitations.length > 0 ? (
+          addButtons
+        ) : (
+          <EmptyState
+            icon="users"
+            title={t('list.emptyTitle')}
+            message={t(user.isEmailVerified ? 'list.emptyMessage' : 'list.unverifiedEmptyMessage')}
+            className="mt-3"
+          >
+            <AddGroupButtons canAddGroup={canAddGroup} isProminent />
+          </EmptyState>
+        )}
         <EmailVerificationCard />
       </>
     );
@@ -80,6 +101,7 @@ function GroupListContent({ groupList }) {
         <UnseenChangesCard key={group.id} group={group} />
       ))}
       <FeaturedSections groupList={groupList} />
+      {invitationCards}
       <EmailVerificationCard />
       <SectionLabel>{t('list.title')}</SectionLabel>
       <ListCard>
@@ -87,9 +109,7 @@ function GroupListContent({ groupList }) {
           <GroupRow key={group.id} group={group} />
         ))}
       </ListCard>
-      <View className="flex-row flex-wrap gap-2.5">
-        <AddGroupButtons canAddGroup={canAddGroup} />
-      </View>
+      {addButtons}
     </>
   );
 }
@@ -99,6 +119,7 @@ export function GroupListScreen() {
   const groupList = useCurrentGroupList(query.data);
   useRefetchWhileVisible(query);
   useShortfallRefetch(query);
+  useAddressRefetch(query);
 
   return (
     <ScrollScreen hasTabBar header={<BrandRow />} onRefresh={query.refetch}>
@@ -114,7 +135,7 @@ export function GroupListScreen() {
           </>
         }
       >
-        {() => <GroupListContent groupList={groupList} />}
+        {() => <GroupListContent groupList={groupList} onRefresh={query.refetch} />}
       </QueryContent>
     </ScrollScreen>
   );

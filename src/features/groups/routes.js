@@ -20,3 +20,5 @@ export const getNewPollPath = (groupId) => `/groups/${groupId}/polls/new`;
 export const getAnnouncementPath = (groupId) => `/groups/${groupId}/announcement`;
 
 export const getNewBreakPath = (groupId) => `/groups/${groupId}/break`;
+
+export const getUsualAnswerPath = (groupId) => `/groups/${groupId}/usual-answer`;

@@ -1,12 +1,28 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
+import { queryKeys } from '../../api/query-keys';
+import { showErrorToast } from '../../components/show-error-toast';
 import { getDeviceLocale } from '../../lib/device-locale';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @type {(body: Schemas['JoinInput']) => Promise<Schemas['GroupDetailView']>} */
 export const joinGroup = (body) => apiClient.post('/groups/join', body);
+
+/** @type {(groupId: string) => Promise<Schemas['GroupDetailView']>} */
+export const acceptReceivedInvitation = (groupId) =>
+  apiClient.post(`/me/invitations/${groupId}/accept`);
+
+/** The mutation's variable is `groupId`. */
+export function useInvitationDecline() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (groupId) => apiClient.delete(`/me/invitations/${groupId}`),
+    onError: showErrorToast,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.groups }),
+  });
+}
 
 /** Returns the code of an invitation link in `text`, if there is one. */
 export const findInviteCode = (text) => text.match(/\/join\/([a-z\d-]+)/i)?.[1];

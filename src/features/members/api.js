@@ -46,6 +46,11 @@ export function useMemberRename(groupId) {
   });
 }
 
+export const useMemberMerge = (groupId) =>
+  useAdminMutation(groupId, ({ placeholderId, userId }) =>
+    apiClient.post(`/groups/${groupId}/members/${placeholderId}/merge`, { userId }),
+  );
+
 export const useInviteCodeRegeneration = (groupId) =>
   useAdminMutation(groupId, () => apiClient.post(`/groups/${groupId}/invite-code`));
 

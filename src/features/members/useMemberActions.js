@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '../../components/show-error-toast';
@@ -5,11 +6,12 @@ import { showToast, useConfirm } from '../../components/ui';
 import { useAdapters } from '../../contexts/adapters';
 import { useSession } from '../../contexts/session';
 import { translateDialog } from '../../i18n';
+import { getUsualAnswerPath } from '../groups/routes';
 import { useClaimLinkCreation, useMemberRemoval, useRoleChange } from './api';
 import { useLeaveGroup } from './useGroupExit';
 
 /** Returns the `ActionSheet` actions that an admin has for `member`, who may be null. */
-export function useMemberActions(group, memberList, member, { onRename, onRemove }) {
+export function useMemberActions(group, memberList, member, { onRename, onMerge, onRemove }) {
   const { t } = useTranslation('members');
   const { user } = useSession();
   const confirm = useConfirm();
@@ -91,6 +93,15 @@ export function useMemberActions(group, memberList, member, { onRename, onRemove
         icon: 'link',
         hint: readOnlyReason ?? t('claimLink.hint'),
         onPress: shareClaimLink,
+      }),
+      buildAction('usualAnswer', readOnlyReason, {
+        icon: 'repeat',
+        onPress: () => router.navigate(`${getUsualAnswerPath(group.id)}?userId=${userId}`),
+      }),
+      buildAction('merge', readOnlyReason, {
+        icon: 'git-merge',
+        hint: readOnlyReason ?? t('merge.hint'),
+        onPress: onMerge,
       }),
       buildAction('rename', readOnlyReason, { icon: 'edit-2', onPress: onRename }),
       buildRemovalAction(confirmPlaceholderRemoval),

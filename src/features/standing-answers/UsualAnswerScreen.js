@@ -62,13 +62,18 @@ function AwaySection({ periods }) {
 
 export function UsualAnswerScreen() {
   const { t } = useTranslation('standingAnswers');
-  const { groupId } = useLocalSearchParams();
-  const query = useStandingAnswers(groupId);
+  const { groupId, userId } = useLocalSearchParams();
+  const query = useStandingAnswers(groupId, userId);
   useRefetchWhileVisible(query);
 
   return (
     <ScrollScreen
-      header={<ScreenHeader overline={query.data?.groupName} title={t('title')} />}
+      header={
+        <ScreenHeader
+          overline={userId ? query.data?.displayName : query.data?.groupName}
+          title={t(userId ? 'title_member' : 'title')}
+        />
+      }
       onRefresh={query.refetch}
     >
       <OfflineBanner query={query} />
@@ -81,11 +86,12 @@ export function UsualAnswerScreen() {
               <SeriesChoices
                 key={setting.seriesId}
                 groupId={groupId}
+                placeholderId={userId}
                 setting={setting}
                 isReadOnly={isReadOnly}
               />
             ))}
-            <AwaySection periods={awayPeriods} />
+            {!userId && <AwaySection periods={awayPeriods} />}
           </>
         )}
       </QueryContent>

@@ -12,11 +12,14 @@ export const OWN_PERIODS_PATH = '/me/away-periods';
 
 export const getMemberPeriodsPath = (groupId) => `/groups/${groupId}/away-periods`;
 
-/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['StandingAnswerListView']>} */
-export const useStandingAnswers = (groupId) =>
+/**
+ * `userId` selects a placeholder member instead of the user.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['StandingAnswerListView']>}
+ */
+export const useStandingAnswers = (groupId, userId) =>
   useQuery({
-    queryKey: [...queryKeys.group(groupId), 'standingAnswers'],
-    queryFn: () => apiClient.get(`/groups/${groupId}/standing-answers`),
+    queryKey: [...queryKeys.group(groupId), 'standingAnswers', { userId }],
+    queryFn: () => apiClient.get(`/groups/${groupId}/standing-answers`, { params: { userId } }),
   });
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['MemberAwayPeriodListView']>} */
@@ -32,15 +35,15 @@ const getOfferKey = ({ groupId, seriesId }) => `alwaysInOffer:${seriesId}:${grou
 /** Records that the server will make no further offer. A failed write only costs requests. */
 const disableOffer = (ids) => userStorage.setItem(getOfferKey(ids), 'disabled').catch(() => {});
 
-/** The variables are `groupId`, `seriesId` and `answer`. It is pending until the refetch ends. */
+/** Takes `groupId`, `seriesId`, `answer` and `userId`. It is pending until the refetch ends. */
 export function useStandingAnswerChange() {
   const queryClient = useQueryClient();
   return useMutation({
     // The scope serializes the requests, so that the latest answer is stored last.
     scope: { id: 'standingAnswer' },
-    mutationFn: ({ seriesId, answer }) =>
-      apiClient.put(`/series/${seriesId}/standing-answer`, { answer }),
-    onSuccess: (data, ids) => disableOffer(ids),
+    mutationFn: ({ seriesId, answer, userId }) =>
+      apiClient.put(`/series/${seriesId}/standing-answer`, { answer }, { params: { userId } }),
+    onSuccess: (data, ids) => !ids.userId && disableOffer(ids),
     onError: showErrorToast,
     onSettled: (data, error, { groupId }) => invalidateGroup(queryClient, groupId),
   });

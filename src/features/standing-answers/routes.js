@@ -1,3 +1,1 @@
-export const getUsualAnswerPath = (groupId) => `/groups/${groupId}/usual-answer`;
-
 export const getMemberAwayPath = (groupId) => `/groups/${groupId}/away`;

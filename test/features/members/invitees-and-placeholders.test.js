@@ -1,12 +1,30 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildGroupDetail, buildId, GROUP_ID, NOW, pressButton, renderApp } from '../../support';
-import { buildMember, buildMemberList, buildOwnMember, buildPendingInvitation } from './builders';
+import {
+  advanceTime,
+  buildGroupDetail,
+  buildId,
+  GROUP_ID,
+  NOW,
+  pressButton,
+  renderApp,
+} from '../../support';
+import { buildSetting, buildSettingList } from '../standing-answers/builders';
+import {
+  MEMBER_ID,
+  buildMember,
+  buildMemberList,
+  buildOwnMember,
+  buildPendingInvitation,
+} from './builders';
 
 const RESEND_ROUTE = 'POST /groups/{id}/email-invitations/{id}/resend';
 const WITHDRAWAL_ROUTE = 'DELETE /groups/{id}/email-invitations/{id}';
 const REMOVAL_ROUTE = 'DELETE /groups/{id}/members/{id}';
 const RENAME_ROUTE = 'PUT /groups/{id}/members/{id}/name';
+const MERGE_ROUTE = 'POST /groups/{id}/members/{id}/merge';
+const STANDING_ANSWER_ROUTE = 'PUT /series/{id}/standing-answer';
+const SHEET_DISMISSAL_MS = 1000;
 const CLAIM_URL = 'https://regulars.example/claim/token';
 const CSV_FILE = { fileName: 'members.csv', content: '"Name"' };
 
@@ -31,6 +49,9 @@ function renderMembers(invitationFields) {
       [WITHDRAWAL_ROUTE]: '',
       [REMOVAL_ROUTE]: '',
       [RENAME_ROUTE]: '',
+      [MERGE_ROUTE]: '',
+      'GET /groups/{id}/standing-answers': buildSettingList({ displayName: 'Ola Reed' }),
+      [STANDING_ANSWER_ROUTE]: buildSetting(),
     },
   });
 }
@@ -124,4 +145,36 @@ test('removes a placeholder member without a question about the invite code', as
 
   expect(server.getRequests(REMOVAL_ROUTE)).toHaveLength(1);
   expect(await screen.findByText('Ola Reed was removed')).toBeOnTheScreen();
+});
+
+async function choosePlaceholderAction(name) {
+  await pressButton(/Ola Reed.*Name only/);
+  await pressButton(name);
+  await advanceTime(SHEET_DISMISSAL_MS);
+}
+
+test('merges a name-only member into the chosen member after a confirmation', async () => {
+  const app = await renderMembers();
+  await choosePlaceholderAction(/Merge with their account/);
+  await pressButton('Leo Kim');
+  await advanceTime(SHEET_DISMISSAL_MS);
+  app.server.on('GET /groups/{id}/members', buildMemberList([buildOwnMember(), buildMember()]));
+
+  await pressButton('Merge');
+
+  expect(app.server.getRequests(MERGE_ROUTE)).toMatchObject([
+    { path: expect.stringContaining(PLACEHOLDER.userId), body: { userId: MEMBER_ID } },
+  ]);
+  expect(screen.getByText('Ola Reed was merged')).toBeOnTheScreen();
+});
+
+test('sets the standing answer of a name-only member', async () => {
+  const app = await renderMembers();
+  await choosePlaceholderAction('Set their usual answer');
+
+  await userEvent.press(await screen.findByRole('radio', { name: /Always in/ }));
+
+  expect(app.server.getRequests(STANDING_ANSWER_ROUTE)).toMatchObject([
+    { params: { userId: PLACEHOLDER.userId }, body: { answer: 'in' } },
+  ]);
 });

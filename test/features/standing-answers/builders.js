@@ -26,6 +26,7 @@ export const buildSetting = (overrides) =>
 export const buildSettingList = (overrides) =>
   validateSchema('StandingAnswerListView', {
     groupName: 'Tuesday Football',
+    displayName: 'Sam Okafor',
     isReadOnly: false,
     items: [buildSetting()],
     awayPeriods: [],

@@ -1,14 +1,15 @@
 """The names under which a group sees its members: "Sam", and "Sam #2" for a later Sam.
 
-A suffix changes only when its own user changes their name.
+A suffix changes only when its own user changes their name or takes over a placeholder member.
 """
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
 
 from regulars.domain.member_names import choose_name_suffix, compute_name_key
 from regulars.models import MemberName, Membership, Rsvp, User, db
@@ -89,6 +90,18 @@ def assign_member_names(group_id: UUID, users: Sequence[User]) -> None:
     for user in users:
         if user.id not in assigned_ids:
             assign_member_name(group_id, user)
+
+
+def release_name_suffix(group_id: UUID, user: User) -> None:
+    """Remove the user's suffix if their name is free again. The caller holds the lock on `user`."""
+    name_key = compute_name_key(user.display_name)
+    other = aliased(MemberName)
+    db.session.execute(
+        update(MemberName)
+        .filter_by(group_id=group_id, user_id=user.id)
+        .where(~exists().where(other.group_id == group_id, other.name_key == name_key))
+        .values(suffix="", name_key=name_key)
+    )
 
 
 def update_member_names(user: User) -> None:

@@ -24,6 +24,7 @@ from regulars.services.chat.message_reports import (
 from regulars.services.chat.read_markers import count_unread, count_unread_by_group
 from regulars.services.costs.ledger import load_owed_minor
 from regulars.services.groups.members import is_last_admin, is_only_account
+from regulars.services.groups.received_invitations import build_received_invitation_views
 from regulars.services.groups.setup_guide import build_setup_guide
 from regulars.services.groups.todo_items import list_todo_items
 from regulars.services.groups.unseen_changes import list_unseen_changes
@@ -121,6 +122,7 @@ def build_group_list(user: User) -> GroupListView:
         next_cursor=None,
         open_occurrences=list_open_occurrences(accesses),
         todo_items=list_todo_items(accesses, reported_message_counts),
+        invitations=build_received_invitation_views(user),
         can_add_group=can_add_group(user.has_premium(get_now()), len(accesses)),
     )
 

@@ -1,4 +1,4 @@
-"""Joining a group by its invite code."""
+"""Invite codes, and the checks that every way to join shares."""
 
 from sqlalchemy import select
 
@@ -9,7 +9,6 @@ from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
 from regulars.models import Group, Membership, Removal, User, db
 from regulars.schemas.groups import InvitationView
 from regulars.services.accounts.late_invitations import enqueue_late_invitations
-from regulars.services.accounts.sessions import lock_user
 from regulars.services.chat.join_messages import announce_join
 from regulars.services.groups.memberships import (
     add_membership,
@@ -55,17 +54,6 @@ def preview_invitation(user: User, invite_text: str) -> InvitationView:
         member_count=count_members(group.id),
         joined_group_id=group.id if has_joined else None,
     )
-
-
-def join_group(user: User, invite_text: str) -> Group:
-    """Idempotent: an existing membership is left unchanged."""
-    lock_user(user)
-    group = find_invited_group(invite_text, lock=True)
-    if is_member(user, group):
-        return group
-    check_not_removed(user, group)
-    admit_user(user, group)
-    return group
 
 
 def admit_user(user: User, group: Group) -> None:

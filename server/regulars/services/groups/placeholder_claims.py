@@ -1,4 +1,4 @@
-"""Taking over a placeholder member, with its answers and attendance, by a personal link."""
+"""Taking over a placeholder member, with its answers and attendance, by link or by an admin."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -9,13 +9,32 @@ from sqlalchemy.dialects.postgresql import insert
 from regulars.context import build_public_url, get_now
 from regulars.domain.attendance import is_flaky
 from regulars.domain.enums import Answer
+from regulars.domain.errors import RefusalError
 from regulars.domain.limits import INVITATION_LIFETIME_DAYS
-from regulars.models import Attendance, ClaimLink, Group, Membership, Occurrence, Rsvp, User, db
+from regulars.models import (
+    Attendance,
+    ClaimLink,
+    Group,
+    Membership,
+    Occurrence,
+    Rsvp,
+    StandingAnswer,
+    User,
+    db,
+)
 from regulars.schemas.member_imports import ClaimLinkView
+from regulars.services.accounts.member_names import release_name_suffix
 from regulars.services.accounts.sessions import lock_user
-from regulars.services.authorization import LOCK_GROUP, GroupAccess
+from regulars.services.authorization import (
+    LOCK_GROUP,
+    GroupAccess,
+    Permission,
+    authorize_group,
+    load_member,
+)
 from regulars.services.costs.transfers import transfer_ledger_entries
 from regulars.services.groups.invitations import PersonalLinkExpiredError, admit_user, is_member
+from regulars.services.groups.memberships import check_group_limit
 from regulars.services.groups.placeholder_members import load_placeholder
 from regulars.services.occurrences.attendance_history import load_latest_records
 from regulars.services.occurrences.away_coverage import load_user_periods
@@ -59,24 +78,47 @@ def claim_placeholder_member(user: User, token: str) -> Group:
     return group
 
 
+def merge_into_member(admin: User, group_id: UUID, placeholder_id: UUID, user_id: UUID) -> None:
+    """Merge a placeholder member into a member who has joined with an account of their own."""
+    user, _ = load_member(authorize_group(admin, group_id, Permission.ADMIN_WRITE), user_id)
+    if user.is_placeholder:
+        raise RefusalError("no_account", "Choose a member who has an account")
+    # The user is locked before the group, so both members are loaded again afterwards.
+    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    access = authorize_group(admin, group_id, Permission.ADMIN_WRITE, lock=True)
+    user, _ = load_member(access, user_id)
+    merge_placeholder_member(access.group, load_placeholder(access, placeholder_id), user)
+
+
 def merge_placeholder_member(group: Group, placeholder: User, user: User) -> None:
     """Move the records of `placeholder` to `user`, who joins `group` unless they are in it.
 
-    The caller has locked `user` and `group`.
+    The caller has locked `user` and `group`. A refusal precedes every write.
     """
+    has_joined = is_member(user, group)
+    if not has_joined:
+        check_group_limit(user)
     placeholder_membership = db.session.get_one(Membership, (group.id, placeholder.id))
     transfer_rsvps(group, placeholder, user)
     transfer_ledger_entries(placeholder, user)
     transfer_attendance(placeholder, user)
     away_periods = load_user_periods(placeholder)
+    standing_answers = db.session.execute(
+        select(StandingAnswer.__table__).filter_by(user_id=placeholder.id)
+    ).all()
     # Deleted before `user` joins, which frees its name, and capacity in a full group.
     db.session.execute(delete(User).where(User.id == placeholder.id))
-    if not is_member(user, group):
+    if has_joined:
+        release_name_suffix(group.id, user)
+    else:
         admit_user(user, group)
     membership = db.session.get_one(Membership, (group.id, user.id))
     backdate_membership(membership, placeholder_membership.joined_at)
     membership.skill_rating = membership.skill_rating or placeholder_membership.skill_rating
     copy_periods(away_periods, user, group.id)
+    for row in standing_answers:
+        values = row._asdict() | {"user_id": user.id}
+        db.session.execute(insert(StandingAnswer).values(values).on_conflict_do_nothing())
     membership.flaky = is_flaky(load_latest_records(group.id, [user.id])[user.id])
     emit_group_changed(group.id)
 

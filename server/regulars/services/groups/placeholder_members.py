@@ -4,18 +4,23 @@ A placeholder member is a User without an address, so rosters and attendance nee
 """
 
 from collections.abc import Sequence
+from dataclasses import replace
+from typing import TypeVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, exists, insert
 
 from regulars.context import get_now
+from regulars.domain.enums import Role
 from regulars.domain.errors import RefusalError
 from regulars.domain.limits import MAX_MEMBERS_PER_GROUP
 from regulars.models import ClaimLink, Group, LedgerEntry, Membership, Rsvp, User, db
 from regulars.services.accounts.member_names import assign_member_names, update_member_names
-from regulars.services.authorization import GroupAccess, load_member
+from regulars.services.authorization import GroupAccess, Permission, check_permission, load_member
 from regulars.services.groups.memberships import count_members
 from regulars.services.realtime import emit_group_changed
+
+Access = TypeVar("Access", bound=GroupAccess)
 
 
 def add_placeholder_members(group: Group, display_names: Sequence[str]) -> list[User]:
@@ -45,6 +50,14 @@ def load_placeholder(access: GroupAccess, user_id: UUID) -> User:
     if not user.is_placeholder:
         raise RefusalError("has_account", "This member already has an account")
     return user
+
+
+def delegate_access(access: Access, placeholder_id: UUID | None, permission: Permission) -> Access:
+    """Return the access of the placeholder member that an admin acts for, or else `access`."""
+    if placeholder_id is None:
+        return access
+    check_permission(access, permission)
+    return replace(access, user=load_placeholder(access, placeholder_id), role=Role.MEMBER)
 
 
 def rename_placeholder_member(access: GroupAccess, user_id: UUID, display_name: str) -> None:

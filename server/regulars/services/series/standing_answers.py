@@ -148,6 +148,7 @@ def build_standing_answer_list(access: GroupAccess) -> StandingAnswerListView:
     ).all()
     return StandingAnswerListView(
         group_name=access.group.name,
+        display_name=access.user.display_name,
         is_read_only=access.is_read_only,
         items=build_standing_answer_views(access, series_list),
         away_periods=list_own_periods(access.user),

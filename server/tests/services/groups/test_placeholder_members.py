@@ -281,3 +281,49 @@ def test_claim_link_ends(
     end_link_by_cause[cause]()
 
     assert create_browser().visit(path).response.status_code == 410
+
+
+class TestMergeByAdmin:
+    @pytest.fixture
+    def namesake(self, builder, group, placeholder):
+        return builder.create_member(group, display_name=NAME)
+
+    @pytest.fixture
+    def merge_into(self, admin_client, member_path):
+        return lambda user: admin_client.post(f"{member_path}/merge", json={"userId": str(user.id)})
+
+    def test_member_gets_the_history_and_the_name_without_a_suffix(
+        self, admin_client, group, placeholder, namesake, record_attendance, merge_into
+    ):
+        record_attendance(placeholder)
+
+        merge_into(namesake)
+
+        [member] = get_member_list(admin_client, group)["items"][1:]
+        assert (member["userId"], member["displayName"]) == (str(namesake.id), NAME)
+        assert member["attendanceRate"] == {"attendedCount": 1, "occurrenceCount": 1}
+
+    def test_roster_counts_the_person_once(
+        self, builder, admin_client, open_occurrence, namesake, answer_for_placeholder, merge_into
+    ):
+        answer_for_placeholder(open_occurrence)
+        builder.create_rsvp(open_occurrence, namesake)
+
+        merge_into(namesake)
+
+        assert get_occurrence(admin_client, open_occurrence)["rosterCount"] == 1
+
+    def test_suffix_stays_while_another_member_has_the_name(
+        self, builder, admin_client, group, member, merge_into
+    ):
+        user = builder.create_member(group, display_name=member.display_name)
+
+        merge_into(user)
+
+        assert find_member(admin_client, group, f"{member.display_name} #2") is not None
+
+    def test_placeholder_is_no_target(self, placeholder, merge_into):
+        assert get_error_code(merge_into(placeholder)) == "no_account"
+
+    def test_non_member_is_no_target(self, builder, merge_into):
+        assert get_error_code(merge_into(builder.create_user())) == "not_found"

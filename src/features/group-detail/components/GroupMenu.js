@@ -5,11 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ui';
 import { buildBalanceAction } from '../../costs/menu-action';
 import { canManageGroup, isAdmin } from '../../groups/permissions';
-import { getNewBreakPath, getNewSeriesPath, getOneOffPath } from '../../groups/routes';
+import {
+  getNewBreakPath,
+  getNewSeriesPath,
+  getOneOffPath,
+  getUsualAnswerPath,
+} from '../../groups/routes';
 import { useDeleteGroup, useLeaveGroup } from '../../members/useGroupExit';
 import { useMuteAction } from '../../notifications/useMuteAction';
 import { describeSchedule } from '../../series/schedule-text';
-import { getMemberAwayPath, getUsualAnswerPath } from '../../standing-answers/routes';
+import { getMemberAwayPath } from '../../standing-answers/routes';
 
 const createLink = (label, icon, path) => ({ label, icon, onPress: () => router.navigate(path) });
 

@@ -16,7 +16,7 @@ function FactRow({ icon, label }) {
 }
 
 /** `children` stand below the group's name. */
-export function InvitationCard({ invitation, overline, children }) {
+export function InvitationCard({ invitation, overline, footer, children }) {
   const { t } = useTranslation('groups');
   const { groupName, picture, memberCount, scheduleLabels = [] } = invitation;
 
@@ -44,6 +44,7 @@ export function InvitationCard({ invitation, overline, children }) {
           ))}
           <FactRow icon="users" label={t('memberCount', { count: memberCount })} />
         </View>
+        {footer}
       </View>
     </Card>
   );

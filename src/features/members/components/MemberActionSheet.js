@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, Banner, ListCard } from '../../../components/ui';
 import { useSession } from '../../../contexts/session';
 import { useMemberActions } from '../useMemberActions';
+import { MemberMergeSheet } from './MemberMergeSheet';
 import { MemberNameSheet } from './MemberNameSheet';
 import { MemberRemovalSheet } from './MemberRemovalSheet';
 import { MemberRow } from './MemberRow';
@@ -34,8 +35,10 @@ export function MemberActionSheet({ group, memberList, member, visible, onClose 
   const { t } = useTranslation('members');
   const [isRemovalVisible, setIsRemovalVisible] = useState(false);
   const [isRenameVisible, setIsRenameVisible] = useState(false);
+  const [isMergeVisible, setIsMergeVisible] = useState(false);
   const actions = useMemberActions(group, memberList, member, {
     onRename: () => setIsRenameVisible(true),
+    onMerge: () => setIsMergeVisible(true),
     onRemove: () => setIsRemovalVisible(true),
   });
 
@@ -54,6 +57,15 @@ export function MemberActionSheet({ group, memberList, member, visible, onClose 
           member={member}
           visible={isRenameVisible}
           onClose={() => setIsRenameVisible(false)}
+        />
+      )}
+      {member?.isPlaceholder && (
+        <MemberMergeSheet
+          group={group}
+          memberList={memberList}
+          member={member}
+          visible={isMergeVisible}
+          onClose={() => setIsMergeVisible(false)}
         />
       )}
       {member && (

@@ -9,7 +9,7 @@ import { useMembers } from '../api';
 import { NoMatchState } from './NoMatchState';
 import { UserRow } from './UserRow';
 
-function CandidateList({ groupId, excludedUsers, emptyState, onSelect }) {
+function CandidateList({ groupId, excludedUsers, emptyState, icon = 'plus', onSelect }) {
   const { t } = useTranslation('members');
   const [searchText, setSearchText] = useState('');
   const query = useMembers(groupId);
@@ -33,7 +33,7 @@ function CandidateList({ groupId, excludedUsers, emptyState, onSelect }) {
                 <UserRow
                   user={item}
                   aria-label={item.displayName}
-                  trailing={<Icon name="plus" tone="accent" />}
+                  trailing={<Icon name={icon} tone="accent" />}
                   onPress={() => onSelect(item)}
                 />
               </ListItem>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ListCard, ListRow } from '../../../components/ui';
 import { isolateRightToLeftText } from '../../../lib/bidi';
 import { useOccurrenceAway } from '../api';
-import { getMemberAwayPath, getUsualAnswerPath } from '../routes';
+import { getUsualAnswerPath } from '../../groups/routes';
+import { getMemberAwayPath } from '../routes';
 
 const MAX_LISTED_NAME_COUNT = 8;
 

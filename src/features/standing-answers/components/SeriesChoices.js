@@ -8,12 +8,15 @@ import { formatInDates } from '../away-text';
 import { CaptionedLabel } from './CaptionedLabel';
 
 const CHOICES = ['ask', 'in', 'if_needed'];
+// A placeholder member cannot be asked.
+const PLACEHOLDER_CHOICES = ['ask', 'in'];
 
 /** `setting` is a `StandingAnswerView`. A read-only member can only return to Ask me. */
-export function SeriesChoices({ groupId, setting, isReadOnly }) {
+export function SeriesChoices({ groupId, placeholderId, setting, isReadOnly }) {
   const { t } = useTranslation('standingAnswers');
   const change = useStandingAnswerChange();
   const { seriesId, title, inOccurrences } = setting;
+  const context = placeholderId && 'member';
   const selectedAnswer = change.isPending ? change.variables.answer : setting.answer;
 
   return (
@@ -21,21 +24,21 @@ export function SeriesChoices({ groupId, setting, isReadOnly }) {
       <CaptionedLabel label={title} caption={describeSchedule(setting)} />
       <View role="radiogroup" aria-label={title}>
         <ListCard>
-          {CHOICES.map((answer) => (
+          {(placeholderId ? PLACEHOLDER_CHOICES : CHOICES).map((answer) => (
             <ListRow
               key={answer}
               role="radio"
               aria-checked={answer === selectedAnswer}
-              title={t(`choices.${answer}.label`)}
-              subtitle={t(`choices.${answer}.hint`)}
+              title={t(`choices.${answer}.label`, { context })}
+              subtitle={t(`choices.${answer}.hint`, { context })}
               trailing={<CheckMark checked={answer === selectedAnswer} />}
-              disabled={isReadOnly && answer !== 'ask'}
-              onPress={() => change.mutate({ groupId, seriesId, answer })}
+              disabled={isReadOnly && (answer !== 'ask' || Boolean(placeholderId))}
+              onPress={() => change.mutate({ groupId, seriesId, answer, userId: placeholderId })}
             />
           ))}
         </ListCard>
       </View>
-      {isReadOnly && setting.answer === 'in' && (
+      {isReadOnly && !placeholderId && setting.answer === 'in' && (
         <Text variant="caption" tone="secondary" className="px-1">
           {t('paused')}
         </Text>
@@ -43,6 +46,7 @@ export function SeriesChoices({ groupId, setting, isReadOnly }) {
       {inOccurrences.length > 0 && (
         <Text variant="caption" tone="secondary" aria-live="polite" className="px-1">
           {t(setting.answer === 'in' ? 'answeredIn' : 'stillIn', {
+            context,
             dates: formatInDates(inOccurrences),
           })}
         </Text>

@@ -41,6 +41,14 @@
   {% set visible_count = 4 %}
   <div><h1>Your account</h1><p class="secondary">{{ user.email }}</p></div>
 
+  {% if invitation_links %}
+    <section class="card list" aria-label="Invitations">
+      {% for group_name, url in invitation_links %}
+        {{ list_row("mail", group_name, "You’re invited to join", url) }}
+      {% endfor %}
+    </section>
+  {% endif %}
+
   {% include "web/message_rows.html" %}
 
   <h2 class="list-heading overline">Upcoming</h2>
