@@ -6,12 +6,13 @@ from flask import Flask
 from flask_migrate import Migrate
 from flask_migrate.cli import db as db_commands
 
-from regulars.cli import accounts, places, premium, reports, status
+from regulars.cli import accounts, groups, places, premium, reports, status
 from regulars.models import db
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 COMMANDS = [
     accounts.commands,
+    groups.commands,
     premium.commands,
     reports.commands,
     status.print_status,

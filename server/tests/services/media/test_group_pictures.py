@@ -207,3 +207,27 @@ def test_invitation_page_shows_the_photo_and_previews_it(group, save_photo, brow
 
     assert f'<img src="{url}"' in page
     assert f'property="og:image" content="{url}"' in page
+
+
+class TestOperatorRemoval:
+    @pytest.fixture
+    def remove_photo(self, app):
+        return lambda text: app.test_cli_runner().invoke(args=["groups", "remove-photo", text])
+
+    @pytest.mark.parametrize("template", ["{url}", "{id}", "{code}", "https://a.test/join/{code}"])
+    def test_deletes_the_photo(
+        self, group, admin_client, browser, save_photo, remove_photo, template
+    ):
+        url = save_photo()["url"]
+
+        result = remove_photo(template.format(url=url, id=group.id, code=group.invite_code))
+
+        assert result.output == "Removed the photo of 'Book Club'\n"
+        assert admin_client.get(f"/groups/{group.id}").json["picture"]["photo"] is None
+        assert browser.get(url).status_code == 404
+
+    def test_fails_for_a_group_without_a_photo(self, group, remove_photo):
+        assert remove_photo(str(group.id)).output == "Error: 'Football' has no photo\n"
+
+    def test_fails_for_an_unknown_group(self, remove_photo):
+        assert remove_photo("ZZZZ2222").output == "Error: No group matches ZZZZ2222\n"
