@@ -14,14 +14,16 @@ import pytest
 from flask_migrate import upgrade
 from sqlalchemy import make_url
 
-from dev.fake_push import FakePushSender
 from regulars.adapters import Adapters
 from regulars.app import create_app
 from regulars.models import db
 from regulars.rate_limits import limiter
 from regulars.tasks.notifications import process_outbox
 from tests.support.database import create_temporary_database
+from tests.support.push_fixtures import adapters, push_sender
 from tests.support.smtp_server import SmtpServer
+
+__all__ = ["adapters", "push_sender"]
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -62,16 +64,6 @@ def smtp_server():
     server.start()
     yield server
     server.stop()
-
-
-@pytest.fixture
-def push_sender():
-    return FakePushSender()
-
-
-@pytest.fixture
-def adapters(clock, push_sender):
-    return Adapters(clock=clock, push_sender=push_sender)
 
 
 @pytest.fixture

@@ -97,6 +97,10 @@ def is_affected_member(context: NoticeContext, member: Recipient) -> bool:
 def can_request_restored_rsvp(
     context: NoticeContext, member: Recipient, occurrence: Occurrence
 ) -> bool:
+    """`can_request_first_rsvp` for one of several occurrences, which `member` does not describe.
+
+    A member who is away has an automatic RSVP by then.
+    """
     return (
         is_accepting_rsvps(occurrence, context.now)
         and not member.is_read_only

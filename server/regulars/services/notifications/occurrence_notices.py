@@ -13,14 +13,17 @@ from regulars.services.occurrences.substitute_requests import can_substitute
 from regulars.services.outbox import build_deduplication_key
 
 
-def can_request_rsvp(context: NoticeContext, member: Recipient) -> bool:
+def can_request_first_rsvp(context: NoticeContext, member: Recipient) -> bool:
+    """The rule of invitations and reminders, which ask only those who have never answered."""
     is_accepting = is_accepting_rsvps(context.occurrence, context.now)
     return is_accepting and member.answer is None and member.expects_invitations
 
 
 def is_late_invitee(context: NoticeContext, member: Recipient) -> bool:
     is_invitee = str(member.user_id) == context.event.payload["user_id"]
-    return is_invitee and can_request_rsvp(context, member) and not was_invited(context, member)
+    return (
+        is_invitee and can_request_first_rsvp(context, member) and not was_invited(context, member)
+    )
 
 
 def was_invited(context: NoticeContext, member: Recipient) -> bool:
@@ -54,7 +57,7 @@ def compose_rsvp_request(context: NoticeContext, recipient: Recipient) -> Notice
 def is_reminder_recipient(context: NoticeContext, member: Recipient) -> bool:
     return is_accepting_rsvps(context.occurrence, context.now) and (
         member.answer is Answer.IN
-        or can_request_rsvp(context, member)
+        or can_request_first_rsvp(context, member)
         or (member.is_admin and compute_shortfall(context.occurrence) > 0)
     )
 
@@ -163,7 +166,7 @@ def build_notice(context: NoticeContext, recipient: Recipient, heading: str, bod
         body=body,
         path=f"/events/{context.occurrence.id}",
         card=card,
-        requests_rsvp=can_request_rsvp(context, recipient),
+        requests_rsvp=can_request_first_rsvp(context, recipient),
     )
 
 
@@ -181,14 +184,17 @@ def format_time_and_venue(context: NoticeContext, recipient: Recipient) -> str:
 EVENT_STATUS = NotificationType.EVENT_STATUS
 RULES = {
     OutboxKind.RSVP_OPENED: Rule(
-        NotificationType.RSVP_OPENED, can_request_rsvp, compose_invitation
+        NotificationType.RSVP_OPENED, can_request_first_rsvp, compose_invitation
     ),
     OutboxKind.LATE_INVITATION: Rule(
         NotificationType.RSVP_OPENED, is_late_invitee, compose_invitation
     ),
     OutboxKind.REMINDER: Rule(NotificationType.REMINDER, is_reminder_recipient, compose_reminder),
     OutboxKind.MANUAL_REMINDER: Rule(
-        NotificationType.REMINDER, can_request_rsvp, compose_rsvp_request, ignores_group_switch=True
+        NotificationType.REMINDER,
+        can_request_first_rsvp,
+        compose_rsvp_request,
+        ignores_group_switch=True,
     ),
     OutboxKind.STATUS_CHANGED: Rule(EVENT_STATUS, is_status_current, compose_status_change),
     OutboxKind.WAITLIST_PROMOTED: Rule(

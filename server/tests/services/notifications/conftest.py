@@ -4,21 +4,12 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from dev.fake_push import FakePushSender
-from regulars.adapters import Adapters
 from regulars.domain.revisions import ANNOUNCEMENT_DELAY
 from regulars.tasks.schedules import process_due_occurrences
 from tests.support.builders import build_occurrence_body
+from tests.support.push_fixtures import adapters, push_sender
 
-
-@pytest.fixture
-def push_sender():
-    return FakePushSender()
-
-
-@pytest.fixture
-def adapters(clock, push_sender):
-    return Adapters(clock=clock, push_sender=push_sender)
+__all__ = ["adapters", "push_sender"]
 
 
 @pytest.fixture

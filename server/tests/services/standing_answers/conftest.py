@@ -4,20 +4,11 @@ from datetime import UTC, datetime
 
 import pytest
 
-from dev.fake_push import FakePushSender
-from regulars.adapters import Adapters
 from regulars.tasks.schedules import process_due_occurrences
+from tests.support.push_fixtures import adapters, push_sender
 from tests.support.series import SeriesClient
 
-
-@pytest.fixture
-def push_sender():
-    return FakePushSender()
-
-
-@pytest.fixture
-def adapters(clock, push_sender):
-    return Adapters(clock=clock, push_sender=push_sender)
+__all__ = ["adapters", "push_sender"]
 
 
 @pytest.fixture
