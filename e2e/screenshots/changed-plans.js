@@ -20,6 +20,18 @@ test('unseen changes', async ({ api, openApp, capture }) => {
   await capture('groups-series-ended');
 });
 
+test('a cancelled date that has moved', async ({ api, openApp, capture }) => {
+  const { admin, members, occurrence } = await api.createOpenOccurrence({
+    memberCount: 1,
+    isVerified: true,
+  });
+  await api.moveOccurrence(admin, occurrence);
+  await api.post(admin, `/occurrences/${occurrence.id}/cancel`, { reason: 'The pitch is flooded' });
+  const page = await openApp(members[0]);
+  await expect(page.getByText(/^Was /)).toBeVisible();
+  await capture('groups-cancelled-and-moved');
+});
+
 test('a muted group', async ({ api, openApp, capture }) => {
   const { members, group } = await api.createOpenOccurrence({ memberCount: 1, isVerified: true });
   await api.put(members[0], `/groups/${group.id}/mute`, { isMuted: true });

@@ -75,6 +75,13 @@ test('a cancellation shows its reason, also after a restart', async () => {
   expect(screen.getByRole('button', { name: /Cancelled: Five-a-side.*Flooded/ })).toBeOnTheScreen();
 });
 
+test('a cancellation that a series edit moved shows the new and the old time', async () => {
+  await renderChanges([buildChange({ kind: 'cancelled', cancelReason: 'Flooded' })]);
+
+  expect(screen.getByText(/^Fri.*15/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Was Tue.*12/)).toBeOnTheScreen();
+});
+
 test('opening a change marks it as seen', async () => {
   const app = await renderChanges([buildChange()]);
 

@@ -108,3 +108,11 @@ def test_change_from_before_joining_is_not_listed(
     clock.advance(minutes=1)
 
     assert list_changes(create_client(builder.create_member(group))) == []
+
+
+def test_cancelled_occurrence_has_its_time_after_a_series_edit(series, list_changes):
+    series.post_action("01-12", "cancel")
+
+    series.save_edit(startLocal="20:00")
+
+    assert format_changes(list_changes())[0] == ("cancelled", "01-12 19:00", "01-12 20:00")

@@ -22,11 +22,13 @@ function ChangeRow({ change: { kind, title, cancelReason, previous, current }, o
     previous.venueName === current.venueName ? formatSchedule : formatTimeAndVenue;
   const previousText = formatValue(previous);
   const currentText = formatValue(current);
-  const isCancelled = kind === 'cancelled';
-  const isMoved = !isCancelled && previousText !== currentText;
-  // A move with the same time and venue name is one of the pin.
-  const fallbackDetail = kind === 'moved' ? t('newPin') : cancelReason;
-  const detail = isMoved ? t('previous', { value: previousText }) : fallbackDetail;
+  const isMoved = previousText !== currentText;
+  const details = [
+    isMoved && t('previous', { value: previousText }),
+    // A move with the same time and venue name is one of the pin.
+    kind === 'moved' && !isMoved && t('newPin'),
+    cancelReason,
+  ].filter(Boolean);
 
   return (
     <ListRow
@@ -35,13 +37,13 @@ function ChangeRow({ change: { kind, title, cancelReason, previous, current }, o
       onPress={onPress}
     >
       <Text variant="caption" weight="semibold" className="text-left">
-        {isCancelled ? formatSchedule(previous) : currentText}
+        {currentText}
       </Text>
-      {detail ? (
-        <Text variant="caption" tone="secondary" className="text-left">
+      {details.map((detail) => (
+        <Text key={detail} variant="caption" tone="secondary" className="text-left">
           {detail}
         </Text>
-      ) : null}
+      ))}
     </ListRow>
   );
 }
