@@ -12,6 +12,7 @@ import {
   postPoll,
   putVote,
 } from '../support/polls.js';
+import { fillDetails } from '../support/series-editor.js';
 import { test as base } from '../support/web-capture.js';
 import { findEmailedLink, signInOnPage } from '../support/web-pages.js';
 
@@ -40,6 +41,23 @@ const test = base.extend({
     const announcementPath = `/groups/${group.id}/announcement`;
     await use({ admin, ana, mia, omar, group, announcement, announcementPath, poll });
   },
+});
+
+test('chosen date', async ({ api, content, mailbox, openApp, capture }) => {
+  const { admin, omar, group, poll } = content;
+  await putVote(api, omar, poll, [2]);
+  const page = await openApp(admin, getChatPath(group));
+  await page.getByRole('button', { name: /^Use / }).click();
+  await page.getByText(/closes the poll/).waitFor();
+  await capture('poll-one-off');
+
+  await fillDetails(page, { title: 'Team dinner', venueName: 'Trattoria Roma' });
+  await pressButton(page, 'Add event');
+  await page.getByText('Event added').waitFor();
+  await page.goto(getChatPath(group));
+  await page.getByText(/^We have a date/).waitFor();
+  await capture('poll-date-chosen');
+  await mailbox.waitForMessage(omar.email, /Date chosen/);
 });
 
 test('poll in the chat', async ({ api, content, openApp, capture }) => {

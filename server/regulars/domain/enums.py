@@ -136,5 +136,6 @@ class OutboxKind(StrEnum):
     ANNOUNCEMENT = "announcement"
     ANNOUNCEMENT_RESENT = "announcement_resent"
     POLL = "poll"
+    POLL_DATE_CHOSEN = "poll_date_chosen"
     MESSAGE_REPORTED = "message_reported"
     OPERATOR_REVIEW = "operator_review"

@@ -90,7 +90,11 @@ class OccurrenceEditInput(OccurrenceInput, EditInput):
 
 
 class OneOffInput(OccurrenceInput, LeadTimesInput):
-    pass
+    poll_id: UUID | None = Field(
+        default=None,
+        exclude=True,
+        description="The poll that chose the date. It is closed, and its voters are told.",
+    )
 
 
 class CancellationInput(InputSchema):

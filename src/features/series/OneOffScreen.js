@@ -5,6 +5,7 @@ import truncate from 'lodash/truncate';
 import { useTranslation } from 'react-i18next';
 
 import inputLimits from '../../api/inputLimits.json';
+import { Banner } from '../../components/ui';
 import { useGroup } from '../groups/api';
 import { useCreateOneOff } from './api';
 import { EditorLoader, EditorScreen, getRoleRefusal } from './components/EditorScreen';
@@ -23,12 +24,13 @@ function parseInitialValues({ title, localStartsAt }) {
 
 function OneOffForm({ group }) {
   const { t } = useTranslation('series');
-  const initialValues = parseInitialValues(useLocalSearchParams());
+  const params = useLocalSearchParams();
+  const initialValues = parseInitialValues(params);
   const form = useEditorForm({
     groupId: group.id,
     schema: occurrenceSchema,
     defaultValues: { ...buildOneOffValues(group), ...initialValues },
-    save: useCreateOneOff(group.id),
+    save: useCreateOneOff(group.id, params.pollId),
     savedMessage: t('oneOff.saved'),
     leave: () => router.dismissTo(`/groups/${group.id}`),
   });
@@ -41,6 +43,7 @@ function OneOffForm({ group }) {
       saveLabel={t('oneOff.save')}
       isReadOnly={group.isReadOnly}
     >
+      {params.pollId && <Banner tone="info" message={t('oneOff.pollHint')} />}
       <OccurrenceFields
         groupId={group.id}
         timeZone={group.timeZone}

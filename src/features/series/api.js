@@ -117,8 +117,9 @@ export function useCreateSeries(groupId) {
 }
 
 /** @type {(groupId: string) => (oneOff: Schemas['OneOffInput']) => Promise<unknown>} */
-export const useCreateOneOff = (groupId) =>
+export const useCreateOneOff = (groupId, pollId) =>
   useIdempotentCreate(
-    (oneOff, options) => apiClient.post(`/groups/${groupId}/occurrences`, oneOff, options),
+    (oneOff, options) =>
+      apiClient.post(`/groups/${groupId}/occurrences`, { ...oneOff, pollId }, options),
     (occurrence, oneOff) => updateOccurrence(occurrence.id, oneOff),
   );

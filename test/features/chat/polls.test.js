@@ -152,6 +152,14 @@ describe('using a date', () => {
     expect(screen.getByRole('button', { name: /^Date, .*23/ })).toBeOnTheScreen();
   });
 
+  test('passes the poll to the editor', async () => {
+    const app = await renderDates([0, 1, 2]);
+
+    await pressButton(/^Use .*23/);
+
+    expect(app.getSearchParams().pollId).toBe(buildPollMessage().id);
+  });
+
   test('lets an admin break a tie', async () => {
     const app = await renderDates([0, 2, 2]);
     await pressButton('It’s a tie: choose a date');

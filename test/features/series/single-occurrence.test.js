@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   buildErrorResponse,
+  buildId,
   buildOccurrence,
   buildOccurrenceDetail,
   fillField,
@@ -11,9 +12,9 @@ import {
 } from '../../support';
 import { fillDetails, pickDateTime, renderEditor } from './support';
 
-const renderOneOff = (result) =>
+const renderOneOff = (result, query = '') =>
   renderEditor({
-    route: `/groups/${GROUP_ID}/one-off`,
+    route: `/groups/${GROUP_ID}/one-off${query}`,
     handlers: { 'POST /groups/{id}/occurrences': result },
   });
 
@@ -36,6 +37,15 @@ test('adds a one-off on the picked date', async () => {
     title: 'Five-a-side',
     localDate: '2027-03-06',
   });
+});
+
+test('sends the poll that chose the date', async () => {
+  const app = await renderOneOff(buildOccurrence(), `?pollId=${buildId(7)}`);
+  await fillDetails();
+
+  await pressButton('Add event');
+
+  expect(app.server.getRequests('POST /groups/{id}/occurrences')[0].body.pollId).toBe(buildId(7));
 });
 
 test('shows the refusal of a past start under the date', async () => {

@@ -1,4 +1,4 @@
-"""Creating, listing and closing polls."""
+"""Creating, listing and closing polls, and announcing the date that one chose."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -7,11 +7,22 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from regulars.context import get_now
+from regulars.domain.date_labels import format_time_and_venue
 from regulars.domain.date_styles import build_date_style
 from regulars.domain.enums import MessageKind, OutboxKind
 from regulars.domain.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from regulars.domain.local_time import convert_to_instant, convert_to_local
-from regulars.models import Block, Channel, Group, Message, OutboxEvent, Poll, PollVote, db
+from regulars.models import (
+    Block,
+    Channel,
+    Group,
+    Message,
+    Occurrence,
+    OutboxEvent,
+    Poll,
+    PollVote,
+    db,
+)
 from regulars.models.polls import build_open_poll_condition
 from regulars.schemas.chat import MessageView
 from regulars.schemas.polls import LocalDateTimeInput, PollEvent, PollInput, VoteView
@@ -26,6 +37,7 @@ from regulars.services.chat.message_views import publish_message
 from regulars.services.chat.messages import CHAT_NOTIFICATION_DELAY, enqueue_message_event
 from regulars.services.chat.poll_views import format_poll_text, load_poll_views
 from regulars.services.chat.reactions import check_not_deleted
+from regulars.services.outbox import enqueue_event
 from regulars.services.realtime import emit_event
 
 MIN_OPTION_COUNT = 2
@@ -125,6 +137,38 @@ def close_poll(access: MessageAccess) -> PollEvent:
         return build_poll_event(access.message)
     poll.closes_at = get_now()
     return publish_poll_change(channel, access.message)
+
+
+def announce_chosen_date(access: GroupAccess, poll_id: UUID, occurrence: Occurrence) -> None:
+    """Close the poll, and reply to it as the admin. A poll that was deleted is ignored."""
+    group, now = access.group, get_now()
+    channel = lock_channel(group.id)
+    poll = db.session.scalar(select(Poll).filter_by(id=poll_id, group_id=group.id))
+    if poll is None:
+        return
+    poll_message = db.session.get_one(Message, poll.id)
+    if not poll.is_closed(now):
+        poll.closes_at = now
+        publish_poll_change(channel, poll_message)
+    style = build_date_style(access.user.locale_preference, group.time_zone)
+    time_and_venue = format_time_and_venue(occurrence.time_and_venue, style)
+    reply = append_message(
+        channel,
+        kind=MessageKind.TEXT,
+        sender=access.user,
+        text=f"We have a date for {occurrence.title}: {time_and_venue}",
+        reply_to=poll_message,
+    )
+    publish_message(reply)
+    # If RSVP opens at once, the invitation names the date.
+    if occurrence.rsvp_opens_at > now:
+        ids = {"group_id": group.id, "poll_id": poll.id, "occurrence_id": occurrence.id}
+        enqueue_event(
+            OutboxKind.POLL_DATE_CHOSEN,
+            str(reply.id),
+            actor_id=access.user.id,
+            payload={name: str(value) for name, value in ids.items()},
+        )
 
 
 def publish_poll_change(

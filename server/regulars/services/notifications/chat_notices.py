@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.orm import joinedload
 
 from regulars.domain.enums import MessageKind, NotificationType, OutboxKind
-from regulars.models import IS_UNREAD, Membership, Message, MessageReport, db
+from regulars.domain.notifications import DeliveryChannel
+from regulars.models import IS_UNREAD, Delivery, Membership, Message, MessageReport, OutboxEvent, db
 from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.chat.message_links import build_message_url
@@ -20,10 +21,18 @@ from regulars.services.notifications.notices import (
     cache_per_context,
 )
 from regulars.services.occurrences.occurrence_cards import format_count
+from regulars.services.outbox import build_deduplication_key
 
 MAX_EXCERPT_LENGTH = 200
 MAX_DIGEST_MESSAGE_COUNT = 5
 ATTACHMENT_LABELS = {MessageKind.PHOTO: "Sent a photo", MessageKind.GIF: "Sent a GIF"}
+# The kinds that email one message. The key of such an event is the message's id.
+SINGLE_MESSAGE_KINDS = (
+    OutboxKind.ANNOUNCEMENT,
+    OutboxKind.ANNOUNCEMENT_RESENT,
+    OutboxKind.POLL,
+    OutboxKind.POLL_DATE_CHOSEN,
+)
 
 
 def is_message_recipient(context: NoticeContext, member: Recipient) -> bool:
@@ -51,7 +60,7 @@ def compose_digest(context: NoticeContext, recipient: Recipient) -> Notice:
         .where(
             Membership.group_id == context.group.id,
             Membership.user_id == recipient.user_id,
-            is_in_digest_hour(Message.created_at, context.event),
+            build_digest_condition(context),
         )
         .order_by(Message.sequence.desc())
         .limit(MAX_DIGEST_MESSAGE_COUNT)
@@ -110,7 +119,32 @@ def load_message_unread_counts(context: NoticeContext) -> dict[UUID, int]:
 
 @cache_per_context
 def load_digest_unread_counts(context: NoticeContext) -> dict[UUID, int]:
-    return load_unread_counts(context, is_in_digest_hour(Message.created_at, context.event))
+    return load_unread_counts(context, build_digest_condition(context))
+
+
+@cache_per_context
+def build_digest_condition(context: NoticeContext) -> ColumnElement[bool]:
+    """Match the hour's messages, except those that a Membership's user got in their own email."""
+    is_in_hour = is_in_digest_hour(Message.created_at, context.event)
+    keys = [
+        func.concat(build_deduplication_key(kind, None, ""), Message.id)
+        for kind in SINGLE_MESSAGE_KINDS
+    ]
+    rows = db.session.execute(
+        select(Message.id, OutboxEvent.id)
+        .join(OutboxEvent, OutboxEvent.deduplication_key.in_(keys))
+        .where(Message.group_id == context.group.id, is_in_hour)
+    )
+    has_email = exists().where(
+        Delivery.user_id == Membership.user_id, Delivery.channel == DeliveryChannel.EMAIL
+    )
+    return and_(
+        is_in_hour,
+        *(
+            (Message.id != message_id) | ~has_email.where(Delivery.event_id == event_id)
+            for message_id, event_id in rows
+        ),
+    )
 
 
 def load_unread_counts(context: NoticeContext, condition: ColumnElement[bool]) -> dict[UUID, int]:

@@ -1,8 +1,15 @@
-"""A new poll. It has its own type, because members without the app get no chat emails."""
+"""A new poll, and the date that it chose.
+
+They have their own type, because members without the app get no chat emails.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
 
 from regulars.domain.date_labels import format_date, format_time
-from regulars.domain.enums import NotificationType, OutboxKind
-from regulars.models import Poll, db
+from regulars.domain.enums import NotificationType, OutboxKind, Status
+from regulars.models import Occurrence, Poll, PollVote, db
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.chat.poll_views import list_option_labels
 from regulars.services.notifications.chat_notices import (
@@ -50,4 +57,45 @@ def compose_poll(context: NoticeContext, recipient: Recipient) -> Notice:
     )
 
 
-RULES = {OutboxKind.POLL: Rule(NotificationType.POLL, is_poll_recipient, compose_poll)}
+@cache_per_context
+def find_chosen_occurrence(context: NoticeContext) -> Occurrence | None:
+    occurrence_id = UUID(context.event.payload["occurrence_id"])
+    return db.session.get(Occurrence, occurrence_id, populate_existing=True)
+
+
+@cache_per_context
+def load_voter_ids(context: NoticeContext) -> set[UUID]:
+    statement = select(PollVote.user_id).filter_by(poll_id=context.event.payload["poll_id"])
+    return set(db.session.scalars(statement.where(func.cardinality(PollVote.option_indexes) > 0)))
+
+
+def is_chosen_date_recipient(context: NoticeContext, member: Recipient) -> bool:
+    """Once RSVP has opened or the occurrence is cancelled, another message names the date."""
+    occurrence = find_chosen_occurrence(context)
+    is_scheduled = occurrence is not None and occurrence.status is Status.SCHEDULED
+    return is_scheduled and member.user_id in load_voter_ids(context)
+
+
+def compose_chosen_date(context: NoticeContext, recipient: Recipient) -> Notice:
+    occurrence = db.session.get_one(Occurrence, UUID(context.event.payload["occurrence_id"]))
+    card = context.build_card(recipient, occurrence)
+    opening_label = format_date(occurrence.rsvp_opens_at, context.get_date_style(recipient))
+    return Notice(
+        title=f"Date chosen: {card.title}, {card.date_label}",
+        heading="We have a date",
+        body=(
+            f"{card.title} is on {card.date_label} at {card.start_label}, {card.venue_name}. "
+            f"Your vote isn’t an answer: you can say if you’re in from {opening_label}."
+        ),
+        path=f"/events/{occurrence.id}",
+        card=card,
+        occurrence=occurrence,
+    )
+
+
+RULES = {
+    OutboxKind.POLL: Rule(NotificationType.POLL, is_poll_recipient, compose_poll),
+    OutboxKind.POLL_DATE_CHOSEN: Rule(
+        NotificationType.POLL, is_chosen_date_recipient, compose_chosen_date
+    ),
+}

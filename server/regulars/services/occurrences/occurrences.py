@@ -30,6 +30,7 @@ from regulars.schemas.occurrences import (
     OneOffInput,
 )
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
+from regulars.services.chat.polls import announce_chosen_date
 from regulars.services.edit_conflicts import keep_omitted_details, merge_edit
 from regulars.services.occurrences.automatic_answers import revise_automatic_answers
 from regulars.services.occurrences.location_shares import delete_location_shares
@@ -146,6 +147,8 @@ def create_one_off(access: GroupAccess, one_off: OneOffInput) -> Occurrence:
         starts_at=compute_future_start(one_off, access.group.time_zone),
     )
     db.session.flush()
+    if one_off.poll_id is not None:
+        announce_chosen_date(access, one_off.poll_id, occurrence)
     emit_group_changed(access.group.id)
     return occurrence
 

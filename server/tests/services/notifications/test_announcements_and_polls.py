@@ -154,3 +154,42 @@ def test_client_without_a_version_gets_only_the_released_types(member_client, he
     items = member_client.get("/me/notification-preferences", headers=headers).json["items"]
 
     assert ("announcement" in [item["type"] for item in items]) is is_listed
+
+
+@pytest.mark.parametrize(
+    ("post_message", "text"), [(create_poll, "Team dinner"), (send_announcement, "New gate code")]
+)
+class TestDigest:
+    @pytest.fixture
+    def send_digest(self, admin_client, member_client, member, group, clock, flush_emails):
+        member_client.patch("/me/notification-preferences/chat", json={"email": True})
+
+        def post_message_and_get_digest():
+            body = {"clientId": "1", "text": "Hello"}
+            admin_client.post(f"/groups/{group.id}/messages", json=body)
+            flush_emails()
+            clock.advance(hours=1)
+            return flush_emails(member)[-1]
+
+        return post_message_and_get_digest
+
+    def test_omits_what_was_emailed(self, admin_client, group, send_digest, post_message, text):
+        post_message(admin_client, group)
+
+        digest = send_digest()
+
+        assert digest["Subject"] == "1 new message in Football"
+        assert text not in get_body(digest)
+
+    def test_includes_what_only_others_were_emailed(
+        self, builder, admin_client, member_client, group, send_digest, post_message, text
+    ):
+        builder.create_member(group)
+        for name in ("poll", "announcement"):
+            member_client.patch(f"/me/notification-preferences/{name}", json={"email": False})
+        post_message(admin_client, group)
+
+        digest = send_digest()
+
+        assert digest["Subject"] == "2 new messages in Football"
+        assert text in get_body(digest)
