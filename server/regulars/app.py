@@ -21,7 +21,6 @@ from regulars.rate_limits import limiter
 from regulars.services.transaction import commit
 from regulars.settings import Settings
 from regulars.sockets import register_sockets
-from regulars.tasks import register_tasks
 from regulars.web import register_web
 
 SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
@@ -38,8 +37,8 @@ DATABASE_CONNECTION_OPTIONS = {
 }
 
 
-def create_app(settings: Settings, adapters: Adapters, *, with_commands: bool = True) -> Flask:
-    """`with_commands` adds the migrations and the operator's commands, whose imports take 7 MB."""
+def create_app(settings: Settings, adapters: Adapters, *, is_web_only: bool = False) -> Flask:
+    """`is_web_only` omits the tasks and the commands, whose imports would take 14 MB a worker."""
     app = APIFlask("regulars", spec_path=None, docs_path=None, static_folder=None)  # type: ignore[arg-type]
     app.config.update(
         SECRET_KEY=settings.secret_key,
@@ -72,8 +71,8 @@ def create_app(settings: Settings, adapters: Adapters, *, with_commands: bool = 
     register_api(app)
     register_web(app, settings)
     register_sockets(app, settings)
-    register_tasks(app, settings)
-    if with_commands:
+    if not is_web_only:
+        resolve_name("regulars.tasks:register_tasks")(app, settings)
         resolve_name("regulars.cli:register_commands")(app)
     app.before_request(use_autocommit_for_reads)
     app.after_request(commit_successful_request)

@@ -1,6 +1,6 @@
 """The production entry of the web workers. A deployment passes its own adapters here."""
 
-import click
+import os
 
 from regulars.adapters import Adapters
 from regulars.app import create_app
@@ -9,6 +9,6 @@ from regulars.settings import ProductionSettings
 
 settings = ProductionSettings()
 configure_logging(settings.log_level)
-# The `flask` command imports this module within a Click context, and gunicorn does not.
-is_command_line = click.get_current_context(silent=True) is not None
-app = create_app(settings, Adapters(), with_commands=is_command_line)
+# Celery and the `flask` command import this module too. Only gunicorn sets the variable.
+is_web_only = os.environ.get("SERVER_SOFTWARE", "").startswith("gunicorn")
+app = create_app(settings, Adapters(), is_web_only=is_web_only)
