@@ -2,6 +2,7 @@
 
 import pytest
 
+from regulars.domain.enums import Role
 from tests.support.attendance import create_past_occurrence, put_attendance
 from tests.support.costs import charge_members, record_payment
 
@@ -49,6 +50,21 @@ def test_splitting_teams_needs_no_query_per_player(builder, group, admin_client,
                 f"/occurrences/{occurrence.id}/lineup/split", json={"teamCount": 2}
             )
         assert response.status_code == 200
+        counts.append(len(statements))
+
+    assert counts[0] == counts[1]
+
+
+def test_deleting_a_group_needs_no_query_per_member(builder, create_client, record_queries):
+    counts = []
+    for member_count in (2, 6):
+        group = builder.create_group()
+        admin = builder.create_member(group, role=Role.ADMIN)
+        for _ in range(member_count):
+            builder.create_member(group)
+        client = create_client(admin)
+        with record_queries() as statements:
+            assert client.delete(f"/groups/{group.id}").status_code == 204
         counts.append(len(statements))
 
     assert counts[0] == counts[1]

@@ -1,4 +1,5 @@
 from apiflask import APIBlueprint, EmptySchema
+from flask import Response, jsonify
 
 from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
@@ -14,8 +15,10 @@ blueprint = APIBlueprint("account_data", __name__)
 @blueprint.auth_required(auth)
 @blueprint.output(AccountExport)
 @limiter.limit(EXPORT_LIMIT, key_func=get_user_key)
-def export_account() -> tuple[AccountExport, dict[str, str]]:
-    return account_export.build_account_export(get_user()), NO_REVALIDATION_HEADERS
+def export_account() -> Response:
+    response = jsonify(account_export.build_account_export(get_user()))
+    response.headers.update(NO_REVALIDATION_HEADERS)
+    return response
 
 
 @blueprint.delete("/me")

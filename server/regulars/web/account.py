@@ -87,7 +87,7 @@ def leave_group(group_id: UUID) -> ResponseReturnValue:
 @blueprint.get("/export")
 @limiter.limit(EXPORT_LIMIT, key_func=get_visitor_key)
 def export_account() -> Response:
-    response = jsonify(build_account_export(require_user()).model_dump(mode="json"))
+    response = jsonify(build_account_export(require_user()))
     response.headers["Content-Disposition"] = "attachment; filename=regulars-export.json"
     response.cache_control.no_store = True
     return response

@@ -5,7 +5,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from regulars.domain.spreadsheets import escape_formula, format_csv
+from regulars.domain.spreadsheets import escape_formula, generate_csv_chunks
 
 
 @pytest.mark.parametrize("text", ["=1+1", "+44 20", "-2+3", "@SUM(A1)", "\t=1", "\r=1", "＝1+1"])
@@ -20,7 +20,7 @@ def test_other_text_is_unchanged(text):
 
 @given(st.lists(st.text(), min_size=1), st.sampled_from(",;"))
 def test_any_text_stays_in_its_own_cell(cells, delimiter):
-    content = format_csv([cells], delimiter)
+    _, content = generate_csv_chunks(cells, [], delimiter)
 
     rows = list(csv.reader(io.StringIO(content, newline=""), delimiter=delimiter))
 

@@ -6,12 +6,7 @@ from regulars.services.accounts.recipients import load_recipients
 
 def find_unreachable_user_ids(group_id: UUID) -> set[UUID]:
     """Return the members who get neither RSVP invitations nor reminders, on any channel."""
-    invitation_unreachable_ids, reminder_unreachable_ids = (
-        {
-            recipient.user_id
-            for recipient in load_recipients(group_id, notification_type, None)
-            if not recipient.is_reachable
-        }
-        for notification_type in (NotificationType.RSVP_OPENED, NotificationType.REMINDER)
-    )
-    return invitation_unreachable_ids & reminder_unreachable_ids
+    invitees = load_recipients(group_id, NotificationType.RSVP_OPENED, None)
+    uninvited_ids = [member.user_id for member in invitees if not member.is_reachable]
+    uninvited_members = load_recipients(group_id, NotificationType.REMINDER, None, uninvited_ids)
+    return {member.user_id for member in uninvited_members if not member.is_reachable}

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -26,6 +27,7 @@ from regulars.models import (
     User,
     db,
 )
+from regulars.models.conditions import build_id_condition
 from regulars.models.standing_answers import build_coverage_condition
 
 SELECT_USERS = (
@@ -144,14 +146,17 @@ def load_recipients(
     user_ids: Collection[UUID] | None = None,
 ) -> list[Recipient]:
     """Return the members among `user_ids`, or all members if it is None."""
+    statement = SELECT_RECIPIENTS
+    if user_ids is not None:
+        statement = statement.where(build_id_condition(User.id, user_ids))
     rows = db.session.connection().execute(
-        SELECT_RECIPIENTS if user_ids is None else SELECT_RECIPIENTS.where(User.id.in_(user_ids)),
+        statement,
         {"group_id": group_id, "type": notification_type}
         | build_occurrence_parameters(occurrence_id),
     )
-    recipients = []
-    for row in rows:
-        channels = build_channel_rules(row, notification_type)
+    recipients, now, can_send_push = [], get_now(), has_push_sender()
+    for row in rows.all():
+        channels = build_channel_rules(row, notification_type, now, can_send_push)
         recipients.append(
             Recipient(
                 user_id=row.id,
@@ -198,21 +203,28 @@ def load_former_member(user_id: UUID, notification_type: NotificationType) -> li
             row.id,
             row.email,
             row.is_email_verified,
-            build_channel_rules(row, notification_type),
+            build_channel_rules(row, notification_type, get_now(), has_push_sender()),
             LocalePreference(row.language_tag, row.uses_24_hour_clock),
         )
         for row in rows
     ]
 
 
+def has_push_sender() -> bool:
+    return get_adapters().push_sender is not None
+
+
 def build_channel_rules(
-    row: Row[*tuple[Any, ...]], notification_type: NotificationType
+    row: Row[*tuple[Any, ...]],
+    notification_type: NotificationType,
+    now: datetime,
+    can_send_push: bool,
 ) -> ChannelRules:
     """`row` has the columns of SELECT_USERS."""
     return ChannelRules(
         type=notification_type,
         push_preference=row.push_preference,
         email_preference=row.email_preference,
-        has_premium=is_entitlement_active(row.premium, row.premium_until, get_now()),
-        can_receive_push=row.has_device_token and get_adapters().push_sender is not None,
+        has_premium=is_entitlement_active(row.premium, row.premium_until, now),
+        can_receive_push=row.has_device_token and can_send_push,
     )

@@ -12,6 +12,7 @@ from regulars.domain.enums import Status
 from regulars.domain.errors import RefusalError
 from regulars.domain.local_time import convert_to_local
 from regulars.models import Attendance, Membership, Occurrence, Rsvp, User, db
+from regulars.models.conditions import build_id_condition
 from regulars.schemas.attendance import AttendanceEntry, AttendanceInput, AttendanceSheetView
 from regulars.services.accounts.member_names import load_member_names
 from regulars.services.authorization import (
@@ -186,7 +187,9 @@ def merge_guests(
 def recompute_flaky_flags(group_id: UUID, user_ids: Collection[UUID]) -> None:
     records_by_user_id = load_latest_records(group_id, user_ids)
     memberships = db.session.scalars(
-        select(Membership).where(Membership.group_id == group_id, Membership.user_id.in_(user_ids))
+        select(Membership).where(
+            Membership.group_id == group_id, build_id_condition(Membership.user_id, user_ids)
+        )
     )
     for membership in memberships:
         membership.flaky = is_flaky(records_by_user_id[membership.user_id])

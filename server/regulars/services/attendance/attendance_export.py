@@ -20,7 +20,7 @@ from regulars.services.occurrences.attendance_history import (
 HEADER = ("Date", "Time", "Event", "Venue", "Member", "Guests", "Attendance")
 ATTENDANCE_LABELS = {True: "Attended", False: "No-show", None: "Not marked"}
 # A batch is the occurrences whose entries one statement fetches.
-BATCH_ENTRY_COUNT = 2000
+BATCH_ENTRY_COUNT = 8000
 MAX_BATCH_SIZE = 50
 
 

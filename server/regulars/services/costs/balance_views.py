@@ -9,6 +9,7 @@ from sqlalchemy.orm import aliased
 from regulars.domain.enums import LedgerEntryKind
 from regulars.domain.local_time import convert_to_local
 from regulars.models import Group, LedgerEntry, Membership, Occurrence, PaymentClaim, User, db
+from regulars.models.conditions import build_id_condition
 from regulars.models.member_names import build_member_name_column
 from regulars.schemas.balances import (
     BalanceListItem,
@@ -117,7 +118,8 @@ def build_balance_list(access: GroupAccess) -> BalanceListView:
     owed_by_user_id, claims = load_owed_by_user_id(group.id), load_pending_claims(group.id)
     unsettled_ids = {user_id for user_id, owed in owed_by_user_id.items() if user_id and owed}
     member_ids = select(Membership.user_id).where(Membership.group_id == group.id)
-    holder_ids = member_ids.union(select(User.id).where(User.id.in_(unsettled_ids | claims.keys())))
+    is_unsettled = build_id_condition(User.id, unsettled_ids | claims.keys())
+    holder_ids = member_ids.union(select(User.id).where(is_unsettled))
     holders = db.session.execute(
         select(User, User.id.in_(member_ids)).where(User.id.in_(holder_ids))
     )

@@ -15,7 +15,7 @@ from regulars.services.chat.photo_cleanup import delete_group_media
 from regulars.services.groups.members import is_only_account
 from regulars.services.media.group_pictures import set_group_photo
 from regulars.services.occurrences.occurrence_locks import lock_upcoming_occurrences
-from regulars.services.outbox import enqueue_event
+from regulars.services.outbox import enqueue_events
 from regulars.services.realtime import NAMESPACE, emit_event, get_socket_server
 from regulars.services.transaction import run_after_commit
 
@@ -69,9 +69,7 @@ def announce_deletion(group: Group, occurrences: Sequence[Occurrence], actor_id:
             for item in listed_occurrences
         ],
     }
-    for user_id in user_ids:
-        enqueue_event(
-            OutboxKind.GROUP_DELETED,
-            f"{group.id}:{user_id}",
-            payload=payload | {"user_id": str(user_id)},
-        )
+    enqueue_events(
+        OutboxKind.GROUP_DELETED,
+        {f"{group.id}:{user_id}": payload | {"user_id": str(user_id)} for user_id in user_ids},
+    )

@@ -13,6 +13,7 @@ from regulars.domain.local_time import convert_to_instant
 from regulars.domain.series_plan import get_local_date
 from regulars.domain.status import is_accepting_rsvps
 from regulars.models import Occurrence, Rsvp, Series, StandingAnswer, db
+from regulars.models.conditions import build_id_condition
 from regulars.schemas.breaks import BreakInput, BreakView
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications.notices import (
@@ -201,7 +202,7 @@ def load_rsvps(context: NoticeContext) -> dict[UUID, dict[UUID, Rsvp]]:
     """Map each member's id to their RSVPs for the event's occurrences, by occurrence id."""
     statement = select(Rsvp).where(
         Rsvp.occurrence_id.in_(list_occurrence_ids(context)),
-        Rsvp.user_id.in_([member.user_id for member in context.members]),
+        build_id_condition(Rsvp.user_id, (member.user_id for member in context.members)),
     )
     rsvps_by_user_id: dict[UUID, dict[UUID, Rsvp]] = {}
     for rsvp in db.session.scalars(statement.execution_options(populate_existing=True)):

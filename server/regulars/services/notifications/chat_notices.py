@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 from regulars.domain.enums import MessageKind, NotificationType, OutboxKind
 from regulars.domain.notifications import DeliveryChannel
 from regulars.models import IS_UNREAD, Delivery, Membership, Message, MessageReport, OutboxEvent, db
+from regulars.models.conditions import build_id_condition
 from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.chat.message_links import build_message_url
@@ -154,7 +155,7 @@ def load_unread_counts(context: NoticeContext, condition: ColumnElement[bool]) -
         .join(Message, IS_UNREAD)
         .where(
             Membership.group_id == context.group.id,
-            Membership.user_id.in_([member.user_id for member in context.members]),
+            build_id_condition(Membership.user_id, (member.user_id for member in context.members)),
             condition,
         )
         .group_by(Membership.user_id)

@@ -32,7 +32,11 @@ def count_notified_members(access: SeriesAccess, edit_input: SeriesEditInput) ->
         events = save_edit(access, edit_input)
         for event in events:
             if event.kind is OutboxKind.OCCURRENCES_REVISED:
-                assign_revisions(lock_unannounced_revisions(access.group.id), event)
+                revisions = lock_unannounced_revisions(access.group.id)
+                # The edit's first such event announces all of its revisions.
+                if not revisions:
+                    continue
+                assign_revisions(revisions, event)
             expand_events([event])
         return db.session.execute(
             select(func.count(Delivery.user_id.distinct())).where(

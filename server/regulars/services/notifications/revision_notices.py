@@ -20,6 +20,7 @@ from regulars.domain.revisions import ChangeKind, OccurrenceChange, is_threshold
 from regulars.domain.shortfalls import compute_shortfall, is_short
 from regulars.domain.status import is_accepting_rsvps
 from regulars.models import Occurrence, Rsvp, StandingAnswer, db
+from regulars.models.conditions import build_id_condition
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.notifications import revision_text
 from regulars.services.notifications.notices import (
@@ -216,13 +217,13 @@ def load_announced_change(
     user_ids = [member.user_id for member in context.members]
     rsvps = db.session.execute(
         select(Rsvp.user_id, Rsvp.answer, Rsvp.source).where(
-            Rsvp.occurrence_id == change.occurrence_id, Rsvp.user_id.in_(user_ids)
+            Rsvp.occurrence_id == change.occurrence_id, build_id_condition(Rsvp.user_id, user_ids)
         )
     ).all()
     substitute_ids = db.session.scalars(
         select(StandingAnswer.user_id)
         .filter_by(series_id=occurrence and occurrence.series_id, answer=StandingChoice.IF_NEEDED)
-        .where(StandingAnswer.user_id.in_(user_ids))
+        .where(build_id_condition(StandingAnswer.user_id, user_ids))
     )
     return AnnouncedChange(
         change,

@@ -32,6 +32,7 @@ from regulars.domain.attendance import (
 )
 from regulars.domain.enums import Status
 from regulars.models import Attendance, Membership, Occurrence, Rsvp, User, db
+from regulars.models.conditions import build_id_condition
 from regulars.schemas.members import AttendanceRateView
 
 IS_ATTENDANCE_OF_RSVP = (Attendance.occurrence_id == Rsvp.occurrence_id) & (
@@ -176,4 +177,5 @@ def load_latest_records(group_id: UUID, user_ids: Collection[UUID]) -> dict[UUID
     records = build_latest_records(
         User.id, FLAKY_RECORD_COUNT, Occurrence.group_id == group_id, IS_LISTED_ATTENDANCE
     )
-    return dict(db.session.execute(select(User.id, records).where(User.id.in_(user_ids))).all())
+    statement = select(User.id, records).where(build_id_condition(User.id, user_ids))
+    return dict(db.session.execute(statement).all())

@@ -87,6 +87,13 @@ def test_unreachable_member_is_not_counted(series, builder, group):
     assert series.preview_edit(startLocal="20:00")["notifiedCount"] == 1
 
 
+def test_recipients_are_loaded_once_for_all_revised_dates(series, record_queries):
+    with record_queries() as statements:
+        series.preview_edit(startLocal="20:00")
+
+    assert sum("notification_prefs" in statement for statement in statements) == 1
+
+
 def test_date_that_stays_notifies_nobody(create_series):
     series = create_series(rsvpLeadDays=7)
     series.record_answer("01-12")
