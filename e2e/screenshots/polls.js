@@ -45,7 +45,7 @@ const test = base.extend({
 
 test('chosen date', async ({ api, content, mailbox, openApp, capture }) => {
   const { admin, omar, group, poll } = content;
-  await putVote(api, omar, poll, [2]);
+  await putVote(api, omar, poll, [0]);
   const page = await openApp(admin, getChatPath(group));
   await page.getByRole('button', { name: /^Use / }).click();
   await page.getByText(/closes the poll/).waitFor();

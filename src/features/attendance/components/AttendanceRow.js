@@ -39,8 +39,8 @@ export function AttendanceRow({ entry, attended, guests, onToggle, onGuestsChang
         {...checkboxProps}
       />
       {hasGuestStepper && (
-        <View className="-mt-2 flex-row items-center gap-2 pb-2 pl-[52px]">
-          <Text tone="secondary" className="flex-1">
+        <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-2 pb-2 pl-[52px]">
+          <Text tone="secondary" className="shrink py-2">
             {t('guestsAttended')}
           </Text>
           <Stepper

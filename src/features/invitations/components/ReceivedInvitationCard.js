@@ -53,7 +53,7 @@ export function ReceivedInvitationCard({ invitation, onRefused }) {
             className="grow"
           />
           <Button
-            variant="secondary"
+            variant="surface"
             label={t('decline.label')}
             loading={decline.isPending}
             onPress={confirmDecline}
