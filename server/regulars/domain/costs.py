@@ -51,7 +51,8 @@ def describe_price(
     if count == 0:
         return PriceLabels(cost_label, "Shared by those who come")
     title = format_share(cost_minor, count, currency)
-    hint = f"{format_amount(cost_minor, currency)} between {count:,}"
+    sharers = "for 1 person" if count == 1 else f"between {count:,}"
+    hint = f"{format_amount(cost_minor, currency)} {sharers}"
     if is_fixed:
         return PriceLabels(title, hint)
     hint += " so far"

@@ -72,6 +72,13 @@ def format_schedule(value: TimeAndVenue, style: DateStyle) -> str:
     return f"{format_date(value.starts_at, style)}, {time_range}"
 
 
+def format_zoned_time_and_venue(value: TimeAndVenue, time_zone: str, style: DateStyle) -> str:
+    """Like `format_time_and_venue`, in `time_zone` and with its abbreviation."""
+    style = style._replace(time_zone=time_zone)
+    time_range = format_time_range(value.starts_at, value.ends_at, style, includes_zone=True)
+    return f"{format_date(value.starts_at, style)}, {time_range}, {value.venue_name}"
+
+
 def format_time_and_venue(value: TimeAndVenue, style: DateStyle) -> str:
     return f"{format_schedule(value, style)}, {value.venue_name}"
 

@@ -8,7 +8,8 @@ from uuid import UUID
 
 from pydantic import BaseModel
 
-from regulars.domain.enums import Answer
+from regulars.domain.enums import Answer, StandingChoice
+from regulars.domain.local_time import compute_utc_offset_min
 from regulars.domain.venues import Pin, compute_relocation_km
 
 # A group's revisions are announced together, once none has been added for this long.
@@ -42,6 +43,8 @@ class TimeAndVenue(BaseModel, frozen=True):
 class OccurrenceSnapshot(BaseModel, frozen=True):
     title: str
     time_and_venue: TimeAndVenue
+    # The group's. Empty in a snapshot that an earlier release stored.
+    time_zone: str = ""
     venue_address: str = ""
     arrival_notes: str = ""
     threshold: int
@@ -67,7 +70,7 @@ class ChangeKind(StrEnum):
     RESTORED = "restored"
     # The day, time or venue.
     MOVED = "moved"
-    # The pin within its venue, or the address, arrival notes, threshold, cost or note.
+    # The pin within its venue, or the address, arrival notes, threshold, cost, note or zone.
     EDITED = "edited"
 
 
@@ -100,6 +103,7 @@ class OccurrenceChange:
             or previous.threshold != current.threshold
             or previous.cost_label != current.cost_label
             or previous.note != current.note
+            or self.has_new_time_zone
         )
         return ChangeKind.EDITED if is_edited else None
 
@@ -112,6 +116,13 @@ class OccurrenceChange:
         return self.current.time_and_venue.differs_from(self.previous.time_and_venue)
 
     @property
+    def has_new_time_zone(self) -> bool:
+        """False if the start has the same wall-clock time in both zones."""
+        starts_at = self.previous.time_and_venue.starts_at
+        time_zones = [item.time_zone for item in (self.previous, self.current) if item.time_zone]
+        return len({compute_utc_offset_min(starts_at, zone) for zone in time_zones}) > 1
+
+    @property
     def ends_at(self) -> datetime:
         """After this instant, neither the previous nor the current time is upcoming."""
         return max(self.previous.time_and_venue.ends_at, self.current.time_and_venue.ends_at)
@@ -121,12 +132,20 @@ class OccurrenceChange:
         is_imminent = starts_at - URGENT_LEAD_TIME <= now < self.ends_at
         return is_imminent and self.kind not in (None, ChangeKind.EDITED)
 
-    def concerns_member(self, answer: Answer | None, *, is_muted: bool, is_read_only: bool) -> bool:
+    def concerns_member(
+        self,
+        answer: Answer | None,
+        standing_answer: StandingChoice,
+        *,
+        is_muted: bool,
+        is_read_only: bool,
+    ) -> bool:
         if is_muted:
             return self.kind is not None and answer is Answer.IN
         if self.kind is ChangeKind.EDITED:
             return answer is Answer.IN or is_threshold_crossed(self.previous, self.current)
         if self.kind is ChangeKind.MOVED:
-            was_invited = self.previous.has_opened and not is_read_only
-            return was_invited or answer is not None
+            # A member on Always in gets no invitation that would show them the new values.
+            expects_previous = self.previous.has_opened or standing_answer is StandingChoice.IN
+            return (expects_previous and not is_read_only) or answer is not None
         return self.kind is not None

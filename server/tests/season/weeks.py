@@ -182,7 +182,7 @@ WEEK_CANCELLED_AND_RESTORED = Week(
                     "We answered In for you automatically.", emails.OUT_ONLY
                 ): "BCDEFGH",
                 emails.build_restoration_email(emails.AWAY_ANSWER): "IJKX",
-                emails.build_restoration_email("Your answer still stands.", emails.OUT_ONLY): "W",
+                emails.build_restoration_email("You’re still in.", emails.OUT_ONLY): "W",
                 emails.build_restoration_email("Can you make it?").add_buttons(): "LMNOPQRSTUV",
             },
         ),

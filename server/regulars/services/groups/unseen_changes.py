@@ -93,7 +93,9 @@ def build_change_view(
         kind=change.kind,
         title=change.current.title,
         cancel_reason=change.current.cancel_reason,
-        previous=build_time_and_venue_view(change.previous.time_and_venue, time_zone),
+        previous=build_time_and_venue_view(
+            change.previous.time_and_venue, change.previous.time_zone or time_zone
+        ),
         current=build_time_and_venue_view(change.current.time_and_venue, time_zone),
     )
 

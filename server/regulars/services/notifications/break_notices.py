@@ -23,7 +23,7 @@ from regulars.services.notifications.notices import (
     Rule,
     cache_per_context,
 )
-from regulars.services.notifications.revision_notices import TEXT_BY_AUTOMATIC_SOURCE
+from regulars.services.notifications.revision_text import describe_answer
 from regulars.services.series.break_coverage import load_breaks
 from regulars.services.series.break_views import find_break_view, format_series_label
 
@@ -51,7 +51,7 @@ def compose_break(context: NoticeContext, recipient: Recipient) -> Notice:
         title=f"Break: {subject}, {dates}",
         heading="Taking a break",
         body="\n".join(lines),
-        push_body="\n".join([*lines, *(f"{row.label}, {row.text}" for row in rows[:1])]),
+        push_body="\n".join([*lines, *format_first_row(rows)]),
         path=f"/groups/{context.group.id}",
         rows=rows,
     )
@@ -76,15 +76,16 @@ def compose_undo(context: NoticeContext, recipient: Recipient) -> Notice:
         f"Another break still applies: {format_date_range(start_date, end_date, today, style)}."
         for start_date, end_date in load_overlapping_ranges(context)
     ]
-    if card:
-        lines.append(f"Can you make {card.date_label} at {card.start_label}?")
+    question = [f"Can you make {card.date_label} at {card.start_label}?"] if card else []
+    rows = build_rows(context, recipient, "Back on", restored)
     return Notice(
         title=f"Break called off: {subject}, {dates}",
         heading="The break is off",
-        body="\n".join(lines),
+        body="\n".join([*lines, *question]),
+        push_body="\n".join([*lines, *(question or format_first_row(rows))]),
         path=f"/groups/{context.group.id}",
         card=card,
-        rows=build_rows(context, recipient, "Back on", restored),
+        rows=rows,
         requests_rsvp=occurrence is not None,
         occurrence=occurrence,
     )
@@ -122,7 +123,7 @@ def describe_occurrence(context: NoticeContext, member: Recipient, occurrence: O
     rsvp = load_rsvps(context).get(member.user_id, {}).get(occurrence.id)
     if rsvp is None:
         return text
-    return f"{text}\n{TEXT_BY_AUTOMATIC_SOURCE.get(rsvp.source, 'Your answer still stands.')}"
+    return f"{text}\n{describe_answer(rsvp.answer, rsvp.source, rsvp.waitlist_position)}"
 
 
 def build_rows(
@@ -139,6 +140,11 @@ def build_rows(
     omitted_count = len(occurrences) - len(rows)
     omitted_row = EmailRow(f"And {omitted_count} more", "See the group’s upcoming events.")
     return [*rows, omitted_row] if omitted_count > 0 else rows
+
+
+def format_first_row(rows: Sequence[EmailRow]) -> list[str]:
+    """Return the line that stands for `rows` in a push, or no line if there are none."""
+    return [f"{row.label}, {row.text}" for row in rows[:1]]
 
 
 def get_today(context: NoticeContext) -> date:

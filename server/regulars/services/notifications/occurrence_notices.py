@@ -58,13 +58,13 @@ def is_reminder_recipient(context: NoticeContext, member: Recipient) -> bool:
     return is_accepting_rsvps(context.occurrence, context.now) and (
         member.answer is Answer.IN
         or can_request_first_rsvp(context, member)
-        or (member.is_admin and compute_shortfall(context.occurrence) > 0)
+        or (member.can_manage_group and compute_shortfall(context.occurrence) > 0)
     )
 
 
 def compose_reminder(context: NoticeContext, recipient: Recipient) -> Notice:
     has_automatic_in = recipient.is_answer_automatic and recipient.answer is Answer.IN
-    if recipient.is_admin and compute_shortfall(context.occurrence) > 0:
+    if recipient.can_manage_group and compute_shortfall(context.occurrence) > 0:
         warning = compose_shortfall_warning(context, recipient, "Still short")
         return append_automatic_in_hint(warning) if has_automatic_in else warning
     if recipient.answer is None:
@@ -122,8 +122,10 @@ def compose_status_change(context: NoticeContext, recipient: Recipient) -> Notic
     occurrence = context.occurrence
     if context.status is Status.CONFIRMED:
         body = f"Enough people are in for {format_time_and_venue(context, recipient)}."
+        if recipient.waitlist_position is not None:
+            body += f" You’re number {recipient.waitlist_position} on the waitlist."
         return build_notice(context, recipient, "It’s on", body)
-    if recipient.is_admin and is_late_change(
+    if recipient.can_manage_group and is_late_change(
         occurrence.starts_at, occurrence.reminder_lead_hours, context.event.created_at
     ):
         return compose_shortfall_warning(context, recipient, "Short after a late change")

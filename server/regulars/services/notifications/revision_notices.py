@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -36,10 +37,13 @@ from regulars.services.notifications.revision_announcements import load_announce
 # A notice of these kinds states that the recipient's RSVP is retained.
 REPEATS_ANSWER_KINDS = (ChangeKind.MOVED, ChangeKind.RESTORED)
 MAX_PUSH_ROW_COUNT = 3
-TEXT_BY_AUTOMATIC_SOURCE = {
-    RsvpSource.STANDING: "We answered In for you automatically.",
-    RsvpSource.AWAY: "You’re down as out, because you’re away then.",
-}
+STANDING_HINT = "Your usual answer is still Always in. Change it if this no longer suits you."
+
+
+class StoredAnswer(NamedTuple):
+    answer: Answer
+    source: RsvpSource
+    waitlist_position: int | None
 
 
 @dataclass(frozen=True)
@@ -47,10 +51,16 @@ class AnnouncedChange:
     change: OccurrenceChange
     # None if the occurrence was removed.
     occurrence: Occurrence | None
-    answer_by_user_id: dict[UUID, Answer]
-    source_by_user_id: dict[UUID, RsvpSource]
-    # The members whose standing answer for the occurrence's series is Only if needed.
-    substitute_ids: set[UUID]
+    rsvp_by_user_id: dict[UUID, StoredAnswer]
+    # For the occurrence's series.
+    standing_answer_by_user_id: dict[UUID, StandingChoice]
+
+    def get_answer(self, member: Recipient) -> Answer | None:
+        rsvp = self.rsvp_by_user_id.get(member.user_id)
+        return rsvp.answer if rsvp else None
+
+    def get_standing_answer(self, member: Recipient) -> StandingChoice:
+        return self.standing_answer_by_user_id.get(member.user_id, StandingChoice.ASK)
 
 
 def is_revision_recipient(context: NoticeContext, member: Recipient) -> bool:
@@ -70,14 +80,12 @@ def compose_single_change(
     change, occurrence, style = item.change, item.occurrence, context.get_date_style(recipient)
     heading = revision_text.format_heading([change])
     requests_rsvp = can_request_revised_rsvp(context, recipient, item)
-    lines = [describe_item(item, style)]
-    automatic_answer_text = describe_automatic_answer(item, recipient)
+    lines = [describe_item(item, style), *list_standing_hints(recipient, [item])]
+    answer_text = describe_member_answer(context, recipient, item)
     if requests_rsvp:
         lines.append("Can you make it?")
-    elif automatic_answer_text:
-        lines.append(automatic_answer_text)
-    elif recipient.user_id in item.answer_by_user_id and change.kind in REPEATS_ANSWER_KINDS:
-        lines.append("Your answer still stands.")
+    elif answer_text:
+        lines.append(answer_text)
     elif occurrence and change.is_automatic_cancellation and recipient.can_manage_group:
         lines.append("To go ahead anyway, undo the cancellation in the app.")
     return Notice(
@@ -103,7 +111,9 @@ def compose_multiple_changes(
     rows = [
         EmailRow(
             revision_text.format_row_label(item.change, style),
-            f"{describe_item(item, style)}\n{describe_automatic_answer(item, recipient)}".rstrip(),
+            "\n".join(
+                [describe_item(item, style), describe_member_answer(context, recipient, item)]
+            ).rstrip(),
             out_occurrence=item.occurrence if can_offer_out(context, recipient, item) else None,
         )
         for item in items
@@ -114,12 +124,13 @@ def compose_multiple_changes(
     )
     card = context.build_card(recipient, occurrence) if occurrence else None
     question = [f"Can you make {card.date_label} at {card.start_label}?"] if card else []
+    sentences = [*list_standing_hints(recipient, items), *question]
     return Notice(
         title=f"{heading}: {subject}, {len(changes)} dates",
         heading=heading,
-        body=" ".join([f"This affects {len(changes)} dates in {context.group.name}.", *question]),
+        body=" ".join([f"This affects {len(changes)} dates in {context.group.name}.", *sentences]),
         push_body="\n".join(
-            [*question, *(f"{row.label}\n{row.text}" for row in rows[:MAX_PUSH_ROW_COUNT])]
+            [*sentences, *(f"{row.label}\n{row.text}" for row in rows[:MAX_PUSH_ROW_COUNT])]
         ),
         path=f"/groups/{context.group.id}",
         card=card,
@@ -141,12 +152,25 @@ def describe_item(item: AnnouncedChange, style: DateStyle) -> str:
     return f"{text}\nIt needs {shortfall} more to go ahead." if shortfall > 0 else text
 
 
-def describe_automatic_answer(item: AnnouncedChange, member: Recipient) -> str:
-    """The change may itself have given or replaced the answer, so it is stated."""
-    source = item.source_by_user_id.get(member.user_id)
-    if source is None or item.change.kind not in REPEATS_ANSWER_KINDS:
+def describe_member_answer(context: NoticeContext, member: Recipient, item: AnnouncedChange) -> str:
+    """Return "" if the member has no answer, or is asked for a new one."""
+    rsvp = item.rsvp_by_user_id.get(member.user_id)
+    if rsvp is None or item.change.kind not in REPEATS_ANSWER_KINDS:
         return ""
-    return TEXT_BY_AUTOMATIC_SOURCE.get(source, "")
+    if can_request_revised_rsvp(context, member, item):
+        return ""
+    return revision_text.describe_answer(*rsvp)
+
+
+def list_standing_hints(member: Recipient, items: Sequence[AnnouncedChange]) -> list[str]:
+    """Return `STANDING_HINT` if a moved occurrence has yet to get the member's automatic In."""
+    has_pending_in = any(
+        item.change.kind is ChangeKind.MOVED
+        and not item.change.current.has_opened
+        and item.get_standing_answer(member) is StandingChoice.IN
+        for item in items
+    )
+    return [STANDING_HINT] if has_pending_in else []
 
 
 def list_member_changes(context: NoticeContext, member: Recipient) -> list[AnnouncedChange]:
@@ -155,7 +179,8 @@ def list_member_changes(context: NoticeContext, member: Recipient) -> list[Annou
         for item in load_changes(context)
         if item.change.actor_ids != {member.user_id}
         and item.change.concerns_member(
-            item.answer_by_user_id.get(member.user_id),
+            item.get_answer(member),
+            item.get_standing_answer(member),
             is_muted=member.is_muted,
             is_read_only=member.is_read_only,
         )
@@ -169,9 +194,11 @@ def can_request_revised_rsvp(
     occurrence, change = item.occurrence, item.change
     if occurrence is None or member.is_read_only or not is_accepting_rsvps(occurrence, context.now):
         return False
-    is_away = item.source_by_user_id.get(member.user_id) is RsvpSource.AWAY
+    rsvp = item.rsvp_by_user_id.get(member.user_id)
+    is_away = rsvp is not None and rsvp.source is RsvpSource.AWAY
+    is_substitute = item.get_standing_answer(member) is StandingChoice.IF_NEEDED
     needs_substitutes = is_short(occurrence, context.now) and occurrence.request_time <= context.now
-    if is_away or (member.user_id in item.substitute_ids and not needs_substitutes):
+    if is_away or (is_substitute and not needs_substitutes):
         return False
     # After a revision that is still unannounced, the buttons would not match the message's text.
     is_outdated = occurrence.time_and_venue.differs_from(change.current.time_and_venue)
@@ -181,7 +208,7 @@ def can_request_revised_rsvp(
         convert_to_local(snapshot.time_and_venue.starts_at, context.group.time_zone).date()
         for snapshot in (change.previous, change.current)
     )
-    answer = item.answer_by_user_id.get(member.user_id)
+    answer = item.get_answer(member)
     return answer is None or (answer is Answer.OUT and previous_day != current_day)
 
 
@@ -189,7 +216,7 @@ def can_offer_out(context: NoticeContext, member: Recipient, item: AnnouncedChan
     """A member whose In is retained through a move or a restoration may no longer be free."""
     return (
         item.change.kind in REPEATS_ANSWER_KINDS
-        and item.answer_by_user_id.get(member.user_id) is Answer.IN
+        and item.get_answer(member) is Answer.IN
         and item.occurrence is not None
         and is_accepting_rsvps(item.occurrence, context.now)
     )
@@ -216,21 +243,23 @@ def load_announced_change(
 ) -> AnnouncedChange:
     user_ids = [member.user_id for member in context.members]
     rsvps = db.session.execute(
-        select(Rsvp.user_id, Rsvp.answer, Rsvp.source).where(
+        select(Rsvp.user_id, Rsvp.answer, Rsvp.source, Rsvp.waitlist_position).where(
             Rsvp.occurrence_id == change.occurrence_id, build_id_condition(Rsvp.user_id, user_ids)
         )
     ).all()
-    substitute_ids = db.session.scalars(
-        select(StandingAnswer.user_id)
-        .filter_by(series_id=occurrence and occurrence.series_id, answer=StandingChoice.IF_NEEDED)
+    standing_answers = db.session.execute(
+        select(StandingAnswer.user_id, StandingAnswer.answer)
+        .filter_by(series_id=occurrence and occurrence.series_id)
         .where(build_id_condition(StandingAnswer.user_id, user_ids))
-    )
+    ).all()
     return AnnouncedChange(
         change,
         occurrence,
-        answer_by_user_id={rsvp.user_id: rsvp.answer for rsvp in rsvps},
-        source_by_user_id={rsvp.user_id: rsvp.source for rsvp in rsvps},
-        substitute_ids=set(substitute_ids),
+        rsvp_by_user_id={
+            row.user_id: StoredAnswer(row.answer, row.source, row.waitlist_position)
+            for row in rsvps
+        },
+        standing_answer_by_user_id=dict(standing_answers),
     )
 
 

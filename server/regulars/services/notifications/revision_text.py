@@ -2,8 +2,14 @@
 
 from collections.abc import Sequence
 
-from regulars.domain.date_labels import format_date, format_move, format_time_and_venue
+from regulars.domain.date_labels import (
+    format_date,
+    format_move,
+    format_time_and_venue,
+    format_zoned_time_and_venue,
+)
 from regulars.domain.date_styles import DateStyle
+from regulars.domain.enums import Answer, RsvpSource
 from regulars.domain.revisions import ChangeKind, OccurrenceChange
 
 HEADING_BY_KIND: dict[ChangeKind | None, str] = {
@@ -36,6 +42,17 @@ def format_row_label(change: OccurrenceChange, style: DateStyle) -> str:
     return f"{format_heading([change])}: {format_label(change, style)}"
 
 
+def describe_answer(answer: Answer, source: RsvpSource, waitlist_position: int | None) -> str:
+    """State the recipient's answer, which a move or a restoration retained or gave."""
+    if waitlist_position is not None:
+        return f"You’re number {waitlist_position} on the waitlist."
+    if source is RsvpSource.STANDING:
+        return "We answered In for you automatically."
+    if source is RsvpSource.AWAY:
+        return "You’re down as out, because you’re away then."
+    return "You’re still in." if answer is Answer.IN else "You’re still down as out."
+
+
 def describe_change(change: OccurrenceChange, style: DateStyle) -> str:
     previous, current = change.previous, change.current
     if change.kind is ChangeKind.CANCELLED:
@@ -44,9 +61,11 @@ def describe_change(change: OccurrenceChange, style: DateStyle) -> str:
     lines = []
     if change.kind is ChangeKind.RESTORED:
         lines.append("No longer cancelled.")
-    if change.kind is ChangeKind.EDITED:
+    if change.kind is ChangeKind.EDITED and not change.has_new_time_zone:
         lines.append("The details changed.")
-    if change.has_new_time_or_venue:
+    if change.has_new_time_zone:
+        lines.append(describe_time_zone_change(change, style))
+    elif change.has_new_time_or_venue:
         lines.append(format_move(previous.time_and_venue, current.time_and_venue, style))
     else:
         lines.append(f"It’s {format_time_and_venue(current.time_and_venue, style)}.")
@@ -66,3 +85,12 @@ def describe_change(change: OccurrenceChange, style: DateStyle) -> str:
     if current.note and current.note != previous.note:
         lines.append(f"Note: {current.note}")
     return "\n".join(lines)
+
+
+def describe_time_zone_change(change: OccurrenceChange, style: DateStyle) -> str:
+    """The previous time is in the previous zone, as members last read it."""
+    previous_label, current_label = (
+        format_zoned_time_and_venue(snapshot.time_and_venue, snapshot.time_zone, style)
+        for snapshot in (change.previous, change.current)
+    )
+    return f"The group’s time zone changed.\nWas: {previous_label}\nNow: {current_label}"

@@ -22,6 +22,7 @@ def build_snapshot(occurrence: Occurrence) -> OccurrenceSnapshot:
     return OccurrenceSnapshot(
         title=occurrence.title,
         time_and_venue=occurrence.time_and_venue,
+        time_zone=db.session.get_one(Group, occurrence.group_id).time_zone,
         venue_address=occurrence.venue_address,
         arrival_notes=occurrence.arrival_notes,
         threshold=occurrence.threshold,

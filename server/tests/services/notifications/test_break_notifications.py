@@ -197,3 +197,14 @@ def test_undo_message_lets_a_member_who_is_in_answer_out(
     browser.post(find_path(message, r"/rsvp/\S+/out"))
 
     assert series.get_occurrence("01-19")["rosterCount"] == 0
+
+
+def test_undo_push_states_an_automatic_answer(
+    member, series, breaks, announced_break, register_device, flush_emails, push_sender
+):
+    put_standing_answer(register_device(member), series, "in")
+
+    breaks.undo_break(announced_break)
+
+    flush_emails()
+    assert push_sender.pushes[-1].payload.body.endswith("We answered In for you automatically.")

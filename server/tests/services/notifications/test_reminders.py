@@ -1,4 +1,4 @@
-from regulars.domain.enums import Answer
+from regulars.domain.enums import Answer, Role
 from regulars.tasks.schedules import process_due_occurrences
 from tests.support.builders import build_occurrence_body
 from tests.support.clients import put_rsvp
@@ -157,3 +157,13 @@ def test_read_only_member_gets_no_rsvp_requests(
     run_worker()
 
     assert smtp_server.list_messages() == []
+
+
+def test_read_only_admin_gets_no_shortfall_warning(
+    builder, group, open_rsvp, advance_to_reminder_time, flush_emails
+):
+    lapsed_admin = builder.create_lapsed_member(group, Role.ADMIN)
+
+    advance_to_reminder_time(open_rsvp(threshold=4))
+
+    assert flush_emails(lapsed_admin) == []

@@ -50,6 +50,18 @@ def test_answers_of_one_hour_share_a_digest(
     assert "In: Ana, Mia\nOut: Leo" in get_body(message).replace("\r", "")
 
 
+def test_digest_puts_a_single_list_of_names_on_its_own_line(
+    digest_recipient, member_client, open_occurrence, clock, run_worker, smtp_server
+):
+    put_rsvp(member_client, open_occurrence, answer="out")
+
+    clock.advance(minutes=61)
+    run_worker()
+
+    [message] = smtp_server.list_messages()
+    assert "\nOut: " in get_body(message)
+
+
 def test_digest_omits_the_recipients_own_answer(
     digest_recipient, admin_client, member_client, open_occurrence, clock, run_worker, smtp_server
 ):

@@ -9,6 +9,7 @@ from regulars.tasks.schedules import process_due_occurrences
 from tests.support.chat import send_message
 from tests.support.series import SeriesClient
 from tests.support.smtp_server import find_path, get_body
+from tests.support.standing_answers import put_standing_answer
 
 THURSDAY = "2027-01-14"
 
@@ -81,6 +82,74 @@ def test_each_moved_date_that_the_member_is_in_has_its_own_out_link(
     browser.post(second_path)
 
     assert [series.get_occurrence(day)["rosterCount"] for day in ("01-14", "01-21")] == [1, 0]
+
+
+@pytest.mark.parametrize(
+    ("answer", "expected_text"), [("in", "You’re still in."), ("out", "You’re still down as out.")]
+)
+def test_move_states_the_retained_answer(member, series, flush_emails, answer, expected_text):
+    series.record_answer("01-12", answer)
+
+    series.edit_occurrence("01-12", startLocal="20:00")
+
+    assert expected_text in get_body(flush_emails(member)[-1])
+
+
+def test_move_tells_a_waiting_member_their_position(
+    member, admin_client, create_series, flush_emails
+):
+    series = create_series(capacity=1)
+    admin_client.put(f"/occurrences/{series.get_id('01-12')}/rsvp", json={"answer": "in"})
+    series.record_answer("01-12")
+
+    series.edit_occurrence("01-12", startLocal="20:00")
+
+    assert "You’re number 1 on the waitlist." in get_body(flush_emails(member)[-1])
+
+
+@pytest.mark.parametrize(
+    ("standing_answer", "expected"), [("in", ["Moved"]), ("ask", []), ("if_needed", [])]
+)
+def test_only_always_in_is_told_that_unopened_dates_moved(
+    member, member_client, series, flush_headings, standing_answer, expected
+):
+    put_standing_answer(member_client, series, standing_answer)
+
+    series.save_edit(anchorDate="2027-01-28", fromOccurrenceId=series.get_id("01-26"))
+
+    assert flush_headings(member) == expected
+
+
+def test_move_of_an_unopened_date_names_always_in(member, member_client, series, flush_emails):
+    put_standing_answer(member_client, series, "in")
+
+    series.edit_occurrence("01-26", localDate="2027-01-28")
+
+    assert "Your usual answer is still Always in." in get_body(flush_emails(member)[-1])
+
+
+def test_new_time_zone_states_the_previous_time_in_its_own_zone(member, series, flush_emails):
+    series.set_time_zone("Europe/Madrid")
+
+    body = get_body(flush_emails(member)[-1])
+
+    assert re.search(r"Was: Tue 12 Jan, 19:00–20:30 GMT.*\nNow: Tue 12 Jan, 19:00–20:30 CET", body)
+
+
+def test_new_time_zone_states_the_new_time_of_an_answered_date(member, series, flush_emails):
+    series.record_answer("01-12")
+
+    series.set_time_zone("Europe/Madrid")
+
+    assert "Now: Tue 12 Jan, 20:00–21:30 CET" in get_body(flush_emails(member)[-1])
+
+
+def test_time_zone_with_the_same_offset_sends_nothing(series, flush_emails):
+    series.record_answer("01-12")
+
+    series.set_time_zone("Europe/Lisbon")
+
+    assert flush_emails() == []
 
 
 def test_removed_invited_date_is_announced_as_cancelled(member, series, flush_emails):

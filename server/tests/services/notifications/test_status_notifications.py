@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.clients import put_rsvp
+from tests.support.smtp_server import get_body
 
 
 @pytest.fixture
@@ -118,3 +119,15 @@ def test_promotion_by_removing_own_guests_is_not_announced(
     put_rsvp(member_client, occurrence, answer="in", guests=0)
 
     assert list_headings(member) == []
+
+
+def test_confirmation_tells_a_waiting_member_their_position(
+    builder, group, member, admin_client, member_client, flush_emails
+):
+    occurrence = builder.create_occurrence(group, threshold=1, capacity=1)
+    put_rsvp(admin_client, occurrence, answer="in")
+    put_rsvp(member_client, occurrence, answer="in")
+
+    [message] = flush_emails(member)
+
+    assert "You’re number 1 on the waitlist." in get_body(message)
