@@ -45,6 +45,12 @@ def test_admin_receives_the_attendance_rate(builder, group, admin_client, member
     assert view["attendanceRate"] == {"attendedCount": 2, "occurrenceCount": 3}
 
 
+def test_read_only_member_is_unreachable(builder, group, admin_client):
+    lapsed_member = builder.create_lapsed_member(group)
+
+    assert get_member(admin_client, group, lapsed_member)["isUnreachable"] is True
+
+
 @pytest.mark.parametrize("is_email_verified", [True, False])
 def test_member_without_a_device_is_unreachable_until_verified(
     builder, group, admin_client, is_email_verified
