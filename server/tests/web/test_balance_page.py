@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.costs import charge_members, get_balances, put_cost_settings, record_payment
+from tests.support.costs import (
+    charge_members,
+    get_balance_path,
+    get_balances,
+    put_cost_settings,
+    record_payment,
+)
 
 
 @pytest.fixture
@@ -25,6 +31,16 @@ def test_page_shows_the_balance_and_its_lines(member_browser, balance_path):
 
     assert member_browser.heading == "You owe £5.50"
     assert "Five-a-side Sat 9 Jan £5.50" in member_browser.text
+
+
+def test_corrected_payment_states_its_real_amount(
+    group, admin_client, member, member_browser, balance_path
+):
+    payment = record_payment(admin_client, group, member, 550).json["items"][0]
+    path = f"{get_balance_path(group, member)}/payments/{payment['id']}/corrections"
+    admin_client.post(path, json={"amountMinor": 500})
+
+    assert "corrected to £5.00" in member_browser.visit(balance_path).text
 
 
 def test_instructions_stay_text(group, admin_client, member_browser, balance_path):

@@ -11,6 +11,7 @@
     "No-show" if entry.is_no_show,
     entry.guests | format_count("guest") if entry.guests,
     "by " ~ entry.recorded_by_name if entry.recorded_by_name,
+    "corrected to " ~ amount(entry.paid_minor) if entry.paid_minor not in (none, -entry.amount_minor),
   ] %}
   <li class="list-row">
     <span class="grow">
