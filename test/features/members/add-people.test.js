@@ -130,6 +130,20 @@ test('repeats a failed import with the same idempotency key', async () => {
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
+test('offers no retry once the preview shows that a failed import was saved', async () => {
+  const previews = [[INVITEE], [SKIPPED]];
+  const getPreview = () => ({ items: previews[0], remainingInvitationCount: 500 });
+  await renderScreen({ handlers: { [PREVIEW_ROUTE]: getPreview, [IMPORT_ROUTE]: NETWORK_ERROR } });
+  await pasteList();
+  await pressButton('Add 1 person');
+
+  previews.shift();
+  await pasteList('the same people');
+
+  expect(await screen.findByText(SKIPPED.message)).toBeOnTheScreen();
+  expect(screen.queryByText(/try again/)).not.toBeOnTheScreen();
+});
+
 test.each([
   ['an unverified admin', { user: { isEmailVerified: false } }, /Confirm your own email/],
   ['an admin at the daily limit', { limit: 0 }, /used today’s invitations/],

@@ -108,7 +108,8 @@ function AddPeopleForm({ group, header }) {
       />
       <KeyboardStickyView offset={{ opened: bottomInset - GUTTER }}>
         <ScreenFooter>
-          {memberImport.isError && (
+          {/* After a lost response, the preview shows the rows as added, with none to retry. */}
+          {memberImport.isError && count > 0 && (
             <Banner tone="danger" message={getErrorMessage(memberImport.error)} />
           )}
           <Button
