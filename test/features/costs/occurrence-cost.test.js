@@ -17,7 +17,11 @@ const PAST = { role: 'admin', status: 'completed', costMinor: 6000, chargedCount
 test.each([
   [{ rosterCount: 12 }, '£5.00 each', '£60.00 between 12 so far'],
   [{ rosterCount: 9, threshold: 9 }, 'About £6.67 each', '£60.00 between 9 so far'],
-  [{ rosterCount: 1, threshold: 10 }, '£60.00 each', '£60.00 for 1 person so far. £6.00 each with 10'],
+  [
+    { rosterCount: 1, threshold: 10 },
+    '£60.00 each',
+    '£60.00 for 1 person so far. £6.00 each with 10',
+  ],
   [
     { rosterCount: 6, threshold: 10, status: 'completed' },
     '£10.00 each',
