@@ -35,7 +35,7 @@ from regulars.services.occurrences.member_answers import (
     lock_future_occurrences,
     update_member_answers,
 )
-from regulars.services.outbox import enqueue_event
+from regulars.services.outbox import enqueue_events
 
 OFFER_STREAK_LENGTH = 3
 RESET_NO_SHOW_COUNT = 2
@@ -113,16 +113,17 @@ def reset_after_no_shows(occurrence: Occurrence) -> None:
         .values(answer=StandingChoice.ASK, updated_at=now)
         .returning(StandingAnswer.user_id)
     )
-    for user_id in reset_user_ids.all():
-        enqueue_event(
-            OutboxKind.STANDING_ANSWER_RESET,
-            f"{occurrence.series_id}:{user_id}:{now.isoformat()}",
-            payload={
+    enqueue_events(
+        OutboxKind.STANDING_ANSWER_RESET,
+        {
+            f"{occurrence.series_id}:{user_id}:{now.isoformat()}": {
                 "group_id": str(occurrence.group_id),
                 "series_id": str(occurrence.series_id),
                 "user_id": str(user_id),
-            },
-        )
+            }
+            for user_id in reset_user_ids.all()
+        },
+    )
 
 
 def list_automatic_in_answers(user_id: UUID, group_id: UUID) -> list[tuple[Occurrence, Rsvp]]:

@@ -84,6 +84,23 @@ def test_two_no_shows_in_a_row_return_to_ask(
     assert get_standing_answer(member_client, group) == expected
 
 
+def test_resets_are_enqueued_in_one_statement(
+    builder, create_client, series, group, admin_client, advance_clock_to, record_queries
+):
+    users = [builder.create_member(group) for _ in range(3)]
+    for user in users:
+        put_standing_answer(create_client(user), series, "in")
+    records = [{"userId": str(user.id), "attended": False} for user in users]
+    paths = [f"/occurrences/{series.get_id(day)}/attendance" for day in DAYS[:2]]
+
+    for day, path in zip(DAYS, paths, strict=False):
+        advance_clock_to(f"{day} 22:00")
+        with record_queries() as statements:
+            admin_client.put(path, json={"records": records})
+
+    assert sum("INSERT INTO outbox_events" in statement for statement in statements) == 1
+
+
 def test_occurrence_that_was_not_held_is_not_a_no_show(
     mark_weeks, admin_client, member_client, group
 ):
