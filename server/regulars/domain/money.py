@@ -4,7 +4,7 @@ import re
 import unicodedata
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
-from functools import cache
+from functools import cache, cached_property
 
 from babel import Locale, UnknownLocaleError
 from babel.core import get_global
@@ -27,24 +27,28 @@ class Currency:
     # The number of decimals: 0 for JPY, 2 for GBP, 3 for KWD.
     digits: int
     symbol: str
-    # The symbol in the currency's own country: "$" for CAD, whose `symbol` is "CA$".
-    local_symbol: str
+
+    @cached_property
+    def local_symbol(self) -> str:
+        """The symbol in the currency's own country: "$" for CAD, whose `symbol` is "CA$".
+
+        Babel retains each locale that it loads, which for all currencies would take 68 MB.
+        """
+        try:
+            # An ISO 4217 code starts with its country's code, unless several countries share it.
+            symbol = Locale.parse(f"und_{self.code[:2]}").currency_symbols.get(self.code)
+        except UnknownLocaleError:
+            symbol = None
+        return unicodedata.normalize("NFKC", symbol or self.symbol)
 
 
 @cache
 def build_currency(code: str, digits: int | None = None) -> Currency:
     """`digits` defaults to CLDR's current value."""
-    symbol = get_currency_symbol(code, "en")
-    try:
-        # An ISO 4217 code starts with its country's code, unless several countries share it.
-        local_symbol = Locale.parse(f"und_{code[:2]}").currency_symbols.get(code, symbol)
-    except UnknownLocaleError:
-        local_symbol = symbol
     return Currency(
         code=code,
         digits=get_currency_precision(code) if digits is None else digits,
-        symbol=symbol,
-        local_symbol=unicodedata.normalize("NFKC", local_symbol),
+        symbol=get_currency_symbol(code, "en"),
     )
 
 

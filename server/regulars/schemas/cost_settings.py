@@ -5,7 +5,7 @@ from pydantic import AfterValidator, Field
 from regulars.schemas.base import Schema
 from regulars.schemas.edits import EditInput
 from regulars.schemas.fields import Text
-from regulars.schemas.money import CostInput, CurrencyView
+from regulars.schemas.money import CostInput
 
 
 class OccurrenceCostInput(CostInput, EditInput):
@@ -20,7 +20,9 @@ class CostSettingsInput(EditInput):
     charges_no_shows: bool = False
 
 
-class CurrencyOption(CurrencyView):
+class CurrencyOption(Schema):
+    code: str = Field(description="ISO 4217.")
+    symbol: str
     name: str
 
 

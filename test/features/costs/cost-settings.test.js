@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, GROUP_ID, POUND, pressButton, renderApp } from '../../support';
+import { fillField, GROUP_ID, pressButton, renderApp } from '../../support';
 import { pressControl } from '../series/support';
 
 const SAVE_ROUTE = 'PUT /groups/{id}/cost-settings';
@@ -14,8 +14,8 @@ function renderSettings(overrides) {
     isCurrencyLocked: false,
     isReadOnly: false,
     currencies: [
-      { ...POUND, name: 'British Pound' },
-      { code: 'EUR', digits: 2, symbol: '€', localSymbol: '€', name: 'Euro' },
+      { code: 'GBP', symbol: '£', name: 'British Pound' },
+      { code: 'EUR', symbol: '€', name: 'Euro' },
     ],
     ...overrides,
   };

@@ -22,7 +22,11 @@ def build_cost_settings(access: GroupAccess) -> CostSettingsView:
     group = access.group
     other_currencies = map(build_currency, list_currency_codes() - {group.currency_code})
     options = [
-        CurrencyOption(**vars(currency), name=get_currency_name(currency.code, locale="en"))
+        CurrencyOption(
+            code=currency.code,
+            symbol=currency.symbol,
+            name=get_currency_name(currency.code, locale="en"),
+        )
         for currency in (group.currency, *other_currencies)
     ]
     return CostSettingsView(

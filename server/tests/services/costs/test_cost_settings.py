@@ -52,6 +52,12 @@ def test_new_currency_keeps_the_face_value_of_costs(group, admin_client, series_
     assert list_costs() == [(60, "total")] * 3
 
 
+def test_currency_options_omit_the_local_symbol_that_needs_a_locale_each(group, admin_client):
+    settings = admin_client.get(f"/groups/{group.id}/cost-settings").json
+
+    assert {"code": "CAD", "symbol": "CA$", "name": "Canadian Dollar"} in settings["currencies"]
+
+
 def test_currency_is_locked_by_an_entry(group, admin_client, member, charge):
     charge([member], 500)
 
