@@ -132,6 +132,13 @@ class OccurrenceChange:
         is_imminent = starts_at - URGENT_LEAD_TIME <= now < self.ends_at
         return is_imminent and self.kind not in (None, ChangeKind.EDITED)
 
+    def affects_pending_in(self, standing_answer: StandingChoice) -> bool:
+        """Always in gets no invitation that would show a new time, venue or cost before its In."""
+        if standing_answer is not StandingChoice.IN or self.previous.has_opened:
+            return False
+        has_new_cost = self.previous.cost_label != self.current.cost_label
+        return self.kind is ChangeKind.MOVED or (self.kind is ChangeKind.EDITED and has_new_cost)
+
     def concerns_member(
         self,
         answer: Answer | None,
@@ -142,10 +149,11 @@ class OccurrenceChange:
     ) -> bool:
         if is_muted:
             return self.kind is not None and answer is Answer.IN
+        if self.affects_pending_in(standing_answer) and not is_read_only:
+            return True
         if self.kind is ChangeKind.EDITED:
             return answer is Answer.IN or is_threshold_crossed(self.previous, self.current)
         if self.kind is ChangeKind.MOVED:
-            # A member on Always in gets no invitation that would show them the new values.
-            expects_previous = self.previous.has_opened or standing_answer is StandingChoice.IN
-            return (expects_previous and not is_read_only) or answer is not None
+            was_invited = self.previous.has_opened and not is_read_only
+            return was_invited or answer is not None
         return self.kind is not None

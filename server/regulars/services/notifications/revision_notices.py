@@ -163,12 +163,9 @@ def describe_member_answer(context: NoticeContext, member: Recipient, item: Anno
 
 
 def list_standing_hints(member: Recipient, items: Sequence[AnnouncedChange]) -> list[str]:
-    """Return `STANDING_HINT` if a moved occurrence has yet to get the member's automatic In."""
+    """Return `STANDING_HINT` if a change affects an automatic In that is still to come."""
     has_pending_in = any(
-        item.change.kind is ChangeKind.MOVED
-        and not item.change.current.has_opened
-        and item.get_standing_answer(member) is StandingChoice.IN
-        for item in items
+        item.change.affects_pending_in(item.get_standing_answer(member)) for item in items
     )
     return [STANDING_HINT] if has_pending_in else []
 

@@ -120,6 +120,20 @@ def test_only_always_in_is_told_that_unopened_dates_moved(
     assert flush_headings(member) == expected
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [({"costMinor": 6000, "costMode": "total"}, ["Changed"]), ({"note": "Bring bibs"}, [])],
+)
+def test_always_in_is_told_of_a_new_cost_but_not_of_a_note_on_an_unopened_date(
+    member, member_client, series, flush_headings, fields, expected
+):
+    put_standing_answer(member_client, series, "in")
+
+    series.edit_occurrence("01-26", **fields)
+
+    assert flush_headings(member) == expected
+
+
 def test_move_of_an_unopened_date_names_always_in(member, member_client, series, flush_emails):
     put_standing_answer(member_client, series, "in")
 
