@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.spreadsheets import Cell
@@ -54,17 +54,20 @@ def generate_rows(group: Group) -> Iterator[list[Cell]]:
 def load_entry_cells(group_id: UUID, occurrence_ids: list[UUID]) -> list[list[list[Cell]]]:
     """Return, for each occurrence, the Member, Guests and Attendance cells, ordered by name."""
     entries = build_sheet_entries(*occurrence_ids)
+    # Grouping by user makes PostgreSQL look up and sort each name once a batch.
     rows = db.session.connection().execute(
         select(
-            build_index_column(occurrence_ids, entries.c.occurrence_id),
             build_member_name_column(group_id),
-            entries.c.guests,
-            entries.c.attended,
+            func.array_agg(build_index_column(occurrence_ids, entries.c.occurrence_id)),
+            func.array_agg(entries.c.guests),
+            func.array_agg(entries.c.attended),
         )
         .join_from(entries, User, User.id == entries.c.user_id)
+        .group_by(User.id)
         .order_by(*build_name_order(group_id))
     )
     sheets: list[list[list[Cell]]] = [[] for _ in occurrence_ids]
-    for index, display_name, guests, attended in rows.all():
-        sheets[index].append([display_name, guests, ATTENDANCE_LABELS[attended]])
+    for display_name, *columns in rows.all():
+        for index, guests, attended in zip(*columns, strict=True):
+            sheets[index].append([display_name, guests, ATTENDANCE_LABELS[attended]])
     return sheets
