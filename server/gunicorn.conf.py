@@ -95,6 +95,8 @@ worker_connections = (
 # Longer than a proxy's usual idle timeout of 60 s. With the default of 2 s, a worker can close a
 # connection just as a request is sent on it.
 keepalive = 75
+# `ProxyFix` alone reads the forwarded headers, as TRUSTED_PROXY_COUNT allows.
+forwarded_allow_ips = ""
 # After SIGTERM, the master kills the workers that have not exited by then.
 graceful_timeout = 4
 

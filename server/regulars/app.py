@@ -1,13 +1,14 @@
 """The application factory."""
 
+from collections.abc import Callable
 from pkgutil import resolve_name
+from typing import Any
 
 from apiflask import APIFlask
 from flask import Flask, Response, current_app, request
 from flask_mail import Mail
 from sqlalchemy import make_url
 from sqlalchemy.exc import SQLAlchemyError
-from sqlalchemy.util import immutabledict
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from regulars.adapters import Adapters
@@ -16,14 +17,14 @@ from regulars.api.requests import buffer_request_body
 from regulars.domain.limits import MAX_JSON_BODY_BYTES
 from regulars.logs import register_request_log
 from regulars.models import db
+from regulars.models.autocommit import SAFE_METHODS, register_autocommit
 from regulars.models.cursor import MinimalDescriptionCursor
-from regulars.rate_limits import limiter
+from regulars.rate_limits import register_rate_limits
 from regulars.services.transaction import commit
 from regulars.settings import Settings
 from regulars.sockets import register_sockets
 from regulars.web import register_web
 
-SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
 DATABASE_CONNECTION_OPTIONS = {
     "connect_timeout": 5,
     "cursor_factory": MinimalDescriptionCursor,
@@ -37,9 +38,15 @@ DATABASE_CONNECTION_OPTIONS = {
 }
 
 
+class SynchronousFlask(APIFlask):
+    def ensure_sync(self, func: Callable[..., Any]) -> Callable[..., Any]:
+        """No route or hook is a coroutine, and Flask would inspect each one in each request."""
+        return func
+
+
 def create_app(settings: Settings, adapters: Adapters, *, is_web_only: bool = False) -> Flask:
     """`is_web_only` omits the tasks and the commands, whose imports would take 14 MB a worker."""
-    app = APIFlask("regulars", spec_path=None, docs_path=None, static_folder=None)  # type: ignore[arg-type]
+    app = SynchronousFlask("regulars", spec_path=None, docs_path=None, static_folder=None)  # type: ignore[arg-type]
     app.config.update(
         SECRET_KEY=settings.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
@@ -66,7 +73,8 @@ def create_app(settings: Settings, adapters: Adapters, *, is_web_only: bool = Fa
     register_request_log(app)
     app.before_request(buffer_request_body)
     db.init_app(app)
-    limiter.init_app(app)
+    register_autocommit(app)
+    register_rate_limits(app)
     Mail(app)
     register_api(app)
     register_web(app, settings)
@@ -74,22 +82,11 @@ def create_app(settings: Settings, adapters: Adapters, *, is_web_only: bool = Fa
     if not is_web_only:
         resolve_name("regulars.tasks:register_tasks")(app, settings)
         resolve_name("regulars.cli:register_commands")(app)
-    app.before_request(use_autocommit_for_reads)
     app.after_request(commit_successful_request)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
     return app
-
-
-def use_autocommit_for_reads() -> None:
-    """A safe request writes nothing, and READ COMMITTED gives each statement its own snapshot.
-
-    A transaction would only add two round trips, and its ROLLBACK would make psycopg discard the
-    connection's prepared statements.
-    """
-    if request.method in SAFE_METHODS:
-        db.session().execution_options = immutabledict(isolation_level="AUTOCOMMIT")
 
 
 def commit_successful_request(response: Response) -> Response:

@@ -6,7 +6,8 @@ import sys
 from time import perf_counter
 
 from flask import Flask, Response, g, request
-from pythonjsonlogger.json import JsonFormatter
+from pydantic_core import to_json
+from pythonjsonlogger.core import BaseJsonFormatter
 
 # Tracebacks and other libraries' messages can quote a URL or a database row.
 SENSITIVE_PATTERN = re.compile(
@@ -23,11 +24,16 @@ SENSITIVE_PATTERN = re.compile(
 request_logger = logging.getLogger("regulars.requests")
 
 
-class RedactingFormatter(JsonFormatter):
+class RedactingFormatter(BaseJsonFormatter):
     def process_log_record(self, log_data: dict[str, object]) -> dict[str, object]:
         for key in log_data.keys() & {"message", "exc_info"}:
-            log_data[key] = SENSITIVE_PATTERN.sub("[redacted]", str(log_data[key]))
+            # JSON in UTF-8 cannot hold a lone surrogate.
+            text = str(log_data[key]).encode(errors="backslashreplace").decode()
+            log_data[key] = SENSITIVE_PATTERN.sub("[redacted]", text)
         return log_data
+
+    def jsonify_log_record(self, log_data: dict[str, object]) -> str:
+        return to_json(log_data, fallback=str).decode()
 
 
 def configure_logging(level: str) -> None:
@@ -36,6 +42,8 @@ def configure_logging(level: str) -> None:
         RedactingFormatter(["levelname", "name", "process", "message"], timestamp=True)
     )
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    # The format has neither field, so records need not collect them.
+    logging.logThreads = logging.logMultiprocessing = False
     # At INFO, Celery reports every poll.
     logging.getLogger("celery").setLevel(logging.WARNING)
     gunicorn_logger = logging.getLogger("gunicorn.error")

@@ -2,7 +2,7 @@
 
 from functools import partial
 
-from flask import Response
+from flask import Flask, Response
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -35,6 +35,17 @@ limit_broadcasts = partial(
     deduct_when=lambda response: response.status_code == 201,
     error_message="You’ve sent 20 of these today, which is the limit. Try again tomorrow.",
 )
+
+
+def register_rate_limits(app: Flask) -> None:
+    """Every limit is a route's decorator, which does its own check.
+
+    The limiter's `before_request` function would search for application-wide limits in each
+    request, which takes 4% of a read's CPU time.
+    """
+    earlier_functions = list(app.before_request_funcs[None])
+    limiter.init_app(app)
+    app.before_request_funcs[None] = earlier_functions
 
 
 def is_refusal(response: Response) -> bool:

@@ -5,12 +5,14 @@ import secrets
 from contextlib import contextmanager
 from datetime import timedelta
 from threading import Thread, get_ident
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 from flask_migrate import upgrade
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import event, select, text
+from psycopg import Cursor
+from sqlalchemy import select, text
 from werkzeug.serving import make_server
 
 from regulars.adapters import Adapters
@@ -102,24 +104,24 @@ def load_rows(app):
 
 
 @pytest.fixture
-def record_queries(app):
+def record_queries():
     """Return a context manager that yields the SQL statements that this thread runs in it."""
-    with app.app_context():
-        engine = db.engine
 
     @contextmanager
     def record_statements():
         statements, thread_id = [], get_ident()
 
-        def append_statement(connection, cursor, statement, *details):
-            if get_ident() == thread_id:
-                statements.append(statement)
+        def wrap_method(method):
+            def record_and_execute(cursor, statement, *arguments, **options):
+                if get_ident() == thread_id:
+                    statements.append(statement)
+                return method(cursor, statement, *arguments, **options)
 
-        event.listen(engine, "before_cursor_execute", append_statement)
-        try:
+            return record_and_execute
+
+        methods = {name: wrap_method(getattr(Cursor, name)) for name in ("execute", "executemany")}
+        with patch.multiple(Cursor, **methods):
             yield statements
-        finally:
-            event.remove(engine, "before_cursor_execute", append_statement)
 
     return record_statements
 

@@ -26,6 +26,10 @@ def test_sensitive_value_is_redacted(message, expected):
     assert format_message(message) == expected
 
 
+def test_lone_surrogate_is_escaped():
+    assert format_message("name \ud83d") == "name \\ud83d"
+
+
 def test_request_is_logged_by_its_route_pattern(member_client, group, caplog):
     with caplog.at_level(logging.INFO, "regulars.requests"):
         member_client.get(f"/invitations/{group.invite_code}")

@@ -19,7 +19,7 @@ from regulars.models.chat import (
     Photo,
     Reaction,
 )
-from regulars.models.groups import IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
+from regulars.models.groups import ANY_GROUP_ID, IS_EARLIEST_MEMBERSHIP, Group, Membership, Removal
 from regulars.models.idempotency import StoredResponse
 from regulars.models.invitations import (
     ClaimLink,
@@ -56,6 +56,7 @@ from regulars.models.revisions import OccurrenceRevision, SeenRevision
 from regulars.models.standing_answers import AwayPeriod, StandingAnswer
 
 __all__ = [
+    "ANY_GROUP_ID",
     "IS_EARLIEST_MEMBERSHIP",
     "IS_UNREAD",
     "TEMPLATE_FIELDS",

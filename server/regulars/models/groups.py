@@ -1,7 +1,21 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Identity, Index, exists, tuple_
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    ForeignKey,
+    Identity,
+    Index,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    exists,
+    select,
+    tuple_,
+)
 from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -90,6 +104,11 @@ class Removal(Base):
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
     invite_code: Mapped[str]
 
+
+# The subquery hides the array's length from PostgreSQL, which would otherwise plan each execution.
+ANY_GROUP_ID = any_(
+    cast(select(bindparam("group_ids", type_=ARRAY(Uuid))).scalar_subquery(), ARRAY(Uuid))
+)
 
 _other_memberships = Membership.__table__.alias("other_memberships")
 

@@ -5,6 +5,7 @@ from sqlalchemy import (
     Index,
     SQLColumnExpression,
     UniqueConstraint,
+    and_,
     func,
     select,
     text,
@@ -36,13 +37,19 @@ class MemberName(Base):
 HAS_SUFFIX = text("member_names.suffix <> ''")
 
 
+def build_suffix_condition(
+    group_id: SQLColumnExpression[UUID] | UUID, user: type[User] = User
+) -> ColumnElement[bool]:
+    return and_(MemberName.group_id == group_id, MemberName.user_id == user.id, HAS_SUFFIX)
+
+
 def build_member_name_column(
     group_id: SQLColumnExpression[UUID] | UUID, user: type[User] = User
 ) -> ColumnElement[str]:
     """Return the name in `group_id` of the enclosing query's `user`, which may be an alias."""
     suffix = (
         select(MemberName.suffix)
-        .where(MemberName.group_id == group_id, MemberName.user_id == user.id, HAS_SUFFIX)
+        .where(build_suffix_condition(group_id, user))
         .correlate_except(MemberName)
     )
     return user.display_name + func.coalesce(suffix.scalar_subquery(), "")

@@ -14,7 +14,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from regulars.domain.enums import Answer, CostMode, Frequency, MonthlyMode, RsvpSource, Status
 from regulars.domain.limits import MAX_GUESTS
@@ -22,7 +22,6 @@ from regulars.domain.lineups import Lineup
 from regulars.domain.revisions import TimeAndVenue
 from regulars.domain.roster import compute_party_size
 from regulars.domain.shortfalls import compute_request_time
-from regulars.models.accounts import User
 from regulars.models.base import Base, GroupId, OccurrenceId, SessionId, UserId, UuidKey
 from regulars.models.lineups import LineupType
 
@@ -185,8 +184,6 @@ class Rsvp(Base):
     # When the current answer was first given. Null while that is `updated_at`.
     first_answered_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]
-
-    answered_by: Mapped[User | None] = relationship(foreign_keys=[answered_by_id], viewonly=True)
 
     @hybrid_property
     def is_on_roster(self) -> bool:

@@ -7,10 +7,11 @@ occurrence (by id), channel. Access is read after the lock, to reflect a concurr
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from enum import Flag, auto
-from typing import Any, cast
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from flask import g
+from sqlalchemy import bindparam, select
 
 from regulars.context import get_now
 from regulars.domain.enums import MessageKind, Role
@@ -29,6 +30,8 @@ from regulars.models import (
     db,
 )
 from regulars.models.accounts import IS_ACTIVE_SESSION
+from regulars.models.entity_queries import EntityQuery
+from regulars.models.prepared_queries import PreparedQuery, Statement
 
 
 class Permission(Flag):
@@ -78,50 +81,55 @@ SELECT_OCCURRENCE = (
     .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == Membership.user_id))
     .where(Occurrence.id == bindparam("occurrence_id"))
 )
-SELECT_ACCESS_BY_PARAMETER: dict[str, Select[*tuple[Any, ...]]] = {
+SELECT_ACCESS_BY_PARAMETER: dict[str, Statement] = {
     "occurrence_id": SELECT_OCCURRENCE,
     "group_id": SELECT_GROUP,
 }
-SELECT_ACCESS_AND_SESSION_BY_PARAMETER = {
-    name: statement.add_columns(Session)
-    .join(Session, Session.user_id == Membership.user_id)
-    .where(IS_ACTIVE_SESSION)
+ACCESS_QUERY_BY_PARAMETER = {
+    name: EntityQuery(statement) for name, statement in SELECT_ACCESS_BY_PARAMETER.items()
+}
+ACCESS_AND_SESSION_QUERY_BY_PARAMETER = {
+    name: EntityQuery(
+        statement.add_columns(Session, User)
+        .join(Session, Session.user_id == Membership.user_id)
+        .join(Session.user)
+        .where(IS_ACTIVE_SESSION)
+    )
     for name, statement in SELECT_ACCESS_BY_PARAMETER.items()
 }
 # key_share=True means FOR NO KEY UPDATE, which does not block inserts that reference the row.
 LOCK_GROUP = (
     select(Group.id).where(Group.id == bindparam("group_id")).with_for_update(key_share=True)
 )
-LOCK_OCCURRENCE = (
+LOCK_OCCURRENCE = PreparedQuery(
     select(Occurrence.id)
     .where(Occurrence.id == bindparam("occurrence_id"))
     .with_for_update(key_share=True)
+    .execution_options(autoflush=False)
 )
 
 
 def preload_access(
     user_id: UUID, session_id: UUID, target_ids: Mapping[str, UUID]
-) -> Session | None:
-    """Load an active session and the next `load_access_row` in one statement.
+) -> Sequence[Any] | None:
+    """Return snapshots of an active session and its user, and load the next `load_access_row`.
 
     None means that either is missing. The caller then loads each alone, to refuse with its error.
     """
-    for name, statement in SELECT_ACCESS_AND_SESSION_BY_PARAMETER.items():
+    for name, query in ACCESS_AND_SESSION_QUERY_BY_PARAMETER.items():
         if name in target_ids:
-            parameters = {"user_id": user_id, "session_id": session_id, "now": get_now()}
-            row = db.session.execute(statement, parameters | {name: target_ids[name]}).first()
+            parameters = {"user_id": user_id, "session_id": session_id, name: target_ids[name]}
+            row = query.load_snapshot(**parameters, now=get_now())
             if row is not None:
-                db.session.info[user_id, name, target_ids[name]] = row[:-1]
-                return cast(Session, row.Session)
+                g.access_row_by_key = {(user_id, name, target_ids[name]): row[:-2]}
+                return row[-2:]
     return None
 
 
 def load_access_row(user: User, name: str, target_id: UUID) -> Sequence[Any]:
     """`name` is a key of SELECT_ACCESS_BY_PARAMETER."""
-    row: Sequence[Any] | None = db.session.info.pop((user.id, name, target_id), None)
-    if row is None:
-        parameters = {"user_id": user.id, name: target_id}
-        row = db.session.execute(SELECT_ACCESS_BY_PARAMETER[name], parameters).first()
+    row: Sequence[Any] | None = g.get("access_row_by_key", {}).pop((user.id, name, target_id), None)
+    row = row or ACCESS_QUERY_BY_PARAMETER[name].load_first(user_id=user.id, **{name: target_id})
     if row is None:
         raise NotFoundError
     return row
@@ -153,7 +161,7 @@ def authorize_occurrence(
     user: User, occurrence_id: UUID, permission: Permission, *, lock: bool = False
 ) -> OccurrenceAccess:
     if lock:
-        db.session.connection().execute(LOCK_OCCURRENCE, {"occurrence_id": occurrence_id})
+        LOCK_OCCURRENCE.load_rows(occurrence_id=occurrence_id)
     group, role, is_earliest, occurrence, rsvp = load_access_row(
         user, "occurrence_id", occurrence_id
     )

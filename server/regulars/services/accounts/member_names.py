@@ -14,9 +14,12 @@ from sqlalchemy.orm import aliased
 from regulars.domain.member_names import choose_name_suffix, compute_name_key
 from regulars.models import MemberName, Membership, Rsvp, User, db
 from regulars.models.member_names import HAS_SUFFIX
+from regulars.models.prepared_queries import PreparedQuery
 
-SELECT_SUFFIXES = select(MemberName.user_id, MemberName.suffix).where(
-    MemberName.group_id == bindparam("group_id"), HAS_SUFFIX
+SUFFIX_QUERY = PreparedQuery(
+    select(MemberName.user_id, MemberName.suffix)
+    .where(MemberName.group_id == bindparam("group_id"), HAS_SUFFIX)
+    .execution_options(autoflush=False)
 )
 
 
@@ -29,14 +32,14 @@ class MemberNames:
 
     def get_admin_name(self, rsvp: Rsvp) -> str | None:
         """Return the name of the admin who answered for the member, if one did."""
-        admin = rsvp.answered_by if rsvp.is_answered_by_admin else None
+        admin_id = rsvp.answered_by_id if rsvp.is_answered_by_admin else None
+        admin = db.session.get(User, admin_id) if admin_id else None
         return self.get_name(admin) if admin else None
 
 
 def load_member_names(group_id: UUID) -> MemberNames:
     """Costs one query, which reads only the names that have a suffix, and flushes nothing."""
-    rows = db.session.connection().execute(SELECT_SUFFIXES, {"group_id": group_id})
-    return MemberNames(dict(rows.all()))
+    return MemberNames(dict(SUFFIX_QUERY.load_rows(group_id=group_id)))
 
 
 def load_placeholder_ids_by_name_key(group_id: UUID) -> dict[str, UUID]:

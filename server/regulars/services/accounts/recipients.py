@@ -2,8 +2,8 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime
-from typing import Any
+from datetime import date, datetime
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Row, and_, bindparam, exists, select
@@ -139,10 +139,18 @@ class Recipient:
         return self.accepts_push if channel is DeliveryChannel.PUSH else self.accepts_email
 
 
+class OccurrenceKey(NamedTuple):
+    """Selects the members' RSVPs, standing answers and away periods. The defaults select none."""
+
+    occurrence_id: UUID | None = None
+    series_id: UUID | None = None
+    local_date: date | None = None
+
+
 def load_recipients(
     group_id: UUID,
     notification_type: NotificationType,
-    occurrence_id: UUID | None,
+    occurrence_key: OccurrenceKey | None,
     user_ids: Collection[UUID] | None = None,
 ) -> list[Recipient]:
     """Return the members among `user_ids`, or all members if it is None."""
@@ -152,7 +160,7 @@ def load_recipients(
     rows = db.session.connection().execute(
         statement,
         {"group_id": group_id, "type": notification_type}
-        | build_occurrence_parameters(occurrence_id),
+        | (occurrence_key or OccurrenceKey())._asdict(),
     )
     recipients, now, can_send_push = [], get_now(), has_push_sender()
     for row in rows.all():
@@ -180,17 +188,9 @@ def load_recipients(
     return recipients
 
 
-def build_occurrence_parameters(occurrence_id: UUID | None) -> dict[str, Any]:
-    """Callers have loaded the occurrence and its group, so the session needs no query."""
-    if occurrence_id is None:
-        return {"occurrence_id": None, "series_id": None, "local_date": None}
-    occurrence = db.session.get_one(Occurrence, occurrence_id)
-    time_zone = db.session.get_one(Group, occurrence.group_id).time_zone
-    return {
-        "occurrence_id": occurrence_id,
-        "series_id": occurrence.series_id,
-        "local_date": convert_to_local(occurrence.starts_at, time_zone).date(),
-    }
+def build_occurrence_key(group: Group, occurrence: Occurrence) -> OccurrenceKey:
+    local_date = convert_to_local(occurrence.starts_at, group.time_zone).date()
+    return OccurrenceKey(occurrence.id, occurrence.series_id, local_date)
 
 
 def load_former_member(user_id: UUID, notification_type: NotificationType) -> list[Recipient]:

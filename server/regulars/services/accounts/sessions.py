@@ -7,11 +7,13 @@ from uuid import UUID
 
 import jwt
 from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.orm.attributes import set_committed_value
 
 from regulars.context import get_now, get_settings
 from regulars.domain.errors import UnauthenticatedError
 from regulars.models import LocationShare, Session, SocketConnection, User, db
 from regulars.models.accounts import IS_ACTIVE_SESSION
+from regulars.models.entity_queries import EntityQuery
 from regulars.services.accounts.location_share_deletion import delete_matching_shares
 from regulars.services.accounts.suspensions import check_not_suspended
 from regulars.services.authorization import preload_access
@@ -21,7 +23,7 @@ SESSION_LIFETIME = timedelta(days=365)
 JWT_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 4096
 
-SELECT_SESSION = select(Session).where(IS_ACTIVE_SESSION)
+SESSION_QUERY = EntityQuery(select(Session, User).join(Session.user).where(IS_ACTIVE_SESSION))
 
 
 def create_session(user: User) -> Session:
@@ -38,14 +40,20 @@ def encode_session_token(session: Session) -> str:
 
 
 def find_active_session(session_id: UUID) -> Session | None:
-    return db.session.scalar(SELECT_SESSION, {"session_id": session_id, "now": get_now()})
+    row = SESSION_QUERY.load_first(session_id=session_id, now=get_now())
+    return set_session_user(*row) if row else None
+
+
+def set_session_user(session: Session, user: User) -> Session:
+    set_committed_value(session, "user", user)
+    return session
 
 
 def authenticate_token(token: str | None, target_ids: Mapping[str, UUID] | None = None) -> Session:
     """`target_ids` name what a read will authorize next, which is then loaded with the session."""
     user_id, session_id = decode_session_token(token or "", get_settings().secret_key)
-    session = preload_access(user_id, session_id, target_ids) if target_ids else None
-    session = session or find_active_session(session_id)
+    row = preload_access(user_id, session_id, target_ids) if target_ids else None
+    session = set_session_user(*row) if row else find_active_session(session_id)
     # A suspension deletes the sessions, and the error must still name it as the cause.
     user = session.user if session else db.session.get(User, user_id)
     if user is not None:

@@ -7,23 +7,30 @@ gaps and become visible in order. It is the last lock taken: after user, group a
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from regulars.context import get_now
 from regulars.models import Channel, Message, db
 
+LOCK_CHANNEL = (
+    select(Channel)
+    .from_statement(
+        insert(Channel)
+        .values(group_id=bindparam("channel_id"))
+        .on_conflict_do_update(
+            index_elements=[Channel.group_id], set_={"group_id": Channel.group_id}
+        )
+        .returning(Channel)
+    )
+    .execution_options(populate_existing=True)
+)
+
 
 def lock_channel(group_id: UUID) -> Channel:
     """Lock the channel, creating it on first use."""
-    statement = (
-        insert(Channel)
-        .values(group_id=group_id)
-        .on_conflict_do_update(index_elements=[Channel.group_id], set_={"group_id": group_id})
-        .returning(Channel)
-        .execution_options(populate_existing=True)
-    )
-    return db.session.scalars(statement).one()
+    channel: Channel = db.session.scalars(LOCK_CHANNEL, {"channel_id": group_id}).one()
+    return channel
 
 
 def get_last_sequence(group_id: UUID) -> int:

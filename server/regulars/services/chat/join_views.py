@@ -16,7 +16,11 @@ MAX_NAME_COUNT = 3
 
 def load_new_members(messages: Sequence[Message], group_id: UUID) -> dict[UUID, NewMembersView]:
     """Return the views by message id, for those of `messages` that announce joins."""
-    message_ids = [message.id for message in messages if message.kind is MessageKind.STATUS]
+    message_ids = [
+        message.id
+        for message in messages
+        if message.kind is MessageKind.STATUS and message.occurrence_status is None
+    ]
     if not message_ids:
         return {}
     newest_first = aggregate_order_by(

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import literal, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from regulars.domain.local_time import convert_to_local
@@ -34,16 +34,25 @@ SELECT_MESSAGES = select(Message).options(
     joinedload(Message.occurrence),
     joinedload(Message.reply_to).joinedload(Message.sender),
 )
+SELECT_BLOCKER_SOCKET_IDS = (
+    select(SocketConnection.socket_id)
+    .join(Block, Block.blocker_id == SocketConnection.user_id)
+    .where(Block.blocked_id == bindparam("sender_id"))
+)
+SELECT_REACTIONS = (
+    select(Reaction.message_id, Reaction.emoji, Reaction.user_id)
+    .where(Reaction.message_id.in_(bindparam("message_ids", expanding=True)))
+    .order_by(Reaction.created_at, Reaction.emoji)
+)
 
 
 def publish_message(message: Message) -> MessageView:
     """Send the `message` event to the group, except to those who have blocked the sender."""
     (view,) = build_message_views([message], db.session.get_one(Group, message.group_id))
-    blocker_socket_ids = db.session.scalars(
-        select(SocketConnection.socket_id)
-        .join(Block, Block.blocker_id == SocketConnection.user_id)
-        .where(Block.blocked_id == message.sender_id, literal(not message.is_announcement))
-    ).all()
+    blocker_socket_ids: Sequence[str] = []
+    if message.sender_id and not message.is_announcement:
+        parameters = {"sender_id": message.sender_id}
+        blocker_socket_ids = db.session.scalars(SELECT_BLOCKER_SOCKET_IDS, parameters).all()
     event = MessageEvent(group_id=message.group_id, message=view)
     emit_event(message.group_id, "message", event, skipped_socket_ids=blocker_socket_ids)
     return view
@@ -85,11 +94,7 @@ def build_message_views(
 
 def load_reactions(message_ids: Sequence[UUID]) -> dict[UUID, list[ReactionView]]:
     """Return the reactions of each message, in the order of their first use."""
-    rows = db.session.execute(
-        select(Reaction.message_id, Reaction.emoji, Reaction.user_id)
-        .where(Reaction.message_id.in_(message_ids))
-        .order_by(Reaction.created_at, Reaction.emoji)
-    )
+    rows = db.session.execute(SELECT_REACTIONS, {"message_ids": message_ids})
     user_ids_by_reaction = defaultdict(list)
     for message_id, emoji, user_id in rows:
         user_ids_by_reaction[message_id, emoji].append(user_id)

@@ -5,13 +5,12 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import bindparam, func, select
 
 from regulars.context import build_public_url, get_now
 from regulars.domain.enums import Status
 from regulars.domain.tier import can_add_group
-from regulars.models import Membership, Series, User, db
+from regulars.models import ANY_GROUP_ID, Membership, Series, User, db
 from regulars.schemas.groups import GroupCardView, GroupDetailView, GroupListView, GroupView
 from regulars.schemas.money import build_currency_view
 from regulars.schemas.series import SeriesView
@@ -43,7 +42,7 @@ SELECT_MEMBERSHIP_SUMMARIES = (
         func.count(),
         func.bool_or((Membership.user_id == bindparam("user_id")) & Membership.is_muted),
     )
-    .where(Membership.group_id == any_(bindparam("group_ids", type_=ARRAY(Uuid))))
+    .where(Membership.group_id == ANY_GROUP_ID)
     .group_by(Membership.group_id)
 )
 SELECT_ACTIVE_SERIES = (

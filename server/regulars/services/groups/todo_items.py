@@ -4,15 +4,14 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Uuid, any_, bindparam, select, true, union_all
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import BindParameter, bindparam, select, true, union_all
 
 from regulars.context import get_now
 from regulars.domain.attendance import ANALYTICS_OCCURRENCE_COUNT
 from regulars.domain.enums import Status
 from regulars.domain.local_time import convert_to_local
 from regulars.domain.shortfalls import LATE_DROPOUT_WINDOW, compute_shortfall, is_short
-from regulars.models import Group, Occurrence, db
+from regulars.models import ANY_GROUP_ID, Group, Occurrence, db
 from regulars.schemas.todo_items import ShortfallView, TodoItemView, TodoKind, TodoOccurrenceView
 from regulars.services.authorization import GroupAccess
 from regulars.services.costs.claims import count_pending_claims
@@ -24,7 +23,6 @@ from regulars.services.occurrences.dropouts import list_dropout_names
 from regulars.services.occurrences.manual_reminders import load_reminder_candidates
 from regulars.services.occurrences.substitute_requests import build_request_view
 
-GROUP_IDS = any_(bindparam("group_ids", type_=ARRAY(Uuid)))
 NOW: BindParameter[datetime] = bindparam("now")
 # Only the occurrences that count in the analytics, so that old ones do not accumulate.
 RECENT_OCCURRENCES = (
@@ -38,10 +36,10 @@ SELECT_UNMARKED_IDS = (
     select(RECENT_OCCURRENCES.c.id)
     .select_from(Group)
     .join(RECENT_OCCURRENCES, true())
-    .where(Group.id == GROUP_IDS, RECENT_OCCURRENCES.c.is_unmarked)
+    .where(Group.id == ANY_GROUP_ID, RECENT_OCCURRENCES.c.is_unmarked)
 )
 SELECT_SHORT_IDS = select(Occurrence.id).where(
-    Occurrence.group_id == GROUP_IDS,
+    Occurrence.group_id == ANY_GROUP_ID,
     Occurrence.ends_at > NOW,
     Occurrence.starts_at > NOW,
     Occurrence.rsvp_opens_at <= NOW,
@@ -96,7 +94,7 @@ def list_shortfall_items(
 
 
 def build_shortfall_view(access: GroupAccess, occurrence: Occurrence) -> ShortfallView:
-    members = load_reminder_candidates(occurrence)
+    members = load_reminder_candidates(access.group, occurrence)
     return ShortfallView(
         dropout_names=list_dropout_names(occurrence),
         substitute_request=build_request_view(access, occurrence, members),

@@ -7,7 +7,7 @@ from uuid import UUID
 from regulars.context import get_now
 from regulars.domain.enums import OutboxKind
 from regulars.models import Group, Occurrence, OutboxEvent, db
-from regulars.services.accounts.recipients import Recipient, load_recipients
+from regulars.services.accounts.recipients import Recipient, build_occurrence_key, load_recipients
 from regulars.services.notifications import (
     announcement_notices,
     answer_notices,
@@ -63,7 +63,8 @@ def load_context(
     is_switched_off = not rule.ignores_group_switch and rule.type in load_disabled_types(group_id)
     if group is None or is_switched_off:
         return None
-    members = load_recipients(group_id, rule.type, event.occurrence_id, user_ids)
+    occurrence_key = build_occurrence_key(group, occurrence) if occurrence else None
+    members = load_recipients(group_id, rule.type, occurrence_key, user_ids)
     if rule.ignores_mute:
         members = [replace(member, is_muted=False) for member in members]
     return NoticeContext(event, rule.type, group, occurrence, members, now)

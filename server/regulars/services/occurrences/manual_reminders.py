@@ -6,9 +6,9 @@ from uuid import UUID
 from regulars.context import get_now
 from regulars.domain.enums import NotificationType, OutboxKind
 from regulars.domain.errors import RefusalError
-from regulars.models import Occurrence
+from regulars.models import Group, Occurrence
 from regulars.schemas.rsvps import RosterEntry
-from regulars.services.accounts.recipients import Recipient, load_recipients
+from regulars.services.accounts.recipients import Recipient, build_occurrence_key, load_recipients
 from regulars.services.authorization import OccurrenceAccess
 from regulars.services.occurrences.rsvps import check_accepting_rsvps
 from regulars.services.outbox import enqueue_event
@@ -24,8 +24,9 @@ def compute_next_manual_reminder_at(occurrence: Occurrence, now: datetime) -> da
     return allowed_at if allowed_at > now else None
 
 
-def load_reminder_candidates(occurrence: Occurrence) -> list[Recipient]:
-    return load_recipients(occurrence.group_id, NotificationType.REMINDER, occurrence.id)
+def load_reminder_candidates(group: Group, occurrence: Occurrence) -> list[Recipient]:
+    occurrence_key = build_occurrence_key(group, occurrence)
+    return load_recipients(group.id, NotificationType.REMINDER, occurrence_key)
 
 
 def is_remindable(member: Recipient) -> bool:
@@ -47,7 +48,7 @@ def send_manual_reminder(access: OccurrenceAccess) -> None:
         raise RefusalError("reminder_too_soon", "A reminder was already sent in the last 12 hours")
     if not any(
         is_remindable(member) and member.answer is None and member.user_id != access.user.id
-        for member in load_reminder_candidates(occurrence)
+        for member in load_reminder_candidates(access.group, occurrence)
     ):
         raise RefusalError("no_recipients", "No reminder was sent: there’s nobody it could reach")
     occurrence.manual_reminder_sent_at = now

@@ -2,19 +2,16 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from operator import attrgetter
-from typing import Any, cast
+from typing import Any
 from uuid import UUID
-
-from sqlalchemy import Select, Uuid, any_, bindparam, select, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 
 from regulars.context import build_public_url, get_now
 from regulars.domain.enums import StandingChoice, Status
 from regulars.domain.local_time import compute_utc_offset_min, convert_to_local
 from regulars.domain.roster import compute_remaining_capacity
 from regulars.domain.status import LOCATION_LEAD_TIME, compute_status, is_accepting_rsvps
-from regulars.models import AwayPeriod, Occurrence, Rsvp, db
+from regulars.models import AwayPeriod, Occurrence, Rsvp
+from regulars.models.prepared_queries import PreparedQuery
 from regulars.schemas.money import build_currency_view
 from regulars.schemas.occurrences import OccurrenceDetailView, OccurrencePage, OccurrenceView
 from regulars.schemas.rsvps import RsvpView
@@ -30,77 +27,44 @@ from regulars.services.occurrences.manual_reminders import (
     list_unreachable_user_ids,
     load_reminder_candidates,
 )
+from regulars.services.occurrences.occurrence_queries import (
+    FIRST_PAST_PAGE_QUERY,
+    FIRST_UPCOMING_PAGE_QUERY,
+    LATER_PAST_PAGE_QUERY,
+    LATER_UPCOMING_PAGE_QUERY,
+    NEXT_PER_GROUP_QUERY,
+    OPEN_QUERY,
+    PAGE_SIZE,
+    RSVP_COLUMN_BY_FIELD,
+    STORED_FIELDS,
+    OccurrenceRow,
+    get_stored_values,
+)
 from regulars.services.occurrences.roster_views import (
-    build_rsvp_columns,
     build_rsvp_view,
     list_roster,
 )
 from regulars.services.occurrences.substitute_requests import build_request_view
 from regulars.services.pagination import decode_cursor, encode_cursor
 
-PAGE_SIZE = 50
-
-# The fields of the view that are columns of the same name.
-STORED_FIELDS = [name for name in OccurrenceView.model_fields if name in Occurrence.__table__.c]
-get_stored_values = attrgetter(*STORED_FIELDS)
-RSVP_COLUMN_BY_FIELD = build_rsvp_columns(Occurrence.group_id)
-
-# Selects columns, because entities take twice as long to load. The RSVP's columns are the last.
-SELECT_OCCURRENCES = (
-    select(
-        *get_stored_values(Occurrence),
-        Occurrence.decision_due_at,
-        Occurrence.has_unmarked_roster.label("has_unmarked_roster"),
-        *(column.label(f"my_{name}") for name, column in RSVP_COLUMN_BY_FIELD.items()),
-    )
-    .select_from(Occurrence)
-    .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == bindparam("user_id")))
-    .where(Occurrence.group_id == any_(bindparam("group_ids", type_=ARRAY(Uuid))))
-)
-SELECT_UPCOMING = SELECT_OCCURRENCES.where(Occurrence.ends_at > bindparam("now"))
-SELECT_UPCOMING_PAGE = SELECT_UPCOMING.order_by(Occurrence.starts_at, Occurrence.id).limit(
-    PAGE_SIZE + 1
-)
-SELECT_PAST_PAGE = (
-    SELECT_OCCURRENCES.where(Occurrence.ends_at <= bindparam("now"))
-    .order_by(Occurrence.starts_at.desc(), Occurrence.id.desc())
-    .limit(PAGE_SIZE + 1)
-)
-SELECT_NOT_CANCELLED = SELECT_UPCOMING.where(Occurrence.status != Status.CANCELLED)
-SELECT_NEXT_PER_GROUP = SELECT_NOT_CANCELLED.ext(distinct_on(Occurrence.group_id)).order_by(
-    Occurrence.group_id, Occurrence.starts_at, Occurrence.id
-)
-SELECT_OPEN = (
-    SELECT_NOT_CANCELLED.where(
-        Occurrence.rsvp_opens_at <= bindparam("now"), Occurrence.starts_at > bindparam("now")
-    )
-    .order_by(Occurrence.starts_at, Occurrence.id)
-    .limit(PAGE_SIZE)
-)
-SORT_KEY = tuple_(Occurrence.starts_at, Occurrence.id)
-
 
 def list_upcoming_occurrences(accesses: Sequence[GroupAccess], cursor: str = "") -> OccurrencePage:
-    statement = SELECT_UPCOMING_PAGE
-    if cursor:
-        statement = statement.where(decode_cursor(cursor) < SORT_KEY)
-    return build_page(load_views(statement, accesses))
+    query = LATER_UPCOMING_PAGE_QUERY if cursor else FIRST_UPCOMING_PAGE_QUERY
+    return build_page(load_views(query, accesses, cursor))
 
 
 def list_past_occurrences(access: GroupAccess, cursor: str) -> OccurrencePage:
-    statement = SELECT_PAST_PAGE
-    if cursor:
-        statement = statement.where(decode_cursor(cursor) > SORT_KEY)
-    return build_page(load_views(statement, [access]))
+    query = LATER_PAST_PAGE_QUERY if cursor else FIRST_PAST_PAGE_QUERY
+    return build_page(load_views(query, [access], cursor))
 
 
 def get_next_occurrences(accesses: Sequence[GroupAccess]) -> dict[UUID, OccurrenceView]:
     """Map each group id to its first upcoming occurrence that is not cancelled."""
-    return {view.group_id: view for view in load_views(SELECT_NEXT_PER_GROUP, accesses)}
+    return {view.group_id: view for view in load_views(NEXT_PER_GROUP_QUERY, accesses)}
 
 
 def list_open_occurrences(accesses: Sequence[GroupAccess]) -> list[OccurrenceView]:
-    return load_views(SELECT_OPEN, [access for access in accesses if not access.is_read_only])
+    return load_views(OPEN_QUERY, [access for access in accesses if not access.is_read_only])
 
 
 def build_occurrence_view(
@@ -118,7 +82,7 @@ def build_view_values(
 ) -> dict[str, Any]:
     """Return all fields of `OccurrenceView` but `my_rsvp`.
 
-    `occurrence` can be a row of SELECT_OCCURRENCES, which must have every attribute used here.
+    `occurrence` can be an `OccurrenceRow`, which must have every attribute used here.
     """
     group = access.group
     time_zone, starts_at = group.time_zone, occurrence.starts_at
@@ -156,7 +120,7 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
     now = get_now()
     roster = list_roster(occurrence)
     can_remind = access.is_admin and is_accepting_rsvps(occurrence, now)
-    members = load_reminder_candidates(occurrence) if can_remind else []
+    members = load_reminder_candidates(access.group, occurrence) if can_remind else []
     is_scheduled = compute_status(occurrence, now) is Status.SCHEDULED
     away_periods = load_user_periods(access.user) if is_scheduled else []
     return OccurrenceDetailView(
@@ -183,28 +147,26 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
 
 
 def load_views(
-    statement: Select[*tuple[Any, ...]], accesses: Sequence[GroupAccess]
+    query: PreparedQuery, accesses: Sequence[GroupAccess], cursor: str = ""
 ) -> list[OccurrenceView]:
+    cursor_instant, cursor_id = decode_cursor(cursor) if cursor else (None, None)
     if not accesses:
         return []
     now = get_now()
     access_by_group_id = {access.group.id: access for access in accesses}
-    db.session.flush()
-    rows = (
-        db.session.connection()
-        .execute(
-            statement,
-            {"user_id": accesses[0].user.id, "group_ids": list(access_by_group_id), "now": now},
-        )
-        .all()
+    values = query.load_rows(
+        user_id=accesses[0].user.id,
+        group_ids=list(access_by_group_id),
+        now=now,
+        cursor_instant=cursor_instant,
+        cursor_id=cursor_id,
     )
+    rows: list[Any] = list(map(OccurrenceRow._make, values))
     has_unopened = any(row.rsvp_opens_at > now for row in rows)
     away_periods = load_user_periods(accesses[0].user) if has_unopened else []
     return [
         OccurrenceView(
-            **build_view_values(
-                access_by_group_id[row.group_id], cast(Occurrence, row), now, away_periods
-            ),
+            **build_view_values(access_by_group_id[row.group_id], row, now, away_periods),
             my_rsvp=read_rsvp_view(row) if row.my_answer else None,
         )
         for row in rows

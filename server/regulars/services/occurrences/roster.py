@@ -84,6 +84,7 @@ def set_answer(
             occurrence_id=occurrence.id,
             actor_id=actor_id,
             payload={"user_id": str(member.id), "answer": rsvp.answer},
+            changed_entities=[occurrence, rsvp],
         )
     if has_new_party and source is RsvpSource.ADMIN:
         enqueue_event(

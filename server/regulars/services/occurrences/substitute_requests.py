@@ -8,7 +8,7 @@ from regulars.domain.enums import OutboxKind, StandingChoice
 from regulars.domain.errors import RefusalError
 from regulars.domain.shortfalls import MANUAL_REQUEST_INTERVAL, is_short
 from regulars.domain.status import MIN_REMINDER_INTERVAL
-from regulars.models import Occurrence
+from regulars.models import Group, Occurrence, db
 from regulars.schemas.substitute_requests import SubstituteRequestView
 from regulars.services.accounts.recipients import Recipient
 from regulars.services.authorization import GroupAccess, OccurrenceAccess
@@ -50,7 +50,9 @@ def send_manual_request(access: OccurrenceAccess) -> None:
     check_accepting_rsvps(access, now)
     if not is_short(occurrence, now):
         raise RefusalError("not_short", "Nobody was asked: this event has enough people")
-    request = build_request_view(access, occurrence, load_reminder_candidates(occurrence))
+    request = build_request_view(
+        access, occurrence, load_reminder_candidates(access.group, occurrence)
+    )
     if request.next_allowed_at is not None:
         raise RefusalError("request_too_soon", "People were already asked in the last hour")
     if not request.recipient_ids:
@@ -71,7 +73,8 @@ def send_due_request(occurrence: Occurrence, now: datetime) -> None:
     if due_at is None or now < due_at or not is_short(occurrence, now):
         return
     occurrence.substitutes_due_at = None
-    if any(map(is_standing_substitute, load_reminder_candidates(occurrence))):
+    group = db.session.get_one(Group, occurrence.group_id)
+    if any(map(is_standing_substitute, load_reminder_candidates(group, occurrence))):
         enqueue_event(
             OutboxKind.SUBSTITUTE_REQUEST, due_at.isoformat(), occurrence_id=occurrence.id
         )

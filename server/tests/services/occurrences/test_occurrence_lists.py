@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from regulars.domain.enums import Answer
-from regulars.services.occurrences.occurrence_views import PAGE_SIZE
+from regulars.services.occurrences.occurrence_queries import PAGE_SIZE
 
 
 def test_detail_lists_every_member_with_their_answer(builder, group, open_occurrence, admin_client):
