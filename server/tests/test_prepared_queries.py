@@ -52,6 +52,10 @@ def test_entity_of_the_session_is_returned_again(call_service, group):
     assert first is second
 
 
+def test_eager_relationship_is_not_joined():
+    assert "users" not in EntityQuery(select(Session)).query.sql
+
+
 def test_models_of_snapshots_have_no_relationship_that_would_stay_unloaded():
     models = (Group, Occurrence, Rsvp, Session, User)
 

@@ -3,7 +3,7 @@
 from typing import Any
 
 from sqlalchemy import inspect
-from sqlalchemy.orm import make_transient_to_detached
+from sqlalchemy.orm import lazyload, make_transient_to_detached
 
 from regulars.models.base import Base, db
 from regulars.models.prepared_queries import PreparedQuery, Statement
@@ -11,7 +11,8 @@ from regulars.models.prepared_queries import PreparedQuery, Statement
 
 class EntityQuery:
     def __init__(self, statement: Statement) -> None:
-        self.query = PreparedQuery(statement)
+        # An eager relationship would add a join whose columns `load_snapshot` does not read.
+        self.query = PreparedQuery(statement.options(lazyload("*")))
         # Each is a model or a single column.
         self.items = [description["expr"] for description in statement.column_descriptions]
         self.names_by_model: dict[type, list[str]] = {
