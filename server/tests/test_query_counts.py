@@ -4,6 +4,7 @@ import pytest
 
 from regulars.domain.enums import Role
 from tests.support.attendance import create_past_occurrence, put_attendance
+from tests.support.clients import put_rsvp
 from tests.support.costs import charge_members, record_payment
 
 
@@ -65,6 +66,23 @@ def test_deleting_a_group_needs_no_query_per_member(builder, create_client, reco
         client = create_client(admin)
         with record_queries() as statements:
             assert client.delete(f"/groups/{group.id}").status_code == 204
+        counts.append(len(statements))
+
+    assert counts[0] == counts[1]
+
+
+def test_advancing_the_waitlist_needs_no_query_per_answer_by_an_admin(
+    builder, group, member, admin_client, member_client, record_queries
+):
+    counts = []
+    for waiting_count in (2, 6):
+        occurrence = builder.create_occurrence(group, threshold=0, capacity=1)
+        builder.create_rsvp(occurrence, member)
+        for _ in range(waiting_count):
+            path = f"/occurrences/{occurrence.id}/rsvps/{builder.create_member(group).id}"
+            assert admin_client.put(path, json={"answer": "in"}).status_code == 200
+        with record_queries() as statements:
+            assert put_rsvp(member_client, occurrence, answer="out").status_code == 200
         counts.append(len(statements))
 
     assert counts[0] == counts[1]

@@ -4,7 +4,7 @@ A suffix changes only when its own user changes their name or takes over a place
 """
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select, update
@@ -26,6 +26,8 @@ SUFFIX_QUERY = PreparedQuery(
 @dataclass(frozen=True)
 class MemberNames:
     suffix_by_user_id: dict[UUID, str]
+    # The session references entities weakly, so it would load an admin again for each RSVP.
+    admin_by_id: dict[UUID, User | None] = field(default_factory=dict)
 
     def get_name(self, user: User) -> str:
         return user.display_name + self.suffix_by_user_id.get(user.id, "")
@@ -33,7 +35,11 @@ class MemberNames:
     def get_admin_name(self, rsvp: Rsvp) -> str | None:
         """Return the name of the admin who answered for the member, if one did."""
         admin_id = rsvp.answered_by_id if rsvp.is_answered_by_admin else None
-        admin = db.session.get(User, admin_id) if admin_id else None
+        if admin_id is None:
+            return None
+        if admin_id not in self.admin_by_id:
+            self.admin_by_id[admin_id] = db.session.get(User, admin_id)
+        admin = self.admin_by_id[admin_id]
         return self.get_name(admin) if admin else None
 
 
