@@ -80,11 +80,11 @@ def claim_placeholder_member(user: User, token: str) -> Group:
 
 def merge_into_member(admin: User, group_id: UUID, placeholder_id: UUID, user_id: UUID) -> None:
     """Merge a placeholder member into a member who has joined with an account of their own."""
-    user, _ = load_member(authorize_group(admin, group_id, Permission.ADMIN_WRITE), user_id)
+    user = load_member(authorize_group(admin, group_id, Permission.ADMIN_WRITE), user_id)[0]
     if user.is_placeholder:
         raise RefusalError("no_account", "Choose a member who has an account")
     # The user is locked before the group, so both members are loaded again afterwards.
-    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    db.session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
     access = authorize_group(admin, group_id, Permission.ADMIN_WRITE, lock=True)
     user, _ = load_member(access, user_id)
     merge_placeholder_member(access.group, load_placeholder(access, placeholder_id), user)

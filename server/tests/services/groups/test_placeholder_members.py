@@ -1,17 +1,19 @@
-from datetime import timedelta
+from datetime import date, timedelta
 
 import pytest
 
 from regulars.domain.enums import Answer, Role
-from regulars.models import Group, Rsvp, User
+from regulars.models import Group, Rsvp, User, db
 from tests.support.attendance import put_attendance
 from tests.support.clients import get_error_code, put_rsvp
+from tests.support.concurrency import run_until_blocked
 from tests.support.member_imports import (
     create_claim_path,
     find_member,
     get_member_list,
     post_import,
 )
+from tests.support.standing_answers import post_member_period
 
 NAME = "Ola Reed"
 CLAIM_BUTTON = "Yes, that’s me"
@@ -321,6 +323,19 @@ class TestMergeByAdmin:
         merge_into(user)
 
         assert find_member(admin_client, group, f"{member.display_name} #2") is not None
+
+    def test_concurrent_later_away_period_of_the_member_still_applies(
+        self, app, admin_client, group, placeholder, namesake, merge_into, load_rows
+    ):
+        post_member_period(admin_client, group, placeholder.id, "01-20")
+        with app.app_context():
+            db.session.get_one(User, namesake.id).away_until = date(2027, 3, 1)
+            db.session.flush()
+            merge = run_until_blocked(app, lambda: merge_into(namesake))
+            db.session.commit()
+
+        assert merge.result().status_code == 204
+        assert load_rows(User, User.id == namesake.id)[0].away_until == date(2027, 3, 1)
 
     def test_placeholder_is_no_target(self, placeholder, merge_into):
         assert get_error_code(merge_into(placeholder)) == "no_account"
