@@ -1,5 +1,5 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
@@ -16,7 +16,7 @@ const buildNativeProps = ({ mode, value, minimumDate, onChange }) => ({
   mode,
   value: toDate(mode, value),
   minimumDate: minimumDate ? toDate('date', minimumDate) : undefined,
-  onValueChange: (event, date) => onChange(format(date, PATTERNS[mode])),
+  onValueChange: (event, date) => onChange(lightFormat(date, PATTERNS[mode])),
 });
 
 function openDialog(options) {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { joinClassNames } from '../../lib/class-names';
-import { FLOATING_SHADOW, GUTTER, useTheme } from '../../theme';
+import { FLOATING_SHADOW, useTheme } from '../../theme';
 import { CountBadge } from './Badge';
 import { Icon } from './Icon';
 import { TAB_BAR_HEIGHT, useBottomInset } from './insets';
@@ -52,17 +51,11 @@ function Tab({ options, isSelected, onPress }) {
 function BottomFade({ height }) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden className="absolute inset-x-0 bottom-0" style={{ pointerEvents: 'none' }}>
-      <Svg width="100%" height={height}>
-        <Defs>
-          <LinearGradient id="bottomFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-            <Stop offset="0.45" stopColor={colors.background} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height={height} fill="url(#bottomFade)" />
-      </Svg>
-    </View>
+    <View
+      aria-hidden
+      className="absolute inset-x-0 bottom-0 bg-background"
+      style={{ height, boxShadow: `0 0 32px 32px ${colors.background}`, pointerEvents: 'none' }}
+    />
   );
 }
 
@@ -79,7 +72,7 @@ export function TabBar({ state, descriptors, navigation }) {
 
   return (
     <>
-      <BottomFade height={bottomInset + TAB_BAR_HEIGHT + GUTTER} />
+      <BottomFade height={bottomInset + TAB_BAR_HEIGHT / 4} />
       <View
         role="tablist"
         className="absolute left-4 right-4 flex-row rounded-full border border-surfaceMuted bg-surface p-[5px]"

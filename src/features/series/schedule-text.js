@@ -1,17 +1,18 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-
 import { i18n } from '../../i18n';
 import { formatShortDate, formatTime, formatWeekday, getDayOfMonth } from '../../lib/dates';
 
 const WEEK_ORDINALS = ['first', 'second', 'third', 'fourth'];
 const MAX_LISTED_DATE_COUNT = 4;
+// Hermes may lack Intl.PluralRules, which i18next needs for ordinals.
+const ORDINAL_SUFFIX_BY_DAY = { 1: 'st', 2: 'nd', 3: 'rd', 21: 'st', 22: 'nd', 23: 'rd', 31: 'st' };
+
+const formatDayOrdinal = (day) => `${day}${ORDINAL_SUFFIX_BY_DAY[day] ?? 'th'}`;
 
 const getWeekOrdinal = (date) => WEEK_ORDINALS[Math.floor((getDayOfMonth(date) - 1) / 7)];
 
 const getPatternValues = (anchorDate) => ({
   weekday: formatWeekday(anchorDate),
-  day: format(parseISO(anchorDate), 'do'),
+  day: formatDayOrdinal(getDayOfMonth(anchorDate)),
   context: getWeekOrdinal(anchorDate),
 });
 

@@ -5,8 +5,8 @@ import { QrCode } from '../../../src/features/members/components/QrCode';
 test('starts with the top edge of a finder pattern, inside the quiet zone', async () => {
   await render(<QrCode value="https://regulars.test/join/K7MQ4TXD" label="QR code" />);
 
-  const [path] = screen.getByRole('img').queryAll(({ type }) => type === 'RNSVGPath');
+  const [firstRun] = screen.getByRole('img').children;
 
-  const topEdge = [4, 5, 6, 7, 8, 9, 10].map((x) => `M${x} 4h1v1h-1z`).join('');
-  expect(path.props.d.slice(0, topEdge.length)).toBe(topEdge);
+  const moduleSize = firstRun.props.style.height;
+  expect(firstRun).toHaveStyle({ left: 4 * moduleSize, top: 4 * moduleSize, width: 7 * moduleSize });
 });
