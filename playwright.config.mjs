@@ -38,6 +38,7 @@ export default defineConfig({
       testDir: './e2e/screenshots',
       testMatch: '*.js',
       dependencies: ['seed'],
+      timeout: 180_000,
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
   ],

@@ -68,7 +68,7 @@ test('group, upcoming and menus', async ({ api, openApp, capture }) => {
   await capture('group-description');
   await pressButton(page, 'More options');
   await waitForText(page, 'Delete group');
-  await capture('group-menu');
+  await capture('group-menu', { includeNarrow: true });
   await pressButton(page, 'Series');
   await waitForText(page, 'Add a series');
   await capture('group-series-menu');
@@ -101,6 +101,9 @@ test('create group', async ({ api, openApp, capture }) => {
   await pressButton(page, 'Create group');
   await waitForText(page, 'Give the group a name');
   await capture('group-create-invalid');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Thursday Padel');
+  await waitForText(page, '🎾');
+  await capture('group-create-named');
 });
 
 test('edit group', async ({ api, openApp, capture }) => {

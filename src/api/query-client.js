@@ -8,6 +8,16 @@ import { serializeCache } from './serialize-cache';
 import { userStorage } from './user-storage';
 
 const CACHE_LIFETIME_MS = milliseconds({ days: 21 });
+const MAX_IMMEDIATE_REFETCH_COUNT = 3;
+const REFETCH_COOLDOWN_MS = 2000;
+
+/**
+ * A request without a response sets the app offline, and any response sets it online again. While
+ * one route fails and another responds, an unconditional refetch would therefore loop.
+ */
+const shouldRefetchOnReconnect = ({ state }) =>
+  state.errorUpdateCount <= MAX_IMMEDIATE_REFETCH_COUNT ||
+  Date.now() - state.errorUpdatedAt >= REFETCH_COOLDOWN_MS;
 
 export function createQueryClient() {
   return new QueryClient({
@@ -15,7 +25,7 @@ export function createQueryClient() {
       // With `networkMode: 'always'` an offline request fails with a message instead of pausing.
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: true,
+        refetchOnReconnect: shouldRefetchOnReconnect,
         gcTime: CACHE_LIFETIME_MS,
         retry: (failureCount, error) => failureCount < 1 && error.status >= 500,
       },

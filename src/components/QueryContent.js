@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../api/errors';
+import { useLatestError } from '../api/useLatestError';
 import { NotFoundState } from './NotFoundState';
 import { ErrorState, SkeletonList } from './ui';
 
@@ -15,13 +16,18 @@ export function QueryContent({
   className,
   children,
 }) {
-  if (query.error?.status === 404) return <View className={className}>{notFound}</View>;
+  const error = useLatestError(query);
+  if (error?.status === 404) return <View className={className}>{notFound}</View>;
   if (query.data !== undefined) return children(query.data);
 
   return (
     <View className={className}>
-      {query.isError ? (
-        <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />
+      {error ? (
+        <ErrorState
+          message={getErrorMessage(error)}
+          isRetrying={query.isFetching}
+          onRetry={() => query.refetch()}
+        />
       ) : (
         skeleton
       )}

@@ -6,8 +6,11 @@ from regulars.api.authentication import auth, get_user
 from regulars.api.rate_limit_keys import get_user_key
 from regulars.domain.date_styles import LocalePreference, build_date_style
 from regulars.domain.errors import InvalidFieldError, NotFoundError
+from regulars.domain.group_emojis import select_group_emoji
 from regulars.rate_limits import FAILED_ATTEMPT_LIMIT, limit_unknown_codes, limiter
 from regulars.schemas.groups import (
+    DefaultEmojiQuery,
+    DefaultEmojiView,
     GroupDetailView,
     GroupEditInput,
     GroupInput,
@@ -52,6 +55,14 @@ def list_groups() -> GroupListView:
 def create_group(json_data: GroupInput) -> GroupDetailView:
     group = groups.create_group(get_user(), json_data)
     return build_group_detail(authorize_group(get_user(), group.id, Permission.READ))
+
+
+@blueprint.get("/default-group-emoji")
+@blueprint.auth_required(auth)
+@blueprint.input(DefaultEmojiQuery, location="query")
+@blueprint.output(DefaultEmojiView)
+def get_default_group_emoji(query_data: DefaultEmojiQuery) -> DefaultEmojiView:
+    return DefaultEmojiView(emoji=select_group_emoji(query_data.name))
 
 
 @blueprint.post("/groups/join")

@@ -31,6 +31,14 @@ class GroupEditInput(GroupInput, EditInput):
     """An omitted `emoji` or `photoId` keeps its stored value."""
 
 
+class DefaultEmojiQuery(InputSchema):
+    name: Name
+
+
+class DefaultEmojiView(Schema):
+    emoji: str = Field(description="What a group of this name gets for a null `emoji`.")
+
+
 class JoinInput(InputSchema):
     invite_code: Annotated[
         str, Field(min_length=1, max_length=1000, description="A code or an invitation link.")

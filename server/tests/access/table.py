@@ -115,6 +115,7 @@ API_ROUTES = {
     "GET /time-zones": Route(USERS),
     "GET /invitations/{invite_code}": Route(USERS),
     "GET /invitations/{invite_code}/card": Route(PUBLIC, query={"languageTag": "en-GB"}),
+    "GET /default-group-emoji": Route(USERS, query={"name": "Padel"}),
     "GET /groups": Route(USERS),
     "POST /groups": Route(WITHIN_TIER, GROUP),
     "POST /groups/join": Route(WITHIN_TIER, lambda values: {"inviteCode": values["invite_code"]}),

@@ -1,23 +1,55 @@
-import { Fragment, useRef } from 'react';
+import { useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
+import { IconCircle } from './Icon';
 import { ListCard, ListRow } from './List';
-import { SectionLabel } from './SectionLabel';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const MAX_SINGLE_CARD_ACTION_COUNT = 5;
+const MIN_TILE_WIDTH = 88;
 
 /** Omits falsy actions and empty sections, and merges the sections of a short menu. */
 function listVisibleSections(sections) {
   const visibleSections = sections
-    .map((section) => ({ ...section, actions: section.actions.filter(Boolean) }))
-    .filter(({ actions }) => actions.length > 0);
-  const actions = visibleSections.flatMap((section) => section.actions);
-  return actions.length > MAX_SINGLE_CARD_ACTION_COUNT ? visibleSections : [{ actions }];
+    .map((actions) => actions.filter(Boolean))
+    .filter((actions) => actions.length > 0);
+  const actions = visibleSections.flat();
+  return actions.length > MAX_SINGLE_CARD_ACTION_COUNT ? visibleSections : [actions];
+}
+
+function selectTone({ disabled, destructive }) {
+  if (disabled) return 'secondary';
+  return destructive ? 'danger' : 'primary';
+}
+
+/** Three columns, or fewer with large text. */
+function TileGrid({ actions, onChoose }) {
+  const { fontScale } = useWindowDimensions();
+  if (actions.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {actions.map((action) => (
+        <Touchable
+          key={action.label}
+          className="grow basis-[30%] items-center gap-1.5 rounded-card bg-surface px-1 py-3"
+          style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
+          onPress={() => onChoose(action)}
+        >
+          <IconCircle name={action.icon} />
+          <Text variant="caption" weight="semibold" className="text-center">
+            {action.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
 }
 
 /**
- * A menu of `actions`, or of `sections`, each with `actions` and an optional `title`. The chosen
- * action runs after the dismissal, so it may present another modal on iOS.
+ * A menu of `actions`, or of `sections`, each an array of actions, under a grid of `tileActions`.
+ * The chosen action runs after the dismissal, so it may present another modal on iOS.
  */
 export function ActionSheet({
   visible,
@@ -25,7 +57,8 @@ export function ActionSheet({
   title,
   header,
   actions,
-  sections = [{ actions }],
+  sections = [actions],
+  tileActions = [],
 }) {
   const chosenActionRef = useRef(null);
 
@@ -46,8 +79,10 @@ export function ActionSheet({
       title={action.label}
       subtitle={action.hint}
       icon={action.icon}
-      tone={action.destructive ? 'danger' : 'primary'}
+      tone={selectTone(action)}
       disabled={action.disabled}
+      // The hint of a disabled action gives the reason, so it must stay legible.
+      isDimmable={false}
       showChevron={false}
       onPress={() => chooseAction(action)}
     />
@@ -56,11 +91,9 @@ export function ActionSheet({
   return (
     <Sheet visible={visible} title={title} onClose={onClose} onClosed={runChosenAction}>
       {header}
-      {listVisibleSections(sections).map((section, index) => (
-        <Fragment key={index}>
-          {section.title ? <SectionLabel>{section.title}</SectionLabel> : null}
-          <ListCard>{section.actions.map(renderAction)}</ListCard>
-        </Fragment>
+      <TileGrid actions={tileActions.filter(Boolean)} onChoose={chooseAction} />
+      {listVisibleSections(sections).map((sectionActions, index) => (
+        <ListCard key={index}>{sectionActions.map(renderAction)}</ListCard>
       ))}
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { joinClassNames } from '../../lib/class-names';
 import { Icon } from './Icon';
-import { useIsReadOnly } from './read-only';
+import { EMPTY_VALUE, useIsReadOnly } from './read-only';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -60,7 +60,8 @@ export function PickerField({
   ...touchableProps
 }) {
   const frameClassName = useFieldFrameClassName({ hasError: Boolean(error) });
-  const shownText = value || placeholder;
+  const isReadOnly = useIsReadOnly();
+  const shownText = value || (isReadOnly ? EMPTY_VALUE : placeholder);
   return (
     <Field label={hideLabel ? null : label} error={error} hint={hint} className={className}>
       <Touchable

@@ -3,13 +3,11 @@ import { Platform, TextInput } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { joinClassNames } from '../../lib/class-names';
-import { useIsReadOnly } from './read-only';
+import { EMPTY_VALUE, useIsReadOnly } from './read-only';
 import { ModalShownContext } from './ThemedModal';
 
 // `onShow` precedes the window's focus, for which a Modal has no event.
 const WINDOW_FOCUS_DELAY_MS = 150;
-// Replaces the placeholder of a read-only field, which would invite typing.
-const EMPTY_VALUE = '–';
 
 /** A TextInput in the theme's font and colours, without a frame. */
 export function Input({ ref, autoFocus = false, className, ...inputProps }) {

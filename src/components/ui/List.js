@@ -6,9 +6,15 @@ import { Icon, IconCircle } from './Icon';
 import { useIsReadOnly } from './read-only';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
+import { useMaxFontScale } from './useMaxFontScale';
 
 const MIN_TEXT_WIDTH = 136;
 const TITLE_CHARACTER_WIDTH = 10;
+// The screen's gutters and the card's padding.
+const ROW_INSET_WIDTH = 64;
+const ACCESSORY_WIDTH = 52;
+const ICON_TONE_BY_TONE = { primary: 'soft', secondary: 'muted', danger: 'danger' };
 
 /** Returns a width in which `title` wraps only between words, at a font scale of 1. */
 function estimateMinTextWidth(title) {
@@ -66,25 +72,40 @@ export function ListRow({
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   const hasChevron = showChevron ?? (isPressable && !isReadOnly && !trailing && !badges);
+  // The icon is decorative, and large text needs its width.
+  const hasIcon = !useIsLargeText() && Boolean(icon);
+  const accessoryCount = [hasIcon, leading, trailing, hasChevron].filter(Boolean).length;
+  const reservedWidth = ROW_INSET_WIDTH + accessoryCount * ACCESSORY_WIDTH;
+  const maxTitleScale = useMaxFontScale(title, 'subheading', reservedWidth);
+  const maxSubtitleScale = useMaxFontScale(subtitle, 'caption', reservedWidth);
   return (
     <Container
       className={joinClassNames('min-h-[52px] flex-row items-center gap-3', className)}
       {...containerProps}
     >
-      {icon ? (
-        <IconCircle name={icon} tone={tone === 'danger' ? 'danger' : 'soft'} className="my-3" />
-      ) : null}
+      {hasIcon ? <IconCircle name={icon} tone={ICON_TONE_BY_TONE[tone]} className="my-3" /> : null}
       {leading ? <View className="py-3">{leading}</View> : null}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3">
         <View
           className="shrink grow"
           style={{ flexBasis: badges ? estimateMinTextWidth(title) * fontScale : 0 }}
         >
-          <Text variant="subheading" tone={tone} numberOfLines={titleLines} className="text-left">
+          <Text
+            variant="subheading"
+            tone={tone}
+            numberOfLines={titleLines}
+            maxFontSizeMultiplier={maxTitleScale}
+            className="text-left"
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="secondary" className="text-left">
+            <Text
+              variant="caption"
+              tone="secondary"
+              maxFontSizeMultiplier={maxSubtitleScale}
+              className="text-left"
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -41,7 +41,10 @@ function SheetPanel({
       <Backdrop onPress={onClose} />
       <Animated.View style={[fullHeight ? { flex: 1 } : { flexShrink: 1 }, slideStyle]}>
         <View
-          className={joinClassNames('rounded-t-header bg-background', heightClassName)}
+          className={joinClassNames(
+            '-mx-px rounded-t-header border-x border-t border-surfaceMuted bg-background',
+            heightClassName,
+          )}
           style={{ paddingBottom: bottomInset }}
         >
           <View className="flex-row items-center gap-3 pb-3 pl-5 pr-4 pt-4">

@@ -95,7 +95,7 @@ export function StepperRow({ label, hint, error, className, ...stepperProps }) {
   return (
     <View className={joinClassNames('py-2.5', className)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="shrink grow" style={{ flexBasis: 100 * fontScale }}>
+        <View className="shrink grow py-0.5" style={{ flexBasis: 100 * fontScale }}>
           <Text variant="subheading">{label}</Text>
           {hint ? (
             <Text variant="caption" tone="secondary">

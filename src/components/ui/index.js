@@ -37,4 +37,5 @@ export { Touchable } from './Touchable';
 export { useDiscardGuard, useGuardedClose } from './useDiscardGuard';
 export { useRefreshControl } from './useRefreshControl';
 export { useIsLargeText } from './useIsLargeText';
+export { useMaxFontScale } from './useMaxFontScale';
 export { VirtualizedList } from './VirtualizedList';

@@ -4,6 +4,7 @@ import { apiClient } from '../../api/client';
 import { invalidateGroup } from '../../api/group-cache';
 import { useIdempotentCreate } from '../../api/idempotency';
 import { queryKeys } from '../../api/query-keys';
+import { useDebouncedValue } from '../../lib/useDebouncedValue';
 import { useOccurrencePages, useOccurrenceSelector } from '../occurrences/api';
 import { groupListShape, groupOccurrencesShape, groupShape } from './query-shapes';
 
@@ -12,6 +13,8 @@ import { groupListShape, groupOccurrencesShape, groupShape } from './query-shape
  * @template {keyof Schemas} Name
  * @typedef {import('@tanstack/react-query').UseQueryResult<Schemas[Name]>} QueryOf
  */
+
+export const EMOJI_PREVIEW_DELAY_MS = 300;
 
 /** @returns {QueryOf<'GroupListView'>} */
 export const useGroups = (options) =>
@@ -61,6 +64,21 @@ export function uploadGroupPhoto(file) {
   const formData = new FormData();
   formData.append('file', file);
   return apiClient.post('/group-photos', formData, { timeout: 60_000 });
+}
+
+/** Returns the emoji that the server selects for `name`, or undefined while that is unknown. */
+export function useDefaultEmoji(name) {
+  const params = { name: useDebouncedValue(name.trim(), EMOJI_PREVIEW_DELAY_MS) };
+  const hasName = params.name !== '';
+  const { data } = useQuery({
+    queryKey: ['defaultGroupEmoji', params],
+    queryFn: ({ signal }) => apiClient.get('/default-group-emoji', { params, signal }),
+    enabled: hasName,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+  return hasName ? data?.emoji : undefined;
 }
 
 /** A mutation whose response is a group. It is cached, so that its screen opens with content. */

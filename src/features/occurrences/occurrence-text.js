@@ -65,3 +65,10 @@ export function formatRosterSummary(occurrence) {
   const summary = joinParts([threshold > 0 && thresholdText, formatCapacity(occurrence)]);
   return summary || t('summary.attending', { count: rosterCount });
 }
+
+/** The summary that follows the roster label. A bare count reads "4 in · Full", not "4 Full". */
+export function formatRosterCaption(occurrence) {
+  const summary = formatRosterSummary(occurrence);
+  const needsUnit = occurrence.threshold === 0 && summary === formatCapacity(occurrence);
+  return joinParts([needsUnit && t('summary.unit'), summary]);
+}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import {
   Button,
+  Card,
   ChipGroup,
   Field,
   FormTextField,
@@ -128,14 +129,16 @@ export function PollFields({ timeZone }) {
   const zoneHint = t('zoneHint', { zone: formatZoneName(timeZone) });
 
   return (
-    <View className="gap-5">
-      <FormTextField
-        name="question"
-        label={t('question')}
-        placeholder={t('questionExample')}
-        hint={t('namesHint')}
-      />
-      <OptionFields timeZone={timeZone} zoneHint={zoneHint} />
+    <View className="gap-3">
+      <Card className="gap-4">
+        <FormTextField
+          name="question"
+          label={t('question')}
+          placeholder={t('questionExample')}
+          hint={t('namesHint')}
+        />
+        <OptionFields timeZone={timeZone} zoneHint={zoneHint} />
+      </Card>
       <ListCard>
         <SwitchRow
           icon="check-square"
@@ -153,14 +156,16 @@ export function PollFields({ timeZone }) {
         />
       </ListCard>
       {hasDeadline.value && (
-        <Field label={t('deadline')} error={errors.deadline?.message} hint={zoneHint}>
-          <DateTimeRow
-            name="deadline"
-            errorName="deadline"
-            label={t('deadline')}
-            timeZone={timeZone}
-          />
-        </Field>
+        <Card>
+          <Field label={t('deadline')} error={errors.deadline?.message} hint={zoneHint}>
+            <DateTimeRow
+              name="deadline"
+              errorName="deadline"
+              label={t('deadline')}
+              timeZone={timeZone}
+            />
+          </Field>
+        </Card>
       )}
     </View>
   );

@@ -75,13 +75,21 @@ export function MemberAwayScreen() {
           </ListItem>
         )}
         ListHeaderComponent={
-          <View className="gap-3 pb-3">
-            <OfflineBanner query={query} />
-            {isReadOnly && <ReadOnlyBanner />}
-          </View>
+          <>
+            <OfflineBanner query={query} className="mb-3" />
+            {isReadOnly && (
+              <View className="mb-3">
+                <ReadOnlyBanner />
+              </View>
+            )}
+          </>
         }
         ListEmptyComponent={
-          <EmptyState icon="sun" title={t('emptyTitle')} message={t('emptyMessage')} />
+          <EmptyState
+            icon="sun"
+            title={t('emptyTitle')}
+            message={t('emptyMessage', { context: isReadOnly ? 'readOnly' : undefined })}
+          />
         }
         onRefresh={query.refetch}
       />

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   buildGroupDetail,
   buildId,
   buildOccurrence,
@@ -13,6 +14,7 @@ import {
   renderApp,
 } from '../../support';
 
+const REFETCH_INTERVAL_MS = 30_000;
 const LIST_ROUTE = 'GET /groups/{id}/occurrences';
 
 const renderList = (result) =>
@@ -87,6 +89,16 @@ describe('paging', () => {
 
     expect(await screen.findByText('Cup final')).toBeOnTheScreen();
   });
+});
+
+test('keeps the error state during a periodic refetch', async () => {
+  const app = await renderList(NETWORK_ERROR);
+  await screen.findByRole('button', { name: 'Retry' });
+  app.server.on(LIST_ROUTE, () => new Promise(() => {}));
+
+  await advanceTime(REFETCH_INTERVAL_MS);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeBusy();
 });
 
 test('leads from an empty list to the series editor', async () => {

@@ -45,6 +45,13 @@ test('rounds the average to one decimal', async () => {
   expect(await screen.findByText('9.3')).toBeOnTheScreen();
 });
 
+test('shows no average while every occurrence is unmarked', async () => {
+  const occurrence = buildOccurrenceAttendance(5, { attendedCount: 0, isAttendanceMissing: true });
+  await renderAnalytics({ averageAttendance: 0, occurrences: [occurrence] });
+
+  expect(await screen.findByText('Mark attendance to see it')).toBeOnTheScreen();
+});
+
 test('labels each bar for screen readers', async () => {
   await renderAnalytics({
     occurrences: [

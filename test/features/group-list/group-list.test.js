@@ -79,8 +79,9 @@ describe('a group row', () => {
   });
 
   test.each([
-    [{ nextOccurrence: FIRST_OCCURRENCE }, /8\/10Open/],
-    [{ nextOccurrence: { ...FIRST_OCCURRENCE, threshold: 0 } }, /8 inOpen/],
+    [{ nextOccurrence: FIRST_OCCURRENCE }, /· Open8\/10Reply/],
+    [{ nextOccurrence: { ...FIRST_OCCURRENCE, myRsvp: buildRsvp() } }, /· Open8\/10In/],
+    [{ nextOccurrence: { ...FIRST_OCCURRENCE, threshold: 0 } }, /8 inReply/],
     [{ nextOccurrence: null }, /Nothing planned/],
     [{ unreadCount: 3 }, /3 new messages/],
     [{ unreadCount: 100 }, /99\+ new messages/],
@@ -99,7 +100,7 @@ describe('a group row', () => {
       buildOccurrenceEvent({ rosterCount: 10, status: 'confirmed' }),
     );
 
-    expect(getGroupRow()).toHaveTextContent(/10\/10Confirmed/);
+    expect(getGroupRow()).toHaveTextContent(/· Confirmed10\/10/);
   });
 });
 

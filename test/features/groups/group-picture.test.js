@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { EMOJI_PREVIEW_DELAY_MS } from '../../../src/features/groups/api';
 import {
   advanceTime,
   buildEditConflictResponse,
@@ -115,6 +116,16 @@ test('saves the uploaded photo with the form', async () => {
   await pressButton('Save');
 
   expect(getSavedValues(app)).toMatchObject({ photoId: PHOTO.id, baseValues: { photoId: null } });
+});
+
+test('previews the default emoji of a new group’s name', async () => {
+  const handlers = { 'GET /default-group-emoji': { emoji: '🎾' } };
+  await renderApp({ route: '/groups/new', handlers });
+
+  await fillField('Name', 'Padel');
+  await advanceTime(EMOJI_PREVIEW_DELAY_MS);
+
+  expect(await screen.findByText('🎾', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('creates a group with a photo', async () => {

@@ -1,4 +1,7 @@
-import { formatRosterSummary } from '../../../src/features/occurrences/occurrence-text';
+import {
+  formatRosterCaption,
+  formatRosterSummary,
+} from '../../../src/features/occurrences/occurrence-text';
 import { buildOccurrence } from '../../support';
 
 const CONFIRMED = { status: 'confirmed', rosterCount: 10 };
@@ -21,4 +24,12 @@ test.each([
   [{ status: 'completed', rosterCount: 8 }, 'Final count'],
 ])('summarizes %j as "%s"', (fields, expected) => {
   expect(formatRosterSummary(buildOccurrence(fields))).toBe(expected);
+});
+
+test.each([
+  [{ threshold: 0, rosterCount: 4, capacity: 4, remainingCapacity: 0 }, 'in · Full'],
+  [{ threshold: 0, rosterCount: 3 }, 'In so far'],
+  [{ ...CONFIRMED, capacity: 10, remainingCapacity: 0 }, 'Full'],
+])('captions the roster label of %j with "%s"', (fields, expected) => {
+  expect(formatRosterCaption(buildOccurrence(fields))).toBe(expected);
 });

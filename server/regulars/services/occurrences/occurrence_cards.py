@@ -56,6 +56,9 @@ class OccurrenceCard:
         """The caption of `roster_label`, which is never empty."""
         if self.status is Status.COMPLETED:
             return "Final count"
+        if self.threshold == 0 and self.roster_details:
+            # Without a threshold `roster_label` is a bare number: "4 in · Full", not "4 Full".
+            return f"in · {self.roster_details}"
         return self.roster_details or ("In so far" if self.roster_count else "No one’s in yet")
 
 

@@ -71,7 +71,7 @@
   padding: 3px;
   border-radius: 14px;
   appearance: none;
-  background: var(--border);
+  background: var(--surface-muted);
   cursor: pointer;
 }
 
@@ -80,12 +80,12 @@
   width: 22px;
   height: 22px;
   border-radius: 50%;
-  background: var(--surface);
+  background: var(--border);
   content: '';
 }
 
-.switch:checked { background: var(--accent-text); }
-.switch:checked::before { margin-left: auto; }
+.switch:checked { background: var(--accent); }
+.switch:checked::before { margin-left: auto; background: var(--text-on-accent); }
 
 .choice { width: 100%; border-width: 0; background: none; font: inherit; text-align: start; cursor: pointer; }
 .list > .choice + .choice { border-top-width: 1px; }

@@ -15,7 +15,7 @@
 a.list-row:active, summary:active { opacity: 0.7; }
 .grow { display: grid; flex: 1; min-width: 0; }
 
-.grow.spaced { gap: 6px; }
+.grow.spaced { gap: 6px; padding-block: 2px 4px; }
 .total { flex: none; font-variant-numeric: tabular-nums; }
 
 .list-heading {
@@ -72,7 +72,7 @@ details[open] summary .icon { rotate: 90deg; }
   line-height: 1;
 }
 
-.group-picture.large { width: 64px; height: 64px; font-size: 35px; }
+.group-picture.large { width: 64px; height: 64px; background: rgb(246 244 238 / 15%); font-size: 35px; }
 .group-picture img { width: 100%; height: 100%; }
 
 .amount { flex: none; font-variant-numeric: tabular-nums; font-weight: 700; }

@@ -42,6 +42,12 @@ def test_new_group_gets_the_emoji_of_its_name(new_client):
     assert response.json["picture"] == {"emoji": "📚", "photo": None}
 
 
+def test_default_emoji_is_previewed_for_a_name(new_client):
+    response = new_client.get("/default-group-emoji", query_string={"name": "Book Club"})
+
+    assert response.json == {"emoji": "📚"}
+
+
 def test_new_group_takes_an_uploaded_photo(new_client):
     photo = post_group_photo(new_client).json
 

@@ -74,6 +74,12 @@ def test_status_and_count_have_their_own_lines(receive_text, fields, expected_li
     assert lines[lines.index("Status: Open") + 1] == expected_line
 
 
+def test_count_without_a_threshold_has_a_unit(member, open_rsvp, flush_emails):
+    open_rsvp(threshold=0, capacity=1)
+
+    assert ">in · 1 spot left<" in get_body(flush_emails(member)[-1], "html")
+
+
 def test_cancelled_occurrence_has_no_count(member, post_action, flush_emails):
     post_action("cancel", reason="Frozen pitch")
 

@@ -36,7 +36,7 @@ function usePinnedIds(occurrences) {
   return pinnedIds;
 }
 
-function renderItem({ item, index, extraData: pinnedIds }) {
+function renderItem({ item, index, extraData: { pinnedIds, primaryId } }) {
   if (item.type === 'month') {
     return (
       <View className={index > 0 ? 'pt-4' : undefined}>
@@ -51,7 +51,11 @@ function renderItem({ item, index, extraData: pinnedIds }) {
       {breakView ? (
         <BreakRow breakView={breakView} showsGroup onPress={() => openGroup(breakView.groupId)} />
       ) : (
-        <AgendaRow occurrence={item.occurrence} isPinned={pinnedIds.includes(item.key)} />
+        <AgendaRow
+          occurrence={item.occurrence}
+          isPinned={pinnedIds.includes(item.key)}
+          isPrimary={item.key === primaryId}
+        />
       )}
     </ListItem>
   );
@@ -89,13 +93,16 @@ export function AgendaList({ query, occurrences, filterName, onClearFilter }) {
     const matchesFilter = filterName === 'needsAnswer' ? isPinned : FILTERS[filterName];
     return buildAgendaItems(occurrences.filter(matchesFilter));
   }, [data, filterName, hasNextPage, localTime, occurrences, pinnedIds]);
+  // Only the soonest unanswered occurrence has the screen's accent button.
+  const primaryId = occurrences.find(needsAnswer)?.id;
+  const extraData = useMemo(() => ({ pinnedIds, primaryId }), [pinnedIds, primaryId]);
   const paging = getPagingState(query);
 
   return (
     <ScreenList
       hasTabBar
       data={items}
-      extraData={pinnedIds}
+      extraData={extraData}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}

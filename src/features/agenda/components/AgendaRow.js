@@ -11,7 +11,7 @@ import { formatInlineRosterLabel, joinParts } from '../../occurrences/occurrence
 import { openOccurrence } from '../../occurrences/routes';
 import { useIsLive } from '../../occurrences/timing';
 
-export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
+export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned, isPrimary }) {
   const { t } = useTranslation('occurrences');
   const isLive = useIsLive(occurrence);
   const { id, title, groupName, status, localStartsAt, localEndsAt } = occurrence;
@@ -62,7 +62,7 @@ export const AgendaRow = memo(function AgendaRow({ occurrence, isPinned }) {
       </ListRow>
       {hasButtons && (
         <View className="pb-4">
-          <AnswerControl occurrence={occurrence} size="small" />
+          <AnswerControl occurrence={occurrence} size="small" isPrimary={isPrimary} />
         </View>
       )}
     </>

@@ -29,7 +29,7 @@ function Bar({ occurrence, maxCount, isLatest }) {
         date: formatShortDate(localStartsAt),
         count: attendedCount,
       })}
-      className="max-w-12 flex-1"
+      className="flex-1"
     >
       <Text
         variant="caption"
@@ -63,7 +63,7 @@ export function AttendanceChart({ occurrences }) {
 
   return (
     <View className="gap-3">
-      <View className="flex-row items-end justify-between gap-1.5">
+      <View className="flex-row items-end gap-1.5">
         {occurrences.map((occurrence) => (
           <Bar
             key={occurrence.id}

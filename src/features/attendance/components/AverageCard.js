@@ -10,6 +10,7 @@ const formatAverage = (average) =>
 
 export function AverageCard({ averageAttendance, occurrences }) {
   const { t } = useTranslation('attendance', { keyPrefix: 'analytics' });
+  const isUnknown = occurrences.every(({ isAttendanceMissing }) => isAttendanceMissing);
   return (
     <Card className="gap-3">
       <Text role="heading" variant="overline" tone="accent">
@@ -17,10 +18,10 @@ export function AverageCard({ averageAttendance, occurrences }) {
       </Text>
       <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="display" tabular>
-          {formatAverage(averageAttendance)}
+          {isUnknown ? '–' : formatAverage(averageAttendance)}
         </Text>
         <Text variant="caption" tone="secondary" className="shrink">
-          {t('averageCaption', { count: occurrences.length })}
+          {isUnknown ? t('averageUnknown') : t('averageCaption', { count: occurrences.length })}
         </Text>
       </View>
       {occurrences.length > 1 && <AttendanceChart occurrences={occurrences} />}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOffline } from '../../../api/connectivity';
-import { Button, CheckMark, Icon, Text, Touchable } from '../../../components/ui';
+import { Button, CheckMark, Icon, Text, Touchable, useMaxFontScale } from '../../../components/ui';
 import { useAdapters } from '../../../contexts/adapters';
 import { joinClassNames } from '../../../lib/class-names';
 import { formatDay } from '../../../lib/dates';
@@ -14,10 +14,14 @@ import { openOneOff } from './open-one-off';
 import { computeTally, listLeadingDateIndexes, toggleOption, useIsPollClosed } from './poll-rules';
 import { describePollStatus, formatOption } from './poll-text';
 
+// The gutters, the paddings, the check mark and the count.
+const OPTION_RESERVED_WIDTH = 160;
+
 /** Without `canVote` it is a button, which shows the voters. */
 function OptionRow({ option, voteCount, share, isSelected, canVote, role, ...touchableProps }) {
   const { t } = useTranslation('polls');
   const label = formatOption(option);
+  const maxLabelScale = useMaxFontScale(label, 'body', OPTION_RESERVED_WIDTH);
   const stateProps = canVote ? { role, 'aria-checked': isSelected } : {};
   return (
     <Touchable
@@ -36,7 +40,7 @@ function OptionRow({ option, voteCount, share, isSelected, canVote, role, ...tou
       <View className="min-h-11 flex-row items-center gap-2.5 px-3 py-2">
         {canVote && <CheckMark checked={isSelected} />}
         <View className="flex-1">
-          <Text weight="semibold" className="text-left">
+          <Text weight="semibold" maxFontSizeMultiplier={maxLabelScale} className="text-left">
             {label}
           </Text>
         </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLatestError } from '../../../api/useLatestError';
 import { NotFoundState } from '../../../components/NotFoundState';
 import { QueryContent } from '../../../components/QueryContent';
 import { Skeleton, SkeletonGroup, SkeletonList } from '../../../components/ui';
@@ -19,7 +20,8 @@ function BalanceSkeleton() {
 /** A `QueryContent` that hides cached balances from someone who is no longer an admin. */
 export function CostQueryContent({ query, skeleton = <BalanceSkeleton />, children }) {
   const { t } = useTranslation('costs', { keyPrefix: 'list' });
-  if (query.error?.code === 'admin_required') {
+  const error = useLatestError(query);
+  if (error?.code === 'admin_required') {
     return (
       <View className="px-4">
         <NotFoundState title={t('adminOnlyTitle')} message={t('adminOnlyMessage')} />

@@ -50,30 +50,26 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
   };
 
   const balanceAction = buildBalanceAction(group);
-  const occurrenceActions = [
+  const adminActions = [
     canManage && (group.series.length > 0 ? listSeriesAction : addSeriesAction),
     canManage && createLink(t('addOneOff'), 'calendar', getOneOffPath(group.id)),
     canManage &&
       group.series.length > 0 &&
       createLink(t('addBreak'), 'pause', getNewBreakPath(group.id)),
     createLink(t('allOccurrences'), 'list', `${groupPath}/events`),
-  ];
-  const memberActions = [
     { label: t('invite'), icon: 'user-plus', onPress: onInvite },
     createLink(tStanding('members.title'), 'sun', getMemberAwayPath(group.id)),
     balanceAction,
+    canManage && createLink(t('edit'), 'edit-2', `${groupPath}/edit`),
+    canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),
   ];
-  const ownActions = [
+  const rowActions = [
     {
       ...createLink(tStanding('title'), 'check-circle', getUsualAnswerPath(group.id)),
       hint: tStanding('menuHint'),
     },
     !isAdmin(group) && balanceAction,
     muteAction,
-  ];
-  const groupActions = [
-    canManage && createLink(t('edit'), 'edit-2', `${groupPath}/edit`),
-    canManage && createLink(t('notifications'), 'bell', `${groupPath}/notifications`),
     // The only member is the last admin, who cannot leave, and so may delete a read-only group.
     !isOnlyMember && leaveAction,
     (canManage || isOnlyMember) && {
@@ -83,16 +79,16 @@ export function GroupMenu({ group, visible, onClose, onInvite }) {
       onPress: deleteGroup,
     },
   ];
-  const sections = [
-    { title: t('sections.occurrences'), actions: isAdmin(group) ? occurrenceActions : [] },
-    { title: t('sections.members'), actions: isAdmin(group) ? memberActions : [] },
-    { title: t('sections.own'), actions: ownActions },
-    { title: t('sections.group'), actions: groupActions },
-  ];
 
   return (
     <>
-      <ActionSheet visible={visible} title={group.name} sections={sections} onClose={onClose} />
+      <ActionSheet
+        visible={visible}
+        title={group.name}
+        tileActions={isAdmin(group) ? adminActions : []}
+        actions={rowActions}
+        onClose={onClose}
+      />
       <ActionSheet
         visible={isSeriesMenuVisible}
         title={t('series')}

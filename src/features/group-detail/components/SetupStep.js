@@ -12,7 +12,12 @@ function StepNumber({ number, isCurrent }) {
         isCurrent ? 'bg-textPrimary' : 'bg-surfaceMuted',
       )}
     >
-      <Text variant="caption" weight="bold" tone={isCurrent ? 'onSelected' : 'primary'}>
+      <Text
+        variant="caption"
+        weight="bold"
+        allowFontScaling={false}
+        tone={isCurrent ? 'onSelected' : 'primary'}
+      >
         {number}
       </Text>
     </View>

@@ -8,7 +8,7 @@ import { formatResumeDate } from '../../breaks/break-text';
 import { useFailedMessageCount } from '../../chat';
 import { GroupPicture } from '../../groups/components/GroupPicture';
 import { openGroup } from '../../groups/routes';
-import { StatusChip } from '../../occurrences/components/StatusChip';
+import { AnswerBadge, getAnswerState } from '../../occurrences/components/AnswerBadge';
 import {
   formatInlineRosterLabel,
   formatStartTime,
@@ -52,7 +52,7 @@ function OccurrenceState({ occurrence }) {
       <Text variant="subheading" tabular>
         {formatInlineRosterLabel(occurrence)}
       </Text>
-      <StatusChip key={occurrence.id} status={occurrence.status} isNotHeld={occurrence.isNotHeld} />
+      <AnswerBadge occurrence={occurrence} />
     </View>
   );
 }
@@ -67,7 +67,11 @@ export function GroupRow({ group }) {
     ? t('breaks:resumeSummary', { day: formatResumeDate(nextBreak.resumeDate) })
     : t('list.noOccurrence');
   const subtitle = nextOccurrence
-    ? joinParts([formatStartDay(nextOccurrence), formatStartTime(nextOccurrence)])
+    ? joinParts([
+        formatStartDay(nextOccurrence),
+        formatStartTime(nextOccurrence),
+        getAnswerState(nextOccurrence) && t(`occurrences:status.${nextOccurrence.status}`),
+      ])
     : emptySubtitle;
 
   return (

@@ -2,13 +2,17 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../../components/ui';
+import { joinClassNames } from '../../../lib/class-names';
 
 /** Decorative. The emoji stays under the photo, and shows while it loads or if it fails. */
-export function GroupPicture({ picture: { emoji, photo }, size = 44 }) {
+export function GroupPicture({ picture: { emoji, photo }, size = 44, isOnInverse = false }) {
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden bg-accentSoft"
+      className={joinClassNames(
+        'items-center justify-center overflow-hidden',
+        isOnInverse ? 'bg-textOnInverse/15' : 'bg-accentSoft',
+      )}
       style={{ width: size, height: size, borderRadius: size * 0.3 }}
     >
       {emoji ? (

@@ -1,12 +1,13 @@
 import { usePathname } from 'expo-router';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { showErrorToast } from '../../../components/show-error-toast';
 import { FieldError, ListRow, Spinner } from '../../../components/ui';
 import { usePickImage } from '../../../contexts/usePickImage';
+import { useDefaultEmoji } from '../api';
 import { GroupPicture } from './GroupPicture';
 import { PictureSheet } from './PictureSheet';
 
@@ -17,6 +18,8 @@ export function PictureField({ control, savedPhoto, upload }) {
   const { t } = useTranslation('groups', { keyPrefix: 'picture' });
   const emoji = useController({ control, name: 'emoji' });
   const photoId = useController({ control, name: 'photoId' });
+  const name = useWatch({ control, name: 'name' });
+  const defaultEmoji = useDefaultEmoji(emoji.field.value ? '' : name);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [uploadedPhoto, setUploadedPhoto] = useState(null);
   const pickImage = usePickImage({
@@ -48,7 +51,9 @@ export function PictureField({ control, savedPhoto, upload }) {
       <ListRow
         title={t('label')}
         subtitle={photo ? t('photoHint') : emojiHint}
-        leading={<GroupPicture picture={{ emoji: emoji.field.value, photo }} size={56} />}
+        leading={
+          <GroupPicture picture={{ emoji: emoji.field.value ?? defaultEmoji, photo }} size={56} />
+        }
         trailing={upload.isPending && <Spinner />}
         loading={upload.isPending}
         showsValue

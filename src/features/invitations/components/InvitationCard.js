@@ -23,7 +23,7 @@ export function InvitationCard({ invitation, overline, footer, children }) {
   return (
     <Card variant="inverse">
       <View className="gap-3 p-1">
-        <GroupPicture picture={picture} size={56} />
+        <GroupPicture picture={picture} size={56} isOnInverse />
         <View className="gap-1">
           <Text variant="overline" tone="highlight">
             {overline}

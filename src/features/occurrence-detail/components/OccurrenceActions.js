@@ -81,7 +81,7 @@ function AdminMenu({ occurrence, groupAction }) {
       <ActionSheet
         visible={isMenuVisible}
         title={t('menu.title')}
-        sections={[rosterActions, editActions, statusActions].map((actions) => ({ actions }))}
+        sections={[rosterActions, editActions, statusActions]}
         onClose={() => setIsMenuVisible(false)}
       />
       {pastCost.sheet}

@@ -5,7 +5,7 @@ import { AnswerControl } from '../../occurrences/components/AnswerControl';
 import { AttendeeStack } from '../../occurrences/components/AttendeeStack';
 import { RosterLabel } from '../../occurrences/components/RosterLabel';
 import { RosterProgress } from '../../occurrences/components/RosterProgress';
-import { formatRosterSummary } from '../../occurrences/occurrence-text';
+import { formatRosterCaption } from '../../occurrences/occurrence-text';
 import { canChangeGuests, computeMaxGuests } from '../../occurrences/rsvp-rules';
 import { useSubmitRsvp } from '../../occurrences/useSubmitRsvp';
 import { GuestStepper } from './GuestStepper';
@@ -23,7 +23,7 @@ export function RsvpCard({ occurrence, attendees }) {
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <RosterLabel occurrence={occurrence} variant="title" />
           <Text variant="caption" tone="secondary" className="shrink">
-            {formatRosterSummary(occurrence)}
+            {formatRosterCaption(occurrence)}
           </Text>
         </View>
         <AttendeeStack attendees={attendees} />

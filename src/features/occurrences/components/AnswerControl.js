@@ -95,7 +95,12 @@ function AnswerCaption({ rsvp, canRsvp, canWithdraw }) {
 }
 
 /** The user's In and Out buttons, or the reason why there are none. */
-export function AnswerControl({ occurrence, size = 'medium', isOnAccent = false }) {
+export function AnswerControl({
+  occurrence,
+  size = 'medium',
+  isOnAccent = false,
+  isPrimary = true,
+}) {
   const { t } = useTranslation('occurrences');
   const submitRsvp = useSubmitRsvp(occurrence);
   const phase = useClockPhase(occurrence);
@@ -105,6 +110,7 @@ export function AnswerControl({ occurrence, size = 'medium', isOnAccent = false 
   const canWithdraw =
     isReadOnly && myRsvp?.answer === 'in' && phase === 'rsvp' && !hasFinalStatus(occurrence);
   const mutedVariant = isOnAccent ? 'surface' : 'secondary';
+  const unansweredVariant = isPrimary ? 'primary' : 'soft';
   const sharedProps = { size, rsvp: myRsvp, onAnswer: (answer) => submitRsvp({ answer }) };
 
   return (
@@ -120,7 +126,7 @@ export function AnswerControl({ occurrence, size = 'medium', isOnAccent = false 
           <AnswerButton
             answer="in"
             label={t(remainingCapacity === 0 ? 'answer.joinWaitlist' : 'answer.in')}
-            variant={myRsvp ? mutedVariant : 'primary'}
+            variant={myRsvp ? mutedVariant : unansweredVariant}
             {...sharedProps}
           />
         </View>

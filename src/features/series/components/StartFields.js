@@ -15,7 +15,7 @@ export function StartFields({ dateName, timeZone, hint }) {
 
   return (
     <Field hint={hint} error={error?.message}>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-3">
         <DateTimeField
           name={dateName}
           dependentName={dateName === 'anchorDate' ? 'endDate' : undefined}
@@ -25,7 +25,7 @@ export function StartFields({ dateName, timeZone, hint }) {
           minimumDate={getToday(timeZone)}
           className="grow-[8]"
         />
-        <View className="max-w-full grow flex-row flex-wrap gap-2">
+        <View className="max-w-full grow flex-row flex-wrap gap-3">
           <DateTimeField
             name="startLocal"
             dependentName={dateName}

@@ -28,7 +28,7 @@ export function AwayPeriodRow({ period, periodsPath, canChange = true }) {
           describeEffect(period),
           isEnteredByAdmin && t('away.byAdmin', { groupName }),
         ]),
-        icon: !isLargeText && 'sun',
+        icon: 'sun',
       };
 
   const removeButton = (
