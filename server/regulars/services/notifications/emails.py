@@ -66,12 +66,12 @@ def render_notice_email(addressed_notice: AddressedNotice) -> Email:
 
 def build_answer_buttons(addressed_notice: AddressedNotice) -> list[EmailButton]:
     url = build_public_url(f"/rsvp/{addressed_notice.rsvp_token}")
-    out_button = EmailButton("Out", f"{url}/out", is_primary=False)
     if addressed_notice.recipient.is_read_only or addressed_notice.notice.offers_out:
-        return [out_button]
+        # A single "Out" button would read as the recipient's current answer.
+        return [EmailButton("I’m out", f"{url}/out", is_primary=False)]
     card = addressed_notice.context.build_card(addressed_notice.recipient)
     in_label = "Join the waitlist" if card.is_full else "I’m in"
-    return [out_button, EmailButton(in_label, f"{url}/in")]
+    return [EmailButton("Out", f"{url}/out", is_primary=False), EmailButton(in_label, f"{url}/in")]
 
 
 def render_email(recipient: str, content: EmailContent) -> Email:
