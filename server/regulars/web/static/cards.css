@@ -39,6 +39,7 @@
 }
 
 .date-tile strong { font-size: 1.375rem; }
+.date-tile.inactive { background: var(--fill-on-inverse); color: var(--text-on-inverse); }
 
 .chip {
   display: flex;

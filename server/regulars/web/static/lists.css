@@ -72,7 +72,7 @@ details[open] summary .icon { rotate: 90deg; }
   line-height: 1;
 }
 
-.group-picture.large { width: 64px; height: 64px; background: rgb(246 244 238 / 15%); font-size: 35px; }
+.group-picture.large { width: 64px; height: 64px; background: var(--fill-on-inverse); font-size: 35px; }
 .group-picture img { width: 100%; height: 100%; }
 
 .amount { flex: none; font-variant-numeric: tabular-nums; font-weight: 700; }

@@ -21,6 +21,7 @@
   --text-secondary: #626757;
   --text-on-inverse: #f6f4ee;
   --text-on-inverse-secondary: #bfc5b2;
+  --fill-on-inverse: rgb(246 244 238 / 15%);
   --accent: #cdeb4b;
   --text-on-accent: #1d2418;
   --accent-soft: #edf6c4;

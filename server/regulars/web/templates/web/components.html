@@ -95,7 +95,7 @@
         <p class="overline">{{ card.group_name }}</p>
         <{{ heading_tag }}>{{ card.title }}</{{ heading_tag }}>
       </div>
-      <p class="date-tile" aria-hidden="true">{{ card.month }}<strong>{{ card.day }}</strong></p>
+      <p class="date-tile{{ ' inactive' if card.status in ('cancelled', 'completed') }}" aria-hidden="true">{{ card.month }}<strong>{{ card.day }}</strong></p>
     </div>
     <p class="secondary schedule">{{ card.date_label }} · {{ card.time_range_label }}</p>
     <div class="row">
