@@ -6,13 +6,13 @@ import { EMPTY_VALUE, useIsReadOnly } from './read-only';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function useFieldFrameClassName({ hasError, isFocused = false }) {
+export function useFieldFrameClassName({ hasError, isFocused = false, isDisabled = false }) {
   const isReadOnly = useIsReadOnly();
   const validBorderClassName = isFocused ? 'border-textPrimary' : 'border-border';
   const borderClassName = hasError ? 'border-danger' : validBorderClassName;
   return joinClassNames(
     'min-h-12 flex-row items-center gap-2.5 rounded-field border px-3.5',
-    isReadOnly ? 'border-background bg-background' : `${borderClassName} bg-surface`,
+    isReadOnly || isDisabled ? 'border-background bg-background' : `${borderClassName} bg-surface`,
   );
 }
 
@@ -59,14 +59,17 @@ export function PickerField({
   className,
   ...touchableProps
 }) {
-  const frameClassName = useFieldFrameClassName({ hasError: Boolean(error) });
+  const frameClassName = useFieldFrameClassName({
+    hasError: Boolean(error),
+    isDisabled: touchableProps.disabled,
+  });
   const isReadOnly = useIsReadOnly();
   const shownText = value || (isReadOnly ? EMPTY_VALUE : placeholder);
   return (
     <Field label={hideLabel ? null : label} error={error} hint={hint} className={className}>
       <Touchable
         aria-label={[label, shownText].filter(Boolean).join(', ')}
-        showsValue
+        isDimmable={false}
         className={frameClassName}
         {...touchableProps}
       >

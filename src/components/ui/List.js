@@ -77,7 +77,10 @@ export function ListRow({
   const accessoryCount = [hasIcon, leading, trailing, hasChevron].filter(Boolean).length;
   const reservedWidth = ROW_INSET_WIDTH + accessoryCount * ACCESSORY_WIDTH;
   const maxTitleScale = useMaxFontScale(title, 'subheading', reservedWidth);
-  const maxSubtitleScale = useMaxFontScale(subtitle, 'caption', reservedWidth);
+  const maxSubtitleScale = Math.min(
+    maxTitleScale,
+    useMaxFontScale(subtitle, 'caption', reservedWidth),
+  );
   return (
     <Container
       className={joinClassNames('min-h-[52px] flex-row items-center gap-3', className)}

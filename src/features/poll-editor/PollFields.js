@@ -59,7 +59,7 @@ function OptionList({ name, hint, buildNextOption, renderOption }) {
               icon="x"
               variant="plain"
               label={t('removeOption', { number: index + 1 })}
-              className="mt-0.5"
+              className="-mr-3 mt-0.5"
               onPress={() => remove(index)}
             />
           )}
