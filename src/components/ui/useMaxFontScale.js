@@ -11,6 +11,7 @@ const MAX_FONT_SCALE = 2;
 export function useMaxFontScale(text, variant, reservedWidth) {
   const { width } = useWindowDimensions();
   const words = typeof text === 'string' ? text.split(/[\s-]/) : [];
-  const wordWidth = Math.max(1, ...words.map((word) => word.length)) * CHARACTER_WIDTH_BY_VARIANT[variant];
+  const wordWidth =
+    Math.max(1, ...words.map((word) => word.length)) * CHARACTER_WIDTH_BY_VARIANT[variant];
   return clamp((width - reservedWidth) / wordWidth, 1, MAX_FONT_SCALE);
 }

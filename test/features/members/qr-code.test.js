@@ -8,5 +8,9 @@ test('starts with the top edge of a finder pattern, inside the quiet zone', asyn
   const [firstRun] = screen.getByRole('img').children;
 
   const moduleSize = firstRun.props.style.height;
-  expect(firstRun).toHaveStyle({ left: 4 * moduleSize, top: 4 * moduleSize, width: 7 * moduleSize });
+  expect(firstRun).toHaveStyle({
+    left: 4 * moduleSize,
+    top: 4 * moduleSize,
+    width: 7 * moduleSize,
+  });
 });
