@@ -1,7 +1,8 @@
-from typing import cast
+from collections.abc import Callable
+from typing import Any, cast
 
 from apiflask import HTTPTokenAuth
-from flask import request
+from flask import current_app, request
 
 from regulars.domain.errors import UnauthenticatedError
 from regulars.models import Session, User
@@ -10,10 +11,21 @@ from regulars.services.accounts.sessions import authenticate_token
 auth = HTTPTokenAuth(name="BearerAuth")
 
 
+def lock_occurrence_first(route: Callable[..., Any]) -> Callable[..., Any]:
+    """Mark a route that starts with `authorize_occurrence(lock=True)`, to save it a statement."""
+    # `wraps` copies the attribute to the outer decorators.
+    vars(route)["locks_occurrence"] = True
+    return route
+
+
 @auth.verify_token
 def authenticate_request(token: str) -> Session:
-    """A write must read its access after it has taken its locks, so it preloads nothing."""
-    return authenticate_token(token, request.view_args if request.method == "GET" else None)
+    """A write must read its access after it has taken its locks, so most preload nothing."""
+    if request.method == "GET":
+        return authenticate_token(token, request.view_args)
+    if hasattr(current_app.view_functions[request.endpoint or ""], "locks_occurrence"):
+        return authenticate_token(token, request.view_args, lock=True)
+    return authenticate_token(token)
 
 
 def get_session() -> Session:

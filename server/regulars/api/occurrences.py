@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from flask import Response, jsonify
 
-from regulars.api.authentication import auth, get_user
+from regulars.api.authentication import auth, get_user, lock_occurrence_first
 from regulars.context import get_now
 from regulars.schemas.base import PageQuery
 from regulars.schemas.breaks import AgendaPage
@@ -130,6 +130,7 @@ def request_substitutes(occurrence_id: UUID) -> OccurrenceDetailView:
 @blueprint.auth_required(auth)
 @blueprint.input(RsvpInput)
 @blueprint.output(OccurrenceView)
+@lock_occurrence_first
 def record_own_rsvp(occurrence_id: UUID, json_data: RsvpInput) -> Response:
     access = authorize_occurrence(get_user(), occurrence_id, Permission.READ, lock=True)
     rsvp = rsvps.record_own_rsvp(access, json_data)

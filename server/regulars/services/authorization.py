@@ -101,35 +101,45 @@ ACCESS_AND_SESSION_QUERY_BY_PARAMETER = {
 LOCK_GROUP = (
     select(Group.id).where(Group.id == bindparam("group_id")).with_for_update(key_share=True)
 )
-LOCK_OCCURRENCE = PreparedQuery(
+LOCK_OCCURRENCE = (
     select(Occurrence.id)
     .where(Occurrence.id == bindparam("occurrence_id"))
     .with_for_update(key_share=True)
-    .execution_options(autoflush=False)
 )
+LOCK_QUERY_BY_PARAMETER = {
+    "occurrence_id": PreparedQuery(LOCK_OCCURRENCE.execution_options(autoflush=False)),
+    "group_id": PreparedQuery(LOCK_GROUP),
+}
 
 
 def preload_access(
-    user_id: UUID, session_id: UUID, target_ids: Mapping[str, UUID]
+    user_id: UUID, session_id: UUID, target_ids: Mapping[str, UUID], *, lock: bool
 ) -> Sequence[Any] | None:
-    """Return snapshots of an active session and its user, and load the next `load_access_row`.
+    """Return an active session and its user, and load the next `load_access_row` with them.
 
-    None means that either is missing. The caller then loads each alone, to refuse with its error.
+    `lock` locks the target first. Without it, the entities are snapshots for a read.
+    None means that a row is missing. The caller then loads each alone, to refuse with its error.
     """
     for name, query in ACCESS_AND_SESSION_QUERY_BY_PARAMETER.items():
         if name in target_ids:
+            if lock:
+                LOCK_QUERY_BY_PARAMETER[name].load_rows(**{name: target_ids[name]})
+            load_row = query.load_first if lock else query.load_snapshot
             parameters = {"user_id": user_id, "session_id": session_id, name: target_ids[name]}
-            row = query.load_snapshot(**parameters, now=get_now())
-            if row is not None:
-                g.access_row_by_key = {(user_id, name, target_ids[name]): row[:-2]}
+            if row := load_row(**parameters, now=get_now()):
+                g.access_row_by_key = {(user_id, name, target_ids[name], lock): row[:-2]}
                 return row[-2:]
     return None
 
 
-def load_access_row(user: User, name: str, target_id: UUID) -> Sequence[Any]:
+def load_access_row(user: User, name: str, target_id: UUID, *, lock: bool) -> Sequence[Any]:
     """`name` is a key of SELECT_ACCESS_BY_PARAMETER."""
-    row: Sequence[Any] | None = g.get("access_row_by_key", {}).pop((user.id, name, target_id), None)
-    row = row or ACCESS_QUERY_BY_PARAMETER[name].load_first(user_id=user.id, **{name: target_id})
+    key = (user.id, name, target_id, lock)
+    row: Sequence[Any] | None = g.get("access_row_by_key", {}).pop(key, None)
+    if row is None:
+        if lock:
+            LOCK_QUERY_BY_PARAMETER[name].load_rows(**{name: target_id})
+        row = ACCESS_QUERY_BY_PARAMETER[name].load_first(user_id=user.id, **{name: target_id})
     if row is None:
         raise NotFoundError
     return row
@@ -149,9 +159,7 @@ def list_group_accesses(user: User) -> list[GroupAccess]:
 def authorize_group(
     user: User, group_id: UUID, permission: Permission, *, lock: bool = False
 ) -> GroupAccess:
-    if lock:
-        db.session.execute(LOCK_GROUP, {"group_id": group_id})
-    group, role, is_earliest = load_access_row(user, "group_id", group_id)
+    group, role, is_earliest = load_access_row(user, "group_id", group_id, lock=lock)
     access = GroupAccess(user, group, role, is_read_only(user, is_earliest))
     check_permission(access, permission)
     return access
@@ -160,10 +168,8 @@ def authorize_group(
 def authorize_occurrence(
     user: User, occurrence_id: UUID, permission: Permission, *, lock: bool = False
 ) -> OccurrenceAccess:
-    if lock:
-        LOCK_OCCURRENCE.load_rows(occurrence_id=occurrence_id)
     group, role, is_earliest, occurrence, rsvp = load_access_row(
-        user, "occurrence_id", occurrence_id
+        user, "occurrence_id", occurrence_id, lock=lock
     )
     access = OccurrenceAccess(user, group, role, is_read_only(user, is_earliest), occurrence, rsvp)
     check_permission(access, permission)

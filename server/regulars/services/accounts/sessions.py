@@ -49,10 +49,12 @@ def set_session_user(session: Session, user: User) -> Session:
     return session
 
 
-def authenticate_token(token: str | None, target_ids: Mapping[str, UUID] | None = None) -> Session:
-    """`target_ids` name what a read will authorize next, which is then loaded with the session."""
+def authenticate_token(
+    token: str | None, target_ids: Mapping[str, UUID] | None = None, *, lock: bool = False
+) -> Session:
+    """`target_ids` name what the request authorizes next, which is loaded with the session."""
     user_id, session_id = decode_session_token(token or "", get_settings().secret_key)
-    row = preload_access(user_id, session_id, target_ids) if target_ids else None
+    row = preload_access(user_id, session_id, target_ids, lock=lock) if target_ids else None
     session = set_session_user(*row) if row else find_active_session(session_id)
     # A suspension deletes the sessions, and the error must still name it as the cause.
     user = session.user if session else db.session.get(User, user_id)
