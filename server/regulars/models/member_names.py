@@ -38,18 +38,24 @@ HAS_SUFFIX = text("member_names.suffix <> ''")
 
 
 def build_suffix_condition(
-    group_id: SQLColumnExpression[UUID] | UUID, user: type[User] = User
+    group_id: SQLColumnExpression[UUID] | UUID, user_id: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
-    return and_(MemberName.group_id == group_id, MemberName.user_id == user.id, HAS_SUFFIX)
+    return and_(MemberName.group_id == group_id, MemberName.user_id == user_id, HAS_SUFFIX)
+
+
+def build_suffix_column(
+    group_id: SQLColumnExpression[UUID] | UUID, user_id: SQLColumnExpression[UUID]
+) -> ColumnElement[str]:
+    suffix = (
+        select(MemberName.suffix)
+        .where(build_suffix_condition(group_id, user_id))
+        .correlate_except(MemberName)
+    )
+    return func.coalesce(suffix.scalar_subquery(), "")
 
 
 def build_member_name_column(
     group_id: SQLColumnExpression[UUID] | UUID, user: type[User] = User
 ) -> ColumnElement[str]:
     """Return the name in `group_id` of the enclosing query's `user`, which may be an alias."""
-    suffix = (
-        select(MemberName.suffix)
-        .where(build_suffix_condition(group_id, user))
-        .correlate_except(MemberName)
-    )
-    return user.display_name + func.coalesce(suffix.scalar_subquery(), "")
+    return user.display_name + build_suffix_column(group_id, user.id)

@@ -31,6 +31,7 @@ from regulars.models import (
 )
 from regulars.models.accounts import IS_ACTIVE_SESSION
 from regulars.models.entity_queries import EntityQuery
+from regulars.models.member_names import build_suffix_column
 from regulars.models.prepared_queries import PreparedQuery, Statement
 
 
@@ -57,6 +58,8 @@ class GroupAccess:
 class OccurrenceAccess(GroupAccess):
     occurrence: Occurrence
     rsvp: Rsvp | None
+    # Of the user's name in the group, so that their own answer needs no query for it.
+    name_suffix: str
 
 
 @dataclass(frozen=True)
@@ -76,7 +79,7 @@ SELECT_GROUPS = (
 )
 SELECT_GROUP = SELECT_GROUPS.where(Group.id == bindparam("group_id"))
 SELECT_OCCURRENCE = (
-    SELECT_GROUPS.add_columns(Occurrence, Rsvp)
+    SELECT_GROUPS.add_columns(Occurrence, Rsvp, build_suffix_column(Group.id, Membership.user_id))
     .join(Occurrence, Occurrence.group_id == Group.id)
     .outerjoin(Rsvp, (Rsvp.occurrence_id == Occurrence.id) & (Rsvp.user_id == Membership.user_id))
     .where(Occurrence.id == bindparam("occurrence_id"))
@@ -168,10 +171,12 @@ def authorize_group(
 def authorize_occurrence(
     user: User, occurrence_id: UUID, permission: Permission, *, lock: bool = False
 ) -> OccurrenceAccess:
-    group, role, is_earliest, occurrence, rsvp = load_access_row(
+    group, role, is_earliest, occurrence, rsvp, name_suffix = load_access_row(
         user, "occurrence_id", occurrence_id, lock=lock
     )
-    access = OccurrenceAccess(user, group, role, is_read_only(user, is_earliest), occurrence, rsvp)
+    access = OccurrenceAccess(
+        user, group, role, is_read_only(user, is_earliest), occurrence, rsvp, name_suffix
+    )
     check_permission(access, permission)
     return access
 

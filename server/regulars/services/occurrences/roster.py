@@ -15,7 +15,7 @@ from regulars.domain.enums import Answer, OutboxKind, RsvpSource
 from regulars.domain.status import is_in_location_window
 from regulars.models import Occurrence, Rsvp, User, db
 from regulars.schemas.rsvps import MAX_MUTATION_IDS
-from regulars.services.accounts.member_names import load_member_names
+from regulars.services.accounts.member_names import MemberNames, load_member_names
 from regulars.services.occurrences.dropouts import record_dropout
 from regulars.services.occurrences.location_shares import delete_location_shares
 from regulars.services.occurrences.occurrence_changes import publish_change
@@ -41,11 +41,13 @@ def set_answer(
     note: str | None = None,
     answered_at: datetime | None = None,
     mutation_ids: Sequence[str] = ("",),
+    names: MemberNames | None = None,
 ) -> Rsvp:
     """Store and announce the answer of `member`, whose stored RSVP is `rsvp`.
 
     None keeps the stored `guests`, and keeps the stored `note` unless the answer changes. The
     last of `mutation_ids` identifies this answer; it is empty for an answer without an id.
+    `names` saves a query, and must cover `member` and the admin who answers for them.
     """
     answered_at = answered_at or get_now()
     previous_party = (rsvp.answer, rsvp.guests) if rsvp else None
@@ -71,7 +73,7 @@ def set_answer(
     has_new_party = previous_party != (rsvp.answer, rsvp.guests)
     rsvp.changed_at = get_now() if has_new_party else rsvp.changed_at
     if has_new_party or previous_annotation != (rsvp.note, rsvp.source, rsvp.answered_by_id):
-        entry = build_roster_entry(member, rsvp, load_member_names(occurrence.group_id))
+        entry = build_roster_entry(member, rsvp, names or load_member_names(occurrence.group_id))
         entries = [entry, *advance_waitlist(occurrence, actor_id)]
         publish_change(occurrence, actor_id=actor_id, entries=entries)
     if is_dropout:

@@ -62,7 +62,7 @@ SELECT_ENTRIES = (
     # A former member stays on the lists of the past occurrences that they answered.
     .join(RSVP, RSVP.user_id == MEMBER.c.user_id, full=True)
     .join(User, User.id == func.coalesce(MEMBER.c.user_id, RSVP.user_id))
-    .outerjoin(MemberName, build_suffix_condition(GROUP_ID))
+    .outerjoin(MemberName, build_suffix_condition(GROUP_ID, User.id))
     .order_by(
         func.coalesce(RSVP.first_answered_at, RSVP.updated_at), func.lower(MEMBER_NAME), User.id
     )

@@ -12,6 +12,7 @@ from regulars.domain.errors import RefusalError
 from regulars.domain.status import compute_status, is_accepting_rsvps
 from regulars.models import Rsvp, User, db
 from regulars.schemas.rsvps import MemberRsvpInput, RsvpInput
+from regulars.services.accounts.member_names import MemberNames
 from regulars.services.authorization import (
     OccurrenceAccess,
     Permission,
@@ -83,17 +84,19 @@ def record_rsvp(
     check_accepting_rsvps(access, now)
     if rsvp is not None and not rsvp.is_automatic:
         check_not_superseded(rsvp, rsvp_input, answered_at)
+    is_own_answer = member.id == access.user.id
     return set_answer(
         access.occurrence,
         member,
         rsvp,
         rsvp_input.answer,
-        source=RsvpSource.MEMBER if member.id == access.user.id else RsvpSource.ADMIN,
+        source=RsvpSource.MEMBER if is_own_answer else RsvpSource.ADMIN,
         actor_id=access.user.id,
         guests=rsvp_input.guests,
         note=rsvp_input.note,
         answered_at=answered_at,
         mutation_ids=[*rsvp_input.replaced_mutation_ids, rsvp_input.client_mutation_id or ""],
+        names=MemberNames({member.id: access.name_suffix}) if is_own_answer else None,
     )
 
 

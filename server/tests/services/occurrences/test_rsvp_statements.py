@@ -15,4 +15,4 @@ def test_answer_is_stored_by_one_statement(
     with record_queries() as statements:
         put_rsvp(member_client, open_occurrence, answer="in")
 
-    assert [sql.split()[0] for sql in statements] == ["SELECT"] * 3 + ["WITH"]
+    assert [sql.split()[0] for sql in statements] == ["SELECT", "SELECT", "WITH"]
