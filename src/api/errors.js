@@ -26,8 +26,10 @@ export class ApiError extends Error {
 export const createOfflineError = () =>
   new ApiError({ code: 'offline', message: i18n.t('app:errors.offline') });
 
+const isWriteRequest = ({ method, url }) => method !== 'get' && !url.endsWith('/preview');
+
 /** Converts an axios error. A response without our error body came from a proxy, not the server. */
-export function createApiError({ response }) {
+export function createApiError({ config, response }) {
   if (response?.data?.error?.code) {
     const { error, ...details } = response.data;
     return new ApiError({ ...error, details, status: response.status });
@@ -35,7 +37,9 @@ export function createApiError({ response }) {
   if (response?.status === 413) {
     return new ApiError({ code: 'too_large', message: i18n.t('app:errors.tooLarge'), status: 413 });
   }
-  return new ApiError({ code: 'unreachable', message: i18n.t('app:errors.unreachable') });
+  // The server may have committed a write whose response was lost.
+  const key = isWriteRequest(config) ? 'app:errors.unconfirmed' : 'app:errors.unreachable';
+  return new ApiError({ code: 'unreachable', message: i18n.t(key) });
 }
 
 /** Returns text for the user about any thrown value. */

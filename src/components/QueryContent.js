@@ -1,9 +1,24 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../api/errors';
 import { useLatestError } from '../api/useLatestError';
 import { NotFoundState } from './NotFoundState';
-import { ErrorState, SkeletonList } from './ui';
+import { EmptyState, ErrorState, SkeletonList } from './ui';
+
+/** A refusal has no Retry, because the same request would be refused again. */
+function QueryError({ query, error }) {
+  const { t } = useTranslation('app');
+  return error.isTransient === false ? (
+    <EmptyState icon="slash" title={t('errors.refused')} message={error.message} />
+  ) : (
+    <ErrorState
+      message={getErrorMessage(error)}
+      isRetrying={query.isFetching}
+      onRetry={() => query.refetch()}
+    />
+  );
+}
 
 /**
  * Renders `children(query.data)`, or a loading, error or 404 state. Cached data is rendered
@@ -22,15 +37,7 @@ export function QueryContent({
 
   return (
     <View className={className}>
-      {error ? (
-        <ErrorState
-          message={getErrorMessage(error)}
-          isRetrying={query.isFetching}
-          onRetry={() => query.refetch()}
-        />
-      ) : (
-        skeleton
-      )}
+      {error ? <QueryError query={query} error={error} /> : skeleton}
     </View>
   );
 }

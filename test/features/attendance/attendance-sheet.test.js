@@ -209,3 +209,18 @@ describe('another admin’s newer records', () => {
     expect(await findCheckbox('Ana Ruiz')).toBeChecked();
   });
 });
+
+test('shows the refusal for a cancelled occurrence without Retry', async () => {
+  await renderSheet(buildErrorResponse(409, 'event_cancelled', 'This event was cancelled'));
+
+  expect(screen.getByText('This event was cancelled')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('does not report a save without a response as failed', async () => {
+  await renderSheet(buildSheet([null]), { [SAVE_ROUTE]: NETWORK_ERROR });
+
+  await pressButton('Save attendance');
+
+  expect(screen.getByText(/It may have gone through/)).toBeOnTheScreen();
+});

@@ -102,7 +102,7 @@ test('updates the venue card after an edit', async () => {
 
 describe('states', () => {
   test('loads again on Retry', async () => {
-    const failure = buildErrorResponse(400, 'bad_request', 'That failed');
+    const failure = buildErrorResponse(429, 'rate_limited', 'That failed');
     const app = await renderOccurrenceScreen({}, { handlers: { [DETAIL_ROUTE]: failure } });
     app.server.on(DETAIL_ROUTE, buildOccurrenceDetail());
 
