@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from typing import Annotated
 
-from sqlalchemy import BigInteger, ColumnElement, DateTime, ForeignKey, Integer, Text
+from sqlalchemy import BigInteger, ColumnElement, DateTime, ForeignKey, Integer, Text, false
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -25,6 +25,8 @@ class Poll(Base):
     is_multiple_choice: Mapped[bool]
     # The deadline, or the instant at which the poll was closed early.
     closes_at: Mapped[datetime | None]
+    # True once a one-off has been created from the poll.
+    is_date_chosen: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     @property
     def option_count(self) -> int:

@@ -164,10 +164,21 @@ class OccurrenceView(DetailsView):
     is_not_held: bool = Field(description="An admin has marked that it did not take place.")
 
 
+class OwnAttendanceView(Schema):
+    attended: bool
+    share_minor: int = Field(description="What the user was charged, guests included.")
+
+
 class OccurrenceDetailView(OccurrenceView):
     role: Role
     share_url: str
     lineup: LineupSummary | None = Field(default=None, description="Null without visible teams.")
+    my_attendance: OwnAttendanceView | None = Field(
+        default=None, description="Set if the occurrence is completed and the user has a record."
+    )
+    will_answer_in: bool = Field(
+        default=False, description="While the occurrence is scheduled: Always in will apply."
+    )
     next_manual_reminder_at: datetime | None = Field(
         description="For admins, while a manual reminder is too recent to repeat."
     )

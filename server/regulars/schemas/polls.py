@@ -57,6 +57,7 @@ class PollResultView(Schema):
     closes_at: datetime | None
     local_closes_at: WallClockDateTime | None
     is_closed: bool
+    is_date_chosen: bool = Field(description="A one-off has been created from the poll.")
 
 
 class VoteView(Schema):

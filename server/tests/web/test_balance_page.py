@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.attendance import create_past_occurrence, put_attendance
 from tests.support.costs import (
     charge_members,
     get_balance_path,
@@ -169,3 +170,20 @@ def test_payment_link_can_be_followed(group, admin_client, member_browser, balan
     link = member_browser.visit(balance_path).list_controls()["https://pay.example/sam"]
 
     assert link["href"] == "https://pay.example/sam"
+
+
+@pytest.mark.parametrize(
+    ("attended", "expected"),
+    [
+        (True, "You were marked as there Your share is £5.50"),
+        (False, "You were marked as a no-show You weren’t charged"),
+    ],
+)
+def test_event_page_shows_the_own_share(
+    builder, group, admin, admin_client, member, member_browser, attended, expected
+):
+    occurrence = create_past_occurrence(builder, group, [admin, member], cost_minor=1100)
+
+    put_attendance(admin_client, occurrence, {admin: True, member: attended})
+
+    assert expected in member_browser.visit(f"/events/{occurrence.id}").text

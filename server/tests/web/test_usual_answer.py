@@ -3,7 +3,7 @@ import pytest
 from regulars.tasks.schedules import process_due_occurrences
 from tests.support.series import SeriesClient
 from tests.support.smtp_server import find_path
-from tests.support.standing_answers import get_answer
+from tests.support.standing_answers import get_answer, post_away_period, put_standing_answer
 
 ALWAYS_IN = "Always in You can still drop out of any date"
 SETTINGS_LINK = "Away or always in? Answer once, not every time"
@@ -29,6 +29,28 @@ def test_always_in_is_shown_on_the_event_page(series, settings_page):
     assert settings_page.list_controls()[ALWAYS_IN]["aria-pressed"] == "true"
     page = settings_page.visit(f"/events/{series.get_id('01-12')}")
     assert "You’re in automatically" in page.text
+
+
+@pytest.mark.parametrize(
+    ("answer", "expected"), [("in", True), ("if_needed", False), ("ask", False)]
+)
+def test_unopened_event_announces_only_always_in(
+    series, settings_page, member_client, answer, expected
+):
+    put_standing_answer(member_client, series, answer)
+
+    page = settings_page.visit(f"/events/{series.get_id('01-26')}")
+
+    assert ("We’ll answer In for you" in page.text) is expected
+
+
+def test_unopened_event_announces_no_in_while_away(series, settings_page, member_client):
+    put_standing_answer(member_client, series, "in")
+    post_away_period(member_client, "01-26")
+
+    page = settings_page.visit(f"/events/{series.get_id('01-26')}")
+
+    assert "We’ll answer In for you" not in page.text
 
 
 def test_away_dates_are_listed_with_their_effect(settings_page):

@@ -13,6 +13,7 @@ export const buildResult = (voteCounts, fields) => ({
   closesAt: null,
   localClosesAt: null,
   isClosed: false,
+  isDateChosen: false,
   ...fields,
 });
 

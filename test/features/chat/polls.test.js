@@ -170,6 +170,16 @@ describe('using a date', () => {
     expect(app.getSearchParams().localStartsAt).toBe('2027-01-23T20:00:00');
   });
 
+  test('is offered neither on the poll nor in the votes once the event exists', async () => {
+    const result = buildResult([0, 1, 2], { isClosed: true, isDateChosen: true });
+    await renderPoll({ options, result }, { group: { role: 'admin' } });
+    expect(screen.queryByRole('button', { name: /^Use / })).toBeNull();
+
+    await pressButton(/See who voted/);
+
+    expect(screen.queryByRole('button', { name: 'Use this date' })).toBeNull();
+  });
+
   test.each([
     ['to a member', [0, 1, 2], 'member'],
     ['before any vote', [0, 0, 0], 'admin'],

@@ -48,6 +48,16 @@ test.each([{ status: 'cancelled' }, { isNotHeld: true }, { costMinor: null }])(
   },
 );
 
+test.each([
+  [{ attended: true, shareMinor: 1000 }, 'You were marked as there', 'Your share is £10.00'],
+  [{ attended: false, shareMinor: 0 }, 'You were marked as a no-show', 'You weren’t charged'],
+])('shows the own attendance %j', async (myAttendance, title, hint) => {
+  await renderOccurrenceScreen({ ...PAST, role: 'member', myAttendance });
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+  expect(screen.getByText(hint)).toBeOnTheScreen();
+});
+
 test('updates the price with the roster', async () => {
   const app = await renderOccurrenceScreen({ costMinor: 6000, rosterCount: 3 });
 

@@ -67,6 +67,12 @@ describe('the Event screen', () => {
     expect(screen.getByText('The rest are asked only if needed')).toBeOnTheScreen();
   });
 
+  test('says before RSVP opens that Always in will answer', async () => {
+    await renderOccurrenceScreen({ ...SCHEDULED, willAnswerIn: true });
+
+    expect(screen.getByText('We’ll answer In for you when it opens.')).toBeOnTheScreen();
+  });
+
   test('records "Can’t make it" before RSVP opens', async () => {
     const awayDetail = buildOccurrenceDetail({ ...SCHEDULED, awayScope: 'occurrence' });
     const handlers = {

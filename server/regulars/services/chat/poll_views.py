@@ -50,6 +50,7 @@ def build_empty_view(poll: Poll, time_zone: str) -> PollView:
             closes_at=poll.closes_at,
             local_closes_at=convert_to_local(poll.closes_at, time_zone) if poll.closes_at else None,
             is_closed=poll.is_closed(get_now()),
+            is_date_chosen=poll.is_date_chosen,
         ),
         my_vote=None,
     )

@@ -10,7 +10,7 @@ from regulars.context import get_now
 from regulars.domain.date_labels import format_time_and_venue
 from regulars.domain.date_styles import build_date_style
 from regulars.domain.enums import MessageKind, OutboxKind
-from regulars.domain.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from regulars.domain.errors import ForbiddenError, InvalidFieldError, NotFoundError, RefusalError
 from regulars.domain.local_time import convert_to_instant, convert_to_local
 from regulars.models import (
     Block,
@@ -146,10 +146,13 @@ def announce_chosen_date(access: GroupAccess, poll_id: UUID, occurrence: Occurre
     poll = db.session.scalar(select(Poll).filter_by(id=poll_id, group_id=group.id))
     if poll is None:
         return
-    poll_message = db.session.get_one(Message, poll.id)
+    if poll.is_date_chosen:
+        raise RefusalError("date_chosen", "An event has already been created from this poll")
+    poll.is_date_chosen = True
     if not poll.is_closed(now):
         poll.closes_at = now
-        publish_poll_change(channel, poll_message)
+    poll_message = db.session.get_one(Message, poll.id)
+    publish_poll_change(channel, poll_message)
     style = build_date_style(access.user.locale_preference, group.time_zone)
     time_and_venue = format_time_and_venue(occurrence.time_and_venue, style)
     reply = append_message(

@@ -40,6 +40,10 @@ from regulars.services.occurrences.occurrence_queries import (
     OccurrenceRow,
     get_stored_values,
 )
+from regulars.services.occurrences.own_participation import (
+    find_own_attendance,
+    has_applicable_standing_in,
+)
 from regulars.services.occurrences.roster_views import (
     build_rsvp_view,
     list_roster,
@@ -121,10 +125,16 @@ def build_occurrence_detail(access: OccurrenceAccess) -> OccurrenceDetailView:
     roster = list_roster(occurrence)
     can_remind = access.is_admin and is_accepting_rsvps(occurrence, now)
     members = load_reminder_candidates(access.group, occurrence) if can_remind else []
-    is_scheduled = compute_status(occurrence, now) is Status.SCHEDULED
+    status = compute_status(occurrence, now)
+    is_scheduled = status is Status.SCHEDULED
     away_periods = load_user_periods(access.user) if is_scheduled else []
+    values = build_view_values(access, occurrence, now, away_periods)
     return OccurrenceDetailView(
-        **build_view_values(access, occurrence, now, away_periods),
+        **values,
+        my_attendance=find_own_attendance(access) if status is Status.COMPLETED else None,
+        will_answer_in=is_scheduled
+        and not values["away_scope"]
+        and has_applicable_standing_in(access),
         my_rsvp=build_rsvp_view(access.rsvp, occurrence.group_id) if access.rsvp else None,
         role=access.role,
         share_url=build_public_url(f"/events/{occurrence.id}"),

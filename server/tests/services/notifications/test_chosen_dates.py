@@ -5,6 +5,7 @@ import pytest
 from regulars.tasks.schedules import process_due_occurrences
 from tests.support.builders import build_occurrence_body
 from tests.support.chat import get_page
+from tests.support.clients import get_error_code
 from tests.support.polls import build_date, create_poll, get_poll, put_vote
 from tests.support.smtp_server import get_body
 
@@ -53,6 +54,24 @@ def test_poll_is_closed(member_client, group, choose_date):
     choose_date()
 
     assert get_poll(member_client, group)["result"]["isClosed"]
+
+
+def test_poll_that_was_closed_earlier_reports_the_choice(admin_client, group, poll, choose_date):
+    closed = admin_client.post(f"/polls/{poll['id']}/close").json
+    assert not closed["result"]["isDateChosen"]
+
+    choose_date()
+
+    [message] = [item for item in get_page(admin_client, group)["items"] if item["poll"]]
+    assert message["poll"]["result"]["isDateChosen"]
+    assert message["version"] > closed["version"]
+
+
+def test_second_one_off_is_refused(admin_client, group, choose_date):
+    choose_date()
+
+    assert get_error_code(choose_date()) == "date_chosen"
+    assert len(admin_client.get(f"/groups/{group.id}/occurrences").json["items"]) == 1
 
 
 def test_voter_for_another_date_is_emailed(member, choose_date, flush_emails):

@@ -131,7 +131,7 @@ export function PollCard({ message, group, actions }) {
         </Text>
         <Icon name="chevron-right" size={16} tone="secondary" />
       </Touchable>
-      {canManageGroup(group) && (
+      {canManageGroup(group) && !poll.result.isDateChosen && (
         <LeadingDateButton message={message} voteCounts={voteCounts} onShowVotes={showVotes} />
       )}
     </MessageCard>

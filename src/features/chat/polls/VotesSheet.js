@@ -56,6 +56,7 @@ export function VotesSheet({ group, message, optionIndex, visible, onSelectOptio
       fullHeight
       footer={
         canManageGroup(group) &&
+        !result.isDateChosen &&
         isUpcomingDate(options[optionIndex]) && <Button label={t('useDate')} onPress={chooseDate} />
       }
       onClose={onClose}

@@ -9,12 +9,12 @@ import { getMemberAwayPath } from '../routes';
 
 const MAX_LISTED_NAME_COUNT = 8;
 
-function OwnAway({ occurrence: { id, groupId, awayScope } }) {
+function OwnAway({ occurrence: { id, groupId, awayScope, willAnswerIn } }) {
   const { t } = useTranslation('standingAnswers', { keyPrefix: 'occurrence' });
   const away = useOccurrenceAway(id);
 
   if (!awayScope) {
-    return (
+    const awayButton = (
       <Button
         variant="secondary"
         icon="sun"
@@ -22,6 +22,18 @@ function OwnAway({ occurrence: { id, groupId, awayScope } }) {
         loading={away.isPending}
         onPress={() => away.mutate(true)}
       />
+    );
+    if (!willAnswerIn) return awayButton;
+    return (
+      <Card>
+        <ListRow
+          icon="repeat"
+          title={t('alwaysInTitle')}
+          subtitle={t('alwaysInMessage')}
+          className="-mt-3"
+        />
+        {awayButton}
+      </Card>
     );
   }
   const actionProps =

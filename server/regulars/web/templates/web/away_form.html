@@ -1,5 +1,6 @@
 {% from "web/forms.html" import csrf_field %}
 {% if occurrence.away_scope %}<p><strong>You’re away.</strong> We’ll answer Out for you when it opens.</p>{% endif %}
+{% if occurrence.will_answer_in %}<p><strong>You’re always in.</strong> We’ll answer In for you when it opens.</p>{% endif %}
 {% if occurrence.away_scope != "period" %}
   <form method="post" action="{{ url_for('web.standing_answers.set_away_for_occurrence', occurrence_id=occurrence.id) }}">
     {{ csrf_field() }}

@@ -33,6 +33,13 @@
     </section>
   {% endif %}
   {% if "offer" in request.args and occurrence.series_id %}{{ standing_offer(occurrence, is_signed_in=true) }}{% endif %}
+  {% if occurrence.my_attendance %}
+    {% set share_minor = occurrence.my_attendance.share_minor %}
+    <section class="card">
+      <h2>{{ "You were marked as there" if occurrence.my_attendance.attended else "You were marked as a no-show" }}</h2>
+      {% if card.price %}<p class="secondary">{{ "Your share is " ~ share_minor | format_amount(occurrence.currency) if share_minor else "You weren’t charged" }}</p>{% endif %}
+    </section>
+  {% endif %}
   {{ occurrence_details(card) }}
   {% with accesses = [access] %}{% include "web/message_rows.html" %}{% endwith %}
   {{ own_team(occurrence.lineup, card.status == "completed") }}
