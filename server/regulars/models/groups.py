@@ -10,10 +10,8 @@ from sqlalchemy import (
     Index,
     Uuid,
     any_,
-    bindparam,
     cast,
     exists,
-    select,
     tuple_,
 )
 from sqlalchemy.engine.default import DefaultExecutionContext
@@ -24,6 +22,7 @@ from regulars.domain.group_emojis import FALLBACK_EMOJIS, select_group_emoji
 from regulars.domain.invite_codes import generate_invite_code
 from regulars.domain.money import FALLBACK_CURRENCY_CODE, Currency, build_currency
 from regulars.models.base import Base, GroupId, UserId, UuidKey
+from regulars.models.conditions import bind_opaque_parameter
 
 
 def select_default_emoji(context: DefaultExecutionContext) -> str:
@@ -105,10 +104,7 @@ class Removal(Base):
     invite_code: Mapped[str]
 
 
-# The subquery hides the array's length from PostgreSQL, which would otherwise plan each execution.
-ANY_GROUP_ID = any_(
-    cast(select(bindparam("group_ids", type_=ARRAY(Uuid))).scalar_subquery(), ARRAY(Uuid))
-)
+ANY_GROUP_ID = any_(cast(bind_opaque_parameter("group_ids", ARRAY(Uuid)), ARRAY(Uuid)))
 
 _other_memberships = Membership.__table__.alias("other_memberships")
 

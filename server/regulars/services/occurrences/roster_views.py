@@ -8,6 +8,7 @@ from sqlalchemy import SQLColumnExpression, Text, Uuid, bindparam, case, func, s
 from sqlalchemy.orm import aliased
 
 from regulars.models import MemberName, Membership, Occurrence, Rsvp, User
+from regulars.models.conditions import bind_opaque_parameter
 from regulars.models.member_names import build_member_name_column, build_suffix_condition
 from regulars.models.prepared_queries import PreparedQuery
 from regulars.schemas.rsvps import RosterEntry, RsvpView
@@ -42,11 +43,10 @@ def build_rsvp_columns(
     }
 
 
-GROUP_ID = bindparam("group_id", type_=Uuid)
+GROUP_ID = bind_opaque_parameter("group_id", Uuid())
+OCCURRENCE_ID = bind_opaque_parameter("occurrence_id", Uuid())
 MEMBER = select(Membership.user_id).where(Membership.group_id == GROUP_ID).subquery()
-RSVP = aliased(
-    Rsvp, select(Rsvp).where(Rsvp.occurrence_id == bindparam("occurrence_id")).subquery()
-)
+RSVP = aliased(Rsvp, select(Rsvp).where(Rsvp.occurrence_id == OCCURRENCE_ID).subquery())
 # A join, because a subquery for each row would double the time of a large roster.
 MEMBER_NAME = User.display_name + func.coalesce(MemberName.suffix, "")
 COLUMN_BY_FIELD: dict[str, SQLColumnExpression[Any]] = {
