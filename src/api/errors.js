@@ -26,6 +26,9 @@ export class ApiError extends Error {
 export const createOfflineError = () =>
   new ApiError({ code: 'offline', message: i18n.t('app:errors.offline') });
 
+export const createUnreachableError = (messageKey = 'app:errors.unreachable') =>
+  new ApiError({ code: 'unreachable', message: i18n.t(messageKey) });
+
 const isWriteRequest = ({ method, url }) => method !== 'get' && !url.endsWith('/preview');
 
 /** Converts an axios error. A response without our error body came from a proxy, not the server. */
@@ -38,8 +41,9 @@ export function createApiError({ config, response }) {
     return new ApiError({ code: 'too_large', message: i18n.t('app:errors.tooLarge'), status: 413 });
   }
   // The server may have committed a write whose response was lost.
-  const key = isWriteRequest(config) ? 'app:errors.unconfirmed' : 'app:errors.unreachable';
-  return new ApiError({ code: 'unreachable', message: i18n.t(key) });
+  return isWriteRequest(config)
+    ? createUnreachableError('app:errors.unconfirmed')
+    : createUnreachableError();
 }
 
 /** Returns text for the user about any thrown value. */

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 
 import { apiClient } from '../../api/client';
-import { createApiError } from '../../api/errors';
+import { createUnreachableError } from '../../api/errors';
 import { showErrorToast } from '../../components/show-error-toast';
 import { useAdapters } from '../../contexts/adapters';
 
@@ -21,7 +21,7 @@ export function useCsvExport(path) {
         timeout: EXPORT_TIMEOUT_MS,
       });
       // The server streams the JSON, and axios returns a truncated body as a string.
-      if (typeof file === 'string') throw createApiError({});
+      if (typeof file === 'string') throw createUnreachableError();
       await sharing.shareFile({ ...file, mimeType: 'text/csv' });
     },
     onError: showErrorToast,
