@@ -76,3 +76,7 @@ def put_rsvp(client, occurrence, **body):
 
 def get_error_code(response):
     return response.json["error"]["code"]
+
+
+def get_occurrence(client, occurrence):
+    return client.get(f"/occurrences/{occurrence.id}").json

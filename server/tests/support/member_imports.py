@@ -2,6 +2,8 @@
 
 from urllib.parse import urlparse
 
+PLACEHOLDER_NAME = "Ola Reed"
+
 
 def preview_text(client, group, text):
     return client.post(f"/groups/{group.id}/member-imports/preview", json={"text": text})

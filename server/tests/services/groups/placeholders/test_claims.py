@@ -2,55 +2,20 @@ from datetime import date, timedelta
 
 import pytest
 
-from regulars.domain.enums import Answer, Role
-from regulars.models import Group, Rsvp, User, db
+from regulars.domain.enums import Answer
+from regulars.models import Rsvp, User, db
 from tests.support.attendance import put_attendance
-from tests.support.clients import get_error_code, put_rsvp
+from tests.support.clients import get_error_code, get_occurrence, put_rsvp
 from tests.support.concurrency import run_until_blocked
 from tests.support.member_imports import (
+    PLACEHOLDER_NAME,
     create_claim_path,
     find_member,
     get_member_list,
-    post_import,
 )
 from tests.support.standing_answers import post_member_period
 
-NAME = "Ola Reed"
 CLAIM_BUTTON = "Yes, that’s me"
-
-
-@pytest.fixture
-def placeholder(admin_client, group, load_rows):
-    post_import(admin_client, group, NAME)
-    return load_rows(User, User.display_name == NAME)[0]
-
-
-@pytest.fixture
-def member_path(group, placeholder):
-    return f"/groups/{group.id}/members/{placeholder.id}"
-
-
-@pytest.fixture
-def answer_for_placeholder(admin_client, placeholder):
-    return lambda occurrence, answer="in": admin_client.put(
-        f"/occurrences/{occurrence.id}/rsvps/{placeholder.id}", json={"answer": answer}
-    )
-
-
-@pytest.fixture
-def record_attendance(builder, group, admin_client, clock):
-    """Return a function that lets an occurrence pass at which `users` were In."""
-
-    def complete_occurrence(*users, attended=True):
-        occurrence = builder.create_occurrence(group)
-        for user in users:
-            builder.create_rsvp(occurrence, user)
-        clock.now += timedelta(days=3)
-        records = [{"userId": str(user.id), "attended": attended} for user in users]
-        admin_client.put(f"/occurrences/{occurrence.id}/attendance", json={"records": records})
-        return occurrence
-
-    return complete_occurrence
 
 
 @pytest.fixture
@@ -60,97 +25,6 @@ def claim_as(admin_client, group, placeholder, create_browser):
         return create_browser(user).visit(path).press(CLAIM_BUTTON)
 
     return press_claim_button
-
-
-def get_occurrence(client, occurrence):
-    return client.get(f"/occurrences/{occurrence.id}").json
-
-
-def test_admins_answer_counts_towards_the_threshold(builder, group, answer_for_placeholder):
-    occurrence = answer_for_placeholder(builder.create_occurrence(group, threshold=1)).json
-
-    assert (occurrence["rosterCount"], occurrence["status"]) == (1, "confirmed")
-
-
-def test_roster_marks_who_has_no_account(admin_client, placeholder, open_occurrence):
-    roster = get_occurrence(admin_client, open_occurrence)["roster"]
-
-    assert [entry["displayName"] for entry in roster if entry["isPlaceholder"]] == [NAME]
-
-
-def test_attendance_is_recorded(admin_client, group, placeholder, record_attendance):
-    record_attendance(placeholder)
-
-    rate = find_member(admin_client, group, NAME)["attendanceRate"]
-
-    assert rate == {"attendedCount": 1, "occurrenceCount": 1}
-
-
-def test_placeholder_is_listed_as_unreachable(admin_client, group, placeholder):
-    assert find_member(admin_client, group, NAME)["isUnreachable"]
-
-
-def test_placeholder_cannot_be_promoted(admin_client, member_path):
-    assert get_error_code(admin_client.patch(member_path, json={"role": "admin"})) == "no_account"
-
-
-def test_placeholder_is_no_successor(admin_client, group, placeholder, builder, create_client):
-    later_member = builder.create_member(group, is_email_verified=False)
-
-    admin_client.delete("/me")
-
-    assert create_client(later_member).get(f"/groups/{group.id}").json["role"] == "admin"
-
-
-def test_read_only_admin_can_delete_a_group_of_placeholders(builder, create_client, clock):
-    user = builder.create_member(
-        builder.create_group(), premium=True, premium_until=clock.now + timedelta(days=1)
-    )
-    group, client = builder.create_group(), create_client(user)
-    builder.create_membership(group, user, role=Role.ADMIN)
-    post_import(client, group, NAME)
-    clock.now += timedelta(days=2)
-
-    assert client.get(f"/groups/{group.id}").json["isOnlyAccount"]
-    assert client.delete(f"/groups/{group.id}").status_code == 204
-
-
-def test_placeholders_are_deleted_with_the_last_account(admin_client, placeholder, load_rows):
-    admin_client.delete("/me")
-
-    assert load_rows(Group) + load_rows(User) == []
-
-
-def test_placeholders_are_deleted_with_their_group(admin_client, group, placeholder, load_rows):
-    admin_client.delete(f"/groups/{group.id}")
-
-    assert load_rows(User, User.id == placeholder.id) == []
-
-
-def test_removal_deletes_the_name_and_keeps_the_code(admin_client, group, member_path, load_rows):
-    admin_client.delete(member_path)
-
-    assert load_rows(User, User.display_name == NAME) == []
-    assert load_rows(Group)[0].invite_code == group.invite_code
-
-
-def test_removal_keeps_past_rosters(admin_client, placeholder, member_path, record_attendance):
-    occurrence = record_attendance(placeholder)
-
-    admin_client.delete(member_path)
-
-    assert get_occurrence(admin_client, occurrence)["rosterCount"] == 1
-
-
-def test_name_of_a_removed_member_can_be_added_again(
-    admin_client, group, placeholder, member_path, record_attendance
-):
-    record_attendance(placeholder)
-    admin_client.delete(member_path)
-
-    post_import(admin_client, group, NAME)
-
-    assert find_member(admin_client, group, f"{NAME} #2")["isPlaceholder"]
 
 
 def test_member_with_an_account_has_no_claim_link(admin_client, group, member):
@@ -165,8 +39,8 @@ def test_claim_replaces_the_placeholder_and_keeps_its_history(
     record_attendance(placeholder)
     for _ in range(3):
         record_attendance(placeholder, attended=False)
-    before = find_member(admin_client, group, NAME)
-    user = builder.create_user(display_name=NAME)
+    before = find_member(admin_client, group, PLACEHOLDER_NAME)
+    user = builder.create_user(display_name=PLACEHOLDER_NAME)
 
     claim_as(user)
 
@@ -288,7 +162,7 @@ def test_claim_link_ends(
 class TestMergeByAdmin:
     @pytest.fixture
     def namesake(self, builder, group, placeholder):
-        return builder.create_member(group, display_name=NAME)
+        return builder.create_member(group, display_name=PLACEHOLDER_NAME)
 
     @pytest.fixture
     def merge_into(self, admin_client, member_path):
@@ -302,7 +176,7 @@ class TestMergeByAdmin:
         merge_into(namesake)
 
         [member] = get_member_list(admin_client, group)["items"][1:]
-        assert (member["userId"], member["displayName"]) == (str(namesake.id), NAME)
+        assert (member["userId"], member["displayName"]) == (str(namesake.id), PLACEHOLDER_NAME)
         assert member["attendanceRate"] == {"attendedCount": 1, "occurrenceCount": 1}
 
     def test_roster_counts_the_person_once(
